@@ -1,0 +1,23 @@
+import type { Readable } from 'node:stream';
+import { defineResource } from '#platform/resources.ts';
+import { diskStore } from './disk_store.ts';
+
+/** Both ends are included. */
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
+/** Keys look like `<folder>/<name>`. A file is durable once `put` resolves, and is never seen half written. */
+export interface FileStore {
+  put(key: string, content: Buffer | Readable): Promise<void>;
+  /** Undefined when there is no such file, as for `size`. */
+  read(key: string): Promise<Buffer | undefined>;
+  size(key: string): Promise<number | undefined>;
+  stream(key: string, range?: ByteRange): Promise<Readable>;
+  remove(key: string): Promise<void>;
+  removeFolder(folder: string): Promise<void>;
+  keys(): AsyncIterable<string>;
+}
+
+export const fileStore = defineResource(({ config }): FileStore => diskStore(config.DATA_DIR));

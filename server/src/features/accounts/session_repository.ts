@@ -1,0 +1,33 @@
+import { sql } from 'kysely';
+import type { Db } from '#platform/database/connection.ts';
+import type { Tables } from '#platform/database/tables.ts';
+import type { Session } from '#platform/viewer.ts';
+
+/** Resolves to the account that holds the address, which is the given one if the address is new. */
+export async function ensureLogin(db: Db, login: Tables['logins']): Promise<string> {
+  const { authId } = await db
+    .insertInto('logins')
+    .values(login)
+    .onConflict((conflict) => conflict.column('address').doUpdateSet({ address: login.address }))
+    .returning('authId')
+    .executeTakeFirstOrThrow();
+  return authId;
+}
+
+export async function insertSession(db: Db, session: Tables['sessions']): Promise<void> {
+  await db.insertInto('sessions').values(session).execute();
+}
+
+export async function findSession(db: Db, tokenHash: string): Promise<Session | undefined> {
+  const { rows } = await sql<Session>`
+    select id, auth_id, (
+      select json_build_object('id', id, 'handle', handle, 'role', role, 'suspended', suspended, 'deletionRequested', deletion_requested)
+      from users where users.auth_id = sessions.auth_id
+    ) as "user"
+    from sessions where token_hash = ${tokenHash}`.execute(db);
+  return rows[0];
+}
+
+export async function deleteSession(db: Db, id: string): Promise<void> {
+  await db.deleteFrom('sessions').where('id', '=', id).execute();
+}

@@ -1,0 +1,37 @@
+import { hash } from 'node:crypto';
+import type { ContactWithCode, Me } from '@vitrine/domain/accounts';
+import type { Context } from '#platform/context.ts';
+import { newId, randomToken } from '#platform/ids.ts';
+import { disconnect, sessionRoom } from '#platform/realtime.ts';
+import type { Session } from '#platform/viewer.ts';
+import { redeemCode, type Caller } from './code_service.ts';
+import { deleteSession, ensureLogin, findSession, insertSession } from './session_repository.ts';
+import { findMe } from './user_service.ts';
+
+const tokenHash = (token: string): string => hash('sha256', token, 'base64url');
+
+export function authenticate(ctx: Context, token: string): Promise<Session | undefined> {
+  return findSession(ctx.db, tokenHash(token));
+}
+
+export async function signIn(
+  ctx: Context,
+  caller: Caller,
+  attempt: ContactWithCode,
+): Promise<{ token: string; user: Me | null }> {
+  const login = await redeemCode(ctx, caller, attempt);
+  const authId = await ensureLogin(ctx.db, { ...login, authId: newId() });
+  const token = randomToken(32);
+  await insertSession(ctx.db, {
+    id: newId(),
+    tokenHash: tokenHash(token),
+    authId,
+    createdAt: ctx.clock.now(),
+  });
+  return { token, user: (await findMe(ctx, authId)) ?? null };
+}
+
+export async function signOut(ctx: Context, session: Session): Promise<void> {
+  await deleteSession(ctx.db, session.id);
+  await disconnect(ctx, sessionRoom(session.id));
+}

@@ -1,0 +1,80 @@
+import type { Mode } from '@vitrine/domain/collections';
+import type { Item } from '@vitrine/domain/items';
+import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type Updateable } from 'kysely';
+import type { Db } from '#platform/database/connection.ts';
+import type { Tables } from '#platform/database/tables.ts';
+import { mediaLinks, type MediaLink } from '#platform/media_links_sql.ts';
+import type { Scope } from '../scope.ts';
+import { itemVisible } from '../visibility_sql.ts';
+
+/** Leaves out the columns that exist only to be searched or sorted. */
+const STORED_COLUMNS = [
+  'id',
+  'ownerId',
+  'collectionId',
+  'title',
+  'category',
+  'condition',
+  'year',
+  'notes',
+  'photoIds',
+  'quantity',
+  'tags',
+  'details',
+  'grade',
+  'barcode',
+  'askingPriceCents',
+  'private',
+  'listingId',
+  'trashedAt',
+  'createdAt',
+] as const;
+const storedColumns = STORED_COLUMNS.map((column) => `items.${column}` as const);
+
+export type StoredItem = Pick<Selectable<Tables['items']>, (typeof STORED_COLUMNS)[number]>;
+export type NewItemRow = Insertable<Tables['items']>;
+export type ItemRowChanges = Updateable<Tables['items']>;
+
+export interface ItemRow extends StoredItem {
+  mode: Mode;
+  photos: MediaLink[];
+  listing: Item['listing'];
+}
+
+const holdingListing = sql<Item['listing']>`case when items.listing_id is not null then (
+  select json_build_object('id', id, 'type', type, 'priceCents', coalesce(current_bid_cents, start_bid_cents, price_cents))
+  from listings where listings.id = items.listing_id
+) end`;
+
+/** Items with what `itemView` needs, and no access check: add one, or use `visibleItems`. */
+export function itemRows(db: Db): SelectQueryBuilder<Tables, 'items' | 'collections', ItemRow> {
+  return db
+    .selectFrom('items')
+    .innerJoin('collections', 'collections.id', 'items.collectionId')
+    .select(storedColumns)
+    .select(['collections.mode', mediaLinks('items.photoIds').as('photos'), holdingListing.as('listing')]);
+}
+
+export function visibleItems(
+  db: Db,
+  scope: Scope,
+): SelectQueryBuilder<Tables, 'items' | 'collections', ItemRow> {
+  return itemRows(db).where(itemVisible(scope));
+}
+
+export function findItem(db: Db, scope: Scope, id: string, lock = false): Promise<ItemRow | undefined> {
+  const query = visibleItems(db, scope).where('items.id', '=', id);
+  return (lock ? query.forUpdate('items') : query).executeTakeFirst();
+}
+
+export function insertItem(db: Db, item: NewItemRow): Promise<StoredItem> {
+  return db.insertInto('items').values(item).returning(storedColumns).executeTakeFirstOrThrow();
+}
+
+export async function updateItem(db: Db, id: string, changes: ItemRowChanges): Promise<void> {
+  await db
+    .updateTable('items')
+    .set({ ...changes, id })
+    .where('id', '=', id)
+    .execute();
+}

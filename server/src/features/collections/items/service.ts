@@ -1,0 +1,96 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Item, ItemChanges, NewItem } from '@vitrine/domain/items';
+import { claimMedia } from '#features/media/service.ts';
+import type { Context } from '#platform/context.ts';
+import { transaction } from '#platform/database/transaction.ts';
+import { found } from '#platform/errors.ts';
+import { newId } from '#platform/ids.ts';
+import { owned, requireOwnCollection } from '../access.ts';
+import { refuseIfHeld } from '../holds.ts';
+import type { Scope } from '../scope.ts';
+import { mergeFacts, mergePrivate } from './facts.ts';
+import { findItem, insertItem, updateItem, type ItemRow } from './repository.ts';
+import { itemView } from './views.ts';
+
+/** What a buyer relies on, and so cannot change while a listing holds the item. */
+const FROZEN_FACTS = [
+  'title',
+  'category',
+  'condition',
+  'year',
+  'notes',
+  'photoIds',
+  'tags',
+  'details',
+  'grade',
+  'barcode',
+] as const;
+
+export async function getItem(ctx: Context, scope: Scope, id: string): Promise<Item> {
+  return itemView(ctx, scope.viewerId, found(await findItem(ctx.db, scope, id), 'item'));
+}
+
+export async function lockOwnItem(ctx: Context, ownerId: string, id: string): Promise<ItemRow> {
+  return owned(await findItem(ctx.db, { viewerId: ownerId }, id, true), ownerId, 'item');
+}
+
+/** One statement and no transaction: the collection's counts are locked for as short a time as can be. */
+export async function createItem(
+  ctx: Context,
+  ownerId: string,
+  { photoUrls, ...input }: NewItem,
+): Promise<Item> {
+  const { mode } = await requireOwnCollection(ctx, ownerId, input.collectionId);
+  const photos = await claimMedia(ctx, ownerId, photoUrls);
+  const now = ctx.clock.now();
+  const stored = await insertItem(ctx.db, {
+    ...input,
+    id: newId(),
+    ownerId,
+    photoIds: photos.map((photo) => photo.id),
+    details: mergeFacts({}, input.details),
+    private: mergePrivate({}, input.private, ctx.config.CURRENCY),
+    createdAt: now,
+    updatedAt: now,
+  });
+  return itemView(ctx, ownerId, { ...stored, mode, photos, listing: null });
+}
+
+export function editItem(
+  ctx: Context,
+  ownerId: string,
+  id: string,
+  { photoUrls, ...input }: ItemChanges,
+): Promise<Item> {
+  return transaction(ctx, async (ctx) => {
+    const current = await lockOwnItem(ctx, ownerId, id);
+    if (input.collectionId) {
+      const target = await requireOwnCollection(ctx, ownerId, input.collectionId);
+      if (target.mode !== 'for_sale') refuseIfHeld([current], 'move it out of For Sale');
+    }
+    const photos =
+      photoUrls && (await claimMedia(ctx, ownerId, photoUrls, { alreadyHeld: current.photoIds }));
+    const changes = {
+      ...input,
+      photoIds: photos?.map((photo) => photo.id),
+      details: mergeFacts(current.details, input.details),
+      private: mergePrivate(current.private, input.private, ctx.config.CURRENCY),
+    };
+    if (
+      FROZEN_FACTS.some(
+        (fact) => changes[fact] !== undefined && !isDeepStrictEqual(changes[fact], current[fact]),
+      )
+    ) {
+      refuseIfHeld([current], 'change what buyers see');
+    }
+    await updateItem(ctx.db, id, { ...changes, updatedAt: ctx.clock.now() });
+    return getItem(ctx, { viewerId: ownerId }, id);
+  });
+}
+
+export function trashItem(ctx: Context, ownerId: string, id: string): Promise<void> {
+  return transaction(ctx, async (ctx) => {
+    refuseIfHeld([await lockOwnItem(ctx, ownerId, id)], 'delete it');
+    await updateItem(ctx.db, id, { trashedAt: ctx.clock.now() });
+  });
+}

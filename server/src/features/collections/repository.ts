@@ -1,0 +1,106 @@
+import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type Updateable } from 'kysely';
+import { userSummary, type UserSummaryRow } from '#features/accounts/user_sql.ts';
+import { personVisible } from '#features/people/visibility_sql.ts';
+import type { Db } from '#platform/database/connection.ts';
+import type { Tables } from '#platform/database/tables.ts';
+import { mediaLink, mediaLinks, type MediaLink } from '#platform/media_links_sql.ts';
+import type { Slice } from '#platform/paging.ts';
+import type { Scope } from './scope.ts';
+import { collectionVisible, itemInStock } from './visibility_sql.ts';
+
+export type StoredCollection = Selectable<Tables['collections']>;
+
+export interface CollectionRow extends StoredCollection {
+  owner: UserSummaryRow;
+  cover: MediaLink | null;
+  mosaic: MediaLink[];
+  followerCount: number;
+  followedByMe: boolean;
+}
+
+const firstPhotos = sql`array(
+  select photo_ids[1] from items where collection_id = collections.id and photo_ids <> '{}' and ${itemInStock} order by id limit 4
+)`;
+
+/** Every collection that the scope may see, with what `collectionView` needs. */
+export function visibleCollections(
+  db: Db,
+  scope: Scope,
+): SelectQueryBuilder<Tables, 'collections', CollectionRow> {
+  const follows = sql`from collection_follows where collection_id = collections.id`;
+  return db
+    .selectFrom('collections')
+    .selectAll('collections')
+    .select([
+      userSummary('collections.ownerId').as('owner'),
+      mediaLink('collections.coverId').as('cover'),
+      mediaLinks(firstPhotos).as('mosaic'),
+      sql<number>`(select count(*) ${follows} and ${personVisible(null, 'userId')})`.as('followerCount'),
+      sql<boolean>`exists (select ${follows} and user_id = ${scope.viewerId})`.as('followedByMe'),
+    ])
+    .where(collectionVisible(scope));
+}
+
+export function findCollection(db: Db, scope: Scope, id: string): Promise<CollectionRow | undefined> {
+  return visibleCollections(db, scope).where('collections.id', '=', id).executeTakeFirst();
+}
+
+/** The bare row, for an access check. `lock` holds it against other writers until the commit. */
+export function findStoredCollection(
+  db: Db,
+  scope: Scope,
+  id: string,
+  lock = false,
+): Promise<StoredCollection | undefined> {
+  const query = db.selectFrom('collections').selectAll().where('id', '=', id).where(collectionVisible(scope));
+  return (lock ? query.forUpdate() : query).executeTakeFirst();
+}
+
+export type ShelfKey = [unpinned: boolean, position: number, id: string];
+
+export function listCollectionsOf(
+  db: Db,
+  scope: Scope,
+  ownerId: string,
+  { after, take }: Slice<ShelfKey>,
+): Promise<CollectionRow[]> {
+  const order = sql`not collections.pinned, collections.position, collections.id`;
+  const query = visibleCollections(db, { ...scope, listed: true })
+    .where('ownerId', '=', ownerId)
+    .orderBy(order)
+    .limit(take);
+  return (after ? query.where(sql<boolean>`(${order}) > (${sql.join(after)})`) : query).execute();
+}
+
+export async function insertCollection(db: Db, collection: Insertable<Tables['collections']>): Promise<void> {
+  const last = sql<number>`(select coalesce(max(position), 0) + 1 from collections where owner_id = ${collection.ownerId})`;
+  await db
+    .insertInto('collections')
+    .values({ ...collection, position: last })
+    .execute();
+}
+
+export async function updateCollection(
+  db: Db,
+  id: string,
+  changes: Updateable<Tables['collections']>,
+): Promise<void> {
+  await db
+    .updateTable('collections')
+    .set({ ...changes, id })
+    .where('id', '=', id)
+    .execute();
+}
+
+export function listHeldItems(
+  db: Db,
+  collectionId: string,
+): Promise<{ title: string; listingId: string | null }[]> {
+  return db
+    .selectFrom('items')
+    .select(['title', 'listingId'])
+    .where('collectionId', '=', collectionId)
+    .where('listingId', 'is not', null)
+    .limit(100)
+    .execute();
+}

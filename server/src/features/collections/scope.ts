@@ -1,0 +1,15 @@
+import type { ViewQuery } from '@vitrine/domain/collections';
+import type { Viewer } from '#platform/viewer.ts';
+
+/** Who is looking, and how they came. */
+export interface Scope {
+  viewerId: string | null;
+  /** The link key that they brought. */
+  key?: string;
+  /** For search, profiles and shelves, where link-only collections never appear to others. */
+  listed?: boolean;
+}
+
+export function scopeOf(viewer: Viewer | null, query: ViewQuery = {}): Scope {
+  return { viewerId: query.as === 'visitor' ? null : (viewer?.id ?? null), key: query.key };
+}

@@ -1,0 +1,119 @@
+import type {
+  Collection,
+  CollectionChanges,
+  Mode,
+  NewCollection,
+  Visibility,
+} from '@vitrine/domain/collections';
+import { Id, type Page, type PageQuery } from '@vitrine/domain/common';
+import { z } from 'zod';
+import { claimPhotoId } from '#features/media/service.ts';
+import { requireVisiblePerson } from '#features/people/service.ts';
+import type { Context } from '#platform/context.ts';
+import { isUniqueViolation } from '#platform/database/connection.ts';
+import { transaction } from '#platform/database/transaction.ts';
+import { conflict, found } from '#platform/errors.ts';
+import { newId, randomToken } from '#platform/ids.ts';
+import { pageByKey } from '#platform/paging.ts';
+import { lockOwnCollection } from './access.ts';
+import { refuseIfHeld } from './holds.ts';
+import * as collections from './repository.ts';
+import type { Scope } from './scope.ts';
+import { collectionView } from './views.ts';
+
+const newLinkKey = (): string => randomToken(16);
+
+function requirePublicForSale(mode: Mode, visibility: Visibility): void {
+  if (mode === 'for_sale' && visibility !== 'community') {
+    throw conflict(
+      'for_sale_needs_public',
+      'A For Sale collection must be Public, so that buyers can see it.',
+    );
+  }
+}
+
+function explainTakenName(error: unknown): never {
+  if (!isUniqueViolation(error, 'collections_name_key')) throw error;
+  const message = 'You already have a collection with this name.';
+  throw conflict('name_taken', message, { fields: { name: message } });
+}
+
+export async function getCollection(ctx: Context, scope: Scope, id: string): Promise<Collection> {
+  return collectionView(ctx, found(await collections.findCollection(ctx.db, scope, id), 'collection'));
+}
+
+export async function listCollectionsOf(
+  ctx: Context,
+  scope: Scope,
+  ownerId: string,
+  query: PageQuery,
+): Promise<Page<Collection>> {
+  await requireVisiblePerson(ctx, scope.viewerId, ownerId);
+  return pageByKey(query, {
+    key: z.tuple([z.boolean(), z.int32(), Id]),
+    fetch: (slice) => collections.listCollectionsOf(ctx.db, scope, ownerId, slice),
+    keyOf: (row): collections.ShelfKey => [!row.pinned, row.position, row.id],
+    view: (row) => collectionView(ctx, row),
+  });
+}
+
+export async function createCollection(
+  ctx: Context,
+  ownerId: string,
+  input: NewCollection,
+): Promise<Collection> {
+  const { coverUrl, category, visibility = 'community', ...facts } = input;
+  requirePublicForSale(facts.mode, visibility);
+  const id = newId();
+  const coverId = await claimPhotoId(ctx, ownerId, coverUrl);
+  await collections
+    .insertCollection(ctx.db, {
+      ...facts,
+      id,
+      ownerId,
+      visibility,
+      coverId,
+      chosenCategory: category,
+      linkKey: newLinkKey(),
+      createdAt: ctx.clock.now(),
+    })
+    .catch(explainTakenName);
+  return getCollection(ctx, { viewerId: ownerId }, id);
+}
+
+export function editCollection(
+  ctx: Context,
+  ownerId: string,
+  id: string,
+  { coverUrl, category, ...changes }: CollectionChanges,
+): Promise<Collection> {
+  return transaction(ctx, async (ctx) => {
+    const current = await lockOwnCollection(ctx, ownerId, id);
+    requirePublicForSale(changes.mode ?? current.mode, changes.visibility ?? current.visibility);
+    if (changes.mode === 'display_only')
+      refuseIfHeld(await collections.listHeldItems(ctx.db, id), 'switch to Display Only');
+    const coverId = await claimPhotoId(ctx, ownerId, coverUrl, { alreadyHeld: [current.coverId] });
+    // Whoever had the link does not come back in when the collection is next shared by link.
+    const linkKey = changes.visibility === 'private' ? newLinkKey() : undefined;
+    await collections
+      .updateCollection(ctx.db, id, { ...changes, coverId, linkKey, chosenCategory: category })
+      .catch(explainTakenName);
+    return getCollection(ctx, { viewerId: ownerId }, id);
+  });
+}
+
+export function renewLink(ctx: Context, ownerId: string, id: string): Promise<Collection> {
+  return transaction(ctx, async (ctx) => {
+    await lockOwnCollection(ctx, ownerId, id);
+    await collections.updateCollection(ctx.db, id, { linkKey: newLinkKey() });
+    return getCollection(ctx, { viewerId: ownerId }, id);
+  });
+}
+
+export function trashCollection(ctx: Context, ownerId: string, id: string): Promise<void> {
+  return transaction(ctx, async (ctx) => {
+    await lockOwnCollection(ctx, ownerId, id);
+    refuseIfHeld(await collections.listHeldItems(ctx.db, id), 'delete this collection');
+    await collections.updateCollection(ctx.db, id, { trashedAt: ctx.clock.now() });
+  });
+}

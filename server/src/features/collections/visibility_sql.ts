@@ -1,0 +1,25 @@
+import { sql, type RawBuilder } from 'kysely';
+import { personVisible } from '#features/people/visibility_sql.ts';
+import type { Scope } from './scope.ts';
+
+/** Who may see a row of `collections`. Every read of a collection or its items uses it. */
+export function collectionVisible({ viewerId, key, listed }: Scope): RawBuilder<boolean> {
+  const hasKey = listed
+    ? sql`false`
+    : sql`collections.visibility = 'link' and (collections.link_key = ${key ?? ''} or exists (
+        select from collection_follows remembered
+        where remembered.user_id = ${viewerId} and remembered.collection_id = collections.id and remembered.link_key = collections.link_key
+      ))`;
+  const isOwner = viewerId ? sql`collections.owner_id = ${viewerId}` : sql`false`;
+  return sql`(collections.trashed_at is null and (${isOwner} or (
+    (collections.visibility = 'community' or ${hasKey}) and ${personVisible(viewerId, 'collections.ownerId')}
+  )))`;
+}
+
+/** A row of `items` that counts: neither trashed nor sold out. */
+export const itemInStock = sql<boolean>`(items.trashed_at is null and items.quantity > 0)`;
+
+/** Who may see a row of `items`, joined with its row of `collections`. Only the owner sees a sold-out one. */
+export function itemVisible(scope: Scope): RawBuilder<boolean> {
+  return sql`(items.trashed_at is null and (items.quantity > 0 or items.owner_id = ${scope.viewerId}) and ${collectionVisible(scope)})`;
+}

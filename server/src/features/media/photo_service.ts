@@ -1,0 +1,79 @@
+import { PHOTO_SIZES, type PhotoSize } from '@vitrine/domain/media';
+import { fileStore } from '#adapters/file_store.ts';
+import { DAY, MINUTE } from '#platform/clock.ts';
+import type { Context } from '#platform/context.ts';
+import { newId } from '#platform/ids.ts';
+import { defineResource } from '#platform/resources.ts';
+import { mediaFolder, mediaKey } from './file_keys.ts';
+import { damagedPhoto, readPhoto } from './photo_reading.ts';
+import { renderLargerSizes, renderThumb } from './photo_sizes.ts';
+import { insertMedia, leaseUnfinished, markFinished, type MediaRow } from './repository.ts';
+
+export const UNATTACHED_LIFETIME = 7 * DAY;
+
+/** The upload as it came. It is never served, and is deleted once the larger sizes exist. */
+const SOURCE = 'source';
+
+/** Makes the thumbnail now and leaves the larger sizes for later, so that the uploader waits less. */
+export async function storePhoto(ctx: Context, uploaderId: string, upload: Buffer): Promise<MediaRow> {
+  const { bytes, width, height } = await readPhoto(ctx, upload);
+  const { thumb, placeholder } = await renderThumb(bytes).catch(() => Promise.reject(damagedPhoto()));
+  const id = newId();
+  const scale = Math.min(1, PHOTO_SIZES.large / Math.max(width, height));
+  const files = fileStore(ctx);
+  try {
+    await Promise.all([files.put(mediaKey(id, SOURCE), bytes), files.put(mediaKey(id, 'thumb'), thumb)]);
+    return await insertMedia(ctx.db, {
+      id,
+      uploaderId,
+      kind: 'photo',
+      width: Math.max(1, Math.round(width * scale)),
+      height: Math.max(1, Math.round(height * scale)),
+      placeholder,
+      finishAt: ctx.clock.now(),
+      discardAt: ctx.clock.after(UNATTACHED_LIFETIME),
+      createdAt: ctx.clock.now(),
+    });
+  } catch (error) {
+    await files.removeFolder(mediaFolder(id));
+    throw error;
+  }
+}
+
+async function storeLargerSizes(ctx: Context, id: string): Promise<void> {
+  const files = fileStore(ctx);
+  const source = await files.read(mediaKey(id, SOURCE));
+  if (source) {
+    const sizes = Object.entries(await renderLargerSizes(source));
+    await Promise.all(sizes.map(([size, bytes]) => files.put(mediaKey(id, size), bytes)));
+    await files.remove(mediaKey(id, SOURCE));
+  }
+  if (!(await markFinished(ctx.db, id))) await files.removeFolder(mediaFolder(id));
+}
+
+const finisher = defineResource((ctx) => {
+  const running = new Map<string, Promise<void>>();
+  return (id: string): Promise<void> => {
+    const finishing = running.get(id) ?? storeLargerSizes(ctx, id).finally(() => running.delete(id));
+    running.set(id, finishing);
+    return finishing;
+  };
+});
+
+export async function finishDuePhotos(ctx: Context): Promise<number> {
+  const ids = await leaseUnfinished(ctx.db, ctx.clock.now(), ctx.clock.after(MINUTE), 4);
+  for (const id of ids) await finisher(ctx)(id);
+  return ids.length;
+}
+
+/** A stored photo as WebP. It checks no access. A size that is not made yet is made now. */
+export async function readStoredPhoto(
+  ctx: Context,
+  id: string,
+  size: PhotoSize,
+): Promise<Buffer | undefined> {
+  const stored = await fileStore(ctx).read(mediaKey(id, size));
+  if (stored) return stored;
+  await finisher(ctx)(id);
+  return fileStore(ctx).read(mediaKey(id, size));
+}

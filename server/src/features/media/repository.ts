@@ -1,0 +1,72 @@
+import { sql, type Insertable, type Selectable } from 'kysely';
+import type { Db } from '#platform/database/connection.ts';
+import type { Tables } from '#platform/database/tables.ts';
+
+export type MediaRow = Selectable<Tables['media']>;
+
+export function insertMedia(db: Db, media: Insertable<Tables['media']>): Promise<MediaRow> {
+  return db.insertInto('media').values(media).returningAll().executeTakeFirstOrThrow();
+}
+
+/** Leaves out what is due to be discarded. */
+export function findMedia(db: Db, ids: string[], now: Date): Promise<MediaRow[]> {
+  return db
+    .selectFrom('media')
+    .selectAll()
+    .where(sql<boolean>`id = any(${ids}::uuid[]) and (discard_at is null or discard_at > ${now})`)
+    .execute();
+}
+
+/** Takes the photos whose larger sizes are due, and puts their deadline off in case this server dies. */
+export async function leaseUnfinished(db: Db, now: Date, until: Date, limit: number): Promise<string[]> {
+  const due = db
+    .selectFrom('media')
+    .select('id')
+    .where('finishAt', '<=', now)
+    .orderBy('finishAt')
+    .limit(limit)
+    .forUpdate()
+    .skipLocked();
+  const rows = await db
+    .updateTable('media')
+    .set({ finishAt: until })
+    .where(sql<boolean>`id = any(array(${due}))`)
+    .returning('id')
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+/** False when the photo was discarded meanwhile. */
+export async function markFinished(db: Db, id: string): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('media')
+    .set({ finishAt: null })
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return numUpdatedRows > 0n;
+}
+
+export async function deleteDiscarded(db: Db, now: Date): Promise<string[]> {
+  const due = db
+    .selectFrom('media')
+    .select('id')
+    .where('discardAt', '<=', now)
+    .limit(100)
+    .forUpdate()
+    .skipLocked();
+  const rows = await db
+    .deleteFrom('media')
+    .where(sql<boolean>`id = any(array(${due}))`)
+    .returning('id')
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+export async function discardUnattached(db: Db, uploaderId: string): Promise<void> {
+  await db
+    .updateTable('media')
+    .set({ discardAt: new Date(0) })
+    .where('uploaderId', '=', uploaderId)
+    .where('referenceCount', '=', 0)
+    .execute();
+}

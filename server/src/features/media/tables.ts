@@ -1,0 +1,19 @@
+import type { Generated } from 'kysely';
+
+declare module '#platform/database/tables.ts' {
+  interface Tables {
+    media: {
+      id: string;
+      uploaderId: string | null;
+      kind: 'photo' | 'video';
+      width: number;
+      height: number;
+      placeholder: string;
+      finishAt: Date | null;
+      epoch: Generated<number>;
+      referenceCount: Generated<number>;
+      discardAt: Date | null;
+      createdAt: Date;
+    };
+  }
+}

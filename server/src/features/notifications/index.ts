@@ -1,0 +1,20 @@
+import { userFollowed } from '#features/people/hooks.ts';
+import type { Area } from '#platform/area.ts';
+import { on } from '#platform/hooks.ts';
+import { routes } from './routes.ts';
+import { notify } from './service.ts';
+
+export const notificationsArea: Area = {
+  routes,
+  listeners: [
+    on(userFollowed, (ctx, { follower, followeeId }) =>
+      notify(ctx, {
+        userId: followeeId,
+        kind: 'new_follower',
+        refId: follower.id,
+        actorId: follower.id,
+        text: `${follower.handle} now follows you.`,
+      }),
+    ),
+  ],
+};

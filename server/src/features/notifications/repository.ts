@@ -1,0 +1,80 @@
+import type { NotificationKind } from '@vitrine/domain/notifications';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { personVisible } from '#features/people/visibility_sql.ts';
+import type { Db } from '#platform/database/connection.ts';
+import type { Tables } from '#platform/database/tables.ts';
+import type { Slice } from '#platform/paging.ts';
+
+export type NotificationRow = Selectable<Tables['notifications']>;
+
+/** Stores nothing for a muted kind or a user who is gone. An unread twin is replaced, so that a burst is one line. */
+export async function insertUnlessMuted(
+  db: Db,
+  row: Omit<NotificationRow, 'read'>,
+): Promise<NotificationRow | undefined> {
+  const { rows } = await sql<NotificationRow>`
+    with twin as (
+      delete from notifications
+      where user_id = ${row.userId} and kind = ${row.kind} and ref_id = ${row.refId} and text = ${row.text} and not read
+    )
+    insert into notifications (id, user_id, actor_id, kind, ref_id, text, created_at)
+    select ${row.id}, id, ${row.actorId}, ${row.kind}, ${row.refId}, ${row.text}, ${row.createdAt} from users
+    where id = ${row.userId} and not exists (select from muted_notifications where user_id = users.id and kind = ${row.kind})
+    returning *`.execute(db);
+  return rows[0];
+}
+
+function notificationsOf(db: Db, userId: string): SelectQueryBuilder<Tables, 'notifications', object> {
+  return db
+    .selectFrom('notifications')
+    .where('userId', '=', userId)
+    .where(sql<boolean>`(actor_id is null or ${personVisible(userId, 'actorId')})`);
+}
+
+export function listNotifications(
+  db: Db,
+  userId: string,
+  { after, take }: Slice<string>,
+): Promise<NotificationRow[]> {
+  const newestFirst = notificationsOf(db, userId).selectAll().orderBy('id', 'desc').limit(take);
+  return (after ? newestFirst.where('id', '<', after) : newestFirst).execute();
+}
+
+export function countUnread(db: Db, userId: string): Promise<{ count: number }> {
+  return notificationsOf(db, userId)
+    .select(sql<number>`count(*)`.as('count'))
+    .where('read', '=', false)
+    .executeTakeFirstOrThrow();
+}
+
+export async function markRead(db: Db, userId: string, upToId: string): Promise<void> {
+  await db
+    .updateTable('notifications')
+    .set({ read: true })
+    .where((eb) => eb.and({ userId, read: false }))
+    .where('id', '<=', upToId)
+    .execute();
+}
+
+export async function listMutedKinds(db: Db, userId: string): Promise<NotificationKind[]> {
+  const rows = await db
+    .selectFrom('mutedNotifications')
+    .select('kind')
+    .where('userId', '=', userId)
+    .execute();
+  return rows.map((row) => row.kind);
+}
+
+export async function setMuted(db: Db, mute: Tables['mutedNotifications'], muted: boolean): Promise<void> {
+  if (muted)
+    await db
+      .insertInto('mutedNotifications')
+      .values(mute)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  else
+    await db
+      .deleteFrom('mutedNotifications')
+      .where((eb) => eb.and(mute))
+      .execute();
+}

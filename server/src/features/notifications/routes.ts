@@ -1,0 +1,17 @@
+import { notificationRoutes } from '@vitrine/domain/notifications';
+import { handle } from '#platform/http/handler.ts';
+import * as notifications from './service.ts';
+
+export const routes = [
+  handle(notificationRoutes.list, ({ ctx, viewer, query }) =>
+    notifications.listNotifications(ctx, viewer.id, query),
+  ),
+  handle(notificationRoutes.unread, ({ ctx, viewer }) => notifications.countUnread(ctx, viewer.id)),
+  handle(notificationRoutes.markRead, ({ ctx, viewer, body }) =>
+    notifications.markRead(ctx, viewer.id, body.upToId),
+  ),
+  handle(notificationRoutes.settings, ({ ctx, viewer }) => notifications.getSettings(ctx, viewer.id)),
+  handle(notificationRoutes.changeSettings, ({ ctx, viewer, body }) =>
+    notifications.changeSettings(ctx, viewer.id, body),
+  ),
+];

@@ -1,0 +1,67 @@
+import type { Page, PageQuery } from '@vitrine/domain/common';
+import {
+  NOTIFICATION_KINDS,
+  notificationCreated,
+  type Notification,
+  type NotificationSettings,
+} from '@vitrine/domain/notifications';
+import type { Context } from '#platform/context.ts';
+import { newId } from '#platform/ids.ts';
+import { pageById } from '#platform/paging.ts';
+import { emit, userRoom } from '#platform/realtime.ts';
+import * as notifications from './repository.ts';
+
+type Alert = Pick<Notification, 'userId' | 'kind' | 'refId' | 'text'> & {
+  /** The person whom the text names. The alert is hidden and purged with them. */
+  actorId?: string;
+};
+
+function notificationView(row: notifications.NotificationRow): Notification {
+  return { ...row, createdAt: row.createdAt.toISOString() };
+}
+
+/** Stored in the caller's transaction and pushed after its commit. False when the user has turned the kind off. */
+export async function notify(ctx: Context, { actorId, ...alert }: Alert): Promise<boolean> {
+  const row = await notifications.insertUnlessMuted(ctx.db, {
+    ...alert,
+    id: newId(),
+    actorId: actorId ?? null,
+    createdAt: ctx.clock.now(),
+  });
+  if (row) await emit(ctx, userRoom(row.userId), notificationCreated, notificationView(row));
+  return row !== undefined;
+}
+
+export function listNotifications(
+  ctx: Context,
+  userId: string,
+  query: PageQuery,
+): Promise<Page<Notification>> {
+  return pageById(query, (slice) => notifications.listNotifications(ctx.db, userId, slice), notificationView);
+}
+
+export function countUnread(ctx: Context, userId: string): Promise<{ count: number }> {
+  return notifications.countUnread(ctx.db, userId);
+}
+
+export function markRead(ctx: Context, userId: string, upToId: string): Promise<void> {
+  return notifications.markRead(ctx.db, userId, upToId);
+}
+
+export async function getSettings(ctx: Context, userId: string): Promise<NotificationSettings> {
+  const muted = await notifications.listMutedKinds(ctx.db, userId);
+  return Object.fromEntries(
+    NOTIFICATION_KINDS.map((kind) => [kind, !muted.includes(kind)]),
+  ) as NotificationSettings;
+}
+
+export async function changeSettings(
+  ctx: Context,
+  userId: string,
+  changes: Partial<NotificationSettings>,
+): Promise<NotificationSettings> {
+  for (const kind of NOTIFICATION_KINDS.filter((kind) => kind in changes)) {
+    await notifications.setMuted(ctx.db, { userId, kind }, !changes[kind]);
+  }
+  return getSettings(ctx, userId);
+}

@@ -1,0 +1,4 @@
+import type { Area } from '#platform/area.ts';
+import { routes } from './routes.ts';
+
+export const peopleArea: Area = { routes };

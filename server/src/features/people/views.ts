@@ -1,0 +1,9 @@
+import type { User } from '@vitrine/domain/people';
+import { publicUserView } from '#features/accounts/views.ts';
+import type { Context } from '#platform/context.ts';
+import type { PersonRow } from './repository.ts';
+
+export function personView(ctx: Context, row: PersonRow): User {
+  const { followerCount, followingCount, followedByMe } = row;
+  return { ...publicUserView(ctx, row), followerCount, followingCount, followedByMe };
+}

@@ -1,0 +1,21 @@
+import type { FastifyInstance } from 'fastify';
+import type { Context } from './context.ts';
+import type { Listener } from './hooks.ts';
+import type { RouteHandler } from './http/handler.ts';
+import type { JobWorker } from './jobs.ts';
+import type { EventHandler } from './realtime.ts';
+import type { Sweep } from './sweeper.ts';
+
+/** All that one area adds to the server. Each area's `index.ts` exports one. */
+export interface Area {
+  routes?: RouteHandler[];
+  events?: EventHandler[];
+  /** Its reactions to lower areas' hooks. */
+  listeners?: Listener[];
+  jobs?: JobWorker[];
+  sweeps?: Sweep[];
+  /** For what `routes` cannot express, such as a raw body. Runs in a Fastify scope of its own. */
+  plugin?(app: FastifyInstance, ctx: Context): void | Promise<void>;
+  /** Runs once the server listens. */
+  start?(ctx: Context): void | Promise<void>;
+}

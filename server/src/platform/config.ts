@@ -1,0 +1,97 @@
+import { homedir } from 'node:os';
+import path from 'node:path';
+import { Currency } from '@vitrine/domain/common';
+import type { ServerInfo } from '@vitrine/domain/server_info';
+import { z } from 'zod';
+import { StartupError } from './startup_error.ts';
+
+const webUrl = z.url({ protocol: /^https?$/, error: 'must be an http or https URL' });
+const port = z.coerce.number('must be a number').int().min(0).max(65535);
+
+const Settings = z.object({
+  PORT: port.default(4600),
+  DATA_DIR: z.string().optional(),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .optional(),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(16),
+  PUBLIC_URL: webUrl
+    .transform((url) => new URL(url))
+    .refine((url) => url.pathname === '/', 'must have no path')
+    .transform((url) => url.origin)
+    .optional(),
+  HOST: z.string().optional(),
+  TRUST_PROXY: z.string().default('loopback'),
+  TEST_CLOCK: z.stringbool().default(false),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
+  CURRENCY: Currency.default('USD'),
+  SMTP_URL: z
+    .string()
+    .regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://')
+    .optional(),
+  MAIL_FROM: z.string().optional(),
+  SMS_GATEWAY_URL: webUrl.optional(),
+  SMS_GATEWAY_TOKEN: z.string().optional(),
+  S3_ENDPOINT: webUrl.optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  STRIPE_SECRET_KEY: z.string().optional(),
+  STRIPE_PUBLISHABLE_KEY: z.string().optional(),
+  STRIPE_WEBHOOK_SECRET: z.string().optional(),
+  STRIPE_ACCOUNT_WEBHOOK_SECRET: z.string().optional(),
+  LIVE_UDP_PORT: port.optional(),
+  LIVE_PUBLIC_HOST: z.string().optional(),
+});
+export type Settings = z.output<typeof Settings>;
+
+export interface Config extends Settings {
+  DATA_DIR: string;
+  mode: ServerInfo['mode'];
+  sampleData: boolean;
+  /** The address that other devices on the network use, in `lan` mode. */
+  lanAddress?: string;
+}
+
+export type StartOptions = Partial<Pick<Config, 'lanAddress' | 'sampleData'>>;
+
+export function isRoot(): boolean {
+  return process.getuid?.() === 0;
+}
+
+/** PostgreSQL's unprivileged user cannot enter root's home. */
+function defaultDataDir(): string {
+  return isRoot() ? '/var/lib/vitrine' : path.join(homedir(), '.local/share/vitrine');
+}
+
+export function readConfig(environment: NodeJS.ProcessEnv, options: StartOptions = {}): Config {
+  const parsed = Settings.safeParse(
+    Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
+  );
+  if (!parsed.success) {
+    throw new StartupError(
+      parsed.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`).join('; '),
+    );
+  }
+  const settings = parsed.data;
+  if (settings.PUBLIC_URL) checkDeployment(settings, options);
+  return {
+    ...settings,
+    DATA_DIR: path.resolve(settings.DATA_DIR ?? defaultDataDir()),
+    mode: settings.PUBLIC_URL ? 'deployment' : options.lanAddress ? 'lan' : 'local',
+    sampleData: options.sampleData ?? false,
+    lanAddress: options.lanAddress,
+  };
+}
+
+function checkDeployment(settings: Settings, options: StartOptions): void {
+  if (!settings.SMTP_URL && !settings.SMS_GATEWAY_URL) {
+    throw new StartupError(
+      'With PUBLIC_URL set, sign-in codes need a sender: set SMTP_URL or SMS_GATEWAY_URL.',
+    );
+  }
+  if (settings.TEST_CLOCK) throw new StartupError('TEST_CLOCK cannot be used with PUBLIC_URL.');
+  if (options.lanAddress) throw new StartupError('--lan cannot be used with PUBLIC_URL.');
+}

@@ -1,0 +1,22 @@
+import { sql } from 'kysely';
+import type { Db } from './connection.ts';
+
+export function countUse(
+  db: Db,
+  key: string,
+  now: Date,
+  resetsAt: Date,
+): Promise<{ uses: number; resetsAt: Date }> {
+  const lapsed = sql`allowances.resets_at <= ${now}`;
+  return db
+    .insertInto('allowances')
+    .values({ key, uses: 1, resetsAt })
+    .onConflict((conflict) =>
+      conflict.column('key').doUpdateSet({
+        uses: sql`case when ${lapsed} then 1 else allowances.uses + 1 end`,
+        resetsAt: sql`case when ${lapsed} then excluded.resets_at else allowances.resets_at end`,
+      }),
+    )
+    .returning(['uses', 'resetsAt'])
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,17 @@
+import { sql } from 'kysely';
+import type { Sweep } from '../sweeper.ts';
+import type { Tables } from './tables.ts';
+
+/** A sweep that deletes a table's rows once their deadline has passed. */
+export function deleteWhenDue<Table extends keyof Tables>(
+  table: Table,
+  deadline: keyof Tables[Table] & string,
+): Sweep {
+  return async ({ db, clock }) => {
+    const { numAffectedRows } = await sql`
+      delete from ${sql.table(table)} where ctid = any(array(
+        select ctid from ${sql.table(table)} where ${sql.ref(deadline)} <= ${clock.now()} limit 1000 for update skip locked
+      ))`.execute(db);
+    return Number(numAffectedRows);
+  };
+}

@@ -1,0 +1,39 @@
+import type { Db } from './connection.ts';
+import type { Tables } from './tables.ts';
+
+type Stored = Tables['idempotencyKeys'];
+export type KeyOwner = Pick<Stored, 'authId' | 'key'>;
+
+/** Waits for a transaction that holds the same key. False when the key is taken. */
+export async function claimKey(db: Db, claim: Omit<Stored, 'reply'>): Promise<boolean> {
+  const inserted = await db
+    .insertInto('idempotencyKeys')
+    .values(claim)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('key')
+    .executeTakeFirst();
+  return inserted !== undefined;
+}
+
+export function findKey(db: Db, owner: KeyOwner): Promise<Stored | undefined> {
+  return db
+    .selectFrom('idempotencyKeys')
+    .selectAll()
+    .where((eb) => eb.and(owner))
+    .executeTakeFirst();
+}
+
+export async function storeReply(db: Db, owner: KeyOwner, reply: string, expiresAt: Date): Promise<void> {
+  await db
+    .updateTable('idempotencyKeys')
+    .set({ reply, expiresAt })
+    .where((eb) => eb.and(owner))
+    .execute();
+}
+
+export async function releaseKey(db: Db, owner: KeyOwner): Promise<void> {
+  await db
+    .deleteFrom('idempotencyKeys')
+    .where((eb) => eb.and(owner))
+    .execute();
+}

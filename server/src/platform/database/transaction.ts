@@ -1,0 +1,38 @@
+import type { Context } from '../context.ts';
+import { isDeadlock } from './connection.ts';
+
+const MAX_ATTEMPTS = 5;
+
+/**
+ * Runs `work` in one transaction, or in the caller's if there is one. It is run again after a deadlock,
+ * so anything outside the database belongs in `afterCommit`.
+ */
+export async function transaction<Result>(
+  ctx: Context,
+  work: (ctx: Context) => Promise<Result>,
+): Promise<Result> {
+  if (ctx.pending) return work(ctx);
+  for (let attempt = 1; ; attempt++) {
+    const pending: Context['pending'] = { outside: ctx, effects: [] };
+    try {
+      const result = await ctx.db.transaction().execute((db) => work({ ...ctx, db, pending }));
+      for (const effect of pending.effects) await afterCommit(ctx, effect);
+      return result;
+    } catch (error) {
+      if (!isDeadlock(error) || attempt === MAX_ATTEMPTS) throw error;
+    }
+  }
+}
+
+/** Runs at once outside a transaction. A failure is only logged: what must happen is a job. */
+export async function afterCommit(ctx: Context, effect: (ctx: Context) => unknown): Promise<void> {
+  if (ctx.pending) {
+    ctx.pending.effects.push(effect);
+    return;
+  }
+  try {
+    await effect(ctx);
+  } catch (err) {
+    ctx.log.error({ err }, 'effect after commit failed');
+  }
+}

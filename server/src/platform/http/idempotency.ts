@@ -1,0 +1,60 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { DAY, SECOND } from '../clock.ts';
+import type { Context } from '../context.ts';
+import {
+  claimKey,
+  findKey,
+  releaseKey,
+  storeReply,
+  type KeyOwner,
+} from '../database/idempotency_repository.ts';
+import { transaction } from '../database/transaction.ts';
+import { conflict, invalid } from '../errors.ts';
+
+/** Long enough for a phone that was put away with work queued. */
+const KEPT_FOR = 90 * DAY;
+/** After this, a slow write's server is taken for dead and the key is free again. */
+const LEASE = 30 * SECOND;
+
+interface KeyedWrite {
+  owner: KeyOwner;
+  fingerprint: string;
+  /** Does the write, and resolves to its reply. */
+  run(ctx: Context): Promise<string>;
+}
+
+async function attempt(ctx: Context, write: KeyedWrite): Promise<string | null> {
+  const { owner, fingerprint } = write;
+  if (!(await claimKey(ctx.db, { ...owner, fingerprint, expiresAt: ctx.clock.after(LEASE) }))) {
+    const first = await findKey(ctx.db, owner);
+    if (first && first.fingerprint !== fingerprint) {
+      throw invalid(
+        'idempotency_key_reused',
+        'This Idempotency-Key was already used for a different request.',
+      );
+    }
+    return first?.reply ?? null;
+  }
+  try {
+    const reply = await write.run(ctx);
+    await storeReply(ctx.db, owner, reply, ctx.clock.after(KEPT_FOR));
+    return reply;
+  } catch (error) {
+    if (!ctx.pending) await releaseKey(ctx.db, owner);
+    throw error;
+  }
+}
+
+/**
+ * The key, the write and its reply commit together, so no crash can part them. A slow write cannot
+ * hold a transaction, and holds a lease instead. A refusal is not stored: it changed nothing.
+ */
+export async function writeOnce(ctx: Context, write: KeyedWrite, slow: boolean): Promise<string> {
+  const deadline = ctx.clock.after(LEASE + 5 * SECOND);
+  do {
+    const reply = await (slow ? attempt(ctx, write) : transaction(ctx, (ctx) => attempt(ctx, write)));
+    if (reply !== null) return reply;
+    await sleep(100);
+  } while (ctx.clock.now() < deadline);
+  throw conflict('in_progress', 'The first request with this Idempotency-Key is still running.');
+}

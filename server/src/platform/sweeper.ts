@@ -1,0 +1,54 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND } from './clock.ts';
+import type { Context } from './context.ts';
+
+/**
+ * Handles a batch of rows whose deadline has passed, claiming them with `FOR UPDATE SKIP LOCKED`.
+ * Resolves to how many it handled, and is called again until that is 0.
+ */
+export type Sweep = (ctx: Context) => Promise<number>;
+
+export interface Sweeper {
+  /** Resolves once nothing is due, including what one sweep makes due for another. */
+  runDue(): Promise<void>;
+  start(): void;
+  stop(): Promise<void>;
+}
+
+export function createSweeper(ctx: Context, sweeps: Sweep[]): Sweeper {
+  const stopping = new AbortController();
+  // Each sweep has its own lane, so a slow one never delays the closing of an auction.
+  const lanes = sweeps.map((sweep) => ({ sweep, last: Promise.resolve(0) }));
+  let loops: Promise<void>[] = [];
+
+  function run(lane: (typeof lanes)[number]): Promise<number> {
+    lane.last = lane.last
+      .then(() => lane.sweep(ctx))
+      .catch((err: unknown) => {
+        ctx.log.error({ err, sweep: lane.sweep.name }, 'sweep failed');
+        return 0;
+      });
+    return lane.last;
+  }
+
+  return {
+    async runDue() {
+      for (let handled = 1; handled > 0;) {
+        handled = 0;
+        for (const lane of lanes) handled += await run(lane);
+      }
+    },
+    start() {
+      loops = lanes.map(async (lane) => {
+        while (!stopping.signal.aborted) {
+          if ((await run(lane)) === 0)
+            await sleep(SECOND, null, { signal: stopping.signal }).catch(() => null);
+        }
+      });
+    },
+    async stop() {
+      stopping.abort();
+      await Promise.all(loops);
+    },
+  };
+}
