@@ -1,0 +1,40 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" content="#fefdf0" />
+    <title>Vitrine</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        background: #fefdf0;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid #1d5fa8;
+        outline-offset: 2px;
+      }
+      /* A covered screen keeps its size. At size zero, a list would mount every row and lose its place. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Vitrine needs JavaScript. Shared collection links work without it.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

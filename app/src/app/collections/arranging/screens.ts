@@ -1,0 +1,12 @@
+import type { AppArea } from '@/app/navigation/screen_entry';
+
+declare module '@/types/screen_params' {
+  interface ScreenParams {
+    CollectionEditor: { id?: string };
+    Item: { id: string; key?: string; as?: 'visitor' };
+    Stats: { id: string };
+    Trash: undefined;
+  }
+}
+
+export const arrangingArea: AppArea = { screens: [] };

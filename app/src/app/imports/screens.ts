@@ -1,0 +1,12 @@
+import type { AppArea } from '@/app/navigation/screen_entry';
+
+declare module '@/types/screen_params' {
+  interface ScreenParams {
+    Import: { id?: string; collectionId?: string };
+    /** Without `collectionId`, everything. */
+    Export: { collectionId?: string };
+    NeedsPhoto: { collectionId: string };
+  }
+}
+
+export const importsArea: AppArea = { screens: [] };

@@ -1,0 +1,10 @@
+import type { AppArea } from '@/app/navigation/screen_entry';
+
+declare module '@/types/screen_params' {
+  interface ScreenParams {
+    Listing: { id: string };
+    ListingEditor: { id?: string; itemId?: string };
+  }
+}
+
+export const listingsArea: AppArea = { screens: [] };

@@ -1,0 +1,9 @@
+import type { AppArea } from '@/app/navigation/screen_entry';
+
+declare module '@/types/screen_params' {
+  interface ScreenParams {
+    Payouts: undefined;
+  }
+}
+
+export const payoutsArea: AppArea = { screens: [] };

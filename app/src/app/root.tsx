@@ -1,0 +1,57 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Glyph } from '@/components/ui/icon';
+import { InputRoot } from '@/components/ui/keyboard';
+import { QuestionDialog } from '@/components/ui/question_dialog';
+import { Toasts } from '@/components/ui/toasts';
+import { restoreSession, useSession } from '@/hooks/accounts/use_session';
+import { createQueryClient } from '@/services/query_cache';
+import { fontFiles } from '@/theme/font_files';
+import { colors, fonts } from '@/theme/theme';
+import { Gate } from './navigation/gate';
+
+const FONT_SOURCES = {
+  ...Glyph.font,
+  [fonts.regular]: fontFiles.regular,
+  [fonts.italic]: fontFiles.italic,
+  [fonts.semibold]: fontFiles.semibold,
+  [fonts.bold]: fontFiles.bold,
+};
+
+const paperTheme = {
+  ...MD3LightTheme,
+  roundness: 0,
+  colors: { ...MD3LightTheme.colors, primary: colors.ink, background: colors.paper },
+};
+
+function AccountCache({ userId, children }: { userId: string | undefined; children: ReactNode }): ReactNode {
+  const [client] = useState(() => createQueryClient(userId));
+  useEffect(() => () => client.clear(), [client]);
+  return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
+}
+
+export function Root(): ReactNode {
+  const [fontsLoaded, fontsFailed] = useFonts(FONT_SOURCES);
+  const restoring = useSession((session) => session.status === 'restoring');
+  const userId = useSession((session) => session.user?.id);
+  useEffect(() => void restoreSession(), []);
+  if (restoring || !(fontsLoaded || fontsFailed)) return null;
+  return (
+    <SafeAreaProvider>
+      <InputRoot>
+        <AccountCache key={userId} userId={userId}>
+          <PaperProvider theme={paperTheme}>
+            <StatusBar style="dark" />
+            <Gate />
+            <QuestionDialog />
+          </PaperProvider>
+        </AccountCache>
+        <Toasts />
+      </InputRoot>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,37 @@
+import type { Collection } from '@vitrine/domain/collections';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Photo } from '@/components/ui/photo';
+import { colors } from '@/theme/theme';
+import { ItemPicture } from './item_picture';
+
+/** Fills its parent with the cover, or else a mosaic of the first items. */
+export function CollectionCover({
+  collection,
+}: {
+  collection: Pick<Collection, 'category' | 'coverUrl' | 'mosaicUrls'>;
+}): ReactNode {
+  const { category, coverUrl, mosaicUrls } = collection;
+  if (coverUrl || mosaicUrls.length < 2)
+    return <ItemPicture item={{ category, photoUrls: coverUrl ? [coverUrl] : mosaicUrls }} />;
+  return (
+    <View style={styles.mosaic}>
+      {mosaicUrls.map((url, index) => (
+        <Photo key={index} url={url} style={styles.quarter} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mosaic: {
+    width: '100%',
+    height: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    alignContent: 'center',
+    backgroundColor: colors.mount,
+  },
+  quarter: { width: '50%', height: '50%' },
+});

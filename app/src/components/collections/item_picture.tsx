@@ -1,0 +1,34 @@
+import type { Category } from '@vitrine/domain/categories';
+import type { PhotoSize } from '@vitrine/domain/media';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { Photo } from '@/components/ui/photo';
+import { KIND_ICONS } from '@/const/kind_icons';
+import { colors, kindColors } from '@/theme/theme';
+
+interface Props {
+  item: { category: Category; photoUrls: readonly string[]; placeholders?: readonly string[] };
+  size?: PhotoSize;
+  /** A fixed square. Without it, the picture fills its parent. */
+  edge?: number;
+}
+
+/** An item's first photo, whole, or else its kind's icon. */
+export function ItemPicture({ item, size, edge }: Props): ReactNode {
+  const [url] = item.photoUrls;
+  const frame = edge ? { width: edge, height: edge } : styles.fill;
+  if (url)
+    return <Photo url={url} size={size} placeholder={item.placeholders?.[0]} style={[frame, styles.mount]} />;
+  return (
+    <View style={[frame, styles.centre, { backgroundColor: kindColors[item.category].edge }]}>
+      <Icon name={KIND_ICONS[item.category]} size={Math.min(48, (edge ?? 96) / 2)} color="field" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { width: '100%', height: '100%' },
+  mount: { backgroundColor: colors.mount },
+  centre: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,80 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/layout';
+import { Tappable } from '@/components/ui/tappable';
+import { Text } from '@/components/ui/text';
+import { useNavigate } from '@/hooks/use_navigate';
+import { BORDER, colors, narrow, space } from '@/theme/theme';
+import type { IconName } from '@/types/icon_name';
+import type { TabParams } from '@/types/screen_params';
+import { CreateMenu } from './create_menu';
+
+type TabName = keyof TabParams;
+
+const TAB_ICONS: Record<TabName, IconName> = {
+  Home: 'home',
+  Discover: 'compass',
+  Marketplace: 'gavel',
+  Profile: 'treasure-chest',
+};
+
+/** Also stands under a screen that is pushed over the tabs, such as a collection. */
+export function TabBar({ active }: { active?: string }): ReactNode {
+  const navigation = useNavigate();
+  const [creating, setCreating] = useState(false);
+  const { bottom } = useSafeAreaInsets();
+
+  const tab = (name: TabName): ReactNode => (
+    <Tappable
+      role="link"
+      label={name}
+      aria-current={name === active ? 'page' : undefined}
+      onPress={() => navigation.navigate('Tabs', { screen: name }, { pop: true })}
+      style={styles.tab}
+    >
+      <Icon name={TAB_ICONS[name]} size={26} color={name === active ? 'trim' : 'ink'} />
+      <Text
+        size="caption"
+        weight={name === active ? 'bold' : 'regular'}
+        color={name === active ? 'goldOnPaper' : 'ink'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {name}
+      </Text>
+    </Tappable>
+  );
+
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
+      <Row gap="none" style={narrow}>
+        {tab('Home')}
+        {tab('Discover')}
+        <Tappable label="Create" onPress={() => setCreating(true)} style={styles.create}>
+          <Icon name="plus" size={28} color="goldOnInk" />
+        </Tappable>
+        {tab('Marketplace')}
+        {tab('Profile')}
+      </Row>
+      <CreateMenu open={creating} onClose={() => setCreating(false)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: BORDER, borderColor: colors.ink, backgroundColor: colors.paper },
+  tab: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center' },
+  create: {
+    width: 48,
+    height: 48,
+    marginHorizontal: '2%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: space.md,
+    borderWidth: BORDER,
+    borderColor: colors.trim,
+    backgroundColor: colors.ink,
+  },
+});

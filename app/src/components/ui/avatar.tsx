@@ -1,0 +1,39 @@
+import type { UserSummary } from '@vitrine/domain/accounts';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '@/theme/theme';
+import { Photo } from './photo';
+import { Text } from './text';
+
+export function Avatar({
+  user,
+  size = 40,
+}: {
+  user: Pick<UserSummary, 'handle' | 'avatarUrl'>;
+  size?: number;
+}): ReactNode {
+  return (
+    <View aria-hidden style={[styles.circle, { width: size, height: size, borderRadius: size / 2 }]}>
+      {user.avatarUrl ? (
+        <Photo url={user.avatarUrl} fit="cover" style={StyleSheet.absoluteFill} />
+      ) : (
+        <Text
+          weight="bold"
+          size={size >= 64 ? 'display' : size >= 44 ? 'title' : 'small'}
+          allowFontScaling={false}
+        >
+          {user.handle.charAt(0).toUpperCase()}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.trim,
+  },
+});

@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { BORDER, colors, space, TOUCH_TARGET } from '@/theme/theme';
+import type { IconName } from '@/types/icon_name';
+import { Field, type FieldProps } from './field';
+import { Icon } from './icon';
+import { Row } from './layout';
+import { Tappable } from './tappable';
+import { Text } from './text';
+
+interface ChipProps {
+  label: string;
+  onPress(): void;
+  selected?: boolean;
+  role?: 'button' | 'radio' | 'checkbox';
+  icon?: IconName;
+  /** Its colour when not selected, such as a kind's. */
+  fill?: string;
+}
+
+/** The pill is small, but the target around it is a thumb's height. */
+export function Chip({
+  label,
+  onPress,
+  selected = false,
+  role = 'button',
+  icon,
+  fill = colors.paper,
+}: ChipProps): ReactNode {
+  const color = selected ? 'goldOnInk' : 'ink';
+  return (
+    <Tappable
+      label={label}
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <Row gap="xs" style={[styles.pill, { backgroundColor: selected ? colors.ink : fill }]}>
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <Text size="small" weight="semibold" color={color} numberOfLines={1}>
+          {label}
+        </Text>
+      </Row>
+    </Tappable>
+  );
+}
+
+export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Row wrap style={styles.row}>
+      {children}
+    </Row>
+  );
+}
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+  hint?: string;
+}
+
+export function choicesOf<Value extends string>(labels: Record<Value, string>): Choice<Value>[] {
+  return (Object.entries(labels) as [Value, string][]).map(([value, label]) => ({ value, label }));
+}
+
+export interface ChoiceProps<Value> extends FieldProps {
+  choices: readonly Choice<Value>[];
+  value: Value | null | undefined;
+  onChange(value: Value): void;
+}
+
+export function ChipChoice<Value>({ choices, value, onChange, ...field }: ChoiceProps<Value>): ReactNode {
+  return (
+    <Field {...field}>
+      <Row wrap role="radiogroup" aria-label={field.label} style={styles.row}>
+        {choices.map((choice) => (
+          <Chip
+            key={choice.label}
+            role="radio"
+            label={choice.label}
+            icon={choice.icon}
+            selected={choice.value === value}
+            onPress={() => onChange(choice.value)}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { rowGap: 0, columnGap: space.sm },
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
+  pill: {
+    justifyContent: 'center',
+    borderWidth: BORDER,
+    borderColor: colors.ink,
+    borderRadius: 999,
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+  },
+});

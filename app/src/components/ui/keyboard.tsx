@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView, KeyboardProvider } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+export function InputRoot({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>{children}</KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+/** Shrinks as the keyboard rises, so that a footer or composer at its end stays in view. */
+export function AboveKeyboard({ children }: { children: ReactNode }): ReactNode {
+  // The keyboard covers the home bar, so the footer's room for it is given back.
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+/** A browser resizes the page for its keyboard. */
+function Plain({ children }: { children: ReactNode }): ReactNode {
+  return children;
+}
+
+export { Plain as AboveKeyboard, Plain as InputRoot };

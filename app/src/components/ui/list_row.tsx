@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, space } from '@/theme/theme';
+import type { IconName } from '@/types/icon_name';
+import { Icon } from './icon';
+import { Column } from './layout';
+import { Tappable, type TappableProps } from './tappable';
+import { Text } from './text';
+
+interface Props extends Omit<TappableProps, 'children'> {
+  label: string;
+  hint?: string;
+  icon?: IconName;
+  /** In place of the icon. */
+  leading?: ReactNode;
+  /** Not a control: the whole row is one. */
+  trailing?: ReactNode;
+  danger?: boolean;
+}
+
+export function ListRow({ label, hint, icon, leading, trailing, danger, style, ...rest }: Props): ReactNode {
+  const color = danger ? 'danger' : 'ink';
+  return (
+    <Tappable label={null} style={[styles.row, style]} {...rest}>
+      {leading ?? (icon && <Icon name={icon} color={color} />)}
+      <Column gap="none" grow>
+        <Text weight="semibold" color={color}>
+          {label}
+        </Text>
+        {hint ? (
+          <Text size="small" color="muted">
+            {hint}
+          </Text>
+        ) : null}
+      </Column>
+      {trailing}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
+});

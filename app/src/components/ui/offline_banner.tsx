@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useOnline } from '@/hooks/use_online';
+import { colors, space } from '@/theme/theme';
+import { Icon } from './icon';
+import { Row } from './layout';
+import { Text } from './text';
+
+export function OfflineBanner(): ReactNode {
+  if (useOnline()) return null;
+  return (
+    <Row role="status" style={styles.banner}>
+      <Icon name="cloud-off-outline" size={16} color="goldOnInk" />
+      <Text size="small" weight="bold" color="goldOnInk">
+        Offline
+      </Text>
+      <Text size="small" color="paper">
+        Showing what is saved here
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { justifyContent: 'center', padding: space.xs, backgroundColor: colors.ink },
+});

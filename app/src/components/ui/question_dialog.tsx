@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePendingQuestion } from '@/hooks/use_confirm';
+import { colors, raised, space } from '@/theme/theme';
+import { Button } from './button';
+import { Layer } from './layer';
+import { Column, Row } from './layout';
+import { Text } from './text';
+
+/** Shows what `confirm` asks. */
+export function QuestionDialog(): ReactNode {
+  const question = usePendingQuestion();
+  if (!question) return null;
+  const { title, message, action, cancel = 'Cancel', danger, answer } = question;
+  return (
+    <Layer label={title} onClose={() => answer(false)}>
+      <View style={styles.scrim}>
+        <Column padded style={styles.dialog}>
+          <Text role="heading" size="title" weight="bold">
+            {title}
+          </Text>
+          <Text>{message}</Text>
+          <Row wrap gap="md" style={styles.buttons}>
+            <Button variant="secondary" label={cancel} onPress={() => answer(false)} />
+            <Button variant={danger ? 'danger' : 'primary'} label={action} onPress={() => answer(true)} />
+          </Row>
+        </Column>
+      </View>
+    </Layer>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.lg,
+    backgroundColor: colors.scrim,
+  },
+  dialog: { ...raised(colors.ink), width: '100%', maxWidth: 400, backgroundColor: colors.paper },
+  buttons: { justifyContent: 'flex-end', marginTop: space.xs },
+});

@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useNavigate } from '@/hooks/use_navigate';
+import { BORDER, colors, narrow, space } from '@/theme/theme';
+import { IconButton } from './icon_button';
+import { AboveKeyboard } from './keyboard';
+import { Column, Row } from './layout';
+import { OfflineBanner } from './offline_banner';
+import { Text } from './text';
+
+interface FrameProps {
+  header?: ReactNode;
+  /** An editor's one action, kept above the keyboard. */
+  footer?: ReactNode;
+  /** In place of a footer: something that makes its own room for the home bar, such as the tab bar. */
+  bottom?: ReactNode;
+  children: ReactNode;
+}
+
+/** A page's skeleton: header, Offline banner, content and footer, clear of the system's bars. */
+export function Frame({ header, footer, bottom, children }: FrameProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.page, { paddingTop: insets.top }]}>
+      <AboveKeyboard>
+        {header && (
+          <Row gap="none" style={styles.header}>
+            {header}
+          </Row>
+        )}
+        <OfflineBanner />
+        <View
+          role="main"
+          style={[styles.content, !footer && bottom === undefined && { paddingBottom: insets.bottom }]}
+        >
+          {children}
+        </View>
+        {footer && (
+          <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>
+            <Row gap="md" style={narrow}>
+              {footer}
+            </Row>
+          </View>
+        )}
+        {bottom}
+      </AboveKeyboard>
+    </View>
+  );
+}
+
+interface ScreenProps extends Omit<FrameProps, 'header'> {
+  title: string;
+  /** Editors close with a cross; other screens go back with an arrow. */
+  editor?: boolean;
+  actions?: ReactNode;
+  onBack?(): void;
+}
+
+export function Screen({ title, editor, actions, onBack, ...frame }: ScreenProps): ReactNode {
+  const navigation = useNavigate();
+  const leave = (): void => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs'));
+  const header = (
+    <>
+      <IconButton
+        icon={editor ? 'close' : 'arrow-left'}
+        label={editor ? 'Close' : 'Back'}
+        onPress={onBack ?? leave}
+      />
+      <Text role="heading" size="title" weight="bold" numberOfLines={1} style={styles.title}>
+        {title}
+      </Text>
+      {actions}
+    </>
+  );
+  return <Frame header={header} {...frame} />;
+}
+
+/** A scrolling column with the page's margins, narrow in a wide window. */
+export function Scroll({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scroll}>
+      <Column padded gap="lg" style={[narrow, styles.scroll]}>
+        {children}
+      </Column>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.paper },
+  header: { minHeight: 54, paddingHorizontal: space.xs, borderBottomWidth: BORDER, borderColor: colors.ink },
+  title: { flex: 1, marginLeft: space.xs },
+  content: { flex: 1 },
+  scroll: { flexGrow: 1 },
+  footer: {
+    paddingTop: space.md,
+    paddingHorizontal: space.lg,
+    borderWidth: BORDER,
+    borderBottomWidth: 0,
+    borderColor: colors.ink,
+    borderTopLeftRadius: space.md,
+    borderTopRightRadius: space.md,
+  },
+});

@@ -1,0 +1,74 @@
+import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import type { ComponentType, ReactNode } from 'react';
+import { Platform, Pressable, StyleSheet, TextInput, useWindowDimensions } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BORDER, CARD_RADIUS, colors, NARROW_WIDTH, space } from '@/theme/theme';
+import { IconButton } from './icon_button';
+import { Column, Row } from './layout';
+import type { SheetProps } from './sheet';
+import { Text } from './text';
+import { InputKind, type InputProps } from './text_field';
+
+const isWeb = Platform.OS === 'web';
+// The sheet's own input throws on blur in a browser.
+const SheetInput = (isWeb ? TextInput : BottomSheetTextInput) as ComponentType<InputProps>;
+
+export default function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  return (
+    <GestureHandlerRootView style={styles.scrim}>
+      <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <BottomSheet
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        enablePanDownToClose
+        enableContentPanningGesture={!isWeb}
+        keyboardBlurBehavior="restore"
+        topInset={insets.top + space.xxl}
+        animationConfigs={{ duration: 180 }}
+        onClose={onClose}
+        backgroundComponent={null}
+        handleComponent={Grip}
+        style={[styles.panel, { marginHorizontal: Math.max(0, (width - NARROW_WIDTH) / 2) }]}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <Column style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
+            <Row spread>
+              <Text role="heading" size="title" weight="bold" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label="Close" onPress={onClose} style={styles.close} />
+            </Row>
+            <InputKind value={SheetInput}>{children}</InputKind>
+          </Column>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </GestureHandlerRootView>
+  );
+}
+
+function Grip(): ReactNode {
+  return (
+    <Column style={styles.gripArea}>
+      <Column style={styles.grip} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  panel: {
+    backgroundColor: colors.paper,
+    borderTopLeftRadius: CARD_RADIUS,
+    borderTopRightRadius: CARD_RADIUS,
+    boxShadow: `0 0 0 ${BORDER}px ${colors.ink}`,
+  },
+  gripArea: { alignItems: 'center', paddingTop: space.md, paddingBottom: space.xs },
+  grip: { width: 44, height: 4, backgroundColor: colors.ink },
+  content: { paddingHorizontal: space.lg },
+  title: { flex: 1 },
+  close: { marginRight: -space.sm },
+});

@@ -1,0 +1,59 @@
+import {
+  createContext,
+  createElement,
+  use,
+  type ComponentRef,
+  type ComponentType,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { fontFamily } from '@/theme/font_family';
+import { colors, fonts, space, textSizes } from '@/theme/theme';
+import { Field, fieldStyles, type FieldProps } from './field';
+
+export type InputProps = TextInputProps & { ref?: Ref<ComponentRef<typeof TextInput>> };
+
+/** A sheet on a phone needs its own kind of input, to rise with the keyboard. */
+export const InputKind = createContext<ComponentType<InputProps>>(TextInput);
+
+/** The bare input, in our typeface. */
+export function Input({ style, ...rest }: InputProps): ReactNode {
+  return createElement(use(InputKind), {
+    placeholderTextColor: colors.muted,
+    style: [styles.input, style],
+    ...rest,
+  });
+}
+
+export type TextFieldProps = FieldProps & Omit<InputProps, 'style'>;
+
+export function TextField({
+  label,
+  hint,
+  error,
+  locked,
+  labelHidden,
+  style,
+  ...input
+}: TextFieldProps): ReactNode {
+  return (
+    <Field {...{ label, hint, error, locked, labelHidden, style }}>
+      <Input
+        aria-label={label}
+        style={[fieldStyles.box, input.multiline && styles.multiline, error ? fieldStyles.invalid : null]}
+        {...input}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    fontFamily: fontFamily(fonts.regular),
+    fontSize: textSizes.body.fontSize,
+    color: colors.ink,
+    minWidth: 0,
+  },
+  multiline: { minHeight: 88, paddingVertical: space.sm, textAlignVertical: 'top' },
+});

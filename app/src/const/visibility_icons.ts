@@ -1,0 +1,8 @@
+import type { Visibility } from '@vitrine/domain/collections';
+import type { IconName } from '@/types/icon_name';
+
+export const VISIBILITY_ICONS: Record<Visibility, IconName> = {
+  community: 'earth',
+  link: 'link-variant',
+  private: 'lock',
+};

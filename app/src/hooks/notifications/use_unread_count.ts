@@ -1,0 +1,6 @@
+import { notificationRoutes } from '@vitrine/domain/notifications';
+import { useApiQuery } from '@/hooks/use_api';
+
+export function useUnreadCount(): number {
+  return useApiQuery(notificationRoutes.unread, {}).data?.count ?? 0;
+}

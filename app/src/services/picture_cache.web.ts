@@ -1,0 +1,4 @@
+/** The service worker fills this cache. Pages served over plain HTTP have none. */
+export async function clearPictureCache(): Promise<void> {
+  if ('caches' in globalThis) await caches.delete('pictures');
+}

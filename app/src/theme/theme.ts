@@ -1,0 +1,44 @@
+import { KIND_COLORS, PALETTE } from '@vitrine/domain/palette';
+
+export const colors = {
+  ...PALETTE,
+  scrim: 'rgba(25, 40, 63, 0.55)',
+  black: '#000000',
+  clear: 'transparent',
+  heartOnInk: '#ef6f67',
+  blueOnPaper: '#1d5fa8',
+  blueOnInk: '#6db6ff',
+} as const;
+export type ColorName = keyof typeof colors;
+
+export const kindColors = KIND_COLORS;
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const fonts = {
+  regular: 'VendSans-Regular',
+  italic: 'VendSans-Italic',
+  semibold: 'VendSans-SemiBold',
+  bold: 'VendSans-Bold',
+} as const;
+
+export const textSizes = {
+  caption: { fontSize: 12, lineHeight: 16 },
+  small: { fontSize: 14, lineHeight: 20 },
+  body: { fontSize: 16, lineHeight: 22 },
+  title: { fontSize: 20, lineHeight: 26 },
+  display: { fontSize: 24, lineHeight: 30 },
+} as const;
+
+export const BORDER = 2;
+export const CARD_RADIUS = 20;
+export const TOUCH_TARGET = 44;
+/** Forms and reading columns stay this narrow in a wide window. */
+export const NARROW_WIDTH = 560;
+
+/** A control's square frame with its hard shadow. */
+export function raised(color: string): { borderWidth: number; borderColor: string; boxShadow: string } {
+  return { borderWidth: BORDER, borderColor: color, boxShadow: `${BORDER}px ${BORDER}px 0 ${color}` };
+}
+
+export const narrow = { width: '100%', maxWidth: NARROW_WIDTH, alignSelf: 'center' } as const;

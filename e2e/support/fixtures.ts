@@ -1,0 +1,72 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+import { startServerProcess } from '../../scripts/server_process.ts';
+import { ApiClient, Collector, ok } from '../../server/src/local/api_client.ts';
+import { drawArtwork } from '../../server/src/local/artwork.ts';
+
+export { drawArtwork, expect, ok };
+
+export const test = base.extend({
+  /** The real server, shared by the tests of one worker. */
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, use) => {
+      const running = await startServerProcess({ TEST_CLOCK: '1' });
+      const nobody = new ApiClient(running.url);
+      await use({
+        ...running,
+        nobody,
+        signUp: (name = 'collector', profile = {}) =>
+          Collector.signUp(running.url, `${name}_${crypto.randomUUID().slice(0, 4)}`, profile),
+        advance: (advanceSeconds) => ok(nobody.post('/local/clock', { advanceSeconds })),
+      });
+      await running.stop();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  baseURL: ({ server }, use) => use(server.url),
+
+  /** `await open(collector, 'items/<id>')` gives that person's own browser, at that screen. With null, nobody is signed in. */
+  open: async ({ browser }, use) => {
+    const contexts = [];
+    const crashes = [];
+    await use(async (collector, screenPath = '', options = {}) => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => crashes.push(error.stack));
+      if (collector) {
+        await page.goto('/health');
+        await page.evaluate((token) => localStorage.setItem('session_token', token), collector.token);
+      }
+      await page.goto(`/app/${screenPath}`);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(crashes, 'uncaught errors in the page').toEqual([]);
+  },
+});
+
+/** By its label or, for a row or a tile, by its title. */
+export function button(page, name, role = 'button') {
+  const titled = page.getByRole(role).filter({ has: page.getByText(name, { exact: true }) });
+  return page.getByRole(role, { name, exact: true }).or(titled);
+}
+
+export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+/** Text on the screen in front. Covered screens stay in the page, hidden. */
+export const shown = (page, text) => page.getByText(text).filter({ visible: true });
+
+/** Presses what opens the file picker, and picks these buffers. */
+export async function pickFiles(page, opener, buffers, { name = 'photo.jpg', mimeType = 'image/jpeg' } = {}) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), opener.click()]);
+  await chooser.setFiles(buffers.map((buffer) => ({ name, mimeType, buffer })));
+}
+
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+}

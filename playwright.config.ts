@@ -1,0 +1,17 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions, PHONE_VIEWPORT } from './scripts/chromium.ts';
+
+export default defineConfig({
+  testDir: 'e2e',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: true,
+  workers: 2,
+  reporter: 'list',
+  use: {
+    viewport: PHONE_VIEWPORT,
+    actionTimeout: 30_000,
+    launchOptions: chromiumOptions(),
+    screenshot: 'only-on-failure',
+  },
+});
