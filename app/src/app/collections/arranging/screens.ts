@@ -1,4 +1,4 @@
-import type { AppArea } from '@/app/navigation/screen_entry';
+import { screen, type AppArea } from '@/app/navigation/screen_entry';
 
 declare module '@/types/screen_params' {
   interface ScreenParams {
@@ -9,4 +9,9 @@ declare module '@/types/screen_params' {
   }
 }
 
-export const arrangingArea: AppArea = { screens: [] };
+export const arrangingArea: AppArea = {
+  screens: [
+    screen('CollectionEditor', 'collection-editor', () => import('./collection_editor_screen')),
+    screen('Item', 'items/:id', () => import('./item_screen')),
+  ],
+};
