@@ -1,0 +1,53 @@
+import { existsSync } from 'node:fs';
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { reportCutting } from './scans/cutting_report.ts';
+import { readLabels } from './scans/labels.ts';
+import { reportMatching } from './scans/matching_report.ts';
+
+const USAGE = `Usage: npm run scan-report -- <folder> [options]
+
+<folder> holds photos/ with its expected.json, and optionally cards/; or it is photos/ itself.
+
+  --only cutting|matching  Run one half
+  --draw <folder>          Save each photo with its labels in red and its cuts in green
+  --same a.jpg,b.jpg       Photos that show the same pieces in the same order; may be repeated
+  --owned <n>              How many photos the collector owns (10000)
+  --asks <n>               The most questions of each kind (150)
+  --cache <file>           Keep the generated cards' layouts between runs`;
+
+const { values, positionals } = parseArgs({
+  allowPositionals: true,
+  options: {
+    only: { type: 'string' },
+    draw: { type: 'string' },
+    same: { type: 'string', multiple: true, default: [] },
+    owned: { type: 'string', default: '10000' },
+    asks: { type: 'string', default: '150' },
+    cache: { type: 'string' },
+  },
+});
+
+const [folder = ''] = positionals;
+const photos = [path.join(folder, 'photos'), folder].find((place) =>
+  existsSync(path.join(place, 'expected.json')),
+);
+if (!folder || !photos) {
+  console.error(USAGE);
+  process.exit(1);
+}
+
+if (values.only !== 'matching') {
+  if (values.draw) await mkdir(values.draw, { recursive: true });
+  await reportCutting(photos, await readLabels(photos), values.draw);
+}
+if (values.only !== 'cutting') {
+  await reportMatching({
+    cardsFolder: [path.join(photos, '..', 'cards')].find(existsSync),
+    repeats: values.same.map((group) => group.split(',').map((file) => path.join(photos, file))),
+    owned: Number(values.owned),
+    asks: Number(values.asks),
+    cache: values.cache,
+  });
+}

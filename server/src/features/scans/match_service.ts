@@ -1,0 +1,127 @@
+import { compareBarcodes, formatBarcode, parseBarcode } from '@vitrine/domain/barcodes';
+import { groupOf, numberOf } from '@vitrine/domain/item_fields';
+import { compareFacts } from '@vitrine/domain/same_piece';
+import { SCAN_LIMITS, type Match, type Matches, type MatchQuestion } from '@vitrine/domain/scans';
+import { itemView } from '#features/collections/items/views.ts';
+import { damagedPhoto } from '#features/media/photo_reading.ts';
+import type { Context } from '#platform/context.ts';
+import { detailsOf, tallyFingerprints } from './fingerprint_repository.ts';
+import { catchUp } from './fingerprint_service.ts';
+import {
+  itemsWithBarcode,
+  itemsWithPhotos,
+  itemsWithTitle,
+  photosInStock,
+  type Asker,
+  type OwnItem,
+} from './item_repository.ts';
+import { layoutIndexOf } from './layout_index.ts';
+import { suspectsAmong } from './layouts.ts';
+import { vision } from './workers.ts';
+
+interface Found extends Pick<Match, 'verdict' | 'by'> {
+  row: OwnItem;
+  mediaId?: string;
+}
+
+async function byPicture(
+  ctx: Context,
+  asker: Asker,
+  bytes: Buffer,
+): Promise<{ found: Found[]; unread: number }> {
+  await catchUp(ctx, asker.ownerId);
+  const { serialSum, unread } = await tallyFingerprints(ctx.db, asker.ownerId);
+  const { layouts, mediaIds } = await layoutIndexOf(ctx, asker.ownerId, serialSum);
+  if (mediaIds.length === 0) return { found: [], unread };
+  const shortlist = await vision(ctx, 'shortlist', { bytes, layouts });
+  if (!shortlist) throw damagedPhoto();
+
+  const likely = shortlist.likely.map(({ index, view }) => ({ photo: mediaIds[index] ?? '', view }));
+  const inStock = await photosInStock(
+    ctx.db,
+    asker,
+    likely.map(({ photo }) => photo),
+  );
+  const listed = suspectsAmong(likely.filter(({ photo }) => inStock.has(photo)));
+  const details = await detailsOf(
+    ctx.db,
+    asker.ownerId,
+    listed.map(({ photo }) => photo),
+  );
+  const suspects = listed.flatMap(({ photo, view }) => {
+    const detail = details.get(photo);
+    return detail ? [{ photo, view, detail }] : [];
+  });
+  const alike = await vision(ctx, 'verify', { views: shortlist.views, suspects });
+  const rows =
+    alike.length > 0
+      ? await itemsWithPhotos(
+          ctx.db,
+          asker,
+          alike.map(({ photo }) => photo),
+        )
+      : [];
+  const found = alike.flatMap(({ photo, verdict }) =>
+    rows
+      .filter((row) => row.photoIds.includes(photo))
+      .map((row): Found => ({ row, verdict, by: 'picture', mediaId: photo })),
+  );
+  return { found, unread };
+}
+
+async function byTitle(ctx: Context, asker: Asker, { title, details = {} }: MatchQuestion): Promise<Found[]> {
+  if (!title) return [];
+  const rows = await itemsWithTitle(ctx.db, asker, title, [groupOf(details) ?? '', numberOf(details) ?? '']);
+  const judged = rows.map((row) => ({ row, facts: compareFacts(details, row.details) }));
+  return (['same', 'compatible', 'different'] as const).flatMap((wanted) =>
+    judged
+      .filter(({ facts }) => facts === wanted)
+      .map(({ row }): Found => ({ row, verdict: wanted === 'same' ? 'owned' : 'similar', by: 'title' })),
+  );
+}
+
+async function byBarcode(ctx: Context, asker: Asker, { barcode }: MatchQuestion): Promise<Found[]> {
+  if (!barcode) return [];
+  const parsed = parseBarcode(barcode);
+  const [main, whole] = parsed
+    ? [formatBarcode({ ...parsed, addOn: '' }), formatBarcode(parsed)]
+    : [barcode, barcode];
+  return (await itemsWithBarcode(ctx.db, asker, main, whole)).flatMap((row): Found[] => {
+    const likeness = compareBarcodes(barcode, row.barcode ?? '');
+    return likeness === 'different'
+      ? []
+      : [{ row, verdict: likeness === 'same' ? 'owned' : 'similar', by: 'barcode' }];
+  });
+}
+
+function matchView(ctx: Context, { row, mediaId, verdict, by }: Found): Match {
+  const item = itemView(ctx, row.ownerId, row);
+  const photoUrl = item.photoUrls[mediaId ? row.photoIds.indexOf(mediaId) : 0] ?? null;
+  return { item, verdict, by, photoUrl, collectionName: row.collectionName };
+}
+
+/** Searches only the asker's own items, and changes nothing. */
+export async function findMatches(
+  ctx: Context,
+  ownerId: string,
+  question: MatchQuestion,
+  photo?: Buffer,
+): Promise<Matches> {
+  const asker = { ownerId, exceptItemId: question.exceptItemId };
+  const [pictured, coded, titled] = await Promise.all([
+    photo && byPicture(ctx, asker, photo),
+    byBarcode(ctx, asker, question),
+    byTitle(ctx, asker, question),
+  ]);
+  const { owned = [], similar = [] } = Object.groupBy(
+    [...(pictured?.found ?? []), ...coded, ...titled],
+    (found) => found.verdict,
+  );
+  const bestOfEach = [...Map.groupBy([...owned, ...similar], ({ row }) => row.id).values()].flatMap((all) =>
+    all.slice(0, 1),
+  );
+  return {
+    matches: bestOfEach.slice(0, SCAN_LIMITS.matches).map((found) => matchView(ctx, found)),
+    unreadPhotos: pictured?.unread ?? 0,
+  };
+}

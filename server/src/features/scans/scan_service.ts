@@ -1,0 +1,46 @@
+import { readFile } from 'node:fs/promises';
+import { mediaIdOf, PHOTO_SIZES, type PhotoSize } from '@vitrine/domain/media';
+import type { Quad } from '@vitrine/domain/quads';
+import type { Scan } from '@vitrine/domain/scans';
+import { damagedPhoto, fitWithin, readPhoto, type Photo } from '#features/media/photo_reading.ts';
+import { readStoredPhoto, storePhoto } from '#features/media/photo_service.ts';
+import { claimMedia } from '#features/media/service.ts';
+import type { Context } from '#platform/context.ts';
+import { found } from '#platform/errors.ts';
+import type { Upload } from '#platform/http/upload.ts';
+import { mediaUrl } from '#platform/media_urls.ts';
+import { isPhotoOfOwner } from './fingerprint_repository.ts';
+import { barcodeWorkers, vision } from './workers.ts';
+
+export async function sentPhoto(ctx: Context, file: Upload): Promise<Photo> {
+  return readPhoto(ctx, await readFile(file.path));
+}
+
+/** One of the asker's uploads, or a photo on one of their items. */
+export async function namedPhoto(ctx: Context, userId: string, url: string, size: PhotoSize): Promise<Photo> {
+  const id = mediaIdOf(url) ?? '';
+  const alreadyHeld = (await isPhotoOfOwner(ctx.db, { mediaId: id, ownerId: userId })) ? [id] : [];
+  const [media] = await claimMedia(ctx, userId, [url], { alreadyHeld });
+  const { width, height } = found(media, 'photo');
+  return { bytes: found(await readStoredPhoto(ctx, id, size), 'photo'), width, height };
+}
+
+/** Each cut becomes an ordinary upload. The page itself is not kept. */
+export async function scanPage(ctx: Context, userId: string, page: Photo, outlines?: Quad[]): Promise<Scan> {
+  const cuts = await vision(ctx, 'cutPage', { bytes: page.bytes, outlines });
+  if (!cuts) throw damagedPhoto();
+  const storing = cuts.map(async ({ corners, jpeg }) => ({
+    corners,
+    url: mediaUrl(ctx, await storePhoto(ctx, userId, Buffer.from(jpeg))),
+  }));
+  return { cuts: await Promise.all(storing), width: page.width, height: page.height };
+}
+
+export async function readBarcode(ctx: Context, photo: Photo): Promise<string | null> {
+  const jpeg = await fitWithin(photo.bytes, PHOTO_SIZES.large)
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 95 })
+    .toBuffer()
+    .catch(() => Promise.reject(damagedPhoto()));
+  return (await barcodeWorkers(ctx, 'barcodeIn', jpeg)) ?? null;
+}

@@ -1,0 +1,86 @@
+import { areaOf, type Point, type Quad } from '@vitrine/domain/quads';
+import { cv, withMemory, type Keep, type Mat } from './opencv.ts';
+import { matOf, type Picture } from './picture.ts';
+import { enclosingQuad } from './polygons.ts';
+
+const BRIGHTNESS_LEVELS = [25, 40, 55, 70, 90, 110, 130, 150, 175, 200, 225];
+const COLOUR_LEVELS = [15, 28, 45, 70];
+const EDGE_LEVELS = [25, 60, 130];
+const LEAST_FILL = 0.88;
+
+/** No one threshold parts every card from its ground, so this yields many, in one reused mask. */
+function* masksOf(picture: Picture, keep: Keep): Generator<Mat> {
+  const fresh = (): Mat => keep(new cv.Mat());
+  const [colour, grey, strongest, weakest, mask] = [matOf(picture, keep), fresh(), fresh(), fresh(), fresh()];
+  const square = keep(cv.Mat.ones(3, 3, cv.CV_8U));
+  cv.GaussianBlur(colour, colour, new cv.Size(3, 3), 0);
+  cv.cvtColor(colour, grey, cv.COLOR_RGB2GRAY);
+  const channels = keep(new cv.MatVector());
+  cv.split(colour, channels);
+  const [red, green, blue] = [keep(channels.get(0)), keep(channels.get(1)), keep(channels.get(2))];
+  cv.max(red, green, strongest);
+  cv.max(strongest, blue, strongest);
+  cv.min(red, green, weakest);
+  cv.min(weakest, blue, weakest);
+  const vividness = fresh();
+  cv.subtract(strongest, weakest, vividness);
+
+  const thresholds = [
+    ...BRIGHTNESS_LEVELS.map((level, index) => [index % 2 ? strongest : grey, level] as const),
+    ...COLOUR_LEVELS.map((level) => [vividness, level] as const),
+  ];
+  for (const [plane, level] of thresholds) {
+    cv.threshold(plane, mask, level, 255, cv.THRESH_BINARY);
+    // Parts a card from the thin shine of a pocket's seam.
+    cv.morphologyEx(mask, mask, cv.MORPH_OPEN, square);
+    yield mask;
+  }
+  for (const share of [0.03, 0.12]) {
+    const window = 2 * Math.ceil((Math.max(picture.width, picture.height) * share) / 2) + 1;
+    for (const margin of [6, -6]) {
+      cv.adaptiveThreshold(grey, mask, 255, cv.ADAPTIVE_THRESH_MEAN_C, cv.THRESH_BINARY, window, margin);
+      yield mask;
+    }
+  }
+  for (const level of EDGE_LEVELS) {
+    cv.Canny(colour, mask, level / 2, level);
+    yield mask;
+    cv.dilate(mask, mask, square);
+    yield mask;
+  }
+}
+
+function quadAround(contour: Mat, hull: Mat, smallestArea: number): Quad | undefined {
+  const box = cv.boundingRect(contour);
+  if (box.width * box.height < smallestArea) return undefined;
+  cv.convexHull(contour, hull);
+  const area = cv.contourArea(hull);
+  if (area < smallestArea) return undefined;
+  cv.approxPolyDP(hull, hull, 1, true);
+  const values = hull.data32S;
+  const points = Array.from({ length: hull.rows }, (_, at): Point => [
+    (values[at * 2] ?? 0) + 0.5,
+    (values[at * 2 + 1] ?? 0) + 0.5,
+  ]);
+  const quad = enclosingQuad(points);
+  return quad && area / areaOf(quad) >= LEAST_FILL ? quad : undefined;
+}
+
+/** Every four-sided shape that some threshold shows, with many repeats. */
+export function findOutlines(picture: Picture, smallestShare: number): Quad[] {
+  const smallestArea = picture.width * picture.height * smallestShare;
+  return withMemory((keep) => {
+    const [contours, nesting, hull] = [keep(new cv.MatVector()), keep(new cv.Mat()), keep(new cv.Mat())];
+    const quads: Quad[] = [];
+    for (const mask of masksOf(picture, keep)) {
+      cv.findContours(mask, contours, nesting, cv.RETR_LIST, cv.CHAIN_APPROX_SIMPLE);
+      for (let index = 0, count = contours.size(); index < count; index++) {
+        const contour = contours.get(index);
+        const quad = contour.rows >= 4 ? quadAround(contour, hull, smallestArea) : undefined;
+        contour.delete();
+        if (quad) quads.push(quad);
+      }
+    }
+    return quads;
+  });
+}
