@@ -1,6 +1,9 @@
 import type { Area } from '#platform/area.ts';
+import { routes as arrangingRoutes } from './arranging/routes.ts';
 import { routes as findingRoutes } from './finding/routes.ts';
 import { routes as itemRoutes } from './items/routes.ts';
 import { routes } from './routes.ts';
 
-export const collectionsArea: Area = { routes: [...routes, ...itemRoutes, ...findingRoutes] };
+export const collectionsArea: Area = {
+  routes: [...routes, ...itemRoutes, ...findingRoutes, ...arrangingRoutes],
+};

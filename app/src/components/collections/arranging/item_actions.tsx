@@ -1,8 +1,11 @@
+import { bulkRoutes } from '@vitrine/domain/bulk';
 import type { Collection } from '@vitrine/domain/collections';
 import type { Item } from '@vitrine/domain/items';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
+import { announce, announceError } from '@/hooks/feedback';
+import { useApiMutation } from '@/hooks/use_api';
 import { useNavigate } from '@/hooks/use_navigate';
 
 export function ItemActions({ item, collection }: { item: Item; collection: Collection }): ReactNode {
@@ -11,6 +14,14 @@ export function ItemActions({ item, collection }: { item: Item; collection: Coll
   // Only the owner's copy has the private part, so a preview as a visitor gets a visitor's actions.
   const mine = item.private !== undefined;
   const sellable = mine && !listing && collection.mode === 'for_sale' && item.quantity > 0;
+  const bulk = useApiMutation(bulkRoutes.apply);
+  const undo = (): void =>
+    void bulk.mutateAsync({ body: { action: 'restore', ids: [id] } }).catch(announceError);
+  const trash = async (): Promise<void> => {
+    await bulk.mutateAsync({ body: { action: 'trash', ids: [id] } });
+    announce('Item deleted', { label: 'Undo', onPress: undo });
+    navigation.popTo('Collection', { id: collection.id });
+  };
   return (
     <Row wrap>
       {listing && (
@@ -34,6 +45,15 @@ export function ItemActions({ item, collection }: { item: Item; collection: Coll
           variant="secondary"
           label="Ask about this"
           onPress={() => navigation.navigate('NewMessage', { userId: item.ownerId, itemId: id })}
+        />
+      )}
+      {mine && (
+        <Button
+          needsNetwork
+          variant="danger"
+          label="Delete"
+          busy={bulk.isPending}
+          onPress={() => trash().catch(announceError)}
         />
       )}
     </Row>
