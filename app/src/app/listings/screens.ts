@@ -4,6 +4,8 @@ declare module '@/types/screen_params' {
   interface ScreenParams {
     Listing: { id: string };
     ListingEditor: { id?: string; itemId?: string };
+    /** `ids` are joined by commas. */
+    ListSelected: { collectionId: string; ids: string };
   }
 }
 

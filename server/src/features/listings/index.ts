@@ -1,3 +1,31 @@
+import { followListings } from '@vitrine/domain/listings';
+import { hideUser } from '#features/accounts/hooks.ts';
+import { userBlocked } from '#features/people/hooks.ts';
 import type { Area } from '#platform/area.ts';
+import { on } from '#platform/hooks.ts';
+import { onEvent } from '#platform/realtime.ts';
+import { voidBidsOf } from './bidding.ts';
+import { closeEndedAuctions, sendEndingAlerts } from './closing.ts';
+import { withdrawListingsOf } from './lifecycle.ts';
+import { followOnly, stopFollowingSeller } from './rooms.ts';
+import { routes } from './routes.ts';
 
-export const listingsArea: Area = {};
+export const listingsArea: Area = {
+  routes,
+  events: [
+    onEvent(followListings, ({ ctx, viewer, socket, payload }) =>
+      followOnly(ctx, viewer.id, socket, payload.ids),
+    ),
+  ],
+  sweeps: [closeEndedAuctions, sendEndingAlerts],
+  listeners: [
+    on(hideUser, async (ctx, { userId }) => {
+      await withdrawListingsOf(ctx, userId);
+      await voidBidsOf(ctx, userId);
+    }),
+    on(userBlocked, async (ctx, { blockerId, blockedId }) => {
+      await stopFollowingSeller(ctx, blockerId, blockedId);
+      await stopFollowingSeller(ctx, blockedId, blockerId);
+    }),
+  ],
+};

@@ -1,3 +1,32 @@
+import { payoutRoutes } from '@vitrine/domain/payouts';
+import { processorKind } from '#adapters/payments.ts';
 import type { Area } from '#platform/area.ts';
+import { handle } from '#platform/http/handler.ts';
+import { noticePage } from './notice_page.ts';
+import { explainProcessorError, onboardingLink, paymentSetup, payoutStatus } from './service.ts';
+import { serveWebhook } from './webhook.ts';
 
-export const payoutsArea: Area = {};
+export const payoutsArea: Area = {
+  routes: [
+    handle(payoutRoutes.setup, ({ ctx }) => paymentSetup(ctx)),
+    handle(payoutRoutes.status, ({ ctx, viewer }) =>
+      payoutStatus(ctx, { userId: viewer.id }).catch((error) => explainProcessorError(ctx, error)),
+    ),
+    handle(payoutRoutes.link, ({ ctx, viewer, body }) =>
+      onboardingLink(ctx, viewer.id, body).catch((error) => explainProcessorError(ctx, error)),
+    ),
+    handle(payoutRoutes.returned, () =>
+      noticePage('Back to Vitrine', '<p>Close this page to see how your payouts stand.</p>'),
+    ),
+  ],
+  plugin(app, ctx) {
+    // Read before the server listens, so that incomplete Stripe settings stop it.
+    if (processorKind(ctx) === 'off') ctx.log.warn('selling is off: STRIPE_SECRET_KEY is not set');
+    serveWebhook(
+      app,
+      ctx,
+      'accounts',
+      async ({ accountId }) => accountId && payoutStatus(ctx, { accountId }),
+    );
+  },
+};

@@ -1,0 +1,42 @@
+import { LISTING_STATUS_LABELS, type Listing } from '@vitrine/domain/listings';
+import { presentPrice } from '@vitrine/domain/market_rules';
+import { formatMoney } from '@vitrine/domain/money';
+import { countOf } from '@vitrine/domain/wording';
+import type { ReactNode } from 'react';
+import { ItemPicture } from '@/components/collections/item_picture';
+import { Badge } from '@/components/ui/badge';
+import { Tile } from '@/components/ui/tile';
+import { useLiveListing } from '@/hooks/listings/use_live_listing';
+import { useNavigate } from '@/hooks/use_navigate';
+import { Countdown } from './countdown';
+
+export function listingCaption(listing: Listing): string {
+  if (listing.status !== 'active') return LISTING_STATUS_LABELS[listing.status];
+  if (listing.type === 'auction') return countOf(listing.bidCount, 'bid');
+  return listing.beingPurchased ? 'Being purchased' : 'Buy Now';
+}
+
+export function ListingTile({ listing: loaded }: { listing: Listing }): ReactNode {
+  const navigation = useNavigate();
+  const listing = useLiveListing(loaded);
+  const isActive = listing.status === 'active';
+  return (
+    <Tile
+      testID="listing-tile"
+      category={listing.category}
+      title={listing.title}
+      caption={listingCaption(listing)}
+      mark={isActive && listing.endsAt && <Countdown until={listing.endsAt} size="caption" color="ink" />}
+      badges={
+        <Badge
+          strong={isActive}
+          icon={listing.type === 'auction' ? 'gavel' : 'cart'}
+          label={formatMoney(presentPrice(listing), listing.currency)}
+        />
+      }
+      onPress={() => navigation.push('Listing', { id: listing.id })}
+    >
+      <ItemPicture item={listing} />
+    </Tile>
+  );
+}

@@ -1,0 +1,98 @@
+import { bidPlaced, outbid, type Bid } from '@vitrine/domain/listings';
+import { MAX_TOTAL_CENTS, minimumBid, SOFT_CLOSE_MINUTES } from '@vitrine/domain/market_rules';
+import { formatMoney } from '@vitrine/domain/money';
+import { notify } from '#features/notifications/service.ts';
+import { MINUTE } from '#platform/clock.ts';
+import type { Context } from '#platform/context.ts';
+import { transaction } from '#platform/database/transaction.ts';
+import { conflict, found, invalid, invalidField } from '#platform/errors.ts';
+import { newId } from '#platform/ids.ts';
+import { emit, userRoom } from '#platform/realtime.ts';
+import { defineResource } from '#platform/resources.ts';
+import { insertBid, seesSeller, voidBids } from './auction_repository.ts';
+import { requireGoodStanding, requireOpenTo } from './lifecycle.ts';
+import { lockVisibleListing, updateListing, type LockedListing } from './repository.ts';
+import { announceChange, listingRoom } from './rooms.ts';
+import { bidding } from './views.ts';
+
+const lastInLine = defineResource(() => new Map<string, Promise<unknown>>());
+
+/** Bids on one auction wait here, not on its row lock, where a rush would hold every connection of the pool. */
+function inTurn<Result>(ctx: Context, listingId: string, work: () => Promise<Result>): Promise<Result> {
+  const lines = lastInLine(ctx);
+  const turn: Promise<Result> = (lines.get(listingId) ?? Promise.resolve()).then(work, work).finally(() => {
+    if (lines.get(listingId) === turn) lines.delete(listingId);
+  });
+  lines.set(listingId, turn);
+  return turn;
+}
+
+function requireAcceptable(listing: LockedListing, amountCents: number): void {
+  if (listing.type !== 'auction')
+    throw conflict('not_an_auction', 'This listing is Buy Now, and takes no bids.');
+  const minimumCents = minimumBid(listing);
+  if (amountCents < minimumCents)
+    throw invalid('bid_too_low', `The minimum bid is ${formatMoney(minimumCents, listing.currency)}.`, {
+      minimumCents,
+    });
+  const most = MAX_TOTAL_CENTS - listing.shippingCents;
+  if (amountCents > most)
+    throw invalidField('amountCents', `The highest possible bid is ${formatMoney(most, listing.currency)}.`);
+}
+
+async function acceptBid(
+  ctx: Context,
+  bidderId: string,
+  listingId: string,
+  amountCents: number,
+): Promise<Bid> {
+  const before = found(await lockVisibleListing(ctx.db, bidderId, listingId), 'listing');
+  const now = ctx.clock.now();
+  requireOpenTo(ctx, bidderId, before, now);
+  requireAcceptable(before, amountCents);
+  await requireGoodStanding(ctx, bidderId);
+
+  const bid = { id: newId(), listingId, bidderId, amountCents, createdAt: now };
+  await insertBid(ctx.db, bid);
+  const after = await updateListing(ctx.db, listingId, {
+    currentBidCents: amountCents,
+    bidCount: before.bidCount + 1,
+    leaderId: bidderId,
+    endsAt: new Date(Math.max(before.endsAt?.getTime() ?? 0, now.getTime() + SOFT_CLOSE_MINUTES * MINUTE)),
+  });
+
+  const news = { listingId, ...bidding(after) };
+  const rooms = [listingRoom(listingId), userRoom(before.sellerId), userRoom(bidderId)];
+  const { leaderId } = before;
+  if (leaderId && leaderId !== bidderId && (await seesSeller(ctx.db, leaderId, listingId))) {
+    rooms.push(userRoom(leaderId));
+    const text = `You were outbid on “${before.title}”. The bid is now ${formatMoney(amountCents, before.currency)}.`;
+    if (
+      await notify(ctx, {
+        userId: leaderId,
+        kind: 'outbid',
+        refId: listingId,
+        actorId: before.sellerId,
+        text,
+      })
+    )
+      await emit(ctx, userRoom(leaderId), outbid, news);
+  }
+  await emit(ctx, rooms, bidPlaced, news);
+  return { ...bid, createdAt: now.toISOString() };
+}
+
+export function placeBid(
+  ctx: Context,
+  bidderId: string,
+  listingId: string,
+  amountCents: number,
+): Promise<Bid> {
+  return inTurn(ctx, listingId, () =>
+    transaction(ctx, (ctx) => acceptBid(ctx, bidderId, listingId, amountCents)),
+  );
+}
+
+export async function voidBidsOf(ctx: Context, bidderId: string): Promise<void> {
+  for (const id of await voidBids(ctx.db, bidderId)) await announceChange(ctx, id);
+}

@@ -1,0 +1,41 @@
+import { ENDING_SOON_MINUTES, meetsReserve } from '@vitrine/domain/market_rules';
+import { notify } from '#features/notifications/service.ts';
+import { MINUTE } from '#platform/clock.ts';
+import type { Context } from '#platform/context.ts';
+import { transaction } from '#platform/database/transaction.ts';
+import { runHook } from '#platform/hooks.ts';
+import { claimEndedAuctions, claimEndingAlerts, seesSeller } from './auction_repository.ts';
+import { auctionWon } from './hooks.ts';
+import { endListing } from './lifecycle.ts';
+import { updateListing } from './repository.ts';
+import { announceChange } from './rooms.ts';
+
+export function closeEndedAuctions(ctx: Context): Promise<number> {
+  return transaction(ctx, async (ctx) => {
+    const auctions = await claimEndedAuctions(ctx.db, ctx.clock.now());
+    for (const auction of auctions) {
+      if (auction.leaderId && meetsReserve(auction)) {
+        const listing = await updateListing(ctx.db, auction.id, { status: 'ended_sold' });
+        await runHook(ctx, auctionWon, { listing, winnerId: auction.leaderId });
+        await announceChange(ctx, auction.id);
+      } else await endListing(ctx, auction, 'ended_unsold');
+    }
+    return auctions.length;
+  });
+}
+
+export function sendEndingAlerts(ctx: Context): Promise<number> {
+  return transaction(ctx, async (ctx) => {
+    const owed = await claimEndingAlerts(
+      ctx.db,
+      ctx.clock.now(),
+      ctx.clock.after(ENDING_SOON_MINUTES * MINUTE),
+    );
+    for (const { userId, listingId, sellerId, title } of owed) {
+      const text = `“${title}” ends within ${ENDING_SOON_MINUTES} minutes.`;
+      if (await seesSeller(ctx.db, userId, listingId))
+        await notify(ctx, { userId, kind: 'ending_soon', refId: listingId, actorId: sellerId, text });
+    }
+    return owed.length;
+  });
+}

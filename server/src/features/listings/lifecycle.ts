@@ -1,0 +1,71 @@
+import { requireSelling } from '#adapters/payments.ts';
+import { endHold } from '#features/collections/stock/repository.ts';
+import type { Context } from '#platform/context.ts';
+import { transaction } from '#platform/database/transaction.ts';
+import { conflict, forbidden } from '#platform/errors.ts';
+import { runHook } from '#platform/hooks.ts';
+import { listingWithdrawn } from './hooks.ts';
+import {
+  lockGoodStanding,
+  lockListing,
+  openListingIds,
+  updateListing,
+  type LockedListing,
+  type StoredListing,
+} from './repository.ts';
+import { announceChange } from './rooms.ts';
+
+export async function requireGoodStanding(ctx: Context, userId: string): Promise<void> {
+  if (!(await lockGoodStanding(ctx.db, userId)))
+    throw forbidden('suspended', 'This account can no longer buy or sell.');
+}
+
+/** What a bid and a purchase both need. Call it with the listing locked. */
+export function requireOpenTo(ctx: Context, buyerId: string, listing: LockedListing, now: Date): void {
+  requireSelling(ctx);
+  if (listing.sellerId === buyerId)
+    throw forbidden('own_listing', 'You cannot bid on or buy your own listing.');
+  if (listing.status !== 'active' || (listing.endsAt && listing.endsAt <= now))
+    throw conflict(
+      'listing_ended',
+      listing.status === 'sold' ? 'This item has been sold.' : 'This listing has ended.',
+    );
+  if (!listing.sellerPayable)
+    throw conflict('seller_unavailable', 'This seller cannot take payments at the moment.');
+}
+
+export async function setBeingPurchased(ctx: Context, id: string, beingPurchased: boolean): Promise<void> {
+  await updateListing(ctx.db, id, { beingPurchased });
+  await announceChange(ctx, id);
+}
+
+/** Lets go of the item, taking one piece from it if the listing is sold. */
+export async function endListing(
+  ctx: Context,
+  { id, itemId }: StoredListing,
+  status: 'sold' | 'ended_unsold' | 'cancelled',
+): Promise<void> {
+  await updateListing(ctx.db, id, { status, beingPurchased: false });
+  await endHold(ctx.db, { itemId, listingId: id }, status === 'sold' ? 1 : 0);
+  await announceChange(ctx, id);
+}
+
+async function withdraw(ctx: Context, id: string): Promise<StoredListing | undefined> {
+  const listing = await lockListing(ctx.db, id);
+  if (listing?.status === 'active' || listing?.status === 'ended_sold') {
+    await runHook(ctx, listingWithdrawn, { listingId: id });
+    await endListing(ctx, listing, 'cancelled');
+  }
+  return listing;
+}
+
+/** For a moderator: cancels it with its unpaid order, and hides it from all but its seller. A paid order carries on. */
+export function takeDownListing(ctx: Context, id: string): Promise<void> {
+  return transaction(ctx, async (ctx) => {
+    if (await withdraw(ctx, id)) await updateListing(ctx.db, id, { takenDown: true });
+  });
+}
+
+export async function withdrawListingsOf(ctx: Context, sellerId: string): Promise<void> {
+  for (const id of await openListingIds(ctx.db, sellerId)) await withdraw(ctx, id);
+}

@@ -1,0 +1,176 @@
+import type { PieceFacts } from '@vitrine/domain/listings';
+import {
+  sql,
+  type Insertable,
+  type RawBuilder,
+  type Selectable,
+  type SelectQueryBuilder,
+  type Updateable,
+} from 'kysely';
+import { userSummary, type UserSummaryRow } from '#features/accounts/user_sql.ts';
+import { collectionVisible } from '#features/collections/visibility_sql.ts';
+import { personVisible } from '#features/people/visibility_sql.ts';
+import type { Db } from '#platform/database/connection.ts';
+import type { Tables } from '#platform/database/tables.ts';
+import { mediaLinks, type MediaLink } from '#platform/media_links_sql.ts';
+import type { MarkKind } from './tables.ts';
+
+export type StoredListing = Selectable<Tables['listings']>;
+export type NewListingRow = Insertable<Tables['listings']>;
+
+export interface ListingRow extends StoredListing {
+  facts: PieceFacts;
+  photos: MediaLink[];
+  seller: UserSummaryRow;
+  saved: boolean;
+  watching: boolean;
+  myBidCents: number | null;
+  orderId: string | null;
+}
+
+export type ListingsQuery = SelectQueryBuilder<Tables, 'listings' | 'items', ListingRow>;
+
+const pieceFacts = sql<PieceFacts>`json_build_object(
+  'title', items.title, 'category', items.category, 'condition', items.condition, 'year', items.year, 'notes', items.notes,
+  'tags', items.tags, 'details', items.details, 'grade', items.grade, 'barcode', items.barcode)`;
+
+/** Who may see a row of `listings`, joined with its item. Once it has ended, it is as visible as that item's collection. */
+function listingVisible(viewerId: string | null): RawBuilder<boolean> {
+  return sql`(listings.seller_id = ${viewerId} or (
+    listings.status <> 'draft' and not listings.taken_down and ${personVisible(viewerId, 'listings.sellerId')}
+    and (listings.status = 'active' or (items.trashed_at is null and exists (
+      select from collections where collections.id = items.collection_id and ${collectionVisible({ viewerId, listed: true })}
+    )))
+  ))`;
+}
+
+function visibleJoin(
+  db: Db,
+  viewerId: string | null,
+): SelectQueryBuilder<Tables, 'listings' | 'items', object> {
+  return db
+    .selectFrom('listings')
+    .innerJoin('items', 'items.id', 'listings.itemId')
+    .where(listingVisible(viewerId));
+}
+
+/** The listings that the viewer may see, in any state, with what `listingView` needs. */
+export function visibleListings(db: Db, viewerId: string | null): ListingsQuery {
+  const marked = (kind: MarkKind): RawBuilder<boolean> =>
+    sql`exists (select from listing_marks mark where mark.user_id = ${viewerId} and mark.kind = ${kind} and mark.listing_id = listings.id)`;
+  return visibleJoin(db, viewerId)
+    .selectAll('listings')
+    .select([
+      pieceFacts.as('facts'),
+      mediaLinks('items.photoIds').as('photos'),
+      userSummary('listings.sellerId').as('seller'),
+      marked('saved').as('saved'),
+      marked('watching').as('watching'),
+      sql<
+        number | null
+      >`(select max(amount_cents) from bids where bidder_id = ${viewerId} and bids.listing_id = listings.id)`.as(
+        'myBidCents',
+      ),
+      sql<
+        string | null
+      >`(select orders.id from orders where orders.listing_id = listings.id and orders.status <> 'cancelled'
+        and ${viewerId} in (orders.buyer_id, orders.seller_id))`.as('orderId'),
+    ]);
+}
+
+export function findListing(db: Db, viewerId: string | null, id: string): Promise<ListingRow | undefined> {
+  return visibleListings(db, viewerId).where('listings.id', '=', id).executeTakeFirst();
+}
+
+export async function visibleIds(db: Db, viewerId: string, ids: string[]): Promise<string[]> {
+  const rows = await visibleJoin(db, viewerId)
+    .select('listings.id')
+    .where(sql<boolean>`listings.id = any(${ids})`)
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+export type LockedListing = StoredListing & { title: string; sellerPayable: boolean };
+
+export function lockVisibleListing(db: Db, viewerId: string, id: string): Promise<LockedListing | undefined> {
+  return visibleJoin(db, viewerId)
+    .selectAll('listings')
+    .select([
+      'items.title',
+      sql<boolean>`(select payouts_enabled from users where users.id = listings.seller_id)`.as(
+        'sellerPayable',
+      ),
+    ])
+    .where('listings.id', '=', id)
+    .forUpdate('listings')
+    .executeTakeFirst();
+}
+
+export function lockListing(db: Db, id: string): Promise<StoredListing | undefined> {
+  return db.selectFrom('listings').selectAll().where('id', '=', id).forUpdate().executeTakeFirst();
+}
+
+export function readPiece(db: Db, itemId: string): Promise<{ facts: PieceFacts; photoIds: string[] }> {
+  return db
+    .selectFrom('items')
+    .select([pieceFacts.as('facts'), 'photoIds'])
+    .where('id', '=', itemId)
+    .executeTakeFirstOrThrow();
+}
+
+/** Also holds off a suspension or a deletion until the caller's transaction ends, so that it finds what this one adds. */
+export async function lockGoodStanding(db: Db, userId: string): Promise<boolean> {
+  const user = await db
+    .selectFrom('users')
+    .select(['suspended', 'deletionRequested'])
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return user !== undefined && !user.suspended && !user.deletionRequested;
+}
+
+export async function insertListings(db: Db, listings: NewListingRow[]): Promise<void> {
+  await db.insertInto('listings').values(listings).execute();
+}
+
+export function updateListing(
+  db: Db,
+  id: string,
+  changes: Updateable<Tables['listings']>,
+): Promise<StoredListing> {
+  return db
+    .updateTable('listings')
+    .set(changes)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function deleteListing(db: Db, id: string): Promise<void> {
+  await db.deleteFrom('listings').where('id', '=', id).execute();
+}
+
+export async function openListingIds(db: Db, sellerId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('listings')
+    .select('id')
+    .where('sellerId', '=', sellerId)
+    .where('status', 'in', ['active', 'ended_sold'])
+    .orderBy('id')
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+export async function setMark(db: Db, mark: Tables['listingMarks'], marked: boolean): Promise<void> {
+  if (marked)
+    await db
+      .insertInto('listingMarks')
+      .values(mark)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  else
+    await db
+      .deleteFrom('listingMarks')
+      .where((eb) => eb.and(mark))
+      .execute();
+}

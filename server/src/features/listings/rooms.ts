@@ -1,0 +1,30 @@
+import { listingChanged } from '@vitrine/domain/listings';
+import type { Socket } from 'socket.io';
+import type { Context } from '#platform/context.ts';
+import { afterCommit } from '#platform/database/transaction.ts';
+import { emit, userRoom } from '#platform/realtime.ts';
+import { openListingIds, visibleIds } from './repository.ts';
+
+const PREFIX = 'listing:';
+export const listingRoom = (id: string): string => PREFIX + id;
+
+export async function followOnly(
+  ctx: Context,
+  viewerId: string,
+  socket: Socket,
+  wanted: string[],
+): Promise<{ ids: string[] }> {
+  const ids = await visibleIds(ctx.db, viewerId, wanted);
+  for (const room of [...socket.rooms]) if (room.startsWith(PREFIX)) await socket.leave(room);
+  if (socket.connected) await socket.join(ids.map(listingRoom));
+  return { ids };
+}
+
+export async function stopFollowingSeller(ctx: Context, viewerId: string, sellerId: string): Promise<void> {
+  const rooms = (await openListingIds(ctx.db, sellerId)).map(listingRoom);
+  if (rooms.length > 0) await afterCommit(ctx, () => ctx.io.in(userRoom(viewerId)).socketsLeave(rooms));
+}
+
+export function announceChange(ctx: Context, listingId: string): Promise<void> {
+  return emit(ctx, listingRoom(listingId), listingChanged, { listingId });
+}

@@ -1,0 +1,29 @@
+import { listingRoutes } from '@vitrine/domain/listings';
+import { handle } from '#platform/http/handler.ts';
+import { placeBid } from './bidding.ts';
+import { cancelListing, createListing, editListing, listAtAskingPrices } from './selling.ts';
+import { getListing, listListings, markListing } from './service.ts';
+
+export const routes = [
+  handle(listingRoutes.list, ({ ctx, viewer, query }) => listListings(ctx, viewer?.id ?? null, query)),
+  handle(listingRoutes.get, ({ ctx, viewer, params }) => getListing(ctx, viewer?.id ?? null, params.id)),
+  handle(listingRoutes.create, ({ ctx, viewer, body }) => createListing(ctx, viewer.id, body)),
+  handle(listingRoutes.createMany, ({ ctx, viewer, body }) => listAtAskingPrices(ctx, viewer.id, body)),
+  handle(listingRoutes.edit, ({ ctx, viewer, params, body }) => editListing(ctx, viewer.id, params.id, body)),
+  handle(listingRoutes.cancel, ({ ctx, viewer, params }) => cancelListing(ctx, viewer.id, params.id)),
+  handle(listingRoutes.bid, ({ ctx, viewer, params, body }) =>
+    placeBid(ctx, viewer.id, params.id, body.amountCents),
+  ),
+  handle(listingRoutes.save, ({ ctx, viewer, params }) =>
+    markListing(ctx, viewer.id, params.id, 'saved', true),
+  ),
+  handle(listingRoutes.unsave, ({ ctx, viewer, params }) =>
+    markListing(ctx, viewer.id, params.id, 'saved', false),
+  ),
+  handle(listingRoutes.watch, ({ ctx, viewer, params }) =>
+    markListing(ctx, viewer.id, params.id, 'watching', true),
+  ),
+  handle(listingRoutes.unwatch, ({ ctx, viewer, params }) =>
+    markListing(ctx, viewer.id, params.id, 'watching', false),
+  ),
+];

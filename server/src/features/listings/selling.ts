@@ -1,0 +1,195 @@
+import {
+  ListingTerms,
+  type Listing,
+  type ListingChanges,
+  type ManyListed,
+  type ManyListings,
+  type NewListing,
+} from '@vitrine/domain/listings';
+import { owned } from '#features/collections/access.ts';
+import type { ItemRow } from '#features/collections/items/repository.ts';
+import { holdItems, lockItemsForSale } from '#features/collections/stock/repository.ts';
+import { requirePayouts } from '#features/payouts/service.ts';
+import { DAY } from '#platform/clock.ts';
+import type { Context } from '#platform/context.ts';
+import { transaction } from '#platform/database/transaction.ts';
+import { conflict, forbidden, found, invalidInput, notFound, type ApiError } from '#platform/errors.ts';
+import { newId } from '#platform/ids.ts';
+import { endListing, requireGoodStanding } from './lifecycle.ts';
+import {
+  deleteListing,
+  insertListings,
+  lockVisibleListing,
+  updateListing,
+  type NewListingRow,
+  type StoredListing,
+} from './repository.ts';
+import { announceChange } from './rooms.ts';
+import { getListing } from './service.ts';
+
+/** Why the item cannot go on sale, if it cannot. */
+function obstacle(item: ItemRow): ApiError | undefined {
+  if (item.mode !== 'for_sale')
+    return conflict('not_for_sale', 'Only items in a For Sale collection can be listed.');
+  if (item.listingId) return conflict('already_listed', 'This item is already listed.');
+  if (item.quantity === 0) return conflict('sold_out', 'This item is sold out.');
+  const lacks = [item.photoIds.length === 0 && 'a photo', !item.condition && 'a condition'].filter(Boolean);
+  return lacks.length > 0
+    ? conflict('incomplete_item', `This item needs ${lacks.join(' and ')}.`)
+    : undefined;
+}
+
+async function requireSeller(ctx: Context, sellerId: string): Promise<void> {
+  await requireGoodStanding(ctx, sellerId);
+  await requirePayouts(ctx, sellerId);
+}
+
+async function requireListable(
+  ctx: Context,
+  sellerId: string,
+  itemId: string,
+  asDraft: boolean,
+): Promise<void> {
+  const [item] = await lockItemsForSale(ctx.db, sellerId, [itemId]);
+  const refusal = obstacle(owned(item, sellerId, 'item'));
+  if (refusal && (!asDraft || refusal.body.code === 'not_for_sale')) throw refusal;
+}
+
+type TermColumns = Pick<
+  StoredListing,
+  | 'type'
+  | 'priceCents'
+  | 'startBidCents'
+  | 'reserveCents'
+  | 'durationDays'
+  | 'shippingCents'
+  | 'endsAt'
+  | 'status'
+  | 'createdAt'
+>;
+
+function termColumns(terms: ListingTerms, draft: boolean, createdAt: Date): TermColumns {
+  const auction = terms.type === 'auction' ? terms : undefined;
+  return {
+    type: terms.type,
+    priceCents: terms.type === 'buy_now' ? terms.priceCents : null,
+    startBidCents: auction?.startBidCents ?? null,
+    reserveCents: auction?.reserveCents ?? null,
+    durationDays: auction?.durationDays ?? null,
+    shippingCents: terms.shippingCents,
+    endsAt: auction && !draft ? new Date(createdAt.getTime() + auction.durationDays * DAY) : null,
+    status: draft ? 'draft' : 'active',
+    createdAt,
+  };
+}
+
+function newRow(
+  ctx: Context,
+  sellerId: string,
+  { itemId, draft = false, ...terms }: NewListing,
+): NewListingRow {
+  return {
+    id: newId(),
+    itemId,
+    sellerId,
+    currency: ctx.config.CURRENCY,
+    ...termColumns(terms, draft, ctx.clock.now()),
+  };
+}
+
+async function store(ctx: Context, rows: NewListingRow[]): Promise<void> {
+  await insertListings(ctx.db, rows);
+  const active = rows.filter((row) => row.status === 'active');
+  await holdItems(
+    ctx.db,
+    active.map(({ id, itemId }) => ({ itemId, listingId: id })),
+  );
+}
+
+export function createListing(ctx: Context, sellerId: string, input: NewListing): Promise<Listing> {
+  return transaction(ctx, async (ctx) => {
+    await requireSeller(ctx, sellerId);
+    await requireListable(ctx, sellerId, input.itemId, input.draft ?? false);
+    const row = newRow(ctx, sellerId, input);
+    await store(ctx, [row]);
+    return getListing(ctx, sellerId, row.id);
+  });
+}
+
+export function listAtAskingPrices(
+  ctx: Context,
+  sellerId: string,
+  { itemIds, shippingCents, preview }: ManyListings,
+): Promise<ManyListed> {
+  return transaction(ctx, async (ctx) => {
+    await requireSeller(ctx, sellerId);
+    const items = await lockItemsForSale(ctx.db, sellerId, itemIds);
+    if (items.length < new Set(itemIds).size) throw notFound('item');
+    const result: ManyListed = { listed: [], skipped: [] };
+    for (const item of items) {
+      const { id: itemId, title, askingPriceCents: priceCents } = owned(item, sellerId, 'item');
+      const terms = ListingTerms.safeParse({ type: 'buy_now', priceCents, shippingCents });
+      const reason =
+        obstacle(item)?.message ?? (priceCents === null ? undefined : terms.error?.issues[0]?.message);
+      if (!reason && priceCents !== null) result.listed.push({ itemId, title, priceCents });
+      else result.skipped.push({ itemId, title, reason: reason ?? 'This item needs an asking price.' });
+    }
+    const rows = result.listed.map(({ itemId, priceCents }) =>
+      newRow(ctx, sellerId, { itemId, type: 'buy_now', priceCents, shippingCents }),
+    );
+    if (!preview && rows.length > 0) await store(ctx, rows);
+    return result;
+  });
+}
+
+async function lockChangeable(ctx: Context, sellerId: string, id: string): Promise<StoredListing> {
+  const listing = found(await lockVisibleListing(ctx.db, sellerId, id), 'listing');
+  if (listing.sellerId !== sellerId) throw forbidden('not_owner', 'Only its seller can change this listing.');
+  const isOpen = listing.status === 'draft' || listing.status === 'active';
+  if (!isOpen || (listing.endsAt && listing.endsAt <= ctx.clock.now()))
+    throw conflict('listing_ended', 'This listing has ended.');
+  if (listing.bidCount > 0) throw conflict('has_bids', 'A listing with bids cannot be changed or cancelled.');
+  if (listing.beingPurchased) throw conflict('being_purchased', 'Someone is buying this item right now.');
+  return listing;
+}
+
+export function editListing(
+  ctx: Context,
+  sellerId: string,
+  id: string,
+  changes: ListingChanges,
+): Promise<Listing> {
+  return transaction(ctx, async (ctx) => {
+    const current = await lockChangeable(ctx, sellerId, id);
+    const wasDraft = current.status === 'draft';
+    const draft = changes.draft ?? wasDraft;
+    if (draft && !wasDraft)
+      throw conflict('already_listed', 'An active listing cannot become a draft. Cancel it instead.');
+    const terms = ListingTerms.safeParse({ ...current, ...changes });
+    if (!terms.success) throw invalidInput(terms.error);
+    if (wasDraft && !draft) {
+      await requireSeller(ctx, sellerId);
+      await requireListable(ctx, sellerId, current.itemId, false);
+      await holdItems(ctx.db, [{ itemId: current.itemId, listingId: id }]);
+    }
+    // A new type or duration starts the listing afresh; new prices leave its end where it is.
+    const restarts =
+      wasDraft ||
+      terms.data.type !== current.type ||
+      (terms.data.type === 'auction' && terms.data.durationDays !== current.durationDays);
+    await updateListing(
+      ctx.db,
+      id,
+      termColumns(terms.data, draft, restarts ? ctx.clock.now() : current.createdAt),
+    );
+    await announceChange(ctx, id);
+    return getListing(ctx, sellerId, id);
+  });
+}
+
+export function cancelListing(ctx: Context, sellerId: string, id: string): Promise<void> {
+  return transaction(ctx, async (ctx) => {
+    const listing = await lockChangeable(ctx, sellerId, id);
+    await (listing.status === 'draft' ? deleteListing(ctx.db, id) : endListing(ctx, listing, 'cancelled'));
+  });
+}

@@ -1,0 +1,32 @@
+import type { ListingStatus, ListingType } from '@vitrine/domain/listings';
+import type { Generated, GeneratedAlways } from 'kysely';
+
+export type MarkKind = 'saved' | 'watching' | 'alerted';
+
+declare module '#platform/database/tables.ts' {
+  interface Tables {
+    listings: {
+      id: string;
+      itemId: string;
+      sellerId: string;
+      type: ListingType;
+      priceCents: number | null;
+      startBidCents: number | null;
+      reserveCents: number | null;
+      currentBidCents: number | null;
+      presentCents: GeneratedAlways<number>;
+      bidCount: Generated<number>;
+      leaderId: string | null;
+      shippingCents: number;
+      currency: string;
+      durationDays: number | null;
+      endsAt: Date | null;
+      status: ListingStatus;
+      beingPurchased: Generated<boolean>;
+      takenDown: Generated<boolean>;
+      createdAt: Date;
+    };
+    bids: { id: string; listingId: string; bidderId: string; amountCents: number; createdAt: Date };
+    listingMarks: { userId: string; listingId: string; kind: MarkKind };
+  }
+}

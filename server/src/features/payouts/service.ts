@@ -1,0 +1,79 @@
+import type { OnboardingRequest, PaymentSetup, PayoutStatus } from '@vitrine/domain/payouts';
+import { payoutRoutes } from '@vitrine/domain/payouts';
+import { processor, processorKind, ProcessorRefusal, requireSelling } from '#adapters/payments.ts';
+import { findUser, updateUser } from '#features/accounts/user_repository.ts';
+import type { Context } from '#platform/context.ts';
+import { forbidden, invalid, unavailable, ApiError } from '#platform/errors.ts';
+import { runHook } from '#platform/hooks.ts';
+import { sign } from '#platform/signing.ts';
+import { sellerPayable } from './hooks.ts';
+import { findAccount, findSignInEmail, storeAccount } from './repository.ts';
+import type { PayoutAccount } from './tables.ts';
+
+/** Turns a failed call to the processor into an answer for whoever waits on it. */
+export function explainProcessorError(ctx: Context, error: unknown): never {
+  if (error instanceof ApiError) throw error;
+  if (error instanceof ProcessorRefusal) throw invalid('processor_refused', error.message);
+  ctx.log.error({ err: error }, 'call to the processor failed');
+  throw unavailable('processor_unavailable', 'The card processor cannot be reached. Try again.');
+}
+
+export async function paymentSetup(ctx: Context): Promise<PaymentSetup> {
+  const kind = processorKind(ctx);
+  if (kind !== 'stripe') return { processor: kind, publishableKey: null, merchantCountry: null };
+  return {
+    processor: kind,
+    publishableKey: ctx.config.STRIPE_PUBLISHABLE_KEY ?? null,
+    // Cards work without it.
+    merchantCountry: await (await processor(ctx)).merchantCountry().catch(() => null),
+  };
+}
+
+export async function requirePayouts(ctx: Context, userId: string): Promise<void> {
+  requireSelling(ctx);
+  if (!(await findUser(ctx.db, { id: userId }))?.payoutsEnabled)
+    throw forbidden('payouts_required', 'Finish payout onboarding before you list an item.');
+}
+
+export async function ensureAccount(
+  ctx: Context,
+  userId: string,
+  { country, email }: Omit<OnboardingRequest, 'returnTo'>,
+): Promise<PayoutAccount> {
+  const existing = await findAccount(ctx.db, { userId });
+  if (existing) return existing;
+  const seller = { country, email: email ?? (await findSignInEmail(ctx.db, userId)) };
+  const key = sign(ctx, `payout-account:${userId}:${JSON.stringify(seller)}`);
+  const accountId = await (await processor(ctx)).createSeller(seller, key);
+  const account = await storeAccount(ctx.db, { userId, accountId, country, createdAt: ctx.clock.now() });
+  await updateUser(ctx.db, userId, { payoutAccountId: account.accountId });
+  return account;
+}
+
+export async function onboardingLink(
+  ctx: Context,
+  userId: string,
+  request: OnboardingRequest,
+): Promise<{ url: string }> {
+  const { accountId } = await ensureAccount(ctx, userId, request);
+  const back = request.returnTo === 'web' ? '/app/payouts' : payoutRoutes.returned.path;
+  return { url: await (await processor(ctx)).onboardingLink(accountId, ctx.origin() + back) };
+}
+
+/** Only the processor's word turns payouts on or off: coming back from onboarding proves nothing. */
+export async function rereadAccount(ctx: Context, { userId, accountId }: PayoutAccount): Promise<boolean> {
+  const payoutsEnabled = await (await processor(ctx)).canBePaid(accountId);
+  await updateUser(ctx.db, userId, { payoutAccountId: accountId, payoutsEnabled });
+  return payoutsEnabled;
+}
+
+export async function payoutStatus(
+  ctx: Context,
+  by: { userId: string } | { accountId: string },
+): Promise<PayoutStatus> {
+  const account = await findAccount(ctx.db, by);
+  if (!account) return { country: null, payoutsEnabled: false };
+  const payoutsEnabled = await rereadAccount(ctx, account);
+  if (payoutsEnabled) await runHook(ctx, sellerPayable, { userId: account.userId });
+  return { country: account.country, payoutsEnabled };
+}

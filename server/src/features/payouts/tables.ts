@@ -1,0 +1,12 @@
+export interface PayoutAccount {
+  userId: string;
+  accountId: string;
+  country: string;
+  createdAt: Date;
+}
+
+declare module '#platform/database/tables.ts' {
+  interface Tables {
+    payoutAccounts: PayoutAccount;
+  }
+}
