@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Me, ProfileChanges, PublicUser } from './accounts.ts';
+import { Me, ProfileChanges, PublicUser, UserSummary } from './accounts.ts';
 import { IdParams, pageOf, PageQuery } from './common.ts';
 import { defineRoutes } from './route.ts';
 
@@ -10,6 +10,8 @@ export const User = PublicUser.extend({
   followedByMe: z.boolean(),
 });
 export type User = z.infer<typeof User>;
+
+export type FollowSide = 'followers' | 'following';
 
 export const peopleRoutes = defineRoutes('people', {
   editProfile: {
@@ -59,6 +61,14 @@ export const peopleRoutes = defineRoutes('people', {
     summary: 'Stop following a collector',
     access: 'member',
     params: IdParams,
+  },
+  blocked: {
+    method: 'GET',
+    path: '/me/blocks',
+    summary: 'Whom the caller has blocked',
+    access: 'member',
+    query: PageQuery,
+    response: pageOf(UserSummary),
   },
   block: {
     method: 'PUT',

@@ -1,11 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ProfileChanges } from '@vitrine/domain/accounts';
-import { peopleRoutes, type User } from '@vitrine/domain/people';
+import type { ProfileChanges, UserSummary } from '@vitrine/domain/accounts';
+import { peopleRoutes, type FollowSide, type User } from '@vitrine/domain/people';
+import { AREAS } from '@vitrine/domain/route';
 import { setMe } from '@/hooks/accounts/use_session';
-import { announceError } from '@/hooks/feedback';
-import { useApiMutation, useApiQuery, useRefresh } from '@/hooks/use_api';
-import { useMutation } from '@tanstack/react-query';
+import { useApiMutation, useApiPages, useApiQuery, useRefresh, type ApiMutation, type PagedQuery } from '@/hooks/use_api';
 import { call } from '@/services/http';
+import { useInstantChoice } from './use_instant_choice';
 
 export function usePerson(id: string): UseQueryResult<User> {
   return useApiQuery(peopleRoutes.get, { params: { id } });
@@ -16,19 +16,23 @@ export function useSaveProfile(): (changes: ProfileChanges) => Promise<void> {
   return async (body) => setMe(await edit.mutateAsync({ body }));
 }
 
-/** Shows the new state at once, and goes back if the server refuses. */
-export function useFollowing(
-  person: Pick<User, 'id' | 'followedByMe'>,
-): [following: boolean, toggle: () => void] {
+export function useFollowing(person: Pick<User, 'id' | 'followedByMe'>): [following: boolean, toggle: () => void] {
   const refresh = useRefresh();
-  const change = useMutation({
-    scope: { id: `follow ${person.id}` },
-    async mutationFn(follow: boolean) {
-      await call(follow ? peopleRoutes.follow : peopleRoutes.unfollow, { params: { id: person.id } });
-      await refresh('people', 'discover', 'posts', 'stories', 'live');
-    },
-    onError: announceError,
+  const [following, choose] = useInstantChoice(`follow ${person.id}`, person.followedByMe, async (follow) => {
+    await call(follow ? peopleRoutes.follow : peopleRoutes.unfollow, { params: { id: person.id } });
+    await refresh('people', 'discover', 'posts', 'stories', 'live');
   });
-  const following = change.isPending ? change.variables : person.followedByMe;
-  return [following, () => change.mutate(!following)];
+  return [following, () => choose(!following)];
+}
+
+export function useFollowList(id: string, side: FollowSide): PagedQuery<User> {
+  return useApiPages(peopleRoutes[side], { params: { id } });
+}
+
+export function useBlockedUsers(): PagedQuery<UserSummary> {
+  return useApiPages(peopleRoutes.blocked, {});
+}
+
+export function useUnblock(): ApiMutation<typeof peopleRoutes.unblock> {
+  return useApiMutation(peopleRoutes.unblock, [...AREAS]);
 }

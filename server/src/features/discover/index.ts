@@ -1,3 +1,4 @@
 import type { Area } from '#platform/area.ts';
+import { routes } from './routes.ts';
 
-export const discoverArea: Area = {};
+export const discoverArea: Area = { routes };

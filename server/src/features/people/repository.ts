@@ -1,5 +1,7 @@
+import type { FollowSide } from '@vitrine/domain/people';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { UserRow } from '#features/accounts/user_repository.ts';
+import type { UserSummaryRow } from '#features/accounts/user_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import { mediaLink } from '#platform/media_links_sql.ts';
@@ -44,8 +46,6 @@ export async function isPersonVisible(db: Db, viewerId: string | null, id: strin
     .executeTakeFirst();
   return row !== undefined;
 }
-
-export type FollowSide = 'followers' | 'following';
 
 export function listFollows(
   db: Db,
@@ -105,5 +105,19 @@ export async function deleteBlock(db: Db, blockerId: string, blockedId: string):
   await db
     .deleteFrom('blocks')
     .where((eb) => eb.and({ blockerId, blockedId }))
+    .execute();
+}
+
+/** Handles only: a block hides the rest of a profile, also from the one who made it. */
+export function listBlocked(db: Db, blockerId: string, { after, take }: Slice<string>): Promise<UserSummaryRow[]> {
+  return db
+    .selectFrom('blocks')
+    .innerJoin('users', 'users.id', 'blocks.blockedId')
+    .select(['users.id', 'users.handle', 'users.handle as displayName', sql<null>`null`.as('avatar')])
+    .where('blockerId', '=', blockerId)
+    .where(personVisible(null, 'users.id'))
+    .$if(after !== undefined, (query) => query.where('blockedId', '<', after ?? ''))
+    .orderBy('blockedId', 'desc')
+    .limit(take)
     .execute();
 }

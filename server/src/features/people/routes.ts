@@ -12,6 +12,7 @@ export const routes = [
   ),
   handle(peopleRoutes.follow, ({ ctx, viewer, params }) => people.follow(ctx, viewer, params.id)),
   handle(peopleRoutes.unfollow, ({ ctx, viewer, params }) => people.unfollow(ctx, viewer, params.id)),
+  handle(peopleRoutes.blocked, ({ ctx, viewer, query }) => people.listBlocked(ctx, viewer, query)),
   handle(peopleRoutes.block, ({ ctx, viewer, params }) => people.block(ctx, viewer, params.id)),
   handle(peopleRoutes.unblock, ({ ctx, viewer, params }) => people.unblock(ctx, viewer, params.id)),
 ];

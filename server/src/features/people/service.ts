@@ -1,7 +1,8 @@
-import type { Me, ProfileChanges } from '@vitrine/domain/accounts';
+import type { Me, ProfileChanges, UserSummary } from '@vitrine/domain/accounts';
 import type { Page, PageQuery } from '@vitrine/domain/common';
-import type { User } from '@vitrine/domain/people';
+import type { FollowSide, User } from '@vitrine/domain/people';
 import { changeAccount } from '#features/accounts/user_service.ts';
+import { userSummaryView } from '#features/accounts/views.ts';
 import { claimPhotoId } from '#features/media/service.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
@@ -37,7 +38,7 @@ export async function listFollows(
   ctx: Context,
   viewerId: string | null,
   userId: string,
-  side: people.FollowSide,
+  side: FollowSide,
   query: PageQuery,
 ): Promise<Page<User>> {
   await requireVisiblePerson(ctx, viewerId, userId);
@@ -79,4 +80,8 @@ export function block(ctx: Context, viewer: Viewer, blockedId: string): Promise<
 
 export function unblock(ctx: Context, viewer: Viewer, blockedId: string): Promise<void> {
   return people.deleteBlock(ctx.db, viewer.id, blockedId);
+}
+
+export function listBlocked(ctx: Context, viewer: Viewer, query: PageQuery): Promise<Page<UserSummary>> {
+  return pageById(query, (slice) => people.listBlocked(ctx.db, viewer.id, slice), (row) => userSummaryView(ctx, row));
 }

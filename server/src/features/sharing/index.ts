@@ -1,3 +1,18 @@
+import { userBlocked } from '#features/people/hooks.ts';
 import type { Area } from '#platform/area.ts';
+import { on } from '#platform/hooks.ts';
+import { deleteFollowsOfOwner } from './follow_repository.ts';
+import { deleteReactionsToOwner } from './reaction_repository.ts';
+import { routes } from './routes.ts';
 
-export const sharingArea: Area = {};
+export const sharingArea: Area = {
+  routes,
+  listeners: [
+    on(userBlocked, async (ctx, { blockerId, blockedId }) => {
+      for (const endTies of [deleteFollowsOfOwner, deleteReactionsToOwner]) {
+        await endTies(ctx.db, blockerId, blockedId);
+        await endTies(ctx.db, blockedId, blockerId);
+      }
+    }),
+  ],
+};

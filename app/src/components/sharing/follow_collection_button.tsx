@@ -1,0 +1,22 @@
+import type { Collection } from '@vitrine/domain/collections';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/button';
+import { useMe } from '@/hooks/accounts/use_session';
+import { useCollectionFollow, useRecordVisit } from '@/hooks/sharing/use_collection_follows';
+
+/** Fills its row. Showing it counts as a visit, which clears the collection's "new" badge. */
+export function FollowCollectionButton({ collection, linkKey }: { collection: Collection; linkKey?: string }): ReactNode {
+  const [following, toggle] = useCollectionFollow(collection, linkKey);
+  useRecordVisit(collection, linkKey);
+  return (
+    <Button
+      grow
+      needsNetwork
+      disabled={useMe().id === collection.ownerId}
+      variant={following ? 'secondary' : 'primary'}
+      icon={following ? 'check' : 'plus'}
+      label={following ? 'Following' : 'Follow collection'}
+      onPress={toggle}
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import type { Collection } from '@vitrine/domain/collections';
+import type { Item } from '@vitrine/domain/items';
+import { countVotes, RARITIES, RARITY_LABELS, rarityOf, type Rarity, type RarityVotes } from '@vitrine/domain/sharing';
+import { countOf, formatCount } from '@vitrine/domain/wording';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { FactRow } from '@/components/ui/fact_row';
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/layout';
+import { RadioList } from '@/components/ui/radio_list';
+import { Sheet } from '@/components/ui/sheet';
+import { Tappable } from '@/components/ui/tappable';
+import { Text } from '@/components/ui/text';
+import { useMe } from '@/hooks/accounts/use_session';
+import { useReactions } from '@/hooks/sharing/use_reactions';
+import { useOnline } from '@/hooks/use_online';
+import { space, TOUCH_TARGET, type ColorName } from '@/theme/theme';
+
+const RARITY_COLORS: Record<Rarity, ColorName> = { common: 'muted', uncommon: 'success', rare: 'blueOnPaper', grail: 'danger' };
+
+interface VoteProps {
+  votes: RarityVotes;
+  myVote: Rarity | null;
+  /** Without it, the votes are only shown. */
+  onVote?(rarity: Rarity | null): void;
+}
+
+function RarityButton({ votes, myVote, onVote }: VoteProps): ReactNode {
+  const [open, setOpen] = useState(false);
+  const verdict = rarityOf(votes);
+  const choices = RARITIES.map((value) => ({ value, label: RARITY_LABELS[value], hint: countOf(votes[value], 'vote') }));
+  const choose = (rarity: Rarity | null): void => {
+    setOpen(false);
+    onVote?.(rarity);
+  };
+  return (
+    <>
+      <Tappable label={null} style={styles.control} onPress={() => setOpen(true)}>
+        <Text>Rarity</Text>
+        {verdict && <Text weight="bold" color={RARITY_COLORS[verdict]}>{RARITY_LABELS[verdict]}</Text>}
+        <Text size="small" color="muted">{verdict ? countOf(countVotes(votes), 'vote') : 'No votes yet'}</Text>
+        <Icon name="chevron-down" size={20} />
+      </Tappable>
+      <Sheet open={open} title="Rarity" onClose={() => setOpen(false)}>
+        {onVote ? (
+          <RadioList label="How hard is it to find?" choices={choices} value={myVote} onChange={choose} />
+        ) : (
+          choices.map(({ label, hint }) => <FactRow key={label} label={label} value={hint} />)
+        )}
+        {onVote && myVote && <Button variant="quiet" label="Take my vote back" onPress={() => choose(null)} />}
+      </Sheet>
+    </>
+  );
+}
+
+interface Props {
+  item: Pick<Item, 'id' | 'ownerId'>;
+  collection: Pick<Collection, 'rarityVotes'>;
+  linkKey?: string;
+}
+
+/** The like and the rarity vote. The owner sees the counts. */
+export function ItemReactions({ item, collection, linkKey }: Props): ReactNode {
+  const { reactions, setLiked, setVote } = useReactions(item.id, linkKey);
+  const isOwner = useMe().id === item.ownerId;
+  const online = useOnline();
+  if (!reactions) return <Row style={styles.control} />;
+  const { likeCount, likedByMe, rarityVotes, myVote } = reactions;
+  return (
+    <Row spread>
+      {isOwner ? (
+        <Row style={styles.control}>
+          <Icon name="heart" color="danger" />
+          <Text weight="bold">{countOf(likeCount, 'like')}</Text>
+        </Row>
+      ) : (
+        <Tappable
+          label={`${likedByMe ? 'Unlike' : 'Like'}, ${formatCount(likeCount)}`}
+          disabled={!online}
+          style={styles.control}
+          onPress={() => setLiked(!likedByMe)}
+        >
+          <Icon name={likedByMe ? 'heart' : 'heart-outline'} color="danger" />
+          <Text weight="bold">{formatCount(likeCount)}</Text>
+        </Tappable>
+      )}
+      {collection.rarityVotes && rarityVotes && (
+        <RarityButton votes={rarityVotes} myVote={myVote} onVote={online && !isOwner ? setVote : undefined} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+});

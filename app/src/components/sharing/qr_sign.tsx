@@ -1,0 +1,28 @@
+import { Image } from 'expo-image';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { announceError } from '@/hooks/feedback';
+import { qrCodeUri, shareActions } from '@/hooks/sharing/share_actions';
+import type { ShareSubject } from '@/hooks/sharing/share_subject';
+import { BORDER, colors } from '@/theme/theme';
+
+export function QrSign({ subject }: { subject: ShareSubject }): ReactNode {
+  const { url, title } = subject;
+  const [uri, setUri] = useState<string>();
+  useEffect(() => void qrCodeUri({ url }).then(setUri, announceError), [url]);
+  return (
+    <Column>
+      <Image source={uri} accessibilityLabel={`QR code for ${title}`} style={styles.code} />
+      <Text size="title" weight="bold" centered>{title}</Text>
+      <Text color="muted" centered>Anyone can scan it with a phone's camera. They need no account.</Text>
+      <Button icon="printer" label="Print a table sign" onPress={shareActions(subject).printSign} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { alignSelf: 'center', width: '100%', maxWidth: 320, aspectRatio: 1, borderWidth: BORDER, borderColor: colors.ink },
+});

@@ -1,0 +1,65 @@
+import { sharePictureUrl } from '@vitrine/domain/sharing';
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty_state';
+import { Column } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list_row';
+import { Text } from '@/components/ui/text';
+import { hasShareMenu, shareActions } from '@/hooks/sharing/share_actions';
+import { shareSubject, type ShareTarget } from '@/hooks/sharing/share_subject';
+import { useNavigate } from '@/hooks/use_navigate';
+import { useOnline } from '@/hooks/use_online';
+import { BORDER, colors } from '@/theme/theme';
+import { QrSign } from './qr_sign';
+
+export default function ShareOptions({ target, onDone }: { target: ShareTarget; onDone(): void }): ReactNode {
+  const navigation = useNavigate();
+  const online = useOnline();
+  const [showsCode, setShowsCode] = useState(false);
+  const subject = shareSubject(target);
+  const collection = 'collection' in target ? target.collection : undefined;
+  const closing = (action: () => void) => () => {
+    action();
+    onDone();
+  };
+
+  if (!subject) {
+    return (
+      <EmptyState icon="lock" title="Only you can see this" message="To share it, make the collection Public, or open it to anyone with the link.">
+        <Button needsNetwork label="Change who can see it" onPress={closing(() => navigation.navigate('CollectionEditor', { id: collection?.id }))} />
+      </EmptyState>
+    );
+  }
+  if (showsCode) return <QrSign subject={subject} />;
+
+  const { card } = subject;
+  const actions = shareActions(subject);
+  return (
+    <Column gap="sm">
+      <Image source={sharePictureUrl(subject.url)} cachePolicy="none" accessibilityLabel={`Share picture of ${subject.title}`} style={styles.picture} />
+      <Text size="small" color="muted">
+        {collection?.visibility === 'link'
+          ? 'Whoever has this link can see the whole collection, without its private details.'
+          : 'The link opens in any browser, with no account. Private details stay private.'}
+      </Text>
+      <Column gap="none">
+        {hasShareMenu && <ListRow icon="share-variant" label="Share with…" onPress={actions.openMenu} />}
+        <ListRow icon="link-variant" label="Copy link" onPress={closing(actions.copyLink)} />
+        <ListRow icon="download" label="Save the picture" disabled={!online} onPress={actions.savePicture} />
+        <ListRow icon="qrcode" label="QR code" hint="To show or print at a fair" onPress={() => setShowsCode(true)} />
+        {card && (
+          <>
+            <ListRow icon="image-plus" label="Post to the feed" disabled={!online} onPress={closing(() => navigation.navigate('PostComposer', card))} />
+            <ListRow icon="message-outline" label="Send in chat" onPress={closing(() => navigation.navigate('NewMessage', card))} />
+          </>
+        )}
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { width: '100%', aspectRatio: 1200 / 630, backgroundColor: colors.field, borderWidth: BORDER, borderColor: colors.ink },
+});

@@ -1,0 +1,40 @@
+import { peopleRoutes } from '@vitrine/domain/people';
+import { AREAS } from '@vitrine/domain/route';
+import type { MenuAction } from '@/components/ui/menu';
+import { useMe } from '@/hooks/accounts/use_session';
+import { announceError, announceSaved } from '@/hooks/feedback';
+import { useApiMutation } from '@/hooks/use_api';
+import { confirm } from '@/hooks/use_confirm';
+import { useNavigate } from '@/hooks/use_navigate';
+import type { ScreenParams } from '@/types/screen_params';
+
+type Target = ScreenParams['Report'] & {
+  /** Whose it is. */
+  userId: string;
+};
+
+/** Report and Block, for a menu. There are none for one's own things. */
+export function useSafetyActions({ userId, ...target }: Target): MenuAction[] {
+  const navigation = useNavigate();
+  const block = useApiMutation(peopleRoutes.block, [...AREAS]);
+  if (useMe().id === userId) return [];
+
+  async function askToBlock(): Promise<void> {
+    const agreed = await confirm({
+      title: 'Block this collector?',
+      message: "You will not see each other's things or be able to write, and follows between you end. You can undo a block in Settings.",
+      action: 'Block',
+      danger: true,
+    });
+    if (!agreed) return;
+    await block.mutateAsync({ params: { id: userId } });
+    announceSaved('Blocked.');
+    // Whatever was open here is now hidden.
+    navigation.popTo('Tabs');
+  }
+
+  return [
+    { label: 'Report', icon: 'flag-outline', needsNetwork: true, onPress: () => navigation.navigate('Report', target) },
+    { label: 'Block', icon: 'account-cancel-outline', danger: true, needsNetwork: true, onPress: () => void askToBlock().catch(announceError) },
+  ];
+}

@@ -1,0 +1,41 @@
+import type { UserSummary } from '@vitrine/domain/accounts';
+import { publicPath, type Collection } from '@vitrine/domain/collections';
+import type { Item } from '@vitrine/domain/items';
+import { absoluteUrl } from '@/services/http';
+
+export type ShareTarget =
+  | {
+      collection: Collection;
+      item?: Pick<Item, 'id' | 'title'>;
+      /** What the collection is narrowed to or sorted by, for a link that shows just that. */
+      view?: { tag?: string; sort?: string; order?: string };
+    }
+  | { user: UserSummary };
+
+export interface ShareSubject {
+  title: string;
+  handle: string;
+  url: string;
+  /** What a post or a message attaches. Link-only things are left out: their readers would not have the key. */
+  card?: { itemId: string } | { collectionId: string };
+}
+
+/** Null for what is private, and so has no link. */
+export function shareSubject(target: ShareTarget): ShareSubject | null {
+  if ('user' in target) {
+    const { id, displayName, handle } = target.user;
+    return { title: displayName, handle, url: absoluteUrl(publicPath('user', id)) };
+  }
+  const { collection, item, view = {} } = target;
+  if (!collection.shareUrl) return null;
+  const url = new URL(collection.shareUrl);
+  if (item) url.pathname = publicPath('item', item.id);
+  for (const [name, value] of Object.entries(view)) if (value) url.searchParams.set(name, value);
+  const card = item ? { itemId: item.id } : { collectionId: collection.id };
+  return {
+    title: item?.title ?? collection.name,
+    handle: collection.owner.handle,
+    url: url.href,
+    card: collection.visibility === 'community' ? card : undefined,
+  };
+}
