@@ -197,7 +197,7 @@ export class StripeProcessor {
       if (kind === 'accounts') {
         const notice = this.stripe.parseEventNotification(body, signature, this.webhookSecrets.accounts);
         const account = 'related_object' in notice ? notice.related_object : null;
-        return { accountId: account && 'id' in account ? account.id : undefined };
+        return { accountId: account && 'id' in account ? String(account.id) : undefined };
       }
       const subject = this.stripe.webhooks.constructEvent(body, signature, this.webhookSecrets.payments).data
         .object as Stripe.PaymentIntent | Stripe.Transfer | Stripe.Charge | Stripe.Refund | Stripe.Dispute;

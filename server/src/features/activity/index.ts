@@ -1,3 +1,28 @@
+import { activityRoutes } from '@vitrine/domain/activity';
+import { listingsOfInterest } from '#features/listings/browse_repository.ts';
+import { listingView } from '#features/listings/views.ts';
+import { listOrdersOf } from '#features/orders/repository.ts';
+import { orderView } from '#features/orders/views.ts';
 import type { Area } from '#platform/area.ts';
+import { handle } from '#platform/http/handler.ts';
+import { pageById } from '#platform/paging.ts';
 
-export const activityArea: Area = {};
+export const activityArea: Area = {
+  routes: [
+    handle(activityRoutes.list, ({ ctx, viewer, query: { segment, ...page } }) => {
+      if (segment === 'purchases' || segment === 'sold') {
+        const side = segment === 'sold' ? 'sellerId' : 'buyerId';
+        return pageById(
+          page,
+          (slice) => listOrdersOf(ctx.db, side, viewer.id, slice),
+          (row) => orderView(ctx, viewer.id, row),
+        );
+      }
+      return pageById(
+        page,
+        (slice) => listingsOfInterest(ctx.db, viewer.id, segment, slice),
+        (row) => listingView(ctx, viewer.id, row),
+      );
+    }),
+  ],
+};

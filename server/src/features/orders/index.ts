@@ -1,3 +1,24 @@
+import { hideUser, purgeUser } from '#features/accounts/hooks.ts';
+import { auctionWon, listingWithdrawn } from '#features/listings/hooks.ts';
+import { sellerPayable } from '#features/payouts/hooks.ts';
+import { serveWebhook } from '#features/payouts/webhook.ts';
 import type { Area } from '#platform/area.ts';
+import { on } from '#platform/hooks.ts';
+import { checkOtherOrders, checkUnpaidOrders, checkWebhookSubject } from './checking.ts';
+import { orderForWinner } from './checkout.ts';
+import { dropUnpaidOrderFor, dropUnpaidOrdersOf, handOverOrdersOf } from './departures.ts';
+import { retryFailedPayouts } from './repository.ts';
+import { routes } from './routes.ts';
 
-export const ordersArea: Area = {};
+export const ordersArea: Area = {
+  routes,
+  sweeps: [checkUnpaidOrders, checkOtherOrders],
+  listeners: [
+    on(auctionWon, (ctx, { listing, winnerId }) => orderForWinner(ctx, listing, winnerId)),
+    on(listingWithdrawn, (ctx, { listingId }) => dropUnpaidOrderFor(ctx, listingId)),
+    on(sellerPayable, (ctx, { userId }) => retryFailedPayouts(ctx.db, userId, ctx.clock.now())),
+    on(hideUser, (ctx, { userId }) => dropUnpaidOrdersOf(ctx, userId)),
+    on(purgeUser, (ctx, { userId }) => handOverOrdersOf(ctx, userId)),
+  ],
+  plugin: (app, ctx) => serveWebhook(app, ctx, 'payments', (subject) => checkWebhookSubject(ctx, subject)),
+};

@@ -1,0 +1,33 @@
+import { DAY, HOUR, MINUTE } from '#platform/clock.ts';
+import type { StoredOrder } from './repository.ts';
+
+/** Banks take chargebacks for months after a payment. */
+const CHARGEBACK_WINDOW = 180 * DAY;
+
+export const isFrozen = ({ chargeback }: StoredOrder): boolean =>
+  chargeback === 'open' || chargeback === 'lost';
+export const owesRefund = ({ refundStatus }: StoredOrder): boolean =>
+  refundStatus === 'pending' || refundStatus === 'failed';
+export const owesPayout = (order: StoredOrder): boolean =>
+  order.status === 'delivered' && order.payoutStatus !== 'released';
+
+/** How long until the processor is asked again, in case a webhook was lost or a try failed. */
+function pollInterval(order: StoredOrder, now: Date): number | undefined {
+  if (order.clientSecret) return MINUTE;
+  if (order.chargeback === 'open') return HOUR;
+  if (order.chargeback === 'lost') return order.payoutStatus === 'released' ? HOUR : undefined;
+  if (owesRefund(order) || owesPayout(order)) return HOUR;
+  const canBeChargedBack =
+    order.payoutStatus && order.paidAt && now.getTime() - order.paidAt.getTime() < CHARGEBACK_WINDOW;
+  return canBeChargedBack ? 7 * DAY : undefined;
+}
+
+export function nextCheck(order: StoredOrder, now: Date): Date | null {
+  const interval = pollInterval(order, now);
+  const poll = interval === undefined ? Infinity : now.getTime() + interval;
+  const deadline = order.status === 'awaiting_payment' ? order.payDeadline : order.deliverAt;
+  // A deadline that has passed is still here only because the processor has not yet cancelled.
+  const next =
+    deadline && (deadline > now || !order.clientSecret) ? Math.min(poll, deadline.getTime()) : poll;
+  return next === Infinity ? null : new Date(next);
+}

@@ -1,0 +1,42 @@
+import type { ListingType, PieceFacts } from '@vitrine/domain/listings';
+import type { OrderStatus } from '@vitrine/domain/order_states';
+import type { Address, Order } from '@vitrine/domain/orders';
+import type { Generated } from 'kysely';
+
+declare module '#platform/database/tables.ts' {
+  interface Tables {
+    orders: {
+      id: string;
+      listingId: string;
+      listingType: ListingType;
+      itemId: string;
+      buyerId: string;
+      sellerId: string;
+      facts: PieceFacts;
+      photoIds: string[];
+      itemCents: number;
+      shippingCents: number;
+      feeCents: number;
+      currency: string;
+      status: OrderStatus;
+      shipTo: Address | null;
+      carrier: string | null;
+      tracking: string | null;
+      payDeadline: Date;
+      deliverAt: Date | null;
+      disputeReason: string | null;
+      paymentIntentId: string | null;
+      clientSecret: string | null;
+      chargeId: string | null;
+      paidAt: Date | null;
+      payoutStatus: Order['payoutStatus'];
+      transferId: string | null;
+      refundStatus: Order['refundStatus'];
+      chargeback: Order['chargeback'];
+      attempt: Generated<number>;
+      checkAt: Date | null;
+      addedItemId: string | null;
+      createdAt: Date;
+    };
+  }
+}

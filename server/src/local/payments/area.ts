@@ -1,0 +1,67 @@
+import { testPaymentRoutes } from '@vitrine/domain/payouts';
+import { defineRoutes } from '@vitrine/domain/route';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { noticePage } from '#features/payouts/notice_page.ts';
+import { ensureAccount, payoutStatus } from '#features/payouts/service.ts';
+import type { Area } from '#platform/area.ts';
+import type { Context } from '#platform/context.ts';
+import { notFound, unauthenticated } from '#platform/errors.ts';
+import { handle } from '#platform/http/handler.ts';
+import { isFromThisMachine } from '#platform/http/loopback.ts';
+import { payWithTestCard } from './cards.ts';
+import { keep, read } from './ledger.ts';
+import { ONBOARDING_PATH } from './operations.ts';
+import { setAccountActive, startStandIn } from './stand_in.ts';
+
+const { onboarding } = defineRoutes('payouts', {
+  onboarding: {
+    method: 'GET',
+    path: `${ONBOARDING_PATH}/:token`,
+    summary: 'The test onboarding page, by its one-use link',
+    access: 'anyone',
+    params: z.object({ token: z.string().max(100) }),
+    query: z.object({ finish: z.string().optional() }),
+    produces: 'text/html; charset=utf-8',
+  },
+});
+
+/** With `--lan`, phones on the network may use the stand-in too. */
+function requireNearby(ctx: Context, request: FastifyRequest): void {
+  if (ctx.config.mode !== 'lan' && !isFromThisMachine(request)) throw notFound('page');
+}
+
+export const testPaymentsArea: Area = {
+  plugin: (app, ctx) => startStandIn(ctx, app),
+  routes: [
+    handle(testPaymentRoutes.confirm, ({ ctx, request, session, body }) => {
+      requireNearby(ctx, request);
+      if (!session && !isFromThisMachine(request)) throw unauthenticated();
+      return payWithTestCard(ctx, body);
+    }),
+    handle(testPaymentRoutes.completeOnboarding, async ({ ctx, request, viewer }) => {
+      requireNearby(ctx, request);
+      const { accountId } = await ensureAccount(ctx, viewer.id, { country: 'US' });
+      await setAccountActive(ctx, accountId, true);
+      return payoutStatus(ctx, { accountId });
+    }),
+    handle(onboarding, async ({ ctx, request, reply, params, query }) => {
+      requireNearby(ctx, request);
+      const link = await read(ctx, 'link', params.token);
+      if (!link || link.expiresAt <= ctx.clock.now().getTime()) {
+        reply.code(404);
+        return noticePage('This link has expired', '<p>Open Payouts in Vitrine for a new one.</p>');
+      }
+      if (!query.finish) {
+        return noticePage(
+          'Test payout onboarding',
+          '<p>This page stands in for the card processor. It asks for no identity or bank details, and no real money moves.</p><a href="?finish=1">Finish test onboarding</a>',
+        );
+      }
+      await keep(ctx, 'link', { ...link, expiresAt: 0 });
+      await setAccountActive(ctx, link.account, true);
+      // Only the path: the browser's session belongs to whichever name it uses for this machine.
+      return reply.redirect(new URL(link.returnUrl).pathname);
+    }),
+  ],
+};
