@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Category } from './categories.ts';
 
 export const CONDITIONS = ['mint', 'near_mint', 'good', 'fair', 'poor'] as const;
 export const Condition = z.enum(CONDITIONS, 'Choose a condition.');
@@ -33,4 +34,11 @@ const GRADE_FLOORS = {
 export function conditionForGrade(scale: keyof typeof GRADE_FLOORS, grade: number): Condition | null {
   if (grade > 10) return null;
   return GRADE_FLOORS[scale].find(([floor]) => grade >= floor)?.[1] ?? null;
+}
+
+/** From a grade as a slab's label gives it: "9.8", "9,5", "GEM MT 10". Comics have a scale of their own. */
+export function suggestedCondition(category: Category | null, grade: string): Condition | null {
+  const number = /\d+(?:[.,]\d+)?/.exec(grade)?.[0];
+  if (!number) return null;
+  return conditionForGrade(category === 'comics' ? 'comics' : 'cards', Number(number.replace(',', '.')));
 }

@@ -46,3 +46,10 @@ export function groupOf(details: Details): string | undefined {
 export function numberOf(details: Details): string | undefined {
   return details.number ?? details.issue ?? details.boxNumber;
 }
+
+/** The field that a run of items shares, for the kinds that have one. */
+export const GROUP_DETAIL: Partial<Record<Category, DetailKey>> = {
+  trading_cards: 'set',
+  comics: 'series',
+  vinyl_figures: 'line',
+};

@@ -8,13 +8,38 @@ const AMOUNT = /^(\d*|[1-9]\d{0,2}([.,])(?:\d{2,3}\2)*\d{3})(?:([.,])(\d{0,2}))?
 
 /** Reads a price as people type it: "4,50", "$1,200", "1.234,50 €". Three digits after a mark are thousands. */
 export function parseAmount(typed: string): ParsedAmount {
-  const digits = typed.replace(/[\s'’]/g, '').replace(CURRENCY_MARK, '');
+  const bare = typed.normalize('NFKC').trim().replace(CURRENCY_MARK, '').trim();
+  // A space or an apostrophe can only part thousands: "4 50" is not 450.
+  const digits = bare.replace(/[\s'’](?=\d{3}(?!\d))/g, '');
   const match = /\d/.test(digits) ? AMOUNT.exec(digits) : null;
   if (!match) return NOT_AN_AMOUNT;
   const [, whole = '', thousandsMark, decimalMark, fraction = ''] = match;
   if (thousandsMark && thousandsMark === decimalMark) return NOT_AN_AMOUNT;
   const cents = Number(whole.replace(/[.,]/g, '')) * 100 + Number(fraction.padEnd(2, '0'));
   return cents > MAX_CENTS ? { problem: 'That amount is too large.' } : { cents };
+}
+
+const SIGNS: Record<string, string> = {
+  '€': 'EUR',
+  '£': 'GBP',
+  '₹': 'INR',
+  '₩': 'KRW',
+  ZŁ: 'PLN',
+  US$: 'USD',
+  C$: 'CAD',
+  CA$: 'CAD',
+  A$: 'AUD',
+  AU$: 'AUD',
+  NZ$: 'NZD',
+  R$: 'BRL',
+  '¥': 'JPY',
+  'CN¥': 'CNY',
+};
+
+/** The currency that a typed price names. A bare $ or kr names none, since many share them. */
+export function currencyNamedIn(typed: string): string | undefined {
+  const mark = typed.normalize('NFKC').trim().match(CURRENCY_MARK)?.[0].toUpperCase() ?? '';
+  return SIGNS[mark] ?? /^[A-Z]{3}/.exec(mark)?.[0];
 }
 
 const formats = new Map<string, Intl.NumberFormat>();

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/ui/icon_button';
+import { Layer } from '@/components/ui/layer';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { colors, narrow, space } from '@/theme/theme';
+
+interface Props {
+  title: string;
+  onClose(): void;
+  controls?: ReactNode;
+  children: ReactNode;
+}
+
+/** A dark stage over the whole screen, for the camera and for looking at a photo. */
+export function FullScreen({ title, onClose, controls, children }: Props): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Layer label={title} onClose={onClose}>
+      <Column
+        grow
+        gap="none"
+        style={[styles.stage, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+      >
+        <Row gap="xs" style={styles.header}>
+          <IconButton icon="close" label="Close" color="paper" onPress={onClose} />
+          <Text role="heading" size="title" weight="bold" color="paper" numberOfLines={1}>
+            {title}
+          </Text>
+        </Row>
+        <Column grow gap="none" style={styles.content}>
+          {children}
+        </Column>
+        {controls && (
+          <Row padded spread gap="md" style={narrow}>
+            {controls}
+          </Row>
+        )}
+      </Column>
+    </Layer>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { backgroundColor: colors.ink },
+  header: { minHeight: 54, paddingHorizontal: space.xs },
+  content: { overflow: 'hidden', backgroundColor: colors.black },
+});

@@ -1,0 +1,74 @@
+import type { Category } from '@vitrine/domain/categories';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ItemPicture } from '@/components/collections/item_picture';
+import { Row } from '@/components/ui/layout';
+import { Photo } from '@/components/ui/photo';
+import { Tappable } from '@/components/ui/tappable';
+import { BORDER, colors, kindColors, space } from '@/theme/theme';
+import { PhotoZoom } from './photo_zoom';
+
+const HEIGHT = 280;
+
+interface Props {
+  urls: readonly string[];
+  placeholders?: readonly string[];
+  category: Category;
+}
+
+/** An item's photos on its kind's colour: swipe between them, and tap one to zoom. */
+export function PhotoCarousel({ urls, placeholders, category }: Props): ReactNode {
+  const [width, setWidth] = useState(useWindowDimensions().width);
+  const [shown, setShown] = useState(0);
+  const [zoomed, setZoomed] = useState<number | null>(null);
+  const { fill, edge } = kindColors[category];
+  return (
+    <View
+      // A covered screen is laid out at size zero.
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+      style={[styles.panel, { backgroundColor: fill, borderColor: edge }]}
+    >
+      {urls.length === 0 ? (
+        <View style={styles.missing}>
+          <ItemPicture item={{ category, photoUrls: urls }} edge={HEIGHT / 2} />
+        </View>
+      ) : (
+        <ScrollView
+          horizontal
+          pagingEnabled
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={50}
+          onScroll={({ nativeEvent }) => setShown(Math.round(nativeEvent.contentOffset.x / width))}
+        >
+          {urls.map((url, index) => (
+            <Tappable
+              key={index}
+              label={`Zoom in on photo ${index + 1} of ${urls.length}`}
+              onPress={() => setZoomed(index)}
+              style={[styles.page, { width }]}
+            >
+              <Photo url={url} size="medium" placeholder={placeholders?.[index]} style={styles.photo} />
+            </Tappable>
+          ))}
+        </ScrollView>
+      )}
+      <Row aria-hidden style={styles.dots}>
+        {urls.length > 1 &&
+          urls.map((_, index) => (
+            <View key={index} style={[styles.dot, index === shown && styles.current]} />
+          ))}
+      </Row>
+      {zoomed !== null && <PhotoZoom urls={urls} first={zoomed} onClose={() => setZoomed(null)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingTop: space.lg, borderBottomWidth: BORDER },
+  missing: { alignItems: 'center' },
+  page: { paddingHorizontal: space.lg },
+  photo: { height: HEIGHT },
+  dots: { height: space.xl, justifyContent: 'center' },
+  dot: { width: 8, height: 8, borderRadius: 4, borderWidth: 1, borderColor: colors.ink },
+  current: { backgroundColor: colors.ink },
+});

@@ -1,0 +1,38 @@
+import type { ItemFields } from '@vitrine/domain/item_form';
+import type { ItemChanges } from '@vitrine/domain/items';
+import type { TypedItem } from '@vitrine/domain/typed_item';
+import type { LocalPhoto } from './local_file';
+
+export interface DraftPhoto {
+  id: string;
+  /** Describes the device's own copy. Its place is not stored: an update of the app can move it. */
+  copy?: Omit<LocalPhoto, 'uri'>;
+  /** Set once the server has it. */
+  url?: string;
+}
+
+export type DraftWrite =
+  | { kind: 'create'; fields: ItemFields }
+  | { kind: 'edit'; itemId: string; changes: ItemChanges; withPhotos: boolean }
+  | { kind: 'copy'; itemId: string };
+
+/** An item that is on this device and not yet on the server. */
+export interface Draft {
+  /** Also the Idempotency-Key of its write, so one draft can only ever make one item. */
+  id: string;
+  order: number;
+  /** Where it was begun, and so where it is picked up again. */
+  slot: string;
+  values: TypedItem;
+  photos: DraftPhoto[];
+  /** Whether the collector has entered anything, as opposed to what was filled in for them. */
+  touched: boolean;
+  /** What an existing item looked like when its editing began. */
+  original?: { itemId: string; values: TypedItem; photoIds: string[] };
+  /** Set by saving: the draft is then in the queue. */
+  write?: DraftWrite;
+  /** The write may have reached the server, so nothing in it can change until the server answers. */
+  frozen?: boolean;
+  /** Why the server refused it. */
+  problem?: string;
+}
