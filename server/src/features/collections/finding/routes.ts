@@ -1,10 +1,20 @@
 import { itemSearchRoutes } from '@vitrine/domain/item_search';
 import { handle } from '#platform/http/handler.ts';
 import { scopeOf } from '../scope.ts';
-import { findInCollection } from './service.ts';
+import * as finding from './service.ts';
 
 export const routes = [
   handle(itemSearchRoutes.inCollection, ({ ctx, viewer, params, query }) =>
-    findInCollection(ctx, scopeOf(viewer, query), params.id, query),
+    finding.findInCollection(ctx, scopeOf(viewer, query), params.id, query),
   ),
+  handle(itemSearchRoutes.countInCollection, ({ ctx, viewer, params, query }) =>
+    finding.countInCollection(ctx, scopeOf(viewer, query), params.id, query),
+  ),
+  handle(itemSearchRoutes.facetsInCollection, ({ ctx, viewer, params, query }) =>
+    finding.facetsInCollection(ctx, scopeOf(viewer, query), params.id, query),
+  ),
+  handle(itemSearchRoutes.own, ({ ctx, viewer, query }) => finding.findOwn(ctx, viewer.id, query)),
+  handle(itemSearchRoutes.countOwn, ({ ctx, viewer, query }) => finding.countOwn(ctx, viewer.id, query)),
+  handle(itemSearchRoutes.facetsOwn, ({ ctx, viewer, query }) => finding.facetsOwn(ctx, viewer.id, query)),
+  handle(itemSearchRoutes.index, ({ ctx, viewer, query }) => finding.getIndexPart(ctx, viewer.id, query)),
 ];

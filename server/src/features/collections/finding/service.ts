@@ -1,22 +1,114 @@
-import type { Page, PageQuery } from '@vitrine/domain/common';
+import { Cents, Id, type Page } from '@vitrine/domain/common';
+import {
+  INDEX_PART_SIZE,
+  SORTS,
+  type Facets,
+  type IndexPart,
+  type ItemCount,
+  type ItemFilters,
+  type ItemQuery,
+  type ItemSort,
+} from '@vitrine/domain/item_search';
 import type { Item } from '@vitrine/domain/items';
+import { z } from 'zod';
 import type { Context } from '#platform/context.ts';
-import { pageById } from '#platform/paging.ts';
+import { forbidden } from '#platform/errors.ts';
+import { pageByKey } from '#platform/paging.ts';
 import { requireVisibleCollection } from '../access.ts';
 import { itemView } from '../items/views.ts';
 import type { Scope } from '../scope.ts';
-import { listItems } from './repository.ts';
+import { countFacets, countItems } from './count_repository.ts';
+import type { Place } from './filters_sql.ts';
+import { readIndexPart } from './index_repository.ts';
+import { listItems, type SortKey, type SortValue } from './repository.ts';
+
+const cursorOf = (value: z.ZodType<SortValue>): z.ZodType<SortKey> => z.tuple([value, Id]);
+
+const CURSORS: Record<ItemSort, z.ZodType<SortKey>> = {
+  added: cursorOf(Id),
+  title: cursorOf(z.string()),
+  number: cursorOf(z.string().nullable()),
+  year: cursorOf(z.int32().nullable()),
+  quantity: cursorOf(z.int32()),
+  paid: cursorOf(Cents.nullable()),
+  value: cursorOf(Cents.nullable()),
+};
+
+const ownPlace = (ownerId: string): Place => ({ ownerId, asOwner: true });
+
+/** The access check of every search in a collection. */
+async function collectionPlace(
+  ctx: Context,
+  scope: Scope,
+  id: string,
+  { sold, sort }: ItemFilters & { sort?: ItemSort },
+): Promise<Place> {
+  const { ownerId } = await requireVisibleCollection(ctx, scope, id);
+  const asOwner = ownerId === scope.viewerId;
+  if (!asOwner && (sold || (sort && SORTS[sort].ownerOnly)))
+    throw forbidden('not_owner', 'Only its owner can see a collection by cost, value or what was sold.');
+  return { ownerId, collectionId: id, asOwner };
+}
+
+function findItems(ctx: Context, place: Place, query: ItemQuery): Promise<Page<Item>> {
+  const { sort = 'added', order = SORTS[sort].usualOrder } = query;
+  return pageByKey(query, {
+    key: CURSORS[sort],
+    fetch: (slice) => listItems(ctx.db, place, { ...query, sort, order }, slice),
+    keyOf: (row): SortKey => [row.sortValue, row.id],
+    view: (row) => itemView(ctx, place.asOwner ? place.ownerId : null, row),
+  });
+}
 
 export async function findInCollection(
   ctx: Context,
   scope: Scope,
   collectionId: string,
-  query: PageQuery,
+  query: ItemQuery,
 ): Promise<Page<Item>> {
-  await requireVisibleCollection(ctx, scope, collectionId);
-  return pageById(
-    query,
-    (slice) => listItems(ctx.db, scope, collectionId, slice),
-    (row) => itemView(ctx, scope.viewerId, row),
+  return findItems(ctx, await collectionPlace(ctx, scope, collectionId, query), query);
+}
+
+export async function countInCollection(
+  ctx: Context,
+  scope: Scope,
+  id: string,
+  filters: ItemFilters,
+): Promise<ItemCount> {
+  return countItems(ctx.db, await collectionPlace(ctx, scope, id, filters), filters);
+}
+
+export async function facetsInCollection(
+  ctx: Context,
+  scope: Scope,
+  id: string,
+  filters: ItemFilters,
+): Promise<Facets> {
+  return countFacets(ctx.db, await collectionPlace(ctx, scope, id, filters), filters);
+}
+
+export function findOwn(ctx: Context, ownerId: string, query: ItemQuery): Promise<Page<Item>> {
+  return findItems(ctx, ownPlace(ownerId), query);
+}
+
+export function countOwn(ctx: Context, ownerId: string, filters: ItemFilters): Promise<ItemCount> {
+  return countItems(ctx.db, ownPlace(ownerId), filters);
+}
+
+export function facetsOwn(ctx: Context, ownerId: string, filters: ItemFilters): Promise<Facets> {
+  return countFacets(ctx.db, ownPlace(ownerId), filters);
+}
+
+export async function getIndexPart(
+  ctx: Context,
+  ownerId: string,
+  { cursor, have }: { cursor?: string; have?: string },
+): Promise<IndexPart> {
+  const { lastId, ...part } = await readIndexPart(
+    ctx.db,
+    ownerId,
+    { after: cursor, take: INDEX_PART_SIZE },
+    have,
   );
+  return { ...part, nextCursor: lastId };
 }

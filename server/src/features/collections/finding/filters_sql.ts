@@ -1,0 +1,92 @@
+import {
+  CHOICE_FILTERS,
+  chosenValues,
+  FLAG_FILTERS,
+  type ChoiceFilter,
+  type FlagFilter,
+  type ItemFilters,
+} from '@vitrine/domain/item_search';
+import { normaliseTag } from '@vitrine/domain/items';
+import { mayHaveTypo } from '@vitrine/domain/text_search';
+import { sql, type RawBuilder } from 'kysely';
+import { collectionVisible } from '../visibility_sql.ts';
+import { allOf, textMatch } from './text_search_sql.ts';
+
+/** Where to look. Whoever makes one has checked that the viewer may see it. */
+export interface Place {
+  ownerId: string;
+  /** Without it, all of the owner's collections. */
+  collectionId?: string;
+  asOwner: boolean;
+}
+
+export const CHOICE_VALUES: Record<ChoiceFilter, RawBuilder<unknown>> = {
+  category: sql`items.category`,
+  condition: sql`items.condition`,
+  set: sql`coalesce(items.details ->> 'set', items.details ->> 'series', items.details ->> 'line')`,
+  year: sql`items.year`,
+  tag: sql`unnest(items.tags)`,
+};
+
+export const FLAG_TESTS: Record<FlagFilter, RawBuilder<boolean>> = {
+  graded: sql`items.grade is not null`,
+  duplicates: sql`items.quantity > 1`,
+  listed: sql`items.listing_id is not null`,
+  needsPhoto: sql`items.photo_ids = '{}'`,
+  sold: sql`items.quantity = 0`,
+};
+
+/** Every row of the place that its viewer may see. */
+export function inPlace({ ownerId, collectionId, asOwner }: Place): RawBuilder<boolean> {
+  const shelf = collectionId
+    ? sql`items.collection_id = ${collectionId}`
+    : sql`items.owner_id = ${ownerId} and items.collection_id in (
+        select id from collections where owner_id = ${ownerId} and ${collectionVisible({ viewerId: ownerId })})`;
+  return sql`(${shelf} and items.trashed_at is null${asOwner ? sql`` : sql` and items.quantity > 0`})`;
+}
+
+function choiceTest(filter: ChoiceFilter, values: string[]): RawBuilder<boolean> {
+  return filter === 'tag'
+    ? sql`items.tags && ${values.map(normaliseTag)}::text[]`
+    : sql`${CHOICE_VALUES[filter]} in (${sql.join(values)})`;
+}
+
+/** The filters, but not the search. `except` leaves one out, for counting its values. */
+export function passesFilters(filters: ItemFilters, except?: ChoiceFilter | FlagFilter): RawBuilder<boolean> {
+  const choices = CHOICE_FILTERS.flatMap((filter) => {
+    const values = filter === except ? [] : chosenValues(filters, filter);
+    return values.length > 0 ? [choiceTest(filter, values)] : [];
+  });
+  const flags = FLAG_FILTERS.flatMap((filter) => {
+    if (filter === except) return [];
+    if (filters[filter]) return [FLAG_TESTS[filter]];
+    // Spelt as the sort indexes spell it.
+    if (filter === 'sold') return [sql<boolean>`items.quantity > 0`];
+    return filters[filter] === false ? [sql<boolean>`not (${FLAG_TESTS[filter]})`] : [];
+  });
+  return allOf([...choices, ...flags]);
+}
+
+/** The owner is named even within one collection, because the text indexes start with it. */
+export function hasWords({ ownerId, asOwner }: Place, search = '', typos = false): RawBuilder<boolean> {
+  if (!search) return sql`true`;
+  const options = { typos, tags: 'items.tags' };
+  const inPublic = textMatch('items.searchText', search, options);
+  if (!asOwner) return sql`(items.owner_id = ${ownerId} and ${inPublic})`;
+  const inAll = textMatch(sql`(items.search_text || ' ' || items.private_text)`, search, options);
+  return sql`(items.owner_id = ${ownerId} and (${inPublic} or (items.private_text <> '' and ${inAll})))`;
+}
+
+/** Whether the search, as typed, finds nothing in the place. Only then are typos allowed for. */
+export function nothingAsTyped(place: Place, { q, sold }: ItemFilters): RawBuilder<boolean> {
+  const asTyped = allOf([inPlace(place), passesFilters({ sold }), hasWords(place, q)]);
+  // Materialised, or the planner would expect an early hit and read the table in place of the index.
+  return sql`not exists (with hits as materialized (select from items where ${asTyped}) select from hits)`;
+}
+
+/** The search with its allowance for typos, as one condition. */
+export function matchesSearch(place: Place, filters: ItemFilters): RawBuilder<boolean> {
+  const asTyped = hasWords(place, filters.q);
+  if (!mayHaveTypo(filters.q ?? '')) return asTyped;
+  return sql`(${asTyped} or (${nothingAsTyped(place, filters)} and ${hasWords(place, filters.q, true)}))`;
+}

@@ -1,0 +1,54 @@
+import { mayHaveTypo, searchTerms, type SearchTerm } from '@vitrine/domain/text_search';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+
+export interface TextMatchOptions {
+  /** Lets each word be one letter off. */
+  typos?: boolean;
+  /** The row's `text[]` of tags, such as `items.tags`. Without it, a #tag is looked for in the text. */
+  tags?: string;
+}
+
+const escapeLike = (text: string): string => text.replace(/[\\%_]/g, '\\$&');
+
+export function allOf(conditions: readonly Expression<boolean>[]): RawBuilder<boolean> {
+  return conditions.length > 0 ? sql`(${sql.join(conditions, sql` and `)})` : sql`true`;
+}
+
+function termMatch(
+  text: Expression<unknown>,
+  { pieces, pattern, tag }: SearchTerm,
+  tags: string | undefined,
+): RawBuilder<boolean>[] {
+  const contains = (piece: string): RawBuilder<boolean> => sql`${text} like ${`%${escapeLike(piece)}%`}`;
+  const conditions = [sql<boolean>`(${sql.join(pieces.map(contains), sql` or `)})`];
+  if (pattern) conditions.push(sql`${text} ~ ${pattern}`);
+  if (tag) {
+    const tagged = tags
+      ? sql`exists (select from unnest(${sql.ref(tags)}) as tag where starts_with(fold(tag), ${tag}))`
+      : sql`false`;
+    conditions.push(sql`(${contains(`#${tag}`)} or ${tagged})`);
+  }
+  return conditions;
+}
+
+/**
+ * Whether folded text has every word of a search. `text` is a column such as `items.searchText`, or an
+ * expression such as `fold(name)`; a `gin_trgm_ops` index on it is used. An empty search matches everything.
+ */
+export function textMatch(
+  text: string | Expression<unknown>,
+  search: string,
+  { typos, tags }: TextMatchOptions = {},
+): RawBuilder<boolean> {
+  const folded = typeof text === 'string' ? sql.ref(text) : text;
+  return allOf(searchTerms(search, typos).flatMap((term) => termMatch(folded, term, tags)));
+}
+
+/** Near misses would bury what was spelt right, so they are looked for only when nothing else is found. */
+export async function exactThenTypos<Row>(
+  search: string | undefined,
+  find: (typos: boolean) => Promise<Row[]>,
+): Promise<Row[]> {
+  const exact = await find(false);
+  return exact.length === 0 && mayHaveTypo(search ?? '') ? find(true) : exact;
+}
