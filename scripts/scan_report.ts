@@ -10,7 +10,7 @@ const USAGE = `Usage: npm run scan-report -- <folder> [options]
 
 <folder> holds photos/ with its expected.json, and optionally cards/; or it is photos/ itself.
 
-  --only cutting|matching  Run one half
+  --only <part>            Run cutting, supplied (matching the folder's pictures) or generated
   --draw <folder>          Save each photo with its labels in red and its cuts in green
   --same a.jpg,b.jpg       Photos that show the same pieces in the same order; may be repeated
   --owned <n>              How many photos the collector owns (10000)
@@ -38,14 +38,19 @@ if (!folder || !photos) {
   process.exit(1);
 }
 
-if (values.only !== 'matching') {
+const wants = (part: string): boolean => (values.only ?? part) === part;
+
+if (wants('cutting')) {
   if (values.draw) await mkdir(values.draw, { recursive: true });
   await reportCutting(photos, await readLabels(photos), values.draw);
 }
-if (values.only !== 'cutting') {
+if (wants('supplied') || wants('generated')) {
+  const cards = path.join(photos, '..', 'cards');
+  const repeats = values.same.map((group) => group.split(',').map((file) => path.join(photos, file)));
   await reportMatching({
-    cardsFolder: [path.join(photos, '..', 'cards')].find(existsSync),
-    repeats: values.same.map((group) => group.split(',').map((file) => path.join(photos, file))),
+    cardsFolder: wants('supplied') && existsSync(cards) ? cards : undefined,
+    repeats: wants('supplied') ? repeats : [],
+    generated: wants('generated'),
     owned: Number(values.owned),
     asks: Number(values.asks),
     cache: values.cache,

@@ -15,6 +15,8 @@ export interface MatchingOptions {
   /** The most questions of each kind. */
   asks: number;
   cache?: string;
+  /** Whether to try generated cards, comics and boxed figures too. */
+  generated: boolean;
 }
 
 interface Trial {
@@ -92,7 +94,7 @@ async function run(trial: Trial, options: MatchingOptions): Promise<Figure> {
   };
 }
 
-async function* trials({ cardsFolder, repeats, asks }: MatchingOptions): AsyncGenerator<Trial> {
+async function* trials({ cardsFolder, repeats, asks, generated }: MatchingOptions): AsyncGenerator<Trial> {
   for (const files of repeats) yield* await real(files);
   if (cardsFolder) {
     const files = (await readdir(cardsFolder)).filter((file) => /\.(jpe?g|png|webp)$/i.test(file)).sort();
@@ -102,7 +104,7 @@ async function* trials({ cardsFolder, repeats, asks }: MatchingOptions): AsyncGe
       asks,
     );
   }
-  for (const kind of PIECE_KINDS) {
+  for (const kind of generated ? PIECE_KINDS : []) {
     const seeds = Array.from(
       { length: 2 * Math.min(asks, 40) },
       (_, at) => 500_000 + Math.floor(at / 2) + (at % 2) * FRAMES * 1000,

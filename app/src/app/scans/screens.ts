@@ -1,4 +1,4 @@
-import type { AppArea } from '@/app/navigation/screen_entry';
+import { screen, type AppArea } from '@/app/navigation/screen_entry';
 
 declare module '@/types/screen_params' {
   interface ScreenParams {
@@ -8,4 +8,9 @@ declare module '@/types/screen_params' {
   }
 }
 
-export const scansArea: AppArea = { screens: [] };
+export const scansArea: AppArea = {
+  screens: [
+    screen('ScanPage', 'scan', () => import('./scan_page_screen')),
+    screen('OwnCheck', 'own-check', () => import('./own_check_screen')),
+  ],
+};

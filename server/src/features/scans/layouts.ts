@@ -47,7 +47,7 @@ export function likeliest(layouts: Int8Array, probes: readonly Probe[]): Likenes
     .sort(bestFirst);
 }
 
-const SUSPECTS = 20;
+const SUSPECTS = 12;
 
 /** The few photos worth a close look: each once, by its best layout. */
 export function suspectsAmong<Likely extends { photo: string }>(bestFirst: readonly Likely[]): Likely[] {

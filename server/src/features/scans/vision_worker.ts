@@ -61,7 +61,7 @@ export async function shortlist({
 }
 
 /** Once the piece is found, only this many more are tried: other copies of it rank right beside it. */
-const TRIES_AFTER_OWNED = 3;
+const TRIES_AFTER_OWNED = 2;
 
 export interface Suspect {
   photo: string;

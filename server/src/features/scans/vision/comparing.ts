@@ -7,7 +7,7 @@ import { straighten, type Picture } from './picture.ts';
 import { sharedArea } from './polygons.ts';
 
 const AGREEING_CORRELATION = 0.6;
-const OWNED = { agreement: 0.88, seen: 0.5, recoloured: 0.2 };
+const OWNED = { agreement: 0.88, seen: 0.5, recoloured: 0.2, contradicted: 0.04 };
 const SIMILAR_AGREEMENT = 0.6;
 /** In log ratios of the channels: what a lamp can do to a whole picture, and glare or foil to a part. */
 const TINT = { lamp: 0.45, local: 0.3 };
@@ -30,6 +30,12 @@ function isWashedOut(side: BlockSide, other: BlockSide): boolean {
 
 function hasGlare({ sides: [stored, asked] }: Block): boolean {
   return isWashedOut(stored, asked) || isWashedOut(asked, stored);
+}
+
+/** Both are sharply printed, and with different things: another name or number, not blur or glare. */
+function contradicts({ correlation, sides }: Block): boolean {
+  const [weaker = 0, stronger = 0] = sides.map((side) => side.contrast).sort((a, b) => a - b);
+  return correlation < AGREEING_CORRELATION && !sides.some(isFlat) && weaker > 0.45 * stronger;
 }
 
 /** The share of blocks whose colours differ by more than a change of light explains. */
@@ -63,7 +69,11 @@ function judge(stored: Picture, asked: Picture, placed: Quad): Comparison | unde
     sharedArea(placed, boxQuad(0, 0, width, height)) / (width * height),
   );
   const recoloured = recolouredShare(seen);
-  const isOwned = agreement >= OWNED.agreement && seenShare >= OWNED.seen && recoloured <= OWNED.recoloured;
+  const isOwned =
+    agreement >= OWNED.agreement &&
+    seenShare >= OWNED.seen &&
+    recoloured <= OWNED.recoloured &&
+    printed.filter(contradicts).length <= OWNED.contradicted * printed.length;
   const closeness = printed.reduce((sum, block) => sum + block.correlation, 0) / printed.length;
   return {
     verdict: isOwned ? 'owned' : 'similar',

@@ -22,7 +22,7 @@ const GOOD_QUALITY = 0.35;
 const LEAST_QUALITY = 0.2;
 const LIKE_SIZE = 1.45;
 /** A card's art box has a card's shape too, but lies on its side. */
-const LYING_WEIGHT = 0.7;
+const LYING_WEIGHT = 0.85;
 
 /** A page, a mat or a row of cards: something that holds several card shapes. */
 function holdsCards(outer: Candidate, candidates: readonly Candidate[]): boolean {
@@ -36,11 +36,13 @@ function holdsCards(outer: Candidate, candidates: readonly Candidate[]): boolean
   );
   const alike = held.filter(({ area }) => area * LIKE_SIZE > (held[0]?.area ?? 0));
   const covered = alike.reduce((sum, { area }) => sum + area, 0) / outer.area;
-  return covered > 0.15 && (alike.length >= 3 || alike.filter(({ lying }) => !lying).length >= 2);
+  // Two that fill most of it may be a card's art and text.
+  const isPair = covered < 0.5 && alike.filter(({ lying }) => !lying).length === 2;
+  return covered > 0.15 && (alike.length >= 3 || isPair);
 }
 
 function worthOf({ quality, area, lying }: Candidate): number {
-  return quality * area ** 0.85 * (lying ? LYING_WEIGHT : 1);
+  return quality * area ** 0.9 * (lying ? LYING_WEIGHT : 1);
 }
 
 function totalWorth(cards: readonly Candidate[]): number {
@@ -62,6 +64,17 @@ function choose(all: readonly Candidate[]): Candidate[] {
       best = cards;
   }
   return best;
+}
+
+/** An outline with a much clearer one of the same shape well inside it is a pocket or a holder. */
+function tightened(card: Candidate, all: readonly Candidate[]): Candidate {
+  const isHeld = ({ quad, area, quality, lying }: Candidate): boolean =>
+    lying === card.lying &&
+    quality > 1.1 * card.quality &&
+    area > 0.58 * card.area &&
+    area < 0.8 * card.area &&
+    sharedArea(quad, card.quad) > 0.95 * area;
+  return all.find(isHeld) ?? card;
 }
 
 function withOtherSizes(cards: readonly Candidate[], all: readonly Candidate[]): Candidate[] {
@@ -109,7 +122,7 @@ export async function findPieces(photo: Picture): Promise<Quad[]> {
   if (chosen.length === 1 && chosen.some((card) => isPartOfCard(card, picture))) return [];
   const cards = chosen.length > 0 ? withOtherSizes(fillGaps(picture, chosen), candidates) : [];
   return inReadingOrder(cards, (card) => card.quad)
-    .map((card) => asFractions(card.quad, picture))
+    .map((card) => asFractions(tightened(card, candidates).quad, picture))
     .filter(canBeCut)
     .slice(0, SCAN_LIMITS.cuts);
 }

@@ -99,7 +99,7 @@ export function align(
     const points = (values: number[]): InstanceType<typeof cv.Mat> =>
       keep(cv.matFromArray(values.length / 2, 1, cv.CV_32FC2, values));
     const agreeing = keep(new cv.Mat());
-    const warp = keep(cv.findHomography(points(from), points(to), cv.RANSAC, 3, agreeing, 400, 0.995));
+    const warp = keep(cv.findHomography(points(from), points(to), cv.RANSAC, 3, agreeing, 250, 0.99));
     if (warp.empty() || cv.countNonZero(agreeing) < LEAST_AGREEING) return undefined;
     const [a = 0, b = 0, c = 0, d = 0, e = 0, f = 0, g = 0, h = 0] = warp.data64F;
     const quad = mapQuad(boxQuad(-0.5, -0.5, size.width - 0.5, size.height - 0.5), ([x, y]) => [
