@@ -9,7 +9,7 @@ import { answerWith, renderSignedIn } from '../support/render';
 jest.mock('expo-camera', () => {
   const { createElement, useImperativeHandle } = require('react');
   return {
-    useCameraPermissions: () => [{ granted: true, status: 'granted' }],
+    Camera: { requestCameraPermissionsAsync: async () => ({ granted: true }) },
     CameraView: ({ ref, ...props }) => {
       useImperativeHandle(ref, () => ({
         takePictureAsync: async () => ({ uri: 'file:///frame.jpg', width: 800, height: 600 }),

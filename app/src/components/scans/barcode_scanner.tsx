@@ -1,14 +1,17 @@
-import { CameraView, useCameraPermissions } from 'expo-camera';
-import { useRef, useState, type ReactNode } from 'react';
+import type { CameraView } from 'expo-camera';
+import { lazy, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { PermissionDenied } from '@/components/media/permission_denied';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty_state';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { openSettings, PERMISSION_REASONS } from '@/hooks/media/permissions';
+import { useCameraAccess } from '@/hooks/media/use_camera_access';
 import { askForBarcodePhoto, useBarcodeWatch } from '@/hooks/scans/use_barcode_watch';
 import { BORDER, colors, space } from '@/theme/theme';
 import type { LocalPhoto } from '@/types/local_file';
+
+const Viewfinder = lazy(async () => ({ default: (await import('expo-camera')).CameraView }));
 
 interface Props {
   onCode(code: string): void;
@@ -17,7 +20,7 @@ interface Props {
 
 export default function BarcodeScanner({ onCode, onClose }: Props): ReactNode {
   const camera = useRef<CameraView>(null);
-  const [permission] = useCameraPermissions({ request: true });
+  const [access, askAgain] = useCameraAccess();
   const [state, setState] = useState<'starting' | 'ready' | 'failed'>('starting');
 
   async function takeFrame(): Promise<LocalPhoto> {
@@ -41,14 +44,18 @@ export default function BarcodeScanner({ onCode, onClose }: Props): ReactNode {
   );
   return (
     <Screen editor title="Scan a barcode" onBack={onClose} footer={footer}>
-      {permission?.status === 'denied' || state === 'failed' ? (
-        <EmptyState icon="camera-off" title="No access to the camera" message={PERMISSION_REASONS.camera}>
-          <Button label="Open settings" onPress={openSettings} />
-        </EmptyState>
+      {access === 'denied' ? (
+        <PermissionDenied permission="camera" onRetry={askAgain} />
+      ) : state === 'failed' ? (
+        <EmptyState
+          icon="camera-off"
+          title="The camera did not start"
+          message="Read the barcode from a photo instead."
+        />
       ) : (
         <View style={styles.stage}>
-          {permission?.granted && (
-            <CameraView
+          {access === 'granted' && (
+            <Viewfinder
               ref={camera}
               style={StyleSheet.absoluteFill}
               animateShutter={false}
