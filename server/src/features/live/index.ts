@@ -1,3 +1,28 @@
+import { hideUser, purgeUser } from '#features/accounts/hooks.ts';
+import { userBlocked } from '#features/people/hooks.ts';
 import type { Area } from '#platform/area.ts';
+import type { Context } from '#platform/context.ts';
+import { on } from '#platform/hooks.ts';
+import { dropAbsentViewers, leave, turnAway } from './audience_service.ts';
+import { events, routes } from './routes.ts';
+import { endAbandonedLives, endLiveOf } from './service.ts';
+import { cutOffStrangers } from './stream_service.ts';
 
-export const liveArea: Area = {};
+async function takeOffAir(ctx: Context, { userId }: { userId: string }): Promise<void> {
+  await endLiveOf(ctx, userId);
+  await leave(ctx, { userId });
+}
+
+export const liveArea: Area = {
+  routes,
+  events,
+  sweeps: [endAbandonedLives, dropAbsentViewers, cutOffStrangers],
+  listeners: [
+    on(hideUser, takeOffAir),
+    on(purgeUser, takeOffAir),
+    on(userBlocked, async (ctx, { blockerId, blockedId }) => {
+      await turnAway(ctx, blockerId, blockedId);
+      await turnAway(ctx, blockedId, blockerId);
+    }),
+  ],
+};

@@ -70,3 +70,35 @@ export async function discardUnattached(db: Db, uploaderId: string): Promise<voi
     .where('referenceCount', '=', 0)
     .execute();
 }
+
+/** Ends every URL given out so far. */
+export async function revokeMedia(db: Db, ids: string[]): Promise<void> {
+  await sql`select revoke_media(${ids}::uuid[])`.execute(db);
+}
+
+/** False when the video was discarded meanwhile. */
+export async function markCompressed(db: Db, id: string, dropOriginalAt: Date): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('media')
+    .set({ compressed: true, dropOriginalAt })
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return numUpdatedRows > 0n;
+}
+
+export async function takeDueOriginals(db: Db, now: Date): Promise<string[]> {
+  const due = db
+    .selectFrom('media')
+    .select('id')
+    .where('dropOriginalAt', '<=', now)
+    .limit(100)
+    .forUpdate()
+    .skipLocked();
+  const rows = await db
+    .updateTable('media')
+    .set({ dropOriginalAt: null })
+    .where(sql<boolean>`id = any(array(${due}))`)
+    .returning('id')
+    .execute();
+  return rows.map((row) => row.id);
+}

@@ -10,6 +10,10 @@ declare module '#platform/database/tables.ts' {
       height: number;
       placeholder: string;
       finishAt: Date | null;
+      durationS: number | null;
+      videoType: string | null;
+      compressed: Generated<boolean>;
+      dropOriginalAt: Date | null;
       epoch: Generated<number>;
       referenceCount: Generated<number>;
       discardAt: Date | null;

@@ -1,3 +1,4 @@
 import type { Area } from '#platform/area.ts';
+import { routes } from './routes.ts';
 
-export const postsArea: Area = {};
+export const postsArea: Area = { routes };

@@ -1,0 +1,44 @@
+import { CATEGORY_LABELS } from '@vitrine/domain/categories';
+import type { Card, CardKind } from '@vitrine/domain/chat';
+import { conditionText } from '@vitrine/domain/items';
+import { formatMoney } from '@vitrine/domain/money';
+import { countOf } from '@vitrine/domain/wording';
+import type { Scope } from '#features/collections/scope.ts';
+import type { ListingRow } from '#features/listings/repository.ts';
+import type { Context } from '#platform/context.ts';
+import type { MediaLink } from '#platform/media_links_sql.ts';
+import { mediaUrl } from '#platform/media_urls.ts';
+import { findCollections, findItems, findListings } from './card_repository.ts';
+
+function listingCaption(row: ListingRow): string {
+  const price = formatMoney(row.currentBidCents ?? row.startBidCents ?? row.priceCents ?? 0, row.currency);
+  if (row.status !== 'active') return `Not on sale · ${price}`;
+  return `${row.type === 'auction' ? 'Auction' : 'Buy Now'} · ${price}`;
+}
+
+/** Leaves out what the scope may not see. */
+export async function readCards(ctx: Context, scope: Scope, kind: CardKind, ids: string[]): Promise<Card[]> {
+  const card = (
+    facts: Pick<Card, 'id' | 'title' | 'category' | 'caption'>,
+    photo: MediaLink | undefined,
+  ): Card => ({ ...facts, kind, key: scope.key, photoUrls: photo ? [mediaUrl(ctx, photo)] : [] });
+
+  switch (kind) {
+    case 'listing':
+      return (await findListings(ctx.db, scope, ids)).map((row) =>
+        card(
+          { id: row.id, title: row.facts.title, category: row.facts.category, caption: listingCaption(row) },
+          row.photos[0],
+        ),
+      );
+    case 'item':
+      return (await findItems(ctx.db, scope, ids)).map(({ id, title, category, photos, ...row }) =>
+        card({ id, title, category, caption: conditionText(row) ?? CATEGORY_LABELS[category] }, photos[0]),
+      );
+    case 'collection':
+      return (await findCollections(ctx.db, scope, ids)).map(
+        ({ id, name, category, itemCount, cover, mosaic }) =>
+          card({ id, title: name, category, caption: countOf(itemCount, 'item') }, cover ?? mosaic[0]),
+      );
+  }
+}

@@ -1,0 +1,106 @@
+import { CARD_KINDS, messageArrived, type Message, type NewMessage } from '@vitrine/domain/chat';
+import type { Page, PageQuery } from '@vitrine/domain/common';
+import { revokeMedia } from '#features/media/repository.ts';
+import { claimPhotoId } from '#features/media/service.ts';
+import { notify } from '#features/notifications/service.ts';
+import { lockPair } from '#features/people/repository.ts';
+import { requireVisiblePerson } from '#features/people/service.ts';
+import { spend, type Allowance } from '#platform/allowance.ts';
+import { MINUTE } from '#platform/clock.ts';
+import type { Context } from '#platform/context.ts';
+import { transaction } from '#platform/database/transaction.ts';
+import { conflict, found, notFound } from '#platform/errors.ts';
+import { newId } from '#platform/ids.ts';
+import { pageById } from '#platform/paging.ts';
+import { emit, userRoom } from '#platform/realtime.ts';
+import type { Viewer } from '#platform/viewer.ts';
+import { updateLastMessageAt } from './conversation_repository.ts';
+import { getConversation } from './conversation_service.ts';
+import * as messages from './message_repository.ts';
+import { messageView, messageViews } from './views.ts';
+
+const MESSAGING: Allowance = {
+  name: 'messages',
+  limit: 120,
+  windowMs: MINUTE,
+  message: 'You are sending messages too fast. Wait a minute.',
+};
+
+/** Only its sender and its recipient may see a message. */
+export async function getMessage(ctx: Context, viewerId: string, id: string): Promise<Message> {
+  const row = found(await messages.findMessage(ctx.db, { id }), 'message');
+  await getConversation(ctx, viewerId, row.conversationId);
+  return messageView(ctx, viewerId, row);
+}
+
+export async function listMessages(
+  ctx: Context,
+  viewerId: string,
+  conversationId: string,
+  query: PageQuery,
+): Promise<Page<Message>> {
+  await getConversation(ctx, viewerId, conversationId);
+  const page = await pageById(
+    query,
+    (slice) => messages.listMessages(ctx.db, conversationId, slice),
+    (row) => row,
+  );
+  return { ...page, items: await messageViews(ctx, viewerId, page.items) };
+}
+
+export function postMessage(
+  ctx: Context,
+  sender: Viewer,
+  conversationId: string,
+  sent: NewMessage,
+): Promise<Message> {
+  const identity = { senderId: sender.id, clientId: sent.clientId };
+  return transaction(ctx, async (ctx) => {
+    const recipientId = (await getConversation(ctx, sender.id, conversationId)).other.id;
+    // Orders the pair's messages, and keeps one from slipping past a block.
+    await lockPair(ctx.db, sender.id, recipientId);
+    await requireVisiblePerson(ctx, sender.id, recipientId);
+    const earlier = await messages.findMessage(ctx.db, identity);
+    if (earlier?.conversationId === conversationId) return messageView(ctx, sender.id, earlier);
+
+    await spend(ctx, MESSAGING, sender.id);
+    const cardKind = CARD_KINDS.find((kind) => sent[`${kind}Id`]) ?? null;
+    const row = await messages.insertMessage(ctx.db, {
+      ...identity,
+      id: newId(),
+      conversationId,
+      recipientId,
+      text: sent.text,
+      imageId: (await claimPhotoId(ctx, sender.id, sent.imageUrl)) ?? null,
+      cardKind,
+      cardId: (cardKind && sent[`${cardKind}Id`]) ?? null,
+      linkKey: (cardKind && sent.key) ?? null,
+      read: false,
+      sentAt: ctx.clock.now(),
+    });
+    if (!row) throw conflict('client_id_taken', 'That clientId was used in another conversation.');
+    const message = await messageView(ctx, sender.id, row);
+    if (cardKind && !message.card) throw notFound(cardKind);
+
+    await updateLastMessageAt(ctx.db, conversationId);
+    await emit(ctx, userRoom(sender.id), messageArrived, message);
+    await emit(ctx, userRoom(recipientId), messageArrived, await messageView(ctx, recipientId, row));
+    await notify(ctx, {
+      userId: recipientId,
+      kind: 'message',
+      refId: conversationId,
+      actorId: sender.id,
+      text: `${sender.handle} sent you a message.`,
+    });
+    return message;
+  });
+}
+
+/** It checks no access. */
+export function removeMessage(ctx: Context, id: string): Promise<void> {
+  return transaction(ctx, async (ctx) => {
+    const message = await messages.deleteMessage(ctx.db, id);
+    if (message?.imageId) await revokeMedia(ctx.db, [message.imageId]);
+    if (message) await updateLastMessageAt(ctx.db, message.conversationId);
+  });
+}

@@ -1,0 +1,87 @@
+import type { Post, TaggedItem } from '@vitrine/domain/posts';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { userSummary, type UserSummaryRow } from '#features/accounts/user_sql.ts';
+import { collectionVisible, itemVisible } from '#features/collections/visibility_sql.ts';
+import { attachments, type AttachmentRow } from '#features/media/attachment_sql.ts';
+import { personVisible } from '#features/people/visibility_sql.ts';
+import type { Db } from '#platform/database/connection.ts';
+import type { Tables } from '#platform/database/tables.ts';
+import { mediaLinks, type MediaLink } from '#platform/media_links_sql.ts';
+import type { Slice } from '#platform/paging.ts';
+import { followedBy } from './following_sql.ts';
+
+export interface PostRow extends Pick<Tables['posts'], 'id' | 'authorId' | 'caption' | 'createdAt'> {
+  author: UserSummaryRow;
+  media: AttachmentRow[];
+  items: (Omit<TaggedItem, 'photoUrls'> & { photos: MediaLink[]; collection: Post['taggedCollection'] })[];
+  collection: Post['taggedCollection'];
+  likeCount: number;
+  likedByMe: boolean;
+}
+
+const collectionJson = sql`json_build_object('id', collections.id, 'name', collections.name, 'category', collections.category)`;
+
+function visiblePosts(db: Db, viewerId: string): SelectQueryBuilder<Tables, 'posts', PostRow> {
+  const likes = sql`from post_likes where post_id = posts.id`;
+  return db
+    .selectFrom('posts')
+    .select(['posts.id', 'authorId', 'caption', 'posts.createdAt'])
+    .select([
+      userSummary('posts.authorId').as('author'),
+      attachments('posts.mediaIds').as('media'),
+      sql<PostRow['items']>`to_json(array(
+        select json_build_object('id', items.id, 'title', items.title, 'category', items.category, 'tags', items.tags,
+          'photos', ${mediaLinks(sql`items.photo_ids[1:1]`)}, 'collection', ${collectionJson})
+        from items join collections on collections.id = items.collection_id
+        where items.id = any(posts.tagged_item_ids) and ${itemVisible({ viewerId })}
+        order by array_position(posts.tagged_item_ids, items.id)
+      ))`.as('items'),
+      sql<PostRow['collection']>`(
+        select ${collectionJson} from collections where collections.id = posts.tagged_collection_id and ${collectionVisible({ viewerId })}
+      )`.as('collection'),
+      sql<number>`(select count(*) ${likes} and ${personVisible(viewerId, 'postLikes.userId')})`.as(
+        'likeCount',
+      ),
+      sql<boolean>`exists (select ${likes} and user_id = ${viewerId})`.as('likedByMe'),
+    ])
+    .where(personVisible(viewerId, 'posts.authorId'));
+}
+
+export function findPost(db: Db, viewerId: string, id: string): Promise<PostRow | undefined> {
+  return visiblePosts(db, viewerId).where('posts.id', '=', id).executeTakeFirst();
+}
+
+/** One author's posts, or with no author those of everyone whom the viewer follows. */
+export function listPosts(
+  db: Db,
+  viewerId: string,
+  authorId: string | null,
+  { after, take }: Slice<string>,
+): Promise<PostRow[]> {
+  const newestFirst = visiblePosts(db, viewerId)
+    .where(authorId ? sql<boolean>`posts.author_id = ${authorId}` : followedBy(viewerId, 'posts.authorId'))
+    .orderBy('posts.id', 'desc')
+    .limit(take);
+  return (after ? newestFirst.where('posts.id', '<', after) : newestFirst).execute();
+}
+
+export async function insertPost(db: Db, post: Tables['posts']): Promise<void> {
+  await db.insertInto('posts').values(post).execute();
+}
+
+export function deletePost(db: Db, id: string): Promise<{ mediaIds: string[] } | undefined> {
+  return db.deleteFrom('posts').where('id', '=', id).returning('mediaIds').executeTakeFirst();
+}
+
+/** Does nothing for a post that was deleted meanwhile. */
+export async function insertLike(db: Db, { postId, userId }: Tables['postLikes']): Promise<void> {
+  await sql`insert into post_likes (post_id, user_id)
+    select id, ${userId} from posts where id = ${postId} for key share on conflict do nothing`.execute(db);
+}
+
+export async function deleteLike(db: Db, like: Tables['postLikes']): Promise<void> {
+  await db
+    .deleteFrom('postLikes')
+    .where((eb) => eb.and(like))
+    .execute();
+}

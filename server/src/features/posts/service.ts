@@ -1,0 +1,97 @@
+import type { Page, PageQuery } from '@vitrine/domain/common';
+import type { NewPost, Post } from '@vitrine/domain/posts';
+import { owned } from '#features/collections/access.ts';
+import { findItem } from '#features/collections/items/repository.ts';
+import { findCollection } from '#features/collections/repository.ts';
+import { revokeMedia } from '#features/media/repository.ts';
+import { claimMedia } from '#features/media/service.ts';
+import { requireVisiblePerson } from '#features/people/service.ts';
+import { spend, type Allowance } from '#platform/allowance.ts';
+import { HOUR } from '#platform/clock.ts';
+import type { Context } from '#platform/context.ts';
+import { transaction } from '#platform/database/transaction.ts';
+import { found } from '#platform/errors.ts';
+import { newId } from '#platform/ids.ts';
+import { pageById } from '#platform/paging.ts';
+import * as posts from './repository.ts';
+import { postView } from './views.ts';
+
+const POSTING: Allowance = {
+  name: 'posts',
+  limit: 300,
+  windowMs: HOUR,
+  message: 'You have posted a lot in the last hour. Try again later.',
+};
+
+export async function getPost(ctx: Context, viewerId: string, id: string): Promise<Post> {
+  return postView(ctx, found(await posts.findPost(ctx.db, viewerId, id), 'post'));
+}
+
+/** Checks that what is tagged is the author's. Resolves to its photos, which a seller may have uploaded. */
+async function photosOfTagged(ctx: Context, viewerId: string, post: NewPost): Promise<(string | null)[]> {
+  const photoIds: (string | null)[] = [];
+  for (const id of post.taggedItemIds)
+    photoIds.push(...owned(await findItem(ctx.db, { viewerId }, id), viewerId, 'item').photoIds);
+  if (!post.taggedCollectionId) return photoIds;
+  const collection = await findCollection(ctx.db, { viewerId }, post.taggedCollectionId);
+  const { coverId, mosaic } = owned(collection, viewerId, 'collection');
+  return [...photoIds, coverId, ...mosaic.map((photo) => photo.id)];
+}
+
+export function createPost(ctx: Context, authorId: string, post: NewPost): Promise<Post> {
+  return transaction(ctx, async (ctx) => {
+    await spend(ctx, POSTING, authorId);
+    const media = await claimMedia(
+      ctx,
+      authorId,
+      post.media.map((file) => file.url),
+      {
+        kinds: post.media.map((file) => file.kind),
+        alreadyHeld: await photosOfTagged(ctx, authorId, post),
+      },
+    );
+    const id = newId();
+    await posts.insertPost(ctx.db, {
+      id,
+      authorId,
+      caption: post.caption,
+      mediaIds: media.map((file) => file.id),
+      taggedItemIds: post.taggedItemIds,
+      taggedCollectionId: post.taggedCollectionId ?? null,
+      createdAt: ctx.clock.now(),
+    });
+    return getPost(ctx, authorId, id);
+  });
+}
+
+/** With no author, the viewer's feed. */
+export async function listPosts(
+  ctx: Context,
+  viewerId: string,
+  authorId: string | null,
+  query: PageQuery,
+): Promise<Page<Post>> {
+  if (authorId) await requireVisiblePerson(ctx, viewerId, authorId);
+  return pageById(
+    query,
+    (slice) => posts.listPosts(ctx.db, viewerId, authorId, slice),
+    (row) => postView(ctx, row),
+  );
+}
+
+/** It checks no access. */
+export function removePost(ctx: Context, id: string): Promise<void> {
+  return transaction(ctx, async (ctx) =>
+    revokeMedia(ctx.db, (await posts.deletePost(ctx.db, id))?.mediaIds ?? []),
+  );
+}
+
+export async function deleteOwnPost(ctx: Context, userId: string, id: string): Promise<void> {
+  owned({ ownerId: (await getPost(ctx, userId, id)).authorId }, userId, 'post');
+  await removePost(ctx, id);
+}
+
+export async function setLiked(ctx: Context, userId: string, postId: string, liked: boolean): Promise<void> {
+  await getPost(ctx, userId, postId);
+  await (liked ? posts.insertLike : posts.deleteLike)(ctx.db, { postId, userId });
+}

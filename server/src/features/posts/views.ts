@@ -1,0 +1,24 @@
+import type { Post } from '@vitrine/domain/posts';
+import { userSummaryView } from '#features/accounts/views.ts';
+import { attachmentView } from '#features/media/views.ts';
+import type { Context } from '#platform/context.ts';
+import { mediaUrl } from '#platform/media_urls.ts';
+import type { PostRow } from './repository.ts';
+
+export function postView(ctx: Context, { items, collection, ...post }: PostRow): Post {
+  return {
+    ...post,
+    author: userSummaryView(ctx, post.author),
+    media: post.media.map((file) => attachmentView(ctx, file)),
+    taggedItemIds: items.map((item) => item.id),
+    taggedItems: items.map(({ id, title, category, tags, photos }) => ({
+      id,
+      title,
+      category,
+      tags,
+      photoUrls: photos.map((photo) => mediaUrl(ctx, photo)),
+    })),
+    taggedCollection: collection ?? items[0]?.collection ?? null,
+    createdAt: post.createdAt.toISOString(),
+  };
+}
