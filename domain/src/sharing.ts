@@ -48,8 +48,18 @@ const byMember = { access: 'member', params: IdParams, query: KeyQuery } as cons
 
 export const sharingRoutes = defineRoutes('sharing', {
   follow: { ...byMember, method: 'PUT', path: '/collections/:id/follow', summary: 'Follow a collection' },
-  unfollow: { ...byMember, method: 'DELETE', path: '/collections/:id/follow', summary: 'Stop following a collection' },
-  visit: { ...byMember, method: 'PUT', path: '/collections/:id/visit', summary: "Mark a followed collection's items as seen" },
+  unfollow: {
+    ...byMember,
+    method: 'DELETE',
+    path: '/collections/:id/follow',
+    summary: 'Stop following a collection',
+  },
+  visit: {
+    ...byMember,
+    method: 'PUT',
+    path: '/collections/:id/visit',
+    summary: "Mark a followed collection's items as seen",
+  },
   followed: {
     method: 'GET',
     path: '/me/followed-collections',

@@ -21,7 +21,12 @@ export interface Affinity {
 }
 
 /** The most particular thing in common. */
-export function suggestionReason({ sharedInterests, sharedKinds, followedBy, alsoFollows }: Affinity): string {
+export function suggestionReason({
+  sharedInterests,
+  sharedKinds,
+  followedBy,
+  alsoFollows,
+}: Affinity): string {
   if (followedBy[0]) return `Followed by ${followedBy[0]}`;
   if (sharedKinds[0])
     return `Also keeps ${sharedKinds[0] === 'other' ? 'other things' : CATEGORY_LABELS[sharedKinds[0]].toLowerCase()}`;

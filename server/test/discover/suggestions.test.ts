@@ -7,7 +7,8 @@ afterEach(() => server.stop());
 
 const MINE = { interests: ['comics', 'games', 'toys'] };
 const UNLIKE = { interests: ['trading_cards', 'vinyl_figures', 'other'] };
-const suggested = async (viewer) => (await ok(viewer.get('/suggestions'))).items.map(({ handle, reason }) => `${handle}: ${reason}`);
+const suggested = async (viewer) =>
+  (await ok(viewer.get('/suggestions'))).items.map(({ handle, reason }) => `${handle}: ${reason}`);
 const keep = async (collector, category, visibility = 'community') =>
   collector.addItem((await collector.addCollection({ visibility })).id, { category });
 
@@ -24,7 +25,12 @@ test('interests, kinds kept and follows each count, and the reason is given', as
   await keep(keeper, 'comics');
   await keep(secretive, 'comics', 'private');
   await keep(secretive, 'comics', 'link');
-  for (const [follower, followee] of [[me, tovi], [tovi, friend], [fan, tovi]]) await ok(follower.put(`/users/${followee.id}/follow`));
+  for (const [follower, followee] of [
+    [me, tovi],
+    [tovi, friend],
+    [fan, tovi],
+  ])
+    await ok(follower.put(`/users/${followee.id}/follow`));
 
   const expected = [
     'twin: 3 shared interests',

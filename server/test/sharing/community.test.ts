@@ -6,9 +6,16 @@ const server = await serverForFile();
 async function showcase(fields = {}) {
   const [owner, fan] = [await server.signUp(), await server.signUp()];
   const collection = await owner.addCollection(fields);
-  return { owner, fan, collection, item: await owner.addItem(collection.id), path: `/collections/${collection.id}` };
+  return {
+    owner,
+    fan,
+    collection,
+    item: await owner.addItem(collection.id),
+    path: `/collections/${collection.id}`,
+  };
 }
-const news = async (fan) => (await ok(fan.get('/me/followed-collections'))).items.map((entry) => entry.newItemCount);
+const news = async (fan) =>
+  (await ok(fan.get('/me/followed-collections'))).items.map((entry) => entry.newItemCount);
 const reactions = (viewer, item) => ok(viewer.get(`/items/${item.id}/reactions`));
 
 test('a follow counts the items added since the last visit', async () => {
@@ -35,7 +42,8 @@ test('a follow remembers the key until it is renewed', async () => {
   await ok(fan.put(`${path}/follow${new URL(collection.shareUrl).search}`));
   expect((await fan.get(path)).status).toBe(200);
   const renewed = await ok(owner.post(`${path}/link`));
-  for (const reply of [await fan.get(path), await fan.put(`${path}/visit`), await fan.put(`${path}/follow`)]) expect(reply.status).toBe(404);
+  for (const reply of [await fan.get(path), await fan.put(`${path}/visit`), await fan.put(`${path}/follow`)])
+    expect(reply.status).toBe(404);
   expect(await news(fan)).toEqual([]);
   await ok(fan.put(`${path}/visit${new URL(renewed.shareUrl).search}`));
   expect(await news(fan)).toEqual([0]);

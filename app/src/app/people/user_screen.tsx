@@ -5,8 +5,8 @@ import type { ScreenProps } from '@/types/screen_params';
 
 export default function UserScreen({ params }: ScreenProps<'User'>): ReactNode {
   return (
-    <Screen title="Collector">
-      <ProfileView userId={params.id} />
+    <Screen title={params.as ? 'As a visitor sees you' : 'Collector'}>
+      <ProfileView userId={params.id} as={params.as} />
     </Screen>
   );
 }

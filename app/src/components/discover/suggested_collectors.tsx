@@ -19,8 +19,12 @@ function CollectorCard({ person }: { person: SuggestedUser }): ReactNode {
     <Column gap="sm" style={styles.card}>
       <Tappable label={null} style={styles.person} onPress={() => navigation.push('User', { id: person.id })}>
         <Avatar user={person} size={48} />
-        <Text weight="bold" numberOfLines={1}>{person.handle}</Text>
-        <Text size="caption" color="muted" centered numberOfLines={2}>{person.reason}</Text>
+        <Text weight="bold" numberOfLines={1}>
+          {person.handle}
+        </Text>
+        <Text size="caption" color="muted" centered numberOfLines={2}>
+          {person.reason}
+        </Text>
       </Tappable>
       <FollowButton compact person={person} />
     </Column>

@@ -1,21 +1,31 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CollectionShelves } from '@/components/collections/collection_shelves';
+import { ProfileListings } from '@/components/listings/profile_listings';
+import { choicesOf } from '@/components/ui/chip';
 import { Column } from '@/components/ui/layout';
 import { Loaded } from '@/components/ui/loaded';
+import { Segments } from '@/components/ui/segments';
 import { usePerson } from '@/hooks/people/use_people';
 import { space } from '@/theme/theme';
 import { ProfileHeader } from './profile_header';
 
-export function ProfileView({ userId }: { userId: string }): ReactNode {
+const TABS = { collections: CollectionShelves, listings: ProfileListings };
+const TAB_CHOICES = choicesOf({ collections: 'Collections', listings: 'Listings' });
+
+export function ProfileView({ userId, as }: { userId: string; as?: 'visitor' }): ReactNode {
+  const [tab, setTab] = useState<keyof typeof TABS>('collections');
+  const Tab = TABS[tab];
   return (
     <Loaded query={usePerson(userId)} skeleton="page">
       {(person) => (
-        <CollectionShelves
+        <Tab
           userId={userId}
+          as={as}
           header={
-            <Column style={styles.header}>
-              <ProfileHeader person={person} />
+            <Column gap="sm" style={styles.header}>
+              <ProfileHeader person={person} as={as} />
+              <Segments choices={TAB_CHOICES} value={tab} onChange={setTab} />
             </Column>
           }
         />

@@ -5,7 +5,13 @@ import { useMe } from '@/hooks/accounts/use_session';
 import { useCollectionFollow, useRecordVisit } from '@/hooks/sharing/use_collection_follows';
 
 /** Fills its row. Showing it counts as a visit, which clears the collection's "new" badge. */
-export function FollowCollectionButton({ collection, linkKey }: { collection: Collection; linkKey?: string }): ReactNode {
+export function FollowCollectionButton({
+  collection,
+  linkKey,
+}: {
+  collection: Collection;
+  linkKey?: string;
+}): ReactNode {
   const [following, toggle] = useCollectionFollow(collection, linkKey);
   useRecordVisit(collection, linkKey);
   return (

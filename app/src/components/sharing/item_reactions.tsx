@@ -1,6 +1,13 @@
 import type { Collection } from '@vitrine/domain/collections';
 import type { Item } from '@vitrine/domain/items';
-import { countVotes, RARITIES, RARITY_LABELS, rarityOf, type Rarity, type RarityVotes } from '@vitrine/domain/sharing';
+import {
+  countVotes,
+  RARITIES,
+  RARITY_LABELS,
+  rarityOf,
+  type Rarity,
+  type RarityVotes,
+} from '@vitrine/domain/sharing';
 import { countOf, formatCount } from '@vitrine/domain/wording';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -17,7 +24,12 @@ import { useReactions } from '@/hooks/sharing/use_reactions';
 import { useOnline } from '@/hooks/use_online';
 import { space, TOUCH_TARGET, type ColorName } from '@/theme/theme';
 
-const RARITY_COLORS: Record<Rarity, ColorName> = { common: 'muted', uncommon: 'success', rare: 'blueOnPaper', grail: 'danger' };
+const RARITY_COLORS: Record<Rarity, ColorName> = {
+  common: 'muted',
+  uncommon: 'success',
+  rare: 'blueOnPaper',
+  grail: 'danger',
+};
 
 interface VoteProps {
   votes: RarityVotes;
@@ -29,7 +41,11 @@ interface VoteProps {
 function RarityButton({ votes, myVote, onVote }: VoteProps): ReactNode {
   const [open, setOpen] = useState(false);
   const verdict = rarityOf(votes);
-  const choices = RARITIES.map((value) => ({ value, label: RARITY_LABELS[value], hint: countOf(votes[value], 'vote') }));
+  const choices = RARITIES.map((value) => ({
+    value,
+    label: RARITY_LABELS[value],
+    hint: countOf(votes[value], 'vote'),
+  }));
   const choose = (rarity: Rarity | null): void => {
     setOpen(false);
     onVote?.(rarity);
@@ -38,8 +54,14 @@ function RarityButton({ votes, myVote, onVote }: VoteProps): ReactNode {
     <>
       <Tappable label={null} style={styles.control} onPress={() => setOpen(true)}>
         <Text>Rarity</Text>
-        {verdict && <Text weight="bold" color={RARITY_COLORS[verdict]}>{RARITY_LABELS[verdict]}</Text>}
-        <Text size="small" color="muted">{verdict ? countOf(countVotes(votes), 'vote') : 'No votes yet'}</Text>
+        {verdict && (
+          <Text weight="bold" color={RARITY_COLORS[verdict]}>
+            {RARITY_LABELS[verdict]}
+          </Text>
+        )}
+        <Text size="small" color="muted">
+          {verdict ? countOf(countVotes(votes), 'vote') : 'No votes yet'}
+        </Text>
         <Icon name="chevron-down" size={20} />
       </Tappable>
       <Sheet open={open} title="Rarity" onClose={() => setOpen(false)}>
@@ -48,7 +70,9 @@ function RarityButton({ votes, myVote, onVote }: VoteProps): ReactNode {
         ) : (
           choices.map(({ label, hint }) => <FactRow key={label} label={label} value={hint} />)
         )}
-        {onVote && myVote && <Button variant="quiet" label="Take my vote back" onPress={() => choose(null)} />}
+        {onVote && myVote && (
+          <Button variant="quiet" label="Take my vote back" onPress={() => choose(null)} />
+        )}
       </Sheet>
     </>
   );
@@ -93,5 +117,11 @@ export function ItemReactions({ item, collection, linkKey }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  control: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  control: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+  },
 });

@@ -16,13 +16,24 @@ export function QrSign({ subject }: { subject: ShareSubject }): ReactNode {
   return (
     <Column>
       <Image source={uri} accessibilityLabel={`QR code for ${title}`} style={styles.code} />
-      <Text size="title" weight="bold" centered>{title}</Text>
-      <Text color="muted" centered>Anyone can scan it with a phone's camera. They need no account.</Text>
+      <Text size="title" weight="bold" centered>
+        {title}
+      </Text>
+      <Text color="muted" centered>
+        Anyone can scan it with a phone's camera. They need no account.
+      </Text>
       <Button icon="printer" label="Print a table sign" onPress={shareActions(subject).printSign} />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  code: { alignSelf: 'center', width: '100%', maxWidth: 320, aspectRatio: 1, borderWidth: BORDER, borderColor: colors.ink },
+  code: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 320,
+    aspectRatio: 1,
+    borderWidth: BORDER,
+    borderColor: colors.ink,
+  },
 });

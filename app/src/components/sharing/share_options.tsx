@@ -27,8 +27,16 @@ export default function ShareOptions({ target, onDone }: { target: ShareTarget; 
 
   if (!subject) {
     return (
-      <EmptyState icon="lock" title="Only you can see this" message="To share it, make the collection Public, or open it to anyone with the link.">
-        <Button needsNetwork label="Change who can see it" onPress={closing(() => navigation.navigate('CollectionEditor', { id: collection?.id }))} />
+      <EmptyState
+        icon="lock"
+        title="Only you can see this"
+        message="To share it, make the collection Public, or open it to anyone with the link."
+      >
+        <Button
+          needsNetwork
+          label="Change who can see it"
+          onPress={closing(() => navigation.navigate('CollectionEditor', { id: collection?.id }))}
+        />
       </EmptyState>
     );
   }
@@ -38,7 +46,12 @@ export default function ShareOptions({ target, onDone }: { target: ShareTarget; 
   const actions = shareActions(subject);
   return (
     <Column gap="sm">
-      <Image source={sharePictureUrl(subject.url)} cachePolicy="none" accessibilityLabel={`Share picture of ${subject.title}`} style={styles.picture} />
+      <Image
+        source={sharePictureUrl(subject.url)}
+        cachePolicy="none"
+        accessibilityLabel={`Share picture of ${subject.title}`}
+        style={styles.picture}
+      />
       <Text size="small" color="muted">
         {collection?.visibility === 'link'
           ? 'Whoever has this link can see the whole collection, without its private details.'
@@ -48,11 +61,25 @@ export default function ShareOptions({ target, onDone }: { target: ShareTarget; 
         {hasShareMenu && <ListRow icon="share-variant" label="Share with…" onPress={actions.openMenu} />}
         <ListRow icon="link-variant" label="Copy link" onPress={closing(actions.copyLink)} />
         <ListRow icon="download" label="Save the picture" disabled={!online} onPress={actions.savePicture} />
-        <ListRow icon="qrcode" label="QR code" hint="To show or print at a fair" onPress={() => setShowsCode(true)} />
+        <ListRow
+          icon="qrcode"
+          label="QR code"
+          hint="To show or print at a fair"
+          onPress={() => setShowsCode(true)}
+        />
         {card && (
           <>
-            <ListRow icon="image-plus" label="Post to the feed" disabled={!online} onPress={closing(() => navigation.navigate('PostComposer', card))} />
-            <ListRow icon="message-outline" label="Send in chat" onPress={closing(() => navigation.navigate('NewMessage', card))} />
+            <ListRow
+              icon="image-plus"
+              label="Post to the feed"
+              disabled={!online}
+              onPress={closing(() => navigation.navigate('PostComposer', card))}
+            />
+            <ListRow
+              icon="message-outline"
+              label="Send in chat"
+              onPress={closing(() => navigation.navigate('NewMessage', card))}
+            />
           </>
         )}
       </Column>
@@ -61,5 +88,11 @@ export default function ShareOptions({ target, onDone }: { target: ShareTarget; 
 }
 
 const styles = StyleSheet.create({
-  picture: { width: '100%', aspectRatio: 1200 / 630, backgroundColor: colors.field, borderWidth: BORDER, borderColor: colors.ink },
+  picture: {
+    width: '100%',
+    aspectRatio: 1200 / 630,
+    backgroundColor: colors.field,
+    borderWidth: BORDER,
+    borderColor: colors.ink,
+  },
 });

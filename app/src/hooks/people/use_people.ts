@@ -3,7 +3,14 @@ import type { ProfileChanges, UserSummary } from '@vitrine/domain/accounts';
 import { peopleRoutes, type FollowSide, type User } from '@vitrine/domain/people';
 import { AREAS } from '@vitrine/domain/route';
 import { setMe } from '@/hooks/accounts/use_session';
-import { useApiMutation, useApiPages, useApiQuery, useRefresh, type ApiMutation, type PagedQuery } from '@/hooks/use_api';
+import {
+  useApiMutation,
+  useApiPages,
+  useApiQuery,
+  useRefresh,
+  type ApiMutation,
+  type PagedQuery,
+} from '@/hooks/use_api';
 import { call } from '@/services/http';
 import { useInstantChoice } from './use_instant_choice';
 
@@ -16,7 +23,9 @@ export function useSaveProfile(): (changes: ProfileChanges) => Promise<void> {
   return async (body) => setMe(await edit.mutateAsync({ body }));
 }
 
-export function useFollowing(person: Pick<User, 'id' | 'followedByMe'>): [following: boolean, toggle: () => void] {
+export function useFollowing(
+  person: Pick<User, 'id' | 'followedByMe'>,
+): [following: boolean, toggle: () => void] {
   const refresh = useRefresh();
   const [following, choose] = useInstantChoice(`follow ${person.id}`, person.followedByMe, async (follow) => {
     await call(follow ? peopleRoutes.follow : peopleRoutes.unfollow, { params: { id: person.id } });

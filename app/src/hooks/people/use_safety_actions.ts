@@ -22,7 +22,8 @@ export function useSafetyActions({ userId, ...target }: Target): MenuAction[] {
   async function askToBlock(): Promise<void> {
     const agreed = await confirm({
       title: 'Block this collector?',
-      message: "You will not see each other's things or be able to write, and follows between you end. You can undo a block in Settings.",
+      message:
+        "You will not see each other's things or be able to write, and follows between you end. You can undo a block in Settings.",
       action: 'Block',
       danger: true,
     });
@@ -34,7 +35,18 @@ export function useSafetyActions({ userId, ...target }: Target): MenuAction[] {
   }
 
   return [
-    { label: 'Report', icon: 'flag-outline', needsNetwork: true, onPress: () => navigation.navigate('Report', target) },
-    { label: 'Block', icon: 'account-cancel-outline', danger: true, needsNetwork: true, onPress: () => void askToBlock().catch(announceError) },
+    {
+      label: 'Report',
+      icon: 'flag-outline',
+      needsNetwork: true,
+      onPress: () => navigation.navigate('Report', target),
+    },
+    {
+      label: 'Block',
+      icon: 'account-cancel-outline',
+      danger: true,
+      needsNetwork: true,
+      onPress: () => void askToBlock().catch(announceError),
+    },
   ];
 }

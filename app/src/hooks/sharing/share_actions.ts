@@ -20,7 +20,9 @@ async function tableSign(subject: ShareSubject): Promise<string> {
     <p>@${escapeHtml(subject.handle)}</p>`;
 }
 
-export function shareActions(subject: ShareSubject): Record<'openMenu' | 'copyLink' | 'savePicture' | 'printSign', () => void> {
+export function shareActions(
+  subject: ShareSubject,
+): Record<'openMenu' | 'copyLink' | 'savePicture' | 'printSign', () => void> {
   const { title, handle, url } = subject;
   return {
     openMenu: () => void openShareMenu(title, url).catch(announceError),

@@ -8,11 +8,17 @@ import { call } from '@/services/http';
 /** A hidden collection that was opened by its follow alone still brings its key in its link. */
 const keyIn = ({ shareUrl }: Collection): string | undefined => shareUrl?.split('?key=')[1];
 
-export function useCollectionFollow(collection: Collection, linkKey = keyIn(collection)): [following: boolean, toggle: () => void] {
+export function useCollectionFollow(
+  collection: Collection,
+  linkKey = keyIn(collection),
+): [following: boolean, toggle: () => void] {
   const { id, followedByMe } = collection;
   const refresh = useRefresh();
   const [following, choose] = useInstantChoice(`follow ${id}`, followedByMe, async (follow) => {
-    await call(follow ? sharingRoutes.follow : sharingRoutes.unfollow, { params: { id }, query: { key: linkKey } });
+    await call(follow ? sharingRoutes.follow : sharingRoutes.unfollow, {
+      params: { id },
+      query: { key: linkKey },
+    });
     await refresh(collectionRoutes.get, sharingRoutes.followed);
   });
   return [following, () => choose(!following)];

@@ -18,9 +18,16 @@ export function useReactions(id: string, key?: string): ReactionControls {
     await refresh(sharingRoutes.reactions);
   });
   const [myVote, setVote] = useInstantChoice(`vote ${id}`, data?.myVote ?? null, async (rarity) => {
-    await (rarity ? call(sharingRoutes.vote, { ...input, body: { rarity } }) : call(sharingRoutes.unvote, input));
+    await (rarity
+      ? call(sharingRoutes.vote, { ...input, body: { rarity } })
+      : call(sharingRoutes.unvote, input));
     await refresh(sharingRoutes.reactions);
   });
-  const reactions = data && { ...data, likedByMe, myVote, likeCount: data.likeCount + Number(likedByMe) - Number(data.likedByMe) };
+  const reactions = data && {
+    ...data,
+    likedByMe,
+    myVote,
+    likeCount: data.likeCount + Number(likedByMe) - Number(data.likedByMe),
+  };
   return { reactions, setLiked, setVote };
 }

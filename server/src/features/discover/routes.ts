@@ -1,7 +1,11 @@
+import { discoverRoutes } from '@vitrine/domain/discover';
 import { suggestionRoutes } from '@vitrine/domain/suggestions';
 import { handle } from '#platform/http/handler.ts';
+import { getShelves, search } from './service.ts';
 import { suggestCollectors } from './suggestion_service.ts';
 
 export const routes = [
+  handle(discoverRoutes.search, ({ ctx, viewer, query }) => search(ctx, viewer?.id ?? null, query)),
+  handle(discoverRoutes.shelves, ({ ctx, viewer }) => getShelves(ctx, viewer.id)),
   handle(suggestionRoutes.list, ({ ctx, viewer, query }) => suggestCollectors(ctx, viewer.id, query)),
 ];

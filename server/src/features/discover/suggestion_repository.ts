@@ -1,11 +1,11 @@
 import { CATEGORIES } from '@vitrine/domain/categories';
 import { AFFINITY_POINTS, MAX_COUNTED_FOLLOWS, type Affinity } from '@vitrine/domain/suggestions';
 import { sql, type RawBuilder } from 'kysely';
-import { collectionVisible } from '#features/collections/visibility_sql.ts';
 import { visiblePeople, type PersonRow } from '#features/people/repository.ts';
 import { personVisible } from '#features/people/visibility_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Slice } from '#platform/paging.ts';
+import { inOrder, isDiscoverable } from './discoverable_sql.ts';
 
 /** How many candidates each kind of lead may bring. Only they are ranked, however many people there are. */
 const BY_INTERESTS = 100;
@@ -18,7 +18,7 @@ const INTEREST_SETS = CATEGORIES.toSorted()
   .reduce<string[][]>((sets, category) => [...sets, ...sets.map((set) => [...set, category])], [[]])
   .map((set) => set.join());
 
-const isPublic = collectionVisible({ viewerId: null, listed: true });
+const isPublic = isDiscoverable(null);
 
 const kindsKept = (collections: RawBuilder<unknown>): RawBuilder<string[]> => sql`array(
   select kind.key from collections, jsonb_each(category_counts) kind
@@ -59,7 +59,11 @@ const linkedHandles = (end: string, otherEnd: string): RawBuilder<string[]> => s
 export type SuggestionKey = [score: number, id: string];
 type Ranked = Affinity & { id: string; score: number };
 
-export async function listSuggestions(db: Db, viewerId: string, { after, take }: Slice<SuggestionKey>): Promise<(PersonRow & Ranked)[]> {
+export async function listSuggestions(
+  db: Db,
+  viewerId: string,
+  { after, take }: Slice<SuggestionKey>,
+): Promise<(PersonRow & Ranked)[]> {
   const { rows: ranked } = await sql<Ranked>`
     with me as materialized (
       select interests, ${kindsKept(sql`owner_id = ${viewerId} and trashed_at is null`)} as kinds from users where id = ${viewerId}
@@ -80,6 +84,12 @@ export async function listSuggestions(db: Db, viewerId: string, { after, take }:
     ) points
     where ${after ? sql`(score, id) < (${sql.join(after)})` : sql`true`}
     order by score desc, id desc limit ${take}`.execute(db);
-  const people = await visiblePeople(db, viewerId).where('users.id', '=', sql<string>`any(${ranked.map(({ id }) => id)})`).execute();
-  return ranked.flatMap((affinity) => people.filter(({ id }) => id === affinity.id).map((person) => ({ ...person, ...affinity })));
+  const people = await inOrder(
+    visiblePeople(db, viewerId),
+    'users.id',
+    ranked.map(({ id }) => id),
+  );
+  return ranked.flatMap((affinity) =>
+    people.filter(({ id }) => id === affinity.id).map((person) => ({ ...person, ...affinity })),
+  );
 }

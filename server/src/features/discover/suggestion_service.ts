@@ -6,7 +6,11 @@ import type { Context } from '#platform/context.ts';
 import { pageByKey } from '#platform/paging.ts';
 import { listSuggestions, type SuggestionKey } from './suggestion_repository.ts';
 
-export function suggestCollectors(ctx: Context, viewerId: string, query: PageQuery): Promise<Page<SuggestedUser>> {
+export function suggestCollectors(
+  ctx: Context,
+  viewerId: string,
+  query: PageQuery,
+): Promise<Page<SuggestedUser>> {
   return pageByKey(query, {
     key: z.tuple([z.int32(), Id]),
     fetch: (slice) => listSuggestions(ctx.db, viewerId, slice),

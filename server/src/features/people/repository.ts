@@ -109,7 +109,11 @@ export async function deleteBlock(db: Db, blockerId: string, blockedId: string):
 }
 
 /** Handles only: a block hides the rest of a profile, also from the one who made it. */
-export function listBlocked(db: Db, blockerId: string, { after, take }: Slice<string>): Promise<UserSummaryRow[]> {
+export function listBlocked(
+  db: Db,
+  blockerId: string,
+  { after, take }: Slice<string>,
+): Promise<UserSummaryRow[]> {
   return db
     .selectFrom('blocks')
     .innerJoin('users', 'users.id', 'blocks.blockedId')

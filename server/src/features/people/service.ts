@@ -83,5 +83,9 @@ export function unblock(ctx: Context, viewer: Viewer, blockedId: string): Promis
 }
 
 export function listBlocked(ctx: Context, viewer: Viewer, query: PageQuery): Promise<Page<UserSummary>> {
-  return pageById(query, (slice) => people.listBlocked(ctx.db, viewer.id, slice), (row) => userSummaryView(ctx, row));
+  return pageById(
+    query,
+    (slice) => people.listBlocked(ctx.db, viewer.id, slice),
+    (row) => userSummaryView(ctx, row),
+  );
 }

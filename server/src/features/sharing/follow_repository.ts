@@ -11,16 +11,28 @@ export async function saveFollow(db: Db, follow: Follow): Promise<void> {
   await db
     .insertInto('collectionFollows')
     .values(follow)
-    .onConflict((conflict) => conflict.columns(['userId', 'collectionId']).doUpdateSet({ linkKey: follow.linkKey }))
+    .onConflict((conflict) =>
+      conflict.columns(['userId', 'collectionId']).doUpdateSet({ linkKey: follow.linkKey }),
+    )
     .execute();
 }
 
-export async function saveVisit(db: Db, { userId, collectionId, ...visit }: Omit<Follow, 'createdAt'>): Promise<void> {
-  await db.updateTable('collectionFollows').set(visit).where((eb) => eb.and({ userId, collectionId })).execute();
+export async function saveVisit(
+  db: Db,
+  { userId, collectionId, ...visit }: Omit<Follow, 'createdAt'>,
+): Promise<void> {
+  await db
+    .updateTable('collectionFollows')
+    .set(visit)
+    .where((eb) => eb.and({ userId, collectionId }))
+    .execute();
 }
 
 export async function deleteFollow(db: Db, userId: string, collectionId: string): Promise<void> {
-  await db.deleteFrom('collectionFollows').where((eb) => eb.and({ userId, collectionId })).execute();
+  await db
+    .deleteFrom('collectionFollows')
+    .where((eb) => eb.and({ userId, collectionId }))
+    .execute();
 }
 
 export async function deleteFollowsOfOwner(db: Db, userId: string, ownerId: string): Promise<void> {
@@ -38,7 +50,11 @@ const newItemCount = sql<number>`(
     '00000000-0000-0000-0000-000000000000')
 )`;
 
-export function listFollowed(db: Db, viewerId: string, { after, take }: Slice<string>): Promise<(CollectionRow & { newItemCount: number })[]> {
+export function listFollowed(
+  db: Db,
+  viewerId: string,
+  { after, take }: Slice<string>,
+): Promise<(CollectionRow & { newItemCount: number })[]> {
   return visibleCollections(db, { viewerId })
     .innerJoin('collectionFollows as follow', 'follow.collectionId', 'collections.id')
     .select(newItemCount.as('newItemCount'))

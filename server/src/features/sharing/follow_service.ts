@@ -11,9 +11,15 @@ import { pageById } from '#platform/paging.ts';
 import * as follows from './follow_repository.ts';
 
 /** Following a public collection earns no key, so making it link-only shuts its followers out too. */
-const keyToRemember = ({ visibility, linkKey }: StoredCollection): string | null => (visibility === 'link' ? linkKey : null);
+const keyToRemember = ({ visibility, linkKey }: StoredCollection): string | null =>
+  visibility === 'link' ? linkKey : null;
 
-export function followCollection(ctx: Context, userId: string, collectionId: string, key?: string): Promise<void> {
+export function followCollection(
+  ctx: Context,
+  userId: string,
+  collectionId: string,
+  key?: string,
+): Promise<void> {
   const scope = { viewerId: userId, key };
   return transaction(ctx, async (ctx) => {
     const { ownerId } = await requireVisibleCollection(ctx, scope, collectionId);
@@ -30,12 +36,21 @@ export function unfollowCollection(ctx: Context, userId: string, collectionId: s
   return follows.deleteFollow(ctx.db, userId, collectionId);
 }
 
-export async function recordVisit(ctx: Context, userId: string, collectionId: string, key?: string): Promise<void> {
+export async function recordVisit(
+  ctx: Context,
+  userId: string,
+  collectionId: string,
+  key?: string,
+): Promise<void> {
   const linkKey = keyToRemember(await requireVisibleCollection(ctx, { viewerId: userId, key }, collectionId));
   await follows.saveVisit(ctx.db, { userId, collectionId, linkKey, visitedAt: ctx.clock.now() });
 }
 
-export function listFollowed(ctx: Context, userId: string, query: PageQuery): Promise<Page<FollowedCollection>> {
+export function listFollowed(
+  ctx: Context,
+  userId: string,
+  query: PageQuery,
+): Promise<Page<FollowedCollection>> {
   return pageById(
     query,
     (slice) => follows.listFollowed(ctx.db, userId, slice),

@@ -2,11 +2,12 @@ import { userBlocked } from '#features/people/hooks.ts';
 import type { Area } from '#platform/area.ts';
 import { on } from '#platform/hooks.ts';
 import { deleteFollowsOfOwner } from './follow_repository.ts';
+import { pageRoutes } from './pages/routes.ts';
 import { deleteReactionsToOwner } from './reaction_repository.ts';
 import { routes } from './routes.ts';
 
 export const sharingArea: Area = {
-  routes,
+  routes: [...routes, ...pageRoutes],
   listeners: [
     on(userBlocked, async (ctx, { blockerId, blockedId }) => {
       for (const endTies of [deleteFollowsOfOwner, deleteReactionsToOwner]) {

@@ -37,7 +37,11 @@ export function findReactions(db: Db, scope: Scope, itemId: string): Promise<Rea
 }
 
 export async function saveLike(db: Db, like: Tables['itemLikes']): Promise<void> {
-  await db.insertInto('itemLikes').values(like).onConflict((conflict) => conflict.doNothing()).execute();
+  await db
+    .insertInto('itemLikes')
+    .values(like)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
 export async function saveVote(db: Db, vote: Tables['itemRarityVotes']): Promise<void> {
@@ -51,8 +55,16 @@ export async function saveVote(db: Db, vote: Tables['itemRarityVotes']): Promise
 export const REACTION_TABLES = ['itemLikes', 'itemRarityVotes'] as const;
 export type ReactionTable = (typeof REACTION_TABLES)[number];
 
-export async function deleteReaction(db: Db, table: ReactionTable, userId: string, itemId: string): Promise<void> {
-  await db.deleteFrom(table).where((eb) => eb.and({ userId, itemId })).execute();
+export async function deleteReaction(
+  db: Db,
+  table: ReactionTable,
+  userId: string,
+  itemId: string,
+): Promise<void> {
+  await db
+    .deleteFrom(table)
+    .where((eb) => eb.and({ userId, itemId }))
+    .execute();
 }
 
 export async function deleteReactionsToOwner(db: Db, userId: string, ownerId: string): Promise<void> {

@@ -5,7 +5,10 @@ import { conflict, forbidden, found } from '#platform/errors.ts';
 import * as reactions from './reaction_repository.ts';
 
 export async function getReactions(ctx: Context, scope: Scope, itemId: string): Promise<Reactions> {
-  const { likeCount, likedByMe, takesVotes, votes, myVote } = found(await reactions.findReactions(ctx.db, scope, itemId), 'item');
+  const { likeCount, likedByMe, takesVotes, votes, myVote } = found(
+    await reactions.findReactions(ctx.db, scope, itemId),
+    'item',
+  );
   return {
     likeCount,
     likedByMe,
@@ -14,7 +17,12 @@ export async function getReactions(ctx: Context, scope: Scope, itemId: string): 
   };
 }
 
-async function requireOthersItem(ctx: Context, userId: string, itemId: string, key?: string): Promise<reactions.ReactionsRow> {
+async function requireOthersItem(
+  ctx: Context,
+  userId: string,
+  itemId: string,
+  key?: string,
+): Promise<reactions.ReactionsRow> {
   const item = found(await reactions.findReactions(ctx.db, { viewerId: userId, key }, itemId), 'item');
   if (item.ownerId === userId) throw forbidden('own_item', 'You cannot like or vote on your own item.');
   return item;
@@ -25,7 +33,13 @@ export async function like(ctx: Context, userId: string, itemId: string, key?: s
   await reactions.saveLike(ctx.db, { userId, itemId });
 }
 
-export async function vote(ctx: Context, userId: string, itemId: string, rarity: Rarity, key?: string): Promise<void> {
+export async function vote(
+  ctx: Context,
+  userId: string,
+  itemId: string,
+  rarity: Rarity,
+  key?: string,
+): Promise<void> {
   const { takesVotes } = await requireOthersItem(ctx, userId, itemId, key);
   if (!takesVotes) throw conflict('votes_off', 'The owner has turned rarity votes off for this collection.');
   await reactions.saveVote(ctx.db, { userId, itemId, rarity });

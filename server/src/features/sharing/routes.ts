@@ -5,13 +5,25 @@ import * as follows from './follow_service.ts';
 import * as reactions from './reaction_service.ts';
 
 export const routes = [
-  handle(sharingRoutes.follow, ({ ctx, viewer, params, query }) => follows.followCollection(ctx, viewer.id, params.id, query.key)),
-  handle(sharingRoutes.unfollow, ({ ctx, viewer, params }) => follows.unfollowCollection(ctx, viewer.id, params.id)),
-  handle(sharingRoutes.visit, ({ ctx, viewer, params, query }) => follows.recordVisit(ctx, viewer.id, params.id, query.key)),
+  handle(sharingRoutes.follow, ({ ctx, viewer, params, query }) =>
+    follows.followCollection(ctx, viewer.id, params.id, query.key),
+  ),
+  handle(sharingRoutes.unfollow, ({ ctx, viewer, params }) =>
+    follows.unfollowCollection(ctx, viewer.id, params.id),
+  ),
+  handle(sharingRoutes.visit, ({ ctx, viewer, params, query }) =>
+    follows.recordVisit(ctx, viewer.id, params.id, query.key),
+  ),
   handle(sharingRoutes.followed, ({ ctx, viewer, query }) => follows.listFollowed(ctx, viewer.id, query)),
-  handle(sharingRoutes.reactions, ({ ctx, viewer, params, query }) => reactions.getReactions(ctx, scopeOf(viewer, query), params.id)),
-  handle(sharingRoutes.like, ({ ctx, viewer, params, query }) => reactions.like(ctx, viewer.id, params.id, query.key)),
+  handle(sharingRoutes.reactions, ({ ctx, viewer, params, query }) =>
+    reactions.getReactions(ctx, scopeOf(viewer, query), params.id),
+  ),
+  handle(sharingRoutes.like, ({ ctx, viewer, params, query }) =>
+    reactions.like(ctx, viewer.id, params.id, query.key),
+  ),
   handle(sharingRoutes.unlike, ({ ctx, viewer, params }) => reactions.unlike(ctx, viewer.id, params.id)),
-  handle(sharingRoutes.vote, ({ ctx, viewer, params, query, body }) => reactions.vote(ctx, viewer.id, params.id, body.rarity, query.key)),
+  handle(sharingRoutes.vote, ({ ctx, viewer, params, query, body }) =>
+    reactions.vote(ctx, viewer.id, params.id, body.rarity, query.key),
+  ),
   handle(sharingRoutes.unvote, ({ ctx, viewer, params }) => reactions.unvote(ctx, viewer.id, params.id)),
 ];

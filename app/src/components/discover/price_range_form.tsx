@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { SearchFilters } from '@vitrine/domain/discover';
+import { amountText, parseAmount } from '@vitrine/domain/money';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+import { Button } from '@/components/ui/button';
+import { FormText } from '@/components/ui/form_text';
+import { Column, Row } from '@/components/ui/layout';
+
+export type PriceRange = Pick<SearchFilters, 'minCents' | 'maxCents'>;
+
+const Bound = z.string().transform((typed, context) => {
+  if (typed.trim() === '') return undefined;
+  const parsed = parseAmount(typed);
+  if ('cents' in parsed) return parsed.cents;
+  context.addIssue(parsed.problem);
+  return z.NEVER;
+});
+
+const TypedRange = z
+  .object({ minCents: Bound, maxCents: Bound })
+  .refine(({ minCents = 0, maxCents = Infinity }) => minCents <= maxCents, {
+    path: ['maxCents'],
+    message: 'This is below the lowest price.',
+  });
+
+export function PriceRangeForm({
+  range,
+  onApply,
+}: {
+  range: PriceRange;
+  onApply(range: PriceRange): void;
+}): ReactNode {
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(TypedRange),
+    defaultValues: { minCents: amountText(range.minCents), maxCents: amountText(range.maxCents) },
+  });
+  const apply = handleSubmit((typed) => onApply(typed));
+  return (
+    <Column gap="lg">
+      <Row gap="md" style={styles.fields}>
+        <FormText
+          control={control}
+          name="minCents"
+          label="Lowest price"
+          inputMode="decimal"
+          style={styles.field}
+        />
+        <FormText
+          control={control}
+          name="maxCents"
+          label="Highest price"
+          inputMode="decimal"
+          style={styles.field}
+        />
+      </Row>
+      <Row gap="md">
+        <Button
+          variant="secondary"
+          label="Any price"
+          onPress={() => onApply({ minCents: undefined, maxCents: undefined })}
+        />
+        <Button grow label="Show listings" onPress={() => void apply()} />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { alignItems: 'flex-start' }, field: { flex: 1 } });

@@ -1,0 +1,85 @@
+import { DETAIL_KEYS, DETAIL_LABELS } from '@vitrine/domain/item_fields';
+import type { Item } from '@vitrine/domain/items';
+import { formatMoney } from '@vitrine/domain/money';
+import type { PublicPageQuery } from '@vitrine/domain/public_pages';
+import { RARITY_LABELS, rarityOf, type Reactions } from '@vitrine/domain/sharing';
+import { getItem } from '#features/collections/items/service.ts';
+import { getCollection } from '#features/collections/service.ts';
+import type { Context } from '#platform/context.ts';
+import { getReactions } from '../reaction_service.ts';
+import type { PublicPage } from './document.ts';
+import { html, type Content, type Markup } from './markup.ts';
+import { ownerLink, pageLink, photoLink, picture, type Address } from './parts.ts';
+import { itemSubject, outsider, photoIdsIn, type Subject } from './subjects.ts';
+
+function photos(item: Item, subject: Subject): Markup {
+  const [first, ...more] = photoIdsIn(item.photoUrls).map(
+    (photoId, index) =>
+      html`<a class="picture" href="${photoLink(subject, photoId, 'large')}"
+        ><img
+          alt="${item.title}, photo ${index + 1}"
+          src="${photoLink(subject, photoId, index === 0 ? 'medium' : 'thumb')}"
+      /></a>`,
+  );
+  return html`<div class="stack stage">
+    ${first ?? picture(subject)}${more.length > 0 && html`<div class="more-photos">${more}</div>`}
+  </div>`;
+}
+
+function offer({ listing, askingPriceCents }: Item, currency: string): Content {
+  const cents = listing?.priceCents ?? askingPriceCents;
+  if (cents === null) return null;
+  const action = listing
+    ? html`<a class="button primary" href="/app/listings/${listing.id}"
+        >${listing.type === 'auction' ? 'Bid in the app' : 'Buy in the app'}</a
+      >`
+    : html`<span class="muted">Asking price</span>`;
+  return html`<p class="row"><span class="price">${formatMoney(cents, currency)}</span>${action}</p>`;
+}
+
+function factList(item: Item, { likeCount, rarityVotes }: Reactions): Markup {
+  const rarity = rarityVotes && rarityOf(rarityVotes);
+  const facts: [string, Content][] = [
+    ...DETAIL_KEYS.map((key): [string, Content] => [DETAIL_LABELS[key], item.details[key]]),
+    ['Quantity', item.quantity > 1 && item.quantity],
+    ['Rarity, by vote', rarity && RARITY_LABELS[rarity]],
+    ['Likes', likeCount],
+  ];
+  return html`<dl>
+    ${facts.map(([label, value]) =>
+      value
+        ? html`<div>
+            <dt>${label}</dt>
+            <dd>${value}</dd>
+          </div>`
+        : null,
+    )}
+  </dl>`;
+}
+
+export async function itemPage(ctx: Context, id: string, { key }: PublicPageQuery): Promise<PublicPage> {
+  const scope = outsider(key);
+  const item = await getItem(ctx, scope, id);
+  const [collection, reactions] = await Promise.all([
+    getCollection(ctx, scope, item.collectionId),
+    getReactions(ctx, scope, id),
+  ]);
+  const subject = itemSubject(item, collection, key);
+  const home: Address = { kind: 'collection', id: collection.id, key: subject.key };
+  const content = html`<div class="stack split ${item.category}">
+    ${photos(item, subject)}
+    <div class="stack">
+      <div class="stack tight">
+        <h1>${item.title}</h1>
+        <p class="muted">${subject.facts}</p>
+        <p>In <a href="${pageLink(home)}">${collection.name}</a>, by ${ownerLink(collection.owner)}</p>
+      </div>
+      ${offer(item, ctx.config.CURRENCY)}${factList(item, reactions)}
+      ${item.notes && html`<p class="prose">${item.notes}</p>`}
+      <p class="row">
+        ${item.tags.map((tag) => html`<a class="chip" href="${pageLink(home, { tag })}">#${tag}</a>`)}
+      </p>
+    </div>
+  </div>`;
+  return { subject, content };
+}

@@ -1,0 +1,114 @@
+import { CATEGORY_LABELS, type Category } from '@vitrine/domain/categories';
+import { MODE_LABELS, type Collection } from '@vitrine/domain/collections';
+import { conditionText, type Item } from '@vitrine/domain/items';
+import { mediaIdOf } from '@vitrine/domain/media';
+import type { User } from '@vitrine/domain/people';
+import type { PageKind } from '@vitrine/domain/public_pages';
+import { countOf } from '@vitrine/domain/wording';
+import { getItem } from '#features/collections/items/service.ts';
+import type { Scope } from '#features/collections/scope.ts';
+import { getCollection, listCollectionsOf } from '#features/collections/service.ts';
+import { getPerson } from '#features/people/service.ts';
+import type { Context } from '#platform/context.ts';
+
+/** What a public page is about, as its link preview and its share picture tell it. */
+export interface Subject {
+  kind: PageKind;
+  id: string;
+  owner: { id: string; handle: string };
+  title: string;
+  /** Such as "86 items". */
+  facts: string;
+  description: string;
+  badge?: string;
+  category: Category;
+  /** Up to four, for the share picture. */
+  photoIds: string[];
+  /** Set when it takes a key to see it. */
+  key?: string;
+}
+
+/** Public pages are read as by nobody, whoever asks: a private fact is never even loaded into a view. */
+export const outsider = (key?: string): Scope => ({ viewerId: null, key });
+
+export const photoIdsIn = (urls: readonly (string | null)[]): string[] =>
+  urls.flatMap((url) => (url && mediaIdOf(url)) || []);
+
+export const coverPhotoIds = ({ coverUrl, mosaicUrls }: Collection): string[] =>
+  photoIdsIn(coverUrl ? [coverUrl] : mosaicUrls);
+
+export function collectionSubject(collection: Collection, key?: string): Subject {
+  const { id, owner, name, description, itemCount, mode, category, visibility } = collection;
+  return {
+    kind: 'collection',
+    id,
+    owner,
+    title: name,
+    facts: countOf(itemCount, 'item'),
+    description,
+    badge: MODE_LABELS[mode],
+    category,
+    photoIds: coverPhotoIds(collection),
+    key: visibility === 'link' ? key : undefined,
+  };
+}
+
+export function itemSubject(item: Item, collection: Collection, key?: string): Subject {
+  return {
+    ...collectionSubject(collection, key),
+    kind: 'item',
+    id: item.id,
+    title: item.title,
+    facts: [CATEGORY_LABELS[item.category], conditionText(item), item.year].filter(Boolean).join(' · '),
+    description: item.notes,
+    category: item.category,
+    photoIds: photoIdsIn(item.photoUrls).slice(0, 1),
+  };
+}
+
+export function userSubject(person: User, collections: Collection[]): Subject {
+  const covers = collections.map(coverPhotoIds);
+  const oneOfEachFirst = [
+    ...covers.flatMap((ids) => ids.slice(0, 1)),
+    ...covers.flatMap((ids) => ids.slice(1)),
+  ];
+  return {
+    kind: 'user',
+    id: person.id,
+    owner: person,
+    title: person.displayName,
+    facts: countOf(person.followerCount, 'follower'),
+    description: person.bio,
+    category: collections[0]?.category ?? person.interests[0] ?? 'other',
+    photoIds: oneOfEachFirst.slice(0, 4),
+  };
+}
+
+export async function loadSubject(ctx: Context, kind: PageKind, id: string, key?: string): Promise<Subject> {
+  const scope = outsider(key);
+  if (kind === 'collection') return collectionSubject(await getCollection(ctx, scope, id), key);
+  if (kind === 'user')
+    return userSubject(
+      await getPerson(ctx, null, id),
+      (await listCollectionsOf(ctx, scope, id, { limit: 4 })).items,
+    );
+  const item = await getItem(ctx, scope, id);
+  return itemSubject(item, await getCollection(ctx, scope, item.collectionId), key);
+}
+
+/** The photos that may be fetched under a page's address. */
+export async function loadShownPhotos(
+  ctx: Context,
+  kind: PageKind,
+  id: string,
+  key?: string,
+): Promise<{ ownerId: string; photoIds: string[] }> {
+  if (kind === 'user')
+    return { ownerId: id, photoIds: photoIdsIn([(await getPerson(ctx, null, id)).avatarUrl]) };
+  if (kind === 'item') {
+    const { ownerId, photoUrls } = await getItem(ctx, outsider(key), id);
+    return { ownerId, photoIds: photoIdsIn(photoUrls) };
+  }
+  const collection = await getCollection(ctx, outsider(key), id);
+  return { ownerId: collection.ownerId, photoIds: coverPhotoIds(collection) };
+}
