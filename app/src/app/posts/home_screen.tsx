@@ -1,6 +1,37 @@
 import type { ReactNode } from 'react';
+import { SuggestedCollectors } from '@/components/discover/suggested_collectors';
 import { TabPage } from '@/components/navigation/tab_page';
+import { PostCard } from '@/components/posts/post_card';
+import { StoryTray } from '@/components/stories/story_tray';
+import { EmptyState } from '@/components/ui/empty_state';
+import { PagedList } from '@/components/ui/paged_list';
+import { useFeed } from '@/hooks/posts/use_posts';
+import { useRefresh } from '@/hooks/use_api';
 
 export default function HomeScreen(): ReactNode {
-  return <TabPage name="Home">{null}</TabPage>;
+  const feed = useFeed();
+  const refresh = useRefresh();
+  const refetch: typeof feed.refetch = () => {
+    void refresh('stories', 'live');
+    return feed.refetch();
+  };
+  return (
+    <TabPage name="Home">
+      <PagedList
+        query={{ ...feed, refetch }}
+        header={<StoryTray />}
+        render={(post) => <PostCard post={post} />}
+        empty={
+          <>
+            <EmptyState
+              icon="account-multiple-plus-outline"
+              title="Your feed is empty"
+              message="Follow collectors to see their posts, stories and lives here."
+            />
+            <SuggestedCollectors />
+          </>
+        }
+      />
+    </TabPage>
+  );
 }

@@ -1,0 +1,68 @@
+import type { Conversation } from '@vitrine/domain/chat';
+import type { ReactNode } from 'react';
+import { Avatar } from '@/components/ui/avatar';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty_state';
+import { IconButton } from '@/components/ui/icon_button';
+import { Column } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list_row';
+import { PagedList } from '@/components/ui/paged_list';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useInbox } from '@/hooks/chat/use_chat';
+import { useNavigate } from '@/hooks/use_navigate';
+import { shortAge } from '@/utils/age';
+
+const PREVIEW_LENGTH = 60;
+const CARD_NAMES = { listing: 'A listing', item: 'An item', collection: 'A collection' };
+
+function preview({ lastMessage: last, other }: Conversation): string | undefined {
+  if (!last) return undefined;
+  const words = [...last.text.replace(/\s+/g, ' ')];
+  const said = words.slice(0, PREVIEW_LENGTH).join('') + (words.length > PREVIEW_LENGTH ? '…' : '');
+  return (
+    (last.senderId === other.id ? '' : 'You: ') +
+    (said || (last.cardKind ? CARD_NAMES[last.cardKind] : 'A photo'))
+  );
+}
+
+export default function InboxScreen(): ReactNode {
+  const { navigate } = useNavigate();
+  const write = (): void => navigate('NewMessage', {});
+  return (
+    <Screen
+      title="Inbox"
+      actions={<IconButton icon="square-edit-outline" label="New message" onPress={write} />}
+    >
+      <PagedList
+        query={useInbox()}
+        render={(conversation) => (
+          <ListRow
+            label={conversation.other.handle}
+            hint={preview(conversation)}
+            leading={<Avatar user={conversation.other} size={44} />}
+            trailing={
+              <Column gap="xs">
+                <Text size="caption" color="muted">
+                  {conversation.lastMessageAt && shortAge(conversation.lastMessageAt)}
+                </Text>
+                {conversation.unreadCount > 0 && <Badge strong label={`${conversation.unreadCount} new`} />}
+              </Column>
+            }
+            onPress={() => navigate('Chat', { id: conversation.id })}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="message-outline"
+            title="No messages yet"
+            message="Ask a seller about a listing, or write to a collector whom you follow."
+          >
+            <Button needsNetwork label="Write a message" onPress={write} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { StoryCapture } from '@/components/stories/story_capture';
+import { StoryPicture } from '@/components/stories/story_picture';
+import { Button } from '@/components/ui/button';
+import { ErrorText } from '@/components/ui/field';
+import { Column, Row } from '@/components/ui/layout';
+import { ProgressBar } from '@/components/ui/progress_bar';
+import { Screen } from '@/components/ui/screen';
+import { announceSaved } from '@/hooks/feedback';
+import { useMediaUpload, type DraftMedia } from '@/hooks/media/use_media_upload';
+import { useCreateStory } from '@/hooks/stories/use_stories';
+import { useLeaveGuard } from '@/hooks/use_leave_guard';
+import { useNavigate } from '@/hooks/use_navigate';
+import { messageOf } from '@/utils/request_error';
+
+function StoryReview({ draft, onRetake }: { draft: DraftMedia; onRetake(): void }): ReactNode {
+  const navigation = useNavigate();
+  const allowLeaving = useLeaveGuard(true);
+  const { progress, upload } = useMediaUpload();
+  const creation = useCreateStory();
+  const { mutate, isPending, error } = useMutation({
+    async mutationFn() {
+      for (const { url, kind } of await upload([draft]))
+        await creation.mutateAsync({ body: { mediaUrl: url, kind } });
+      allowLeaving();
+      announceSaved('Shared for 24 hours.');
+      navigation.popTo('Tabs', { screen: 'Home' });
+    },
+  });
+  const footer = (
+    <Column grow gap="sm">
+      <ErrorText message={error ? messageOf(error) : undefined} />
+      {progress !== null && <ProgressBar label="Uploading" done={progress} />}
+      <Row gap="md">
+        <Button variant="secondary" label="Retake" disabled={isPending} onPress={onRetake} />
+        <Button
+          grow
+          needsNetwork
+          label={error ? 'Retry' : 'Share story'}
+          busy={isPending}
+          onPress={() => mutate()}
+        />
+      </Row>
+    </Column>
+  );
+  return (
+    <Screen editor title="New story" footer={footer}>
+      <StoryPicture kind={draft.kind} mediaUrl={draft.uri} />
+    </Screen>
+  );
+}
+
+export default function StoryCameraScreen(): ReactNode {
+  const [draft, setDraft] = useState<DraftMedia>();
+  return draft ? (
+    <StoryReview draft={draft} onRetake={() => setDraft(undefined)} />
+  ) : (
+    <StoryCapture onCapture={setDraft} />
+  );
+}

@@ -1,0 +1,34 @@
+import type { Card, CardKind } from '@vitrine/domain/chat';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ItemPicture } from '@/components/collections/item_picture';
+import { Text } from '@/components/ui/text';
+import { Tile } from '@/components/ui/tile';
+import { useNavigate } from '@/hooks/use_navigate';
+import { colors, space } from '@/theme/theme';
+
+export function MessageCard({ kind, card }: { kind: CardKind; card: Card | null }): ReactNode {
+  const { navigate } = useNavigate();
+  if (!card) {
+    return (
+      <Text size="small" weight="italic" color="muted" style={styles.missing}>
+        This {kind} is gone, or is not shared with you.
+      </Text>
+    );
+  }
+  const { id, key, title, caption, category } = card;
+  const open = (): void =>
+    kind === 'listing'
+      ? navigate('Listing', { id })
+      : navigate(kind === 'item' ? 'Item' : 'Collection', { id, key });
+  return (
+    <Tile category={category} title={title} caption={caption} onPress={open} style={styles.tile}>
+      <ItemPicture item={card} />
+    </Tile>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { width: 180 },
+  missing: { padding: space.sm, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.muted },
+});

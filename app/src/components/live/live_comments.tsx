@@ -1,0 +1,51 @@
+import type { LiveComment } from '@vitrine/domain/live';
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { Row } from '@/components/ui/layout';
+import { MoreButton } from '@/components/ui/menu';
+import { Text } from '@/components/ui/text';
+import { useLiveComments } from '@/hooks/live/use_live_session';
+import { useSafetyActions } from '@/hooks/people/use_safety_actions';
+import { colors, space } from '@/theme/theme';
+
+function Comment({ author, text }: LiveComment): ReactNode {
+  // Comments are not stored, so a report is about their author.
+  const safety = useSafetyActions({ targetKind: 'user', targetId: author.id, userId: author.id });
+  return (
+    <Row gap="none" style={styles.comment}>
+      <Text size="small" color="paper" style={styles.words}>
+        <Text size="small" weight="bold" color="goldOnInk">
+          {author.handle}
+        </Text>{' '}
+        {text}
+      </Text>
+      {safety.length > 0 && (
+        <MoreButton
+          label={`Options for ${author.handle}`}
+          title={author.handle}
+          color="paper"
+          actions={safety}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function LiveComments({ liveId }: { liveId: string }): ReactNode {
+  return (
+    <FlatList
+      inverted
+      data={useLiveComments(liveId)}
+      renderItem={({ item }) => <Comment {...item} />}
+      style={styles.overlay}
+      contentContainerStyle={styles.comments}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', left: 0, right: 0, bottom: 0, maxHeight: '40%' },
+  comments: { gap: space.xs, padding: space.md },
+  comment: { alignSelf: 'flex-start', maxWidth: '100%', borderRadius: space.md, backgroundColor: colors.ink },
+  words: { flexShrink: 1, paddingVertical: space.sm, paddingHorizontal: space.md },
+});

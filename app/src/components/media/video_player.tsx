@@ -1,0 +1,45 @@
+import { useIsFocused } from '@react-navigation/native';
+import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { Photo } from '@/components/ui/photo';
+import { Tappable } from '@/components/ui/tappable';
+import { colors, space } from '@/theme/theme';
+import type { VideoProps } from './video_surface';
+
+const VideoSurface = lazy(() => import('./video_surface'));
+
+interface Props extends VideoProps {
+  posterUrl?: string | null;
+  autoPlay?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A poster until it is tapped. It stops when another screen covers it. */
+export function VideoPlayer({ posterUrl, autoPlay = false, style, ...video }: Props): ReactNode {
+  const [playing, setPlaying] = useState(autoPlay);
+  const inFront = useIsFocused();
+  if (playing && !inFront && !autoPlay) setPlaying(false);
+  return (
+    <View style={[styles.stage, style]}>
+      {playing && inFront ? (
+        <Suspense>
+          <VideoSurface {...video} />
+        </Suspense>
+      ) : (
+        <Tappable label="Play video" onPress={() => setPlaying(true)} style={styles.poster}>
+          {posterUrl ? <Photo url={posterUrl} size="medium" style={StyleSheet.absoluteFill} /> : null}
+          <View style={styles.play}>
+            <Icon name="play" size={40} color="goldOnInk" />
+          </View>
+        </Tappable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { backgroundColor: colors.mount },
+  poster: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  play: { padding: space.md, borderRadius: 999, backgroundColor: colors.ink },
+});

@@ -1,0 +1,109 @@
+import type { Post } from '@vitrine/domain/posts';
+import { countOf, formatCount } from '@vitrine/domain/wording';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '@/components/ui/avatar';
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/layout';
+import { MoreButton } from '@/components/ui/menu';
+import { Tappable } from '@/components/ui/tappable';
+import { Text } from '@/components/ui/text';
+import { useMe } from '@/hooks/accounts/use_session';
+import { announceError } from '@/hooks/feedback';
+import { useSafetyActions } from '@/hooks/people/use_safety_actions';
+import { useDeletePost, useToggleLike } from '@/hooks/posts/use_posts';
+import { useNavigate } from '@/hooks/use_navigate';
+import { useOnline } from '@/hooks/use_online';
+import { CARD_RADIUS, colors, space, TOUCH_TARGET } from '@/theme/theme';
+import { shortAge } from '@/utils/age';
+import { PostPanel } from './post_panel';
+
+export function PostCard({ post, onDeleted }: { post: Post; onDeleted?(): void }): ReactNode {
+  const { id, author, caption, taggedCollection: collection, likedByMe, likeCount } = post;
+  const { navigate } = useNavigate();
+  const online = useOnline();
+  const toggleLike = useToggleLike(post);
+  const deletePost = useDeletePost(id);
+  const safety = useSafetyActions({ targetKind: 'post', targetId: id, userId: author.id });
+  const isMine = useMe().id === author.id;
+  return (
+    <View role="article" style={styles.card}>
+      <Row gap="none" style={styles.header}>
+        <Tappable
+          label={null}
+          onPress={() => navigate('User', { id: author.id })}
+          style={[styles.target, styles.shrinks]}
+        >
+          <Avatar user={author} size={36} />
+          <Text weight="bold" color="goldOnInk" numberOfLines={1} style={styles.shrinks}>
+            {author.handle}
+          </Text>
+        </Tappable>
+        <Text size="small" color="paper">
+          {shortAge(post.createdAt)}
+        </Text>
+        <MoreButton
+          label="Post options"
+          title="Post"
+          color="paper"
+          actions={[
+            isMine && {
+              label: 'Delete post',
+              icon: 'trash-can-outline',
+              danger: true,
+              needsNetwork: true,
+              onPress: () => void deletePost().then((deleted) => deleted && onDeleted?.(), announceError),
+            },
+            ...safety,
+          ]}
+        />
+      </Row>
+      {caption ? (
+        <Text selectable color="paper" style={styles.caption}>
+          {caption}
+        </Text>
+      ) : null}
+      {/* Lists recycle cards, and the next post must not inherit this one's page or playback. */}
+      <PostPanel key={id} post={post} />
+      <Row spread gap="lg" style={styles.footer}>
+        <Tappable
+          label={`${likedByMe ? 'Unlike' : 'Like'}, ${countOf(likeCount, 'like')}`}
+          disabled={!online}
+          onPress={toggleLike}
+          style={styles.target}
+        >
+          <Icon name={likedByMe ? 'heart' : 'heart-outline'} color="heartOnInk" />
+          <Text color="paper">{formatCount(likeCount)}</Text>
+        </Tappable>
+        {collection && (
+          <Tappable
+            label={null}
+            onPress={() => navigate('Collection', { id: collection.id })}
+            style={[styles.target, styles.collection]}
+          >
+            <Text size="small" weight="italic" color="paper" numberOfLines={1} style={styles.collection}>
+              {collection.name}
+            </Text>
+            <Icon name="chevron-right" size={20} color="goldOnInk" />
+          </Tappable>
+        )}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: space.md, borderRadius: CARD_RADIUS, backgroundColor: colors.ink },
+  header: { paddingLeft: space.md, paddingVertical: space.xs },
+  target: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  shrinks: { flex: 1 },
+  collection: { flexShrink: 1 },
+  caption: { paddingHorizontal: space.md, paddingBottom: space.md },
+  footer: { paddingHorizontal: space.md },
+});

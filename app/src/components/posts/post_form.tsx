@@ -1,0 +1,105 @@
+import type { Collection } from '@vitrine/domain/collections';
+import type { Item } from '@vitrine/domain/items';
+import { POST_LIMITS, type TaggedItem } from '@vitrine/domain/posts';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { Button } from '@/components/ui/button';
+import { FactRow } from '@/components/ui/fact_row';
+import { ErrorText } from '@/components/ui/field';
+import { FormText } from '@/components/ui/form_text';
+import { Column } from '@/components/ui/layout';
+import { ProgressBar } from '@/components/ui/progress_bar';
+import { Screen, Scroll } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { announceSaved } from '@/hooks/feedback';
+import { useMediaUpload, type DraftMedia } from '@/hooks/media/use_media_upload';
+import { useCreatePost } from '@/hooks/posts/use_posts';
+import { useLeaveGuard } from '@/hooks/use_leave_guard';
+import { useNavigate } from '@/hooks/use_navigate';
+import { messageOf } from '@/utils/request_error';
+import { MediaField } from './media_field';
+import { TagField } from './tag_field';
+
+interface Draft {
+  caption: string;
+  media: DraftMedia[];
+  tagged: TaggedItem[];
+}
+
+/** It starts with the photos and the tag of the item, or else the collection, that it was opened from. */
+export function PostForm({ item, collection }: { item?: Item; collection?: Collection }): ReactNode {
+  const navigation = useNavigate();
+  const photoUrls =
+    item?.photoUrls ?? (collection?.coverUrl ? [collection.coverUrl] : collection?.mosaicUrls) ?? [];
+  const form = useForm<Draft>({
+    defaultValues: {
+      caption: '',
+      media: photoUrls.map((uri) => ({ kind: 'photo', uri })),
+      tagged: item ? [item] : [],
+    },
+  });
+  const { errors, isDirty, isSubmitting } = form.formState;
+  const allowLeaving = useLeaveGuard(isDirty);
+  const { progress, upload } = useMediaUpload();
+  const creation = useCreatePost();
+
+  async function publish({ caption, media, tagged }: Draft): Promise<void> {
+    const body = {
+      caption,
+      media: await upload(media),
+      taggedItemIds: tagged.map(({ id }) => id),
+      taggedCollectionId: collection?.id,
+    };
+    const { id } = await creation.mutateAsync({ body });
+    allowLeaving();
+    announceSaved('Posted.');
+    navigation.replace('Post', { id });
+  }
+
+  const submit = form.handleSubmit((draft) =>
+    publish(draft).catch((error: unknown) => form.setError('root', { message: messageOf(error) })),
+  );
+  const footer = (
+    <Column grow gap="sm">
+      <ErrorText message={errors.root?.message} />
+      {progress !== null && <ProgressBar label="Uploading" done={progress} />}
+      <Button
+        needsNetwork
+        label={errors.root ? 'Retry' : 'Post'}
+        busy={isSubmitting}
+        onPress={() => submit()}
+      />
+    </Column>
+  );
+  return (
+    <Screen editor title="New post" footer={footer}>
+      <Scroll>
+        {collection && collection.visibility !== 'community' && (
+          <Text weight="semibold" color="danger">
+            {collection.name} is not public, but everyone will see the photos in this post.
+          </Text>
+        )}
+        <Controller
+          control={form.control}
+          name="media"
+          render={({ field }) => <MediaField value={field.value} onChange={field.onChange} />}
+        />
+        <FormText
+          control={form.control}
+          name="caption"
+          label="Caption"
+          multiline
+          maxLength={POST_LIMITS.caption}
+        />
+        {collection && <FactRow label="Collection" value={collection.name} />}
+        <Controller
+          control={form.control}
+          name="tagged"
+          render={({ field }) => (
+            <TagField startIn={collection?.id} value={field.value} onChange={field.onChange} />
+          )}
+        />
+      </Scroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty_state';
+import { PagedList } from '@/components/ui/paged_list';
+import { useMe } from '@/hooks/accounts/use_session';
+import { usePostsOf } from '@/hooks/posts/use_posts';
+import { useNavigate } from '@/hooks/use_navigate';
+import { PostCard } from './post_card';
+
+export function ProfilePosts({ userId, header }: { userId: string; header: ReactElement }): ReactNode {
+  const { navigate } = useNavigate();
+  const isMine = useMe().id === userId;
+  const message = isMine
+    ? 'Show your followers a new pickup.'
+    : 'Follow them to see their first post on Home.';
+  return (
+    <PagedList
+      query={usePostsOf(userId)}
+      header={header}
+      render={(post) => <PostCard post={post} />}
+      empty={
+        <EmptyState icon="post-outline" title="No posts yet" message={message}>
+          {isMine && (
+            <Button needsNetwork icon="plus" label="New post" onPress={() => navigate('PostComposer', {})} />
+          )}
+        </EmptyState>
+      }
+    />
+  );
+}

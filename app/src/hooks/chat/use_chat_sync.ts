@@ -1,0 +1,43 @@
+import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import { chatRoutes, messageArrived, type Message } from '@vitrine/domain/chat';
+import type { Page } from '@vitrine/domain/common';
+import { countOf } from '@vitrine/domain/wording';
+import { useEffect, useEffectEvent } from 'react';
+import { useMe } from '@/hooks/accounts/use_session';
+import { useClearedOnSignOut } from '@/hooks/accounts/use_sign_out';
+import { queryKeyOf, useRefresh } from '@/hooks/use_api';
+import { useServerEvent } from '@/hooks/use_server_event';
+import { whenConnected } from '@/services/socket';
+import { runOutbox, useOutbox } from './outbox';
+
+/** Sends what is queued and takes in what arrives, whichever screen is open. */
+export function useChatSync(): void {
+  const userId = useMe().id;
+  const client = useQueryClient();
+  const refresh = useRefresh();
+
+  function takeIn(message: Message): void {
+    const queryKey = queryKeyOf(chatRoutes.messages, { params: { id: message.conversationId } });
+    client.setQueriesData<InfiniteData<Page<Message>>>({ queryKey }, (data) => {
+      const [newest, ...older] = data?.pages ?? [];
+      if (!data || !newest || newest.items.some(({ id }) => id === message.id)) return data;
+      return { ...data, pages: [{ ...newest, items: [message, ...newest.items] }, ...older] };
+    });
+    // Only what is fetched is stored for reading offline.
+    void client.invalidateQueries({ queryKey });
+    void refresh(chatRoutes.inbox, chatRoutes.unread);
+  }
+
+  const onDelivered = useEffectEvent(takeIn);
+  const catchUp = useEffectEvent(() => void refresh('chat'));
+  useServerEvent(messageArrived, takeIn);
+  useEffect(() => runOutbox(userId, (message) => onDelivered(message)), [userId]);
+  useEffect(() => whenConnected(() => catchUp()), []);
+  useClearedOnSignOut({
+    describeUnsent() {
+      const { length } = useOutbox.getState().queue;
+      return length > 0 ? countOf(length, 'unsent message') : null;
+    },
+    clear: () => useOutbox.setState({ queue: [] }),
+  });
+}

@@ -1,0 +1,6 @@
+import { chatRoutes } from '@vitrine/domain/chat';
+import { useApiQuery } from '@/hooks/use_api';
+
+export function useUnreadMessages(): number {
+  return useApiQuery(chatRoutes.unread, {}).data?.count ?? 0;
+}

@@ -1,0 +1,11 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { Page } from '@vitrine/domain/common';
+import { itemSearchRoutes } from '@vitrine/domain/item_search';
+import type { Item } from '@vitrine/domain/items';
+import { useApiQuery } from '@/hooks/use_api';
+import { useDebounced } from '@/hooks/use_debounced';
+
+export function useTaggableItems(id: string, typed: string): UseQueryResult<Page<Item>> {
+  const query = { q: useDebounced(typed.trim()) || undefined, limit: 8 };
+  return useApiQuery(itemSearchRoutes.inCollection, { params: { id }, query }, { keepPrevious: true });
+}

@@ -1,0 +1,9 @@
+import type { WebRtc } from './webrtc';
+
+export function hasWebRtc(): boolean {
+  return typeof RTCPeerConnection !== 'undefined';
+}
+
+export async function loadWebRtc(): Promise<WebRtc> {
+  return { RTCPeerConnection, MediaStream, mediaDevices: navigator.mediaDevices };
+}
