@@ -1,0 +1,56 @@
+import { isUtf8 } from 'node:buffer';
+import { analyse } from 'chardet';
+import { CsvError, parse } from 'csv-parse/sync';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import { invalid, type ApiError } from '#platform/errors.ts';
+import { addLine, type Line } from './sheet.ts';
+
+const ENCODINGS = /^(UTF-16|windows-125[12]|ISO-8859-1$|Shift_JIS)/;
+const SEPARATORS = ['\t', ';', ',', '|', '*'];
+const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*(?=[\r\n])/i;
+const SAMPLE = { bytes: 256 * 1024, lines: 40 };
+
+export function notASheet(): ApiError {
+  return invalid('not_a_sheet', 'This is not a CSV, TSV or XLSX file, or a Vitrine archive. Save it as CSV or XLSX.');
+}
+
+function decode(bytes: Buffer): string {
+  const likeliest = isUtf8(bytes) ? 'UTF-8' : analyse(bytes.subarray(0, SAMPLE.bytes)).find(({ name }) => ENCODINGS.test(name))?.name;
+  // Spreadsheets mean Windows-1252 by Latin-1, and keep the euro sign there.
+  return iconv.decode(bytes, !likeliest || likeliest === 'ISO-8859-1' ? 'windows-1252' : likeliest).toWellFormed();
+}
+
+/** Papa Parse judges each line alone, so that a title or a ragged row cannot sway it. */
+function separatorOf(text: string): string {
+  const votes = new Map<string, number>();
+  for (const line of text.slice(0, SAMPLE.bytes).split(/[\r\n]+/, SAMPLE.lines)) {
+    const { data, meta } = Papa.parse<string[]>(line, { delimitersToGuess: SEPARATORS });
+    votes.set(meta.delimiter, (votes.get(meta.delimiter) ?? 0) + (data[0]?.length ?? 1) - 1);
+  }
+  return [...votes].toSorted((a, b) => b[1] - a[1])[0]?.[0] ?? ',';
+}
+
+export function readDelimited(bytes: Buffer): Line[] {
+  const decoded = decode(bytes);
+  if (decoded.includes('\0')) throw notASheet();
+  const text = decoded.replace(SEPARATOR_LINE, '');
+  const lines: Line[] = [];
+  let records = 0;
+  try {
+    parse(text, {
+      delimiter: SEPARATOR_LINE.exec(decoded)?.[1] ?? separatorOf(text),
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_column_count: true,
+      relax_quotes: true,
+      ltrim: true,
+      skip_empty_lines: true,
+      on_record: (cells: string[], { empty_lines }) => void addLine(lines, ++records + empty_lines, cells),
+    });
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    const row = (lines.at(-1)?.number ?? 0) + 1;
+    throw invalid('damaged_sheet', `Row ${row} opens a quotation mark that is never closed. The file may be cut short.`);
+  }
+  return lines;
+}

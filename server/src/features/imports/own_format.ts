@@ -1,0 +1,30 @@
+import { TARGET_LABELS, type Target } from '@vitrine/domain/imports';
+import { DETAIL_KEYS } from '@vitrine/domain/item_fields';
+import { z } from 'zod';
+import { Category } from '@vitrine/domain/categories';
+import { text } from '@vitrine/domain/common';
+
+/** The columns of an export, in order. Their headers are the targets' labels. */
+export const EXPORTED = [
+  'title', 'collection', 'category', 'condition', 'quantity', 'year', 'grader', 'grade', ...DETAIL_KEYS, 'barcode', 'tags',
+  'notes', 'askingPrice', 'paid', 'value', 'currency', 'acquiredOn', 'location', 'note', 'certificate', 'id',
+] as const satisfies Target[];
+
+/** Sets the collector's own fields apart, whatever they are called. */
+export const OWN_FIELD_PREFIX = 'Own: ';
+
+export const ID_HEADER = TARGET_LABELS.id;
+
+/** A leading apostrophe makes a spreadsheet show a cell as text. One that is there already is doubled. */
+export const guardFormula = (cell: string): string => (/^[=+\-@\t\r'＝＋－＠]/.test(cell) ? `'${cell}` : cell);
+export const unguardFormula = (cell: string): string => cell.replace(/^'(?=[=+\-@\t\r'＝＋－＠])/, '');
+
+export const ARCHIVE = { format: 'vitrine-archive', version: 1, manifest: 'manifest.json', items: 'items.csv' } as const;
+
+export const ArchivedCollection = z.object({
+  name: text(60),
+  description: text(1000),
+  category: Category.nullable(),
+  cover: z.string().nullable(),
+});
+export type ArchivedCollection = z.infer<typeof ArchivedCollection>;

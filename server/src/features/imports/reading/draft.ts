@@ -1,0 +1,168 @@
+import type { Category } from '@vitrine/domain/categories';
+import type { Condition } from '@vitrine/domain/conditions';
+import { parseDate } from '@vitrine/domain/dates';
+import type { Target } from '@vitrine/domain/imports';
+import { DETAIL_KEYS, type Details } from '@vitrine/domain/item_fields';
+import { ITEM_LIMITS, normaliseTag, type Grade, type PrivateFacts } from '@vitrine/domain/items';
+import type { ItemFacts } from '#features/collections/importing/facts.ts';
+import { IN_PENNIES, NOT_OWNED } from '../vocabulary/values.ts';
+import { keyOf } from '../vocabulary/words.ts';
+import { readAmount, readCurrency, readFlag, readKind, readQuantity, readYear, shorten } from './cells.ts';
+import { conditionOfWords, readCondition } from './conditions.ts';
+import type { Conventions } from './conventions.ts';
+import { packOwnFields } from './own_fields.ts';
+import { RowCells } from './row_cells.ts';
+import type { Row, Table } from './table.ts';
+
+export interface Reading extends Conventions {
+  table: Table;
+  sports: boolean;
+  marketCurrency: string;
+  /** The table is a checklist, where a row with no tick is not owned. */
+  ticksOwned: boolean;
+}
+
+/** What a row says. A fact that it leaves out is undefined. */
+export interface Draft {
+  facts: Partial<ItemFacts> & Pick<ItemFacts, 'title' | 'details' | 'private'>;
+  /** Of the whole table, for a row that names none. */
+  kind?: Category;
+  exportedId?: string;
+  binder?: string;
+  photos: string[];
+}
+
+const SHORT_TEXT = 40;
+
+function whyNotOwned(cells: RowCells, { table, ticksOwned }: Reading): string | undefined {
+  if (table.own) return undefined;
+  const owned = readFlag(cells.peek('owned') ?? '');
+  if (owned) return undefined;
+  if (readFlag(cells.peek('wanted') ?? '')) return 'On the wish list';
+  const said = [cells.peek('status'), cells.peek('collection'), table.name].map((text) => NOT_OWNED.get(keyOf(text ?? '')));
+  return said.find(Boolean) ?? (owned === false || (ticksOwned && !cells.peek('owned')) ? 'Not owned' : undefined);
+}
+
+function wholeTitle(cells: RowCells, own: boolean): string | undefined {
+  const name = cells.take('title', String) ?? cells.peek('series') ?? cells.peek('player');
+  if (own || !name) return name;
+  const issue = cells.peek('issue')?.replace(/^#\s*/, '');
+  const title = name.replace(/\s+/g, ' ');
+  return issue && !title.includes(`#${issue}`) ? `${title} #${issue}` : title;
+}
+
+function readDetails(cells: RowCells, own: boolean): Details {
+  const details: Details = {};
+  for (const key of DETAIL_KEYS) {
+    const cell = cells.peek(key);
+    if (cell === undefined) continue;
+    // A tick under "Foil" means the variant Foil.
+    const tick = !own && (key === 'variant' || key === 'exclusive') && !/^\d\d|^[2-9]/.test(cell) ? readFlag(cell) : undefined;
+    if (tick === undefined) details[key] = cells.text(key, ITEM_LIMITS.detail);
+    else if (tick) details[key] = cells.take(key, () => shorten(cells.header(key).replace(/^is ?/i, ''), SHORT_TEXT) || cell);
+  }
+  return details;
+}
+
+function readTags(cell: string, own: boolean): string[] | undefined {
+  const tags = [...new Set(cell.split(own ? /\s+/ : /[,;|\n]|\s#/).map(normaliseTag))].filter(Boolean);
+  return tags.length <= ITEM_LIMITS.tags && tags.every((tag) => tag.length <= ITEM_LIMITS.tag) ? tags : undefined;
+}
+
+function readState(cells: RowCells, { table, sports }: Reading, kind?: Category): { condition?: Condition; grade?: Grade } {
+  if (table.own) {
+    const [grader = '', grade = ''] = [cells.text('grader', SHORT_TEXT), cells.text('grade', SHORT_TEXT)];
+    return {
+      condition: cells.take('condition', (cell) => conditionOfWords(cell, 'general')),
+      grade: grader || grade ? { grader, grade } : undefined,
+    };
+  }
+  const scale = kind === 'comics' ? 'comics' : kind === 'trading_cards' && sports ? 'sports_cards' : 'general';
+  const { condition, grade } = readCondition(
+    { condition: cells.peek('condition'), grade: cells.peek('grade'), grader: cells.peek('grader'), gradeHeader: cells.header('grade') },
+    scale,
+  );
+  return { condition, grade: grade && { ...grade, grader: shorten(grade.grader, SHORT_TEXT) } };
+}
+
+/** Apps write 0 for a price that they do not know. */
+export function amountIn(cell: string, header: string, { table, decimalMark }: Reading): number | undefined {
+  const cents = readAmount(cell, decimalMark);
+  if (cents === undefined || table.own) return cents;
+  return (IN_PENNIES.test(header.toLowerCase().replaceAll('_', ' ')) ? Math.round(cents / 100) : cents) || undefined;
+}
+
+/** An item has one currency, so an amount in a second is left over as text. */
+function readMoney(cells: RowCells, reading: Reading): PrivateFacts & { askingPriceCents?: number } {
+  const named = (text = ''): string | undefined => readCurrency(text, reading.marketCurrency);
+  const ofRow = cells.take('currency', (cell) => (reading.table.own && /^[A-Z]{3}$/.test(cell) ? cell : named(cell)));
+  const currencyOf = (target: Target): string | undefined =>
+    named(cells.peek(target)) ?? named(cells.header(target)) ?? ofRow ?? reading.currency;
+  const amount = (target: Target): number | undefined => cells.take(target, (cell) => amountIn(cell, cells.header(target), reading));
+
+  const pricePaidCents = amount('paid');
+  const valueFits = pricePaidCents === undefined || currencyOf('value') === currencyOf('paid');
+  const valueCents = valueFits ? amount('value') : undefined;
+  const priced = pricePaidCents !== undefined ? 'paid' : valueCents !== undefined ? 'value' : undefined;
+  const askingFits = reading.table.own || (currencyOf('askingPrice') ?? reading.marketCurrency) === reading.marketCurrency;
+  return {
+    askingPriceCents: askingFits ? amount('askingPrice') : undefined,
+    pricePaidCents,
+    valueCents,
+    currency: priced ? currencyOf(priced) : ofRow,
+  };
+}
+
+/** A row as an item, or the reason why it is none. */
+export function readRow(row: Row, reading: Reading): Draft | string {
+  if (row.notAnItem) return row.notAnItem;
+  const { table, kind, dateOrder } = reading;
+  const { own } = table;
+  const cells = new RowCells(table, row);
+  const title = wholeTitle(cells, own);
+  if (!title) return 'No title';
+  const notOwned = whyNotOwned(cells, reading);
+  if (notOwned) return notOwned;
+  const exportedId = cells.take('id', (cell) => cell.toLowerCase());
+  const quantity = cells.take('quantity', readQuantity);
+  // In our own export, 0 is an item that has sold out.
+  if (quantity !== undefined && quantity < (exportedId ? 0 : 1)) return `Quantity ${quantity}`;
+
+  const category = own ? cells.take('category', readKind) : readKind(cells.peek('category') ?? '');
+  const { askingPriceCents, ...money } = readMoney(cells, reading);
+  const plainYear = (cell: string): number | undefined => (/^\d{1,4}$/.test(cell) ? (own && Number(cell) <= 2200 ? Number(cell) || undefined : readYear(cell)) : undefined);
+  const privateFacts: PrivateFacts = {
+    ...money,
+    acquiredOn: cells.take('acquiredOn', (cell) => {
+      const parsed = parseDate(cell, dateOrder);
+      return 'date' in parsed ? parsed.date : undefined;
+    }),
+    location: cells.text('location', ITEM_LIMITS.detail),
+    note: cells.text('note', ITEM_LIMITS.notes),
+    certificate: cells.text('certificate', ITEM_LIMITS.detail),
+  };
+  const facts: Draft['facts'] = {
+    ...readState(cells, reading, category ?? kind),
+    title: shorten(title, ITEM_LIMITS.title),
+    category,
+    quantity,
+    askingPriceCents,
+    year: cells.take('year', plainYear) ?? readYear(cells.peek('year') ?? ''),
+    notes: cells.text('notes', ITEM_LIMITS.notes),
+    tags: cells.take('tags', (cell) => readTags(cell, own)),
+    // A spreadsheet that has turned a barcode into 7.59606E+16 has lost its digits.
+    barcode: cells.take('barcode', (cell) => (cell.length <= SHORT_TEXT && (own || !/e\+\d+$/i.test(cell)) ? cell : undefined)),
+    details: readDetails(cells, own),
+    private: privateFacts,
+  };
+  const binder = own ? cells.take('collection', String) : cells.peek('collection');
+  const photos = cells.take('photos', (cell) => (own ? cell.split(/\s+/, ITEM_LIMITS.photos) : undefined)) ?? [];
+
+  const leftOver = cells.leftOver();
+  if (title !== facts.title) leftOver.unshift(['Whole title', title]);
+  if (leftOver.length > 0) {
+    privateFacts.fields = packOwnFields(leftOver);
+    if (!privateFacts.fields) return 'Holds more text than an item can';
+  }
+  return { facts, kind, exportedId, binder, photos };
+}

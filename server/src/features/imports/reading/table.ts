@@ -1,0 +1,113 @@
+import type { Target } from '@vitrine/domain/imports';
+import { ITEM_LIMITS } from '@vitrine/domain/items';
+import { HEADER_SEARCH_LINES, type Line, type Sheet } from '../files/sheet.ts';
+import { ID_HEADER, OWN_FIELD_PREFIX, unguardFormula } from '../own_format.ts';
+import { BLANK, TOTALS_ROW } from '../vocabulary/values.ts';
+import { keyOf } from '../vocabulary/words.ts';
+import { shorten } from './cells.ts';
+import { headerKey, isKnownHeader } from './headers.ts';
+
+export interface Column {
+  index: number;
+  /** Unique in its table, and fit to name an own field. */
+  name: string;
+  header: string;
+  key: string;
+  /** Filled cells from all over the table. */
+  sample: string[];
+  target: Target;
+}
+
+export interface Row extends Line {
+  /** Why it is no item, where the layout alone shows that. */
+  notAnItem?: string;
+}
+
+export interface Table extends Omit<Sheet, 'lines'> {
+  /** One of our own exports, whose cells are taken to the letter. */
+  own: boolean;
+  knownHeaders: number;
+  columns: Column[];
+  rows: Row[];
+}
+
+const SAMPLE_SIZE = 300;
+const isNumeric = (cell = ''): boolean => /\d/.test(cell) && !/\p{L}/u.test(cell);
+const filled = ({ cells }: Line): string[] => cells.filter(Boolean);
+
+/** The line with the most known headers. Failing that, a first full line of words above numbers. */
+function findHeader(lines: Line[]): number {
+  const top = lines.slice(0, HEADER_SEARCH_LINES);
+  const widths = top.map((line) => filled(line).length);
+  const usualWidth = widths.toSorted((a, b) => a - b)[top.length >> 1] ?? 0;
+  const firstFull = widths.findIndex((width) => width * 2 > usualWidth);
+  const scores = top.map((line, index) => {
+    const known = new Set(filled(line).filter(isKnownHeader)).size;
+    const convincing = known >= 3 || (!line.cells.some(isNumeric) && (known === 2 || index === firstFull));
+    return convincing ? known : 0;
+  });
+  const best = Math.max(0, ...scores);
+  // A header is often repeated further down with a column more.
+  if (best > 0) return scores.findIndex((score) => score > best * 0.7);
+  const [first, ...below] = top.slice(firstFull);
+  const headsNumbers = (cell: string, index: number): boolean =>
+    cell !== '' && below.filter(({ cells }) => isNumeric(cells[index])).length > below.length * 0.7;
+  return first && !first.cells.some(isNumeric) && first.cells.some(headsNumbers) ? firstFull : -1;
+}
+
+function layoutFault(line: Line, headers: string[]): string | undefined {
+  const first = line.cells.find(Boolean) ?? '';
+  if (TOTALS_ROW.test(first) && !line.cells.some((cell) => cell !== first && /\p{L}{4}/u.test(cell) && !TOTALS_ROW.test(cell)))
+    return 'A totals row';
+  const repeats = line.cells.filter((cell, index) => cell && cell.toLowerCase() === headers[index]).length;
+  return repeats > 0 && repeats * 2 > filled(line).length ? 'Repeats the header' : undefined;
+}
+
+function sampleOf(rows: Row[], index: number): string[] {
+  const cells: string[] = [];
+  for (const row of rows) if (!row.notAnItem && row.cells[index]) cells.push(row.cells[index]);
+  const stride = Math.ceil(cells.length / SAMPLE_SIZE);
+  return cells.filter((_, position) => position % stride === 0).map((cell) => shorten(cell, ITEM_LIMITS.detail));
+}
+
+export function toTable({ lines, ...sheet }: Sheet): Table {
+  const ownHeader = lines.slice(0, HEADER_SEARCH_LINES).findIndex(({ cells }) => cells.some((cell) => keyOf(cell) === keyOf(ID_HEADER)));
+  const own = ownHeader >= 0;
+  const headerAt = own ? ownHeader : findHeader(lines);
+  const headers = lines[headerAt]?.cells ?? [];
+  const lowered = headers.map((header) => header.toLowerCase());
+  const rows: Row[] = lines.slice(headerAt + 1);
+  let width = headers.length;
+  for (const row of rows) {
+    width = Math.max(width, row.cells.length);
+    row.cells = row.cells.map(own ? unguardFormula : (cell) => (BLANK.test(cell) ? '' : cell));
+    const exported = own && row.cells[lowered.indexOf(ID_HEADER.toLowerCase())]?.includes('-');
+    row.notAnItem = exported ? undefined : layoutFault(row, lowered);
+  }
+
+  const taken = new Set<string>();
+  const columns = Array.from({ length: width }, (_, index): Column => {
+    const header = headers[index] ?? '';
+    const room = own && header.startsWith(OWN_FIELD_PREFIX) ? header.length : ITEM_LIMITS.ownFieldName - 20;
+    const plain = shorten(header, room) || `Column ${index + 1}`;
+    const name = taken.has(plain) || plain === '__proto__' ? `${plain} (column ${index + 1})` : plain;
+    taken.add(name);
+    return { index, name, header, key: headerKey(header), sample: sampleOf(rows, index), target: 'field' };
+  });
+  return {
+    ...sheet,
+    own,
+    rows,
+    knownHeaders: headers.filter(isKnownHeader).length,
+    columns: columns.filter(({ header, sample }) => header || sample.length > 0),
+  };
+}
+
+export function columnFor(table: Table, target: Target): Column | undefined {
+  return table.columns.find((column) => column.target === target);
+}
+
+/** The part of a column's cells that pass, from 0 to 1. */
+export function share({ sample }: Column, passes: (cell: string) => unknown): number {
+  return sample.length === 0 ? 0 : sample.filter(passes).length / sample.length;
+}

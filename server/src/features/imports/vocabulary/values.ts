@@ -1,0 +1,74 @@
+import type { Condition } from '@vitrine/domain/conditions';
+import { anyOf, keys, meanings } from './words.ts';
+
+/** What people write in a cell that is empty. */
+export const BLANK = /^(?:[-–—?;,.\s]*|n\/a|#n\/a|null|#value!|#ref!)$/i;
+
+export const YES = new Set(keys('1, x, y, yes, true, ja, j, oui, si, sim, wahr, vrai, verdadero, owned, have'));
+export const NO = new Set(keys('0, n, no, false, nein, non, nee, nao, falsch, faux, falso'));
+
+export const TOTALS_ROW =
+  /^(?:(?:grand |sub ?-?)?total(?:s|e|es)?(?: (?:value|cost|items|cards|general|paid))?|sum|summe|gesamt(?:summe|wert)?|insgesamt|somme|totaux|suma|totaal|合計)\s*(?::.*|\(.*\))?$/i;
+
+export const NOT_OWNED = meanings({
+  'On the wish list': `wish list, on wish list, in wish list, my wish list, wish, want, wants, wanted, want list, want to buy,
+    to buy, need, needed, looking for, wunschliste, wunsch, gesucht, suche, fehlt, liste de souhaits, souhait, souhaits,
+    recherche, manquant, lista de deseos, deseos, deseado, busco, falta`,
+  'No longer owned': 'sold, traded, previously owned, given away, verkauft, vendu, vendido, venduto, verkocht',
+  'Not owned': 'not in collection, not owned',
+});
+
+export const CONDITION_WORDS = meanings<Condition>({
+  mint: `mint, m, mt, gem mint, gem mt, gem, pristine, new, brand new, sealed, factory sealed, new sealed, new in box, nib, bnib,
+    mib, misb, moc, mosc, nrfb, mint in box, mint on card, new in shrink, nis, neu, neu ovp, versiegelt, neuf, neuve, scelle,
+    neuf sous blister, nuevo, nueva, precintado, perfecto, nuovo, novo, nieuw, 新品`,
+  near_mint: `near mint, nm, nmt, nrmt, nr mint, nm/m, nm-mt, m/nm, near mint mint, mint/near mint, near mint or better, nmib,
+    like new, as new, wie neu, neuwertig, fast neu, comme neuf, quasi neuf, presque neuf, como nuevo, como nueva, casi nuevo,
+    casi nueva, come nuovo, 美品`,
+  good: `good, g, gd, lp, lightly played, light played, light play, slightly played, sp, excellent, ex, exc, ex-mt, ex/nm,
+    excellent mint, very good, very good plus, good plus, vg, vg-ex, very good excellent, very fine, vf, vf/nm, very fine/near mint,
+    fine, fn, fn/vf, f/vf, fine/very fine, vg/fn, vg/f, very good/fine, gut, sehr gut, exzellent, leicht bespielt, bon, bon etat,
+    tres bon, tres bon etat, tbe, be, excellent etat, bueno, buena, muy bueno, muy buena, buen estado, muy buen estado, excelente,
+    buono, ottimo, bom, goed, zeer goed`,
+  fair: `fair, fr, mp, moderately played, moderate play, played, pl, acceptable, gd/vg, g/vg, good/very good, fr/gd, fair/good,
+    bespielt, akzeptabel, mittel, massig, befriedigend, moyen, etat moyen, correct, etat correct, passable, joue, regular,
+    aceptable, jugado, jugada, discreto, redelijk`,
+  poor: `poor, p, pr, po, hp, heavily played, heavy play, heavy played, damaged, dmg, dm, d, bad, broken, for parts, schlecht,
+    beschadigt, stark bespielt, defekt, mauvais, mauvais etat, abime, endommage, malo, mala, mal estado, danado, danada, pobre,
+    scarso, slecht`,
+});
+
+/** On the sports-card and comic scales these are near the bottom. */
+export const LOW_GOOD = new Set(keys('good, g, gd, good plus'));
+
+/** Words that follow a condition and say nothing about it. */
+export const CONDITION_NOISE = /\b(?:reverse holofoil|holofoil|foil|1st edition|unlimited|condition|raw|ungraded)\b/gi;
+export const UNGRADED = new Set(keys('ungraded, raw, none, not graded, loose, no, false'));
+export const GRADERS = /(?<![a-z])(psa|bgs|bvg|bccg|beckett|sgc|cgc|csg|cbcs|pgx|hga|tag|ace|gma|ags|pca|afa|wata|vga)(?![a-z])/i;
+
+export const GAMES_AND_SPORTS = anyOf(`pokemon, magic, mtg, yu gi oh, lorcana, one piece, digimon, flesh and blood, weiss schwarz,
+  baseball, basketball, football, hockey, soccer, wrestling, racing`);
+
+export const CARD_BRANDS = anyOf(`topps, panini, upper deck, fleer, donruss, bowman, score, prizm, o pee chee, skybox, hoops,
+  pinnacle, stadium club, pro set, parkhurst`);
+
+export const SPORTS_HEADERS = new Set(keys('player, player name, team, sport, athlete, rookie, rc, spieler, joueur, jugador'));
+
+/** The longest marks come first, so that "CA$" is not read as "$". */
+export const CURRENCY_MARKS: readonly (readonly [RegExp, string])[] = [
+  [/\bCA?\$/i, 'CAD'],
+  [/\bAU?\$/i, 'AUD'],
+  [/\bNZ\$/i, 'NZD'],
+  [/\bR\$/i, 'BRL'],
+  [/\bUS ?\$/i, 'USD'],
+  [/€|\beuros?\b/i, 'EUR'],
+  [/£/, 'GBP'],
+  [/[¥円]/, 'JPY'],
+  [/₹/, 'INR'],
+  [/₩/, 'KRW'],
+  [/zł/i, 'PLN'],
+];
+export const DOLLARS = ['USD', 'CAD', 'AUD', 'NZD', 'SGD', 'HKD', 'MXN'];
+export const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'JPY', 'CHF'];
+export const CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency'));
+export const IN_PENNIES = /\b(?:in )?(?:pennies|cents|pence)\b/;
