@@ -208,3 +208,14 @@ export const importRoutes = defineRoutes('imports', {
   },
   wholeInventory: { ...inventory, path: '/me/inventory', summary: 'A printable inventory of every collection' },
 });
+
+export const EXPORT_TYPES: Record<ExportFormat, string> = {
+  csv: 'text/csv',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  zip: 'application/zip',
+};
+
+/** A name that every file system takes. */
+export function exportFileName(name: string, format: ExportFormat): string {
+  return `${name.replace(/[^\p{L}\p{N}]+/gu, '-').replace(/^-|-$/g, '') || 'collection'}.${format}`;
+}

@@ -1,3 +1,12 @@
+import { purgeUser } from '#features/accounts/hooks.ts';
 import type { Area } from '#platform/area.ts';
+import { on } from '#platform/hooks.ts';
+import { routes } from './routes.ts';
+import { advanceImports } from './run_service.ts';
+import { discardOldImports, removeImports } from './service.ts';
 
-export const importsArea: Area = {};
+export const importsArea: Area = {
+  routes,
+  sweeps: [advanceImports, discardOldImports],
+  listeners: [on(purgeUser, (ctx, { userId }) => removeImports(ctx, { ownerId: userId }))],
+};

@@ -28,3 +28,6 @@ export const ArchivedCollection = z.object({
   cover: z.string().nullable(),
 });
 export type ArchivedCollection = z.infer<typeof ArchivedCollection>;
+
+/** Without it, Excel reads a CSV in the computer's old code page. */
+export const BOM = '\ufeff';

@@ -1,0 +1,23 @@
+import type { StoredItem } from '../items/repository.ts';
+
+/** What a file can say about an item. Photos travel apart. */
+export const ITEM_FACTS = [
+  'title', 'category', 'condition', 'year', 'notes', 'quantity', 'tags', 'details', 'grade', 'barcode', 'askingPriceCents', 'private',
+] as const;
+
+export type ItemFacts = Pick<StoredItem, (typeof ITEM_FACTS)[number]>;
+
+export interface IdentifiedFacts extends ItemFacts {
+  id: string;
+}
+
+export interface NewFacts extends IdentifiedFacts {
+  collectionId: string;
+  photoIds?: string[];
+}
+
+export interface OwnedItem extends IdentifiedFacts {
+  collectionId: string;
+  photoIds: string[];
+  listingId: string | null;
+}

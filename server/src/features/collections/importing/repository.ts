@@ -1,0 +1,104 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '#platform/database/connection.ts';
+import { mediaLink, type MediaLink } from '#platform/media_links_sql.ts';
+import type { StoredCollection } from '../repository.ts';
+import { ITEM_FACTS, type IdentifiedFacts, type NewFacts, type OwnedItem } from './facts.ts';
+
+const PAGE = 500;
+const FACT_COLUMNS = sql.join(ITEM_FACTS.map((fact) => sql.ref(fact)));
+const GIVEN_FACTS = sql`title, category, condition, year, notes, quantity, tags, details, grade, barcode, "askingPriceCents", private`;
+
+function given(items: readonly IdentifiedFacts[]): RawBuilder<unknown> {
+  return sql`json_to_recordset(${JSON.stringify(items)}) as given (
+    id uuid, "collectionId" uuid, "photoIds" uuid[], title text, category text, condition text, year integer, notes text,
+    quantity integer, tags text[], details jsonb, grade jsonb, barcode text, "askingPriceCents" bigint, private jsonb
+  )`;
+}
+
+export function listOwnCollections(db: Db, ownerId: string): Promise<StoredCollection[]> {
+  return db.selectFrom('collections').selectAll().where('ownerId', '=', ownerId).where('trashedAt', 'is', null)
+    .orderBy('position').orderBy('id').execute();
+}
+
+/** A collection's items in the order of adding, a page at a time. Sold-out ones are included. It checks no access. */
+export async function* pagesOfItems(db: Db, collectionId: string): AsyncGenerator<(OwnedItem & { photo: MediaLink | null })[]> {
+  const query = db
+    .selectFrom('items')
+    .select([...ITEM_FACTS, 'id', 'collectionId', 'photoIds', 'listingId'])
+    .select(mediaLink('firstPhotoId').as('photo'))
+    .crossJoinLateral(sql`(select photo_ids[1] as first_photo_id)`.as('first'))
+    .where('collectionId', '=', collectionId)
+    .where('trashedAt', 'is', null)
+    .orderBy('id')
+    .limit(PAGE);
+  for (let page = await query.execute(); ; ) {
+    const last = page.at(-1);
+    if (last) yield page;
+    if (!last || page.length < PAGE) return;
+    page = await query.where('id', '>', last.id).execute();
+  }
+}
+
+export async function listOwnFieldNames(db: Db, collectionIds: string[]): Promise<string[]> {
+  const { rows } = await sql<{ name: string }>`
+    select distinct jsonb_object_keys(private -> 'fields') as name from items
+    where collection_id = any(${collectionIds}) and trashed_at is null order by 1`.execute(db);
+  return rows.map(({ name }) => name);
+}
+
+export async function insertItems(db: Db, ownerId: string, items: readonly NewFacts[], now: Date): Promise<void> {
+  if (items.length === 0) return;
+  await sql`insert into items (id, owner_id, collection_id, photo_ids, created_at, updated_at, ${FACT_COLUMNS})
+    select id, ${ownerId}, "collectionId", coalesce("photoIds", '{}'), ${now}, ${now}, ${GIVEN_FACTS} from ${given(items)}`.execute(db);
+}
+
+/** Locks those of the items that no listing holds and that were last edited by `editedBy`. */
+export function lockUnedited(db: Db, ownerId: string, ids: string[], editedBy: Date): Promise<IdentifiedFacts[]> {
+  return db
+    .selectFrom('items')
+    .select([...ITEM_FACTS, 'id'])
+    .where(sql<boolean>`id = any(${ids})`)
+    .where('ownerId', '=', ownerId)
+    .where('listingId', 'is', null)
+    .where('updatedAt', '<=', editedBy)
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+}
+
+export async function updateFacts(db: Db, items: readonly IdentifiedFacts[], now: Date): Promise<void> {
+  await sql`update items set (updated_at, ${FACT_COLUMNS}) = (${now}::timestamptz, ${sql.join(ITEM_FACTS.map((fact) => sql.raw(`given."${fact}"`)))})
+    from ${given(items)} where items.id = given.id`.execute(db);
+}
+
+export function lockLiveItems(db: Db, ownerId: string, ids: string[]): Promise<{ id: string; collectionId: string; title: string; listingId: string | null }[]> {
+  return db
+    .selectFrom('items')
+    .select(['id', 'collectionId', 'title', 'listingId'])
+    .where(sql<boolean>`id = any(${ids})`)
+    .where('ownerId', '=', ownerId)
+    .where('trashedAt', 'is', null)
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+}
+
+export async function countLiveItems(db: Db, collectionId: string): Promise<number> {
+  const { count } = await db.selectFrom('items').select(sql<number>`count(*)`.as('count'))
+    .where('collectionId', '=', collectionId).where('trashedAt', 'is', null).executeTakeFirstOrThrow();
+  return count;
+}
+
+export async function markTrashed(db: Db, ids: string[], now: Date): Promise<void> {
+  await db.updateTable('items').set({ trashedAt: now }).where(sql<boolean>`id = any(${ids})`).execute();
+}
+
+/** Resolves to how many of the items got their photo. One that has it already counts. */
+export async function giveFirstPhotos(db: Db, collectionId: string, pairs: { itemId: string; photoId?: string }[], now: Date): Promise<number> {
+  const { rows } = await sql`update items set photo_ids = array[pair."photoId"], updated_at = ${now}
+    from json_to_recordset(${JSON.stringify(pairs)}) as pair ("itemId" uuid, "photoId" uuid)
+    where id = pair."itemId" and collection_id = ${collectionId} and trashed_at is null
+      and (photo_ids = '{}' or photo_ids = array[pair."photoId"])
+    returning id`.execute(db);
+  return rows.length;
+}

@@ -1,0 +1,55 @@
+import { CATEGORY_LABELS } from '@vitrine/domain/categories';
+import { CONDITION_LABELS } from '@vitrine/domain/conditions';
+import { TARGET_LABELS } from '@vitrine/domain/imports';
+import type { OwnedItem } from '#features/collections/importing/facts.ts';
+import { listOwnFieldNames, pagesOfItems } from '#features/collections/importing/repository.ts';
+import type { StoredCollection } from '#features/collections/repository.ts';
+import type { Context } from '#platform/context.ts';
+import { EXPORTED, OWN_FIELD_PREFIX } from '../own_format.ts';
+
+export type Cell = string | number | null | undefined;
+
+export const photoPath = (id: string): string => `photos/${id}.webp`;
+
+const units = (cents?: number | null): Cell => (cents == null ? null : cents / 100);
+
+function cellsOf(item: OwnedItem, collection: StoredCollection): Cell[] {
+  const cells: Partial<Record<(typeof EXPORTED)[number], Cell>> = {
+    ...item.details,
+    ...item.grade,
+    id: item.id,
+    title: item.title,
+    collection: collection.name,
+    category: CATEGORY_LABELS[item.category],
+    condition: item.condition && CONDITION_LABELS[item.condition],
+    quantity: item.quantity,
+    year: item.year,
+    barcode: item.barcode,
+    tags: item.tags.join(' '),
+    notes: item.notes,
+    askingPrice: units(item.askingPriceCents),
+    paid: units(item.private.pricePaidCents),
+    value: units(item.private.valueCents),
+    currency: item.private.currency,
+    acquiredOn: item.private.acquiredOn,
+    location: item.private.location,
+    note: item.private.note,
+    certificate: item.private.certificate,
+  };
+  return EXPORTED.map((target) => cells[target]);
+}
+
+/** The header, then the items, a page at a time. With `photoIds`, rows name their photos, which are collected there. */
+export async function* pagesOfRows(ctx: Context, collections: StoredCollection[], photoIds?: Set<string>): AsyncGenerator<Cell[][]> {
+  const ownNames = await listOwnFieldNames(ctx.db, collections.map(({ id }) => id));
+  yield [[...EXPORTED.map((target) => TARGET_LABELS[target]), ...(photoIds ? [TARGET_LABELS.photos] : []), ...ownNames.map((name) => OWN_FIELD_PREFIX + name)]];
+  for (const collection of collections) {
+    for await (const items of pagesOfItems(ctx.db, collection.id)) {
+      yield items.map((item) => {
+        for (const id of item.photoIds) photoIds?.add(id);
+        const own = new Map(Object.entries(item.private.fields ?? {}));
+        return [...cellsOf(item, collection), ...(photoIds ? [item.photoIds.map(photoPath).join(' ')] : []), ...ownNames.map((name) => own.get(name))];
+      });
+    }
+  }
+}

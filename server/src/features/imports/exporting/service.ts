@@ -1,0 +1,26 @@
+import { Readable } from 'node:stream';
+import type { ExportFormat } from '@vitrine/domain/imports';
+import { requireOwnCollection } from '#features/collections/access.ts';
+import { listOwnCollections } from '#features/collections/importing/repository.ts';
+import type { StoredCollection } from '#features/collections/repository.ts';
+import type { Context } from '#platform/context.ts';
+import { csvChunks } from './csv.ts';
+import { pagesOfRows } from './rows.ts';
+
+export interface Exported {
+  name: string;
+  collections: StoredCollection[];
+}
+
+/** One collection or, without an id, all of the owner's. */
+export async function chooseExported(ctx: Context, ownerId: string, collectionId?: string): Promise<Exported> {
+  if (!collectionId) return { name: 'All collections', collections: await listOwnCollections(ctx.db, ownerId) };
+  const collection = await requireOwnCollection(ctx, ownerId, collectionId);
+  return { name: collection.name, collections: [collection] };
+}
+
+export async function exportStream(ctx: Context, { collections }: Exported, format: ExportFormat): Promise<Readable> {
+  if (format === 'zip') return (await import('./archive.ts')).archiveStream(ctx, collections);
+  const pages = pagesOfRows(ctx, collections);
+  return format === 'xlsx' ? (await import('./xlsx.ts')).xlsxStream(pages) : Readable.from(csvChunks(pages), { objectMode: false });
+}

@@ -1,0 +1,101 @@
+import { parseDate, formatDate } from '@vitrine/domain/dates';
+import { CONDITION_LABELS } from '@vitrine/domain/conditions';
+import { IMPORT_LIMITS, type ImportChoices, type ImportColumn, type ImportQuestion } from '@vitrine/domain/imports';
+import { amountText } from '@vitrine/domain/money';
+import { invalid, invalidField } from '#platform/errors.ts';
+import { tooManyRows, type Sheet } from '../files/sheet.ts';
+import { readFlag, shorten } from './cells.ts';
+import { Interview, settleConventions, settleKind } from './conventions.ts';
+import { amountIn, readRow, type Reading } from './draft.ts';
+import { evidentKind, isAboutSports } from './kind.ts';
+import { hasNames, proposeTargets } from './proposal.ts';
+import { columnFor, toTable, type Column, type Table } from './table.ts';
+
+interface Setting {
+  fileName: string;
+  marketCurrency: string;
+  choices: ImportChoices;
+}
+
+const EXAMPLE_LENGTH = 60;
+
+const columnId = (table: Table, column: Column): string => (table.name ? `${table.name}: ${column.name}` : column.name);
+
+/** A chosen column takes its target from the one that was proposed for it. */
+function applyMapping(tables: Table[], mapping: ImportChoices['mapping'] = {}): void {
+  const unused = new Map(Object.entries(mapping));
+  for (const table of tables) {
+    for (const column of table.columns) {
+      const target = unused.get(columnId(table, column));
+      if (!target) continue;
+      unused.delete(columnId(table, column));
+      for (const rival of table.columns)
+        if (rival.target === target && !Object.hasOwn(mapping, columnId(table, rival))) rival.target = 'field';
+      column.target = target;
+    }
+  }
+  for (const id of unused.keys()) throw invalidField('mapping', `The file has no column “${id}”.`);
+}
+
+function meaningOf(cell: string, column: Column, reading: Reading): string | undefined {
+  const { target } = column;
+  if (target === 'paid' || target === 'value' || target === 'askingPrice') return amountText(amountIn(cell, column.header, reading));
+  if (target === 'acquiredOn') {
+    const parsed = parseDate(cell, reading.dateOrder);
+    return 'date' in parsed ? formatDate(parsed.date) : undefined;
+  }
+  if (target !== 'condition' && target !== 'grade' && target !== 'title' && target !== 'year') return undefined;
+  const row = reading.table.rows.find(({ cells }) => cells[column.index] === cell);
+  const draft = row && readRow(row, reading);
+  if (typeof draft !== 'object') return undefined;
+  if (target === 'title' || target === 'year') return draft.facts[target]?.toString();
+  return draft.facts.condition ? CONDITION_LABELS[draft.facts.condition] : undefined;
+}
+
+function describe(column: Column, reading: Reading): ImportColumn {
+  const [example = ''] = column.sample;
+  const meaning = example && meaningOf(example, column, reading);
+  return {
+    id: columnId(reading.table, column),
+    target: column.target,
+    example: shorten(example, EXAMPLE_LENGTH),
+    readAs: meaning && meaning !== example ? shorten(meaning, EXAMPLE_LENGTH) : null,
+  };
+}
+
+export function readTables(
+  sheets: Sheet[],
+  { fileName, marketCurrency, choices }: Setting,
+): { readings: Reading[]; columns: ImportColumn[]; questions: ImportQuestion[] } {
+  const tables = sheets.map(toTable).filter(({ rows }) => rows.length > 0);
+  const [first] = tables;
+  if (!first) throw invalid('empty_file', 'This file has no rows to import.');
+  if (tables.reduce((sum, { rows }) => sum + rows.length, 0) > IMPORT_LIMITS.rows + 1) throw tooManyRows();
+  if (tables.flatMap(({ rows }) => rows.filter((row) => !row.notAnItem)).length > IMPORT_LIMITS.rows) throw tooManyRows();
+
+  const kinds = tables.map((table) => (table.own ? 'other' : evidentKind(table, fileName)));
+  if (tables.length === 1) first.name = '';
+  const anyHasHeader = tables.some(({ knownHeaders }) => knownHeaders >= 2);
+  for (const [index, table] of tables.entries()) {
+    // Beside real lists, a narrow sheet with no header is a summary or a note.
+    const isAside = anyHasHeader && table.knownHeaders === 0 && table.columns.length < 3;
+    if (!isAside) proposeTargets(table, kinds[index]);
+  }
+  applyMapping(tables, choices.mapping);
+  if (!tables.some(hasNames))
+    throw invalid('no_names', 'No column in this file holds the names of the items, so they would have no titles. Export it again with names included.');
+
+  const interview = new Interview(choices.answers ?? {});
+  const readings = tables.map((table, index): Reading => {
+    const ticks = columnFor(table, 'owned')?.sample ?? [];
+    return {
+      ...(hasNames(table) && { ...settleConventions(table, marketCurrency, interview), kind: settleKind(table, kinds[index], interview) }),
+      table,
+      marketCurrency,
+      sports: isAboutSports(table, fileName),
+      ticksOwned: ticks.length > 0 && ticks.every(readFlag),
+    };
+  });
+  const columns = readings.flatMap((reading) => reading.table.columns.map((column) => describe(column, reading)));
+  return { readings, columns, questions: interview.questions };
+}
