@@ -25,24 +25,40 @@ function summary(preview: ImportPreview, items: NewFacts[]): string[] {
     `columns: ${mapped.map(({ id, target }) => `${id} → ${target}`).join(', ')}; ${preview.columns.length - mapped.length} kept as own fields`,
     `collections: ${preview.destinations.map(({ name }) => name).join(', ')}`,
     `first item: ${items[0]?.title ?? 'none'}`,
-    ...[...Map.groupBy(preview.skipped, ({ reason }) => reason)].map(([reason, rows]) => `skipped, ${reason}: row ${rows.map(({ row }) => row).join(', ')}`),
+    ...[...Map.groupBy(preview.skipped, ({ reason }) => reason)].map(
+      ([reason, rows]) => `skipped, ${reason}: row ${rows.map(({ row }) => row).join(', ')}`,
+    ),
     ...preview.questions.map(({ text }) => `question: ${text}`),
   ];
 }
 
 async function report(file: string, asItems: boolean): Promise<string[]> {
   const items: NewFacts[] = [];
-  const request = { fileName: path.basename(file), marketCurrency: process.env.CURRENCY ?? 'USD', choices: {}, collections: [] };
+  const request = {
+    fileName: path.basename(file),
+    marketCurrency: process.env.CURRENCY ?? 'USD',
+    choices: {},
+    collections: [],
+  };
   try {
-    const { preview } = planImport(await readSource(file), request, [], { add: (item) => items.push(item), change: () => undefined });
-    return asItems ? items.map(({ id, collectionId, ...facts }) => JSON.stringify(facts)) : summary(preview, items);
+    const { preview } = planImport(await readSource(file), request, [], {
+      add: (item) => items.push(item),
+      change: () => undefined,
+    });
+    return asItems
+      ? items.map(({ id, collectionId, ...facts }) => JSON.stringify(facts))
+      : summary(preview, items);
   } catch (error) {
     if (error instanceof ApiError) return [`refused: ${error.message}`];
     throw error;
   }
 }
 
-const { positionals, values } = parseArgs({ allowPositionals: true, strict: false, options: { items: { type: 'boolean' } } });
+const { positionals, values } = parseArgs({
+  allowPositionals: true,
+  strict: false,
+  options: { items: { type: 'boolean' } },
+});
 const target = positionals[0] && path.resolve(process.env.INIT_CWD ?? '', positionals[0]);
 const found = target && (await stat(target).catch(() => undefined));
 if (!found) {

@@ -51,7 +51,17 @@ export type Target = keyof typeof TARGET_LABELS;
 export const Target = z.enum(Object.keys(TARGET_LABELS) as [Target, ...Target[]]);
 
 export const PRIVATE_TARGETS: readonly Target[] = [
-  'field', 'paid', 'value', 'currency', 'acquiredOn', 'location', 'note', 'certificate', 'status', 'owned', 'wanted',
+  'field',
+  'paid',
+  'value',
+  'currency',
+  'acquiredOn',
+  'location',
+  'note',
+  'certificate',
+  'status',
+  'owned',
+  'wanted',
 ];
 
 export const ImportChoices = z.object({
@@ -174,7 +184,12 @@ export const importRoutes = defineRoutes('imports', {
     slow: true,
     response: Import,
   },
-  discard: { ...ofImport, method: 'DELETE', path: '/imports/:id', summary: 'Discard a file that was not imported' },
+  discard: {
+    ...ofImport,
+    method: 'DELETE',
+    path: '/imports/:id',
+    summary: 'Discard a file that was not imported',
+  },
   skippedRows: {
     ...ofImport,
     method: 'GET',
@@ -189,16 +204,32 @@ export const importRoutes = defineRoutes('imports', {
     summary: 'What undoing would trash and change back',
     response: z.object({ added: z.int(), edited: z.int(), changed: z.int() }),
   },
-  undo: { ...ofImport, method: 'POST', path: '/imports/:id/undo', summary: 'Undo an import', response: Import },
+  undo: {
+    ...ofImport,
+    method: 'POST',
+    path: '/imports/:id/undo',
+    summary: 'Undo an import',
+    response: Import,
+  },
   pairPhotos: {
     method: 'POST',
     path: '/collections/:id/photo-pairs',
     summary: 'Give each of these items a photo, all or nothing',
     access: 'member',
     params: IdParams,
-    body: z.object({ pairs: z.array(z.object({ itemId: Id, url: MediaUrl })).min(1).max(MAX_PHOTO_PAIRS) }),
+    body: z.object({
+      pairs: z
+        .array(z.object({ itemId: Id, url: MediaUrl }))
+        .min(1)
+        .max(MAX_PHOTO_PAIRS),
+    }),
   },
-  exportCollection: { ...download, path: '/collections/:id/export', summary: 'Export a collection', params: IdParams },
+  exportCollection: {
+    ...download,
+    path: '/collections/:id/export',
+    summary: 'Export a collection',
+    params: IdParams,
+  },
   exportAll: { ...download, path: '/me/export', summary: 'Export every collection' },
   collectionInventory: {
     ...inventory,
@@ -206,7 +237,11 @@ export const importRoutes = defineRoutes('imports', {
     summary: 'A printable inventory of a collection',
     params: IdParams,
   },
-  wholeInventory: { ...inventory, path: '/me/inventory', summary: 'A printable inventory of every collection' },
+  wholeInventory: {
+    ...inventory,
+    path: '/me/inventory',
+    summary: 'A printable inventory of every collection',
+  },
 });
 
 export const EXPORT_TYPES: Record<ExportFormat, string> = {

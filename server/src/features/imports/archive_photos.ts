@@ -16,8 +16,12 @@ export async function storeArchivedPhoto(
   span: ZipSpan | null | undefined,
 ): Promise<string | undefined> {
   if (!span) return undefined;
-  const packed = await buffer(await fileStore(ctx).stream(uploadKey(id), { start: span.start, end: span.start + span.length - 1 }));
-  const bytes = span.deflated ? await promisify(inflateRaw)(packed, { maxOutputLength: MAX_PHOTO_BYTES }).catch(() => undefined) : packed;
+  const packed = await buffer(
+    await fileStore(ctx).stream(uploadKey(id), { start: span.start, end: span.start + span.length - 1 }),
+  );
+  const bytes = span.deflated
+    ? await promisify(inflateRaw)(packed, { maxOutputLength: MAX_PHOTO_BYTES }).catch(() => undefined)
+    : packed;
   try {
     return bytes && (await storePhoto(ctx, ownerId, bytes)).id;
   } catch (error) {

@@ -6,8 +6,27 @@ import { text } from '@vitrine/domain/common';
 
 /** The columns of an export, in order. Their headers are the targets' labels. */
 export const EXPORTED = [
-  'title', 'collection', 'category', 'condition', 'quantity', 'year', 'grader', 'grade', ...DETAIL_KEYS, 'barcode', 'tags',
-  'notes', 'askingPrice', 'paid', 'value', 'currency', 'acquiredOn', 'location', 'note', 'certificate', 'id',
+  'title',
+  'collection',
+  'category',
+  'condition',
+  'quantity',
+  'year',
+  'grader',
+  'grade',
+  ...DETAIL_KEYS,
+  'barcode',
+  'tags',
+  'notes',
+  'askingPrice',
+  'paid',
+  'value',
+  'currency',
+  'acquiredOn',
+  'location',
+  'note',
+  'certificate',
+  'id',
 ] as const satisfies Target[];
 
 /** Sets the collector's own fields apart, whatever they are called. */
@@ -16,10 +35,16 @@ export const OWN_FIELD_PREFIX = 'Own: ';
 export const ID_HEADER = TARGET_LABELS.id;
 
 /** A leading apostrophe makes a spreadsheet show a cell as text. One that is there already is doubled. */
-export const guardFormula = (cell: string): string => (/^[=+\-@\t\r'＝＋－＠]/.test(cell) ? `'${cell}` : cell);
+export const guardFormula = (cell: string): string =>
+  /^[=+\-@\t\r'＝＋－＠]/.test(cell) ? `'${cell}` : cell;
 export const unguardFormula = (cell: string): string => cell.replace(/^'(?=[=+\-@\t\r'＝＋－＠])/, '');
 
-export const ARCHIVE = { format: 'vitrine-archive', version: 1, manifest: 'manifest.json', items: 'items.csv' } as const;
+export const ARCHIVE = {
+  format: 'vitrine-archive',
+  version: 1,
+  manifest: 'manifest.json',
+  items: 'items.csv',
+} as const;
 
 export const ArchivedCollection = z.object({
   name: text(60),

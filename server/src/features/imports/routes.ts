@@ -14,10 +14,18 @@ function asDownload(reply: FastifyReply, name: string, format: ExportFormat): vo
   reply
     .type(format === 'csv' ? `${EXPORT_TYPES.csv}; charset=utf-8` : EXPORT_TYPES[format])
     .header('cache-control', 'no-store')
-    .header('content-disposition', `attachment; filename="${fileName.replace(/[^\w.-]/g, '_')}"; filename*=UTF-8''${encodeURIComponent(fileName)}`);
+    .header(
+      'content-disposition',
+      `attachment; filename="${fileName.replace(/[^\w.-]/g, '_')}"; filename*=UTF-8''${encodeURIComponent(fileName)}`,
+    );
 }
 
-function sendExport(ctx: Context, reply: FastifyReply, exported: Exported, format: ExportFormat): Promise<Readable> {
+function sendExport(
+  ctx: Context,
+  reply: FastifyReply,
+  exported: Exported,
+  format: ExportFormat,
+): Promise<Readable> {
   asDownload(reply, exported.name, format);
   return exportStream(ctx, exported, format);
 }
@@ -31,8 +39,12 @@ export const routes = [
   handle(importRoutes.upload, ({ ctx, viewer, file }) => imports.uploadImport(ctx, viewer.id, file)),
   handle(importRoutes.list, ({ ctx, viewer, query }) => imports.listImports(ctx, viewer.id, query)),
   handle(importRoutes.get, ({ ctx, viewer, params }) => imports.getImport(ctx, viewer.id, params.id)),
-  handle(importRoutes.preview, ({ ctx, viewer, params, body }) => imports.previewImport(ctx, viewer.id, params.id, body)),
-  handle(importRoutes.run, ({ ctx, viewer, params, body }) => imports.startImport(ctx, viewer.id, params.id, body)),
+  handle(importRoutes.preview, ({ ctx, viewer, params, body }) =>
+    imports.previewImport(ctx, viewer.id, params.id, body),
+  ),
+  handle(importRoutes.run, ({ ctx, viewer, params, body }) =>
+    imports.startImport(ctx, viewer.id, params.id, body),
+  ),
   handle(importRoutes.discard, ({ ctx, viewer, params }) => imports.discardImport(ctx, viewer.id, params.id)),
   handle(importRoutes.skippedRows, ({ ctx, viewer, params, reply }) => {
     asDownload(reply, 'skipped rows', 'csv');
@@ -40,11 +52,19 @@ export const routes = [
   }),
   handle(importRoutes.undoPreview, ({ ctx, viewer, params }) => previewUndo(ctx, viewer.id, params.id)),
   handle(importRoutes.undo, ({ ctx, viewer, params }) => undoImport(ctx, viewer.id, params.id)),
-  handle(importRoutes.pairPhotos, ({ ctx, viewer, params, body }) => pairPhotos(ctx, viewer.id, params.id, body.pairs)),
+  handle(importRoutes.pairPhotos, ({ ctx, viewer, params, body }) =>
+    pairPhotos(ctx, viewer.id, params.id, body.pairs),
+  ),
   handle(importRoutes.exportCollection, async ({ ctx, viewer, params, query, reply }) =>
-    sendExport(ctx, reply, await chooseExported(ctx, viewer.id, params.id), query.format)),
-  handle(importRoutes.exportAll, async ({ ctx, viewer, query, reply }) => sendExport(ctx, reply, await chooseExported(ctx, viewer.id), query.format)),
+    sendExport(ctx, reply, await chooseExported(ctx, viewer.id, params.id), query.format),
+  ),
+  handle(importRoutes.exportAll, async ({ ctx, viewer, query, reply }) =>
+    sendExport(ctx, reply, await chooseExported(ctx, viewer.id), query.format),
+  ),
   handle(importRoutes.collectionInventory, async ({ ctx, viewer, params, reply }) =>
-    sendInventory(ctx, reply, await chooseExported(ctx, viewer.id, params.id), viewer.handle)),
-  handle(importRoutes.wholeInventory, async ({ ctx, viewer, reply }) => sendInventory(ctx, reply, await chooseExported(ctx, viewer.id), viewer.handle)),
+    sendInventory(ctx, reply, await chooseExported(ctx, viewer.id, params.id), viewer.handle),
+  ),
+  handle(importRoutes.wholeInventory, async ({ ctx, viewer, reply }) =>
+    sendInventory(ctx, reply, await chooseExported(ctx, viewer.id), viewer.handle),
+  ),
 ];

@@ -20,10 +20,16 @@ export async function endRun(ctx: Context, id: string, status: 'done' | 'failed'
   await afterCommit(ctx, (ctx) => fileStore(ctx).removeFolder(workFolder(id)));
 }
 
-async function readBatch(ctx: Context, { id, batchesDone }: ProgressRow, { batchEnds }: StoredPlan): Promise<Batch> {
+async function readBatch(
+  ctx: Context,
+  { id, batchesDone }: ProgressRow,
+  { batchEnds }: StoredPlan,
+): Promise<Batch> {
   const end = batchEnds[batchesDone];
   if (end === undefined) return { added: [], changed: [] };
-  return (await json(await fileStore(ctx).stream(planKey(id), { start: batchEnds[batchesDone - 1] ?? 0, end: end - 1 }))) as Batch;
+  return (await json(
+    await fileStore(ctx).stream(planKey(id), { start: batchEnds[batchesDone - 1] ?? 0, end: end - 1 }),
+  )) as Batch;
 }
 
 /** Resolves to how many were missing or damaged. */
@@ -86,7 +92,9 @@ export async function advanceImports(ctx: Context): Promise<number> {
   } catch (err) {
     ctx.log.warn({ err, importId: run.id }, 'import batch failed');
     const failures = run.failures + 1;
-    await ifStillDue(ctx, run, (ctx) => (failures < MAX_FAILURES ? updateImport(ctx.db, run.id, { failures }) : endRun(ctx, run.id, 'failed')));
+    await ifStillDue(ctx, run, (ctx) =>
+      failures < MAX_FAILURES ? updateImport(ctx.db, run.id, { failures }) : endRun(ctx, run.id, 'failed'),
+    );
   }
   return 1;
 }

@@ -20,11 +20,21 @@ import { importView, summaryView } from './views.ts';
 
 const PREVIEW_LIFETIME = 2 * DAY;
 
-export async function requireImport(ctx: Context, ownerId: string, id: string, lock = false): Promise<imports.ImportRow> {
+export async function requireImport(
+  ctx: Context,
+  ownerId: string,
+  id: string,
+  lock = false,
+): Promise<imports.ImportRow> {
   return found(await imports.findImport(ctx.db, ownerId, id, lock), 'import');
 }
 
-async function requireWaiting(ctx: Context, ownerId: string, id: string, lock = false): Promise<imports.ImportRow> {
+async function requireWaiting(
+  ctx: Context,
+  ownerId: string,
+  id: string,
+  lock = false,
+): Promise<imports.ImportRow> {
   const row = await requireImport(ctx, ownerId, id, lock);
   if (row.status !== 'preview') throw conflict('already_started', 'This import has already been started.');
   return row;
@@ -39,7 +49,11 @@ export function listImports(ctx: Context, ownerId: string, query: PageQuery): Pr
 }
 
 export async function uploadImport(ctx: Context, ownerId: string, file: Upload): Promise<Import> {
-  const { preview, skippedCsv } = await planUpload(ctx, ownerId, { uploadPath: file.path, fileName: file.name, choices: {} });
+  const { preview, skippedCsv } = await planUpload(ctx, ownerId, {
+    uploadPath: file.path,
+    fileName: file.name,
+    choices: {},
+  });
   const now = ctx.clock.now();
   // The row comes first, so that no file is ever without a row that ends it.
   const row = await imports.insertImport(ctx.db, {
@@ -63,7 +77,12 @@ export async function uploadImport(ctx: Context, ownerId: string, file: Upload):
   return importView(row);
 }
 
-async function planAgain(ctx: Context, row: imports.ImportRow, choices: ImportChoices, stepsPath?: string): Promise<FinishedPlan> {
+async function planAgain(
+  ctx: Context,
+  row: imports.ImportRow,
+  choices: ImportChoices,
+  stepsPath?: string,
+): Promise<FinishedPlan> {
   await using upload = scratchFile(ctx);
   try {
     await writeFile(upload.path, await fileStore(ctx).stream(uploadKey(row.id)));
@@ -72,10 +91,20 @@ async function planAgain(ctx: Context, row: imports.ImportRow, choices: ImportCh
     await requireWaiting(ctx, row.ownerId, row.id);
     throw error;
   }
-  return await planUpload(ctx, row.ownerId, { uploadPath: upload.path, fileName: row.fileName, choices, stepsPath });
+  return await planUpload(ctx, row.ownerId, {
+    uploadPath: upload.path,
+    fileName: row.fileName,
+    choices,
+    stepsPath,
+  });
 }
 
-export async function previewImport(ctx: Context, ownerId: string, id: string, choices: ImportChoices): Promise<Import> {
+export async function previewImport(
+  ctx: Context,
+  ownerId: string,
+  id: string,
+  choices: ImportChoices,
+): Promise<Import> {
   const { preview, skippedCsv } = await planAgain(ctx, await requireWaiting(ctx, ownerId, id), choices);
   return transaction(ctx, async (ctx) => {
     const row = await requireWaiting(ctx, ownerId, id, true);
@@ -85,20 +114,29 @@ export async function previewImport(ctx: Context, ownerId: string, id: string, c
   });
 }
 
-export async function startImport(ctx: Context, ownerId: string, id: string, given: ImportChoices): Promise<Import> {
+export async function startImport(
+  ctx: Context,
+  ownerId: string,
+  id: string,
+  given: ImportChoices,
+): Promise<Import> {
   const row = await requireWaiting(ctx, ownerId, id);
   const choices = { ...row.choices, ...given };
   const plannedAt = ctx.clock.now().toISOString();
   await using steps = scratchFile(ctx);
   const { preview, skippedCsv, newCollections, batchEnds } = await planAgain(ctx, row, choices, steps.path);
   const seeds: CollectionSeed[] = [];
-  for (const { cover, ...seed } of newCollections) seeds.push({ ...seed, coverId: (await storeArchivedPhoto(ctx, row, cover)) ?? null });
+  for (const { cover, ...seed } of newCollections)
+    seeds.push({ ...seed, coverId: (await storeArchivedPhoto(ctx, row, cover)) ?? null });
   const collectionIds = preview.destinations.map((destination) => destination.id);
 
   return await transaction(ctx, async (ctx) => {
     await requireWaiting(ctx, ownerId, id, true);
     if (await imports.isAnyRunningInto(ctx.db, ownerId, collectionIds))
-      throw conflict('import_running', 'Another import into this collection is still running. Try again when it is done.');
+      throw conflict(
+        'import_running',
+        'Another import into this collection is still running. Try again when it is done.',
+      );
     for (const seed of seeds) await createPrivateCollection(ctx, ownerId, seed);
     const plan = { batchEnds, collectionIds, createdIds: seeds.map((seed) => seed.id), plannedAt };
     await fileStore(ctx).put(planKey(id), createReadStream(steps.path));

@@ -7,7 +7,11 @@ import { countUndoable, deleteBatches, listBatches, updateImport } from './repos
 import { endRun } from './run_service.ts';
 import { getImport, requireImport } from './service.ts';
 
-export async function previewUndo(ctx: Context, ownerId: string, id: string): ReturnType<typeof countUndoable> {
+export async function previewUndo(
+  ctx: Context,
+  ownerId: string,
+  id: string,
+): ReturnType<typeof countUndoable> {
   await requireImport(ctx, ownerId, id);
   return countUndoable(ctx.db, id);
 }
@@ -16,10 +20,16 @@ export async function previewUndo(ctx: Context, ownerId: string, id: string): Re
 export function undoImport(ctx: Context, ownerId: string, id: string): Promise<Import> {
   return transaction(ctx, async (ctx) => {
     const { plan, status, undone } = await requireImport(ctx, ownerId, id, true);
-    if (!plan) throw conflict('not_started', 'This import has not been started, so there is nothing to undo.');
+    if (!plan)
+      throw conflict('not_started', 'This import has not been started, so there is nothing to undo.');
     if (!undone) {
       const batches = await listBatches(ctx.db, id);
-      await trashImported(ctx, ownerId, batches.flatMap(({ addedIds }) => addedIds), plan.createdIds);
+      await trashImported(
+        ctx,
+        ownerId,
+        batches.flatMap(({ addedIds }) => addedIds),
+        plan.createdIds,
+      );
       for (const { replaced, appliedAt } of batches) await replaceFacts(ctx, ownerId, replaced, appliedAt);
       await deleteBatches(ctx.db, id);
       await updateImport(ctx.db, id, { undone: true });

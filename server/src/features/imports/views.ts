@@ -1,7 +1,15 @@
 import type { Import, ImportSummary } from '@vitrine/domain/imports';
 import type { ImportRow, SummaryRow } from './repository.ts';
 
-export function summaryView({ id, fileName, status, imported, pieces, undone, createdAt }: SummaryRow): ImportSummary {
+export function summaryView({
+  id,
+  fileName,
+  status,
+  imported,
+  pieces,
+  undone,
+  createdAt,
+}: SummaryRow): ImportSummary {
   return { id, fileName, status, imported, pieces, undone, createdAt: createdAt.toISOString() };
 }
 

@@ -2,7 +2,18 @@ import type { StoredItem } from '../items/repository.ts';
 
 /** What a file can say about an item. Photos travel apart. */
 export const ITEM_FACTS = [
-  'title', 'category', 'condition', 'year', 'notes', 'quantity', 'tags', 'details', 'grade', 'barcode', 'askingPriceCents', 'private',
+  'title',
+  'category',
+  'condition',
+  'year',
+  'notes',
+  'quantity',
+  'tags',
+  'details',
+  'grade',
+  'barcode',
+  'askingPriceCents',
+  'private',
 ] as const;
 
 export type ItemFacts = Pick<StoredItem, (typeof ITEM_FACTS)[number]>;

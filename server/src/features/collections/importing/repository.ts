@@ -16,12 +16,21 @@ function given(items: readonly IdentifiedFacts[]): RawBuilder<unknown> {
 }
 
 export function listOwnCollections(db: Db, ownerId: string): Promise<StoredCollection[]> {
-  return db.selectFrom('collections').selectAll().where('ownerId', '=', ownerId).where('trashedAt', 'is', null)
-    .orderBy('position').orderBy('id').execute();
+  return db
+    .selectFrom('collections')
+    .selectAll()
+    .where('ownerId', '=', ownerId)
+    .where('trashedAt', 'is', null)
+    .orderBy('position')
+    .orderBy('id')
+    .execute();
 }
 
 /** A collection's items in the order of adding, a page at a time. Sold-out ones are included. It checks no access. */
-export async function* pagesOfItems(db: Db, collectionId: string): AsyncGenerator<(OwnedItem & { photo: MediaLink | null })[]> {
+export async function* pagesOfItems(
+  db: Db,
+  collectionId: string,
+): AsyncGenerator<(OwnedItem & { photo: MediaLink | null })[]> {
   const query = db
     .selectFrom('items')
     .select([...ITEM_FACTS, 'id', 'collectionId', 'photoIds', 'listingId'])
@@ -31,7 +40,7 @@ export async function* pagesOfItems(db: Db, collectionId: string): AsyncGenerato
     .where('trashedAt', 'is', null)
     .orderBy('id')
     .limit(PAGE);
-  for (let page = await query.execute(); ; ) {
+  for (let page = await query.execute(); ;) {
     const last = page.at(-1);
     if (last) yield page;
     if (!last || page.length < PAGE) return;
@@ -46,14 +55,26 @@ export async function listOwnFieldNames(db: Db, collectionIds: string[]): Promis
   return rows.map(({ name }) => name);
 }
 
-export async function insertItems(db: Db, ownerId: string, items: readonly NewFacts[], now: Date): Promise<void> {
+export async function insertItems(
+  db: Db,
+  ownerId: string,
+  items: readonly NewFacts[],
+  now: Date,
+): Promise<void> {
   if (items.length === 0) return;
   await sql`insert into items (id, owner_id, collection_id, photo_ids, created_at, updated_at, ${FACT_COLUMNS})
-    select id, ${ownerId}, "collectionId", coalesce("photoIds", '{}'), ${now}, ${now}, ${GIVEN_FACTS} from ${given(items)}`.execute(db);
+    select id, ${ownerId}, "collectionId", coalesce("photoIds", '{}'), ${now}, ${now}, ${GIVEN_FACTS} from ${given(items)}`.execute(
+    db,
+  );
 }
 
 /** Locks those of the items that no listing holds and that were last edited by `editedBy`. */
-export function lockUnedited(db: Db, ownerId: string, ids: string[], editedBy: Date): Promise<IdentifiedFacts[]> {
+export function lockUnedited(
+  db: Db,
+  ownerId: string,
+  ids: string[],
+  editedBy: Date,
+): Promise<IdentifiedFacts[]> {
   return db
     .selectFrom('items')
     .select([...ITEM_FACTS, 'id'])
@@ -71,7 +92,11 @@ export async function updateFacts(db: Db, items: readonly IdentifiedFacts[], now
     from ${given(items)} where items.id = given.id`.execute(db);
 }
 
-export function lockLiveItems(db: Db, ownerId: string, ids: string[]): Promise<{ id: string; collectionId: string; title: string; listingId: string | null }[]> {
+export function lockLiveItems(
+  db: Db,
+  ownerId: string,
+  ids: string[],
+): Promise<{ id: string; collectionId: string; title: string; listingId: string | null }[]> {
   return db
     .selectFrom('items')
     .select(['id', 'collectionId', 'title', 'listingId'])
@@ -84,17 +109,30 @@ export function lockLiveItems(db: Db, ownerId: string, ids: string[]): Promise<{
 }
 
 export async function countLiveItems(db: Db, collectionId: string): Promise<number> {
-  const { count } = await db.selectFrom('items').select(sql<number>`count(*)`.as('count'))
-    .where('collectionId', '=', collectionId).where('trashedAt', 'is', null).executeTakeFirstOrThrow();
+  const { count } = await db
+    .selectFrom('items')
+    .select(sql<number>`count(*)`.as('count'))
+    .where('collectionId', '=', collectionId)
+    .where('trashedAt', 'is', null)
+    .executeTakeFirstOrThrow();
   return count;
 }
 
 export async function markTrashed(db: Db, ids: string[], now: Date): Promise<void> {
-  await db.updateTable('items').set({ trashedAt: now }).where(sql<boolean>`id = any(${ids})`).execute();
+  await db
+    .updateTable('items')
+    .set({ trashedAt: now })
+    .where(sql<boolean>`id = any(${ids})`)
+    .execute();
 }
 
 /** Resolves to how many of the items got their photo. One that has it already counts. */
-export async function giveFirstPhotos(db: Db, collectionId: string, pairs: { itemId: string; photoId?: string }[], now: Date): Promise<number> {
+export async function giveFirstPhotos(
+  db: Db,
+  collectionId: string,
+  pairs: { itemId: string; photoId?: string }[],
+  now: Date,
+): Promise<number> {
   const { rows } = await sql`update items set photo_ids = array[pair."photoId"], updated_at = ${now}
     from json_to_recordset(${JSON.stringify(pairs)}) as pair ("itemId" uuid, "photoId" uuid)
     where id = pair."itemId" and collection_id = ${collectionId} and trashed_at is null

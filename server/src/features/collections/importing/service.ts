@@ -11,9 +11,16 @@ import { trashCollection } from '../service.ts';
 import type { IdentifiedFacts } from './facts.ts';
 import * as items from './repository.ts';
 
-export type CollectionSeed = Pick<StoredCollection, 'id' | 'name' | 'description' | 'chosenCategory' | 'coverId'>;
+export type CollectionSeed = Pick<
+  StoredCollection,
+  'id' | 'name' | 'description' | 'chosenCategory' | 'coverId'
+>;
 
-export async function createPrivateCollection(ctx: Context, ownerId: string, seed: CollectionSeed): Promise<void> {
+export async function createPrivateCollection(
+  ctx: Context,
+  ownerId: string,
+  seed: CollectionSeed,
+): Promise<void> {
   await insertCollection(ctx.db, {
     ...seed,
     ownerId,
@@ -28,32 +35,69 @@ export async function createPrivateCollection(ctx: Context, ownerId: string, see
 }
 
 /** Passes over items that are listed or were edited after `editedBy`. Resolves to the others, as they were. */
-export async function replaceFacts(ctx: Context, ownerId: string, changes: IdentifiedFacts[], editedBy: Date): Promise<IdentifiedFacts[]> {
+export async function replaceFacts(
+  ctx: Context,
+  ownerId: string,
+  changes: IdentifiedFacts[],
+  editedBy: Date,
+): Promise<IdentifiedFacts[]> {
   if (changes.length === 0) return [];
-  const before = await items.lockUnedited(ctx.db, ownerId, changes.map(({ id }) => id), editedBy);
+  const before = await items.lockUnedited(
+    ctx.db,
+    ownerId,
+    changes.map(({ id }) => id),
+    editedBy,
+  );
   const free = new Set(before.map(({ id }) => id));
-  await items.updateFacts(ctx.db, changes.filter(({ id }) => free.has(id)), ctx.clock.now());
+  await items.updateFacts(
+    ctx.db,
+    changes.filter(({ id }) => free.has(id)),
+    ctx.clock.now(),
+  );
   return before;
 }
 
 /** A collection among `createdIds` that holds nothing else goes to the trash whole, so that it comes back whole. */
-export async function trashImported(ctx: Context, ownerId: string, itemIds: string[], createdIds: string[]): Promise<void> {
+export async function trashImported(
+  ctx: Context,
+  ownerId: string,
+  itemIds: string[],
+  createdIds: string[],
+): Promise<void> {
   const live = await items.lockLiveItems(ctx.db, ownerId, itemIds);
   refuseIfHeld(live, 'undo this import');
   const byCollection = Map.groupBy(live, ({ collectionId }) => collectionId);
   for (const { id } of await items.listOwnCollections(ctx.db, ownerId)) {
     const imported = byCollection.get(id) ?? [];
-    if (createdIds.includes(id) && imported.length === (await items.countLiveItems(ctx.db, id))) await trashCollection(ctx, ownerId, id);
-    else if (imported.length > 0) await items.markTrashed(ctx.db, imported.map((item) => item.id), ctx.clock.now());
+    if (createdIds.includes(id) && imported.length === (await items.countLiveItems(ctx.db, id)))
+      await trashCollection(ctx, ownerId, id);
+    else if (imported.length > 0)
+      await items.markTrashed(
+        ctx.db,
+        imported.map((item) => item.id),
+        ctx.clock.now(),
+      );
   }
 }
 
-export function pairPhotos(ctx: Context, ownerId: string, collectionId: string, pairs: { itemId: string; url: string }[]): Promise<void> {
+export function pairPhotos(
+  ctx: Context,
+  ownerId: string,
+  collectionId: string,
+  pairs: { itemId: string; url: string }[],
+): Promise<void> {
   return transaction(ctx, async (ctx) => {
     await requireOwnCollection(ctx, ownerId, collectionId);
-    const photos = await claimMedia(ctx, ownerId, pairs.map(({ url }) => url));
+    const photos = await claimMedia(
+      ctx,
+      ownerId,
+      pairs.map(({ url }) => url),
+    );
     const paired = pairs.map(({ itemId }, index) => ({ itemId, photoId: photos[index]?.id }));
     if ((await items.giveFirstPhotos(ctx.db, collectionId, paired, ctx.clock.now())) < pairs.length)
-      throw conflict('pair_outdated', 'One of these items has since been moved, deleted or given a photo. Check the pairs again.');
+      throw conflict(
+        'pair_outdated',
+        'One of these items has since been moved, deleted or given a photo. Check the pairs again.',
+      );
   });
 }

@@ -9,10 +9,15 @@ import { csvChunks } from './csv.ts';
 import { pagesOfRows, photoPath } from './rows.ts';
 
 function manifest(collections: StoredCollection[]): Buffer {
-  const archived = collections.map(
-    ({ name, description, chosenCategory, coverId }): ArchivedCollection => ({ name, description, category: chosenCategory, cover: coverId && photoPath(coverId) }),
+  const archived = collections.map(({ name, description, chosenCategory, coverId }): ArchivedCollection => ({
+    name,
+    description,
+    category: chosenCategory,
+    cover: coverId && photoPath(coverId),
+  }));
+  return Buffer.from(
+    JSON.stringify({ format: ARCHIVE.format, version: ARCHIVE.version, collections: archived }, null, 2),
   );
-  return Buffer.from(JSON.stringify({ format: ARCHIVE.format, version: ARCHIVE.version, collections: archived }, null, 2));
 }
 
 /** Adds one file after another, each as the download takes it, so that one photo at most is in memory. */
@@ -22,7 +27,11 @@ export function archiveStream(ctx: Context, collections: StoredCollection[]): Re
   const abandoned = new AbortController();
   output.on('close', () => abandoned.abort());
 
-  async function add(name: string, chunks: Iterable<Buffer> | AsyncIterable<string>, compress: boolean): Promise<void> {
+  async function add(
+    name: string,
+    chunks: Iterable<Buffer> | AsyncIterable<string>,
+    compress: boolean,
+  ): Promise<void> {
     const content = Readable.from(chunks, { objectMode: false });
     zip.addReadStream(content, name, { compress, mtime: ctx.clock.now() });
     await once(content, 'end', { signal: abandoned.signal }).finally(() => content.destroy());

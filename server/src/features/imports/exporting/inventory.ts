@@ -40,12 +40,14 @@ class Totals {
     if (facts.valueCents === undefined) this.#unvalued++;
     for (const amount of ['pricePaidCents', 'valueCents'] as const) {
       const cents = facts[amount];
-      if (cents !== undefined) this.#sums[amount].set(currency, (this.#sums[amount].get(currency) ?? 0) + cents * quantity);
+      if (cents !== undefined)
+        this.#sums[amount].set(currency, (this.#sums[amount].get(currency) ?? 0) + cents * quantity);
     }
   }
 
   toString(): string {
-    const money = (sums: Map<string, number>): string => [...sums].map(([currency, cents]) => formatMoney(cents, currency)).join(' + ') || 'not recorded';
+    const money = (sums: Map<string, number>): string =>
+      [...sums].map(([currency, cents]) => formatMoney(cents, currency)).join(' + ') || 'not recorded';
     const unvalued = this.#unvalued > 0 ? ` (${countOf(this.#unvalued, 'item')} with no value)` : '';
     return `${countOf(this.#items, 'item')} · ${countOf(this.#pieces, 'piece')} · Paid ${money(this.#sums.pricePaidCents)} · Value ${money(this.#sums.valueCents)}${unvalued}`;
   }
@@ -70,7 +72,11 @@ function itemRow(item: OwnedItem, currency: string, pictureUrl: string | null): 
   return `<tr><td>${cells.join('</td><td>')}</td></tr>`;
 }
 
-export async function* inventoryPage(ctx: Context, { name, collections }: Exported, handle: string): AsyncGenerator<string> {
+export async function* inventoryPage(
+  ctx: Context,
+  { name, collections }: Exported,
+  handle: string,
+): AsyncGenerator<string> {
   const title = `Inventory: ${escapeHtml(name)}`;
   yield `<!doctype html><html lang="en"><head><meta charset="utf-8"><title>${title}</title><style>${STYLE}</style></head>
     <body><h1>${title}</h1><p>Kept by @${escapeHtml(handle)} on Vitrine, as of ${formatDate(ctx.clock.now().toISOString(), 'long')}. Values are the owner's own.</p>`;

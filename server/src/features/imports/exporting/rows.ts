@@ -40,15 +40,32 @@ function cellsOf(item: OwnedItem, collection: StoredCollection): Cell[] {
 }
 
 /** The header, then the items, a page at a time. With `photoIds`, rows name their photos, which are collected there. */
-export async function* pagesOfRows(ctx: Context, collections: StoredCollection[], photoIds?: Set<string>): AsyncGenerator<Cell[][]> {
-  const ownNames = await listOwnFieldNames(ctx.db, collections.map(({ id }) => id));
-  yield [[...EXPORTED.map((target) => TARGET_LABELS[target]), ...(photoIds ? [TARGET_LABELS.photos] : []), ...ownNames.map((name) => OWN_FIELD_PREFIX + name)]];
+export async function* pagesOfRows(
+  ctx: Context,
+  collections: StoredCollection[],
+  photoIds?: Set<string>,
+): AsyncGenerator<Cell[][]> {
+  const ownNames = await listOwnFieldNames(
+    ctx.db,
+    collections.map(({ id }) => id),
+  );
+  yield [
+    [
+      ...EXPORTED.map((target) => TARGET_LABELS[target]),
+      ...(photoIds ? [TARGET_LABELS.photos] : []),
+      ...ownNames.map((name) => OWN_FIELD_PREFIX + name),
+    ],
+  ];
   for (const collection of collections) {
     for await (const items of pagesOfItems(ctx.db, collection.id)) {
       yield items.map((item) => {
         for (const id of item.photoIds) photoIds?.add(id);
         const own = new Map(Object.entries(item.private.fields ?? {}));
-        return [...cellsOf(item, collection), ...(photoIds ? [item.photoIds.map(photoPath).join(' ')] : []), ...ownNames.map((name) => own.get(name))];
+        return [
+          ...cellsOf(item, collection),
+          ...(photoIds ? [item.photoIds.map(photoPath).join(' ')] : []),
+          ...ownNames.map((name) => own.get(name)),
+        ];
       });
     }
   }

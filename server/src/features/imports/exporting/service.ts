@@ -13,14 +13,25 @@ export interface Exported {
 }
 
 /** One collection or, without an id, all of the owner's. */
-export async function chooseExported(ctx: Context, ownerId: string, collectionId?: string): Promise<Exported> {
-  if (!collectionId) return { name: 'All collections', collections: await listOwnCollections(ctx.db, ownerId) };
+export async function chooseExported(
+  ctx: Context,
+  ownerId: string,
+  collectionId?: string,
+): Promise<Exported> {
+  if (!collectionId)
+    return { name: 'All collections', collections: await listOwnCollections(ctx.db, ownerId) };
   const collection = await requireOwnCollection(ctx, ownerId, collectionId);
   return { name: collection.name, collections: [collection] };
 }
 
-export async function exportStream(ctx: Context, { collections }: Exported, format: ExportFormat): Promise<Readable> {
+export async function exportStream(
+  ctx: Context,
+  { collections }: Exported,
+  format: ExportFormat,
+): Promise<Readable> {
   if (format === 'zip') return (await import('./archive.ts')).archiveStream(ctx, collections);
   const pages = pagesOfRows(ctx, collections);
-  return format === 'xlsx' ? (await import('./xlsx.ts')).xlsxStream(pages) : Readable.from(csvChunks(pages), { objectMode: false });
+  return format === 'xlsx'
+    ? (await import('./xlsx.ts')).xlsxStream(pages)
+    : Readable.from(csvChunks(pages), { objectMode: false });
 }

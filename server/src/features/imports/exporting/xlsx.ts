@@ -8,7 +8,10 @@ const ROWS_PER_BREATH = 100;
 
 /** The format's own escape, for what XML cannot hold or would change. */
 function escaped(text: string): string {
-  return text.replace(/[^\t\n -~\u0080-\ufffd]|_(?=x[0-9A-Fa-f]{4}_)/g, (char) => `_x${char.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`);
+  return text.replace(
+    /[^\t\n -~\u0080-\ufffd]|_(?=x[0-9A-Fa-f]{4}_)/g,
+    (char) => `_x${char.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
+  );
 }
 
 async function write(pages: AsyncIterable<Cell[][]>, stream: PassThrough): Promise<void> {
@@ -18,7 +21,13 @@ async function write(pages: AsyncIterable<Cell[][]>, stream: PassThrough): Promi
   for await (const rows of pages) {
     for (const [index, cells] of rows.entries()) {
       if (stream.destroyed) return;
-      sheet.addRow(cells.map((cell) => (typeof cell === 'string' ? escaped(guardFormula(cell)) || null : (cell ?? null)))).commit();
+      sheet
+        .addRow(
+          cells.map((cell) =>
+            typeof cell === 'string' ? escaped(guardFormula(cell)) || null : (cell ?? null),
+          ),
+        )
+        .commit();
       if (index % ROWS_PER_BREATH === 0) await breathe();
     }
   }

@@ -12,13 +12,20 @@ const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*(?=[\r\n])/i;
 const SAMPLE = { bytes: 256 * 1024, lines: 40 };
 
 export function notASheet(): ApiError {
-  return invalid('not_a_sheet', 'This is not a CSV, TSV or XLSX file, or a Vitrine archive. Save it as CSV or XLSX.');
+  return invalid(
+    'not_a_sheet',
+    'This is not a CSV, TSV or XLSX file, or a Vitrine archive. Save it as CSV or XLSX.',
+  );
 }
 
 function decode(bytes: Buffer): string {
-  const likeliest = isUtf8(bytes) ? 'UTF-8' : analyse(bytes.subarray(0, SAMPLE.bytes)).find(({ name }) => ENCODINGS.test(name))?.name;
+  const likeliest = isUtf8(bytes)
+    ? 'UTF-8'
+    : analyse(bytes.subarray(0, SAMPLE.bytes)).find(({ name }) => ENCODINGS.test(name))?.name;
   // Spreadsheets mean Windows-1252 by Latin-1, and keep the euro sign there.
-  return iconv.decode(bytes, !likeliest || likeliest === 'ISO-8859-1' ? 'windows-1252' : likeliest).toWellFormed();
+  return iconv
+    .decode(bytes, !likeliest || likeliest === 'ISO-8859-1' ? 'windows-1252' : likeliest)
+    .toWellFormed();
 }
 
 /** Papa Parse judges each line alone, so that a title or a ragged row cannot sway it. */
@@ -50,7 +57,10 @@ export function readDelimited(bytes: Buffer): Line[] {
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const row = (lines.at(-1)?.number ?? 0) + 1;
-    throw invalid('damaged_sheet', `Row ${row} opens a quotation mark that is never closed. The file may be cut short.`);
+    throw invalid(
+      'damaged_sheet',
+      `Row ${row} opens a quotation mark that is never closed. The file may be cut short.`,
+    );
   }
   return lines;
 }

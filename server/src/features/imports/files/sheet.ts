@@ -20,7 +20,9 @@ export interface Sheet {
 export const HEADER_SEARCH_LINES = 30;
 
 export function tooManyRows(): ApiError {
-  return tooLarge(`The file has more than ${formatCount(IMPORT_LIMITS.rows)} rows. Split it, and import each part.`);
+  return tooLarge(
+    `The file has more than ${formatCount(IMPORT_LIMITS.rows)} rows. Split it, and import each part.`,
+  );
 }
 
 export function addLine(lines: Line[], number: number, raw: string[]): void {

@@ -4,8 +4,7 @@ import { Readable } from 'node:stream';
 import { IMPORT_LIMITS } from '@vitrine/domain/imports';
 import { fileTypeFromFile } from 'file-type';
 import { z } from 'zod';
-import { invalid } from '#platform/errors.ts';
-import { overLimit } from '#platform/http/upload.ts';
+import { invalid, tooLarge, type ApiError } from '#platform/errors.ts';
 import { rejectUnstorableText } from '#platform/http/storable_text.ts';
 import { ARCHIVE, ArchivedCollection } from '../own_format.ts';
 import { notASheet, readDelimited } from './delimited.ts';
@@ -21,12 +20,19 @@ const MAX_MANIFEST_BYTES = 10 * 1024 * 1024;
 const Versioned = z.object({ format: z.literal(ARCHIVE.format), version: z.int() });
 const Manifest = z.object({ collections: z.array(ArchivedCollection) });
 
+function sheetTooLarge(): ApiError {
+  return tooLarge(`The sheet is larger than ${IMPORT_LIMITS.sheetBytes / 2 ** 20} MB. Split it, and import each part.`);
+}
+
 async function readArchive(zip: Zip): Promise<Source> {
   const bytes = await zip.read(ARCHIVE.manifest, MAX_MANIFEST_BYTES);
   const manifest = await json(Readable.from([bytes])).catch(() => undefined);
   const version = Versioned.safeParse(manifest).data?.version;
   if (version !== undefined && version > ARCHIVE.version)
-    throw invalid('newer_archive', 'This archive comes from a newer Vitrine. Update the server, or import its items.csv.');
+    throw invalid(
+      'newer_archive',
+      'This archive comes from a newer Vitrine. Update the server, or import its items.csv.',
+    );
   const collections = Manifest.safeParse(manifest).data?.collections;
   if (version === undefined || !collections) throw notASheet();
   rejectUnstorableText(collections);
@@ -39,15 +45,18 @@ export async function readSource(path: string): Promise<Source> {
   const type = await fileTypeFromFile(path).catch(() => undefined);
   const tooBigForASheet = (await stat(path)).size > IMPORT_LIMITS.sheetBytes;
   if (type?.ext === 'cfb')
-    throw invalid('not_a_sheet', 'This is an old XLS workbook, or one with a password. Save it as XLSX or CSV, with no password.');
+    throw invalid(
+      'not_a_sheet',
+      'This is an old XLS workbook, or one with a password. Save it as XLSX or CSV, with no password.',
+    );
   if (!type || !['zip', 'xlsx', 'xlsm'].includes(type.ext)) {
-    if (tooBigForASheet) throw overLimit(IMPORT_LIMITS.sheetBytes);
+    if (tooBigForASheet) throw sheetTooLarge();
     if (type && /^(pdf|ods|docx|xml|rtf)$/.test(type.ext)) throw notASheet();
     return { sheets: [{ name: '', lines: readDelimited(await readFile(path)) }] };
   }
   using zip = await openZip(path);
   if (zip.has(ARCHIVE.manifest)) return await readArchive(zip);
-  if (tooBigForASheet) throw overLimit(IMPORT_LIMITS.sheetBytes);
+  if (tooBigForASheet) throw sheetTooLarge();
   if (zip.inflatedBytes > IMPORT_LIMITS.workbookBytes) throw inflatesTooFar();
   if (!zip.has('xl/workbook.xml')) throw notASheet();
   await zip.verify();

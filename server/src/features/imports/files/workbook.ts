@@ -7,7 +7,8 @@ const SHOWN_DIGITS = 15;
 
 function cellText(cell: unknown): string {
   if (cell instanceof Date) return Number.isNaN(cell.getTime()) ? '' : cell.toISOString().slice(0, 10);
-  if (typeof cell === 'number') return String(Number.isInteger(cell) ? cell : Number(cell.toPrecision(SHOWN_DIGITS)));
+  if (typeof cell === 'number')
+    return String(Number.isInteger(cell) ? cell : Number(cell.toPrecision(SHOWN_DIGITS)));
   return String(cell ?? '')
     .replaceAll('\0', '')
     .toWellFormed();

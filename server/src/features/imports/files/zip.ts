@@ -67,15 +67,24 @@ export async function openZip(path: string): Promise<Zip> {
     },
     async verify() {
       for (const entry of entries.values())
-        await zip.openReadStreamPromise(entry).then((stream) => stream.forEach(() => undefined)).catch(refuse);
+        await zip
+          .openReadStreamPromise(entry)
+          .then((stream) => stream.forEach(() => undefined))
+          .catch(refuse);
     },
     async photoSpans() {
       const spans = new Map<string, ZipSpan>();
       for (const [name, entry] of entries) {
         if (!name.startsWith('photos/') || entry.compressedSize === 0) continue;
         if (Math.max(entry.uncompressedSize, entry.compressedSize) > MAX_PHOTO_BYTES) throw inflatesTooFar();
-        const { fileDataStart } = await zip.readLocalFileHeaderPromise(entry, { minimal: true }).catch(refuse);
-        spans.set(name, { start: fileDataStart, length: entry.compressedSize, deflated: entry.compressionMethod !== 0 });
+        const { fileDataStart } = await zip
+          .readLocalFileHeaderPromise(entry, { minimal: true })
+          .catch(refuse);
+        spans.set(name, {
+          start: fileDataStart,
+          length: entry.compressedSize,
+          deflated: entry.compressionMethod !== 0,
+        });
       }
       return spans;
     },

@@ -15,7 +15,12 @@ export type Destination = ImportPreview['destinations'][number];
 const NAME_LENGTH = 60;
 
 export function nameFromFile(fileName: string): string {
-  return fileName.replace(/\.\w{1,5}$/, '').replace(/[_\s]+/g, ' ').trim() || 'Imported';
+  return (
+    fileName
+      .replace(/\.\w{1,5}$/, '')
+      .replace(/[_\s]+/g, ' ')
+      .trim() || 'Imported'
+  );
 }
 
 /** Finds the collection for each name that a file uses. */
@@ -39,17 +44,23 @@ export class Destinations {
     const namesake = this.#known.get(name.toLowerCase());
     if (namesake) this.sameNamed.add(namesake.name);
     const key = this.#picked ? '' : name.toLowerCase();
-    const destination = this.byName.get(key) ?? this.#open(name, this.#picked ?? (this.#updateSameNamed ? namesake : undefined));
+    const destination =
+      this.byName.get(key) ??
+      this.#open(name, this.#picked ?? (this.#updateSameNamed ? namesake : undefined));
     this.byName.set(key, destination);
     return destination;
   }
 
   #open(wanted: string, existing: KnownCollection | undefined): Destination {
     if (this.byName.size >= IMPORT_LIMITS.collections)
-      throw invalidField('mapping', `That would make more than ${IMPORT_LIMITS.collections} collections. Map the column to Kept in.`);
+      throw invalidField(
+        'mapping',
+        `That would make more than ${IMPORT_LIMITS.collections} collections. Map the column to Kept in.`,
+      );
     if (existing) return { ...existing, isNew: false, added: 0 };
     let name = wanted;
-    for (let copy = 2; this.#taken.has(name.toLowerCase()); copy++) name = `${shorten(wanted, NAME_LENGTH - 7)} (${copy})`;
+    for (let copy = 2; this.#taken.has(name.toLowerCase()); copy++)
+      name = `${shorten(wanted, NAME_LENGTH - 7)} (${copy})`;
     this.#taken.add(name.toLowerCase());
     return { id: newId(), name, visibility: 'private', isNew: true, added: 0 };
   }

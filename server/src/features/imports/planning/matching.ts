@@ -7,8 +7,18 @@ import { mergeFacts, mergePrivate } from '#features/collections/items/facts.ts';
 import type { Draft } from '../reading/draft.ts';
 
 const BLANK_FACTS: ItemFacts = {
-  title: '', category: 'other', condition: null, year: null, notes: '', quantity: 1, tags: [], details: {}, grade: null,
-  barcode: null, askingPriceCents: null, private: {},
+  title: '',
+  category: 'other',
+  condition: null,
+  year: null,
+  notes: '',
+  quantity: 1,
+  tags: [],
+  details: {},
+  grade: null,
+  barcode: null,
+  askingPriceCents: null,
+  private: {},
 };
 
 export function factsOf(item: ItemFacts): ItemFacts {
@@ -16,12 +26,17 @@ export function factsOf(item: ItemFacts): ItemFacts {
 }
 
 /** Another app's row changes only what it states. Our own export states everything, so its blanks clear. */
-export function factsAfter({ facts, kind, exportedId }: Draft, marketCurrency: string, current?: ItemFacts): ItemFacts {
+export function factsAfter(
+  { facts, kind, exportedId }: Draft,
+  marketCurrency: string,
+  current?: ItemFacts,
+): ItemFacts {
   const base = current && !exportedId ? current : { ...BLANK_FACTS, category: kind ?? 'other' };
   const fields = { ...base.private.fields, ...facts.private.fields };
   const count = Object.keys(fields).length;
   const result = factsOf(base);
-  for (const fact of ITEM_FACTS) if (facts[fact] !== undefined) Object.assign(result, { [fact]: facts[fact] });
+  for (const fact of ITEM_FACTS)
+    if (facts[fact] !== undefined) Object.assign(result, { [fact]: facts[fact] });
   result.details = mergeFacts(base.details, facts.details);
   result.private = mergePrivate(
     base.private,
@@ -34,27 +49,51 @@ export function factsAfter({ facts, kind, exportedId }: Draft, marketCurrency: s
 /** An own field that was left empty has no cell to show for it, and is no difference. */
 export function isSame(after: ItemFacts, item: ItemFacts): boolean {
   const comparable = ({ private: { fields = {}, ...rest }, ...facts }: ItemFacts): unknown => [
-    facts, rest, Object.fromEntries(Object.entries(fields).filter(([, value]) => value)),
+    facts,
+    rest,
+    Object.fromEntries(Object.entries(fields).filter(([, value]) => value)),
   ];
   return isDeepStrictEqual(comparable(after), comparable(factsOf(item)));
 }
 
-function identity({ title, details, condition }: Pick<Draft['facts'], 'title' | 'details' | 'condition'>): string {
-  return [title, groupOf(details), numberOf(details), details.variant, condition].join('\n').normalize('NFKC').toLowerCase();
+function identity({
+  title,
+  details,
+  condition,
+}: Pick<Draft['facts'], 'title' | 'details' | 'condition'>): string {
+  return [title, groupOf(details), numberOf(details), details.variant, condition]
+    .join('\n')
+    .normalize('NFKC')
+    .toLowerCase();
 }
 
 function fingerprint(facts: ItemFacts): string {
-  const sorted = (record: object | null = {}): unknown => Object.entries(record ?? {}).sort(([a], [b]) => (a < b ? -1 : 1));
+  const sorted = (record: object | null = {}): unknown =>
+    Object.entries(record ?? {}).sort(([a], [b]) => (a < b ? -1 : 1));
   const { fields, ...rest } = facts.private;
   const { title, condition, year, quantity, barcode } = facts;
-  return hash('sha1', JSON.stringify([title, condition, year, quantity, barcode, ...[facts.details, facts.grade, rest, fields].map(sorted)]));
+  return hash(
+    'sha1',
+    JSON.stringify([
+      title,
+      condition,
+      year,
+      quantity,
+      barcode,
+      ...[facts.details, facts.grade, rest, fields].map(sorted),
+    ]),
+  );
 }
 
 /**
  * Pairs rows with items, each at most once: by exported id, then with an exact twin, then in order among those of
  * the same title, set, number, variant and condition. Twins go first so that reordering a file changes nothing.
  */
-export function matchDrafts(drafts: Draft[], items: OwnedItem[], marketCurrency: string): Map<Draft, OwnedItem> {
+export function matchDrafts(
+  drafts: Draft[],
+  items: OwnedItem[],
+  marketCurrency: string,
+): Map<Draft, OwnedItem> {
   const matches = new Map<Draft, OwnedItem>();
   const free = new Set(items);
   const pass = (ofItem: (item: OwnedItem) => string, ofDraft: (draft: Draft) => string | undefined): void => {
@@ -67,7 +106,10 @@ export function matchDrafts(drafts: Draft[], items: OwnedItem[], marketCurrency:
       free.delete(item);
     }
   };
-  pass(({ id }) => id, ({ exportedId }) => exportedId);
+  pass(
+    ({ id }) => id,
+    ({ exportedId }) => exportedId,
+  );
   pass(fingerprint, (draft) => fingerprint(factsAfter(draft, marketCurrency)));
   pass(identity, ({ facts }) => identity(facts));
   return matches;

@@ -36,7 +36,11 @@ interface Skip {
 function skippedCsv(skips: Skip[]): string {
   const lines = [...Map.groupBy(skips, ({ table }) => table)].flatMap(([{ columns }, rows]) => [
     ['Skipped row', 'Why skipped', ...columns.map(({ name }) => name)],
-    ...rows.map(({ row, reason }) => [String(row.number), reason, ...columns.map(({ index }) => row.cells[index] ?? '')]),
+    ...rows.map(({ row, reason }) => [
+      String(row.number),
+      reason,
+      ...columns.map(({ index }) => row.cells[index] ?? ''),
+    ]),
   ]);
   return BOM + csvLines(lines);
 }
@@ -50,7 +54,9 @@ export function planImport(
 ): Plan {
   const { readings, columns, questions } = readTables(sheets, request);
   const destinations = new Destinations(request.collections, request.choices);
-  const archived = new Map(archive?.collections.filter(({ name }) => name).map((entry) => [destinations.for(entry.name), entry]));
+  const archived = new Map(
+    archive?.collections.filter(({ name }) => name).map((entry) => [destinations.for(entry.name), entry]),
+  );
   const itemsByCollection = Map.groupBy(existing, ({ collectionId }) => collectionId);
   const counts = { rows: 0, filePieces: 0, added: 0, changed: 0, same: 0 };
   const skips: Skip[] = [];
@@ -61,12 +67,19 @@ export function planImport(
     counts.added++;
     destination.added++;
     const photos = archive && draft.photos.map((name) => archive.photos.get(name) ?? null);
-    steps?.add({ ...factsAfter(draft, request.marketCurrency), id: newId(), collectionId: destination.id, photos });
+    steps?.add({
+      ...factsAfter(draft, request.marketCurrency),
+      id: newId(),
+      collectionId: destination.id,
+      photos,
+    });
   }
 
   for (const reading of readings) {
     const { table } = reading;
-    const sheetName = /^(sheet|tabelle|feuil|feuille|hoja|foglio|blad)? ?\d*$/i.test(table.name) ? `${fileName} ${table.name}`.trim() : table.name;
+    const sheetName = /^(sheet|tabelle|feuil|feuille|hoja|foglio|blad)? ?\d*$/i.test(table.name)
+      ? `${fileName} ${table.name}`.trim()
+      : table.name;
     for (const row of table.rows) {
       counts.rows++;
       const draft = readRow(row, reading);
@@ -82,13 +95,18 @@ export function planImport(
   }
 
   for (const [destination, drafts] of toMatch) {
-    const matches = matchDrafts([...drafts.keys()], itemsByCollection.get(destination.id) ?? [], request.marketCurrency);
+    const matches = matchDrafts(
+      [...drafts.keys()],
+      itemsByCollection.get(destination.id) ?? [],
+      request.marketCurrency,
+    );
     for (const [draft, origin] of drafts) {
       const item = matches.get(draft);
       const after = item && factsAfter(draft, request.marketCurrency, item);
       if (!item || !after) add(draft, destination);
       else if (isSame(after, item)) counts.same++;
-      else if (item.listingId) skips.push({ ...origin, reason: 'Listed in the marketplace, so it cannot change' });
+      else if (item.listingId)
+        skips.push({ ...origin, reason: 'Listed in the marketplace, so it cannot change' });
       else {
         counts.changed++;
         steps?.change({ ...after, id: item.id });
@@ -104,13 +122,23 @@ export function planImport(
       questions,
       destinations: used,
       sameNamed: [...destinations.sameNamed],
-      skipped: skips.map(({ table, row, reason }) => ({ row: row.number, reason, sheet: table.name || undefined })),
+      skipped: skips.map(({ table, row, reason }) => ({
+        row: row.number,
+        reason,
+        sheet: table.name || undefined,
+      })),
     },
     newCollections: used
       .filter(({ isNew }) => isNew)
       .map((destination) => {
         const { description = '', category = null, cover } = archived.get(destination) ?? {};
-        return { id: destination.id, name: destination.name, description, chosenCategory: category, cover: archive?.photos.get(cover ?? '') };
+        return {
+          id: destination.id,
+          name: destination.name,
+          description,
+          chosenCategory: category,
+          cover: archive?.photos.get(cover ?? ''),
+        };
       }),
     skippedCsv: skippedCsv(skips),
   };

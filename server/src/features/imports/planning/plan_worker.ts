@@ -30,7 +30,10 @@ export default async function plan(task: PlanTask): Promise<PlanOutcome> {
   try {
     const source = await readSource(task.uploadPath);
     using steps = task.stepsPath ? new PlanFile(task.stepsPath) : undefined;
-    return { ...planImport(source, task, await readExisting(task.existingPath), steps), batchEnds: steps?.finish() ?? [] };
+    return {
+      ...planImport(source, task, await readExisting(task.existingPath), steps),
+      batchEnds: steps?.finish() ?? [],
+    };
   } catch (error) {
     if (error instanceof ApiError) return { status: error.status, refusal: error.body };
     throw error;

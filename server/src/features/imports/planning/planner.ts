@@ -27,7 +27,8 @@ export function scratchFile(ctx: Context): AsyncDisposable & { path: string } {
 }
 
 async function* itemLines(ctx: Context, collectionIds: string[]): AsyncGenerator<string> {
-  for (const id of collectionIds) for await (const page of pagesOfItems(ctx.db, id)) yield `${JSON.stringify(page)}\n`;
+  for (const id of collectionIds)
+    for await (const page of pagesOfItems(ctx.db, id)) yield `${JSON.stringify(page)}\n`;
 }
 
 interface Upload extends Pick<PlanTask, 'uploadPath' | 'stepsPath' | 'fileName'> {
@@ -38,15 +39,22 @@ interface Upload extends Pick<PlanTask, 'uploadPath' | 'stepsPath' | 'fileName'>
 export async function planUpload(ctx: Context, ownerId: string, upload: Upload): Promise<FinishedPlan> {
   const { collectionId, updateSameNamed } = upload.choices;
   if (collectionId) await requireOwnCollection(ctx, ownerId, collectionId);
-  const collections = (await listOwnCollections(ctx.db, ownerId)).map(({ id, name, visibility }) => ({ id, name, visibility }));
+  const collections = (await listOwnCollections(ctx.db, ownerId)).map(({ id, name, visibility }) => ({
+    id,
+    name,
+    visibility,
+  }));
   const updatable = collectionId ? [collectionId] : updateSameNamed ? collections.map(({ id }) => id) : [];
   await using existing = scratchFile(ctx);
   await writeFile(existing.path, itemLines(ctx, updatable));
   const outcome = await workers(ctx)
     .run({ ...upload, collections, existingPath: existing.path, marketCurrency: ctx.config.CURRENCY })
     .catch((error: NodeJS.ErrnoException) => {
-      throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooLarge('This file has too many cells to read. Split it, and import each part.') : error;
+      throw error.code === 'ERR_WORKER_OUT_OF_MEMORY'
+        ? tooLarge('This file has too many cells to read. Split it, and import each part.')
+        : error;
     });
-  if ('refusal' in outcome) throw new ApiError(outcome.status, outcome.refusal.code, outcome.refusal.message, outcome.refusal);
+  if ('refusal' in outcome)
+    throw new ApiError(outcome.status, outcome.refusal.code, outcome.refusal.message, outcome.refusal);
   return outcome;
 }

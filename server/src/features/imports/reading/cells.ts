@@ -22,7 +22,10 @@ export function shorten(text: string, max: number): string {
 
 /** "3", "3x", "x3", "3.0", "3 pcs", "1,000". */
 export function readQuantity(cell: string): number | undefined {
-  const digits = /^[x×]? ?(-?\d{1,3}(?:[,. ]\d{3})+|-?\d+)(?:[.,]0{1,2})? ?(?:[x×]|pcs?\.?|stk\.?|copies|copy)?$/i.exec(cell)?.[1];
+  const digits =
+    /^[x×]? ?(-?\d{1,3}(?:[,. ]\d{3})+|-?\d+)(?:[.,]0{1,2})? ?(?:[x×]|pcs?\.?|stk\.?|copies|copy)?$/i.exec(
+      cell,
+    )?.[1];
   const quantity = Number(digits?.replace(/^(\d+)\.000$/, '$1').replace(/[,. ]/g, ''));
   return quantity <= ITEM_LIMITS.quantity ? quantity : undefined;
 }
@@ -48,7 +51,10 @@ export function readKind(cell: string): Category | undefined {
 /** The currency that a cell or a header names. A bare "$" is the marketplace's dollar, if it has one. */
 export function readCurrency(text: string, marketCurrency: string): string | undefined {
   if (!/[^\d., ]/.test(text)) return undefined;
-  const code = text.toUpperCase().match(/(?<![A-Z])[A-Z]{3}(?![A-Z])/g)?.find((word) => CURRENCY_CODES.has(word) && word !== 'ALL' && word !== 'TOP');
+  const code = text
+    .toUpperCase()
+    .match(/(?<![A-Z])[A-Z]{3}(?![A-Z])/g)
+    ?.find((word) => CURRENCY_CODES.has(word) && word !== 'ALL' && word !== 'TOP');
   const marked = code ?? CURRENCY_MARKS.find(([mark]) => mark.test(text))?.[1];
   if (marked || !text.includes('$')) return marked;
   return DOLLARS.includes(marketCurrency) ? marketCurrency : 'USD';
@@ -71,7 +77,12 @@ export function readAmount(cell: string, decimalMark?: DecimalMark): number | un
     .replace(/\s*(?:each|ea\.?|apiece|euros?|円|[.,]-+)(?=\s*€?$)/i, '')
     .replace(/(\d+)([.,])(\d{3,})(?![\d.,])/, (all, whole: string, mark: string, fraction: string) => {
       const isFraction = fraction.length > 3 || mark === decimalMark || whole === '0';
-      return isFraction ? (Math.round(Number(`${whole}.${fraction}e2`)) / 100).toFixed(2).padStart(whole.length + 3, '0').replace('.', mark) : all;
+      return isFraction
+        ? (Math.round(Number(`${whole}.${fraction}e2`)) / 100)
+            .toFixed(2)
+            .padStart(whole.length + 3, '0')
+            .replace('.', mark)
+        : all;
     });
   const amount = parseAmount(plain);
   return 'cents' in amount ? amount.cents : undefined;

@@ -32,7 +32,11 @@ export function readCondition(
   { condition = '', grade = '', grader = '', gradeHeader = '' }: Wording,
   scale: Scale,
 ): { condition?: Condition; grade?: Grade } {
-  const conditionIsGrade = GRADERS.test(condition) || scale === 'comics' || GRADERS.test(grader) || /[a-z] \d/i.test(condition) && scale === 'sports_cards';
+  const conditionIsGrade =
+    GRADERS.test(condition) ||
+    scale === 'comics' ||
+    GRADERS.test(grader) ||
+    (/[a-z] \d/i.test(condition) && scale === 'sports_cards');
   const graded = GRADE_NUMBER.exec(grade) ?? (conditionIsGrade ? GRADE_NUMBER.exec(condition) : null);
   const byWords = conditionOfWords(condition, scale) ?? conditionOfWords(grade.replace(GRADERS, ''), scale);
   if (!graded) return { condition: byWords };

@@ -3,7 +3,15 @@ import { dateOrderShownBy, formatDate, parseDate, type DateOrder } from '@vitrin
 import type { ImportQuestion, Target } from '@vitrine/domain/imports';
 import { invalidField } from '#platform/errors.ts';
 import { COMMON_CURRENCIES, CURRENCY_CODES } from '../vocabulary/values.ts';
-import { decimalMarkShownBy, isDoubtfulAmount, readAmount, readCurrency, readKind, shorten, type DecimalMark } from './cells.ts';
+import {
+  decimalMarkShownBy,
+  isDoubtfulAmount,
+  readAmount,
+  readCurrency,
+  readKind,
+  shorten,
+  type DecimalMark,
+} from './cells.ts';
 import { columnFor, type Column, type Table } from './table.ts';
 
 /** What holds for a whole table: found in its cells, or else asked. */
@@ -27,8 +35,12 @@ export class Interview {
     const options = Object.entries<string>(labels).map(([id, label]) => ({ id, label }));
     if (!this.questions.some((question) => question.id === id)) this.questions.push({ id, text, options });
     const answer = this.#answers[id];
-    const isOffered = answer === undefined || Object.hasOwn(labels, answer) || (id === 'currency' && CURRENCY_CODES.has(answer));
-    if (!isOffered) throw invalidField(`answers.${id}`, `Answer with one of: ${Object.keys(labels).join(', ')}.`);
+    const isOffered =
+      answer === undefined ||
+      Object.hasOwn(labels, answer) ||
+      (id === 'currency' && CURRENCY_CODES.has(answer));
+    if (!isOffered)
+      throw invalidField(`answers.${id}`, `Answer with one of: ${Object.keys(labels).join(', ')}.`);
     return answer as Option | undefined;
   }
 }
@@ -37,7 +49,9 @@ const MONEY: readonly Target[] = ['paid', 'value', 'askingPrice'];
 
 function cellsOf(table: Table, column: Column | undefined): string[] {
   if (!column) return [];
-  return [...new Set(table.rows.map(({ cells, notAnItem }) => (notAnItem ? '' : (cells[column.index] ?? ''))))].filter(Boolean);
+  return [
+    ...new Set(table.rows.map(({ cells, notAnItem }) => (notAnItem ? '' : (cells[column.index] ?? '')))),
+  ].filter(Boolean);
 }
 
 function onlyOne<Value>(values: (Value | undefined)[]): Value | undefined {
@@ -45,12 +59,27 @@ function onlyOne<Value>(values: (Value | undefined)[]): Value | undefined {
   return distinct.size === 1 ? [...distinct][0] : undefined;
 }
 
-export function settleKind(table: Table, evident: Category | undefined, interview: Interview): Category | undefined {
+export function settleKind(
+  table: Table,
+  evident: Category | undefined,
+  interview: Interview,
+): Category | undefined {
   const column = columnFor(table, 'category');
-  const everyRowSays = column && table.rows.every((row) => row.notAnItem || row.cells[column.index]) && cellsOf(table, column).every(readKind);
+  const everyRowSays =
+    column &&
+    table.rows.every((row) => row.notAnItem || row.cells[column.index]) &&
+    cellsOf(table, column).every(readKind);
   if (evident || everyRowSays) return evident;
-  const subject = column ? `the rows that “${column.name}” leaves unclear` : table.name ? `“${table.name}”` : 'this file';
-  return interview.ask(table.name ? `kind:${table.name}` : 'kind', `What kind of collectible is in ${subject}?`, CATEGORY_LABELS);
+  const subject = column
+    ? `the rows that “${column.name}” leaves unclear`
+    : table.name
+      ? `“${table.name}”`
+      : 'this file';
+  return interview.ask(
+    table.name ? `kind:${table.name}` : 'kind',
+    `What kind of collectible is in ${subject}?`,
+    CATEGORY_LABELS,
+  );
 }
 
 function settleDateOrder(table: Table, interview: Interview): DateOrder | undefined {
@@ -59,7 +88,9 @@ function settleDateOrder(table: Table, interview: Interview): DateOrder | undefi
   for (const typed of dates) {
     const parsed = parseDate(typed);
     if (!('readings' in parsed) || !parsed.readings) continue;
-    const elsewhere = table.columns.flatMap(({ sample }) => sample.filter((cell) => /^\d+[/-]\d+[/-]\d{4}/.test(cell)));
+    const elsewhere = table.columns.flatMap(({ sample }) =>
+      sample.filter((cell) => /^\d+[/-]\d+[/-]\d{4}/.test(cell)),
+    );
     const { month_first, day_first } = parsed.readings;
     return (
       onlyOne(dates.map(dateOrderShownBy)) ??
@@ -77,7 +108,10 @@ function settleDecimalMark(table: Table, amounts: string[], interview: Interview
   const shown = onlyOne(amounts.map(decimalMarkShownBy)) ?? table.decimalMark;
   const doubtful = amounts.find((cell) => cell.length < 30 && isDoubtfulAmount(cell));
   if (shown || !doubtful) return shown;
-  const answer = interview.ask('decimalMark', `A price is written ${doubtful}. What does the dot mark?`, { thousands: 'Thousands', decimals: 'Decimals' });
+  const answer = interview.ask('decimalMark', `A price is written ${doubtful}. What does the dot mark?`, {
+    thousands: 'Thousands',
+    decimals: 'Decimals',
+  });
   return answer && (answer === 'decimals' ? '.' : ',');
 }
 
@@ -90,20 +124,41 @@ function settleCurrency(table: Table, marketCurrency: string, interview: Intervi
       !named(header) &&
       table.rows.some(({ cells, notAnItem }) => {
         const cell = cells[index];
-        return cell && !notAnItem && !(currencies && cells[currencies.index]) && !named(cell) && readAmount(cell, '.');
+        return (
+          cell &&
+          !notAnItem &&
+          !(currencies && cells[currencies.index]) &&
+          !named(cell) &&
+          readAmount(cell, '.')
+        );
       }),
   );
   if (!unstated) return undefined;
-  const stated = [...prices.flatMap((column) => [column.header, ...cellsOf(table, column)]), ...cellsOf(table, currencies)].map(named);
-  const offered = [...new Set([marketCurrency, ...stated.filter((code) => code !== undefined), ...COMMON_CURRENCIES])];
+  const stated = [
+    ...prices.flatMap((column) => [column.header, ...cellsOf(table, column)]),
+    ...cellsOf(table, currencies),
+  ].map(named);
+  const offered = [
+    ...new Set([marketCurrency, ...stated.filter((code) => code !== undefined), ...COMMON_CURRENCIES]),
+  ];
   return (
     onlyOne(stated) ??
-    interview.ask('currency', `Which currency is “${unstated.name}” in?`, Object.fromEntries(offered.map((code) => [code, code])))
+    interview.ask(
+      'currency',
+      `Which currency is “${unstated.name}” in?`,
+      Object.fromEntries(offered.map((code) => [code, code])),
+    )
   );
 }
 
-export function settleConventions(table: Table, marketCurrency: string, interview: Interview): Omit<Conventions, 'kind'> {
-  const amounts = table.columns.filter(({ target }) => MONEY.includes(target)).flatMap((column) => cellsOf(table, column));
+export function settleConventions(
+  table: Table,
+  marketCurrency: string,
+  interview: Interview,
+): Omit<Conventions, 'kind'> {
+  const amounts = table.columns
+    .filter(({ target }) => MONEY.includes(target))
+    .flatMap((column) => cellsOf(table, column));
   return {
     dateOrder: settleDateOrder(table, interview),
     decimalMark: settleDecimalMark(table, amounts, interview),

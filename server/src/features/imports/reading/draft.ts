@@ -39,8 +39,12 @@ function whyNotOwned(cells: RowCells, { table, ticksOwned }: Reading): string | 
   const owned = readFlag(cells.peek('owned') ?? '');
   if (owned) return undefined;
   if (readFlag(cells.peek('wanted') ?? '')) return 'On the wish list';
-  const said = [cells.peek('status'), cells.peek('collection'), table.name].map((text) => NOT_OWNED.get(keyOf(text ?? '')));
-  return said.find(Boolean) ?? (owned === false || (ticksOwned && !cells.peek('owned')) ? 'Not owned' : undefined);
+  const said = [cells.peek('status'), cells.peek('collection'), table.name].map((text) =>
+    NOT_OWNED.get(keyOf(text ?? '')),
+  );
+  return (
+    said.find(Boolean) ?? (owned === false || (ticksOwned && !cells.peek('owned')) ? 'Not owned' : undefined)
+  );
 }
 
 function wholeTitle(cells: RowCells, own: boolean): string | undefined {
@@ -57,19 +61,32 @@ function readDetails(cells: RowCells, own: boolean): Details {
     const cell = cells.peek(key);
     if (cell === undefined) continue;
     // A tick under "Foil" means the variant Foil.
-    const tick = !own && (key === 'variant' || key === 'exclusive') && !/^\d\d|^[2-9]/.test(cell) ? readFlag(cell) : undefined;
+    const tick =
+      !own && (key === 'variant' || key === 'exclusive') && !/^\d\d|^[2-9]/.test(cell)
+        ? readFlag(cell)
+        : undefined;
     if (tick === undefined) details[key] = cells.text(key, ITEM_LIMITS.detail);
-    else if (tick) details[key] = cells.take(key, () => shorten(cells.header(key).replace(/^is ?/i, ''), SHORT_TEXT) || cell);
+    else if (tick)
+      details[key] = cells.take(
+        key,
+        () => shorten(cells.header(key).replace(/^is ?/i, ''), SHORT_TEXT) || cell,
+      );
   }
   return details;
 }
 
 function readTags(cell: string, own: boolean): string[] | undefined {
   const tags = [...new Set(cell.split(own ? /\s+/ : /[,;|\n]|\s#/).map(normaliseTag))].filter(Boolean);
-  return tags.length <= ITEM_LIMITS.tags && tags.every((tag) => tag.length <= ITEM_LIMITS.tag) ? tags : undefined;
+  return tags.length <= ITEM_LIMITS.tags && tags.every((tag) => tag.length <= ITEM_LIMITS.tag)
+    ? tags
+    : undefined;
 }
 
-function readState(cells: RowCells, { table, sports }: Reading, kind?: Category): { condition?: Condition; grade?: Grade } {
+function readState(
+  cells: RowCells,
+  { table, sports }: Reading,
+  kind?: Category,
+): { condition?: Condition; grade?: Grade } {
   if (table.own) {
     const [grader = '', grade = ''] = [cells.text('grader', SHORT_TEXT), cells.text('grade', SHORT_TEXT)];
     return {
@@ -77,9 +94,15 @@ function readState(cells: RowCells, { table, sports }: Reading, kind?: Category)
       grade: grader || grade ? { grader, grade } : undefined,
     };
   }
-  const scale = kind === 'comics' ? 'comics' : kind === 'trading_cards' && sports ? 'sports_cards' : 'general';
+  const scale =
+    kind === 'comics' ? 'comics' : kind === 'trading_cards' && sports ? 'sports_cards' : 'general';
   const { condition, grade } = readCondition(
-    { condition: cells.peek('condition'), grade: cells.peek('grade'), grader: cells.peek('grader'), gradeHeader: cells.header('grade') },
+    {
+      condition: cells.peek('condition'),
+      grade: cells.peek('grade'),
+      grader: cells.peek('grader'),
+      gradeHeader: cells.header('grade'),
+    },
     scale,
   );
   return { condition, grade: grade && { ...grade, grader: shorten(grade.grader, SHORT_TEXT) } };
@@ -89,22 +112,29 @@ function readState(cells: RowCells, { table, sports }: Reading, kind?: Category)
 export function amountIn(cell: string, header: string, { table, decimalMark }: Reading): number | undefined {
   const cents = readAmount(cell, decimalMark);
   if (cents === undefined || table.own) return cents;
-  return (IN_PENNIES.test(header.toLowerCase().replaceAll('_', ' ')) ? Math.round(cents / 100) : cents) || undefined;
+  return (
+    (IN_PENNIES.test(header.toLowerCase().replaceAll('_', ' ')) ? Math.round(cents / 100) : cents) ||
+    undefined
+  );
 }
 
 /** An item has one currency, so an amount in a second is left over as text. */
 function readMoney(cells: RowCells, reading: Reading): PrivateFacts & { askingPriceCents?: number } {
   const named = (text = ''): string | undefined => readCurrency(text, reading.marketCurrency);
-  const ofRow = cells.take('currency', (cell) => (reading.table.own && /^[A-Z]{3}$/.test(cell) ? cell : named(cell)));
+  const ofRow = cells.take('currency', (cell) =>
+    reading.table.own && /^[A-Z]{3}$/.test(cell) ? cell : named(cell),
+  );
   const currencyOf = (target: Target): string | undefined =>
     named(cells.peek(target)) ?? named(cells.header(target)) ?? ofRow ?? reading.currency;
-  const amount = (target: Target): number | undefined => cells.take(target, (cell) => amountIn(cell, cells.header(target), reading));
+  const amount = (target: Target): number | undefined =>
+    cells.take(target, (cell) => amountIn(cell, cells.header(target), reading));
 
   const pricePaidCents = amount('paid');
   const valueFits = pricePaidCents === undefined || currencyOf('value') === currencyOf('paid');
   const valueCents = valueFits ? amount('value') : undefined;
   const priced = pricePaidCents !== undefined ? 'paid' : valueCents !== undefined ? 'value' : undefined;
-  const askingFits = reading.table.own || (currencyOf('askingPrice') ?? reading.marketCurrency) === reading.marketCurrency;
+  const askingFits =
+    reading.table.own || (currencyOf('askingPrice') ?? reading.marketCurrency) === reading.marketCurrency;
   return {
     askingPriceCents: askingFits ? amount('askingPrice') : undefined,
     pricePaidCents,
@@ -130,7 +160,12 @@ export function readRow(row: Row, reading: Reading): Draft | string {
 
   const category = own ? cells.take('category', readKind) : readKind(cells.peek('category') ?? '');
   const { askingPriceCents, ...money } = readMoney(cells, reading);
-  const plainYear = (cell: string): number | undefined => (/^\d{1,4}$/.test(cell) ? (own && Number(cell) <= 2200 ? Number(cell) || undefined : readYear(cell)) : undefined);
+  const plainYear = (cell: string): number | undefined =>
+    /^\d{1,4}$/.test(cell)
+      ? own && Number(cell) <= 2200
+        ? Number(cell) || undefined
+        : readYear(cell)
+      : undefined;
   const privateFacts: PrivateFacts = {
     ...money,
     acquiredOn: cells.take('acquiredOn', (cell) => {
@@ -151,12 +186,15 @@ export function readRow(row: Row, reading: Reading): Draft | string {
     notes: cells.text('notes', ITEM_LIMITS.notes),
     tags: cells.take('tags', (cell) => readTags(cell, own)),
     // A spreadsheet that has turned a barcode into 7.59606E+16 has lost its digits.
-    barcode: cells.take('barcode', (cell) => (cell.length <= SHORT_TEXT && (own || !/e\+\d+$/i.test(cell)) ? cell : undefined)),
+    barcode: cells.take('barcode', (cell) =>
+      cell.length <= SHORT_TEXT && (own || !/e\+\d+$/i.test(cell)) ? cell : undefined,
+    ),
     details: readDetails(cells, own),
     private: privateFacts,
   };
   const binder = own ? cells.take('collection', String) : cells.peek('collection');
-  const photos = cells.take('photos', (cell) => (own ? cell.split(/\s+/, ITEM_LIMITS.photos) : undefined)) ?? [];
+  const photos =
+    cells.take('photos', (cell) => (own ? cell.split(/\s+/, ITEM_LIMITS.photos) : undefined)) ?? [];
 
   const leftOver = cells.leftOver();
   if (title !== facts.title) leftOver.unshift(['Whole title', title]);

@@ -13,7 +13,9 @@ const PATTERN_RANK = 500;
 const LONGEST_HEADER = 100;
 
 const listed = Map.groupBy(
-  Object.entries(HEADERS).flatMap(([target, list]) => keys(list).map((key, rank) => ({ key, rank, target: target as Target }))),
+  Object.entries(HEADERS).flatMap(([target, list]) =>
+    keys(list).map((key, rank) => ({ key, rank, target: target as Target })),
+  ),
   ({ key }) => key,
 );
 
@@ -23,7 +25,9 @@ export function headerKey(header: string): string {
     .replace(/\(.*?\)|\[.*?\]|^c:/g, ' ')
     .replace(/[-_]/g, ' ')
     .replace(IN_PENNIES, '')
-    .replace(/ (?:in |en )?([a-z]{3}) *$/, (unit, code: string) => (CURRENCY_CODES.has(code.toUpperCase()) ? '' : unit));
+    .replace(/ (?:in |en )?([a-z]{3}) *$/, (unit, code: string) =>
+      CURRENCY_CODES.has(code.toUpperCase()) ? '' : unit,
+    );
   return keyOf(words);
 }
 
@@ -34,5 +38,8 @@ export function isKnownHeader(header: string): boolean {
 export function meaningsOf(key: string): Meaning[] {
   const exact = listed.get(key);
   if (exact) return exact;
-  return HEADER_PATTERNS.filter(([, pattern]) => pattern.test(key)).map(([target]) => ({ target, rank: PATTERN_RANK }));
+  return HEADER_PATTERNS.filter(([, pattern]) => pattern.test(key)).map(([target]) => ({
+    target,
+    rank: PATTERN_RANK,
+  }));
 }

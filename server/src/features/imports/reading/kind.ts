@@ -12,8 +12,10 @@ const SPORTS = anyOf('baseball, basketball, football, hockey, soccer, sports, ml
 /** The kind that a table's headers, values and name agree on, if they do. */
 export function evidentKind(table: Table, fileName: string): Category | undefined {
   const scores = new Map<Category, number>();
-  const add = (kind: Category | undefined, weight: number): unknown => kind && scores.set(kind, (scores.get(kind) ?? 0) + weight);
-  const wordsIn = (text: string): Category | undefined => KIND_WORDS.find(([, words]) => words.test(text))?.[0];
+  const add = (kind: Category | undefined, weight: number): unknown =>
+    kind && scores.set(kind, (scores.get(kind) ?? 0) + weight);
+  const wordsIn = (text: string): Category | undefined =>
+    KIND_WORDS.find(([, words]) => words.test(text))?.[0];
 
   add(wordsIn(folded(table.name)) ?? wordsIn(folded(fileName)), WEIGHTS.name);
   for (const { key, sample } of table.columns) {

@@ -27,7 +27,8 @@ export function packOwnFields(cells: OwnField[]): Record<string, string> | undef
   const fields = new Map<string, string>();
   for (const [wanted, value] of parts) {
     let name = shorten(wanted, ITEM_LIMITS.ownFieldName);
-    for (let part = 2; fields.has(name); part++) name = `${shorten(wanted, ITEM_LIMITS.ownFieldName - 10)} (${part})`;
+    for (let part = 2; fields.has(name); part++)
+      name = `${shorten(wanted, ITEM_LIMITS.ownFieldName - 10)} (${part})`;
     fields.set(name, value);
   }
   return Object.fromEntries(fields);

@@ -14,7 +14,8 @@ const most = (passes: (cell: string) => unknown) => (column: Column) => share(co
 const hasWords = (cell: string): boolean => /\p{L}/u.test(cell) && !/^https?:|^[0-9a-f-]{36}$/i.test(cell);
 const isAmount = (cell: string): boolean => readAmount(cell, '.') !== undefined;
 const isFlag = (cell: string): boolean => readFlag(cell) !== undefined;
-const isCondition = (cell: string): unknown => conditionOfWords(cell, 'general') ?? (GRADERS.test(cell) && /\d/.test(cell));
+const isCondition = (cell: string): unknown =>
+  conditionOfWords(cell, 'general') ?? (GRADERS.test(cell) && /\d/.test(cell));
 const variety = ({ sample }: Column): number => new Set(sample).size;
 
 /** What a column's values must look like for its header to be believed. */
@@ -30,9 +31,14 @@ const FITS: Partial<Record<Target, (column: Column) => boolean>> = {
   value: most(isAmount),
   askingPrice: most(isAmount),
   currency: most((cell) => readCurrency(cell, 'USD')),
-  acquiredOn: (column) => share(column, (cell) => Object.keys(parseDate(cell, 'day_first')).includes('date')) >= 0.3,
-  category: (column) => most(readKind)(column) && !most((cell) => GAMES_AND_SPORTS.test(folded(cell)) && !/card/i.test(cell))(column),
-  game: (column) => /^(sport|tcg|productline)$/.test(column.key) || most((cell) => GAMES_AND_SPORTS.test(folded(cell)))(column),
+  acquiredOn: (column) =>
+    share(column, (cell) => Object.keys(parseDate(cell, 'day_first')).includes('date')) >= 0.3,
+  category: (column) =>
+    most(readKind)(column) &&
+    !most((cell) => GAMES_AND_SPORTS.test(folded(cell)) && !/card/i.test(cell))(column),
+  game: (column) =>
+    /^(sport|tcg|productline)$/.test(column.key) ||
+    most((cell) => GAMES_AND_SPORTS.test(folded(cell)))(column),
   condition: (column) => !/^(state|shape|estado|quality)$/.test(column.key) || share(column, isCondition) > 0,
   grade: (column) => !most((cell) => /\D/.test(cell) && isFlag(cell))(column),
   grader: (column) => /grad/.test(column.key) || most((cell) => GRADERS.test(cell))(column),
@@ -52,6 +58,13 @@ const LOOKS_LIKE: readonly (readonly [Target, (column: Column) => boolean])[] = 
   ['number', (column) => share(column, (cell) => /^#\w+$|^\d+\/\d+$/.test(cell)) > 0.8],
 ];
 
+/** Small whole numbers that vary too much for quantities, and do not just count the rows. */
+function holdsCardNumbers(column: Column): boolean {
+  const numbers = column.sample.map(Number);
+  const rises = numbers.every((number, index) => number > (numbers[index - 1] ?? 0));
+  return !rises && variety(column) > numbers.length / 2 && share(column, (cell) => /^\d{1,3}$/.test(cell)) > 0.9;
+}
+
 const unassigned = (table: Table): Column[] => table.columns.filter(({ target }) => target === 'field');
 
 function assign(table: Table, column: Column | undefined, target: Target): void {
@@ -60,7 +73,9 @@ function assign(table: Table, column: Column | undefined, target: Target): void 
 
 function assignByHeader(table: Table): void {
   const misleads = ({ key }: Column): boolean =>
-    FALSE_FRIENDS.some(({ header, beside }) => header === key && table.columns.some((other) => beside.test(other.key)));
+    FALSE_FRIENDS.some(
+      ({ header, beside }) => header === key && table.columns.some((other) => beside.test(other.key)),
+    );
   const isEmpty = (column: Column): number => Number(column.sample.length === 0);
   const candidates = table.columns
     .filter((column) => !misleads(column))
@@ -80,9 +95,15 @@ function settleTitle(table: Table): void {
   const worded = table.columns.filter((column) => share(column, hasWords) > 0.7);
   const standIn = keys(TITLE_STAND_INS).flatMap((key) => worded.filter((column) => column.key === key))[0];
   // Sheets put the name early, so a later column must be clearly more varied to win.
-  const unknown = worded.filter((column) => column.target === 'field' && share(column, (cell) => /\p{L}{3}|[^\0-\u024f]/u.test(cell) && !isFlag(cell)) > 0.7);
+  const unknown = worded.filter(
+    (column) =>
+      column.target === 'field' &&
+      share(column, (cell) => /\p{L}{3}|[^\0-\u024f]/u.test(cell) && !isFlag(cell)) > 0.7,
+  );
   const mostVaried = Math.max(...unknown.map(variety));
-  const named = unknown.find((column) => variety(column) >= mostVaried * 0.7 && !/(id|code|url|link|rarity)$/.test(column.key));
+  const named = unknown.find(
+    (column) => variety(column) >= mostVaried * 0.7 && !/(id|code|url|link|rarity)$/.test(column.key),
+  );
   assign(table, standIn ?? named ?? title, 'title');
 }
 
@@ -101,7 +122,11 @@ function settleBinder(table: Table): void {
 export function proposeTargets(table: Table, kind: Category | undefined): void {
   if (table.own) {
     for (const target of [...EXPORTED, 'photos'] as const)
-      assign(table, table.columns.find(({ header }) => keyOf(header) === keyOf(TARGET_LABELS[target])), target);
+      assign(
+        table,
+        table.columns.find(({ header }) => keyOf(header) === keyOf(TARGET_LABELS[target])),
+        target,
+      );
     return;
   }
   assignByHeader(table);
@@ -112,7 +137,13 @@ export function proposeTargets(table: Table, kind: Category | undefined): void {
     const free = choices.find((target) => !columnFor(table, target));
     if (column && free) column.target = free;
   }
-  if (kind === 'vinyl_figures') assign(table, unassigned(table).find(({ key }) => key === 'category'), 'line');
+  if (kind === 'vinyl_figures')
+    assign(
+      table,
+      unassigned(table).find(({ key }) => key === 'category'),
+      'line',
+    );
+  if (kind === 'trading_cards' && table.knownHeaders === 0) assign(table, unassigned(table).find(holdsCardNumbers), 'number');
   settleTitle(table);
   settleBinder(table);
 }

@@ -1,9 +1,16 @@
 import { parseDate, formatDate } from '@vitrine/domain/dates';
 import { CONDITION_LABELS } from '@vitrine/domain/conditions';
-import { IMPORT_LIMITS, type ImportChoices, type ImportColumn, type ImportQuestion } from '@vitrine/domain/imports';
+import {
+  IMPORT_LIMITS,
+  type ImportChoices,
+  type ImportColumn,
+  type ImportQuestion,
+} from '@vitrine/domain/imports';
 import { amountText } from '@vitrine/domain/money';
 import { invalid, invalidField } from '#platform/errors.ts';
 import { tooManyRows, type Sheet } from '../files/sheet.ts';
+import { NOT_OWNED } from '../vocabulary/values.ts';
+import { keyOf } from '../vocabulary/words.ts';
 import { readFlag, shorten } from './cells.ts';
 import { Interview, settleConventions, settleKind } from './conventions.ts';
 import { amountIn, readRow, type Reading } from './draft.ts';
@@ -19,7 +26,8 @@ interface Setting {
 
 const EXAMPLE_LENGTH = 60;
 
-const columnId = (table: Table, column: Column): string => (table.name ? `${table.name}: ${column.name}` : column.name);
+const columnId = (table: Table, column: Column): string =>
+  table.name ? `${table.name}: ${column.name}` : column.name;
 
 /** A chosen column takes its target from the one that was proposed for it. */
 function applyMapping(tables: Table[], mapping: ImportChoices['mapping'] = {}): void {
@@ -30,7 +38,8 @@ function applyMapping(tables: Table[], mapping: ImportChoices['mapping'] = {}): 
       if (!target) continue;
       unused.delete(columnId(table, column));
       for (const rival of table.columns)
-        if (rival.target === target && !Object.hasOwn(mapping, columnId(table, rival))) rival.target = 'field';
+        if (rival.target === target && !Object.hasOwn(mapping, columnId(table, rival)))
+          rival.target = 'field';
       column.target = target;
     }
   }
@@ -39,12 +48,14 @@ function applyMapping(tables: Table[], mapping: ImportChoices['mapping'] = {}): 
 
 function meaningOf(cell: string, column: Column, reading: Reading): string | undefined {
   const { target } = column;
-  if (target === 'paid' || target === 'value' || target === 'askingPrice') return amountText(amountIn(cell, column.header, reading));
+  if (target === 'paid' || target === 'value' || target === 'askingPrice')
+    return amountText(amountIn(cell, column.header, reading));
   if (target === 'acquiredOn') {
     const parsed = parseDate(cell, reading.dateOrder);
     return 'date' in parsed ? formatDate(parsed.date) : undefined;
   }
-  if (target !== 'condition' && target !== 'grade' && target !== 'title' && target !== 'year') return undefined;
+  if (target !== 'condition' && target !== 'grade' && target !== 'title' && target !== 'year')
+    return undefined;
   const row = reading.table.rows.find(({ cells }) => cells[column.index] === cell);
   const draft = row && readRow(row, reading);
   if (typeof draft !== 'object') return undefined;
@@ -70,8 +81,8 @@ export function readTables(
   const tables = sheets.map(toTable).filter(({ rows }) => rows.length > 0);
   const [first] = tables;
   if (!first) throw invalid('empty_file', 'This file has no rows to import.');
-  if (tables.reduce((sum, { rows }) => sum + rows.length, 0) > IMPORT_LIMITS.rows + 1) throw tooManyRows();
-  if (tables.flatMap(({ rows }) => rows.filter((row) => !row.notAnItem)).length > IMPORT_LIMITS.rows) throw tooManyRows();
+  if (tables.flatMap(({ rows }) => rows.filter((row) => !row.notAnItem)).length > IMPORT_LIMITS.rows)
+    throw tooManyRows();
 
   const kinds = tables.map((table) => (table.own ? 'other' : evidentKind(table, fileName)));
   if (tables.length === 1) first.name = '';
@@ -83,19 +94,27 @@ export function readTables(
   }
   applyMapping(tables, choices.mapping);
   if (!tables.some(hasNames))
-    throw invalid('no_names', 'No column in this file holds the names of the items, so they would have no titles. Export it again with names included.');
+    throw invalid(
+      'no_names',
+      'No column in this file holds the names of the items, so they would have no titles. Export it again with names included.',
+    );
 
   const interview = new Interview(choices.answers ?? {});
   const readings = tables.map((table, index): Reading => {
     const ticks = columnFor(table, 'owned')?.sample ?? [];
     return {
-      ...(hasNames(table) && { ...settleConventions(table, marketCurrency, interview), kind: settleKind(table, kinds[index], interview) }),
+      ...(hasNames(table) && !NOT_OWNED.has(keyOf(table.name)) && {
+        ...settleConventions(table, marketCurrency, interview),
+        kind: settleKind(table, kinds[index], interview),
+      }),
       table,
       marketCurrency,
       sports: isAboutSports(table, fileName),
       ticksOwned: ticks.length > 0 && ticks.every(readFlag),
     };
   });
-  const columns = readings.flatMap((reading) => reading.table.columns.map((column) => describe(column, reading)));
+  const columns = readings.flatMap((reading) =>
+    reading.table.columns.map((column) => describe(column, reading)),
+  );
   return { readings, columns, questions: interview.questions };
 }

@@ -15,7 +15,8 @@ export class RowCells {
     this.#table = table;
     this.#row = row;
     for (const column of table.columns)
-      if (row.cells[column.index] && !this.#columns.has(column.target)) this.#columns.set(column.target, column);
+      if (row.cells[column.index] && !this.#columns.has(column.target))
+        this.#columns.set(column.target, column);
   }
 
   header(target: Target): string {

@@ -57,7 +57,10 @@ function findHeader(lines: Line[]): number {
 
 function layoutFault(line: Line, headers: string[]): string | undefined {
   const first = line.cells.find(Boolean) ?? '';
-  if (TOTALS_ROW.test(first) && !line.cells.some((cell) => cell !== first && /\p{L}{4}/u.test(cell) && !TOTALS_ROW.test(cell)))
+  if (
+    TOTALS_ROW.test(first) &&
+    !line.cells.some((cell) => cell !== first && /\p{L}{4}/u.test(cell) && !TOTALS_ROW.test(cell))
+  )
     return 'A totals row';
   const repeats = line.cells.filter((cell, index) => cell && cell.toLowerCase() === headers[index]).length;
   return repeats > 0 && repeats * 2 > filled(line).length ? 'Repeats the header' : undefined;
@@ -67,11 +70,15 @@ function sampleOf(rows: Row[], index: number): string[] {
   const cells: string[] = [];
   for (const row of rows) if (!row.notAnItem && row.cells[index]) cells.push(row.cells[index]);
   const stride = Math.ceil(cells.length / SAMPLE_SIZE);
-  return cells.filter((_, position) => position % stride === 0).map((cell) => shorten(cell, ITEM_LIMITS.detail));
+  return cells
+    .filter((_, position) => position % stride === 0)
+    .map((cell) => shorten(cell, ITEM_LIMITS.detail));
 }
 
 export function toTable({ lines, ...sheet }: Sheet): Table {
-  const ownHeader = lines.slice(0, HEADER_SEARCH_LINES).findIndex(({ cells }) => cells.some((cell) => keyOf(cell) === keyOf(ID_HEADER)));
+  const ownHeader = lines
+    .slice(0, HEADER_SEARCH_LINES)
+    .findIndex(({ cells }) => cells.some((cell) => keyOf(cell) === keyOf(ID_HEADER)));
   const own = ownHeader >= 0;
   const headerAt = own ? ownHeader : findHeader(lines);
   const headers = lines[headerAt]?.cells ?? [];

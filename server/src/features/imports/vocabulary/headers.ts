@@ -75,24 +75,30 @@ export const HEADERS: Partial<Record<Target, string>> = {
     holo, version, cover variant, variante, chase`,
   language: 'language, lang, version languages, sprache, langue, idioma, lengua, lingua, taal, jezyk, 言語',
   series: 'series, series name, series title, comic series, serie, reihe, serien, saga, reeks',
-  issue: 'issue, issue #, issue number, issue no, issue nr, iss, ausgabe, heft, heftnummer, band, tome, tomo, ejemplar',
-  publisher: 'publisher, publisher name, version publishers, verlag, editeur, editorial, editore, editora, uitgever',
+  issue:
+    'issue, issue #, issue number, issue no, issue nr, iss, ausgabe, heft, heftnummer, band, tome, tomo, ejemplar',
+  publisher:
+    'publisher, publisher name, version publishers, verlag, editeur, editorial, editore, editora, uitgever',
   line: 'line, pop line, toy line, franchise, license, fandom, theme, linie, gamme, licence, linea, franquicia',
   boxNumber: 'box number, box #, box no',
-  exclusive: 'exclusive, exclusivity, exclusive to, retailer exclusive, sticker, exklusiv, exclusivite, exclusivo',
+  exclusive:
+    'exclusive, exclusivity, exclusive to, retailer exclusive, sticker, exklusiv, exclusivite, exclusivo',
   boxCondition: `box condition, packaging condition, package condition, sleeve condition, collection sleeve condition,
     ovp zustand, etat de la boite, estado de la caja`,
-  player: 'player, player name, players, athlete, player/athlete, subject, spieler, joueur, jugador, giocatore, speler',
+  player:
+    'player, player name, players, athlete, player/athlete, subject, spieler, joueur, jugador, giocatore, speler',
   team: 'team, team name, club, mannschaft, verein, equipe, equipo, squadra',
   signedBy: 'signed by, autographed by, signer, signiert von, signe par, firmado por',
   authenticator: 'authenticator, authenticated by, authentication, autograph authentication, coa',
-  maker: 'manufacturer, maker, brand, make, mfr, label, hersteller, marke, fabricant, marque, fabricante, marca, merk',
+  maker:
+    'manufacturer, maker, brand, make, mfr, label, hersteller, marke, fabricant, marque, fabricante, marca, merk',
   edition: 'edition, pressing, version nickname, auflage, edicion, edizione, edicao',
   completeness: 'completeness, complete, vollstandig, vollstandigkeit, complet, completo',
   barcode: `barcode, upc, ean, isbn, isbn13, gtin, upc code, ean code, upc/ean, upc/isbn, product upc, jan, strichcode,
     code barre, code barres, codigo de barras`,
   tags: 'tags, tag, labels, keywords, schlagworte, stichworte, mots cles, etiquettes, etiquetas',
-  status: 'collection status, status, item status, ownership, own/want, have/want, list, sold status, statut, estatus, estado',
+  status:
+    'collection status, status, item status, ownership, own/want, have/want, list, sold status, statut, estatus, estado',
   owned: `own, owned, in collection, have, i own, got, collected, vorhanden, im besitz, besitz, possede, lo tengo, tengo`,
   wanted: `wishlist, in wish list, on wish list, want, wanted, wants, wantlist, want to buy, wunschliste, gesucht, souhait,
     liste de souhaits, lista de deseos, deseado`,
@@ -100,9 +106,18 @@ export const HEADERS: Partial<Record<Target, string>> = {
 
 /** For headers that no list has, by their words. */
 export const HEADER_PATTERNS: readonly (readonly [Target, RegExp])[] = [
-  ['acquiredOn', /(date|datum|fecha).*(purchas|bought|acqui|achat|compra)|(purchas|bought|acqui|kauf).*(date|datum)/],
-  ['paid', /^(?!.*(date|total|ship|tax|fee|grading|store|currency)).*(paid|purchaseprice|kaufpreis|prixdachat|preciodecompra)/],
-  ['value', /^(?!.*(date|total|cover|retail|sold|change|gain|currency)).*(value$|marketprice|estimate|wert$)/],
+  [
+    'acquiredOn',
+    /(date|datum|fecha).*(purchas|bought|acqui|achat|compra)|(purchas|bought|acqui|kauf).*(date|datum)/,
+  ],
+  [
+    'paid',
+    /^(?!.*(date|total|ship|tax|fee|grading|store|currency)).*(paid|purchaseprice|kaufpreis|prixdachat|preciodecompra)/,
+  ],
+  [
+    'value',
+    /^(?!.*(date|total|cover|retail|sold|change|gain|currency)).*(value$|marketprice|estimate|wert$)/,
+  ],
   ['quantity', /^(?!.*(trade|want|wish|sold|sale|min|max|need)).*(quantity|qty)/],
   ['condition', /^(?!.*(box|sleeve|pack|id$|note)).*(condition|zustand)/],
   ['title', /^(card|item|product|figure|toy|comic|game|book|pop|funko|model|pokemon)s?(name|title)/],
@@ -111,7 +126,10 @@ export const HEADER_PATTERNS: readonly (readonly [Target, RegExp])[] = [
 /** Headers that mean something else in this company: a count of listings, the cost of playing a card. */
 export const FALSE_FRIENDS: readonly { header: string; beside: RegExp }[] = [
   { header: 'count', beside: /median|listings|listedprice|auct\w*count|salescount|soldcount|issuecount/ },
-  { header: 'cost', beside: /^(power|toughness|ink|inkable|colou?rs?|colou?ridentity|attack|might|lore|cmc|manavalue)$/ },
+  {
+    header: 'cost',
+    beside: /^(power|toughness|ink|inkable|colou?rs?|colou?ridentity|attack|might|lore|cmc|manavalue)$/,
+  },
 ];
 
 /** What stands in for a missing title column, in order. */

@@ -10,8 +10,10 @@ export const KIND_HEADERS = meanings<Category>({
   comics: `issue, issue #, issue no, issue number, issue nr, cover date, cover price, cover artist, writer, penciller, story arc,
     key issue, marked read, page quality, variant description, comic, comic title, heft, heftnummer, zeichner, tome,
     dessinateur, scenariste, guionista`,
-  vinyl_figures: 'pop, pop number, pop #, pop no, pop name, pop line, funko, funko number, box number, vaulted, chase, exclusive, hdbid',
-  sports_memorabilia: 'signed by, authenticator, authentication, authenticated by, coa, game used, game worn, inscription',
+  vinyl_figures:
+    'pop, pop number, pop #, pop no, pop name, pop line, funko, funko number, box number, vaulted, chase, exclusive, hdbid',
+  sports_memorabilia:
+    'signed by, authenticator, authentication, authenticated by, coa, game used, game worn, inscription',
   games: `min players, max players, playing time, num plays, bgg id, bgg rating, designer, platform, console, plattform,
     plateforme, plataforma, spieleranzahl, spieldauer, board game`,
   toys: 'scale, massstab, echelle, escala, schaal, minifigs, subtheme, casting, toy, toy line, toy #, accessories',
@@ -20,19 +22,37 @@ export const KIND_HEADERS = meanings<Category>({
 
 /** Words that name a kind in a cell, or in the name of a file or a sheet. The more particular kinds come first. */
 export const KIND_WORDS: readonly (readonly [Category, RegExp])[] = [
-  ['vinyl_figures', anyOf(`funko, funkos, pop vinyl, pops, vinyl figure, vinyl figures, vinyl art toys, nendoroid, kidrobot,
-    dunny, bearbrick, labubu, youtooz, vinylfigur, vinylfiguren, figura de vinilo`)],
-  ['comics', anyOf(`comic, comics, comic book, graphic novel, trade paperback, manga, bande dessinee, bandes dessinees, bd,
-    tebeo, tebeos, fumetti, dark horse, idw, vertigo`)],
-  ['games', anyOf(`board game, board games, video game, video games, games, bgg, brettspiel, brettspiele, spiele, jeux,
-    jeu de societe, juegos, juego de mesa, playstation, nintendo, xbox, gameboy, sega, snes`)],
-  ['toys', anyOf(`toy, toys, lego, brickset, playmobil, hot wheels, matchbox, die cast, action figure, action figures, hasbro,
-    mattel, kenner, barbie, plush, doll, minichamps, spielzeug, modellauto, modellautos, jouet, jouets, juguete, juguetes`)],
-  ['trading_cards', anyOf(`card, cards, tcg, ccg, pokemon, mtg, magic the gathering, yu gi oh, lorcana, digimon, topps, panini,
+  [
+    'vinyl_figures',
+    anyOf(`funko, funkos, pop vinyl, pops, vinyl figure, vinyl figures, vinyl art toys, nendoroid, kidrobot,
+    dunny, bearbrick, labubu, youtooz, vinylfigur, vinylfiguren, figura de vinilo`),
+  ],
+  [
+    'comics',
+    anyOf(`comic, comics, comic book, graphic novel, trade paperback, manga, bande dessinee, bandes dessinees, bd,
+    tebeo, tebeos, fumetti, dark horse, idw, vertigo`),
+  ],
+  [
+    'games',
+    anyOf(`board game, board games, video game, video games, games, bgg, brettspiel, brettspiele, spiele, jeux,
+    jeu de societe, juegos, juego de mesa, playstation, nintendo, xbox, gameboy, sega, snes`),
+  ],
+  [
+    'toys',
+    anyOf(`toy, toys, lego, brickset, playmobil, hot wheels, matchbox, die cast, action figure, action figures, hasbro,
+    mattel, kenner, barbie, plush, doll, minichamps, spielzeug, modellauto, modellautos, jouet, jouets, juguete, juguetes`),
+  ],
+  [
+    'trading_cards',
+    anyOf(`card, cards, tcg, ccg, pokemon, mtg, magic the gathering, yu gi oh, lorcana, digimon, topps, panini,
     upper deck, fleer, donruss, bowman, prizm, o pee chee, base set, holo, holofoil, lightly played, karten, sammelkarte,
-    sammelkarten, carte, cartes, carta, cartas, cromos`)],
-  ['sports_memorabilia', anyOf(`memorabilia, jersey, jerseys, helmet, puck, game worn, game used, signed ball, signed baseball,
-    signed football, signed bat, signed photo, pennant, ticket stub, trikot, maillot, camiseta`)],
+    sammelkarten, carte, cartes, carta, cartas, cromos`),
+  ],
+  [
+    'sports_memorabilia',
+    anyOf(`memorabilia, jersey, jerseys, helmet, puck, game worn, game used, signed ball, signed baseball,
+    signed football, signed bat, signed photo, pennant, ticket stub, trikot, maillot, camiseta`),
+  ],
 ];
 
 /** Words that name a kind only when they fill a cell of a Kind column. */

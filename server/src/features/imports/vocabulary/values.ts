@@ -4,7 +4,9 @@ import { anyOf, keys, meanings } from './words.ts';
 /** What people write in a cell that is empty. */
 export const BLANK = /^(?:[-–—?;,.\s]*|n\/a|#n\/a|null|#value!|#ref!)$/i;
 
-export const YES = new Set(keys('1, x, y, yes, true, ja, j, oui, si, sim, wahr, vrai, verdadero, owned, have'));
+export const YES = new Set(
+  keys('1, x, y, yes, true, ja, j, oui, si, sim, wahr, vrai, verdadero, owned, have'),
+);
 export const NO = new Set(keys('0, n, no, false, nein, non, nee, nao, falsch, faux, falso'));
 
 export const TOTALS_ROW =
@@ -14,7 +16,8 @@ export const NOT_OWNED = meanings({
   'On the wish list': `wish list, on wish list, in wish list, my wish list, wish, want, wants, wanted, want list, want to buy,
     to buy, need, needed, looking for, wunschliste, wunsch, gesucht, suche, fehlt, liste de souhaits, souhait, souhaits,
     recherche, manquant, lista de deseos, deseos, deseado, busco, falta`,
-  'No longer owned': 'sold, traded, previously owned, given away, verkauft, vendu, vendido, venduto, verkocht',
+  'No longer owned':
+    'sold, traded, previously owned, given away, verkauft, vendu, vendido, venduto, verkocht',
   'Not owned': 'not in collection, not owned',
 });
 
@@ -42,17 +45,23 @@ export const CONDITION_WORDS = meanings<Condition>({
 export const LOW_GOOD = new Set(keys('good, g, gd, good plus'));
 
 /** Words that follow a condition and say nothing about it. */
-export const CONDITION_NOISE = /\b(?:reverse holofoil|holofoil|foil|1st edition|unlimited|condition|raw|ungraded)\b/gi;
+export const CONDITION_NOISE =
+  /\b(?:reverse holofoil|holofoil|foil|1st edition|unlimited|condition|raw|ungraded)\b/gi;
 export const UNGRADED = new Set(keys('ungraded, raw, none, not graded, loose, no, false'));
-export const GRADERS = /(?<![a-z])(psa|bgs|bvg|bccg|beckett|sgc|cgc|csg|cbcs|pgx|hga|tag|ace|gma|ags|pca|afa|wata|vga)(?![a-z])/i;
+export const GRADERS =
+  /(?<![a-z])(psa|bgs|bvg|bccg|beckett|sgc|cgc|csg|cbcs|pgx|hga|tag|ace|gma|ags|pca|afa|wata|vga)(?![a-z])/i;
 
-export const GAMES_AND_SPORTS = anyOf(`pokemon, magic, mtg, yu gi oh, lorcana, one piece, digimon, flesh and blood, weiss schwarz,
+export const GAMES_AND_SPORTS =
+  anyOf(`pokemon, magic, mtg, yu gi oh, lorcana, one piece, digimon, flesh and blood, weiss schwarz,
   baseball, basketball, football, hockey, soccer, wrestling, racing`);
 
-export const CARD_BRANDS = anyOf(`topps, panini, upper deck, fleer, donruss, bowman, score, prizm, o pee chee, skybox, hoops,
+export const CARD_BRANDS =
+  anyOf(`topps, panini, upper deck, fleer, donruss, bowman, score, prizm, o pee chee, skybox, hoops,
   pinnacle, stadium club, pro set, parkhurst`);
 
-export const SPORTS_HEADERS = new Set(keys('player, player name, team, sport, athlete, rookie, rc, spieler, joueur, jugador'));
+export const SPORTS_HEADERS = new Set(
+  keys('player, player name, team, sport, athlete, rookie, rc, spieler, joueur, jugador'),
+);
 
 /** The longest marks come first, so that "CA$" is not read as "$". */
 export const CURRENCY_MARKS: readonly (readonly [RegExp, string])[] = [

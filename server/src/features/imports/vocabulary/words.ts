@@ -15,13 +15,17 @@ export function keys(list: string): string[] {
 }
 
 /** From lists by meaning to the meaning of each key. */
-export function meanings<Meaning extends string>(lists: Partial<Record<Meaning, string>>): Map<string, Meaning> {
+export function meanings<Meaning extends string>(
+  lists: Partial<Record<Meaning, string>>,
+): Map<string, Meaning> {
   const entries = Object.entries(lists) as [Meaning, string][];
   return new Map(entries.flatMap(([meaning, list]) => keys(list).map((key) => [key, meaning] as const)));
 }
 
 /** Finds any phrase of the list as whole words in folded text. */
 export function anyOf(list: string): RegExp {
-  const phrases = list.split(',').map((phrase) => folded(phrase.trim()).replace(/[^\p{L}\p{N}]+/gu, '[^a-z0-9]{0,2}'));
+  const phrases = list
+    .split(',')
+    .map((phrase) => folded(phrase.trim()).replace(/[^\p{L}\p{N}]+/gu, '[^a-z0-9]{0,2}'));
   return new RegExp(`(?<![a-z])(?:${phrases.join('|')})(?![a-z])`);
 }
