@@ -84,6 +84,8 @@ export type ImportQuestion = z.infer<typeof ImportQuestion>;
 
 export const ImportColumn = z.object({
   id: z.string(),
+  /** In a workbook with several. */
+  sheet: z.string().optional(),
   target: Target,
   example: z.string(),
   /** How the example is understood, where that differs from its text. */

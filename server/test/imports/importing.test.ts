@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { fileStore } from '#adapters/file_store.ts';
 import { purgeUser } from '#features/accounts/hooks.ts';
 import { advanceImports } from '#features/imports/run_service.ts';
+import { drawArtwork } from '#local/artwork.ts';
 import { runHook } from '#platform/hooks.ts';
 import { ok, serverForFile, startTestServer } from '#test/server.ts';
 import { finish, importFile, itemsOf, manyRows, upload, zipOf } from './support.ts';
@@ -118,7 +119,7 @@ test('what is no sheet, or is past a limit, is refused with its cause', async ()
   const escaping = Buffer.from((await zipOf({ 'xx/items.csv': 'a' })).toString('latin1').replaceAll('xx/', '../'), 'latin1');
   const files = [
     ['', 422, 'empty_file'],
-    [Buffer.from([0, 1, 2, 0, 255, 0]), 422, 'not_a_sheet'],
+    [await drawArtwork(1), 422, 'not_a_sheet'],
     ['Name,Qty\n"Ember,1\nTug,2', 422, 'damaged_sheet'],
     [manyRows(100_001), 413, 'too_large'],
     [Buffer.alloc(51 * 2 ** 20, 'a'), 413, 'too_large'],

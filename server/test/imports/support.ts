@@ -17,12 +17,12 @@ export async function itemsOf(user, collectionIds) {
   const items = [];
   for (const id of collectionIds) {
     for (let cursor = ''; cursor !== null; ) {
-      const page = await ok(user.get(`/collections/${id}/items?limit=100&sort=added&order=asc${cursor && `&cursor=${cursor}`}`));
+      const page = await ok(user.get(`/collections/${id}/items?limit=100${cursor && `&cursor=${cursor}`}`));
       items.push(...page.items);
       cursor = page.nextCursor;
     }
   }
-  return items;
+  return items.toSorted((a, b) => a.id.localeCompare(b.id));
 }
 
 export async function importFile(server, user, content, choices = {}, name = undefined) {

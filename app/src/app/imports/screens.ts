@@ -1,4 +1,4 @@
-import type { AppArea } from '@/app/navigation/screen_entry';
+import { screen, type AppArea } from '@/app/navigation/screen_entry';
 
 declare module '@/types/screen_params' {
   interface ScreenParams {
@@ -9,4 +9,4 @@ declare module '@/types/screen_params' {
   }
 }
 
-export const importsArea: AppArea = { screens: [] };
+export const importsArea: AppArea = { screens: [screen('Import', 'import', () => import('./import_screen')), screen('Export', 'export', () => import('./export_screen')), screen('NeedsPhoto', 'collections/:collectionId/needs-photo', () => import('./needs_photo_screen'))] };

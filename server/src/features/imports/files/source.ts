@@ -51,7 +51,7 @@ export async function readSource(path: string): Promise<Source> {
     );
   if (!type || !['zip', 'xlsx', 'xlsm'].includes(type.ext)) {
     if (tooBigForASheet) throw sheetTooLarge();
-    if (type && /^(pdf|ods|docx|xml|rtf)$/.test(type.ext)) throw notASheet();
+    if (type && /^(image|video)\/|pdf|document|xml|rtf/.test(type.mime)) throw notASheet();
     return { sheets: [{ name: '', lines: readDelimited(await readFile(path)) }] };
   }
   using zip = await openZip(path);

@@ -16,7 +16,7 @@ import { Interview, settleConventions, settleKind } from './conventions.ts';
 import { amountIn, readRow, type Reading } from './draft.ts';
 import { evidentKind, isAboutSports } from './kind.ts';
 import { hasNames, proposeTargets } from './proposal.ts';
-import { columnFor, toTable, type Column, type Table } from './table.ts';
+import { columnFor, share, toTable, type Column, type Table } from './table.ts';
 
 interface Setting {
   fileName: string;
@@ -46,6 +46,16 @@ function applyMapping(tables: Table[], mapping: ImportChoices['mapping'] = {}): 
   for (const id of unused.keys()) throw invalidField('mapping', `The file has no column “${id}”.`);
 }
 
+/** A line in capitals with nothing beside it, among full rows that are not in capitals, heads a section. */
+function markHeadings(table: Table): void {
+  const title = columnFor(table, 'title');
+  const isShouted = (cell = ''): boolean => /^\P{Ll}*$/u.test(cell) && /\p{Lu}{3}/u.test(cell) && !/\d/.test(cell);
+  if (table.own || !title || share(title, isShouted) > 0.2) return;
+  const lone = table.rows.filter(({ cells }) => cells.every((cell, index) => !cell || index === title.index));
+  if (lone.length > table.rows.length / 5) return;
+  for (const row of lone) if (isShouted(row.cells[title.index])) row.notAnItem ??= 'A section heading';
+}
+
 function meaningOf(cell: string, column: Column, reading: Reading): string | undefined {
   const { target } = column;
   if (target === 'paid' || target === 'value' || target === 'askingPrice')
@@ -68,6 +78,7 @@ function describe(column: Column, reading: Reading): ImportColumn {
   const meaning = example && meaningOf(example, column, reading);
   return {
     id: columnId(reading.table, column),
+    sheet: reading.table.name || undefined,
     target: column.target,
     example: shorten(example, EXAMPLE_LENGTH),
     readAs: meaning && meaning !== example ? shorten(meaning, EXAMPLE_LENGTH) : null,
@@ -99,6 +110,7 @@ export function readTables(
       'No column in this file holds the names of the items, so they would have no titles. Export it again with names included.',
     );
 
+  tables.forEach(markHeadings);
   const interview = new Interview(choices.answers ?? {});
   const readings = tables.map((table, index): Reading => {
     const ticks = columnFor(table, 'owned')?.sample ?? [];

@@ -1,0 +1,47 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/ui/button';
+import type { Choice } from '@/components/ui/chip';
+import { ErrorText } from '@/components/ui/field';
+import { Icon } from '@/components/ui/icon';
+import { Column, Row } from '@/components/ui/layout';
+import { RadioList } from '@/components/ui/radio_list';
+import { Screen, Scroll } from '@/components/ui/screen';
+import { SectionTitle } from '@/components/ui/section_title';
+import { Text } from '@/components/ui/text';
+import { useCollection } from '@/hooks/collections/use_collections';
+import { useExport, type ExportKind } from '@/hooks/imports/use_exports';
+import type { ScreenProps } from '@/types/screen_params';
+import { messageOf } from '@/utils/request_error';
+
+const KINDS: Choice<ExportKind>[] = [
+  { value: 'zip', icon: 'folder-zip-outline', label: 'Archive with photos', hint: 'A ZIP to keep as a backup. Importing it brings everything back.' },
+  { value: 'xlsx', icon: 'file-table-outline', label: 'Excel workbook', hint: 'Edit many items at once, then import it again.' },
+  { value: 'csv', icon: 'file-delimited-outline', label: 'CSV', hint: 'For other apps.' },
+  { value: 'inventory', icon: 'printer-outline', label: 'Printable inventory', hint: 'Pictures, values and totals, for insurance.' },
+];
+
+export default function ExportScreen({ params: { collectionId } }: ScreenProps<'Export'>): ReactNode {
+  const collection = useCollection(collectionId);
+  const name = collectionId ? (collection.data?.name ?? 'This collection') : 'All collections';
+  const [kind, setKind] = useState<ExportKind>('zip');
+  const exporting = useExport(collectionId, name);
+  const printing = kind === 'inventory';
+  const footer = (
+    <Button grow needsNetwork icon={printing ? 'printer-outline' : 'download'} label={printing ? 'Print or save as PDF' : 'Download'} busy={exporting.isPending} onPress={() => exporting.mutate(kind)} />
+  );
+  return (
+    <Screen title="Export" footer={footer}>
+      <Scroll>
+        <SectionTitle>{name}</SectionTitle>
+        <RadioList label="Format" labelHidden choices={KINDS} value={kind} onChange={setKind} />
+        <Row>
+          <Icon name="lock" size={18} color="muted" />
+          <Column grow>
+            <Text size="small" color="muted">Exports include your private details, such as what you paid and where you keep things.</Text>
+          </Column>
+        </Row>
+        {exporting.error && <ErrorText>{messageOf(exporting.error)}</ErrorText>}
+      </Scroll>
+    </Screen>
+  );
+}

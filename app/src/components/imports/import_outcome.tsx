@@ -1,0 +1,69 @@
+import type { Import } from '@vitrine/domain/imports';
+import { countOf, formatCount } from '@vitrine/domain/wording';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Column, Row } from '@/components/ui/layout';
+import { ProgressBar } from '@/components/ui/progress_bar';
+import { Screen, Scroll } from '@/components/ui/screen';
+import { SectionTitle } from '@/components/ui/section_title';
+import { Text } from '@/components/ui/text';
+import { useUndoImport } from '@/hooks/imports/use_imports';
+import { useNavigate } from '@/hooks/use_navigate';
+import { BORDER, colors, space } from '@/theme/theme';
+import { changeSummary } from './destination_picker';
+import { FileHeading } from './file_heading';
+import { SkippedRows } from './skipped_rows';
+
+function wordsFor(file: Import): [title: string, message: string] {
+  const soFar = `${formatCount(file.imported)} of ${countOf(file.added + file.changed, 'item')}`;
+  if (file.undone) return ['Import undone', 'What it added is in the Trash, where you can restore it.'];
+  if (file.status === 'running') return [`Importing: ${soFar}`, 'You can leave this screen. The import carries on.'];
+  if (file.status === 'failed') return ['The import stopped early', `${soFar} came in. Import the file into the same collection to add the rest, or undo.`];
+  const facts = [
+    file.changed + file.same > 0 ? `${changeSummary(file)}.` : `${countOf(file.pieces, 'piece')} in all.`,
+    file.photosLost > 0 && `${countOf(file.photosLost, 'photo')} in the archive could not be read.`,
+  ];
+  return [`${countOf(file.imported, 'item')} imported`, facts.filter(Boolean).join(' ')];
+}
+
+export function ImportOutcome({ file }: { file: Import }): ReactNode {
+  const navigation = useNavigate();
+  const undo = useUndoImport(file.id);
+  const [title, message] = wordsFor(file);
+  const running = file.status === 'running';
+  const landed = running || file.undone ? [] : file.destinations;
+  return (
+    <Screen title="Import">
+      <Scroll>
+        <FileHeading file={file} />
+        <Column gap="sm">
+          <Text size="display" weight="bold">{title}</Text>
+          {running && <ProgressBar label="Importing" done={file.progress} />}
+          <Text color="muted">{message}</Text>
+        </Column>
+        {landed.map(({ id, name, visibility }) => (
+          <Column key={id} style={styles.collection}>
+            <SectionTitle>{name}</SectionTitle>
+            {visibility === 'private' && <Text size="small" color="muted">Only you can see it, until you share it.</Text>}
+            <Button label="Open collection" onPress={() => navigation.navigate('Collection', { id })} />
+            <Row gap="md" wrap>
+              <Button grow compact variant="secondary" icon="camera-plus-outline" label="Add photos" onPress={() => navigation.navigate('NeedsPhoto', { collectionId: id })} />
+              {visibility === 'private' && (
+                <Button grow compact variant="secondary" icon="share-variant" label="Share it" onPress={() => navigation.navigate('CollectionEditor', { id })} />
+              )}
+            </Row>
+          </Column>
+        ))}
+        {!file.undone && <SkippedRows file={file} />}
+        {file.undone ? (
+          <Button variant="secondary" icon="trash-can-outline" label="Open the Trash" onPress={() => navigation.navigate('Trash')} />
+        ) : (
+          <Button variant="danger" icon="undo" label={running ? 'Stop and undo' : 'Undo this import'} needsNetwork busy={undo.isPending} onPress={() => undo.mutate()} />
+        )}
+      </Scroll>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ collection: { borderWidth: BORDER, borderColor: colors.ink, padding: space.md } });

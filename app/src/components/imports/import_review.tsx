@@ -1,0 +1,85 @@
+import type { Import, ImportChoices, Target } from '@vitrine/domain/imports';
+import { countOf } from '@vitrine/domain/wording';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/ui/button';
+import { ErrorText } from '@/components/ui/field';
+import { Column } from '@/components/ui/layout';
+import { Screen, Scroll } from '@/components/ui/screen';
+import { SectionTitle } from '@/components/ui/section_title';
+import { Text } from '@/components/ui/text';
+import { confirmWidening } from '@/hooks/collections/confirm_widening';
+import { useImportStep } from '@/hooks/imports/use_imports';
+import { messageOf } from '@/utils/request_error';
+import { ColumnList } from './column_list';
+import { DestinationPicker, type Landing } from './destination_picker';
+import { FileHeading } from './file_heading';
+import { QuestionBox } from './question_box';
+import { SkippedRows } from './skipped_rows';
+
+function landingOf({ collectionId, updateSameNamed }: ImportChoices): Landing {
+  return collectionId ? 'picked' : updateSameNamed ? 'same_named' : 'new';
+}
+
+export function ImportReview({ file }: { file: Import }): ReactNode {
+  const preview = useImportStep('preview', file.id);
+  const run = useImportStep('run', file.id);
+  const [choices, setChoices] = useState(file.choices);
+  const [landing, setLanding] = useState(landingOf(choices));
+  const { mapping = {}, answers = {} } = choices;
+
+  function choose(changes: ImportChoices): void {
+    const next = { ...choices, ...changes };
+    setChoices(next);
+    run.reset();
+    preview.mutate(next);
+  }
+
+  function map(columnId: string, target: Target): void {
+    const sheetOf = (id: string): string | undefined => file.columns.find((column) => column.id === id)?.sheet;
+    const others = Object.entries(mapping).map(([id, chosen]) => [id, chosen === target && sheetOf(id) === sheetOf(columnId) ? 'field' : chosen]);
+    choose({ mapping: { ...Object.fromEntries(others), [columnId]: target } });
+  }
+
+  function land(next: Landing, collectionId?: string): void {
+    setLanding(next);
+    choose({ collectionId: collectionId ?? null, updateSameNamed: next === 'same_named' });
+  }
+
+  async function start(): Promise<void> {
+    for (const destination of file.destinations)
+      if (!(await confirmWidening({ id: file.id, visibility: 'private' }, destination, destination.added))) return;
+    run.mutate(choices);
+  }
+
+  const count = file.added + file.changed;
+  const open = file.questions.filter(({ id }) => !answers[id]).length;
+  const obstacle =
+    open > 0 ? `Answer ${open === 1 ? 'the question' : `${open} questions`} first` : landing === 'picked' && !choices.collectionId ? 'Choose a collection first' : count === 0 ? 'Nothing to import' : undefined;
+  const error = run.error ?? preview.error;
+  const footer = (
+    <Column grow gap="xs">
+      {error && <ErrorText>{messageOf(error)}</ErrorText>}
+      {preview.isError ? (
+        <Button needsNetwork variant="secondary" icon="refresh" label="Retry" onPress={() => choose({})} />
+      ) : (
+        <Button needsNetwork label={obstacle ?? `Import ${countOf(count, 'item')}`} disabled={obstacle !== undefined} busy={preview.isPending || run.isPending} onPress={start} />
+      )}
+    </Column>
+  );
+
+  return (
+    <Screen title="Import" footer={footer}>
+      <Scroll>
+        <FileHeading file={file} />
+        <QuestionBox questions={file.questions} answers={answers} onAnswer={(id, answer) => choose({ answers: { ...answers, [id]: answer } })} />
+        <Column gap="xs">
+          <SectionTitle>Check the columns</SectionTitle>
+          <ColumnList columns={file.columns} mapping={mapping} onChange={map} />
+          <Text size="small" color="muted">Only you see what has a lock.</Text>
+        </Column>
+        <DestinationPicker file={file} landing={landing} collectionId={choices.collectionId} onChange={land} />
+        <SkippedRows file={file} />
+      </Scroll>
+    </Screen>
+  );
+}

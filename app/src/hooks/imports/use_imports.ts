@@ -1,0 +1,86 @@
+import { useMutation, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { IMPORT_LIMITS, importRoutes, type Import, type ImportChoices, type ImportSummary } from '@vitrine/domain/imports';
+import { countOf } from '@vitrine/domain/wording';
+import { useEffect, useState } from 'react';
+import { announceError, announceSaved } from '@/hooks/feedback';
+import { queryKeyOf, useApiPages, useApiQuery, useRefresh, type PagedQuery } from '@/hooks/use_api';
+import { confirm } from '@/hooks/use_confirm';
+import { chooseDocument } from '@/services/document_source';
+import { call } from '@/services/http';
+
+const POLL_MS = 500;
+
+function useShow(): (result: Import) => void {
+  const client = useQueryClient();
+  const refresh = useRefresh();
+  return (result) => {
+    client.setQueryData(queryKeyOf(importRoutes.get, { params: { id: result.id } }), result);
+    void refresh(importRoutes.list);
+  };
+}
+
+export function useRecentImports(): PagedQuery<ImportSummary> {
+  return useApiPages(importRoutes.list, { query: { limit: 10 } }, { staleTime: 0 });
+}
+
+/** Follows a running import, and refreshes the collections once it has ended. */
+export function useImport(id: string): UseQueryResult<Import> {
+  const client = useQueryClient();
+  const [running, setRunning] = useState(false);
+  const query = useApiQuery(importRoutes.get, { params: { id } }, { refetchInterval: running && POLL_MS });
+  const status = query.data?.status;
+  if (running !== (status === 'running')) setRunning(!running);
+  useEffect(() => {
+    if (status === 'done' || status === 'failed') void client.invalidateQueries({ queryKey: ['collections'] });
+  }, [status, client]);
+  return query;
+}
+
+/** Resolves to nothing when the person backs out of the picker. `sent` runs from 0 to 1. */
+export function useUploadImport(collectionId?: string): { upload: UseMutationResult<Import | null, Error, void>; sent: number | null } {
+  const show = useShow();
+  const [sent, setSent] = useState<number | null>(null);
+  const upload = useMutation({
+    async mutationFn() {
+      const file = await chooseDocument();
+      if (!file) return null;
+      if (file.bytes > IMPORT_LIMITS.sheetBytes && !/\.zip$/i.test(file.name))
+        throw new Error(`The sheet is larger than ${IMPORT_LIMITS.sheetBytes / 2 ** 20} MB. Split it, and import each part.`);
+      setSent(0);
+      const proposal = await call(importRoutes.upload, {}, { file, onProgress: setSent });
+      return collectionId ? call(importRoutes.preview, { params: { id: proposal.id }, body: { collectionId } }) : proposal;
+    },
+    onSuccess: (result) => result && show(result),
+    onSettled: () => setSent(null),
+  });
+  return { upload, sent };
+}
+
+/** Previews, or runs, under these choices. Calls go in turn, so that the last choice is the one shown. */
+export function useImportStep(step: 'preview' | 'run', id: string): UseMutationResult<Import, Error, ImportChoices> {
+  return useMutation({
+    scope: { id: `import/${id}` },
+    mutationFn: (body: ImportChoices) => call(importRoutes[step], { params: { id }, body }),
+    onSuccess: useShow(),
+  });
+}
+
+export function useUndoImport(id: string): UseMutationResult<void, Error, void> {
+  const show = useShow();
+  const refresh = useRefresh();
+  return useMutation({
+    async mutationFn() {
+      const { added, edited, changed } = await call(importRoutes.undoPreview, { params: { id } });
+      const effects = [
+        `${countOf(added, 'item')} will move to the Trash.`,
+        added > 0 && `You have edited ${edited || 'none'} of them since.`,
+        changed > 0 && `${countOf(changed, 'item')} will change back.`,
+      ];
+      if (!(await confirm({ title: 'Undo this import?', message: effects.filter(Boolean).join(' '), action: 'Undo import', danger: true }))) return;
+      show(await call(importRoutes.undo, { params: { id } }));
+      void refresh('collections');
+      announceSaved('Import undone');
+    },
+    onError: announceError,
+  });
+}

@@ -1,0 +1,53 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { MAX_PAGE_SIZE } from '@vitrine/domain/common';
+import { importRoutes, MAX_PHOTO_PAIRS } from '@vitrine/domain/imports';
+import { itemSearchRoutes } from '@vitrine/domain/item_search';
+import type { Item } from '@vitrine/domain/items';
+import { countOf } from '@vitrine/domain/wording';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { announceError, announceSaved } from '@/hooks/feedback';
+import { useApiPages, useApiQuery, useRefresh, type PagedQuery } from '@/hooks/use_api';
+import { call } from '@/services/http';
+import { dropShots, pairingStore, type Pairing, type PairingStore, type Shot } from './photo_pairing';
+
+export interface Pairs extends Pairing {
+  store: PairingStore;
+  query: PagedQuery<Item>;
+  /** The next items that need a photo. The first shot goes with the first, and so on. */
+  items: Item[];
+  remaining: number | undefined;
+  /** The shots that have an item. */
+  batch: Shot[];
+  save: UseMutationResult<void, Error, void>;
+}
+
+export function usePairs(collectionId: string): Pairs {
+  const store = pairingStore(collectionId);
+  const pairing = useStore(store);
+  const refresh = useRefresh();
+  const params = { id: collectionId };
+  const query = useApiPages(itemSearchRoutes.inCollection, { params, query: { needsPhoto: true, sort: pairing.sort, order: 'asc', limit: MAX_PAGE_SIZE } });
+  const count = useApiQuery(itemSearchRoutes.countInCollection, { params, query: { needsPhoto: true } });
+  const skipped = new Set(pairing.skippedIds);
+  const items = (query.data ?? []).filter(({ id }) => !skipped.has(id)).slice(0, MAX_PHOTO_PAIRS);
+  const batch = pairing.shots.slice(0, items.length);
+
+  const { hasNextPage, fetchStatus, isError, fetchNextPage } = query;
+  const needsMore = items.length < MAX_PHOTO_PAIRS && hasNextPage && fetchStatus === 'idle' && !isError;
+  useEffect(() => {
+    if (needsMore) void fetchNextPage();
+  }, [needsMore, fetchNextPage]);
+
+  const save = useMutation({
+    async mutationFn() {
+      const pairs = items.slice(0, batch.length).map(({ id }, index) => ({ itemId: id, url: batch[index]?.url ?? '' }));
+      await call(importRoutes.pairPhotos, { params, body: { pairs } });
+      dropShots(store, batch.map(({ key }) => key));
+      announceSaved(`${countOf(pairs.length, 'photo')} added`);
+    },
+    onError: announceError,
+    onSettled: () => refresh('collections'),
+  });
+  return { ...pairing, store, query, items, batch, save, remaining: count.data?.items };
+}
