@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { Visibility } from './collections.ts';
 import { Id, IdParams, pageOf, PageQuery, Timestamp } from './common.ts';
 import { DETAIL_LABELS } from './item_fields.ts';
+import { Item } from './items.ts';
 import { MediaUrl } from './media.ts';
 import { defineRoutes } from './route.ts';
 
@@ -136,6 +137,10 @@ export type Import = z.infer<typeof Import>;
 
 export const MAX_PHOTO_PAIRS = 50;
 
+/** In file order, or by set and number. */
+export const PairingSort = z.enum(['added', 'set']);
+export type PairingSort = z.infer<typeof PairingSort>;
+
 export const ExportFormat = z.enum(['csv', 'xlsx', 'zip'], 'Choose csv, xlsx or zip.');
 export type ExportFormat = z.infer<typeof ExportFormat>;
 
@@ -212,6 +217,15 @@ export const importRoutes = defineRoutes('imports', {
     path: '/imports/:id/undo',
     summary: 'Undo an import',
     response: Import,
+  },
+  needsPhoto: {
+    method: 'GET',
+    path: '/collections/:id/needs-photo',
+    summary: 'The items that have no photo, in the order of pairing',
+    access: 'member',
+    params: IdParams,
+    query: PageQuery.extend({ sort: PairingSort.default('added') }),
+    response: pageOf(Item),
   },
   pairPhotos: {
     method: 'POST',

@@ -14,8 +14,10 @@ export async function saveDownload(path: string, name: string, mimeType: string)
 }
 
 export async function printPage(html: string): Promise<void> {
-  await printAsync({ html: html.replace('<head>', `<head><base href="${absoluteUrl('/')}">`) }).catch((error: { code?: string }) => {
-    // iOS rejects when the person closes the dialog.
-    if (!/incomplete|cancel/i.test(error.code ?? '')) throw error;
-  });
+  await printAsync({ html: html.replace('<head>', `<head><base href="${absoluteUrl('/')}">`) }).catch(
+    (error: { code?: string }) => {
+      // iOS rejects when the person closes the dialog.
+      if (!/incomplete|cancel/i.test(error.code ?? '')) throw error;
+    },
+  );
 }

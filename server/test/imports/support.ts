@@ -16,7 +16,7 @@ export async function finish(server, user, id, choices = {}) {
 export async function itemsOf(user, collectionIds) {
   const items = [];
   for (const id of collectionIds) {
-    for (let cursor = ''; cursor !== null; ) {
+    for (let cursor = ''; cursor !== null;) {
       const page = await ok(user.get(`/collections/${id}/items?limit=100${cursor && `&cursor=${cursor}`}`));
       items.push(...page.items);
       cursor = page.nextCursor;
@@ -37,4 +37,5 @@ export function zipOf(files) {
   return buffer(zip.outputStream);
 }
 
-export const manyRows = (count) => `Card Name,Qty\n${Array.from({ length: count }, (_, index) => `Card ${index},2`).join('\n')}`;
+export const manyRows = (count) =>
+  `Card Name,Qty\n${Array.from({ length: count }, (_, index) => `Card ${index},2`).join('\n')}`;

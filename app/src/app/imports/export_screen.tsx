@@ -14,10 +14,25 @@ import type { ScreenProps } from '@/types/screen_params';
 import { messageOf } from '@/utils/request_error';
 
 const KINDS: Choice<ExportKind>[] = [
-  { value: 'zip', icon: 'folder-zip-outline', label: 'Archive with photos', hint: 'A ZIP to keep as a backup. Importing it brings everything back.' },
-  { value: 'xlsx', icon: 'file-table-outline', label: 'Excel workbook', hint: 'Edit many items at once, then import it again.' },
+  {
+    value: 'zip',
+    icon: 'folder-zip-outline',
+    label: 'Archive with photos',
+    hint: 'A ZIP to keep as a backup. Importing it brings everything back.',
+  },
+  {
+    value: 'xlsx',
+    icon: 'file-table-outline',
+    label: 'Excel workbook',
+    hint: 'Edit many items at once, then import it again.',
+  },
   { value: 'csv', icon: 'file-delimited-outline', label: 'CSV', hint: 'For other apps.' },
-  { value: 'inventory', icon: 'printer-outline', label: 'Printable inventory', hint: 'Pictures, values and totals, for insurance.' },
+  {
+    value: 'inventory',
+    icon: 'printer-outline',
+    label: 'Printable inventory',
+    hint: 'Pictures, values and totals, for insurance.',
+  },
 ];
 
 export default function ExportScreen({ params: { collectionId } }: ScreenProps<'Export'>): ReactNode {
@@ -27,7 +42,14 @@ export default function ExportScreen({ params: { collectionId } }: ScreenProps<'
   const exporting = useExport(collectionId, name);
   const printing = kind === 'inventory';
   const footer = (
-    <Button grow needsNetwork icon={printing ? 'printer-outline' : 'download'} label={printing ? 'Print or save as PDF' : 'Download'} busy={exporting.isPending} onPress={() => exporting.mutate(kind)} />
+    <Button
+      grow
+      needsNetwork
+      icon={printing ? 'printer-outline' : 'download'}
+      label={printing ? 'Print or save as PDF' : 'Download'}
+      busy={exporting.isPending}
+      onPress={() => exporting.mutate(kind)}
+    />
   );
   return (
     <Screen title="Export" footer={footer}>
@@ -37,10 +59,12 @@ export default function ExportScreen({ params: { collectionId } }: ScreenProps<'
         <Row>
           <Icon name="lock" size={18} color="muted" />
           <Column grow>
-            <Text size="small" color="muted">Exports include your private details, such as what you paid and where you keep things.</Text>
+            <Text size="small" color="muted">
+              Exports include your private details, such as what you paid and where you keep things.
+            </Text>
           </Column>
         </Row>
-        {exporting.error && <ErrorText>{messageOf(exporting.error)}</ErrorText>}
+        {exporting.error && <ErrorText message={messageOf(exporting.error)} />}
       </Scroll>
     </Screen>
   );

@@ -22,5 +22,7 @@ function OpenImport({ id }: { id: string }): ReactNode {
 export default function ImportScreen({ params }: ScreenProps<'Import'>): ReactNode {
   const navigation = useNavigate();
   if (params.id) return <OpenImport key={params.id} id={params.id} />;
-  return <FileChooser collectionId={params.collectionId} onOpen={(id) => navigation.push('Import', { id })} />;
+  return (
+    <FileChooser collectionId={params.collectionId} onOpen={(id) => navigation.push('Import', { id })} />
+  );
 }

@@ -9,4 +9,10 @@ declare module '@/types/screen_params' {
   }
 }
 
-export const importsArea: AppArea = { screens: [screen('Import', 'import', () => import('./import_screen')), screen('Export', 'export', () => import('./export_screen')), screen('NeedsPhoto', 'collections/:collectionId/needs-photo', () => import('./needs_photo_screen'))] };
+export const importsArea: AppArea = {
+  screens: [
+    screen('Import', 'import', () => import('./import_screen')),
+    screen('Export', 'export', () => import('./export_screen')),
+    screen('NeedsPhoto', 'collections/:collectionId/needs-photo', () => import('./needs_photo_screen')),
+  ],
+};

@@ -9,7 +9,11 @@ import { SelectField } from '@/components/ui/select_field';
 import { Text } from '@/components/ui/text';
 import { colors, space } from '@/theme/theme';
 
-const TARGETS = Target.options.map((value): Choice<Target> => ({ value, label: TARGET_LABELS[value], icon: PRIVATE_TARGETS.includes(value) ? 'lock' : undefined }));
+const TARGETS = Target.options.map((value): Choice<Target> => ({
+  value,
+  label: TARGET_LABELS[value],
+  icon: PRIVATE_TARGETS.includes(value) ? 'lock' : undefined,
+}));
 const OURS_ALONE: Target[] = ['id', 'photos'];
 const SHOWN_AT_FIRST = 12;
 
@@ -21,7 +25,9 @@ interface Props {
 
 /** A wide file starts with the columns that were recognised, and keeps the rest a press away. */
 export function ColumnList({ columns, mapping, onChange }: Props): ReactNode {
-  const [firstIds] = useState(() => new Set(columns.filter(({ target, example }) => target !== 'field' && example).map(({ id }) => id)));
+  const [firstIds] = useState(
+    () => new Set(columns.filter(({ target, example }) => target !== 'field' && example).map(({ id }) => id)),
+  );
   const [all, setAll] = useState(columns.length <= SHOWN_AT_FIRST);
   const shown = all ? columns : columns.filter(({ id }) => firstIds.has(id));
   return (
@@ -29,8 +35,12 @@ export function ColumnList({ columns, mapping, onChange }: Props): ReactNode {
       {shown.map(({ id, target, example, readAs }) => (
         <Row key={id} gap="md" style={styles.row}>
           <Column gap="none" grow>
-            <Text weight="bold" numberOfLines={2}>{id}</Text>
-            <Text size="small" color="muted" numberOfLines={2}>{readAs ? `${example} → ${readAs}` : example || 'Empty'}</Text>
+            <Text weight="bold" numberOfLines={2}>
+              {id}
+            </Text>
+            <Text size="small" color="muted" numberOfLines={2}>
+              {readAs ? `${example} → ${readAs}` : example || 'Empty'}
+            </Text>
           </Column>
           <Column style={styles.picker}>
             <SelectField
@@ -44,7 +54,12 @@ export function ColumnList({ columns, mapping, onChange }: Props): ReactNode {
         </Row>
       ))}
       {shown.length < columns.length && (
-        <Button variant="quiet" icon="chevron-down" label={`${countOf(columns.length - shown.length, 'more column')}, all kept`} onPress={() => setAll(true)} />
+        <Button
+          variant="quiet"
+          icon="chevron-down"
+          label={`${countOf(columns.length - shown.length, 'more column')}, all kept`}
+          onPress={() => setAll(true)}
+        />
       )}
     </Column>
   );

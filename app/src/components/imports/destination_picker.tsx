@@ -29,13 +29,26 @@ export function DestinationPicker({ file, landing, collectionId, onChange }: Pro
   const { destinations, sameNamed } = file;
   const choices: Choice<Landing>[] = [
     { value: 'new', label: 'New collection' },
-    ...(sameNamed.length > 0 ? [{ value: 'same_named' as const, label: sameNamed.length === 1 ? `Update “${sameNamed[0]}”` : `Update ${sameNamed.length} of mine` }] : []),
+    ...(sameNamed.length > 0
+      ? [
+          {
+            value: 'same_named' as const,
+            label: sameNamed.length === 1 ? `Update “${sameNamed[0]}”` : `Update ${sameNamed.length} of mine`,
+          },
+        ]
+      : []),
     { value: 'picked', label: 'One of mine' },
   ];
   return (
     <Column gap="sm">
       <SectionTitle>Where it goes</SectionTitle>
-      <ChipChoice label="Where it goes" labelHidden choices={choices} value={landing} onChange={(chosen) => onChange(chosen)} />
+      <ChipChoice
+        label="Where it goes"
+        labelHidden
+        choices={choices}
+        value={landing}
+        onChange={(chosen) => onChange(chosen)}
+      />
       {landing === 'picked' ? (
         <CollectionSelect value={collectionId} onChange={(id) => onChange('picked', id)} />
       ) : (
@@ -45,13 +58,16 @@ export function DestinationPicker({ file, landing, collectionId, onChange }: Pro
             <Column gap="none" grow>
               <Text weight="semibold">{name}</Text>
               <Text size="small" color="muted">
-                {isNew ? 'Display Only · ' : ''}{VISIBILITY_LABELS[visibility]} · {countOf(added, 'new item')}
+                {isNew ? 'Display Only · ' : ''}
+                {VISIBILITY_LABELS[visibility]} · {countOf(added, 'new item')}
               </Text>
             </Column>
           </Row>
         ))
       )}
-      {destinations.length > SHOWN && <Text color="muted">and {countOf(destinations.length - SHOWN, 'more collection')}</Text>}
+      {destinations.length > SHOWN && (
+        <Text color="muted">and {countOf(destinations.length - SHOWN, 'more collection')}</Text>
+      )}
       {destinations.some(({ isNew }) => !isNew) && <Text weight="bold">{changeSummary(file)}</Text>}
     </Column>
   );

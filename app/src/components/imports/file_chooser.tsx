@@ -17,15 +17,38 @@ import { messageOf } from '@/utils/request_error';
 
 function outcomeOf({ status, undone, imported }: ImportSummary): string {
   if (undone) return 'Undone';
-  return { preview: 'Not imported yet', running: 'Importing', done: countOf(imported, 'item'), failed: 'Stopped early' }[status];
+  return {
+    preview: 'Not imported yet',
+    running: 'Importing',
+    done: countOf(imported, 'item'),
+    failed: 'Stopped early',
+  }[status];
 }
 
-export function FileChooser({ collectionId, onOpen }: { collectionId?: string; onOpen(id: string): void }): ReactNode {
+export function FileChooser({
+  collectionId,
+  onOpen,
+}: {
+  collectionId?: string;
+  onOpen(id: string): void;
+}): ReactNode {
   const { upload, sent } = useUploadImport(collectionId);
   const recent = useRecentImports();
   const choose = (): void => upload.mutate(undefined, { onSuccess: (file) => file && onOpen(file.id) });
   return (
-    <Screen title="Import" footer={<Button grow needsNetwork icon="file-upload-outline" label="Choose a file" busy={sent !== null} onPress={choose} />}>
+    <Screen
+      title="Import"
+      footer={
+        <Button
+          grow
+          needsNetwork
+          icon="file-upload-outline"
+          label="Choose a file"
+          busy={sent !== null}
+          onPress={choose}
+        />
+      }
+    >
       <Scroll>
         <Column>
           <EmptyState
@@ -35,19 +58,29 @@ export function FileChooser({ collectionId, onOpen }: { collectionId?: string; o
           />
           {sent !== null && (
             <Column gap="xs">
-              <Text size="small" color="muted">{sent < 1 ? 'Uploading' : 'Reading the columns'}</Text>
+              <Text size="small" color="muted">
+                {sent < 1 ? 'Uploading' : 'Reading the columns'}
+              </Text>
               <ProgressBar label="Uploading" done={sent} />
             </Column>
           )}
-          {upload.error && <ErrorText>{messageOf(upload.error)}</ErrorText>}
+          {upload.error && <ErrorText message={messageOf(upload.error)} />}
         </Column>
         {recent.data && recent.data.length > 0 && (
           <Column gap="xs">
             <SectionTitle>Recent imports</SectionTitle>
             {recent.data.map((file) => (
-              <ListRow key={file.id} label={file.fileName} hint={`${outcomeOf(file)} · ${formatDate(file.createdAt)}`} trailing={<Icon name="chevron-right" />} onPress={() => onOpen(file.id)} />
+              <ListRow
+                key={file.id}
+                label={file.fileName}
+                hint={`${outcomeOf(file)} · ${formatDate(file.createdAt)}`}
+                trailing={<Icon name="chevron-right" />}
+                onPress={() => onOpen(file.id)}
+              />
             ))}
-            {recent.hasNextPage && <Button variant="quiet" label="Show older" onPress={() => recent.fetchNextPage()} />}
+            {recent.hasNextPage && (
+              <Button variant="quiet" label="Show older" onPress={() => recent.fetchNextPage()} />
+            )}
           </Column>
         )}
       </Scroll>

@@ -18,8 +18,13 @@ import { SkippedRows } from './skipped_rows';
 function wordsFor(file: Import): [title: string, message: string] {
   const soFar = `${formatCount(file.imported)} of ${countOf(file.added + file.changed, 'item')}`;
   if (file.undone) return ['Import undone', 'What it added is in the Trash, where you can restore it.'];
-  if (file.status === 'running') return [`Importing: ${soFar}`, 'You can leave this screen. The import carries on.'];
-  if (file.status === 'failed') return ['The import stopped early', `${soFar} came in. Import the file into the same collection to add the rest, or undo.`];
+  if (file.status === 'running')
+    return [`Importing: ${soFar}`, 'You can leave this screen. The import carries on.'];
+  if (file.status === 'failed')
+    return [
+      'The import stopped early',
+      `${soFar} came in. Import the file into the same collection to add the rest, or undo.`,
+    ];
   const facts = [
     file.changed + file.same > 0 ? `${changeSummary(file)}.` : `${countOf(file.pieces, 'piece')} in all.`,
     file.photosLost > 0 && `${countOf(file.photosLost, 'photo')} in the archive could not be read.`,
@@ -38,32 +43,66 @@ export function ImportOutcome({ file }: { file: Import }): ReactNode {
       <Scroll>
         <FileHeading file={file} />
         <Column gap="sm">
-          <Text size="display" weight="bold">{title}</Text>
+          <Text size="display" weight="bold">
+            {title}
+          </Text>
           {running && <ProgressBar label="Importing" done={file.progress} />}
           <Text color="muted">{message}</Text>
         </Column>
         {landed.map(({ id, name, visibility }) => (
           <Column key={id} style={styles.collection}>
             <SectionTitle>{name}</SectionTitle>
-            {visibility === 'private' && <Text size="small" color="muted">Only you can see it, until you share it.</Text>}
+            {visibility === 'private' && (
+              <Text size="small" color="muted">
+                Only you can see it, until you share it.
+              </Text>
+            )}
             <Button label="Open collection" onPress={() => navigation.navigate('Collection', { id })} />
             <Row gap="md" wrap>
-              <Button grow compact variant="secondary" icon="camera-plus-outline" label="Add photos" onPress={() => navigation.navigate('NeedsPhoto', { collectionId: id })} />
+              <Button
+                grow
+                compact
+                variant="secondary"
+                icon="camera-plus-outline"
+                label="Add photos"
+                onPress={() => navigation.navigate('NeedsPhoto', { collectionId: id })}
+              />
               {visibility === 'private' && (
-                <Button grow compact variant="secondary" icon="share-variant" label="Share it" onPress={() => navigation.navigate('CollectionEditor', { id })} />
+                <Button
+                  grow
+                  compact
+                  variant="secondary"
+                  icon="share-variant"
+                  label="Share it"
+                  onPress={() => navigation.navigate('CollectionEditor', { id })}
+                />
               )}
             </Row>
           </Column>
         ))}
         {!file.undone && <SkippedRows file={file} />}
         {file.undone ? (
-          <Button variant="secondary" icon="trash-can-outline" label="Open the Trash" onPress={() => navigation.navigate('Trash')} />
+          <Button
+            variant="secondary"
+            icon="trash-can-outline"
+            label="Open the Trash"
+            onPress={() => navigation.navigate('Trash')}
+          />
         ) : (
-          <Button variant="danger" icon="undo" label={running ? 'Stop and undo' : 'Undo this import'} needsNetwork busy={undo.isPending} onPress={() => undo.mutate()} />
+          <Button
+            variant="danger"
+            icon="undo"
+            label={running ? 'Stop and undo' : 'Undo this import'}
+            needsNetwork
+            busy={undo.isPending}
+            onPress={() => undo.mutate()}
+          />
         )}
       </Scroll>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ collection: { borderWidth: BORDER, borderColor: colors.ink, padding: space.md } });
+const styles = StyleSheet.create({
+  collection: { borderWidth: BORDER, borderColor: colors.ink, padding: space.md },
+});

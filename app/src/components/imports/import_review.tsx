@@ -35,8 +35,12 @@ export function ImportReview({ file }: { file: Import }): ReactNode {
   }
 
   function map(columnId: string, target: Target): void {
-    const sheetOf = (id: string): string | undefined => file.columns.find((column) => column.id === id)?.sheet;
-    const others = Object.entries(mapping).map(([id, chosen]) => [id, chosen === target && sheetOf(id) === sheetOf(columnId) ? 'field' : chosen]);
+    const sheetOf = (id: string): string | undefined =>
+      file.columns.find((column) => column.id === id)?.sheet;
+    const others = Object.entries(mapping).map(([id, chosen]) => [
+      id,
+      chosen === target && sheetOf(id) === sheetOf(columnId) ? 'field' : chosen,
+    ]);
     choose({ mapping: { ...Object.fromEntries(others), [columnId]: target } });
   }
 
@@ -47,22 +51,35 @@ export function ImportReview({ file }: { file: Import }): ReactNode {
 
   async function start(): Promise<void> {
     for (const destination of file.destinations)
-      if (!(await confirmWidening({ id: file.id, visibility: 'private' }, destination, destination.added))) return;
+      if (!(await confirmWidening({ id: file.id, visibility: 'private' }, destination, destination.added)))
+        return;
     run.mutate(choices);
   }
 
   const count = file.added + file.changed;
   const open = file.questions.filter(({ id }) => !answers[id]).length;
   const obstacle =
-    open > 0 ? `Answer ${open === 1 ? 'the question' : `${open} questions`} first` : landing === 'picked' && !choices.collectionId ? 'Choose a collection first' : count === 0 ? 'Nothing to import' : undefined;
+    open > 0
+      ? `Answer ${open === 1 ? 'the question' : `${open} questions`} first`
+      : landing === 'picked' && !choices.collectionId
+        ? 'Choose a collection first'
+        : count === 0
+          ? 'Nothing to import'
+          : undefined;
   const error = run.error ?? preview.error;
   const footer = (
     <Column grow gap="xs">
-      {error && <ErrorText>{messageOf(error)}</ErrorText>}
+      {error && <ErrorText message={messageOf(error)} />}
       {preview.isError ? (
         <Button needsNetwork variant="secondary" icon="refresh" label="Retry" onPress={() => choose({})} />
       ) : (
-        <Button needsNetwork label={obstacle ?? `Import ${countOf(count, 'item')}`} disabled={obstacle !== undefined} busy={preview.isPending || run.isPending} onPress={start} />
+        <Button
+          needsNetwork
+          label={obstacle ?? `Import ${countOf(count, 'item')}`}
+          disabled={obstacle !== undefined}
+          busy={preview.isPending || run.isPending}
+          onPress={start}
+        />
       )}
     </Column>
   );
@@ -71,13 +88,24 @@ export function ImportReview({ file }: { file: Import }): ReactNode {
     <Screen title="Import" footer={footer}>
       <Scroll>
         <FileHeading file={file} />
-        <QuestionBox questions={file.questions} answers={answers} onAnswer={(id, answer) => choose({ answers: { ...answers, [id]: answer } })} />
+        <QuestionBox
+          questions={file.questions}
+          answers={answers}
+          onAnswer={(id, answer) => choose({ answers: { ...answers, [id]: answer } })}
+        />
         <Column gap="xs">
           <SectionTitle>Check the columns</SectionTitle>
           <ColumnList columns={file.columns} mapping={mapping} onChange={map} />
-          <Text size="small" color="muted">Only you see what has a lock.</Text>
+          <Text size="small" color="muted">
+            Only you see what has a lock.
+          </Text>
         </Column>
-        <DestinationPicker file={file} landing={landing} collectionId={choices.collectionId} onChange={land} />
+        <DestinationPicker
+          file={file}
+          landing={landing}
+          collectionId={choices.collectionId}
+          onChange={land}
+        />
         <SkippedRows file={file} />
       </Scroll>
     </Screen>

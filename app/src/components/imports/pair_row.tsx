@@ -12,10 +12,20 @@ import type { Pairs } from '@/hooks/imports/use_pairs';
 import { askForPhotos } from '@/hooks/media/photos';
 import { colors, space } from '@/theme/theme';
 
-export function PairRow({ item, index, pairs: { store, batch } }: { item: Item; index: number; pairs: Pairs }): ReactNode {
+export function PairRow({
+  item,
+  index,
+  pairs: { store, batch },
+}: {
+  item: Item;
+  index: number;
+  pairs: Pairs;
+}): ReactNode {
   const shot = batch[index];
   const picture = shot?.url ?? shot?.local?.uri;
-  const place = [groupOf(item.details), numberOf(item.details), item.details.variant].filter(Boolean).join(' · ');
+  const place = [groupOf(item.details), numberOf(item.details), item.details.variant]
+    .filter(Boolean)
+    .join(' · ');
 
   async function retry(): Promise<void> {
     const photo = shot?.local ?? (await askForPhotos('library', 1))[0];
@@ -24,22 +34,53 @@ export function PairRow({ item, index, pairs: { store, batch } }: { item: Item; 
 
   return (
     <Row gap="md" style={styles.row}>
-      <ItemPicture item={{ category: item.category, photoUrls: picture ? [picture] : [] }} edge={shot ? 88 : 48} />
+      <ItemPicture
+        item={{ category: item.category, photoUrls: picture ? [picture] : [] }}
+        edge={shot ? 88 : 48}
+      />
       <Column gap="none" grow>
-        <Text weight="semibold" numberOfLines={2}>{item.title}</Text>
-        {place ? <Text size="small" color="muted" numberOfLines={1}>{place}</Text> : null}
-        {shot && !shot.url && <Text size="small" color={shot.problem ? 'danger' : 'muted'}>{shot.problem ?? 'Uploading'}</Text>}
+        <Text weight="semibold" numberOfLines={2}>
+          {item.title}
+        </Text>
+        {place ? (
+          <Text size="small" color="muted" numberOfLines={1}>
+            {place}
+          </Text>
+        ) : null}
+        {shot && !shot.url && (
+          <Text size="small" color={shot.problem ? 'danger' : 'muted'}>
+            {shot.problem ?? 'Uploading'}
+          </Text>
+        )}
         {shot && (
           <Row gap="none" wrap>
-            {index < batch.length - 1 && <IconButton icon="swap-vertical" label={`Swap the photo of ${item.title} with the next`} onPress={() => swapWithNext(store, index)} />}
-            <IconButton icon="image-remove" label={`Remove the photo of ${item.title}`} onPress={() => dropShots(store, [shot.key])} />
+            {index < batch.length - 1 && (
+              <IconButton
+                icon="swap-vertical"
+                label={`Swap the photo of ${item.title} with the next`}
+                onPress={() => swapWithNext(store, index)}
+              />
+            )}
+            <IconButton
+              icon="image-remove"
+              label={`Remove the photo of ${item.title}`}
+              onPress={() => dropShots(store, [shot.key])}
+            />
             {shot.problem && <Button compact variant="quiet" label="Retry" needsNetwork onPress={retry} />}
           </Row>
         )}
       </Column>
-      <Button compact variant="quiet" label="Skip" aria-label={`Skip ${item.title}`} onPress={() => store.setState(({ skippedIds }) => ({ skippedIds: [...skippedIds, item.id] }))} />
+      <Button
+        compact
+        variant="quiet"
+        label="Skip"
+        aria-label={`Skip ${item.title}`}
+        onPress={() => store.setState(({ skippedIds }) => ({ skippedIds: [...skippedIds, item.id] }))}
+      />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: space.sm, borderBottomWidth: 1, borderBottomColor: colors.field } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.sm, borderBottomWidth: 1, borderBottomColor: colors.field },
+});

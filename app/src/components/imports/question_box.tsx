@@ -21,7 +21,13 @@ export function QuestionBox({ questions, answers, onAnswer }: Props): ReactNode 
         {questions.length === 1 ? 'One question' : `${questions.length} questions`}
       </Text>
       {questions.map(({ id, text, options }) => (
-        <ChipChoice key={id} label={text} choices={options.map((option) => ({ value: option.id, label: option.label }))} value={answers[id]} onChange={(answer) => onAnswer(id, answer)} />
+        <ChipChoice
+          key={id}
+          label={text}
+          choices={options.map((option) => ({ value: option.id, label: option.label }))}
+          value={answers[id]}
+          onChange={(answer) => onAnswer(id, answer)}
+        />
       ))}
     </Column>
   );

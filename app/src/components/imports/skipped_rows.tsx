@@ -19,7 +19,14 @@ export function SkippedRows({ file: { id, skipped } }: { file: Import }): ReactN
         const place = sheet ? `${sheet}, row ${row}` : `Row ${row}`;
         return <FactRow key={place} label={place} value={reason} />;
       })}
-      <Button variant="quiet" icon="download" label="Download skipped rows" needsNetwork busy={download.isPending} onPress={() => download.mutate()} />
+      <Button
+        variant="quiet"
+        icon="download"
+        label="Download skipped rows"
+        needsNetwork
+        busy={download.isPending}
+        onPress={() => download.mutate()}
+      />
     </Column>
   );
 }

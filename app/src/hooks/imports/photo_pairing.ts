@@ -1,3 +1,4 @@
+import type { PairingSort } from '@vitrine/domain/imports';
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { useSession } from '@/hooks/accounts/use_session';
@@ -18,7 +19,7 @@ export interface Shot {
 export interface Pairing {
   shots: Shot[];
   skippedIds: string[];
-  sort: 'added' | 'number';
+  sort: PairingSort;
 }
 
 export type PairingStore = StoreApi<Pairing> & { restored: Promise<void> };
@@ -43,7 +44,13 @@ export function pairingStore(collectionId: string): PairingStore {
       partialize: (pairing) => ({
         ...pairing,
         shots: pairing.shots.map(({ key, url, local }) =>
-          url ? { key, url } : { key, local: local?.uri.startsWith('file:') ? local : undefined, problem: 'This photo was not uploaded.' },
+          url
+            ? { key, url }
+            : {
+                key,
+                local: local?.uri.startsWith('file:') ? local : undefined,
+                problem: 'This photo was not uploaded.',
+              },
         ),
       }),
     }),
@@ -60,15 +67,25 @@ async function append(store: PairingStore, added: Shot[]): Promise<void> {
 
 /** Puts photos that the server already has in line for the next items. Open `NeedsPhoto` next. */
 export function pairUploadedPhotos(collectionId: string, urls: readonly string[]): Promise<void> {
-  return append(pairingStore(collectionId), urls.map((url) => ({ key: randomKey(), url })));
+  return append(
+    pairingStore(collectionId),
+    urls.map((url) => ({ key: randomKey(), url })),
+  );
 }
 
 /** Uploads a shot's photo, or another in its place. */
 export function uploadShot(store: PairingStore, key: string, local: LocalPhoto): void {
   const settle = (outcome: Partial<Shot>): void =>
-    store.setState(({ shots }) => ({ shots: shots.map((shot) => (shot.key === key ? { key, local, ...outcome } : shot)) }));
+    store.setState(({ shots }) => ({
+      shots: shots.map((shot) => (shot.key === key ? { key, local, ...outcome } : shot)),
+    }));
   settle({});
-  uploads = uploads.then(() => uploadPhoto(local)).then((url) => settle({ url }), (error: unknown) => settle({ problem: messageOf(error) }));
+  uploads = uploads
+    .then(() => uploadPhoto(local))
+    .then(
+      (url) => settle({ url }),
+      (error: unknown) => settle({ problem: messageOf(error) }),
+    );
 }
 
 export async function addShots(store: PairingStore, photos: readonly LocalPhoto[]): Promise<void> {
@@ -82,5 +99,7 @@ export function dropShots(store: PairingStore, keys: readonly string[]): void {
 }
 
 export function swapWithNext(store: PairingStore, index: number): void {
-  store.setState(({ shots }) => ({ shots: [...shots.slice(0, index), ...shots.slice(index, index + 2).reverse(), ...shots.slice(index + 2)] }));
+  store.setState(({ shots }) => ({
+    shots: [...shots.slice(0, index), ...shots.slice(index, index + 2).reverse(), ...shots.slice(index + 2)],
+  }));
 }

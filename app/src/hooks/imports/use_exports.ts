@@ -12,7 +12,9 @@ export function useExport(id: string | undefined, name: string): UseMutationResu
   return useMutation({
     async mutationFn(kind: ExportKind) {
       if (kind === 'inventory') {
-        const page = id ? call(importRoutes.collectionInventory, { params: { id } }) : call(importRoutes.wholeInventory, {});
+        const page = id
+          ? call(importRoutes.collectionInventory, { params: { id } })
+          : call(importRoutes.wholeInventory, {});
         return printPage(String(await page));
       }
       const path = id ? fillPath(importRoutes.exportCollection.path, { id }) : importRoutes.exportAll.path;
@@ -23,7 +25,8 @@ export function useExport(id: string | undefined, name: string): UseMutationResu
 
 export function useSkippedRowsDownload(id: string): UseMutationResult<void, Error, void> {
   return useMutation({
-    mutationFn: () => saveDownload(fillPath(importRoutes.skippedRows.path, { id }), 'skipped-rows.csv', EXPORT_TYPES.csv),
-    onError: announceError,
+    mutationFn: () =>
+      saveDownload(fillPath(importRoutes.skippedRows.path, { id }), 'skipped-rows.csv', EXPORT_TYPES.csv),
+    onError: (error: Error) => announceError(error),
   });
 }

@@ -1,5 +1,16 @@
-import { useMutation, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { IMPORT_LIMITS, importRoutes, type Import, type ImportChoices, type ImportSummary } from '@vitrine/domain/imports';
+import {
+  useMutation,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  IMPORT_LIMITS,
+  importRoutes,
+  type Import,
+  type ImportChoices,
+  type ImportSummary,
+} from '@vitrine/domain/imports';
 import { countOf } from '@vitrine/domain/wording';
 import { useEffect, useState } from 'react';
 import { announceError, announceSaved } from '@/hooks/feedback';
@@ -31,13 +42,17 @@ export function useImport(id: string): UseQueryResult<Import> {
   const status = query.data?.status;
   if (running !== (status === 'running')) setRunning(!running);
   useEffect(() => {
-    if (status === 'done' || status === 'failed') void client.invalidateQueries({ queryKey: ['collections'] });
+    if (status === 'done' || status === 'failed')
+      void client.invalidateQueries({ queryKey: ['collections'] });
   }, [status, client]);
   return query;
 }
 
 /** Resolves to nothing when the person backs out of the picker. `sent` runs from 0 to 1. */
-export function useUploadImport(collectionId?: string): { upload: UseMutationResult<Import | null, Error, void>; sent: number | null } {
+export function useUploadImport(collectionId?: string): {
+  upload: UseMutationResult<Import | null, Error, void>;
+  sent: number | null;
+} {
   const show = useShow();
   const [sent, setSent] = useState<number | null>(null);
   const upload = useMutation({
@@ -45,10 +60,14 @@ export function useUploadImport(collectionId?: string): { upload: UseMutationRes
       const file = await chooseDocument();
       if (!file) return null;
       if (file.bytes > IMPORT_LIMITS.sheetBytes && !/\.zip$/i.test(file.name))
-        throw new Error(`The sheet is larger than ${IMPORT_LIMITS.sheetBytes / 2 ** 20} MB. Split it, and import each part.`);
+        throw new Error(
+          `The sheet is larger than ${IMPORT_LIMITS.sheetBytes / 2 ** 20} MB. Split it, and import each part.`,
+        );
       setSent(0);
       const proposal = await call(importRoutes.upload, {}, { file, onProgress: setSent });
-      return collectionId ? call(importRoutes.preview, { params: { id: proposal.id }, body: { collectionId } }) : proposal;
+      return collectionId
+        ? call(importRoutes.preview, { params: { id: proposal.id }, body: { collectionId } })
+        : proposal;
     },
     onSuccess: (result) => result && show(result),
     onSettled: () => setSent(null),
@@ -57,7 +76,10 @@ export function useUploadImport(collectionId?: string): { upload: UseMutationRes
 }
 
 /** Previews, or runs, under these choices. Calls go in turn, so that the last choice is the one shown. */
-export function useImportStep(step: 'preview' | 'run', id: string): UseMutationResult<Import, Error, ImportChoices> {
+export function useImportStep(
+  step: 'preview' | 'run',
+  id: string,
+): UseMutationResult<Import, Error, ImportChoices> {
   return useMutation({
     scope: { id: `import/${id}` },
     mutationFn: (body: ImportChoices) => call(importRoutes[step], { params: { id }, body }),
@@ -76,11 +98,19 @@ export function useUndoImport(id: string): UseMutationResult<void, Error, void> 
         added > 0 && `You have edited ${edited || 'none'} of them since.`,
         changed > 0 && `${countOf(changed, 'item')} will change back.`,
       ];
-      if (!(await confirm({ title: 'Undo this import?', message: effects.filter(Boolean).join(' '), action: 'Undo import', danger: true }))) return;
+      if (
+        !(await confirm({
+          title: 'Undo this import?',
+          message: effects.filter(Boolean).join(' '),
+          action: 'Undo import',
+          danger: true,
+        }))
+      )
+        return;
       show(await call(importRoutes.undo, { params: { id } }));
       void refresh('collections');
       announceSaved('Import undone');
     },
-    onError: announceError,
+    onError: (error: Error) => announceError(error),
   });
 }

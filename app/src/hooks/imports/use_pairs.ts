@@ -27,7 +27,7 @@ export function usePairs(collectionId: string): Pairs {
   const pairing = useStore(store);
   const refresh = useRefresh();
   const params = { id: collectionId };
-  const query = useApiPages(itemSearchRoutes.inCollection, { params, query: { needsPhoto: true, sort: pairing.sort, order: 'asc', limit: MAX_PAGE_SIZE } });
+  const query = useApiPages(importRoutes.needsPhoto, { params, query: { sort: pairing.sort, limit: MAX_PAGE_SIZE } }, { staleTime: 0 });
   const count = useApiQuery(itemSearchRoutes.countInCollection, { params, query: { needsPhoto: true } });
   const skipped = new Set(pairing.skippedIds);
   const items = (query.data ?? []).filter(({ id }) => !skipped.has(id)).slice(0, MAX_PHOTO_PAIRS);
@@ -41,13 +41,18 @@ export function usePairs(collectionId: string): Pairs {
 
   const save = useMutation({
     async mutationFn() {
-      const pairs = items.slice(0, batch.length).map(({ id }, index) => ({ itemId: id, url: batch[index]?.url ?? '' }));
+      const pairs = items
+        .slice(0, batch.length)
+        .map(({ id }, index) => ({ itemId: id, url: batch[index]?.url ?? '' }));
       await call(importRoutes.pairPhotos, { params, body: { pairs } });
-      dropShots(store, batch.map(({ key }) => key));
+      dropShots(
+        store,
+        batch.map(({ key }) => key),
+      );
       announceSaved(`${countOf(pairs.length, 'photo')} added`);
     },
-    onError: announceError,
-    onSettled: () => refresh('collections'),
+    onError: (error: Error) => announceError(error),
+    onSettled: () => refresh('collections', importRoutes.needsPhoto),
   });
   return { ...pairing, store, query, items, batch, save, remaining: count.data?.items };
 }

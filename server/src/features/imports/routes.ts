@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { EXPORT_TYPES, exportFileName, importRoutes, type ExportFormat } from '@vitrine/domain/imports';
 import type { FastifyReply } from 'fastify';
-import { pairPhotos } from '#features/collections/importing/service.ts';
+import { listNeedingPhoto, pairPhotos } from '#features/collections/importing/pairing_service.ts';
 import type { Context } from '#platform/context.ts';
 import { handle } from '#platform/http/handler.ts';
 import { INVENTORY_POLICY, inventoryPage } from './exporting/inventory.ts';
@@ -52,6 +52,7 @@ export const routes = [
   }),
   handle(importRoutes.undoPreview, ({ ctx, viewer, params }) => previewUndo(ctx, viewer.id, params.id)),
   handle(importRoutes.undo, ({ ctx, viewer, params }) => undoImport(ctx, viewer.id, params.id)),
+  handle(importRoutes.needsPhoto, ({ ctx, viewer, params, query }) => listNeedingPhoto(ctx, viewer.id, params.id, query)),
   handle(importRoutes.pairPhotos, ({ ctx, viewer, params, body }) =>
     pairPhotos(ctx, viewer.id, params.id, body.pairs),
   ),

@@ -126,17 +126,3 @@ export async function markTrashed(db: Db, ids: string[], now: Date): Promise<voi
     .execute();
 }
 
-/** Resolves to how many of the items got their photo. One that has it already counts. */
-export async function giveFirstPhotos(
-  db: Db,
-  collectionId: string,
-  pairs: { itemId: string; photoId?: string }[],
-  now: Date,
-): Promise<number> {
-  const { rows } = await sql`update items set photo_ids = array[pair."photoId"], updated_at = ${now}
-    from json_to_recordset(${JSON.stringify(pairs)}) as pair ("itemId" uuid, "photoId" uuid)
-    where id = pair."itemId" and collection_id = ${collectionId} and trashed_at is null
-      and (photo_ids = '{}' or photo_ids = array[pair."photoId"])
-    returning id`.execute(db);
-  return rows.length;
-}

@@ -1,10 +1,7 @@
-import { claimMedia } from '#features/media/service.ts';
 import type { Context } from '#platform/context.ts';
-import { transaction } from '#platform/database/transaction.ts';
 import { conflict } from '#platform/errors.ts';
 import { randomToken } from '#platform/ids.ts';
 import { isUniqueViolation } from '#platform/database/connection.ts';
-import { requireOwnCollection } from '../access.ts';
 import { refuseIfHeld } from '../holds.ts';
 import { insertCollection, type StoredCollection } from '../repository.ts';
 import { trashCollection } from '../service.ts';
@@ -80,24 +77,3 @@ export async function trashImported(
   }
 }
 
-export function pairPhotos(
-  ctx: Context,
-  ownerId: string,
-  collectionId: string,
-  pairs: { itemId: string; url: string }[],
-): Promise<void> {
-  return transaction(ctx, async (ctx) => {
-    await requireOwnCollection(ctx, ownerId, collectionId);
-    const photos = await claimMedia(
-      ctx,
-      ownerId,
-      pairs.map(({ url }) => url),
-    );
-    const paired = pairs.map(({ itemId }, index) => ({ itemId, photoId: photos[index]?.id }));
-    if ((await items.giveFirstPhotos(ctx.db, collectionId, paired, ctx.clock.now())) < pairs.length)
-      throw conflict(
-        'pair_outdated',
-        'One of these items has since been moved, deleted or given a photo. Check the pairs again.',
-      );
-  });
-}

@@ -21,7 +21,9 @@ const Versioned = z.object({ format: z.literal(ARCHIVE.format), version: z.int()
 const Manifest = z.object({ collections: z.array(ArchivedCollection) });
 
 function sheetTooLarge(): ApiError {
-  return tooLarge(`The sheet is larger than ${IMPORT_LIMITS.sheetBytes / 2 ** 20} MB. Split it, and import each part.`);
+  return tooLarge(
+    `The sheet is larger than ${IMPORT_LIMITS.sheetBytes / 2 ** 20} MB. Split it, and import each part.`,
+  );
 }
 
 async function readArchive(zip: Zip): Promise<Source> {

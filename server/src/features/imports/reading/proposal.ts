@@ -62,7 +62,9 @@ const LOOKS_LIKE: readonly (readonly [Target, (column: Column) => boolean])[] = 
 function holdsCardNumbers(column: Column): boolean {
   const numbers = column.sample.map(Number);
   const rises = numbers.every((number, index) => number > (numbers[index - 1] ?? 0));
-  return !rises && variety(column) > numbers.length / 2 && share(column, (cell) => /^\d{1,3}$/.test(cell)) > 0.9;
+  return (
+    !rises && variety(column) > numbers.length / 2 && share(column, (cell) => /^\d{1,3}$/.test(cell)) > 0.9
+  );
 }
 
 const unassigned = (table: Table): Column[] => table.columns.filter(({ target }) => target === 'field');
@@ -143,7 +145,8 @@ export function proposeTargets(table: Table, kind: Category | undefined): void {
       unassigned(table).find(({ key }) => key === 'category'),
       'line',
     );
-  if (kind === 'trading_cards' && table.knownHeaders === 0) assign(table, unassigned(table).find(holdsCardNumbers), 'number');
+  if (kind === 'trading_cards' && table.knownHeaders === 0)
+    assign(table, unassigned(table).find(holdsCardNumbers), 'number');
   settleTitle(table);
   settleBinder(table);
 }

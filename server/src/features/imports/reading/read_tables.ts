@@ -49,7 +49,8 @@ function applyMapping(tables: Table[], mapping: ImportChoices['mapping'] = {}): 
 /** A line in capitals with nothing beside it, among full rows that are not in capitals, heads a section. */
 function markHeadings(table: Table): void {
   const title = columnFor(table, 'title');
-  const isShouted = (cell = ''): boolean => /^\P{Ll}*$/u.test(cell) && /\p{Lu}{3}/u.test(cell) && !/\d/.test(cell);
+  const isShouted = (cell = ''): boolean =>
+    /^\P{Ll}*$/u.test(cell) && /\p{Lu}{3}/u.test(cell) && !/\d/.test(cell);
   if (table.own || !title || share(title, isShouted) > 0.2) return;
   const lone = table.rows.filter(({ cells }) => cells.every((cell, index) => !cell || index === title.index));
   if (lone.length > table.rows.length / 5) return;
@@ -115,10 +116,11 @@ export function readTables(
   const readings = tables.map((table, index): Reading => {
     const ticks = columnFor(table, 'owned')?.sample ?? [];
     return {
-      ...(hasNames(table) && !NOT_OWNED.has(keyOf(table.name)) && {
-        ...settleConventions(table, marketCurrency, interview),
-        kind: settleKind(table, kinds[index], interview),
-      }),
+      ...(hasNames(table) &&
+        !NOT_OWNED.has(keyOf(table.name)) && {
+          ...settleConventions(table, marketCurrency, interview),
+          kind: settleKind(table, kinds[index], interview),
+        }),
       table,
       marketCurrency,
       sports: isAboutSports(table, fileName),
