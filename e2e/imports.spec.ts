@@ -1,5 +1,14 @@
 import { readFile } from 'node:fs/promises';
-import { button, drawArtwork, expect, expectAccessible, ok, pickFiles, shown, test } from './support/fixtures.ts';
+import {
+  button,
+  drawArtwork,
+  expect,
+  expectAccessible,
+  ok,
+  pickFiles,
+  shown,
+  test,
+} from './support/fixtures.ts';
 
 const FILE = `Card Name,Qty,Cond.,Purchase price,Binder,Added,Artist
 Tide Drifter,3,NM,"€4,50","Blue, p. 12",03/04/2021,R. Okafor
@@ -8,7 +17,10 @@ Reef King,1,NM,,"Blue, p. 13",,
 ,1,NM,,,,`;
 
 const chooseFile = (page, content) =>
-  pickFiles(page, button(page, 'Choose a file'), [Buffer.from(content)], { name: 'binder-2026.csv', mimeType: 'text/csv' });
+  pickFiles(page, button(page, 'Choose a file'), [Buffer.from(content)], {
+    name: 'binder-2026.csv',
+    mimeType: 'text/csv',
+  });
 
 async function downloaded(page, label) {
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, label).click()]);
@@ -46,7 +58,12 @@ test('a collector imports a sheet, pairs photos, exports, and undoes', async ({ 
   expect(items.map(({ photoUrls }) => photoUrls.length)).toEqual([1, 0, 1]);
   // Media ids rise with time, so the swap shows in their order.
   expect(items[0].photoUrls[0] > items[2].photoUrls[0]).toBe(true);
-  expect(items[0].private).toMatchObject({ acquiredOn: '2021-04-03', note: 'R. Okafor', location: 'Blue, p. 12', pricePaidCents: 450 });
+  expect(items[0].private).toMatchObject({
+    acquiredOn: '2021-04-03',
+    note: 'R. Okafor',
+    location: 'Blue, p. 12',
+    pricePaidCents: 450,
+  });
 
   await page.goto(`/app/export?collectionId=${id}`);
   await button(page, 'CSV', 'radio').click();

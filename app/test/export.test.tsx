@@ -21,9 +21,14 @@ test('a phone downloads with the session, then opens the share sheet', async () 
   answerWith({});
   await renderSignedIn(<ExportScreen params={{}} />);
   await fireEvent.press(screen.getByRole('button', { name: 'Download' }));
-  await waitFor(() => expect(shareAsync).toHaveBeenCalledWith('file:///cache/All-collections.zip', expect.anything()));
+  await waitFor(() =>
+    expect(shareAsync).toHaveBeenCalledWith('file:///cache/All-collections.zip', expect.anything()),
+  );
   const [url, , { headers }] = File.downloadFileAsync.mock.calls[0];
-  expect([url, headers]).toEqual([expect.stringMatching(/^http.*\/me\/export\?format=zip$/), { Authorization: 'Bearer token' }]);
+  expect([url, headers]).toEqual([
+    expect.stringMatching(/^http.*\/me\/export\?format=zip$/),
+    { Authorization: 'Bearer token' },
+  ]);
 });
 
 test("a phone prints the inventory with the server's pictures", async () => {
@@ -31,5 +36,7 @@ test("a phone prints the inventory with the server's pictures", async () => {
   await renderSignedIn(<ExportScreen params={{}} />);
   await fireEvent.press(screen.getByText('Printable inventory'));
   await fireEvent.press(screen.getByRole('button', { name: 'Print or save as PDF' }));
-  await waitFor(() => expect(printAsync).toHaveBeenCalledWith({ html: expect.stringContaining('<base href="http') }));
+  await waitFor(() =>
+    expect(printAsync).toHaveBeenCalledWith({ html: expect.stringContaining('<base href="http') }),
+  );
 });

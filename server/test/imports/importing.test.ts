@@ -164,7 +164,11 @@ test('photos are paired all or nothing, and only by the owner', async () => {
 
 test('items that need a photo come in file order, or by set and number', async () => {
   const [owner, other] = [await server.signUp(), await server.signUp()];
-  const { collectionIds } = await importFile(server, owner, 'Card Name,Set,Card Number\nA,Tides,10\nB,Orbit,30\nC,Tides,9');
+  const { collectionIds } = await importFile(
+    server,
+    owner,
+    'Card Name,Set,Card Number\nA,Tides,10\nB,Orbit,30\nC,Tides,9',
+  );
   const path = `/collections/${collectionIds[0]}/needs-photo?limit=2`;
   async function titles(sort) {
     const first = await ok(owner.get(`${path}&sort=${sort}`));

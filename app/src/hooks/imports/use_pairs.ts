@@ -27,7 +27,11 @@ export function usePairs(collectionId: string): Pairs {
   const pairing = useStore(store);
   const refresh = useRefresh();
   const params = { id: collectionId };
-  const query = useApiPages(importRoutes.needsPhoto, { params, query: { sort: pairing.sort, limit: MAX_PAGE_SIZE } }, { staleTime: 0 });
+  const query = useApiPages(
+    importRoutes.needsPhoto,
+    { params, query: { sort: pairing.sort, limit: MAX_PAGE_SIZE } },
+    { staleTime: 0 },
+  );
   const count = useApiQuery(itemSearchRoutes.countInCollection, { params, query: { needsPhoto: true } });
   const skipped = new Set(pairing.skippedIds);
   const items = (query.data ?? []).filter(({ id }) => !skipped.has(id)).slice(0, MAX_PHOTO_PAIRS);

@@ -52,7 +52,9 @@ export const routes = [
   }),
   handle(importRoutes.undoPreview, ({ ctx, viewer, params }) => previewUndo(ctx, viewer.id, params.id)),
   handle(importRoutes.undo, ({ ctx, viewer, params }) => undoImport(ctx, viewer.id, params.id)),
-  handle(importRoutes.needsPhoto, ({ ctx, viewer, params, query }) => listNeedingPhoto(ctx, viewer.id, params.id, query)),
+  handle(importRoutes.needsPhoto, ({ ctx, viewer, params, query }) =>
+    listNeedingPhoto(ctx, viewer.id, params.id, query),
+  ),
   handle(importRoutes.pairPhotos, ({ ctx, viewer, params, body }) =>
     pairPhotos(ctx, viewer.id, params.id, body.pairs),
   ),

@@ -14,7 +14,12 @@ const PLACES = {
   ] collate "C"`,
 };
 
-export function listWithoutPhoto(db: Db, collectionId: string, sort: PairingSort, { after, take }: Slice<PairingKey>): Promise<(ItemRow & { place: string[] })[]> {
+export function listWithoutPhoto(
+  db: Db,
+  collectionId: string,
+  sort: PairingSort,
+  { after, take }: Slice<PairingKey>,
+): Promise<(ItemRow & { place: string[] })[]> {
   const place = PLACES[sort];
   const query = itemRows(db)
     .select(place.as('place'))
@@ -24,7 +29,9 @@ export function listWithoutPhoto(db: Db, collectionId: string, sort: PairingSort
     .orderBy('place')
     .orderBy('items.id')
     .limit(take);
-  return (after ? query.where(sql<boolean>`(${place}, items.id) > (${after[0]}::text[], ${after[1]}::uuid)`) : query).execute();
+  return (
+    after ? query.where(sql<boolean>`(${place}, items.id) > (${after[0]}::text[], ${after[1]}::uuid)`) : query
+  ).execute();
 }
 
 /** Resolves to how many of the items got their photo. One that has it already counts. */

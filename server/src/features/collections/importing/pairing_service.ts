@@ -11,7 +11,12 @@ import { requireOwnCollection } from '../access.ts';
 import { itemView } from '../items/views.ts';
 import { giveFirstPhotos, listWithoutPhoto, type PairingKey } from './pairing_repository.ts';
 
-export async function listNeedingPhoto(ctx: Context, ownerId: string, collectionId: string, query: PageQuery & { sort: PairingSort }): Promise<Page<Item>> {
+export async function listNeedingPhoto(
+  ctx: Context,
+  ownerId: string,
+  collectionId: string,
+  query: PageQuery & { sort: PairingSort },
+): Promise<Page<Item>> {
   await requireOwnCollection(ctx, ownerId, collectionId);
   return pageByKey(query, {
     key: z.tuple([z.array(z.string()), Id]),

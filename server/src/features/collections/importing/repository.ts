@@ -125,4 +125,3 @@ export async function markTrashed(db: Db, ids: string[], now: Date): Promise<voi
     .where(sql<boolean>`id = any(${ids})`)
     .execute();
 }
-
