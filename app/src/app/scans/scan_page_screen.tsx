@@ -14,7 +14,7 @@ import { isRefusal, messageOf } from '@/utils/request_error';
 export default function ScanPageScreen({ params }: ScreenProps<'ScanPage'>): ReactNode {
   const [collectionId, setCollectionId] = useState(params.collectionId);
   const { scan, sent } = usePageScan();
-  const handOver = useHandOverCuts();
+  const handOver = useHandOverCuts(params.target);
   if (scan.data && collectionId) {
     return (
       <CutEditor page={scan.data} onRetake={scan.reset} onDone={(urls) => handOver(collectionId, urls)} />
