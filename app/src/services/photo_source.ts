@@ -1,8 +1,9 @@
 import { PHOTO_SIZES } from '@vitrine/domain/media';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 import type { LocalPhoto } from '@/types/local_file';
+import { pixelsOf, type CropBox } from '@/utils/crop_box';
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -41,19 +42,37 @@ export async function choosePhotos(source: PhotoSource, limit: number): Promise<
   }
 }
 
+type Redraw = (
+  context: ImageManipulatorContext,
+  upright: { width: number; height: number },
+) => ImageManipulatorContext;
+
+async function redraw(source: string, change: Redraw): Promise<LocalPhoto> {
+  const context = ImageManipulator.manipulate(source);
+  // The picker's sizes can be those of the sideways original.
+  const upright = await context.renderAsync();
+  const image = await change(context, upright).renderAsync();
+  const { uri, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  for (const held of [image, upright, context]) held.release();
+  return { uri, width, height, name: 'photo.jpg', mimeType: 'image/jpeg' };
+}
+
 /** A photo that this device cannot decode, such as a HEIC in most browsers, is left for the server. */
 export async function shrinkPhoto(
   photo: LocalPhoto,
   longEdge: number = PHOTO_SIZES.large,
 ): Promise<LocalPhoto> {
   if (Math.max(photo.width, photo.height) <= longEdge) return photo;
-  const context = ImageManipulator.manipulate(photo.uri);
-  // The picker's sizes can be those of the sideways original.
-  const upright = await context.renderAsync();
-  const image = await context
-    .resize(upright.width >= upright.height ? { width: longEdge } : { height: longEdge })
-    .renderAsync();
-  const { uri, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  for (const held of [image, upright, context]) held.release();
-  return { uri, width, height, name: 'photo.jpg', mimeType: 'image/jpeg' };
+  return redraw(photo.uri, (context, { width, height }) =>
+    context.resize(width >= height ? { width: longEdge } : { height: longEdge }),
+  );
+}
+
+/** A quarter turn clockwise. */
+export function rotatePhoto(uri: string): Promise<LocalPhoto> {
+  return redraw(uri, (context) => context.rotate(90));
+}
+
+export function cropPhoto(uri: string, box: CropBox): Promise<LocalPhoto> {
+  return redraw(uri, (context, size) => context.crop(pixelsOf(box, size)));
 }

@@ -14,7 +14,7 @@ export interface DraftPhoto {
 export type DraftWrite =
   | { kind: 'create'; fields: ItemFields }
   | { kind: 'edit'; itemId: string; changes: ItemChanges; withPhotos: boolean }
-  | { kind: 'copy'; itemId: string };
+  | { kind: 'copy'; itemId: string; title: string };
 
 /** An item that is on this device and not yet on the server. */
 export interface Draft {

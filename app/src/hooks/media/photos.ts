@@ -16,7 +16,16 @@ export async function askForPhotos(source: PhotoSource, limit: number): Promise<
     return [];
   }
   // The web's picker has no limit of its own.
-  if (photos.length > limit) announce(`There is room for ${limit}, so the rest were left out.`);
+  return withinLimit(photos, limit);
+}
+
+export function withinLimit(photos: LocalPhoto[], limit: number): LocalPhoto[] {
+  if (photos.length > limit)
+    announce(
+      limit > 0
+        ? `There is room for ${limit}, so the rest were left out.`
+        : 'There is no room for more photos.',
+    );
   return photos.slice(0, limit);
 }
 

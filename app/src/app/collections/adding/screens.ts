@@ -1,5 +1,5 @@
 import { lazy } from 'react';
-import type { AppArea } from '@/app/navigation/screen_entry';
+import { screen, type AppArea } from '@/app/navigation/screen_entry';
 
 declare module '@/types/screen_params' {
   interface ScreenParams {
@@ -10,6 +10,9 @@ declare module '@/types/screen_params' {
 }
 
 export const addingArea: AppArea = {
-  screens: [],
+  screens: [
+    screen('ItemEditor', 'item-editor', () => import('./item_editor_screen')),
+    screen('AddMany', 'add-many', () => import('./add_many_screen')),
+  ],
   Background: lazy(() => import('@/components/collections/adding/draft_sender')),
 };

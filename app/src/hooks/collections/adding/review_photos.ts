@@ -1,4 +1,4 @@
-import { blankItem } from '@vitrine/domain/typed_item';
+import { blankItem, type TypedItem } from '@vitrine/domain/typed_item';
 import type { LocalPhoto } from '@/types/local_file';
 import { backUpPhotos, keepPhoto, uploadedPhoto } from './draft_photos';
 import { addDraft, BATCH, changeDraft, findDraft } from './drafts';
@@ -12,7 +12,7 @@ export function reviewUploadedPhotos(collectionId: string | undefined, urls: rea
 
 /** Takes photos in as they come, and starts a new item after every `photosPerItem` of them. */
 export function photoIntake(
-  collectionId: string,
+  values: TypedItem,
   photosPerItem: number,
 ): (photos: readonly LocalPhoto[]) => Promise<void> {
   let lastId = '';
@@ -23,7 +23,7 @@ export function photoIntake(
       const last = findDraft(lastId);
       if (last && !last.write && last.photos.length < photosPerItem)
         await changeDraft(last.id, { photos: [...last.photos, photo] });
-      else lastId = addDraft({ slot: BATCH, values: blankItem(collectionId), photos: [photo] }).id;
+      else lastId = addDraft({ slot: BATCH, values, photos: [photo] }).id;
     }
   }
   // In turn, so that a back is never copied ahead of its front.

@@ -1,0 +1,54 @@
+import { ITEM_LIMITS } from '@vitrine/domain/items';
+import { announceError } from '@/hooks/feedback';
+import { askForPhotos } from '@/hooks/media/photos';
+import { cropPhoto, rotatePhoto, type PhotoSource } from '@/services/photo_source';
+import type { DraftPhoto } from '@/types/draft';
+import type { LocalPhoto } from '@/types/local_file';
+import type { CropBox } from '@/utils/crop_box';
+import { arrangePhotos, keepPhoto, localUriOf } from './draft_photos';
+import { dropCopies } from './drafts';
+
+async function place(
+  draftId: string,
+  local: LocalPhoto,
+  among: (photos: DraftPhoto[], kept: DraftPhoto) => DraftPhoto[],
+): Promise<void> {
+  const kept = await keepPhoto(local);
+  arrangePhotos(draftId, (photos) => among(photos, kept).slice(0, ITEM_LIMITS.photos));
+  await dropCopies([kept]);
+}
+
+export async function addPhotos(draftId: string, locals: readonly LocalPhoto[]): Promise<void> {
+  for (const local of locals) await place(draftId, local, (photos, kept) => [...photos, kept]);
+}
+
+export interface PhotoEdits {
+  moveTo(index: number): void;
+  remove(): void;
+  rotate(): Promise<void>;
+  crop(box: CropBox): Promise<void>;
+  replace(source: PhotoSource): Promise<void>;
+}
+
+/** A changed picture is a new photo, with an upload of its own. */
+export function photoEdits(draftId: string, photo: DraftPhoto): PhotoEdits {
+  const others = (photos: DraftPhoto[]): DraftPhoto[] => photos.filter(({ id }) => id !== photo.id);
+  const swapFor = (local: LocalPhoto): Promise<void> =>
+    place(draftId, local, (photos, kept) => photos.map((other) => (other.id === photo.id ? kept : other)));
+  const redraw = (change: (uri: string) => Promise<LocalPhoto>): Promise<void> =>
+    localUriOf(photo).then(change).then(swapFor).catch(announceError);
+  return {
+    moveTo: (index) =>
+      arrangePhotos(draftId, (photos) => {
+        const rest = others(photos);
+        return [...rest.slice(0, index), ...photos.filter(({ id }) => id === photo.id), ...rest.slice(index)];
+      }),
+    remove: () => arrangePhotos(draftId, others),
+    rotate: () => redraw(rotatePhoto),
+    crop: (box) => redraw((uri) => cropPhoto(uri, box)),
+    async replace(source) {
+      const [local] = await askForPhotos(source, 1);
+      if (local) await swapFor(local);
+    },
+  };
+}

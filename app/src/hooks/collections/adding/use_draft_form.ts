@@ -1,0 +1,104 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { Category } from '@vitrine/domain/categories';
+import type { Collection } from '@vitrine/domain/collections';
+import { changedFields, itemForm, type ItemFields } from '@vitrine/domain/item_form';
+import type { TypedItem } from '@vitrine/domain/typed_item';
+import { useEffect, useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useMe } from '@/hooks/accounts/use_session';
+import { confirmWidening } from '@/hooks/collections/confirm_widening';
+import { useCollectionsOf } from '@/hooks/collections/use_collections';
+import { useCurrency } from '@/hooks/use_server_info';
+import type { Draft, DraftWrite } from '@/types/draft';
+import { changeDraft, findDraft } from './drafts';
+import { enqueue, useQueue } from './queue';
+
+export type ItemForm = UseFormReturn<TypedItem, unknown, ItemFields>;
+
+/** An empty collection with no chosen kind says nothing about its next item. */
+export function kindOf(collection: Collection | undefined): Category | undefined {
+  return collection?.chosenCategory ?? (collection?.itemCount ? collection.category : undefined);
+}
+
+function writeOf({ original, photos }: Draft, typed: TypedItem, fields: ItemFields): DraftWrite {
+  if (!original) return { kind: 'create', fields };
+  return {
+    kind: 'edit',
+    itemId: original.itemId,
+    changes: changedFields(original.values, typed, fields),
+    withPhotos: photos.map(({ id }) => id).join() !== original.photoIds.join(),
+  };
+}
+
+interface DraftForm {
+  form: ItemForm;
+  photoError: string | undefined;
+  /** Resolves to whether it passed its checks and is in the queue. `onQueued` runs before the next render. */
+  save(onQueued?: (values: TypedItem) => void): Promise<boolean>;
+}
+
+/** A form whose every change is stored in its draft. Give its component the draft's id as a key. */
+export function useDraftForm(draft: Draft): DraftForm {
+  const me = useMe();
+  const collections = useCollectionsOf(me.id).data ?? [];
+  const collectionOf = (id: string): Collection | undefined =>
+    collections.find((collection) => collection.id === id);
+  const collectionId = draft.values.collectionId || (collections.length === 1 && collections[0]?.id) || '';
+  const category = draft.values.category ?? kindOf(collectionOf(collectionId)) ?? me.interests[0] ?? null;
+  const form = useForm<TypedItem, unknown, ItemFields>({
+    resolver: zodResolver(itemForm(useCurrency(), draft.original?.values)),
+    defaultValues: { ...draft.values, collectionId, category },
+  });
+
+  const { subscribe, getValues } = form;
+  useEffect(() => {
+    let stored = JSON.stringify(getValues());
+    return subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        const typed = JSON.stringify(values);
+        if (typed === stored || findDraft(draft.id)?.write) return;
+        stored = typed;
+        void changeDraft(draft.id, { values: JSON.parse(typed) as TypedItem, touched: true });
+      },
+    });
+  }, [subscribe, getValues, draft.id]);
+
+  const [tried, setTried] = useState(false);
+  const badPhoto = useQueue(({ failures }) => draft.photos.some(({ id }) => failures[id]?.final));
+  const lacksPhoto = draft.photos.length === 0 && draft.original?.photoIds.length !== 0;
+
+  async function mayMove(to: string): Promise<boolean> {
+    const from = draft.original?.values.collectionId;
+    if (!from || from === to) return true;
+    // An audience that is not known is taken at its worst.
+    return confirmWidening(
+      collectionOf(from) ?? { id: from, visibility: 'private' },
+      collectionOf(to) ?? { id: to, visibility: 'community' },
+      1,
+    );
+  }
+
+  async function save(onQueued?: (values: TypedItem) => void): Promise<boolean> {
+    setTried(true);
+    let queued = false;
+    await form.handleSubmit(async (fields) => {
+      if (lacksPhoto || badPhoto || !(await mayMove(fields.collectionId))) return;
+      const current = findDraft(draft.id);
+      if (!current || current.write) return;
+      const values = JSON.parse(JSON.stringify(getValues())) as TypedItem;
+      void changeDraft(draft.id, { values });
+      void enqueue(draft.id, writeOf(current, values, fields));
+      queued = true;
+      onQueued?.(values);
+    })();
+    return queued;
+  }
+
+  const photoError = lacksPhoto
+    ? 'Add a photo.'
+    : badPhoto
+      ? 'Replace or remove the photo that failed.'
+      : undefined;
+  return { form, photoError: tried ? photoError : undefined, save };
+}
