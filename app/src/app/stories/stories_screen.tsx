@@ -30,6 +30,8 @@ export default function StoriesScreen({ params }: ScreenProps<'Stories'>): React
       </Screen>
     );
   }
+  // Held, so that the viewer stays put once this one counts as seen.
+  if (story.id !== chosenId) setChosenId(story.id);
   const index = stories.indexOf(story);
   const [previous, next] = [stories[index - 1], stories[index + 1]];
   return (

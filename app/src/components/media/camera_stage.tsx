@@ -3,6 +3,7 @@ import { lazy, Suspense, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty_state';
+import { Skeleton } from '@/components/ui/skeleton';
 import { useCameraAccess } from '@/hooks/media/use_camera_access';
 import { colors } from '@/theme/theme';
 import { PermissionDenied } from './permission_denied';
@@ -13,7 +14,7 @@ const Viewfinder = lazy(async () => ({ default: (await import('expo-camera')).Ca
 export function CameraStage(camera: CameraViewProps & { ref?: Ref<CameraView> }): ReactNode {
   const [access, askAgain] = useCameraAccess();
   const [failed, setFailed] = useState(false);
-  if (access === 'asking') return null;
+  if (access === 'asking') return <Skeleton shape="page" />;
   if (access === 'denied') return <PermissionDenied permission="camera" onRetry={askAgain} />;
   if (failed) {
     return (

@@ -11,7 +11,7 @@ import { Photo } from '@/components/ui/photo';
 import { askForPhotos } from '@/hooks/media/photos';
 import type { DraftMedia } from '@/hooks/media/use_media_upload';
 import { askForVideo } from '@/hooks/media/videos';
-import { BORDER, colors } from '@/theme/theme';
+import { BORDER, colors, space } from '@/theme/theme';
 import { messageOf } from '@/utils/request_error';
 
 export function MediaField({
@@ -88,7 +88,12 @@ export function MediaField({
 }
 
 const styles = StyleSheet.create({
-  frame: { borderWidth: BORDER, borderColor: colors.ink, backgroundColor: colors.mount },
+  frame: {
+    borderWidth: BORDER,
+    borderColor: colors.ink,
+    backgroundColor: colors.mount,
+    marginBottom: space.xs,
+  },
   photo: { width: 112, height: 112 },
   video: { width: '100%', height: 240 },
   fill: { flex: 1 },

@@ -11,18 +11,32 @@ import { Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/accounts/use_session';
 import { announceError } from '@/hooks/feedback';
 import { useSafetyActions } from '@/hooks/people/use_safety_actions';
-import { useDeletePost, useToggleLike } from '@/hooks/posts/use_posts';
+import { useDeletePost, useLike, withLike } from '@/hooks/posts/use_posts';
 import { useNavigate } from '@/hooks/use_navigate';
 import { useOnline } from '@/hooks/use_online';
 import { CARD_RADIUS, colors, space, TOUCH_TARGET } from '@/theme/theme';
 import { shortAge } from '@/utils/age';
 import { PostPanel } from './post_panel';
 
+function LikeButton({ post }: { post: Post }): ReactNode {
+  const [liked, setLiked] = useLike(post);
+  const { likeCount } = withLike(post, liked);
+  return (
+    <Tappable
+      label={`${liked ? 'Unlike' : 'Like'}, ${countOf(likeCount, 'like')}`}
+      disabled={!useOnline()}
+      onPress={() => setLiked(!liked)}
+      style={styles.target}
+    >
+      <Icon name={liked ? 'heart' : 'heart-outline'} color="heartOnInk" />
+      <Text color="paper">{formatCount(likeCount)}</Text>
+    </Tappable>
+  );
+}
+
 export function PostCard({ post, onDeleted }: { post: Post; onDeleted?(): void }): ReactNode {
-  const { id, author, caption, taggedCollection: collection, likedByMe, likeCount } = post;
+  const { id, author, caption, taggedCollection: collection } = post;
   const { navigate } = useNavigate();
-  const online = useOnline();
-  const toggleLike = useToggleLike(post);
   const deletePost = useDeletePost(id);
   const safety = useSafetyActions({ targetKind: 'post', targetId: id, userId: author.id });
   const isMine = useMe().id === author.id;
@@ -66,15 +80,7 @@ export function PostCard({ post, onDeleted }: { post: Post; onDeleted?(): void }
       {/* Lists recycle cards, and the next post must not inherit this one's page or playback. */}
       <PostPanel key={id} post={post} />
       <Row spread gap="lg" style={styles.footer}>
-        <Tappable
-          label={`${likedByMe ? 'Unlike' : 'Like'}, ${countOf(likeCount, 'like')}`}
-          disabled={!online}
-          onPress={toggleLike}
-          style={styles.target}
-        >
-          <Icon name={likedByMe ? 'heart' : 'heart-outline'} color="heartOnInk" />
-          <Text color="paper">{formatCount(likeCount)}</Text>
-        </Tappable>
+        <LikeButton key={id} post={post} />
         {collection && (
           <Tappable
             label={null}

@@ -20,7 +20,7 @@ interface Bubble {
   onPress(): void;
 }
 
-function renderBubble({ item: { caption, user, ring, ...button } }: { item: Bubble }): ReactNode {
+function TrayBubble({ caption, user, ring, ...button }: Bubble): ReactNode {
   const isLive = ring === 'danger';
   return (
     <Tappable {...button} style={styles.bubble}>
@@ -77,7 +77,7 @@ export function StoryTray(): ReactNode {
       showsHorizontalScrollIndicator={false}
       data={bubbles}
       keyExtractor={(bubble) => bubble.label}
-      renderItem={(entry) => <>{renderBubble(entry)}</>}
+      renderItem={({ item }) => <TrayBubble {...item} />}
       onEndReached={() => tray.hasNextPage && void tray.fetchNextPage({ cancelRefetch: false })}
       style={styles.tray}
       contentContainerStyle={styles.bubbles}

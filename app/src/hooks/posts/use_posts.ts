@@ -3,7 +3,8 @@ import { useQueryClient, type InfiniteData, type UseQueryResult } from '@tanstac
 import type { Page } from '@vitrine/domain/common';
 import { postRoutes, type Post } from '@vitrine/domain/posts';
 import { useCallback } from 'react';
-import { announce, announceError } from '@/hooks/feedback';
+import { announce } from '@/hooks/feedback';
+import { useInstantChoice } from '@/hooks/people/use_instant_choice';
 import { useApiMutation, useApiPages, useApiQuery, type ApiMutation, type PagedQuery } from '@/hooks/use_api';
 import { confirm } from '@/hooks/use_confirm';
 import { call } from '@/services/http';
@@ -53,22 +54,19 @@ export function useDeletePost(id: string): () => Promise<boolean> {
   };
 }
 
-/** The heart changes at once in every list, and changes back if the server refuses. */
-export function useToggleLike(post: Post): () => void {
+/** A saved like changes the post in every cached list, so that none is read again. */
+export function useLike({ id, likedByMe }: Post): [liked: boolean, setLiked: (liked: boolean) => void] {
   const client = useQueryClient();
-  function show(shown: Post): void {
-    const swap = (cached: Post): Post => (cached.id === shown.id ? shown : cached);
+  return useInstantChoice(`post ${id}`, likedByMe, async (liked) => {
+    await call(liked ? postRoutes.like : postRoutes.unlike, { params: { id } });
+    const change = (post: Post): Post => (post.id === id ? withLike(post, liked) : post);
     client.setQueriesData<Post | InfiniteData<Page<Post>>>({ queryKey: ['posts'] }, (data) => {
-      if (!data || !('pages' in data)) return data && swap(data);
-      return { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.map(swap) })) };
+      if (!data || !('pages' in data)) return data && change(data);
+      return { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.map(change) })) };
     });
-  }
-  return () => {
-    const likedByMe = !post.likedByMe;
-    show({ ...post, likedByMe, likeCount: post.likeCount + (likedByMe ? 1 : -1) });
-    call(likedByMe ? postRoutes.like : postRoutes.unlike, { params: { id: post.id } }).catch((error) => {
-      show(post);
-      announceError(error);
-    });
-  };
+  });
+}
+
+export function withLike(post: Post, liked: boolean): Post {
+  return { ...post, likedByMe: liked, likeCount: post.likeCount + Number(liked) - Number(post.likedByMe) };
 }

@@ -1,0 +1,86 @@
+import {
+  button,
+  drawArtwork,
+  expect,
+  expectAccessible,
+  field,
+  ok,
+  pickFiles,
+  shown,
+  test,
+} from './support/fixtures.ts';
+
+async function say(page, text) {
+  await field(page, 'Message').fill(text);
+  await field(page, 'Message').press('Enter');
+  await expect(shown(page, text)).toBeVisible();
+}
+
+test('offline messages show as pending, survive a reload, and arrive once and in order', async ({
+  server,
+  open,
+}) => {
+  const [ann, bo] = [await server.signUp('ann'), await server.signUp('bo')];
+  const { id } = await ok(ann.post('/conversations', { userId: bo.id }));
+  const received = async () =>
+    (await ok(bo.get(`/conversations/${id}/messages`))).items.map(({ text }) => text).reverse();
+  const [page, other] = [await open(ann, `chats/${id}`), await open(bo, `chats/${id}`)];
+  await say(page, 'Are you at the fair?');
+  await expect(shown(other, 'Are you at the fair?')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await expect(shown(page, 'Offline')).toBeVisible();
+  await say(page, 'No signal in hall two');
+  await say(page, 'Meet at table nine');
+  await expect(shown(page, 'Pending')).toHaveCount(2);
+
+  // The page's own files load again, but nothing reaches the chat.
+  let reachable = false;
+  await page
+    .context()
+    .route(/\/(socket\.io|conversations)\//, (route) => (reachable ? route.continue() : route.abort()));
+  await page
+    .context()
+    .routeWebSocket(/socket\.io/, (socket) => (reachable ? socket.connectToServer() : socket.close()));
+  await page.goto('about:blank');
+  await page.context().setOffline(false);
+  await page.goto(`/app/chats/${id}`);
+  await expect(shown(page, 'Pending')).toHaveCount(2);
+  await expect(shown(page, 'Are you at the fair?')).toBeVisible();
+  expect(await received()).toHaveLength(1);
+
+  reachable = true;
+  await expect(shown(other, 'Meet at table nine')).toBeVisible();
+  await expect(shown(page, 'Pending')).toHaveCount(0);
+  expect(await received()).toEqual(['Are you at the fair?', 'No signal in hall two', 'Meet at table nine']);
+});
+
+test('a card and a photo reach the inbox as unread, with no WebSocket', async ({ server, open }) => {
+  const [ann, bo] = [await server.signUp('ann'), await server.signUp('bo')];
+  const item = await bo.addItem((await bo.addCollection()).id, { title: 'Star Courier #10' });
+  const inbox = await open(bo, 'inbox');
+  await inbox.addInitScript(() => {
+    const Real = WebSocket;
+    // The server has no socket at this path, as behind a proxy that passes none on.
+    window.WebSocket = function (url) {
+      return new Real(new URL('/blocked', url));
+    };
+  });
+  await Promise.all([inbox.waitForRequest(/transport=polling/), inbox.reload()]);
+  await expect(shown(inbox, 'No messages yet')).toBeVisible();
+
+  const page = await open(ann, `new-message?userId=${bo.id}&itemId=${item.id}`);
+  await expect(button(page, 'Remove Star Courier #10')).toBeVisible();
+  await say(page, 'Would you trade this?');
+  await pickFiles(page, button(page, 'Add a photo'), [await drawArtwork(9)]);
+  await expect(shown(page, 'Ready to send')).toBeVisible();
+  await button(page, 'Send').click();
+
+  await expect(shown(inbox, '2 new')).toBeVisible();
+  await button(inbox, ann.handle).click();
+  await expect(button(inbox, 'Star Courier #10')).toHaveCount(1);
+  await expect(button(inbox, 'Zoom in on the photo')).toBeVisible();
+  await expectAccessible(inbox);
+  await button(inbox, 'Back').click();
+  await expect(shown(inbox, '2 new')).toBeHidden();
+});
