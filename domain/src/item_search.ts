@@ -80,7 +80,14 @@ export type ItemQuery = z.output<typeof ItemQuery>;
 
 export const MAX_FACET_VALUES = 500;
 
-export const ItemCount = z.object({ items: z.int(), pieces: z.int() });
+export const ItemCount = z.object({
+  items: z.int(),
+  pieces: z.int(),
+  /** For the owner only: one line for each currency, the largest first. */
+  totals: z
+    .array(z.object({ currency: z.string(), paidCents: z.number(), valueCents: z.number() }))
+    .optional(),
+});
 export type ItemCount = z.infer<typeof ItemCount>;
 
 /** Each count is under the search and the other filters: it is what choosing that value alone would show. */
@@ -161,6 +168,13 @@ export const itemSearchRoutes = defineRoutes('collections', {
     summary: 'The values of the filters over all of your items, with counts',
     query: ItemFilters,
     response: Facets,
+  },
+  ids: {
+    ...own,
+    path: '/me/items/ids',
+    summary: 'The ids of all of your items that match, for a bulk action',
+    query: ItemFilters.extend({ collectionId: Id.optional() }),
+    response: z.object({ ids: z.array(Id) }),
   },
   index: {
     ...own,

@@ -1,3 +1,9 @@
+-- Search also ignores strokes through letters, and the curly apostrophes that phones type.
+create or replace function fold(text) returns text language sql immutable strict parallel safe
+return normalize(replace(
+  translate(regexp_replace(lower(normalize($1, nfkd)), '[\u0300-\u036f]', '', 'g'), 'øłđıς’‘', 'oldiσ'''''), 'ß', 'ss'
+), nfc);
+
 -- Pads every run of digits to twelve, so that "#2" sorts before "#10". It is stored, because builds of
 -- PostgreSQL differ in their collations, and cut short to fit an index entry and a cursor.
 create function natural_key(text) returns text language sql immutable strict parallel safe

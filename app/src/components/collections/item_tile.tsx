@@ -1,10 +1,14 @@
 import { conditionText, type Item } from '@vitrine/domain/items';
 import { formatMoney } from '@vitrine/domain/money';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
+import { Icon } from '@/components/ui/icon';
+import type { TappableProps } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { Tile } from '@/components/ui/tile';
 import { useCurrency } from '@/hooks/use_server_info';
+import { colors, space } from '@/theme/theme';
 import { ItemPicture } from './item_picture';
 
 export function PriceBadge({ item }: { item: Item }): ReactNode {
@@ -16,7 +20,26 @@ export function PriceBadge({ item }: { item: Item }): ReactNode {
   return <Badge strong icon={icon} label={formatMoney(cents, currency)} />;
 }
 
-export function ItemTile({ item, onPress }: { item: Item; onPress(): void }): ReactNode {
+export interface ItemPress {
+  onPress(): void;
+  onLongPress?(): void;
+  /** Given only while items are being selected. */
+  selected?: boolean;
+}
+
+export function selectableProps(selected: boolean | undefined): Pick<TappableProps, 'role' | 'aria-checked'> {
+  return selected === undefined ? {} : { role: 'checkbox', 'aria-checked': selected };
+}
+
+export function SelectionMark({ selected }: { selected: boolean }): ReactNode {
+  return (
+    <View style={styles.mark}>
+      <Icon name={selected ? 'checkbox-marked' : 'checkbox-blank-outline'} />
+    </View>
+  );
+}
+
+export function ItemTile({ item, selected, ...press }: ItemPress & { item: Item }): ReactNode {
   return (
     <Tile
       testID="item-tile"
@@ -31,9 +54,22 @@ export function ItemTile({ item, onPress }: { item: Item; onPress(): void }): Re
         )
       }
       badges={<PriceBadge item={item} />}
-      onPress={onPress}
+      style={selected && styles.selected}
+      {...selectableProps(selected)}
+      {...press}
     >
       <ItemPicture item={item} />
+      {selected !== undefined && (
+        <View style={styles.corner}>
+          <SelectionMark selected={selected} />
+        </View>
+      )}
     </Tile>
   );
 }
+
+const styles = StyleSheet.create({
+  selected: { boxShadow: `0 0 0 ${space.xs}px ${colors.trim}` },
+  corner: { position: 'absolute', right: space.xs, bottom: space.xs },
+  mark: { backgroundColor: colors.paper },
+});

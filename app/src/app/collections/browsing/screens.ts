@@ -1,4 +1,5 @@
-import type { AppArea } from '@/app/navigation/screen_entry';
+import { lazy } from 'react';
+import { screen, type AppArea } from '@/app/navigation/screen_entry';
 
 declare module '@/types/screen_params' {
   interface ScreenParams {
@@ -7,4 +8,10 @@ declare module '@/types/screen_params' {
   }
 }
 
-export const browsingArea: AppArea = { screens: [] };
+export const browsingArea: AppArea = {
+  screens: [
+    screen('Collection', 'collections/:id', () => import('./collection_screen')),
+    screen('MyItems', 'my-items', () => import('./my_items_screen')),
+  ],
+  Background: lazy(() => import('@/components/collections/browsing/index_keeper')),
+};

@@ -31,12 +31,29 @@ async function searched(db: Db, place: Place, filters: ItemFilters): Promise<Raw
 }
 
 export async function countItems(db: Db, place: Place, filters: ItemFilters): Promise<ItemCount> {
-  return db
+  const perCurrency = await db
     .selectFrom('items')
-    .select([sql<number>`count(*)`.as('items'), sql<number>`coalesce(sum(quantity), 0)`.as('pieces')])
+    .select([
+      sql<string | null>`private ->> 'currency'`.as('currency'),
+      sql<number>`count(*)`.as('items'),
+      sql<number>`sum(quantity)`.as('pieces'),
+      sql<number>`coalesce(sum(paid_key * quantity), 0)`.as('paidCents'),
+      sql<number>`coalesce(sum(value_key * quantity), 0)`.as('valueCents'),
+    ])
     .where(await searched(db, place, filters))
     .where(passesFilters(filters))
-    .executeTakeFirstOrThrow();
+    .groupBy('currency')
+    .orderBy('valueCents', 'desc')
+    .orderBy('paidCents', 'desc')
+    .execute();
+  const totals = perCurrency.flatMap(({ currency, paidCents, valueCents }) =>
+    currency && paidCents + valueCents > 0 ? [{ currency, paidCents, valueCents }] : [],
+  );
+  return {
+    items: perCurrency.reduce((sum, row) => sum + row.items, 0),
+    pieces: perCurrency.reduce((sum, row) => sum + row.pieces, 0),
+    totals: place.asOwner ? totals : undefined,
+  };
 }
 
 function valueCounts(filters: ItemFilters, filter: ChoiceFilter): RawBuilder<unknown> {

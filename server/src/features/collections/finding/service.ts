@@ -1,3 +1,4 @@
+import { MAX_BULK_IDS } from '@vitrine/domain/bulk';
 import { Cents, Id, type Page } from '@vitrine/domain/common';
 import {
   INDEX_PART_SIZE,
@@ -10,17 +11,18 @@ import {
   type ItemSort,
 } from '@vitrine/domain/item_search';
 import type { Item } from '@vitrine/domain/items';
+import { countOf } from '@vitrine/domain/wording';
 import { z } from 'zod';
 import type { Context } from '#platform/context.ts';
-import { forbidden } from '#platform/errors.ts';
+import { forbidden, invalid } from '#platform/errors.ts';
 import { pageByKey } from '#platform/paging.ts';
-import { requireVisibleCollection } from '../access.ts';
+import { requireOwnCollection, requireVisibleCollection } from '../access.ts';
 import { itemView } from '../items/views.ts';
 import type { Scope } from '../scope.ts';
 import { countFacets, countItems } from './count_repository.ts';
 import type { Place } from './filters_sql.ts';
 import { readIndexPart } from './index_repository.ts';
-import { listItems, type SortKey, type SortValue } from './repository.ts';
+import { listItems, matchingItemIds, type SortKey, type SortValue } from './repository.ts';
 
 const cursorOf = (value: z.ZodType<SortValue>): z.ZodType<SortKey> => z.tuple([value, Id]);
 
@@ -97,6 +99,23 @@ export function countOwn(ctx: Context, ownerId: string, filters: ItemFilters): P
 
 export function facetsOwn(ctx: Context, ownerId: string, filters: ItemFilters): Promise<Facets> {
   return countFacets(ctx.db, ownPlace(ownerId), filters);
+}
+
+export async function listOwnIds(
+  ctx: Context,
+  ownerId: string,
+  { collectionId, ...filters }: ItemFilters & { collectionId?: string },
+): Promise<{ ids: string[] }> {
+  if (collectionId) await requireOwnCollection(ctx, ownerId, collectionId);
+  const rows = await matchingItemIds(ctx.db, { viewerId: ownerId }, collectionId, filters)
+    .limit(MAX_BULK_IDS + 1)
+    .execute();
+  if (rows.length > MAX_BULK_IDS)
+    throw invalid(
+      'too_many',
+      `At most ${countOf(MAX_BULK_IDS, 'item')} can be selected. Search or filter first.`,
+    );
+  return { ids: rows.map((row) => row.id) };
 }
 
 export async function getIndexPart(

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { BrowseScreen } from '@/components/collections/browsing/browse_screen';
+import { ItemBrowser } from '@/components/collections/browsing/item_browser';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty_state';
+import { IconButton } from '@/components/ui/icon_button';
+import { useBrowse } from '@/hooks/collections/browsing/use_browse';
+import { useSelection } from '@/hooks/collections/browsing/use_selection';
+import { useNavigate } from '@/hooks/use_navigate';
+import type { ScreenProps } from '@/types/screen_params';
+
+export default function MyItemsScreen({ params }: ScreenProps<'MyItems'>): ReactNode {
+  const navigation = useNavigate();
+  const browse = useBrowse({}, { q: params.q });
+  const selection = useSelection(browse);
+  return (
+    <BrowseScreen
+      title="Your items"
+      selection={selection}
+      actions={
+        <IconButton
+          icon="image-search-outline"
+          label="Do I own this?"
+          onPress={() => navigation.navigate('OwnCheck')}
+        />
+      }
+    >
+      <ItemBrowser
+        browse={browse}
+        selection={selection}
+        empty={
+          <EmptyState
+            icon="treasure-chest"
+            title="Nothing here yet"
+            message="Items from all of your collections will be here."
+          >
+            <Button label="Add an item" onPress={() => navigation.navigate('ItemEditor', {})} />
+          </EmptyState>
+        }
+      />
+    </BrowseScreen>
+  );
+}

@@ -1,0 +1,83 @@
+import type { Collection } from '@vitrine/domain/collections';
+import { CHOICE_FILTERS, chosenValues, FLAG_FILTERS } from '@vitrine/domain/item_search';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { BarcodeButton } from '@/components/scans/barcode_button';
+import { Chip } from '@/components/ui/chip';
+import { IconButton } from '@/components/ui/icon_button';
+import { Column, Row } from '@/components/ui/layout';
+import { SearchBox } from '@/components/ui/search_box';
+import type { Browse } from '@/hooks/collections/browsing/use_browse';
+import { NEXT_LAYOUT, useLayout } from '@/hooks/collections/browsing/use_layout';
+import { colors, space } from '@/theme/theme';
+import { CountPill } from './count_pill';
+import { FLAG_LABELS, valueLabel } from './filter_labels';
+
+const LAYOUTS = {
+  1: { icon: 'format-list-bulleted', name: 'a list' },
+  2: { icon: 'view-grid-outline', name: 'two columns' },
+  3: { icon: 'apps', name: 'three columns' },
+} as const;
+
+function ActiveFilters({ browse }: { browse: Browse }): ReactNode {
+  const choices = CHOICE_FILTERS.flatMap((filter) =>
+    chosenValues(browse.filters, filter).map((value) => ({
+      label: valueLabel(filter, value),
+      onPress: () => browse.toggleChoice(filter, value),
+    })),
+  );
+  const flags = FLAG_FILTERS.filter((flag) => browse.filters[flag]).map((flag) => ({
+    label: FLAG_LABELS[flag],
+    onPress: () => browse.toggleFlag(flag),
+  }));
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+      {[...flags, ...choices].map((chip, index) => (
+        <Chip key={index} selected role="checkbox" icon="close" {...chip} />
+      ))}
+    </ScrollView>
+  );
+}
+
+interface Props {
+  browse: Browse;
+  collection?: Collection;
+  onFilter(): void;
+}
+
+export function BrowseBar({ browse, collection, onFilter }: Props): ReactNode {
+  const { columns, next } = useLayout();
+  const layout = LAYOUTS[NEXT_LAYOUT[columns]];
+  return (
+    <Column gap="sm" style={styles.bar}>
+      <CountPill browse={browse} collection={collection} />
+      <Column gap="none">
+        <Row gap="none" style={styles.tools}>
+          <SearchBox
+            label={collection ? 'Search this collection' : 'Search items'}
+            value={browse.text}
+            onChange={browse.setText}
+            style={styles.search}
+          />
+          {!collection && <BarcodeButton onCode={browse.setText} />}
+          <IconButton icon={layout.icon} label={`Show as ${layout.name}`} onPress={next} />
+          <IconButton
+            icon="filter-variant"
+            label="Sort and filter"
+            count={browse.filterCount}
+            onPress={onFilter}
+          />
+        </Row>
+        {browse.filterCount > 0 && <ActiveFilters browse={browse} />}
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // It reaches into the margins, to cover the tiles that pass under it.
+  bar: { marginHorizontal: -space.sm, padding: space.sm, backgroundColor: colors.paper },
+  tools: { marginRight: -space.sm },
+  search: { flex: 1, marginRight: space.xs },
+  chips: { gap: space.sm },
+});

@@ -1,0 +1,124 @@
+import { VISIBILITY_LABELS, type Collection } from '@vitrine/domain/collections';
+import { countOf } from '@vitrine/domain/wording';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FollowCollectionButton } from '@/components/sharing/follow_collection_button';
+import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon_button';
+import { Column, Row } from '@/components/ui/layout';
+import { Tappable } from '@/components/ui/tappable';
+import { Text } from '@/components/ui/text';
+import { VISIBILITY_ICONS } from '@/const/visibility_icons';
+import { useNavigate } from '@/hooks/use_navigate';
+import { BORDER, CARD_RADIUS, colors, narrow, space, TOUCH_TARGET } from '@/theme/theme';
+import { CollectionCover } from '../collection_cover';
+import { ModeBadge } from '../mode_badge';
+
+const LONG_DESCRIPTION = 90;
+
+interface Props {
+  collection: Collection;
+  isOwner: boolean;
+  linkKey?: string;
+  onAdd(): void;
+}
+
+function Description({ text }: { text: string }): ReactNode {
+  const [open, setOpen] = useState(false);
+  if (text.length <= LONG_DESCRIPTION) return text ? <Text size="small">{text}</Text> : null;
+  return (
+    <Tappable label={null} aria-expanded={open} onPress={() => setOpen(!open)}>
+      <Text size="small" numberOfLines={open ? undefined : 2}>
+        {text}
+      </Text>
+      <Text size="small" weight="bold" color="goldOnPaper">
+        {open ? 'Less' : 'Read more'}
+      </Text>
+    </Tappable>
+  );
+}
+
+export function CollectionCard({ collection, isOwner, linkKey, onAdd }: Props): ReactNode {
+  const navigation = useNavigate();
+  const { id, owner, visibility } = collection;
+  return (
+    <View style={[narrow, styles.card]}>
+      <Row gap="md" style={styles.summary}>
+        <View style={styles.cover}>
+          <CollectionCover collection={collection} />
+        </View>
+        <Column gap="xs" grow>
+          <Text role="heading" aria-level={2} size="title" weight="bold">
+            {collection.name}
+          </Text>
+          <Row wrap>
+            <ModeBadge mode={collection.mode} />
+            <Row gap="xs">
+              <Icon name={VISIBILITY_ICONS[visibility]} size={14} color="muted" />
+              <Text size="caption" color="muted">
+                {VISIBILITY_LABELS[visibility]}
+              </Text>
+            </Row>
+          </Row>
+          <Description text={collection.description} />
+          {visibility !== 'private' && (
+            <Text size="small">{countOf(collection.followerCount, 'follower')}</Text>
+          )}
+        </Column>
+      </Row>
+      {isOwner ? (
+        <Row gap="none" style={styles.actions}>
+          <Button grow compact icon="camera-plus" label="Add items" onPress={onAdd} style={styles.flat} />
+          <Button
+            compact
+            variant="secondary"
+            icon="pencil"
+            label="Edit"
+            onPress={() => navigation.navigate('CollectionEditor', { id })}
+            style={[styles.flat, styles.edit]}
+          />
+          <IconButton icon="chart-bar" label="Stats" onPress={() => navigation.navigate('Stats', { id })} />
+        </Row>
+      ) : (
+        <Row style={[styles.actions, styles.visitorActions]}>
+          <Tappable
+            label={`@${owner.handle}`}
+            onPress={() => navigation.push('User', { id: owner.id })}
+            style={styles.owner}
+          >
+            <Avatar user={owner} size={28} />
+            <Text size="small" weight="bold" numberOfLines={1} style={styles.handle}>
+              @{owner.handle}
+            </Text>
+          </Tappable>
+          <FollowCollectionButton collection={collection} linkKey={linkKey} />
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    borderWidth: BORDER + 1,
+    borderColor: colors.ink,
+    borderTopLeftRadius: CARD_RADIUS,
+    borderTopRightRadius: CARD_RADIUS,
+  },
+  summary: { alignItems: 'flex-start', padding: space.md },
+  cover: { width: '34%', maxWidth: 128, aspectRatio: 1 },
+  actions: { alignItems: 'stretch', borderTopWidth: BORDER, borderColor: colors.ink },
+  flat: { boxShadow: 'none' },
+  edit: { paddingHorizontal: space.lg, borderTopWidth: 0, borderBottomWidth: 0 },
+  visitorActions: { padding: space.sm },
+  owner: {
+    maxWidth: '38%',
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  handle: { flexShrink: 1 },
+});

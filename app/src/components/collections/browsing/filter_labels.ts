@@ -1,0 +1,25 @@
+import { CATEGORY_LABELS, type Category } from '@vitrine/domain/categories';
+import { CONDITION_LABELS, type Condition } from '@vitrine/domain/conditions';
+import type { ChoiceFilter, FlagFilter } from '@vitrine/domain/item_search';
+
+export const CHOICE_LABELS: Record<ChoiceFilter, string> = {
+  category: 'Kind',
+  condition: 'Condition',
+  set: 'Set or series',
+  year: 'Year',
+  tag: 'Tag',
+};
+
+export const FLAG_LABELS: Record<FlagFilter, string> = {
+  graded: 'Graded',
+  duplicates: 'Duplicates',
+  listed: 'Listed',
+  needsPhoto: 'Needs photo',
+  sold: 'Sold',
+};
+
+export function valueLabel(filter: ChoiceFilter, value: string): string {
+  if (filter === 'category') return CATEGORY_LABELS[value as Category];
+  if (filter === 'condition') return CONDITION_LABELS[value as Condition];
+  return filter === 'tag' ? `#${value}` : value;
+}

@@ -1,0 +1,52 @@
+import { groupOf, numberOf } from '@vitrine/domain/item_fields';
+import { conditionText, type Item } from '@vitrine/domain/items';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column, Row } from '@/components/ui/layout';
+import { Tappable } from '@/components/ui/tappable';
+import { Text } from '@/components/ui/text';
+import { colors, space } from '@/theme/theme';
+import { ItemPicture } from '../item_picture';
+import { PriceBadge, selectableProps, SelectionMark, type ItemPress } from '../item_tile';
+
+interface Props extends ItemPress {
+  item: Item;
+  /** In place of the price badge. */
+  priceInput?: ReactNode;
+}
+
+export function ItemRow({ item, selected, priceInput, ...press }: Props): ReactNode {
+  const facts = [groupOf(item.details), numberOf(item.details), conditionText(item), item.year];
+  return (
+    <Row testID="item-row" style={styles.row}>
+      <Tappable label={null} style={styles.target} {...selectableProps(selected)} {...press}>
+        {selected !== undefined && <SelectionMark selected={selected} />}
+        <ItemPicture item={item} edge={52} />
+        <Column gap="none" grow>
+          <Text size="small" weight="bold" numberOfLines={2}>
+            {item.title}
+          </Text>
+          <Text size="caption" color="muted" numberOfLines={1}>
+            {facts.filter(Boolean).join(' · ')}
+          </Text>
+        </Column>
+        {item.quantity > 1 && (
+          <Text size="small" weight="bold">
+            ×{item.quantity}
+          </Text>
+        )}
+        {!priceInput && (
+          <Column>
+            <PriceBadge item={item} />
+          </Column>
+        )}
+      </Tappable>
+      {priceInput}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.rule },
+  target: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+});

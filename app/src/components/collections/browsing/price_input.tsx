@@ -1,0 +1,47 @@
+import type { Item } from '@vitrine/domain/items';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { TextField, type InputProps } from '@/components/ui/text_field';
+import { useAskingPrice } from '@/hooks/collections/browsing/use_asking_price';
+import { useOnline } from '@/hooks/use_online';
+import { useCurrency } from '@/hooks/use_server_info';
+
+interface Props {
+  item: Item;
+  ref: InputProps['ref'];
+  /** Moves to the next price down the list, or up it. */
+  onStep(rows: 1 | -1): void;
+}
+
+/** Saves on leaving the field. Mount it with the item's id as its key. */
+export function PriceInput({ item, ref, onStep }: Props): ReactNode {
+  const price = useAskingPrice(item);
+  return (
+    <TextField
+      ref={ref}
+      labelHidden
+      label={`Asking price for ${item.title}`}
+      placeholder={useCurrency()}
+      value={price.text}
+      error={price.error}
+      readOnly={!useOnline()}
+      inputMode="decimal"
+      enterKeyHint="next"
+      textAlign="right"
+      selectTextOnFocus
+      blurOnSubmit={false}
+      onChangeText={price.setText}
+      onBlur={price.save}
+      onSubmitEditing={() => {
+        price.save();
+        onStep(1);
+      }}
+      onKeyPress={({ nativeEvent: { key } }) => {
+        if (key === 'ArrowDown' || key === 'ArrowUp') onStep(key === 'ArrowDown' ? 1 : -1);
+      }}
+      style={styles.price}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ price: { width: 96 } });
