@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CollectionShelves } from '@/components/collections/collection_shelves';
 import { ProfileListings } from '@/components/listings/profile_listings';
+import { ProfilePosts } from '@/components/posts/profile_posts';
 import { choicesOf } from '@/components/ui/chip';
 import { Column } from '@/components/ui/layout';
 import { Loaded } from '@/components/ui/loaded';
@@ -10,8 +11,8 @@ import { usePerson } from '@/hooks/people/use_people';
 import { space } from '@/theme/theme';
 import { ProfileHeader } from './profile_header';
 
-const TABS = { collections: CollectionShelves, listings: ProfileListings };
-const TAB_CHOICES = choicesOf({ collections: 'Collections', listings: 'Listings' });
+const TABS = { collections: CollectionShelves, posts: ProfilePosts, listings: ProfileListings };
+const TAB_CHOICES = choicesOf({ collections: 'Collections', posts: 'Posts', listings: 'Listings' });
 
 export function ProfileView({ userId, as }: { userId: string; as?: 'visitor' }): ReactNode {
   const [tab, setTab] = useState<keyof typeof TABS>('collections');

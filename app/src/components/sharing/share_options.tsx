@@ -42,7 +42,7 @@ export default function ShareOptions({ target, onDone }: { target: ShareTarget; 
   }
   if (showsCode) return <QrSign subject={subject} />;
 
-  const { card } = subject;
+  const { card, key } = subject;
   const actions = shareActions(subject);
   return (
     <Column gap="sm">
@@ -53,7 +53,7 @@ export default function ShareOptions({ target, onDone }: { target: ShareTarget; 
         style={styles.picture}
       />
       <Text size="small" color="muted">
-        {collection?.visibility === 'link'
+        {key
           ? 'Whoever has this link can see the whole collection, without its private details.'
           : 'The link opens in any browser, with no account. Private details stay private.'}
       </Text>
@@ -67,20 +67,20 @@ export default function ShareOptions({ target, onDone }: { target: ShareTarget; 
           hint="To show or print at a fair"
           onPress={() => setShowsCode(true)}
         />
+        {card && !key && (
+          <ListRow
+            icon="image-plus"
+            label="Post to the feed"
+            disabled={!online}
+            onPress={closing(() => navigation.navigate('PostComposer', card))}
+          />
+        )}
         {card && (
-          <>
-            <ListRow
-              icon="image-plus"
-              label="Post to the feed"
-              disabled={!online}
-              onPress={closing(() => navigation.navigate('PostComposer', card))}
-            />
-            <ListRow
-              icon="message-outline"
-              label="Send in chat"
-              onPress={closing(() => navigation.navigate('NewMessage', card))}
-            />
-          </>
+          <ListRow
+            icon="message-outline"
+            label="Send in chat"
+            onPress={closing(() => navigation.navigate('NewMessage', { ...card, key }))}
+          />
         )}
       </Column>
     </Column>

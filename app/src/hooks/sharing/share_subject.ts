@@ -16,8 +16,10 @@ export interface ShareSubject {
   title: string;
   handle: string;
   url: string;
-  /** What a post or a message attaches. Link-only things are left out: their readers would not have the key. */
+  /** What a post or a message attaches. */
   card?: { itemId: string } | { collectionId: string };
+  /** Set when it is link-only. */
+  key?: string;
 }
 
 /** Null for what is private, and so has no link. */
@@ -36,6 +38,7 @@ export function shareSubject(target: ShareTarget): ShareSubject | null {
     title: item?.title ?? collection.name,
     handle: collection.owner.handle,
     url: url.href,
-    card: collection.visibility === 'community' ? card : undefined,
+    card,
+    key: url.searchParams.get('key') ?? undefined,
   };
 }

@@ -34,7 +34,7 @@ export async function userPage(ctx: Context, id: string, { cursor }: PublicPageQ
       <div class="stack tight">
         <h1>${person.displayName}</h1>
         <p class="muted small">
-          @${person.handle} · ${subject.facts} · ${formatCount(person.followingCount)} following
+          @${person.handle}<br />${subject.facts} · ${formatCount(person.followingCount)} following
         </p>
         <p class="prose">${person.bio}</p>
       </div>

@@ -1,0 +1,157 @@
+import { mediaIdOf } from '@vitrine/domain/media';
+import { becomeSeller, checkOut, payFor, TEST_ADDRESS } from '#local/market_client.ts';
+import { ok } from '#test/server.ts';
+import { photoIn, SECRET, SECRET_COLOR, secretPhoto } from './markers.ts';
+
+const AUCTION = { type: 'auction', startBidCents: 1000, durationDays: 7, shippingCents: 0 };
+
+/** A collector with a public life, and the means to give them a secret one. */
+export async function createWorld(server) {
+  const owner = await server.signUp('owner');
+  const confidant = await server.signUp('confidant');
+  const markers = new Set([SECRET_COLOR, 'owner@example.org']);
+  const hiddenIds = [];
+  const photoIds = [];
+
+  const word = (name) => (markers.add(SECRET + name), SECRET + name);
+  const cents = (amount) => {
+    markers
+      .add(`:${amount}`)
+      .add((amount / 100).toFixed(2))
+      .add((amount / 100).toLocaleString('en-US'));
+    return amount;
+  };
+  const hidden = (thing) => (hiddenIds.push(thing.id), markers.add(thing.id), thing);
+  async function hiddenPhoto() {
+    const url = await owner.addPhoto(await secretPhoto());
+    photoIds.push(mediaIdOf(url));
+    markers.add(mediaIdOf(url));
+    return url;
+  }
+  const hiddenItem = async (collectionId, name, photoUrl) =>
+    hidden(
+      await owner.addItem(collectionId, {
+        title: word(`${name}title`),
+        tags: [word(`${name}tag`)],
+        details: { set: word(`${name}set`) },
+        category: 'toys',
+        photoUrls: [photoUrl],
+      }),
+    );
+
+  const photoUrls = [await owner.addPhoto(await photoIn('#227744'))];
+  photoIds.push(mediaIdOf(photoUrls[0]));
+  const shop = await owner.addCollection({ name: 'Doubles', mode: 'for_sale' });
+  const items = [];
+  for (const title of ['Plain', 'Auctioned', 'Bought'])
+    items.push(await owner.addItem(shop.id, { title, photoUrls, quantity: 2 }));
+  await becomeSeller(owner);
+  const auction = await ok(owner.post('/listings', { ...AUCTION, itemId: items[1].id, reserveCents: 1500 }));
+
+  const offer = await ok(
+    owner.post('/listings', { itemId: items[2].id, type: 'buy_now', priceCents: 500, shippingCents: 0 }),
+  );
+  const shipTo = { ...TEST_ADDRESS, name: word('addressee'), line1: word('street') };
+  const order = hidden(await checkOut(confidant, offer.id, shipTo));
+  await ok(payFor(confidant, order));
+
+  // Tagged in a post while public, and hidden afterwards.
+  const withdrawn = hidden(await owner.addCollection({ name: word('withdrawn') }));
+  const tagged = await hiddenItem(withdrawn.id, 'tagged', await hiddenPhoto());
+  const post = await ok(
+    owner.post('/posts', {
+      caption: 'Mail day',
+      taggedItemIds: [tagged.id],
+      taggedCollectionId: withdrawn.id,
+    }),
+  );
+  await ok(owner.patch(`/collections/${withdrawn.id}`, { visibility: 'private' }));
+
+  /** Adds only what no outsider may learn of, so nothing that they are told may change. */
+  async function plantSecrets() {
+    for (const [index, { id }] of items.entries()) {
+      const facts = {
+        pricePaidCents: cents(8_765_431 + index),
+        valueCents: cents(9_876_549 - index),
+        acquiredOn: '2011-11-11',
+        location: word('place'),
+        note: word('note'),
+        certificate: word('certificate'),
+        fields: { [word('fieldname')]: word('fieldvalue') },
+      };
+      await ok(owner.patch(`/items/${id}`, { private: facts }));
+    }
+    markers.add('2011-11-11');
+    await server.sql('update listings set reserve_cents = $1 where id = $2', [cents(7_654_321), auction.id]);
+    hidden(
+      await ok(
+        owner.post('/listings', {
+          ...AUCTION,
+          itemId: items[0].id,
+          startBidCents: cents(6_543_219),
+          draft: true,
+        }),
+      ),
+    );
+
+    const photoUrl = await hiddenPhoto();
+    for (const visibility of ['private', 'link', 'community']) {
+      const collection = hidden(
+        await owner.addCollection({ name: word(visibility + 'name'), visibility, coverUrl: photoUrl }),
+      );
+      await hiddenItem(collection.id, visibility, photoUrl);
+      if (visibility === 'link') markers.add(new URL(collection.shareUrl).searchParams.get('key'));
+      if (visibility === 'community') await ok(owner.delete(`/collections/${collection.id}`));
+    }
+    await ok(owner.delete(`/items/${(await hiddenItem(shop.id, 'trashed', photoUrl)).id}`));
+
+    const chat = hidden(await ok(owner.post('/conversations', { userId: confidant.id })));
+    await ok(
+      owner.post(`/conversations/${chat.id}/messages`, {
+        clientId: 'one',
+        text: word('message'),
+        imageUrl: await hiddenPhoto(),
+      }),
+    );
+    hidden(await ok(owner.upload('/imports', `Title,Notes\n${word('row')},x\n`, `${word('file')}.csv`)));
+  }
+
+  const publicIds = [
+    owner.id,
+    confidant.id,
+    shop.id,
+    ...items.map(({ id }) => id),
+    auction.id,
+    offer.id,
+    post.id,
+  ];
+  return {
+    owner,
+    confidant,
+    shop,
+    items,
+    auction,
+    publicIds,
+    hiddenIds,
+    photoIds,
+    plantSecrets,
+    markers: () => [...markers],
+  };
+}
+
+/** Each makes a new person who stands in that relation to the owner. */
+export const OUTSIDERS = {
+  nobody: (server) => server.nobody,
+  stranger: (server) => server.signUp(),
+  async follower(server, { owner, shop }) {
+    const follower = await server.signUp();
+    await ok(follower.put(`/users/${owner.id}/follow`));
+    await ok(follower.put(`/collections/${shop.id}/follow`));
+    return follower;
+  },
+  async blocked(server, { owner }) {
+    const blocked = await server.signUp();
+    await ok(owner.put(`/users/${blocked.id}/block`));
+    return blocked;
+  },
+};
