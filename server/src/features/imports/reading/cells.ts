@@ -1,5 +1,5 @@
-import type { Category } from '@vitrine/domain/categories';
-import { CATEGORY_LABELS } from '@vitrine/domain/categories';
+import { CATEGORY_LABELS, type Category } from '@vitrine/domain/categories';
+import { parseDate, type DateOrder } from '@vitrine/domain/dates';
 import { ITEM_LIMITS } from '@vitrine/domain/items';
 import { parseAmount } from '@vitrine/domain/money';
 import { KIND_LABELS, KIND_WORDS } from '../vocabulary/kinds.ts';
@@ -20,19 +20,29 @@ export function shorten(text: string, max: number): string {
   return text.length <= max ? text : `${cutAt(text, max - 1).trimEnd()}…`;
 }
 
+/** In ordinary digits, and with no exponent. */
+function plainNumber(cell: string): string {
+  return /^\d(\.\d+)?e[+-]\d\d?$/i.test(cell) ? String(Number(Number(cell).toFixed(2))) : cell.normalize('NFKC');
+}
+
+/** A spreadsheet that has lost a date's format shows its count of days. */
+export function readDate(cell: string, order?: DateOrder): string | undefined {
+  if (/^[2-5]\d{4}(\.\d+)?$/.test(cell)) return new Date(Date.UTC(1899, 11, 30 + Number(cell))).toISOString().slice(0, 10);
+  const parsed = parseDate(cell, order);
+  return 'date' in parsed ? parsed.date : undefined;
+}
+
 /** "3", "3x", "x3", "3.0", "3 pcs", "1,000". */
 export function readQuantity(cell: string): number | undefined {
   const digits =
-    /^[x×]? ?(-?\d{1,3}(?:[,. ]\d{3})+|-?\d+)(?:[.,]0{1,2})? ?(?:[x×]|pcs?\.?|stk\.?|copies|copy)?$/i.exec(
-      cell,
-    )?.[1];
+    /^[x×]? ?(-?\d{1,3}(?:[,. ]\d{3})+|-?\d+)(?:[.,]0{1,2})? ?(?:[x×]|pcs?\.?|stk\.?|copies|copy)?$/i.exec(plainNumber(cell))?.[1];
   const quantity = Number(digits?.replace(/^(\d+)\.000$/, '$1').replace(/[,. ]/g, ''));
   return quantity <= ITEM_LIMITS.quantity ? quantity : undefined;
 }
 
 /** The year of "1986", "Jan 1986" or "1986-87". */
 export function readYear(cell: string): number | undefined {
-  const year = /(?<!\d)(?:1[5-9]|2[01])\d\d(?!\d)/.exec(cell)?.[0];
+  const year = /(?<!\d)(?:1[5-9]|2[01])\d\d(?!\d)/.exec(plainNumber(cell))?.[0];
   return year ? Number(year) : undefined;
 }
 
@@ -73,8 +83,8 @@ export function isDoubtfulAmount(cell: string): boolean {
 /** In cents. Unlike a typed price, a sheet's may have any number of decimals. */
 export function readAmount(cell: string, decimalMark?: DecimalMark): number | undefined {
   if (cell.length > LONGEST_NUMBER || (!decimalMark && isDoubtfulAmount(cell))) return undefined;
-  const plain = cell
-    .replace(/\s*(?:each|ea\.?|apiece|euros?|円|[.,]-+)(?=\s*€?$)/i, '')
+  const plain = plainNumber(cell)
+.replace(/\s*(?:each|ea\.?|apiece|euros?|円|[.,]-+)(?=\s*€?$)/i, '')
     .replace(/(\d+)([.,])(\d{3,})(?![\d.,])/, (all, whole: string, mark: string, fraction: string) => {
       const isFraction = fraction.length > 3 || mark === decimalMark || whole === '0';
       return isFraction

@@ -1,13 +1,14 @@
 import type { Category } from '@vitrine/domain/categories';
 import type { Condition } from '@vitrine/domain/conditions';
-import { parseDate } from '@vitrine/domain/dates';
+
 import type { Target } from '@vitrine/domain/imports';
 import { DETAIL_KEYS, type Details } from '@vitrine/domain/item_fields';
 import { ITEM_LIMITS, normaliseTag, type Grade, type PrivateFacts } from '@vitrine/domain/items';
 import type { ItemFacts } from '#features/collections/importing/facts.ts';
 import { IN_PENNIES, NOT_OWNED } from '../vocabulary/values.ts';
-import { keyOf } from '../vocabulary/words.ts';
-import { readAmount, readCurrency, readFlag, readKind, readQuantity, readYear, shorten } from './cells.ts';
+import { FIRST_NAMES, LAST_NAMES, VALUE_CURRENCY } from '../vocabulary/headers.ts';
+import { keyOf, keys } from '../vocabulary/words.ts';
+import { readAmount, readCurrency, readDate, readFlag, readKind, readQuantity, readYear, shorten } from './cells.ts';
 import { conditionOfWords, readCondition } from './conditions.ts';
 import type { Conventions } from './conventions.ts';
 import { packOwnFields } from './own_fields.ts';
@@ -33,6 +34,8 @@ export interface Draft {
 }
 
 const SHORT_TEXT = 40;
+const FIRST_NAME_KEYS = keys(FIRST_NAMES);
+const LAST_NAME_KEYS = keys(LAST_NAMES);
 
 function whyNotOwned(cells: RowCells, { table, ticksOwned }: Reading): string | undefined {
   if (table.own) return undefined;
@@ -51,7 +54,8 @@ function wholeTitle(cells: RowCells, own: boolean): string | undefined {
   const name = cells.take('title', String) ?? cells.peek('series') ?? cells.peek('player');
   if (own || !name) return name;
   const issue = cells.peek('issue')?.replace(/^#\s*/, '');
-  const title = name.replace(/\s+/g, ' ');
+  const surname = FIRST_NAME_KEYS.includes(cells.key('title')) && cells.beside('title', (key) => LAST_NAME_KEYS.includes(key));
+ const title = (surname ? `${name} ${surname}` : name).replace(/\s+/g, ' ');
   return issue && !title.includes(`#${issue}`) ? `${title} #${issue}` : title;
 }
 
@@ -61,10 +65,8 @@ function readDetails(cells: RowCells, own: boolean): Details {
     const cell = cells.peek(key);
     if (cell === undefined) continue;
     // A tick under "Foil" means the variant Foil.
-    const tick =
-      !own && (key === 'variant' || key === 'exclusive') && !/^\d\d|^[2-9]/.test(cell)
-        ? readFlag(cell)
-        : undefined;
+    const mayBeTick = !own && (key === 'variant' || key === 'exclusive') && !(cells.key(key) === 'variant' ? /\d/ : /^\d\d|^[2-9]/).test(cell);
+ const tick = mayBeTick ? readFlag(cell) : undefined;
     if (tick === undefined) details[key] = cells.text(key, ITEM_LIMITS.detail);
     else if (tick)
       details[key] = cells.take(
@@ -119,15 +121,19 @@ export function amountIn(cell: string, header: string, { table, decimalMark }: R
 }
 
 /** An item has one currency, so an amount in a second is left over as text. */
-function readMoney(cells: RowCells, reading: Reading): PrivateFacts & { askingPriceCents?: number } {
+function readMoney(cells: RowCells, reading: Reading, quantity: number): PrivateFacts & { askingPriceCents?: number } {
   const named = (text = ''): string | undefined => readCurrency(text, reading.marketCurrency);
   const ofRow = cells.take('currency', (cell) =>
     reading.table.own && /^[A-Z]{3}$/.test(cell) ? cell : named(cell),
   );
   const currencyOf = (target: Target): string | undefined =>
-    named(cells.peek(target)) ?? named(cells.header(target)) ?? ofRow ?? reading.currency;
-  const amount = (target: Target): number | undefined =>
-    cells.take(target, (cell) => amountIn(cell, cells.header(target), reading));
+    named(cells.peek(target)) ?? named(cells.header(target)) ?? (target === 'value' ? named(cells.beside(target, (key) => VALUE_CURRENCY.test(key))) : undefined) ?? ofRow ?? reading.currency;
+  const amount = (target: Target): number | undefined => {
+    const read = (cell = ''): number | undefined => amountIn(cell, cells.header(target), reading);
+    if (quantity < 2 || !/total/.test(cells.key(target))) return cells.take(target, read);
+    const total = read(cells.peek(target));
+    return total && Math.round(total / quantity);
+  };
 
   const pricePaidCents = amount('paid');
   const valueFits = pricePaidCents === undefined || currencyOf('value') === currencyOf('paid');
@@ -159,7 +165,7 @@ export function readRow(row: Row, reading: Reading): Draft | string {
   if (quantity !== undefined && quantity < (exportedId ? 0 : 1)) return `Quantity ${quantity}`;
 
   const category = own ? cells.take('category', readKind) : readKind(cells.peek('category') ?? '');
-  const { askingPriceCents, ...money } = readMoney(cells, reading);
+  const { askingPriceCents, ...money } = readMoney(cells, reading, quantity ?? 1);
   const plainYear = (cell: string): number | undefined =>
     /^\d{1,4}$/.test(cell)
       ? own && Number(cell) <= 2200
@@ -168,10 +174,7 @@ export function readRow(row: Row, reading: Reading): Draft | string {
       : undefined;
   const privateFacts: PrivateFacts = {
     ...money,
-    acquiredOn: cells.take('acquiredOn', (cell) => {
-      const parsed = parseDate(cell, dateOrder);
-      return 'date' in parsed ? parsed.date : undefined;
-    }),
+    acquiredOn: cells.take('acquiredOn', (cell) => readDate(cell, dateOrder)),
     location: cells.text('location', ITEM_LIMITS.detail),
     note: cells.text('note', ITEM_LIMITS.notes),
     certificate: cells.text('certificate', ITEM_LIMITS.detail),

@@ -22,7 +22,7 @@ const listed = Map.groupBy(
 /** Without its unit or remark: "Price paid (EUR)" and "cost-in-pennies" are "pricepaid" and "cost". */
 export function headerKey(header: string): string {
   const words = folded(header.slice(0, LONGEST_HEADER))
-    .replace(/\(.*?\)|\[.*?\]|^c:/g, ' ')
+    .replace(/\(.*?\)|\[.*?\]|^[a-z]{1,2}:/g, ' ')
     .replace(/[-_]/g, ' ')
     .replace(IN_PENNIES, '')
     .replace(/ (?:in |en )?([a-z]{3}) *$/, (unit, code: string) =>

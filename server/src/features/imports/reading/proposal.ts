@@ -1,11 +1,11 @@
 import type { Category } from '@vitrine/domain/categories';
-import { parseDate } from '@vitrine/domain/dates';
+
 import { IMPORT_LIMITS, TARGET_LABELS, type Target } from '@vitrine/domain/imports';
 import { EXPORTED } from '../own_format.ts';
-import { FALSE_FRIENDS, KIND_RETARGETS, TITLE_STAND_INS } from '../vocabulary/headers.ts';
+import { FALSE_FRIENDS, KIND_RETARGETS, SET_CODES, TITLE_STAND_INS } from '../vocabulary/headers.ts';
 import { CARD_BRANDS, GAMES_AND_SPORTS, GRADERS, NOT_OWNED } from '../vocabulary/values.ts';
 import { folded, keyOf, keys } from '../vocabulary/words.ts';
-import { readAmount, readCurrency, readFlag, readKind, readQuantity, readYear } from './cells.ts';
+import { readAmount, readCurrency, readDate, readFlag, readKind, readQuantity, readYear } from './cells.ts';
 import { conditionOfWords } from './conditions.ts';
 import { meaningsOf } from './headers.ts';
 import { columnFor, share, type Column, type Table } from './table.ts';
@@ -26,13 +26,14 @@ const FITS: Partial<Record<Target, (column: Column) => boolean>> = {
     // An Owned column of ones and zeros is a tick box, and an Amount with decimals is money.
     !(/^(owned|have)$/.test(column.key) && column.sample.every((cell) => Number(cell) <= 1)) &&
     !(column.key === 'amount' && column.sample.some((cell) => /[.,]/.test(cell))),
+  number: (column) => !most((cell) => /^\d{11,}$/.test(cell))(column) && (column.key !== 'card' || most((cell) => /\d/.test(cell))(column)),
   year: most(readYear),
   paid: most(isAmount),
   value: most(isAmount),
   askingPrice: most(isAmount),
   currency: most((cell) => readCurrency(cell, 'USD')),
   acquiredOn: (column) =>
-    share(column, (cell) => Object.keys(parseDate(cell, 'day_first')).includes('date')) >= 0.3,
+    share(column, (cell) => readDate(cell, 'day_first')) >= 0.3,
   category: (column) =>
     most(readKind)(column) &&
     !most((cell) => GAMES_AND_SPORTS.test(folded(cell)) && !/card/i.test(cell))(column),
@@ -74,7 +75,8 @@ function assign(table: Table, column: Column | undefined, target: Target): void 
 }
 
 function assignByHeader(table: Table): void {
-  const misleads = ({ key }: Column): boolean =>
+  const misleads = ({ key, sample }: Column): boolean =>
+ !sample.some((cell) => /[.,$€£]/.test(cell)) &&
     FALSE_FRIENDS.some(
       ({ header, beside }) => header === key && table.columns.some((other) => beside.test(other.key)),
     );
@@ -94,7 +96,7 @@ function settleTitle(table: Table): void {
   if (title && (isComic || title.sample.length === 0)) title.target = 'field';
   if (isComic || title?.target === 'title') return;
 
-  const worded = table.columns.filter((column) => share(column, hasWords) > 0.7);
+  const worded = table.columns.filter((column) => share(column, hasWords) >= 0.5);
   const standIn = keys(TITLE_STAND_INS).flatMap((key) => worded.filter((column) => column.key === key))[0];
   // Sheets put the name early, so a later column must be clearly more varied to win.
   const unknown = worded.filter(
@@ -139,6 +141,10 @@ export function proposeTargets(table: Table, kind: Category | undefined): void {
     const free = choices.find((target) => !columnFor(table, target));
     if (column && free) column.target = free;
   }
+  if (kind === 'trading_cards') assign(table, unassigned(table).find(({ key }) => keys(SET_CODES).includes(key)), 'set');
+  // In a list of figures, the category "Games" is a line of figures.
+  const kinds = columnFor(table, 'category');
+  if (kind === 'vinyl_figures' && kinds && !kinds.sample.some((cell) => readKind(cell) === kind)) kinds.target = 'field';
   if (kind === 'vinyl_figures')
     assign(
       table,

@@ -1,4 +1,4 @@
-import { parseDate, formatDate } from '@vitrine/domain/dates';
+import { formatDate } from '@vitrine/domain/dates';
 import { CONDITION_LABELS } from '@vitrine/domain/conditions';
 import {
   IMPORT_LIMITS,
@@ -11,7 +11,7 @@ import { invalid, invalidField } from '#platform/errors.ts';
 import { tooManyRows, type Sheet } from '../files/sheet.ts';
 import { NOT_OWNED } from '../vocabulary/values.ts';
 import { keyOf } from '../vocabulary/words.ts';
-import { readFlag, shorten } from './cells.ts';
+import { readDate, readFlag, shorten } from './cells.ts';
 import { Interview, settleConventions, settleKind } from './conventions.ts';
 import { amountIn, readRow, type Reading } from './draft.ts';
 import { evidentKind, isAboutSports } from './kind.ts';
@@ -62,8 +62,8 @@ function meaningOf(cell: string, column: Column, reading: Reading): string | und
   if (target === 'paid' || target === 'value' || target === 'askingPrice')
     return amountText(amountIn(cell, column.header, reading));
   if (target === 'acquiredOn') {
-    const parsed = parseDate(cell, reading.dateOrder);
-    return 'date' in parsed ? formatDate(parsed.date) : undefined;
+    const date = readDate(cell, reading.dateOrder);
+ return date && formatDate(date);
   }
   if (target !== 'condition' && target !== 'grade' && target !== 'title' && target !== 'year')
     return undefined;

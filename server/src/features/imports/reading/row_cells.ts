@@ -4,6 +4,8 @@ import { shorten } from './cells.ts';
 import type { OwnField } from './own_fields.ts';
 import type { Column, Row, Table } from './table.ts';
 
+const IDENTIFIERS = new Set<Target>(['number', 'issue', 'boxNumber', 'certificate', 'barcode', 'year']);
+
 /** One row's cells by target. Whatever is not taken whole is left over, and becomes an own field. */
 export class RowCells {
   readonly #table: Table;
@@ -23,10 +25,23 @@ export class RowCells {
     return this.#columns.get(target)?.header ?? '';
   }
 
+  /** The cell of the column next to the target's, if that column's key passes. */
+  beside(target: Target, passes: (key: string) => boolean): string | undefined {
+    const index = this.#columns.get(target)?.index ?? Number.NaN;
+    const neighbour = [index + 1, index - 1].flatMap((at) => this.#table.columns.find((column) => column.index === at && passes(column.key)) ?? [])[0];
+    return (neighbour && this.#row.cells[neighbour.index]) || undefined;
+  }
+
+  key(target: Target): string {
+    return this.#columns.get(target)?.key ?? '';
+  }
+
   /** Reads a cell and leaves it over. */
   peek(target: Target): string | undefined {
     const column = this.#columns.get(target);
-    return column && this.#row.cells[column.index];
+    const cell = column && this.#row.cells[column.index];
+    // Scripts write whole numbers as "12.0".
+    return !this.#table.own && IDENTIFIERS.has(target) ? cell?.replace(/^(\d+)\.0$/, '$1') : cell;
   }
 
   /** A cell that `read` cannot understand is left over. */

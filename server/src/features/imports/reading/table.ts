@@ -59,7 +59,7 @@ function layoutFault(line: Line, headers: string[]): string | undefined {
   const first = line.cells.find(Boolean) ?? '';
   if (
     TOTALS_ROW.test(first) &&
-    !line.cells.some((cell) => cell !== first && /\p{L}{4}/u.test(cell) && !TOTALS_ROW.test(cell))
+    !line.cells.some((cell) => cell !== first && /^\p{L}{4}/u.test(cell) && !TOTALS_ROW.test(cell))
   )
     return 'A totals row';
   const repeats = line.cells.filter((cell, index) => cell && cell.toLowerCase() === headers[index]).length;

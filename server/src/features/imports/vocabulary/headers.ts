@@ -37,12 +37,14 @@ export const HEADERS: Partial<Record<Target, string>> = {
     cost per item, cost price, purchase cost, purchase amount, acquired price, acquisition price, acquisition cost,
     price acquired, purchased for, cost, kaufpreis, einkaufspreis, bezahlt, gezahlt, ek, kosten, prix d'achat, prix achat,
     prix paye, paye, cout, precio de compra, precio compra, precio pagado, pagado, coste, costo, prezzo d'acquisto,
-    prezzo di acquisto, prezzo pagato, pagato, preco pago, preco de compra, aankoopprijs, betaald, cena zakupu, 購入価格`,
+    prezzo di acquisto, prezzo pagato, pagato, preco pago, preco de compra, aankoopprijs, betaald, cena zakupu, 購入価格,
+    total cost, total paid`,
   value: `my value, current value, curr value, value, estimated value, est value, market value, market price,
     tcg market price, current price, fair market value, fmv, worth, estimate, psa estimate, book value, guide value,
     covrprice value, ppg value, trend, price trend, trend price, wert, marktwert, aktueller wert, schatzwert, zeitwert,
     valeur, valeur estimee, cote, valor, valor estimado, valor actual, valore, waarde, wartosc, price, price each,
-    unit price, preis, prix, precio, prezzo, preco, prijs, cena, pris, 価格, цена, market, mid, avg, average price`,
+    unit price, preis, prix, precio, prezzo, preco, prijs, cena, pris, 価格, цена, market, mid, avg, average price,
+    total value`,
   askingPrice: `asking price, asking, ask, list price, listing price, sell price, selling price, buy it now price,
     start price, tcg marketplace price, verkaufspreis, vk, prix de vente, precio de venta, vraagprijs`,
   currency: `purchase price currency, pp currency, purchase currency, currency, currency code, curr, ccy, wahrung, devise,
@@ -66,11 +68,11 @@ export const HEADERS: Partial<Record<Target, string>> = {
     categorie, categoria, tipo, soort`,
   game: 'game, sport, tcg, product line, card game, league, spiel, sportart, jeu, juego, deporte, gioco, category',
   set: `set name, set, edition name, expansion, expansion name, card set, console name, set title, erweiterung, extension,
-    expansion set, espansione, colecao, set code, edition code`,
+    expansion set, espansione, colecao`,
   number: `card number, collector number, collector's number, card #, card no, card num, collector #, cn, number, no, #, nr,
     num, pop number, pop #, pop no, funko number, figure number, set number, set #, set no, item number, item no, item #,
     ref number, ref #, reference number, catalog #, catalog number, model number, kartennummer, nummer, numero, n°, nº,
-    numero de carte, numero de carta, reference, ref, referencia, 番号`,
+    numero de carte, numero de carta, reference, ref, referencia, 番号, card`,
   variant: `variant, variant description, variation, variety, variance, parallel, printing, finish, foil, foiling, is foil,
     holo, version, cover variant, variante, chase`,
   language: 'language, lang, version languages, sprache, langue, idioma, lengua, lingua, taal, jezyk, 言語',
@@ -118,9 +120,11 @@ export const HEADER_PATTERNS: readonly (readonly [Target, RegExp])[] = [
     'value',
     /^(?!.*(date|total|cover|retail|sold|change|gain|currency)).*(value$|marketprice|estimate|wert$)/,
   ],
+  ['value', /^(value|wert|valeur|valor)(?!.*(date|total|change))/],
   ['quantity', /^(?!.*(trade|want|wish|sold|sale|min|max|need)).*(quantity|qty)/],
   ['condition', /^(?!.*(box|sleeve|pack|id$|note)).*(condition|zustand)/],
   ['title', /^(card|item|product|figure|toy|comic|game|book|pop|funko|model|pokemon)s?(name|title)/],
+  ['title', /^(name|title|titel|nom|titre|nombre|titulo|nome)(of|de[rsl]?|du|do|da)/],
 ];
 
 /** Headers that mean something else in this company: a count of listings, the cost of playing a card. */
@@ -132,10 +136,20 @@ export const FALSE_FRIENDS: readonly { header: string; beside: RegExp }[] = [
   },
 ];
 
+/** A name that is spread over two columns. */
+export const FIRST_NAMES = 'first name, player first name, first, vorname, prenom';
+export const LAST_NAMES = 'last name, player last name, last, surname, nachname, apellido';
+
 /** What stands in for a missing title column, in order. */
 export const TITLE_STAND_INS = `player, player name, players, athlete, subject, spieler, joueur, jugador, giocatore, speler,
-  description, item description, card description, desc, beschreibung, descripcion, descrizione, descricao, omschrijving,
+  ${FIRST_NAMES}, description, item description, card description, desc, beschreibung, descripcion, descrizione, descricao, omschrijving,
   game, spiel, jeu, juego, gioco, pokemon, set name, series, series name, serie, reihe`;
+
+/** What stands in for a missing set name. */
+export const SET_CODES = 'set code, edition code, expansion code, set id';
+
+/** A value may have a currency column of its own, beside that of the price paid. */
+export const VALUE_CURRENCY = /^(cv|.*value)currency$/;
 
 /** Each kind's own word for a field. The first that no other column fills is taken. */
 export const KIND_RETARGETS: Partial<Record<Category, Partial<Record<Target, Target[]>>>> = {

@@ -2,7 +2,7 @@ import type { Condition } from '@vitrine/domain/conditions';
 import { anyOf, keys, meanings } from './words.ts';
 
 /** What people write in a cell that is empty. */
-export const BLANK = /^(?:[-–—?;,.\s]*|n\/a|#n\/a|null|#value!|#ref!)$/i;
+export const BLANK = /^(?:[-–—?;,.\s]*|n\/a|#n\/a|null|#value!|#ref!|#div\/0!|```\w*)$/i;
 
 export const YES = new Set(
   keys('1, x, y, yes, true, ja, j, oui, si, sim, wahr, vrai, verdadero, owned, have'),
