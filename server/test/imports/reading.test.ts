@@ -129,9 +129,21 @@ test.each([
   ],
   ['inch marks', 'Name,Qty\n"Big" Robot 12",2\nTug,1', { title: '"Big" Robot 12"', quantity: 2 }],
   ['a name in two columns', 'First Name,Last Name,Brand\nAl,Reed,Topps', { title: 'Al Reed' }],
-  ['a total cost', 'Name der Figur,Qty,Total Cost,Color\nRobot,4,$20,Red', { title: 'Robot', private: { pricePaidCents: 500 } }],
-  ['a value in another currency', 'objectname,pricepaid,pp_currency,currvalue,cv_currency\nTug,24,EUR,30,GBP', { private: { pricePaidCents: 2400, currency: 'EUR', fields: { currvalue: '30' } } }],
-  ['numbers as programs write them', 'Series,Issue,Qty,Paid,Bought on\nLune,3.0,２,4.5E+00,44279', { title: 'Lune #3', quantity: 2, private: { pricePaidCents: 450, acquiredOn: '2021-03-24' } }],
+  [
+    'a total cost',
+    'Name der Figur,Qty,Total Cost,Color\nRobot,4,$20,Red',
+    { title: 'Robot', private: { pricePaidCents: 500 } },
+  ],
+  [
+    'a value in another currency',
+    'objectname,pricepaid,pp_currency,currvalue,cv_currency\nTug,24,EUR,30,GBP',
+    { private: { pricePaidCents: 2400, currency: 'EUR', fields: { currvalue: '30' } } },
+  ],
+  [
+    'numbers as programs write them',
+    'Series,Issue,Qty,Paid,Bought on\nLune,3.0,２,4.5E+00,44279',
+    { title: 'Lune #3', quantity: 2, private: { pricePaidCents: 450, acquiredOn: '2021-03-24' } },
+  ],
   ['a plain list of names', 'Ember\nTug, the Great\nKite\nReef\nDune', { title: 'Ember' }],
 ])('reads %s', (_trap, content, expected) => expect(read(content).items[0]).toMatchObject(expected));
 

@@ -90,16 +90,15 @@ export default function NeedsPhotoScreen({ params: { collectionId } }: ScreenPro
                     label="Choose photos"
                     onPress={pick}
                   />
-                  <Button
-                    grow
-                    compact
-                    variant="secondary"
-                    icon="view-grid-outline"
-                    label="Scan a binder page"
-                    needsNetwork
-                    onPress={() => navigation.navigate('ScanPage', { collectionId, target: 'needs_photo' })}
-                  />
                 </Row>
+                <Button
+                  compact
+                  variant="quiet"
+                  icon="view-grid-outline"
+                  label="Scan a binder page"
+                  needsNetwork
+                  onPress={() => navigation.navigate('ScanPage', { collectionId, target: 'needs_photo' })}
+                />
               </Column>
             )}
             <Column gap="none">

@@ -4,7 +4,7 @@ import { mediaLink, type MediaLink } from '#platform/media_links_sql.ts';
 import type { StoredCollection } from '../repository.ts';
 import { ITEM_FACTS, type IdentifiedFacts, type NewFacts, type OwnedItem } from './facts.ts';
 
-const PAGE = 500;
+const PAGE = 250;
 const FACT_COLUMNS = sql.join(ITEM_FACTS.map((fact) => sql.ref(fact)));
 const GIVEN_FACTS = sql`title, category, condition, year, notes, quantity, tags, details, grade, barcode, "askingPriceCents", private`;
 

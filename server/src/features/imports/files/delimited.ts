@@ -30,13 +30,17 @@ function decode(bytes: Buffer): string {
 
 /** Papa Parse judges each line alone, so that a title or a ragged row cannot sway it. */
 function separatorOf(text: string): string {
-  const lines = text.slice(0, SAMPLE.bytes).trim().split(/[\r\n]+/, SAMPLE.lines);
+  const lines = text
+    .slice(0, SAMPLE.bytes)
+    .trim()
+    .split(/[\r\n]+/, SAMPLE.lines);
   const guesses = lines.map((line) => Papa.parse<string[]>(line, { delimitersToGuess: SEPARATORS }));
   const split = guesses.filter(({ data }) => (data[0]?.length ?? 0) > 1);
   // In a plain list of names, a stray comma belongs to its name.
   if (split[0] !== guesses[0] && split.length * 3 < guesses.length) return '\t';
   const votes = new Map<string, number>();
-  for (const { data, meta } of split) votes.set(meta.delimiter, (votes.get(meta.delimiter) ?? 0) + (data[0]?.length ?? 1) - 1);
+  for (const { data, meta } of split)
+    votes.set(meta.delimiter, (votes.get(meta.delimiter) ?? 0) + (data[0]?.length ?? 1) - 1);
   return [...votes].toSorted((a, b) => b[1] - a[1])[0]?.[0] ?? ',';
 }
 

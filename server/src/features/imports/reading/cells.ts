@@ -22,12 +22,15 @@ export function shorten(text: string, max: number): string {
 
 /** In ordinary digits, and with no exponent. */
 function plainNumber(cell: string): string {
-  return /^\d(\.\d+)?e[+-]\d\d?$/i.test(cell) ? String(Number(Number(cell).toFixed(2))) : cell.normalize('NFKC');
+  return /^\d(\.\d+)?e[+-]\d\d?$/i.test(cell)
+    ? String(Number(Number(cell).toFixed(2)))
+    : cell.normalize('NFKC');
 }
 
 /** A spreadsheet that has lost a date's format shows its count of days. */
 export function readDate(cell: string, order?: DateOrder): string | undefined {
-  if (/^[2-5]\d{4}(\.\d+)?$/.test(cell)) return new Date(Date.UTC(1899, 11, 30 + Number(cell))).toISOString().slice(0, 10);
+  if (/^[2-5]\d{4}(\.\d+)?$/.test(cell))
+    return new Date(Date.UTC(1899, 11, 30 + Number(cell))).toISOString().slice(0, 10);
   const parsed = parseDate(cell, order);
   return 'date' in parsed ? parsed.date : undefined;
 }
@@ -35,7 +38,9 @@ export function readDate(cell: string, order?: DateOrder): string | undefined {
 /** "3", "3x", "x3", "3.0", "3 pcs", "1,000". */
 export function readQuantity(cell: string): number | undefined {
   const digits =
-    /^[x×]? ?(-?\d{1,3}(?:[,. ]\d{3})+|-?\d+)(?:[.,]0{1,2})? ?(?:[x×]|pcs?\.?|stk\.?|copies|copy)?$/i.exec(plainNumber(cell))?.[1];
+    /^[x×]? ?(-?\d{1,3}(?:[,. ]\d{3})+|-?\d+)(?:[.,]0{1,2})? ?(?:[x×]|pcs?\.?|stk\.?|copies|copy)?$/i.exec(
+      plainNumber(cell),
+    )?.[1];
   const quantity = Number(digits?.replace(/^(\d+)\.000$/, '$1').replace(/[,. ]/g, ''));
   return quantity <= ITEM_LIMITS.quantity ? quantity : undefined;
 }
@@ -84,7 +89,7 @@ export function isDoubtfulAmount(cell: string): boolean {
 export function readAmount(cell: string, decimalMark?: DecimalMark): number | undefined {
   if (cell.length > LONGEST_NUMBER || (!decimalMark && isDoubtfulAmount(cell))) return undefined;
   const plain = plainNumber(cell)
-.replace(/\s*(?:each|ea\.?|apiece|euros?|円|[.,]-+)(?=\s*€?$)/i, '')
+    .replace(/\s*(?:each|ea\.?|apiece|euros?|円|[.,]-+)(?=\s*€?$)/i, '')
     .replace(/(\d+)([.,])(\d{3,})(?![\d.,])/, (all, whole: string, mark: string, fraction: string) => {
       const isFraction = fraction.length > 3 || mark === decimalMark || whole === '0';
       return isFraction

@@ -8,7 +8,16 @@ import type { ItemFacts } from '#features/collections/importing/facts.ts';
 import { IN_PENNIES, NOT_OWNED } from '../vocabulary/values.ts';
 import { FIRST_NAMES, LAST_NAMES, VALUE_CURRENCY } from '../vocabulary/headers.ts';
 import { keyOf, keys } from '../vocabulary/words.ts';
-import { readAmount, readCurrency, readDate, readFlag, readKind, readQuantity, readYear, shorten } from './cells.ts';
+import {
+  readAmount,
+  readCurrency,
+  readDate,
+  readFlag,
+  readKind,
+  readQuantity,
+  readYear,
+  shorten,
+} from './cells.ts';
 import { conditionOfWords, readCondition } from './conditions.ts';
 import type { Conventions } from './conventions.ts';
 import { packOwnFields } from './own_fields.ts';
@@ -54,8 +63,10 @@ function wholeTitle(cells: RowCells, own: boolean): string | undefined {
   const name = cells.take('title', String) ?? cells.peek('series') ?? cells.peek('player');
   if (own || !name) return name;
   const issue = cells.peek('issue')?.replace(/^#\s*/, '');
-  const surname = FIRST_NAME_KEYS.includes(cells.key('title')) && cells.beside('title', (key) => LAST_NAME_KEYS.includes(key));
- const title = (surname ? `${name} ${surname}` : name).replace(/\s+/g, ' ');
+  const surname =
+    FIRST_NAME_KEYS.includes(cells.key('title')) &&
+    cells.beside('title', (key) => LAST_NAME_KEYS.includes(key));
+  const title = (surname ? `${name} ${surname}` : name).replace(/\s+/g, ' ');
   return issue && !title.includes(`#${issue}`) ? `${title} #${issue}` : title;
 }
 
@@ -65,8 +76,11 @@ function readDetails(cells: RowCells, own: boolean): Details {
     const cell = cells.peek(key);
     if (cell === undefined) continue;
     // A tick under "Foil" means the variant Foil.
-    const mayBeTick = !own && (key === 'variant' || key === 'exclusive') && !(cells.key(key) === 'variant' ? /\d/ : /^\d\d|^[2-9]/).test(cell);
- const tick = mayBeTick ? readFlag(cell) : undefined;
+    const mayBeTick =
+      !own &&
+      (key === 'variant' || key === 'exclusive') &&
+      !(cells.key(key) === 'variant' ? /\d/ : /^\d\d|^[2-9]/).test(cell);
+    const tick = mayBeTick ? readFlag(cell) : undefined;
     if (tick === undefined) details[key] = cells.text(key, ITEM_LIMITS.detail);
     else if (tick)
       details[key] = cells.take(
@@ -121,13 +135,21 @@ export function amountIn(cell: string, header: string, { table, decimalMark }: R
 }
 
 /** An item has one currency, so an amount in a second is left over as text. */
-function readMoney(cells: RowCells, reading: Reading, quantity: number): PrivateFacts & { askingPriceCents?: number } {
+function readMoney(
+  cells: RowCells,
+  reading: Reading,
+  quantity: number,
+): PrivateFacts & { askingPriceCents?: number } {
   const named = (text = ''): string | undefined => readCurrency(text, reading.marketCurrency);
   const ofRow = cells.take('currency', (cell) =>
     reading.table.own && /^[A-Z]{3}$/.test(cell) ? cell : named(cell),
   );
   const currencyOf = (target: Target): string | undefined =>
-    named(cells.peek(target)) ?? named(cells.header(target)) ?? (target === 'value' ? named(cells.beside(target, (key) => VALUE_CURRENCY.test(key))) : undefined) ?? ofRow ?? reading.currency;
+    named(cells.peek(target)) ??
+    named(cells.header(target)) ??
+    (target === 'value' ? named(cells.beside(target, (key) => VALUE_CURRENCY.test(key))) : undefined) ??
+    ofRow ??
+    reading.currency;
   const amount = (target: Target): number | undefined => {
     const read = (cell = ''): number | undefined => amountIn(cell, cells.header(target), reading);
     if (quantity < 2 || !/total/.test(cells.key(target))) return cells.take(target, read);

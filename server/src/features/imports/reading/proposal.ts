@@ -26,14 +26,15 @@ const FITS: Partial<Record<Target, (column: Column) => boolean>> = {
     // An Owned column of ones and zeros is a tick box, and an Amount with decimals is money.
     !(/^(owned|have)$/.test(column.key) && column.sample.every((cell) => Number(cell) <= 1)) &&
     !(column.key === 'amount' && column.sample.some((cell) => /[.,]/.test(cell))),
-  number: (column) => !most((cell) => /^\d{11,}$/.test(cell))(column) && (column.key !== 'card' || most((cell) => /\d/.test(cell))(column)),
+  number: (column) =>
+    !most((cell) => /^\d{11,}$/.test(cell))(column) &&
+    (column.key !== 'card' || most((cell) => /\d/.test(cell))(column)),
   year: most(readYear),
   paid: most(isAmount),
   value: most(isAmount),
   askingPrice: most(isAmount),
   currency: most((cell) => readCurrency(cell, 'USD')),
-  acquiredOn: (column) =>
-    share(column, (cell) => readDate(cell, 'day_first')) >= 0.3,
+  acquiredOn: (column) => share(column, (cell) => readDate(cell, 'day_first')) >= 0.3,
   category: (column) =>
     most(readKind)(column) &&
     !most((cell) => GAMES_AND_SPORTS.test(folded(cell)) && !/card/i.test(cell))(column),
@@ -76,7 +77,7 @@ function assign(table: Table, column: Column | undefined, target: Target): void 
 
 function assignByHeader(table: Table): void {
   const misleads = ({ key, sample }: Column): boolean =>
- !sample.some((cell) => /[.,$€£]/.test(cell)) &&
+    !sample.some((cell) => /[.,$€£]/.test(cell)) &&
     FALSE_FRIENDS.some(
       ({ header, beside }) => header === key && table.columns.some((other) => beside.test(other.key)),
     );
@@ -141,10 +142,16 @@ export function proposeTargets(table: Table, kind: Category | undefined): void {
     const free = choices.find((target) => !columnFor(table, target));
     if (column && free) column.target = free;
   }
-  if (kind === 'trading_cards') assign(table, unassigned(table).find(({ key }) => keys(SET_CODES).includes(key)), 'set');
+  if (kind === 'trading_cards')
+    assign(
+      table,
+      unassigned(table).find(({ key }) => keys(SET_CODES).includes(key)),
+      'set',
+    );
   // In a list of figures, the category "Games" is a line of figures.
   const kinds = columnFor(table, 'category');
-  if (kind === 'vinyl_figures' && kinds && !kinds.sample.some((cell) => readKind(cell) === kind)) kinds.target = 'field';
+  if (kind === 'vinyl_figures' && kinds && !kinds.sample.some((cell) => readKind(cell) === kind))
+    kinds.target = 'field';
   if (kind === 'vinyl_figures')
     assign(
       table,

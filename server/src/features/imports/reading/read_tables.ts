@@ -63,7 +63,7 @@ function meaningOf(cell: string, column: Column, reading: Reading): string | und
     return amountText(amountIn(cell, column.header, reading));
   if (target === 'acquiredOn') {
     const date = readDate(cell, reading.dateOrder);
- return date && formatDate(date);
+    return date && formatDate(date);
   }
   if (target !== 'condition' && target !== 'grade' && target !== 'title' && target !== 'year')
     return undefined;

@@ -28,7 +28,9 @@ export class RowCells {
   /** The cell of the column next to the target's, if that column's key passes. */
   beside(target: Target, passes: (key: string) => boolean): string | undefined {
     const index = this.#columns.get(target)?.index ?? Number.NaN;
-    const neighbour = [index + 1, index - 1].flatMap((at) => this.#table.columns.find((column) => column.index === at && passes(column.key)) ?? [])[0];
+    const neighbour = [index + 1, index - 1].flatMap(
+      (at) => this.#table.columns.find((column) => column.index === at && passes(column.key)) ?? [],
+    )[0];
     return (neighbour && this.#row.cells[neighbour.index]) || undefined;
   }
 

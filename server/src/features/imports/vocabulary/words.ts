@@ -1,6 +1,7 @@
 const ACCENTS = /[\u0300-\u036f]/g;
 
 export function folded(text: string): string {
+  if (!/[^ -~]/.test(text)) return text.toLowerCase();
   return text.normalize('NFKD').replace(ACCENTS, '').toLowerCase().replaceAll('ß', 'ss');
 }
 
