@@ -1,6 +1,6 @@
 import { drawBarcode } from '../scripts/scans/barcode_picture.ts';
 import { drawPage, drawPiece } from '../scripts/scans/pieces.ts';
-import { button, expect, expectAccessible, pickFiles, shown, test } from './support/fixtures.ts';
+import { button, expect, expectAccessible, field, ok, pickFiles, shown, test } from './support/fixtures.ts';
 
 const NINE = [1, 2, 3, 4, 5, 6, 7, 8, 9];
 
@@ -82,4 +82,60 @@ test("the browser's camera reads a barcode with its add-on", async ({ server, op
   await button(page, 'Scan a barcode').click();
   await expect(shown(page, 'You own this')).toBeVisible({ timeout: 60_000 });
   await expect(shown(page, 'Night Wing Tales #2')).toBeVisible();
+});
+
+const itemsOf = async (collector, id) =>
+  (await ok(collector.get(`/collections/${id}/items?sort=title&order=asc`))).items;
+
+test('a page of nine becomes nine items, and scanning it again offers nine copies', async ({
+  server,
+  open,
+}) => {
+  const mara = await server.signUp('mara');
+  const { id } = await mara.addCollection();
+  const { jpeg } = await drawPage(NINE);
+  const quantities = async () => (await itemsOf(mara, id)).map((item) => item.quantity);
+  const page = await open(mara, `add-many?collectionId=${id}`);
+  const scanNine = async () => {
+    await button(page, 'Scan a page').click();
+    await scan(page, jpeg);
+    await button(page, 'Use 9 cuts').click();
+  };
+
+  await scanNine();
+  for (const number of NINE) {
+    await expect(shown(page, `${number} of 9`).first()).toBeVisible();
+    await field(page, 'Title').fill(`Card ${number}`);
+    await page.getByRole('radio', { name: 'Near mint' }).click();
+    await button(page, 'Add and next').click();
+  }
+  await expect.poll(quantities).toEqual(NINE.map(() => 1));
+
+  await page.reload();
+  await scanNine();
+  for (const number of NINE) {
+    await expect(page.getByText(`Card ${number}`, { exact: true })).toBeVisible({ timeout: 60_000 });
+    await button(page, 'Identical: add one').click();
+  }
+  await expect.poll(quantities).toEqual(NINE.map(() => 2));
+});
+
+test('nine imported rows and one scan give nine items with photos', async ({ server, open }) => {
+  const mara = await server.signUp('mara');
+  const { id } = await mara.addCollection();
+  const sheet = ['Title,Quantity', ...NINE.map((number) => `Card ${number},1`)].join('\n');
+  const upload = await ok(mara.upload('/imports', sheet, 'binder.csv'));
+  await ok(mara.post(`/imports/${upload.id}/run`, { collectionId: id }));
+  await expect.poll(async () => (await itemsOf(mara, id)).length).toBe(9);
+
+  const page = await open(mara, `collections/${id}/needs-photo`);
+  await button(page, 'Scan a binder page').click();
+  await scan(page, (await drawPage(NINE)).jpeg);
+  await button(page, 'Use 9 cuts').click();
+  await button(page, 'Confirm 9 pairs').click();
+  await expect
+    .poll(async () => (await itemsOf(mara, id)).map((item) => item.photoUrls.length))
+    .toEqual(NINE.map(() => 1));
+  const { matches } = await ok(mara.upload('/items/matches', await drawPiece(6)));
+  expect(matches[0].item.title).toBe('Card 6');
 });
