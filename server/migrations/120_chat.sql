@@ -2,6 +2,7 @@ create table conversations (
   id uuid primary key,
   first_id uuid not null references users on delete cascade,
   second_id uuid not null references users on delete cascade,
+  last_message_id uuid,
   last_message_at timestamptz,
   unique (first_id, second_id),
   check (first_id < second_id)

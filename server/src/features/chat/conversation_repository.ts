@@ -28,7 +28,7 @@ function conversationsOf(
       userSummary('partner.id').as('other'),
       sql<Conversation['lastMessage']>`(
         select json_build_object('senderId', sender_id, 'text', left(text, 140), 'cardKind', card_kind)
-        from messages where conversation_id = conversations.id order by messages.id desc limit 1
+        from messages where messages.id = conversations.last_message_id
       )`.as('lastMessage'),
       sql<number>`(
         select count(*) from messages where recipient_id = ${viewerId} and not read and conversation_id = conversations.id
@@ -71,7 +71,8 @@ export async function upsertConversation(db: Db, newId: string, one: string, oth
   return id;
 }
 
-export async function updateLastMessageAt(db: Db, id: string): Promise<void> {
-  const latest = sql<Date>`(select sent_at from messages where conversation_id = ${id} order by messages.id desc limit 1)`;
-  await db.updateTable('conversations').set({ lastMessageAt: latest }).where('id', '=', id).execute();
+export async function updateLastMessage(db: Db, id: string): Promise<void> {
+  await sql`update conversations set (last_message_id, last_message_at) = (
+    select id, sent_at from messages where conversation_id = ${id} order by id desc limit 1
+  ) where id = ${id}`.execute(db);
 }

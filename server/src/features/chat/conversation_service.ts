@@ -14,7 +14,7 @@ const InboxKey = z.tuple([z.iso.datetime().startsWith('2'), Id]);
 
 function conversationView(
   ctx: Context,
-  { firstId, secondId, ...row }: conversations.ConversationRow,
+  { firstId, secondId, lastMessageId, ...row }: conversations.ConversationRow,
 ): Conversation {
   return {
     ...row,

@@ -14,7 +14,7 @@ import { newId } from '#platform/ids.ts';
 import { pageById } from '#platform/paging.ts';
 import { emit, userRoom } from '#platform/realtime.ts';
 import type { Viewer } from '#platform/viewer.ts';
-import { updateLastMessageAt } from './conversation_repository.ts';
+import { updateLastMessage } from './conversation_repository.ts';
 import { getConversation } from './conversation_service.ts';
 import * as messages from './message_repository.ts';
 import { messageView, messageViews } from './views.ts';
@@ -82,7 +82,7 @@ export function postMessage(
     const message = await messageView(ctx, sender.id, row);
     if (cardKind && !message.card) throw notFound(cardKind);
 
-    await updateLastMessageAt(ctx.db, conversationId);
+    await updateLastMessage(ctx.db, conversationId);
     await emit(ctx, userRoom(sender.id), messageArrived, message);
     await emit(ctx, userRoom(recipientId), messageArrived, await messageView(ctx, recipientId, row));
     await notify(ctx, {
@@ -101,6 +101,6 @@ export function removeMessage(ctx: Context, id: string): Promise<void> {
   return transaction(ctx, async (ctx) => {
     const message = await messages.deleteMessage(ctx.db, id);
     if (message?.imageId) await revokeMedia(ctx.db, [message.imageId]);
-    if (message) await updateLastMessageAt(ctx.db, message.conversationId);
+    if (message) await updateLastMessage(ctx.db, message.conversationId);
   });
 }

@@ -2,7 +2,13 @@ import type { CardKind } from '@vitrine/domain/chat';
 
 declare module '#platform/database/tables.ts' {
   interface Tables {
-    conversations: { id: string; firstId: string; secondId: string; lastMessageAt: Date | null };
+    conversations: {
+      id: string;
+      firstId: string;
+      secondId: string;
+      lastMessageId: string | null;
+      lastMessageAt: Date | null;
+    };
     messages: {
       id: string;
       conversationId: string;
