@@ -58,7 +58,13 @@ export function StoryCapture({ onCapture }: { onCapture(media: DraftMedia): void
         </>
       ) : (
         <>
-          <ChipChoice labelHidden label="Kind of story" choices={MODES} value={mode} onChange={chooseMode} />
+          <ChipChoice
+            labelHidden
+            label="Kind of story"
+            choices={MODES}
+            value={mode}
+            onChange={(next) => void chooseMode(next).catch(announceError)}
+          />
           <Button
             icon={mode === 'video' ? 'record' : 'camera'}
             label={mode === 'video' ? 'Record' : 'Take photo'}
