@@ -1,4 +1,3 @@
-import { sharePictureUrl } from '@vitrine/domain/sharing';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,7 +7,7 @@ import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list_row';
 import { Text } from '@/components/ui/text';
 import { hasShareMenu, shareActions } from '@/hooks/sharing/share_actions';
-import { shareSubject, type ShareTarget } from '@/hooks/sharing/share_subject';
+import { pictureUrlOf, shareSubject, type ShareTarget } from '@/hooks/sharing/share_subject';
 import { useNavigate } from '@/hooks/use_navigate';
 import { useOnline } from '@/hooks/use_online';
 import { BORDER, colors } from '@/theme/theme';
@@ -47,7 +46,7 @@ export default function ShareOptions({ target, onDone }: { target: ShareTarget; 
   return (
     <Column gap="sm">
       <Image
-        source={sharePictureUrl(subject.url)}
+        source={pictureUrlOf(subject)}
         cachePolicy="none"
         accessibilityLabel={`Share picture of ${subject.title}`}
         style={styles.picture}

@@ -1,9 +1,8 @@
-import { sharePictureUrl } from '@vitrine/domain/sharing';
 import escapeHtml from 'escape-html';
 import { toString as drawQrCode } from 'qrcode';
 import { announceError, announceSaved } from '@/hooks/feedback';
 import { copyText, hasShareMenu, openShareMenu, printPage, savePicture } from '@/services/share_outlets';
-import type { ShareSubject } from './share_subject';
+import { pictureUrlOf, type ShareSubject } from './share_subject';
 
 export { hasShareMenu };
 
@@ -27,7 +26,7 @@ export function shareActions(
   return {
     openMenu: () => void openShareMenu(title, url).catch(announceError),
     copyLink: () => void copyText(url).then(() => announceSaved('Link copied.'), announceError),
-    savePicture: () => void savePicture(sharePictureUrl(url), `vitrine-${handle}.jpg`).catch(announceError),
+    savePicture: () => void savePicture(pictureUrlOf(subject), `vitrine-${handle}.jpg`).catch(announceError),
     printSign: () => void tableSign(subject).then(printPage).catch(announceError),
   };
 }

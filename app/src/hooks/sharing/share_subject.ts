@@ -1,6 +1,7 @@
 import type { UserSummary } from '@vitrine/domain/accounts';
 import { publicPath, type Collection } from '@vitrine/domain/collections';
 import type { Item } from '@vitrine/domain/items';
+import { sharePictureUrl } from '@vitrine/domain/sharing';
 import { absoluteUrl } from '@/services/http';
 
 export type ShareTarget =
@@ -41,4 +42,10 @@ export function shareSubject(target: ShareTarget): ShareSubject | null {
     card,
     key: url.searchParams.get('key') ?? undefined,
   };
+}
+
+/** At the address that the app uses for the server, which in local mode can differ from the link's. */
+export function pictureUrlOf(subject: ShareSubject): string {
+  const { pathname, search } = new URL(sharePictureUrl(subject.url));
+  return absoluteUrl(pathname + search);
 }

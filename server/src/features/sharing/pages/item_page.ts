@@ -17,6 +17,7 @@ function photos(item: Item, subject: Subject): Markup {
     (photoId, index) =>
       html`<a class="picture" href="${photoLink(subject, photoId, 'large')}"
         ><img
+          fetchpriority="${index === 0 ? 'high' : 'low'}"
           alt="${item.title}, photo ${index + 1}"
           src="${photoLink(subject, photoId, index === 0 ? 'medium' : 'thumb')}"
       /></a>`,

@@ -41,9 +41,10 @@ export interface Pictured extends Address {
 }
 
 /** One photo, a mosaic of several, or the kind's name. The text beside it says what it shows. */
-export function picture(pictured: Pictured, loading: 'eager' | 'lazy' = 'eager'): Markup {
+export function picture(pictured: Pictured, urgent = false): Markup {
+  const timing = urgent ? html`fetchpriority="high"` : html`loading="lazy"`;
   const photos = pictured.photoIds.map(
-    (photoId) => html`<img alt="" loading="${loading}" src="${photoLink(pictured, photoId, 'thumb')}" />`,
+    (photoId) => html`<img alt="" ${timing} src="${photoLink(pictured, photoId, 'thumb')}" />`,
   );
   return html`<div class="picture ${photos.length > 1 && 'mosaic'}">
     ${photos.length > 0 ? photos : html`<span>${CATEGORY_LABELS[pictured.category]}</span>`}
@@ -63,7 +64,7 @@ export function tileGrid(tiles: Tile[]): Markup {
     (tile, index) =>
       html`<li>
         <a class="tile ${tile.category}" href="${pageLink(tile)}"
-          >${picture(tile, index < TILES_IN_FIRST_SCREEN ? 'eager' : 'lazy')}<b>${tile.title}</b
+          >${picture(tile, index < TILES_IN_FIRST_SCREEN)}<b>${tile.title}</b
           ><small>${tile.caption}</small>${tile.badge}</a
         >
       </li>`,
