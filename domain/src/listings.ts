@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { UserSummary } from './accounts.ts';
 import { Category } from './categories.ts';
+import { ViewQuery } from './collections.ts';
 import { Cents, Id, IdParams, MAX_CENTS, pageOf, PageQuery, text, Timestamp } from './common.ts';
 import type { ClientEvent, ServerEvent } from './event.ts';
 import { Item } from './items.ts';
@@ -158,6 +159,7 @@ export const ListingQuery = PageQuery.extend({
   order: z.enum(['asc', 'desc']).optional(),
   /** Sellers who ask for their own get drafts and ended listings too. */
   sellerId: Id.optional(),
+  as: ViewQuery.shape.as,
 });
 export type ListingQuery = z.output<typeof ListingQuery>;
 

@@ -1,4 +1,5 @@
-import type { AppArea } from '@/app/navigation/screen_entry';
+import { lazy } from 'react';
+import { screen, type AppArea } from '@/app/navigation/screen_entry';
 
 declare module '@/types/screen_params' {
   interface ScreenParams {
@@ -6,4 +7,4 @@ declare module '@/types/screen_params' {
   }
 }
 
-export const activityArea: AppArea = { screens: [] };
+export const activityArea: AppArea = { screens: [screen('Activity', 'activity', () => import('./activity_screen'))], Background: lazy(() => import('@/components/activity/alert_listener')) };

@@ -1,4 +1,4 @@
-import type { AppArea } from '@/app/navigation/screen_entry';
+import { screen, type AppArea } from '@/app/navigation/screen_entry';
 
 declare module '@/types/screen_params' {
   interface ScreenParams {
@@ -9,4 +9,4 @@ declare module '@/types/screen_params' {
   }
 }
 
-export const listingsArea: AppArea = { screens: [] };
+export const listingsArea: AppArea = { screens: [screen('Listing', 'listings/:id', () => import('./listing_screen')), screen('ListingEditor', 'sell', () => import('./listing_editor_screen')), screen('ListSelected', 'sell/selected', () => import('./list_selected_screen'))] };

@@ -1,9 +1,10 @@
-import type { AppArea } from '@/app/navigation/screen_entry';
+import { screen, type AppArea } from '@/app/navigation/screen_entry';
 
 declare module '@/types/screen_params' {
   interface ScreenParams {
     Order: { id: string };
+    Checkout: { listingId: string };
   }
 }
 
-export const ordersArea: AppArea = { screens: [] };
+export const ordersArea: AppArea = { screens: [screen('Order', 'orders/:id', () => import('./order_screen')), screen('Checkout', 'checkout/:listingId', () => import('./checkout_screen'))] };

@@ -1,4 +1,4 @@
-import type { AppArea } from '@/app/navigation/screen_entry';
+import { screen, type AppArea } from '@/app/navigation/screen_entry';
 
 declare module '@/types/screen_params' {
   interface ScreenParams {
@@ -6,4 +6,4 @@ declare module '@/types/screen_params' {
   }
 }
 
-export const payoutsArea: AppArea = { screens: [] };
+export const payoutsArea: AppArea = { screens: [screen('Payouts', 'payouts', () => import('./payouts_screen'))] };

@@ -7,12 +7,14 @@ import { useListings } from '@/hooks/listings/use_listings';
 import { useNavigate } from '@/hooks/use_navigate';
 import { ListingTile } from './listing_tile';
 
-export function ProfileListings({ userId, header }: { userId: string; header: ReactElement }): ReactNode {
+interface Props { userId: string; header: ReactElement; as?: 'visitor' }
+
+export function ProfileListings({ userId, header, as }: Props): ReactNode {
   const navigation = useNavigate();
-  const isMine = useMe().id === userId;
+  const isMine = useMe().id === userId && !as;
   return (
     <PagedList
-      query={useListings({ sellerId: userId })}
+      query={useListings({ sellerId: userId, as })}
       columns={2}
       header={header}
       render={(listing) => <ListingTile listing={listing} />}

@@ -1,11 +1,12 @@
 import { listingRoutes } from '@vitrine/domain/listings';
+import { scopeOf } from '#features/collections/scope.ts';
 import { handle } from '#platform/http/handler.ts';
 import { placeBid } from './bidding.ts';
 import { cancelListing, createListing, editListing, listAtAskingPrices } from './selling.ts';
 import { getListing, listListings, markListing } from './service.ts';
 
 export const routes = [
-  handle(listingRoutes.list, ({ ctx, viewer, query }) => listListings(ctx, viewer?.id ?? null, query)),
+  handle(listingRoutes.list, ({ ctx, viewer, query }) => listListings(ctx, scopeOf(viewer, query).viewerId, query)),
   handle(listingRoutes.get, ({ ctx, viewer, params }) => getListing(ctx, viewer?.id ?? null, params.id)),
   handle(listingRoutes.create, ({ ctx, viewer, body }) => createListing(ctx, viewer.id, body)),
   handle(listingRoutes.createMany, ({ ctx, viewer, body }) => listAtAskingPrices(ctx, viewer.id, body)),

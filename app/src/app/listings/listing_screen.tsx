@@ -1,0 +1,67 @@
+import { CATEGORY_LABELS } from '@vitrine/domain/categories';
+import { CONDITION_LABELS } from '@vitrine/domain/conditions';
+import { DETAIL_KEYS, DETAIL_LABELS } from '@vitrine/domain/item_fields';
+import { conditionText } from '@vitrine/domain/items';
+import { LISTING_TYPE_LABELS, type Listing } from '@vitrine/domain/listings';
+import { formatMoney } from '@vitrine/domain/money';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { useListingAction } from '@/components/listings/listing_action';
+import { ListingHeaderActions } from '@/components/listings/listing_header_actions';
+import { ListingPrice } from '@/components/listings/listing_price';
+import { PhotoCarousel } from '@/components/media/photo_viewer';
+import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
+import { FactRow } from '@/components/ui/fact_row';
+import { Column, Row } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list_row';
+import { Loaded, shownData } from '@/components/ui/loaded';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useMe } from '@/hooks/accounts/use_session';
+import { useListing } from '@/hooks/listings/use_listings';
+import { useLiveListing } from '@/hooks/listings/use_live_listing';
+import { useNavigate } from '@/hooks/use_navigate';
+import { narrow } from '@/theme/theme';
+import type { ScreenProps } from '@/types/screen_params';
+
+function ListingDetail({ loaded }: { loaded: Listing }): ReactNode {
+  const navigation = useNavigate();
+  const listing = useLiveListing(loaded);
+  const { id, seller, currency, shippingCents, reserveCents, condition } = listing;
+  const isSeller = useMe().id === seller.id;
+  return (
+    <Screen title={LISTING_TYPE_LABELS[listing.type]} actions={<ListingHeaderActions listing={listing} />} footer={useListingAction(listing)}>
+      <ScrollView>
+        <PhotoCarousel urls={listing.photoUrls} placeholders={listing.placeholders} category={listing.category} />
+        <Column padded style={narrow}>
+          <Column gap="none">
+            <Text role="heading" aria-level={2} size="title" weight="bold">{listing.title}</Text>
+            <Text size="small" color="muted">{[CATEGORY_LABELS[listing.category], condition && CONDITION_LABELS[condition], listing.year].filter(Boolean).join(' · ')}</Text>
+          </Column>
+          <ListingPrice listing={listing} />
+          <Row>
+            <Column grow>
+              <ListRow label={seller.handle} hint="Seller" leading={<Avatar user={seller} />} onPress={() => navigation.navigate('User', { id: seller.id })} />
+            </Column>
+            {!isSeller && <Button compact variant="secondary" label="Message seller" onPress={() => navigation.navigate('NewMessage', { userId: seller.id, listingId: id })} />}
+          </Row>
+          <Column gap="none">
+            <FactRow label="Shipping" value={shippingCents > 0 ? formatMoney(shippingCents, currency) : 'Free'} />
+            <FactRow label="Reserve (only you see it)" value={reserveCents && formatMoney(reserveCents, currency)} />
+            <FactRow strong label="Grade" value={listing.grade && conditionText(listing)} />
+            {DETAIL_KEYS.map((key) => <FactRow key={key} label={DETAIL_LABELS[key]} value={listing.details[key]} />)}
+          </Column>
+          {listing.notes ? <Text selectable>{listing.notes}</Text> : null}
+        </Column>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+export default function ListingScreen({ params }: ScreenProps<'Listing'>): ReactNode {
+  const query = useListing(params.id);
+  const listing = shownData(query);
+  if (listing) return <ListingDetail loaded={listing} />;
+  return <Screen title="Listing"><Loaded query={query} skeleton="page">{() => null}</Loaded></Screen>;
+}

@@ -1,0 +1,74 @@
+import { FEE_PERCENT } from '@vitrine/domain/market_rules';
+import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { CountryField } from '@/components/payouts/country_field';
+import { SellingOff } from '@/components/payouts/selling_off';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty_state';
+import { ErrorText } from '@/components/ui/field';
+import { Row } from '@/components/ui/layout';
+import { Loaded } from '@/components/ui/loaded';
+import { Screen, Scroll } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text_field';
+import { useOnboarding, usePaymentSetup, usePayoutStatus } from '@/hooks/payouts/use_payouts';
+import { useNavigate } from '@/hooks/use_navigate';
+import { messageOf } from '@/utils/request_error';
+
+const OnboardingWebview = lazy(() => import('@/components/payouts/onboarding_webview'));
+
+const TERMS = `You get the price and shipping, less a fee of ${FEE_PERCENT}% of the price, once the item is delivered.`;
+
+export default function PayoutsScreen(): ReactNode {
+  const navigation = useNavigate();
+  const processor = usePaymentSetup().data?.processor;
+  const status = usePayoutStatus();
+  const onboarding = useOnboarding(processor === 'test');
+  const [country, setCountry] = useState('US');
+  const [email, setEmail] = useState('');
+
+  if (onboarding.data) {
+    const close = (): void => {
+      onboarding.reset();
+      void status.refetch();
+    };
+    return (
+      <Screen editor title="Test onboarding" onBack={close}>
+        <Suspense><OnboardingWebview url={onboarding.data} onDone={close} /></Suspense>
+      </Screen>
+    );
+  }
+  if (processor === 'off') return <Screen title="Payouts"><SellingOff /></Screen>;
+
+  const footer = status.data && !status.data.payoutsEnabled && (
+    <Button grow needsNetwork label={status.data.country ? 'Continue onboarding' : 'Start onboarding'} disabled={!processor} busy={onboarding.isPending} onPress={() => onboarding.mutate({ country, email: email.trim() || undefined })} />
+  );
+  return (
+    <Screen title="Payouts" footer={footer}>
+      <Loaded query={status}>
+        {({ payoutsEnabled, country: started }) =>
+          payoutsEnabled ? (
+            <EmptyState icon="check-circle-outline" title="Payouts are on" message={TERMS}>
+              <Button label="List an item" needsNetwork onPress={() => navigation.popTo('ListingEditor', {}, { merge: true })} />
+            </EmptyState>
+          ) : (
+            <Scroll>
+              <Row>
+                <Text size="title" weight="bold">{started ? 'Onboarding is not finished' : 'Get paid for your sales'}</Text>
+                {processor === 'test' && <Badge label="Test" />}
+              </Row>
+              <Text>The card processor asks who you are and where to send your money. {TERMS}</Text>
+              {!started && (
+                <>
+                  <CountryField value={country} onChange={setCountry} hint="Where your bank account is. It cannot be changed later." />
+                  <TextField label="Email for the processor" hint="Leave it empty to use the one that you sign in with." inputMode="email" autoCapitalize="none" autoComplete="email" value={email} onChangeText={setEmail} />
+                </>
+              )}
+              <ErrorText message={onboarding.error ? messageOf(onboarding.error) : undefined} />
+            </Scroll>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { listingRoutes, type Listing } from '@vitrine/domain/listings';
+import { amountText, formatMoney, parseAmount } from '@vitrine/domain/money';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/layout';
+import { Sheet } from '@/components/ui/sheet';
+import { TextField } from '@/components/ui/text_field';
+import { announceSaved } from '@/hooks/feedback';
+import { useMarketMutation } from '@/hooks/listings/use_listings';
+import { useRefresh } from '@/hooks/use_api';
+import { messageOf } from '@/utils/request_error';
+
+export function BidSheet({ listing, onClose }: { listing: Listing; onClose(): void }): ReactNode {
+  const { id, minimumBidCents, shippingCents, currency } = listing;
+  // It never follows other bids by itself: nobody should bid a sum that changed under their thumb.
+  const [typed, setTyped] = useState(amountText(minimumBidCents));
+  const [problem, setProblem] = useState<string>();
+  const bid = useMarketMutation(listingRoutes.bid);
+  const refresh = useRefresh();
+  const amount = parseAmount(typed);
+  const money = (cents: number): string => formatMoney(cents, currency);
+  const total = 'cents' in amount ? ` With shipping you would pay ${money(amount.cents + shippingCents)}.` : '';
+
+  function submit(): void {
+    if ('problem' in amount) return setProblem(amount.problem);
+    if (bid.isPending) return;
+    bid.mutate({ params: { id }, body: { amountCents: amount.cents } }, {
+      onSuccess({ amountCents }) {
+        announceSaved(`You bid ${money(amountCents)}.`);
+        onClose();
+      },
+      onError(error) {
+        setProblem(messageOf(error));
+        void refresh(listingRoutes.get);
+      },
+    });
+  }
+
+  return (
+    <Sheet open title="Place a bid" onClose={onClose}>
+      <Column>
+        <TextField
+          label="Your bid" inputMode="decimal" selectTextOnFocus value={typed}
+          onChangeText={(text) => { setTyped(text); setProblem(undefined); }}
+          hint={`Minimum ${money(minimumBidCents ?? 0)}.${total} A bid cannot be taken back.`}
+          error={problem}
+        />
+        <Button needsNetwork icon="gavel" label={'cents' in amount ? `Bid ${money(amount.cents)}` : 'Bid'} busy={bid.isPending} onPress={submit} />
+      </Column>
+    </Sheet>
+  );
+}

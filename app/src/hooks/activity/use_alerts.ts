@@ -1,0 +1,41 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { listingChanged, listingRoutes } from '@vitrine/domain/listings';
+import type { Notification } from '@vitrine/domain/notifications';
+import { orderChanged } from '@vitrine/domain/orders';
+import { use, useEffect, useEffectEvent } from 'react';
+import { announce } from '@/hooks/feedback';
+import { readServerClock } from '@/hooks/listings/server_clock';
+import { MARKET_AREAS } from '@/hooks/listings/use_listings';
+import { followShownListings } from '@/hooks/listings/use_live_listing';
+import { useRefresh } from '@/hooks/use_api';
+import { useServerEvent } from '@/hooks/use_server_event';
+import { pushService } from '@/services/push_service';
+import { whenConnected } from '@/services/socket';
+import { useOpenAlert } from './use_open_alert';
+
+/** Announces alerts as they come, and keeps the bell, listings and orders up to date. */
+export function useAlerts(): void {
+  const refresh = useRefresh();
+  const open = useOpenAlert();
+  const navigator = use(NavigationContainerRefContext);
+
+  const receive = useEffectEvent((alert: Notification) => {
+    void refresh('notifications', 'activity');
+    const inFront = navigator?.getCurrentRoute() as { params?: { id?: string } } | undefined;
+    // An open chat or order already shows the news; a lost lead is worth saying anywhere.
+    if (inFront?.params?.id !== alert.refId) announce(alert.text, { label: 'View', onPress: () => open(alert) });
+    else if (alert.kind === 'outbid') announce(alert.text);
+  });
+  useEffect(() => pushService.register(), []);
+  useEffect(() => pushService.onReceive((alert) => receive(alert)), []);
+
+  const catchUp = useEffectEvent(() => {
+    followShownListings();
+    void readServerClock();
+    void refresh('notifications', 'listings', 'orders', 'activity');
+  });
+  useEffect(() => whenConnected(() => catchUp()), []);
+
+  useServerEvent(listingChanged, () => void refresh(listingRoutes.get, listingRoutes.list, 'activity'));
+  useServerEvent(orderChanged, () => void refresh(...MARKET_AREAS));
+}

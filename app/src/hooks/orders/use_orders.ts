@@ -1,0 +1,42 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { orderRoutes, type Order } from '@vitrine/domain/orders';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { MARKET_AREAS } from '@/hooks/listings/use_listings';
+import { useApiQuery, useRefresh } from '@/hooks/use_api';
+import { call } from '@/services/http';
+
+export function useOrder(id: string | undefined): UseQueryResult<Order> {
+  return useApiQuery(orderRoutes.get, id ? { params: { id } } : null, { staleTime: 0 });
+}
+
+export interface Checkout {
+  data: Order | undefined;
+  error: Error | null;
+  isPaused: false;
+  /** Opens the checkout again, after a failure or once it has run out. */
+  refetch(): void;
+}
+
+/** Takes the Buy Now lock for as long as the caller is on screen. */
+export function useCheckout(listingId: string): Checkout {
+  const refresh = useRefresh();
+  const [opened, setOpened] = useState<{ order?: Order; error?: Error }>({});
+  const [tries, setTries] = useState(0);
+  const order = useOrder(opened.order?.id).data ?? opened.order;
+
+  const release = useEffectEvent(async (opening: Promise<Order>) => {
+    const known = order;
+    const first = await opening;
+    const { id, listingType, status } = known?.id === first.id ? known : first;
+    if (listingType === 'buy_now' && status === 'awaiting_payment') await call(orderRoutes.cancel, { params: { id } });
+    await refresh(...MARKET_AREAS);
+  });
+  useEffect(() => {
+    const opening = call(orderRoutes.checkout, { body: { listingId } });
+    opening.then((order) => setOpened({ order }), (error: Error) => setOpened({ error }));
+    // If this fails, the lock runs out by itself.
+    return () => void release(opening).catch(() => undefined);
+  }, [listingId, tries]);
+
+  return { data: order, error: opened.error ?? null, isPaused: false, refetch: () => setTries(tries + 1) };
+}
