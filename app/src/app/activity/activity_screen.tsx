@@ -8,14 +8,25 @@ import { Segments } from '@/components/ui/segments';
 import { useNavigate } from '@/hooks/use_navigate';
 import type { ScreenProps } from '@/types/screen_params';
 
-const SEGMENTS = choicesOf({ notifications: 'Notifications', bids: 'My bids', purchases: 'Purchases', sold: 'Sold', saved: 'Saved', watching: 'Watching' });
+const SEGMENTS = choicesOf({
+  notifications: 'Notifications',
+  bids: 'My bids',
+  purchases: 'Purchases',
+  sold: 'Sold',
+  saved: 'Saved',
+  watching: 'Watching',
+});
 
 export default function ActivityScreen({ params }: ScreenProps<'Activity'>): ReactNode {
   const navigation = useNavigate();
   const segment = ActivitySegment.safeParse(params.segment).data;
   return (
     <Screen title="Activity">
-      <Segments choices={SEGMENTS} value={segment ?? 'notifications'} onChange={(segment) => navigation.setParams({ segment })} />
+      <Segments
+        choices={SEGMENTS}
+        value={segment ?? 'notifications'}
+        onChange={(segment) => navigation.setParams({ segment })}
+      />
       {segment ? <ActivityList key={segment} segment={segment} /> : <NotificationList />}
     </Screen>
   );

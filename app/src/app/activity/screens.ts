@@ -7,4 +7,7 @@ declare module '@/types/screen_params' {
   }
 }
 
-export const activityArea: AppArea = { screens: [screen('Activity', 'activity', () => import('./activity_screen'))], Background: lazy(() => import('@/components/activity/alert_listener')) };
+export const activityArea: AppArea = {
+  screens: [screen('Activity', 'activity', () => import('./activity_screen'))],
+  Background: lazy(() => import('@/components/activity/alert_listener')),
+};

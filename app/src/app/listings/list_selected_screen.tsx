@@ -35,34 +35,68 @@ function ListSelected({ params }: ScreenProps<'ListSelected'>): ReactNode {
     const amount = parseAmount(shipping);
     if ('problem' in amount) return setProblem(amount.problem);
     setProblem(undefined);
-    list.mutate({ body: { itemIds, shippingCents: amount.cents } }, {
-      onError: (error) => setProblem(messageOf(error)),
-      onSuccess({ listed, skipped }) {
-        announceSaved(`Listed ${countOf(listed.length, 'item')}${skipped.length > 0 ? `, and left out ${skipped.length}` : ''}.`);
-        if (navigation.canGoBack()) navigation.goBack();
-        else navigation.replace('Collection', { id: params.collectionId });
+    list.mutate(
+      { body: { itemIds, shippingCents: amount.cents } },
+      {
+        onError: (error) => setProblem(messageOf(error)),
+        onSuccess({ listed, skipped }) {
+          announceSaved(
+            `Listed ${countOf(listed.length, 'item')}${skipped.length > 0 ? `, and left out ${skipped.length}` : ''}.`,
+          );
+          if (navigation.canGoBack()) navigation.goBack();
+          else navigation.replace('Collection', { id: params.collectionId });
+        },
       },
-    });
+    );
   }
 
   return (
-    <Screen editor title={TITLE} footer={<Button grow needsNetwork label={`List ${countOf(itemIds.length, 'item')}`} disabled={itemIds.length === 0} busy={list.isPending} onPress={submit} />}>
+    <Screen
+      editor
+      title={TITLE}
+      footer={
+        <Button
+          grow
+          needsNetwork
+          label={`List ${countOf(itemIds.length, 'item')}`}
+          disabled={itemIds.length === 0}
+          busy={list.isPending}
+          onPress={submit}
+        />
+      }
+    >
       <Loaded query={plan}>
         {({ listed, skipped }) => (
           <Scroll>
-            <TextField label="Shipping fee" hint={`For each item, in ${currency}.`} inputMode="decimal" selectTextOnFocus value={shipping} onChangeText={setShipping} error={problem} />
+            <TextField
+              label="Shipping fee"
+              hint={`For each item, in ${currency}.`}
+              inputMode="decimal"
+              selectTextOnFocus
+              value={shipping}
+              onChangeText={setShipping}
+              error={problem}
+            />
             {skipped.length > 0 && (
               <Column gap="none">
                 <SectionTitle>Left out</SectionTitle>
                 {skipped.map(({ itemId, title, reason }) => (
-                  <ListRow key={itemId} label={title} hint={reason} trailing={<Icon name="pencil" />} onPress={() => navigation.navigate('ItemEditor', { id: itemId })} />
+                  <ListRow
+                    key={itemId}
+                    label={title}
+                    hint={reason}
+                    trailing={<Icon name="pencil" />}
+                    onPress={() => navigation.navigate('ItemEditor', { id: itemId })}
+                  />
                 ))}
               </Column>
             )}
             {listed.length > 0 && (
               <Column gap="none">
                 <SectionTitle>At their asking prices</SectionTitle>
-                {listed.map(({ itemId, title, priceCents }) => <FactRow key={itemId} strong label={title} value={formatMoney(priceCents, currency)} />)}
+                {listed.map(({ itemId, title, priceCents }) => (
+                  <FactRow key={itemId} strong label={title} value={formatMoney(priceCents, currency)} />
+                ))}
               </Column>
             )}
           </Scroll>
@@ -73,5 +107,9 @@ function ListSelected({ params }: ScreenProps<'ListSelected'>): ReactNode {
 }
 
 export default function ListSelectedScreen(props: ScreenProps<'ListSelected'>): ReactNode {
-  return <SellerGate title={TITLE}><ListSelected {...props} /></SellerGate>;
+  return (
+    <SellerGate title={TITLE}>
+      <ListSelected {...props} />
+    </SellerGate>
+  );
 }

@@ -17,9 +17,15 @@ export default function ListingEditorScreen({ params }: ScreenProps<'ListingEdit
   const awaited = params.id && !listing.data ? listing : item;
   return (
     <SellerGate title={title}>
-      {item.data ? <TermsEditor title={title} item={item.data} listing={listing.data} /> : (
+      {item.data ? (
+        <TermsEditor title={title} item={item.data} listing={listing.data} />
+      ) : (
         <Screen editor title={title}>
-          {params.id || params.itemId ? <Loaded<unknown> query={awaited}>{() => null}</Loaded> : <ItemPicker onPick={(itemId) => navigation.setParams({ itemId })} />}
+          {params.id || params.itemId ? (
+            <Loaded<unknown> query={awaited}>{() => null}</Loaded>
+          ) : (
+            <ItemPicker onPick={(itemId) => navigation.setParams({ itemId })} />
+          )}
         </Screen>
       )}
     </SellerGate>

@@ -31,26 +31,60 @@ function ListingDetail({ loaded }: { loaded: Listing }): ReactNode {
   const { id, seller, currency, shippingCents, reserveCents, condition } = listing;
   const isSeller = useMe().id === seller.id;
   return (
-    <Screen title={LISTING_TYPE_LABELS[listing.type]} actions={<ListingHeaderActions listing={listing} />} footer={useListingAction(listing)}>
+    <Screen
+      title={LISTING_TYPE_LABELS[listing.type]}
+      actions={<ListingHeaderActions listing={listing} />}
+      footer={useListingAction(listing)}
+    >
       <ScrollView>
-        <PhotoCarousel urls={listing.photoUrls} placeholders={listing.placeholders} category={listing.category} />
+        <PhotoCarousel
+          urls={listing.photoUrls}
+          placeholders={listing.placeholders}
+          category={listing.category}
+        />
         <Column padded style={narrow}>
           <Column gap="none">
-            <Text role="heading" aria-level={2} size="title" weight="bold">{listing.title}</Text>
-            <Text size="small" color="muted">{[CATEGORY_LABELS[listing.category], condition && CONDITION_LABELS[condition], listing.year].filter(Boolean).join(' · ')}</Text>
+            <Text role="heading" aria-level={2} size="title" weight="bold">
+              {listing.title}
+            </Text>
+            <Text size="small" color="muted">
+              {[CATEGORY_LABELS[listing.category], condition && CONDITION_LABELS[condition], listing.year]
+                .filter(Boolean)
+                .join(' · ')}
+            </Text>
           </Column>
           <ListingPrice listing={listing} />
           <Row>
             <Column grow>
-              <ListRow label={seller.handle} hint="Seller" leading={<Avatar user={seller} />} onPress={() => navigation.navigate('User', { id: seller.id })} />
+              <ListRow
+                label={seller.handle}
+                hint="Seller"
+                leading={<Avatar user={seller} />}
+                onPress={() => navigation.navigate('User', { id: seller.id })}
+              />
             </Column>
-            {!isSeller && <Button compact variant="secondary" label="Message seller" onPress={() => navigation.navigate('NewMessage', { userId: seller.id, listingId: id })} />}
+            {!isSeller && (
+              <Button
+                compact
+                variant="secondary"
+                label="Message seller"
+                onPress={() => navigation.navigate('NewMessage', { userId: seller.id, listingId: id })}
+              />
+            )}
           </Row>
           <Column gap="none">
-            <FactRow label="Shipping" value={shippingCents > 0 ? formatMoney(shippingCents, currency) : 'Free'} />
-            <FactRow label="Reserve (only you see it)" value={reserveCents && formatMoney(reserveCents, currency)} />
+            <FactRow
+              label="Shipping"
+              value={shippingCents > 0 ? formatMoney(shippingCents, currency) : 'Free'}
+            />
+            <FactRow
+              label="Reserve (only you see it)"
+              value={reserveCents && formatMoney(reserveCents, currency)}
+            />
             <FactRow strong label="Grade" value={listing.grade && conditionText(listing)} />
-            {DETAIL_KEYS.map((key) => <FactRow key={key} label={DETAIL_LABELS[key]} value={listing.details[key]} />)}
+            {DETAIL_KEYS.map((key) => (
+              <FactRow key={key} label={DETAIL_LABELS[key]} value={listing.details[key]} />
+            ))}
           </Column>
           {listing.notes ? <Text selectable>{listing.notes}</Text> : null}
         </Column>
@@ -63,5 +97,11 @@ export default function ListingScreen({ params }: ScreenProps<'Listing'>): React
   const query = useListing(params.id);
   const listing = shownData(query);
   if (listing) return <ListingDetail loaded={listing} />;
-  return <Screen title="Listing"><Loaded query={query} skeleton="page">{() => null}</Loaded></Screen>;
+  return (
+    <Screen title="Listing">
+      <Loaded query={query} skeleton="page">
+        {() => null}
+      </Loaded>
+    </Screen>
+  );
 }

@@ -32,13 +32,34 @@ export default function MarketplaceScreen(): ReactNode {
       <PagedList
         query={listings}
         columns={2}
-        header={<ChipChoice label="Sort by" labelHidden choices={SORTS} value={sort} onChange={setSort} style={styles.sorts} />}
+        header={
+          <ChipChoice
+            label="Sort by"
+            labelHidden
+            choices={SORTS}
+            value={sort}
+            onChange={setSort}
+            style={styles.sorts}
+          />
+        }
         render={(listing) => <ListingTile listing={listing} />}
-        empty={isOff ? <SellingOff /> : (
-          <EmptyState icon="gavel" title="Nothing is listed yet" message="Be the first: sell a piece from a For Sale collection.">
-            <Button label="New listing" needsNetwork onPress={() => navigation.navigate('ListingEditor', {})} />
-          </EmptyState>
-        )}
+        empty={
+          isOff ? (
+            <SellingOff />
+          ) : (
+            <EmptyState
+              icon="gavel"
+              title="Nothing is listed yet"
+              message="Be the first: sell a piece from a For Sale collection."
+            >
+              <Button
+                label="New listing"
+                needsNetwork
+                onPress={() => navigation.navigate('ListingEditor', {})}
+              />
+            </EmptyState>
+          )
+        }
       />
     </TabPage>
   );

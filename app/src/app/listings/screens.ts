@@ -9,4 +9,10 @@ declare module '@/types/screen_params' {
   }
 }
 
-export const listingsArea: AppArea = { screens: [screen('Listing', 'listings/:id', () => import('./listing_screen')), screen('ListingEditor', 'sell', () => import('./listing_editor_screen')), screen('ListSelected', 'sell/selected', () => import('./list_selected_screen'))] };
+export const listingsArea: AppArea = {
+  screens: [
+    screen('Listing', 'listings/:id', () => import('./listing_screen')),
+    screen('ListingEditor', 'sell', () => import('./listing_editor_screen')),
+    screen('ListSelected', 'sell/selected', () => import('./list_selected_screen')),
+  ],
+};

@@ -32,7 +32,12 @@ export default function CheckoutScreen({ params: { listingId } }: ScreenProps<'C
   const refresh = useMarketMutation(orderRoutes.refresh);
   const [clientSecret, setClientSecret] = useState<string>();
   const [problem, setProblem] = useState<string>();
-  const form = useForm<Address>({ resolver: zodResolver(Address), defaultValues: BLANK_ADDRESS, values: order?.shipTo ?? undefined, resetOptions: { keepDirtyValues: true } });
+  const form = useForm<Address>({
+    resolver: zodResolver(Address),
+    defaultValues: BLANK_ADDRESS,
+    values: order?.shipTo ?? undefined,
+    resetOptions: { keepDirtyValues: true },
+  });
   const isOpen = order?.status === 'awaiting_payment';
   const isPaid = order && !isOpen && order.status !== 'cancelled';
   const markSaved = useLeaveGuard(useFormState({ control: form.control }).isDirty && isOpen);
@@ -48,10 +53,13 @@ export default function CheckoutScreen({ params: { listingId } }: ScreenProps<'C
   const pay = form.handleSubmit((shipTo) => {
     setProblem(undefined);
     if (!setup.data) void setup.refetch();
-    giveAddress.mutate({ body: { listingId, shipTo } }, {
-      onSuccess: (addressed) => setClientSecret(addressed.clientSecret),
-      onError: (error) => setProblem(messageOf(error)),
-    });
+    giveAddress.mutate(
+      { body: { listingId, shipTo } },
+      {
+        onSuccess: (addressed) => setClientSecret(addressed.clientSecret),
+        onError: (error) => setProblem(messageOf(error)),
+      },
+    );
   });
 
   function closeSheet({ id }: Order, problem?: string): void {
@@ -63,7 +71,13 @@ export default function CheckoutScreen({ params: { listingId } }: ScreenProps<'C
   const footer = isOpen && (
     <Column grow gap="sm">
       <ErrorText message={problem ?? (setup.error ? messageOf(setup.error) : undefined)} />
-      <Button needsNetwork icon="lock" label="Continue to payment" busy={giveAddress.isPending || refresh.isPending} onPress={() => pay()} />
+      <Button
+        needsNetwork
+        icon="lock"
+        label="Continue to payment"
+        busy={giveAddress.isPending || refresh.isPending}
+        onPress={() => pay()}
+      />
     </Column>
   );
   return (
@@ -71,12 +85,28 @@ export default function CheckoutScreen({ params: { listingId } }: ScreenProps<'C
       <Loaded query={checkout}>
         {(order) =>
           order.status === 'cancelled' ? (
-            <EmptyState icon="timer-sand-complete" title="This checkout has ended" message={order.refundStatus ? 'Your payment is refunded.' : 'You were not charged.'}>
-              {order.listingType === 'buy_now' && <Button needsNetwork label="Start again" onPress={() => { setClientSecret(undefined); checkout.refetch(); }} />}
+            <EmptyState
+              icon="timer-sand-complete"
+              title="This checkout has ended"
+              message={order.refundStatus ? 'Your payment is refunded.' : 'You were not charged.'}
+            >
+              {order.listingType === 'buy_now' && (
+                <Button
+                  needsNetwork
+                  label="Start again"
+                  onPress={() => {
+                    setClientSecret(undefined);
+                    checkout.refetch();
+                  }}
+                />
+              )}
             </EmptyState>
           ) : (
             <Scroll>
-              <PieceSummary piece={order} caption={order.seller ? `Sold by ${order.seller.handle}` : undefined} />
+              <PieceSummary
+                piece={order}
+                caption={order.seller ? `Sold by ${order.seller.handle}` : undefined}
+              />
               <Row spread>
                 <Text color="muted">Held for you</Text>
                 <Countdown until={order.payDeadline} />
@@ -84,7 +114,14 @@ export default function CheckoutScreen({ params: { listingId } }: ScreenProps<'C
               <OrderTotals order={order} />
               <SectionTitle>Shipping address</SectionTitle>
               <AddressFields control={form.control} />
-              {isOpen && clientSecret && setup.data && <PaymentSheet order={order} clientSecret={clientSecret} setup={setup.data} onClose={(problem) => closeSheet(order, problem)} />}
+              {isOpen && clientSecret && setup.data && (
+                <PaymentSheet
+                  order={order}
+                  clientSecret={clientSecret}
+                  setup={setup.data}
+                  onClose={(problem) => closeSheet(order, problem)}
+                />
+              )}
             </Scroll>
           )
         }

@@ -17,7 +17,9 @@ import { useNavigate } from '@/hooks/use_navigate';
 import type { ScreenProps } from '@/types/screen_params';
 
 function addressText({ name, line1, line2, city, region, postalCode, country }: Address): string {
-  return [name, line1, line2, [city, region, postalCode].filter(Boolean).join(', '), country].filter(Boolean).join('\n');
+  return [name, line1, line2, [city, region, postalCode].filter(Boolean).join(', '), country]
+    .filter(Boolean)
+    .join('\n');
 }
 
 function OrderDetail({ order }: { order: Order }): ReactNode {
@@ -27,7 +29,10 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
   const other = isSeller ? order.buyer : order.seller;
   return (
     <Scroll>
-      <PieceSummary piece={order} caption={`${isSeller ? 'Bought by' : 'Sold by'} ${other?.handle ?? 'a deleted account'}`} />
+      <PieceSummary
+        piece={order}
+        caption={`${isSeller ? 'Bought by' : 'Sold by'} ${other?.handle ?? 'a deleted account'}`}
+      />
       <OrderProgress order={order} isSeller={isSeller} />
       {order.shipTo && (
         <Column gap="sm">
@@ -37,16 +42,33 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
       )}
       {!isSeller && <BuyerActions order={order} />}
       {isSeller && order.status === 'paid' && <SellerActions order={order} />}
-      {isSeller && order.status === 'cancelled' && <Button variant="secondary" label="View listing" onPress={() => navigate('Listing', { id: order.listingId })} />}
-      {isSeller && order.payoutStatus === 'failed' && <Button label="Open Payouts" onPress={() => navigate('Payouts')} />}
+      {isSeller && order.status === 'cancelled' && (
+        <Button
+          variant="secondary"
+          label="View listing"
+          onPress={() => navigate('Listing', { id: order.listingId })}
+        />
+      )}
+      {isSeller && order.payoutStatus === 'failed' && (
+        <Button label="Open Payouts" onPress={() => navigate('Payouts')} />
+      )}
       <OrderTotals order={order} forSeller={isSeller} />
       {other && !me.suspended && !me.deletionRequested && (
-        <Button variant="quiet" icon="message-outline" label={isSeller ? 'Message buyer' : 'Message seller'} onPress={() => navigate('NewMessage', { userId: other.id })} />
+        <Button
+          variant="quiet"
+          icon="message-outline"
+          label={isSeller ? 'Message buyer' : 'Message seller'}
+          onPress={() => navigate('NewMessage', { userId: other.id })}
+        />
       )}
     </Scroll>
   );
 }
 
 export default function OrderScreen({ params }: ScreenProps<'Order'>): ReactNode {
-  return <Screen title="Order"><Loaded query={useOrder(params.id)}>{(order) => <OrderDetail order={order} />}</Loaded></Screen>;
+  return (
+    <Screen title="Order">
+      <Loaded query={useOrder(params.id)}>{(order) => <OrderDetail order={order} />}</Loaded>
+    </Screen>
+  );
 }

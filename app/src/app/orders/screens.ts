@@ -7,4 +7,9 @@ declare module '@/types/screen_params' {
   }
 }
 
-export const ordersArea: AppArea = { screens: [screen('Order', 'orders/:id', () => import('./order_screen')), screen('Checkout', 'checkout/:listingId', () => import('./checkout_screen'))] };
+export const ordersArea: AppArea = {
+  screens: [
+    screen('Order', 'orders/:id', () => import('./order_screen')),
+    screen('Checkout', 'checkout/:listingId', () => import('./checkout_screen')),
+  ],
+};

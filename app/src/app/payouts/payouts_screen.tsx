@@ -34,14 +34,28 @@ export default function PayoutsScreen(): ReactNode {
     };
     return (
       <Screen editor title="Test onboarding" onBack={close}>
-        <Suspense><OnboardingWebview url={onboarding.data} onDone={close} /></Suspense>
+        <Suspense>
+          <OnboardingWebview url={onboarding.data} onDone={close} />
+        </Suspense>
       </Screen>
     );
   }
-  if (processor === 'off') return <Screen title="Payouts"><SellingOff /></Screen>;
+  if (processor === 'off')
+    return (
+      <Screen title="Payouts">
+        <SellingOff />
+      </Screen>
+    );
 
   const footer = status.data && !status.data.payoutsEnabled && (
-    <Button grow needsNetwork label={status.data.country ? 'Continue onboarding' : 'Start onboarding'} disabled={!processor} busy={onboarding.isPending} onPress={() => onboarding.mutate({ country, email: email.trim() || undefined })} />
+    <Button
+      grow
+      needsNetwork
+      label={status.data.country ? 'Continue onboarding' : 'Start onboarding'}
+      disabled={!processor}
+      busy={onboarding.isPending}
+      onPress={() => onboarding.mutate({ country, email: email.trim() || undefined })}
+    />
   );
   return (
     <Screen title="Payouts" footer={footer}>
@@ -49,19 +63,37 @@ export default function PayoutsScreen(): ReactNode {
         {({ payoutsEnabled, country: started }) =>
           payoutsEnabled ? (
             <EmptyState icon="check-circle-outline" title="Payouts are on" message={TERMS}>
-              <Button label="List an item" needsNetwork onPress={() => navigation.popTo('ListingEditor', {}, { merge: true })} />
+              <Button
+                label="List an item"
+                needsNetwork
+                onPress={() => navigation.popTo('ListingEditor', {}, { merge: true })}
+              />
             </EmptyState>
           ) : (
             <Scroll>
               <Row>
-                <Text size="title" weight="bold">{started ? 'Onboarding is not finished' : 'Get paid for your sales'}</Text>
+                <Text size="title" weight="bold">
+                  {started ? 'Onboarding is not finished' : 'Get paid for your sales'}
+                </Text>
                 {processor === 'test' && <Badge label="Test" />}
               </Row>
               <Text>The card processor asks who you are and where to send your money. {TERMS}</Text>
               {!started && (
                 <>
-                  <CountryField value={country} onChange={setCountry} hint="Where your bank account is. It cannot be changed later." />
-                  <TextField label="Email for the processor" hint="Leave it empty to use the one that you sign in with." inputMode="email" autoCapitalize="none" autoComplete="email" value={email} onChangeText={setEmail} />
+                  <CountryField
+                    value={country}
+                    onChange={setCountry}
+                    hint="Where your bank account is. It cannot be changed later."
+                  />
+                  <TextField
+                    label="Email for the processor"
+                    hint="Leave it empty to use the one that you sign in with."
+                    inputMode="email"
+                    autoCapitalize="none"
+                    autoComplete="email"
+                    value={email}
+                    onChangeText={setEmail}
+                  />
                 </>
               )}
               <ErrorText message={onboarding.error ? messageOf(onboarding.error) : undefined} />

@@ -6,4 +6,6 @@ declare module '@/types/screen_params' {
   }
 }
 
-export const payoutsArea: AppArea = { screens: [screen('Payouts', 'payouts', () => import('./payouts_screen'))] };
+export const payoutsArea: AppArea = {
+  screens: [screen('Payouts', 'payouts', () => import('./payouts_screen'))],
+};

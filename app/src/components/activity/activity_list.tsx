@@ -21,11 +21,31 @@ import { useNavigate } from '@/hooks/use_navigate';
 import type { IconName } from '@/types/icon_name';
 
 const EMPTY: Record<ActivitySegment, { icon: IconName; title: string; message: string }> = {
-  bids: { icon: 'gavel', title: 'No bids yet', message: 'Find an auction in the Marketplace and place a bid.' },
-  purchases: { icon: 'cart-outline', title: 'No purchases yet', message: 'Buy or win a piece, and follow its order here.' },
-  sold: { icon: 'tag-outline', title: 'Nothing sold yet', message: 'List a piece from a For Sale collection.' },
-  saved: { icon: 'heart-outline', title: 'Nothing saved yet', message: 'Tap the heart on a listing to keep it here.' },
-  watching: { icon: 'eye-outline', title: 'Nothing watched yet', message: 'Tap the eye on an auction to hear before it ends.' },
+  bids: {
+    icon: 'gavel',
+    title: 'No bids yet',
+    message: 'Find an auction in the Marketplace and place a bid.',
+  },
+  purchases: {
+    icon: 'cart-outline',
+    title: 'No purchases yet',
+    message: 'Buy or win a piece, and follow its order here.',
+  },
+  sold: {
+    icon: 'tag-outline',
+    title: 'Nothing sold yet',
+    message: 'List a piece from a For Sale collection.',
+  },
+  saved: {
+    icon: 'heart-outline',
+    title: 'Nothing saved yet',
+    message: 'Tap the heart on a listing to keep it here.',
+  },
+  watching: {
+    icon: 'eye-outline',
+    title: 'Nothing watched yet',
+    message: 'Tap the eye on an auction to hear before it ends.',
+  },
 };
 
 function ListingRow({ loaded }: { loaded: Listing }): ReactNode {
@@ -39,7 +59,9 @@ function ListingRow({ loaded }: { loaded: Listing }): ReactNode {
       trailing={
         <Column gap="none" style={styles.end}>
           <Text weight="bold">{formatMoney(presentPrice(listing), listing.currency)}</Text>
-          {listing.status === 'active' && listing.endsAt && <Countdown until={listing.endsAt} size="caption" />}
+          {listing.status === 'active' && listing.endsAt && (
+            <Countdown until={listing.endsAt} size="caption" />
+          )}
         </Column>
       }
       onPress={() => navigation.navigate('Listing', { id: listing.id })}
@@ -50,7 +72,10 @@ function ListingRow({ loaded }: { loaded: Listing }): ReactNode {
 function OrderRow({ order }: { order: Order }): ReactNode {
   const navigation = useNavigate();
   return (
-    <ListRow label={order.title} hint={ORDER_STATUS_LABELS[order.status]} leading={<ItemPicture item={order} edge={56} />}
+    <ListRow
+      label={order.title}
+      hint={ORDER_STATUS_LABELS[order.status]}
+      leading={<ItemPicture item={order} edge={56} />}
       trailing={<Text weight="bold">{formatMoney(order.totalCents, order.currency)}</Text>}
       onPress={() => navigation.navigate('Order', { id: order.id })}
     />
@@ -59,7 +84,11 @@ function OrderRow({ order }: { order: Order }): ReactNode {
 
 export function ActivityList({ segment }: { segment: ActivitySegment }): ReactNode {
   return (
-    <PagedList query={useActivity(segment)} render={(entry) => ('buyerId' in entry ? <OrderRow order={entry} /> : <ListingRow loaded={entry} />)} empty={<EmptyState {...EMPTY[segment]} />} />
+    <PagedList
+      query={useActivity(segment)}
+      render={(entry) => ('buyerId' in entry ? <OrderRow order={entry} /> : <ListingRow loaded={entry} />)}
+      empty={<EmptyState {...EMPTY[segment]} />}
+    />
   );
 }
 

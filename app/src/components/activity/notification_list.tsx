@@ -10,7 +10,13 @@ import { useOpenAlert } from '@/hooks/activity/use_open_alert';
 import type { IconName } from '@/types/icon_name';
 
 const ICONS: Record<NotificationKind, IconName> = {
-  outbid: 'gavel', ending_soon: 'timer-sand', won: 'trophy-outline', sold: 'tag-outline', order_update: 'package-variant-closed', new_follower: 'account-plus-outline', message: 'message-outline',
+  outbid: 'gavel',
+  ending_soon: 'timer-sand',
+  won: 'trophy-outline',
+  sold: 'tag-outline',
+  order_update: 'package-variant-closed',
+  new_follower: 'account-plus-outline',
+  message: 'message-outline',
 };
 
 export function NotificationList(): ReactNode {
@@ -19,9 +25,21 @@ export function NotificationList(): ReactNode {
     <PagedList
       query={useNotifications()}
       render={(alert) => (
-        <ListRow icon={ICONS[alert.kind]} label={alert.text} hint={format(alert.createdAt, 'd MMM, HH:mm')} trailing={!alert.read && <Badge strong label="New" />} onPress={() => open(alert)} />
+        <ListRow
+          icon={ICONS[alert.kind]}
+          label={alert.text}
+          hint={format(alert.createdAt, 'd MMM, HH:mm')}
+          trailing={!alert.read && <Badge strong label="New" />}
+          onPress={() => open(alert)}
+        />
       )}
-      empty={<EmptyState icon="bell-outline" title="No notifications yet" message="Bid on or watch an auction, and its news comes here." />}
+      empty={
+        <EmptyState
+          icon="bell-outline"
+          title="No notifications yet"
+          message="Bid on or watch an auction, and its news comes here."
+        />
+      }
     />
   );
 }

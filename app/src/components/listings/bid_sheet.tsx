@@ -19,33 +19,49 @@ export function BidSheet({ listing, onClose }: { listing: Listing; onClose(): vo
   const refresh = useRefresh();
   const amount = parseAmount(typed);
   const money = (cents: number): string => formatMoney(cents, currency);
-  const total = 'cents' in amount ? ` With shipping you would pay ${money(amount.cents + shippingCents)}.` : '';
+  const total =
+    'cents' in amount ? ` With shipping you would pay ${money(amount.cents + shippingCents)}.` : '';
 
   function submit(): void {
     if ('problem' in amount) return setProblem(amount.problem);
     if (bid.isPending) return;
-    bid.mutate({ params: { id }, body: { amountCents: amount.cents } }, {
-      onSuccess({ amountCents }) {
-        announceSaved(`You bid ${money(amountCents)}.`);
-        onClose();
+    bid.mutate(
+      { params: { id }, body: { amountCents: amount.cents } },
+      {
+        onSuccess({ amountCents }) {
+          announceSaved(`You bid ${money(amountCents)}.`);
+          onClose();
+        },
+        onError(error) {
+          setProblem(messageOf(error));
+          void refresh(listingRoutes.get);
+        },
       },
-      onError(error) {
-        setProblem(messageOf(error));
-        void refresh(listingRoutes.get);
-      },
-    });
+    );
   }
 
   return (
     <Sheet open title="Place a bid" onClose={onClose}>
       <Column>
         <TextField
-          label="Your bid" inputMode="decimal" selectTextOnFocus value={typed}
-          onChangeText={(text) => { setTyped(text); setProblem(undefined); }}
+          label="Your bid"
+          inputMode="decimal"
+          selectTextOnFocus
+          value={typed}
+          onChangeText={(text) => {
+            setTyped(text);
+            setProblem(undefined);
+          }}
           hint={`Minimum ${money(minimumBidCents ?? 0)}.${total} A bid cannot be taken back.`}
           error={problem}
         />
-        <Button needsNetwork icon="gavel" label={'cents' in amount ? `Bid ${money(amount.cents)}` : 'Bid'} busy={bid.isPending} onPress={submit} />
+        <Button
+          needsNetwork
+          icon="gavel"
+          label={'cents' in amount ? `Bid ${money(amount.cents)}` : 'Bid'}
+          busy={bid.isPending}
+          onPress={submit}
+        />
       </Column>
     </Sheet>
   );

@@ -26,12 +26,18 @@ export function ItemPicker({ onPick }: { onPick(itemId: string): void }): ReactN
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim());
   const id = chosenId ?? forSale[0]?.id;
-  const items = useApiPages(itemSearchRoutes.inCollection, id ? { params: { id }, query: { q } } : null, { keepPrevious: true });
+  const items = useApiPages(itemSearchRoutes.inCollection, id ? { params: { id }, query: { q } } : null, {
+    keepPrevious: true,
+  });
   if (!id) {
     return (
       <Loaded query={collections}>
         {() => (
-          <EmptyState icon="tag-outline" title="No For Sale collection" message="Only items in a For Sale collection can be listed. Make one, or change a collection's mode.">
+          <EmptyState
+            icon="tag-outline"
+            title="No For Sale collection"
+            message="Only items in a For Sale collection can be listed. Make one, or change a collection's mode."
+          >
             <Button label="New collection" onPress={() => navigation.navigate('CollectionEditor', {})} />
           </EmptyState>
         )}
@@ -43,18 +49,44 @@ export function ItemPicker({ onPick }: { onPick(itemId: string): void }): ReactN
       query={items}
       header={
         <Column style={styles.header}>
-          <SelectField label="Collection" choices={forSale.map(({ id, name }) => ({ value: id, label: name }))} value={id} onChange={choose} />
+          <SelectField
+            label="Collection"
+            choices={forSale.map(({ id, name }) => ({ value: id, label: name }))}
+            value={id}
+            onChange={choose}
+          />
           <SearchBox label="Find the item to sell" value={typed} onChange={setTyped} />
         </Column>
       }
       render={(item) => (
-        <ListRow label={item.title} hint={item.listing ? 'Already listed' : conditionText(item)} leading={<ItemPicture item={item} edge={48} />} disabled={item.listing !== null} onPress={() => onPick(item.id)} />
+        <ListRow
+          label={item.title}
+          hint={item.listing ? 'Already listed' : conditionText(item)}
+          leading={<ItemPicture item={item} edge={48} />}
+          disabled={item.listing !== null}
+          onPress={() => onPick(item.id)}
+        />
       )}
-      empty={q ? <EmptyState icon="magnify" title="Nothing matches" message="Try other words, or another collection." /> : (
-        <EmptyState icon="camera-plus" title="No items here yet" message="Add the piece that you want to sell.">
-          <Button label="Add an item" onPress={() => navigation.navigate('ItemEditor', { collectionId: id })} />
-        </EmptyState>
-      )}
+      empty={
+        q ? (
+          <EmptyState
+            icon="magnify"
+            title="Nothing matches"
+            message="Try other words, or another collection."
+          />
+        ) : (
+          <EmptyState
+            icon="camera-plus"
+            title="No items here yet"
+            message="Add the piece that you want to sell."
+          >
+            <Button
+              label="Add an item"
+              onPress={() => navigation.navigate('ItemEditor', { collectionId: id })}
+            />
+          </EmptyState>
+        )
+      }
     />
   );
 }

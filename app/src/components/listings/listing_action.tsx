@@ -14,7 +14,14 @@ function BidButton({ listing, endsAt }: { listing: Listing; endsAt: string }): R
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Button grow needsNetwork icon="gavel" label="Bid" disabled={useSecondsLeft(endsAt) === 0} onPress={() => setOpen(true)} />
+      <Button
+        grow
+        needsNetwork
+        icon="gavel"
+        label="Bid"
+        disabled={useSecondsLeft(endsAt) === 0}
+        onPress={() => setOpen(true)}
+      />
       {open && <BidSheet listing={listing} onClose={() => setOpen(false)} />}
     </>
   );
@@ -27,13 +34,35 @@ export function useListingAction(listing: Listing): ReactNode {
   const isSeller = useMe().id === listing.sellerId;
   const checkOut = (): void => navigate('Checkout', { listingId: id });
   if (orderId && !isSeller && (status === 'active' || status === 'ended_sold'))
-    return <Button grow needsNetwork icon="cart" label={status === 'active' ? 'Continue checkout' : 'Pay now'} onPress={checkOut} />;
+    return (
+      <Button
+        grow
+        needsNetwork
+        icon="cart"
+        label={status === 'active' ? 'Continue checkout' : 'Pay now'}
+        onPress={checkOut}
+      />
+    );
   if (listing.beingPurchased) return <Button grow disabled icon="lock-clock" label="Being purchased" />;
   if (orderId) return <Button grow label="View order" onPress={() => navigate('Order', { id: orderId })} />;
   if (isSeller && isChangeable(listing))
-    return <Button grow needsNetwork icon="pencil" label={status === 'draft' ? 'Edit and publish' : 'Edit listing'} onPress={() => navigate('ListingEditor', { id })} />;
+    return (
+      <Button
+        grow
+        needsNetwork
+        icon="pencil"
+        label={status === 'draft' ? 'Edit and publish' : 'Edit listing'}
+        onPress={() => navigate('ListingEditor', { id })}
+      />
+    );
   if (isSeller && (status === 'ended_unsold' || status === 'cancelled'))
-    return <Button grow needsNetwork label="List again" onPress={() => navigate('ListingEditor', { itemId })} />;
+    return (
+      <Button grow needsNetwork label="List again" onPress={() => navigate('ListingEditor', { itemId })} />
+    );
   if (isSeller || status !== 'active') return null;
-  return endsAt ? <BidButton listing={listing} endsAt={endsAt} /> : <Button grow needsNetwork icon="cart" label="Buy" onPress={checkOut} />;
+  return endsAt ? (
+    <BidButton listing={listing} endsAt={endsAt} />
+  ) : (
+    <Button grow needsNetwork icon="cart" label="Buy" onPress={checkOut} />
+  );
 }

@@ -24,7 +24,13 @@ export function ListingHeaderActions({ listing }: { listing: Listing }): ReactNo
   const cancelLabel = isDraft ? 'Delete draft' : 'Cancel listing';
 
   async function askToCancel(): Promise<void> {
-    const question = { title: `${cancelLabel}?`, message: 'The item stays in your collection.', action: cancelLabel, cancel: 'Keep it', danger: true };
+    const question = {
+      title: `${cancelLabel}?`,
+      message: 'The item stays in your collection.',
+      action: cancelLabel,
+      cancel: 'Keep it',
+      danger: true,
+    };
     if (!(await confirm(question))) return;
     await cancel.mutateAsync({ params: { id } });
     announceSaved(isDraft ? 'Draft deleted.' : 'Listing cancelled.');
@@ -35,16 +41,42 @@ export function ListingHeaderActions({ listing }: { listing: Listing }): ReactNo
     <>
       {!isSeller && (
         <>
-          <IconButton icon={watching ? 'eye' : 'eye-outline'} label={watching ? 'Stop watching' : 'Watch'} disabled={offline} onPress={toggleWatching} />
-          <IconButton icon={saved ? 'heart' : 'heart-outline'} color={saved ? 'danger' : 'ink'} label={saved ? 'Remove from saved' : 'Save'} disabled={offline} onPress={toggleSaved} />
+          <IconButton
+            icon={watching ? 'eye' : 'eye-outline'}
+            label={watching ? 'Stop watching' : 'Watch'}
+            disabled={offline}
+            onPress={toggleWatching}
+          />
+          <IconButton
+            icon={saved ? 'heart' : 'heart-outline'}
+            color={saved ? 'danger' : 'ink'}
+            label={saved ? 'Remove from saved' : 'Save'}
+            disabled={offline}
+            onPress={toggleSaved}
+          />
         </>
       )}
       <MoreButton
         title={listing.title}
         actions={[
-          !isDraft && { label: 'Send in a chat', icon: 'send-outline', onPress: () => navigation.navigate('NewMessage', { listingId: id }) },
-          isSeller && { label: 'View item', icon: 'cards-outline', onPress: () => navigation.navigate('Item', { id: listing.itemId }) },
-          isSeller && isChangeable(listing) && { label: cancelLabel, icon: 'close-circle-outline', danger: true, needsNetwork: true, onPress: () => void askToCancel().catch(announceError) },
+          !isDraft && {
+            label: 'Send in a chat',
+            icon: 'send-outline',
+            onPress: () => navigation.navigate('NewMessage', { listingId: id }),
+          },
+          isSeller && {
+            label: 'View item',
+            icon: 'cards-outline',
+            onPress: () => navigation.navigate('Item', { id: listing.itemId }),
+          },
+          isSeller &&
+            isChangeable(listing) && {
+              label: cancelLabel,
+              icon: 'close-circle-outline',
+              danger: true,
+              needsNetwork: true,
+              onPress: () => void askToCancel().catch(announceError),
+            },
           ...safety,
         ]}
       />

@@ -10,10 +10,18 @@ import { Text } from '@/components/ui/text';
 import { Countdown } from './countdown';
 
 /** How the viewer's own bid stands, if they made one. */
-export function standingOf({ status, myBidCents, currentBidCents, orderId }: Listing): { text: string; isGood: boolean } | null {
+export function standingOf({
+  status,
+  myBidCents,
+  currentBidCents,
+  orderId,
+}: Listing): { text: string; isGood: boolean } | null {
   if (myBidCents === null) return null;
-  if (status !== 'active') return orderId ? { text: 'You won', isGood: true } : { text: 'Not won', isGood: false };
-  return myBidCents === currentBidCents ? { text: 'You are the top bidder', isGood: true } : { text: 'You were outbid', isGood: false };
+  if (status !== 'active')
+    return orderId ? { text: 'You won', isGood: true } : { text: 'Not won', isGood: false };
+  return myBidCents === currentBidCents
+    ? { text: 'You are the top bidder', isGood: true }
+    : { text: 'You were outbid', isGood: false };
 }
 
 export function ListingPrice({ listing }: { listing: Listing }): ReactNode {
@@ -23,15 +31,33 @@ export function ListingPrice({ listing }: { listing: Listing }): ReactNode {
     <Column gap="xs">
       <Row spread wrap>
         <Row style={styles.price}>
-          <Text size="display" weight="bold" aria-live="polite">{formatMoney(presentPrice(listing), listing.currency)}</Text>
-          {listing.type === 'auction' && <Text size="small" color="muted">{bidCount > 0 ? countOf(bidCount, 'bid') : 'No bids yet'}</Text>}
+          <Text size="display" weight="bold" aria-live="polite">
+            {formatMoney(presentPrice(listing), listing.currency)}
+          </Text>
+          {listing.type === 'auction' && (
+            <Text size="small" color="muted">
+              {bidCount > 0 ? countOf(bidCount, 'bid') : 'No bids yet'}
+            </Text>
+          )}
         </Row>
         <Column gap="none" style={styles.state}>
-          {status === 'active' ? endsAt && <Countdown until={endsAt} /> : <Badge label={LISTING_STATUS_LABELS[status]} />}
-          {listing.type === 'auction' && <Text size="small" color="muted">{hasReserve ? (reserveMet ? 'Reserve met' : 'Reserve not met') : 'No reserve'}</Text>}
+          {status === 'active' ? (
+            endsAt && <Countdown until={endsAt} />
+          ) : (
+            <Badge label={LISTING_STATUS_LABELS[status]} />
+          )}
+          {listing.type === 'auction' && (
+            <Text size="small" color="muted">
+              {hasReserve ? (reserveMet ? 'Reserve met' : 'Reserve not met') : 'No reserve'}
+            </Text>
+          )}
         </Column>
       </Row>
-      {standing && <Text weight="bold" color={standing.isGood ? 'success' : 'danger'}>{standing.text}</Text>}
+      {standing && (
+        <Text weight="bold" color={standing.isGood ? 'success' : 'danger'}>
+          {standing.text}
+        </Text>
+      )}
     </Column>
   );
 }

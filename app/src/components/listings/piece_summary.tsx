@@ -17,7 +17,11 @@ export function PieceSummary({ piece, caption, children }: Props): ReactNode {
       <ItemPicture item={piece} edge={72} />
       <Column gap="none" grow>
         <Text weight="bold">{piece.title}</Text>
-        {caption ? <Text size="small" color="muted">{caption}</Text> : null}
+        {caption ? (
+          <Text size="small" color="muted">
+            {caption}
+          </Text>
+        ) : null}
       </Column>
       {children}
     </Row>

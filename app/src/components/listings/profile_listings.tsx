@@ -7,7 +7,11 @@ import { useListings } from '@/hooks/listings/use_listings';
 import { useNavigate } from '@/hooks/use_navigate';
 import { ListingTile } from './listing_tile';
 
-interface Props { userId: string; header: ReactElement; as?: 'visitor' }
+interface Props {
+  userId: string;
+  header: ReactElement;
+  as?: 'visitor';
+}
 
 export function ProfileListings({ userId, header, as }: Props): ReactNode {
   const navigation = useNavigate();

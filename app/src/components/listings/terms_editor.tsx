@@ -22,12 +22,23 @@ import { PieceSummary } from './piece_summary';
 
 const DURATIONS = AUCTION_DAYS.map((value: number) => ({ value, label: countOf(value, 'day') }));
 
-export function TermsEditor({ title, item, listing }: { title: string; item: Item; listing?: Listing }): ReactNode {
+export function TermsEditor({
+  title,
+  item,
+  listing,
+}: {
+  title: string;
+  item: Item;
+  listing?: Listing;
+}): ReactNode {
   const navigation = useNavigate();
   const currency = useCurrency();
   const create = useMarketMutation(listingRoutes.create);
   const edit = useMarketMutation(listingRoutes.edit);
-  const form = useForm({ resolver: zodResolver(ListingForm), defaultValues: typedTerms(listing, item.askingPriceCents) });
+  const form = useForm({
+    resolver: zodResolver(ListingForm),
+    defaultValues: typedTerms(listing, item.askingPriceCents),
+  });
   const { control } = form;
   const { isDirty, isSubmitting, errors } = useFormState({ control });
   const type = useWatch({ control, name: 'type' });
@@ -42,7 +53,13 @@ export function TermsEditor({ title, item, listing }: { title: string; item: Ite
       const saved = await saving.catch((error: unknown) => showOnForm(form, error));
       if (!saved) return;
       markSaved();
-      announceSaved(draft ? 'Draft saved. It is on your profile, under Listings.' : isActive ? 'Listing saved.' : 'Your item is listed.');
+      announceSaved(
+        draft
+          ? 'Draft saved. It is on your profile, under Listings.'
+          : isActive
+            ? 'Listing saved.'
+            : 'Your item is listed.',
+      );
       if (listing) navigation.popTo('Listing', { id: saved.id });
       else navigation.replace('Listing', { id: saved.id });
     })();
@@ -50,31 +67,92 @@ export function TermsEditor({ title, item, listing }: { title: string; item: Ite
   const amount = { control, inputMode: 'decimal' } as const;
   const footer = (
     <>
-      {!isActive && <Button variant="secondary" label="Save draft" needsNetwork disabled={isSubmitting} onPress={() => save(true)} />}
-      <Button grow needsNetwork label={isActive ? 'Save' : 'Publish'} busy={isSubmitting} onPress={() => save(false)} />
+      {!isActive && (
+        <Button
+          variant="secondary"
+          label="Save draft"
+          needsNetwork
+          disabled={isSubmitting}
+          onPress={() => save(true)}
+        />
+      )}
+      <Button
+        grow
+        needsNetwork
+        label={isActive ? 'Save' : 'Publish'}
+        busy={isSubmitting}
+        onPress={() => save(false)}
+      />
     </>
   );
   return (
     <Screen editor title={title} footer={footer}>
       <Scroll>
-        <PieceSummary piece={item} caption={[conditionText(item), item.quantity > 1 && `1 of your ${item.quantity}`].filter(Boolean).join(' · ')}>
+        <PieceSummary
+          piece={item}
+          caption={[conditionText(item), item.quantity > 1 && `1 of your ${item.quantity}`]
+            .filter(Boolean)
+            .join(' · ')}
+        >
           {(item.photoUrls.length === 0 || !item.condition) && (
-            <Button compact variant="secondary" label={item.condition ? 'Add a photo' : 'Add details'} onPress={() => navigation.navigate('ItemEditor', { id: item.id })} />
+            <Button
+              compact
+              variant="secondary"
+              label={item.condition ? 'Add a photo' : 'Add details'}
+              onPress={() => navigation.navigate('ItemEditor', { id: item.id })}
+            />
           )}
         </PieceSummary>
         <ErrorText message={errors.root?.message} />
-        <Controller control={control} name="type" render={({ field }) => <ChipChoice label="Type" choices={choicesOf(LISTING_TYPE_LABELS)} value={field.value} onChange={field.onChange} />} />
+        <Controller
+          control={control}
+          name="type"
+          render={({ field }) => (
+            <ChipChoice
+              label="Type"
+              choices={choicesOf(LISTING_TYPE_LABELS)}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
         {type === 'buy_now' ? (
           <FormText {...amount} name="priceCents" label="Price" placeholder={currency} />
         ) : (
           <>
             <FormText {...amount} name="startBidCents" label="Start bid" placeholder={currency} />
-            <FormText {...amount} locked name="reserveCents" label="Reserve" placeholder="None" hint="Optional. Below it, the item does not sell. Others see only whether it is met." />
-            <Controller control={control} name="durationDays" render={({ field }) => <ChipChoice label="Duration" choices={DURATIONS} value={field.value} onChange={field.onChange} />} />
+            <FormText
+              {...amount}
+              locked
+              name="reserveCents"
+              label="Reserve"
+              placeholder="None"
+              hint="Optional. Below it, the item does not sell. Others see only whether it is met."
+            />
+            <Controller
+              control={control}
+              name="durationDays"
+              render={({ field }) => (
+                <ChipChoice
+                  label="Duration"
+                  choices={DURATIONS}
+                  value={field.value}
+                  onChange={field.onChange}
+                />
+              )}
+            />
           </>
         )}
-        <FormText {...amount} name="shippingCents" label="Shipping fee" placeholder={currency} selectTextOnFocus />
-        <Text size="small" color="muted">Amounts are in {currency}. The fee is {FEE_PERCENT}% of the price, and none of the shipping.</Text>
+        <FormText
+          {...amount}
+          name="shippingCents"
+          label="Shipping fee"
+          placeholder={currency}
+          selectTextOnFocus
+        />
+        <Text size="small" color="muted">
+          Amounts are in {currency}. The fee is {FEE_PERCENT}% of the price, and none of the shipping.
+        </Text>
       </Scroll>
     </Screen>
   );

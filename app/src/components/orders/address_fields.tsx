@@ -6,20 +6,53 @@ import { CountryField } from '@/components/payouts/country_field';
 import { FormText } from '@/components/ui/form_text';
 import { Column, Row } from '@/components/ui/layout';
 
-export const BLANK_ADDRESS: Address = { name: '', line1: '', line2: '', city: '', region: '', postalCode: '', country: 'US' };
+export const BLANK_ADDRESS: Address = {
+  name: '',
+  line1: '',
+  line2: '',
+  city: '',
+  region: '',
+  postalCode: '',
+  country: 'US',
+};
 
 export function AddressFields({ control }: { control: Control<Address> }): ReactNode {
   return (
     <Column>
       <FormText control={control} name="name" label="Full name" autoComplete="name" />
       <FormText control={control} name="line1" label="Street address" autoComplete="address-line1" />
-      <FormText control={control} name="line2" label="Apartment or unit" placeholder="Optional" autoComplete="address-line2" />
+      <FormText
+        control={control}
+        name="line2"
+        label="Apartment or unit"
+        placeholder="Optional"
+        autoComplete="address-line2"
+      />
       <FormText control={control} name="city" label="City" textContentType="addressCity" />
       <Row gap="md" style={styles.pair}>
-        <FormText control={control} name="region" label="State or region" textContentType="addressState" style={styles.half} />
-        <FormText control={control} name="postalCode" label="Postal code" autoComplete="postal-code" autoCapitalize="characters" style={styles.half} />
+        <FormText
+          control={control}
+          name="region"
+          label="State or region"
+          textContentType="addressState"
+          style={styles.half}
+        />
+        <FormText
+          control={control}
+          name="postalCode"
+          label="Postal code"
+          autoComplete="postal-code"
+          autoCapitalize="characters"
+          style={styles.half}
+        />
       </Row>
-      <Controller control={control} name="country" render={({ field, fieldState }) => <CountryField value={field.value} onChange={field.onChange} error={fieldState.error?.message} />} />
+      <Controller
+        control={control}
+        name="country"
+        render={({ field, fieldState }) => (
+          <CountryField value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+        )}
+      />
     </Column>
   );
 }

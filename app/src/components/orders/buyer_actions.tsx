@@ -27,7 +27,14 @@ function OpenProblem({ order: { id } }: { order: Order }): ReactNode {
       <Button needsNetwork variant="secondary" label="Open a problem" onPress={() => setOpen(true)} />
       <Sheet open={open} title="Open a problem" onClose={() => setOpen(false)}>
         <Column>
-          <TextField multiline label="What went wrong?" hint="The seller and a moderator read this. The payout waits until it is settled." value={reason} onChangeText={setReason} error={problem} />
+          <TextField
+            multiline
+            label="What went wrong?"
+            hint="The seller and a moderator read this. The payout waits until it is settled."
+            value={reason}
+            onChangeText={setReason}
+            error={problem}
+          />
           <Button needsNetwork label="Send to a moderator" busy={dispute.isPending} onPress={submit} />
         </Column>
       </Sheet>
@@ -40,14 +47,24 @@ function AddPurchase({ order: { id, addedItemId } }: { order: Order }): ReactNod
   const [collectionId, setCollectionId] = useState<string>();
   const [problem, setProblem] = useState<string>();
   const add = useMarketMutation(orderRoutes.addToCollection);
-  if (addedItemId) return <Button variant="secondary" label="See it in my collection" onPress={() => navigation.navigate('Item', { id: addedItemId })} />;
+  if (addedItemId)
+    return (
+      <Button
+        variant="secondary"
+        label="See it in my collection"
+        onPress={() => navigation.navigate('Item', { id: addedItemId })}
+      />
+    );
   function submit(): void {
     setProblem(collectionId ? undefined : 'Choose a collection.');
     if (!collectionId) return;
-    add.mutate({ params: { id }, body: { collectionId } }, {
-      onSuccess: () => announceSaved('Added. Only you see what you paid.'),
-      onError: (error) => setProblem(messageOf(error)),
-    });
+    add.mutate(
+      { params: { id }, body: { collectionId } },
+      {
+        onSuccess: () => announceSaved('Added. Only you see what you paid.'),
+        onError: (error) => setProblem(messageOf(error)),
+      },
+    );
   }
   return (
     <>
@@ -64,15 +81,37 @@ export function BuyerActions({ order }: { order: Order }): ReactNode {
   const cancel = useMarketMutation(orderRoutes.cancel);
   async function askToReceive(): Promise<void> {
     const message = 'The seller is paid, and you can no longer open a problem.';
-    if (await confirm({ title: 'Did it arrive as described?', message, action: 'Yes, received' })) receive.mutate({ params: { id } }, { onError: announceError });
+    if (await confirm({ title: 'Did it arrive as described?', message, action: 'Yes, received' }))
+      receive.mutate({ params: { id } }, { onError: announceError });
   }
   return (
     <Column>
-      {allowsStep(status, 'pay') && <Button needsNetwork icon="cart" label="Pay now" onPress={() => navigation.navigate('Checkout', { listingId })} />}
-      {allowsStep(status, 'lapse') && order.listingType === 'buy_now' && (
-        <Button needsNetwork variant="danger" label="Cancel checkout" busy={cancel.isPending} onPress={() => cancel.mutate({ params: { id } }, { onError: announceError })} />
+      {allowsStep(status, 'pay') && (
+        <Button
+          needsNetwork
+          icon="cart"
+          label="Pay now"
+          onPress={() => navigation.navigate('Checkout', { listingId })}
+        />
       )}
-      {allowsStep(status, 'deliver') && <Button needsNetwork icon="check" label="Mark as received" busy={receive.isPending} onPress={askToReceive} />}
+      {allowsStep(status, 'lapse') && order.listingType === 'buy_now' && (
+        <Button
+          needsNetwork
+          variant="danger"
+          label="Cancel checkout"
+          busy={cancel.isPending}
+          onPress={() => cancel.mutate({ params: { id } }, { onError: announceError })}
+        />
+      )}
+      {allowsStep(status, 'deliver') && (
+        <Button
+          needsNetwork
+          icon="check"
+          label="Mark as received"
+          busy={receive.isPending}
+          onPress={askToReceive}
+        />
+      )}
       {allowsStep(status, 'dispute') && <OpenProblem order={order} />}
       {status === 'delivered' && <AddPurchase order={order} />}
     </Column>

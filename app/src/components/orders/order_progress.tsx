@@ -11,15 +11,27 @@ import { BORDER, colors } from '@/theme/theme';
 
 const WHAT_NEXT: Record<OrderStatus, [buyer: string, seller: string]> = {
   awaiting_payment: ['Pay in time, or the order is cancelled.', 'Wait for the payment before you ship.'],
-  paid: ['The seller will ship it and enter a tracking number.', 'Ship it, then enter the carrier and tracking number.'],
+  paid: [
+    'The seller will ship it and enter a tracking number.',
+    'Ship it, then enter the carrier and tracking number.',
+  ],
   shipped: ['Mark it received when it arrives as described.', 'You are paid once it is delivered.'],
   delivered: ['It is yours. Add it to a collection.', 'The sale is complete.'],
-  disputed: ['A moderator will refund you or pay the seller.', 'The payout waits until a moderator settles this.'],
+  disputed: [
+    'A moderator will refund you or pay the seller.',
+    'The payout waits until a moderator settles this.',
+  ],
   refunded: ['The money goes back to your card.', 'The buyer gets their money back.'],
   cancelled: ['This order has ended.', 'This order has ended. You can list the item again.'],
 };
 
-const PAYOUTS = { held: 'Held', releasing: 'Being sent', released: 'Released', failed: 'Failed: check Payouts', reversed: 'Reversed' };
+const PAYOUTS = {
+  held: 'Held',
+  releasing: 'Being sent',
+  released: 'Released',
+  failed: 'Failed: check Payouts',
+  reversed: 'Reversed',
+};
 const REFUNDS = { pending: 'Being sent', succeeded: 'Sent', failed: 'Failed, and will be tried again' };
 const CHARGEBACKS = { open: 'With the bank', won: 'Turned down by the bank', lost: 'Granted by the bank' };
 
@@ -29,7 +41,9 @@ export function OrderProgress({ order, isSeller }: { order: Order; isSeller: boo
     <Column gap="none">
       <Column padded gap="xs" style={styles.status}>
         <Row spread wrap>
-          <Text size="title" weight="bold" aria-live="polite">{ORDER_STATUS_LABELS[status]}</Text>
+          <Text size="title" weight="bold" aria-live="polite">
+            {ORDER_STATUS_LABELS[status]}
+          </Text>
           {status === 'awaiting_payment' && <Countdown until={order.payDeadline} />}
         </Row>
         <Text>{WHAT_NEXT[status][isSeller ? 1 : 0]}</Text>
@@ -45,4 +59,6 @@ export function OrderProgress({ order, isSeller }: { order: Order; isSeller: boo
   );
 }
 
-const styles = StyleSheet.create({ status: { backgroundColor: colors.field, borderWidth: BORDER, borderColor: colors.ink } });
+const styles = StyleSheet.create({
+  status: { backgroundColor: colors.field, borderWidth: BORDER, borderColor: colors.ink },
+});

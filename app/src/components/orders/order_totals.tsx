@@ -14,7 +14,13 @@ export function OrderTotals({ order, forSeller }: { order: Order; forSeller?: bo
       {forSeller && (
         <>
           <FactRow label="Fee" value={money(-order.feeCents)} />
-          <FactRow strong label="Your payout" value={order.status === 'refunded' || order.status === 'cancelled' ? null : money(order.payoutCents)} />
+          <FactRow
+            strong
+            label="Your payout"
+            value={
+              order.status === 'refunded' || order.status === 'cancelled' ? null : money(order.payoutCents)
+            }
+          />
         </>
       )}
     </Column>

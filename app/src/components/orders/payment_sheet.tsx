@@ -14,11 +14,15 @@ export interface PaymentProps {
   onClose(problem?: string): void;
 }
 
-
-
 export function PaymentSheet(props: PaymentProps): ReactNode {
   const sheet = { ...props, payLabel: `Pay ${formatMoney(props.order.totalCents, props.order.currency)}` };
-  return props.setup.processor === 'test' ? <TestSheet {...sheet} /> : <Suspense><StripeSheet {...sheet} /></Suspense>;
+  return props.setup.processor === 'test' ? (
+    <TestSheet {...sheet} />
+  ) : (
+    <Suspense>
+      <StripeSheet {...sheet} />
+    </Suspense>
+  );
 }
 
 export type SheetProps = PaymentProps & { payLabel: string };

@@ -21,21 +21,49 @@ export function SellerActions({ order }: { order: Order }): ReactNode {
   const form = useForm({ resolver: zodResolver(Shipment), defaultValues: { carrier: '', tracking: '' } });
   const { isDirty, errors } = useFormState({ control: form.control });
   useLeaveGuard(isDirty && !ship.isSuccess);
-  const submit = form.handleSubmit((body) => ship.mutate({ params, body }, { onError: (error) => showOnForm(form, error) }));
+  const submit = form.handleSubmit((body) =>
+    ship.mutate({ params, body }, { onError: (error) => showOnForm(form, error) }),
+  );
 
   async function askToRefund(): Promise<void> {
     const message = `The buyer gets ${formatMoney(order.totalCents, order.currency)} back, and the piece returns to your collection.`;
-    if (await confirm({ title: 'Cancel this sale?', message, action: 'Refund', cancel: 'Keep the sale', danger: true }))
+    if (
+      await confirm({
+        title: 'Cancel this sale?',
+        message,
+        action: 'Refund',
+        cancel: 'Keep the sale',
+        danger: true,
+      })
+    )
       cancel.mutate({ params }, { onError: announceError });
   }
 
   return (
     <Column>
       <FormText control={form.control} name="carrier" label="Carrier" />
-      <FormText control={form.control} name="tracking" label="Tracking number" autoCapitalize="characters" autoCorrect={false} />
+      <FormText
+        control={form.control}
+        name="tracking"
+        label="Tracking number"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
       <ErrorText message={errors.root?.message} />
-      <Button needsNetwork icon="truck-outline" label="Mark as shipped" busy={ship.isPending} onPress={() => submit()} />
-      <Button needsNetwork variant="danger" label="Cancel and refund" busy={cancel.isPending} onPress={askToRefund} />
+      <Button
+        needsNetwork
+        icon="truck-outline"
+        label="Mark as shipped"
+        busy={ship.isPending}
+        onPress={() => submit()}
+      />
+      <Button
+        needsNetwork
+        variant="danger"
+        label="Cancel and refund"
+        busy={cancel.isPending}
+        onPress={askToRefund}
+      />
     </Column>
   );
 }

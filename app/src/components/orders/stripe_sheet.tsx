@@ -1,4 +1,10 @@
-import { handleURLCallback, initPaymentSheet, initStripe, PaymentSheetError, presentPaymentSheet } from '@stripe/stripe-react-native';
+import {
+  handleURLCallback,
+  initPaymentSheet,
+  initStripe,
+  PaymentSheetError,
+  presentPaymentSheet,
+} from '@stripe/stripe-react-native';
 import Constants from 'expo-constants';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Linking } from 'react-native';
@@ -7,10 +13,15 @@ import { messageOf } from '@/utils/request_error';
 import type { SheetProps } from './payment_sheet';
 
 const urlScheme = [Constants.expoConfig?.scheme].flat()[0];
-const merchantIdentifier: string | undefined = Constants.expoConfig?.plugins?.find((plugin) => plugin[0] === '@stripe/stripe-react-native')?.[1]?.merchantIdentifier;
+const merchantIdentifier: string | undefined = Constants.expoConfig?.plugins?.find(
+  (plugin) => plugin[0] === '@stripe/stripe-react-native',
+)?.[1]?.merchantIdentifier;
 
 /** Resolves to what went wrong, if anything did. */
-async function present({ order, clientSecret, setup }: SheetProps, secondsLeft: number): Promise<string | undefined> {
+async function present(
+  { order, clientSecret, setup }: SheetProps,
+  secondsLeft: number,
+): Promise<string | undefined> {
   const publishableKey = setup.publishableKey ?? '';
   const merchantCountryCode = setup.merchantCountry;
   await initStripe({ publishableKey, merchantIdentifier, urlScheme });
@@ -19,9 +30,13 @@ async function present({ order, clientSecret, setup }: SheetProps, secondsLeft: 
     merchantDisplayName: 'Vitrine',
     returnURL: `${urlScheme}://stripe-redirect`,
     applePay: merchantCountryCode && merchantIdentifier ? { merchantCountryCode } : undefined,
-    googlePay: merchantCountryCode ? { merchantCountryCode, currencyCode: order.currency, testEnv: publishableKey.startsWith('pk_test_') } : undefined,
+    googlePay: merchantCountryCode
+      ? { merchantCountryCode, currencyCode: order.currency, testEnv: publishableKey.startsWith('pk_test_') }
+      : undefined,
   });
-  const { error } = ready.error ? ready : await presentPaymentSheet({ timeout: Math.max(1, secondsLeft) * 1000 });
+  const { error } = ready.error
+    ? ready
+    : await presentPaymentSheet({ timeout: Math.max(1, secondsLeft) * 1000 });
   return error?.code === PaymentSheetError.Failed ? (error.localizedMessage ?? error.message) : undefined;
 }
 

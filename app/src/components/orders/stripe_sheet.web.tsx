@@ -9,21 +9,31 @@ import { Sheet } from '@/components/ui/sheet';
 import type { SheetProps } from './payment_sheet';
 
 /** Stripe's Payment Element. Card numbers go from its frame to Stripe, and never reach our server. */
-export default function StripeSheet({ order, clientSecret, setup, payLabel, onClose }: SheetProps): ReactNode {
+export default function StripeSheet({
+  order,
+  clientSecret,
+  setup,
+  payLabel,
+  onClose,
+}: SheetProps): ReactNode {
   const [host, setHost] = useState<HTMLElement | null>(null);
   const [ready, setReady] = useState<{ stripe: Stripe; elements: StripeElements }>();
   const [loadProblem, setLoadProblem] = useState<string>();
 
   useEffect(() => {
     if (!host) return;
-    const mounting = loadStripe(setup.publishableKey ?? '').then((stripe) => {
-      if (!stripe) return;
-      const elements = stripe.elements({ clientSecret });
-      const element = elements.create('payment');
-      element.on('ready', () => setReady({ stripe, elements })).on('loaderror', ({ error }) => setLoadProblem(error.message));
-      element.mount(host);
-      return element;
-    }).catch(() => setLoadProblem('The card form did not load. Close this and try again.'));
+    const mounting = loadStripe(setup.publishableKey ?? '')
+      .then((stripe) => {
+        if (!stripe) return;
+        const elements = stripe.elements({ clientSecret });
+        const element = elements.create('payment');
+        element
+          .on('ready', () => setReady({ stripe, elements }))
+          .on('loaderror', ({ error }) => setLoadProblem(error.message));
+        element.mount(host);
+        return element;
+      })
+      .catch(() => setLoadProblem('The card form did not load. Close this and try again.'));
     return () => void mounting.then((element) => element?.destroy());
   }, [host, clientSecret, setup.publishableKey]);
 
@@ -41,7 +51,14 @@ export default function StripeSheet({ order, clientSecret, setup, payLabel, onCl
       <Column>
         <div ref={setHost} />
         <ErrorText message={loadProblem ?? pay.error?.message} />
-        <Button needsNetwork icon="lock" label={payLabel} disabled={!ready} busy={pay.isPending} onPress={() => ready && pay.mutate(ready)} />
+        <Button
+          needsNetwork
+          icon="lock"
+          label={payLabel}
+          disabled={!ready}
+          busy={pay.isPending}
+          onPress={() => ready && pay.mutate(ready)}
+        />
       </Column>
     </Sheet>
   );

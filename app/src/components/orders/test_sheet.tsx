@@ -15,18 +15,37 @@ export function TestSheet({ clientSecret, payLabel, onClose }: SheetProps): Reac
   const { mutate, reset, data, error, isPending } = useApiMutation(testPaymentRoutes.confirm, []);
   const authenticated = data?.status === 'requires_action';
   const pay = (): void =>
-    mutate({ body: { clientSecret, cardNumber, authenticated } }, { onSuccess: ({ status }) => status === 'succeeded' && onClose() });
+    mutate(
+      { body: { clientSecret, cardNumber, authenticated } },
+      { onSuccess: ({ status }) => status === 'succeeded' && onClose() },
+    );
   return (
     <Sheet open title="Test payment" onClose={() => onClose()}>
       <Column>
-        <Text size="small" color="muted">No real money moves. This card pays, and 4000 0000 0000 0002 is declined.</Text>
+        <Text size="small" color="muted">
+          No real money moves. This card pays, and 4000 0000 0000 0002 is declined.
+        </Text>
         <TextField
-          label="Card number" inputMode="numeric" autoComplete="off" maxLength={23} selectTextOnFocus value={cardNumber}
-          onChangeText={(text) => { setCardNumber(text); reset(); }}
+          label="Card number"
+          inputMode="numeric"
+          autoComplete="off"
+          maxLength={23}
+          selectTextOnFocus
+          value={cardNumber}
+          onChangeText={(text) => {
+            setCardNumber(text);
+            reset();
+          }}
           error={error ? messageOf(error) : undefined}
           hint={authenticated ? 'The test bank asks you to approve this payment.' : undefined}
         />
-        <Button needsNetwork icon="lock" label={authenticated ? 'Approve' : payLabel} busy={isPending} onPress={pay} />
+        <Button
+          needsNetwork
+          icon="lock"
+          label={authenticated ? 'Approve' : payLabel}
+          busy={isPending}
+          onPress={pay}
+        />
       </Column>
     </Sheet>
   );

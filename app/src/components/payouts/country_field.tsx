@@ -11,5 +11,9 @@ export interface CountryFieldProps {
 }
 
 export function CountryField(props: CountryFieldProps): ReactNode {
-  return <Suspense><CountrySelect {...props} /></Suspense>;
+  return (
+    <Suspense>
+      <CountrySelect {...props} />
+    </Suspense>
+  );
 }

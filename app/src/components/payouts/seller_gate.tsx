@@ -15,10 +15,16 @@ export function SellerGate({ title, children }: { title: string; children: React
   if (!isOff && status.data?.payoutsEnabled) return children;
   return (
     <Screen editor title={title}>
-      {isOff ? <SellingOff /> : (
+      {isOff ? (
+        <SellingOff />
+      ) : (
         <Loaded query={status}>
           {() => (
-            <EmptyState icon="bank-outline" title="Finish payout onboarding" message="Before you list an item, tell the card processor where to send your money.">
+            <EmptyState
+              icon="bank-outline"
+              title="Finish payout onboarding"
+              message="Before you list an item, tell the card processor where to send your money."
+            >
               <Button label="Set up payouts" onPress={() => navigation.navigate('Payouts')} />
             </EmptyState>
           )}

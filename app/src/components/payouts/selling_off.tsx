@@ -2,5 +2,11 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/empty_state';
 
 export function SellingOff(): ReactNode {
-  return <EmptyState icon="credit-card-off-outline" title="Selling is off" message="This server has no card processor. You can still build and share collections." />;
+  return (
+    <EmptyState
+      icon="credit-card-off-outline"
+      title="Selling is off"
+      message="This server has no card processor. You can still build and share collections."
+    />
+  );
 }

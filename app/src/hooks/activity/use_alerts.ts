@@ -23,7 +23,8 @@ export function useAlerts(): void {
     void refresh('notifications', 'activity');
     const inFront = navigator?.getCurrentRoute() as { params?: { id?: string } } | undefined;
     // An open chat or order already shows the news; a lost lead is worth saying anywhere.
-    if (inFront?.params?.id !== alert.refId) announce(alert.text, { label: 'View', onPress: () => open(alert) });
+    if (inFront?.params?.id !== alert.refId)
+      announce(alert.text, { label: 'View', onPress: () => open(alert) });
     else if (alert.kind === 'outbid') announce(alert.text);
   });
   useEffect(() => pushService.register(), []);

@@ -2,7 +2,10 @@ import { ListingTerms, ListingType, type Listing } from '@vitrine/domain/listing
 import { amountText, parseAmount } from '@vitrine/domain/money';
 import { z } from 'zod';
 
-const AMOUNTS = { buy_now: ['priceCents', 'shippingCents'], auction: ['startBidCents', 'reserveCents', 'shippingCents'] } as const;
+const AMOUNTS = {
+  buy_now: ['priceCents', 'shippingCents'],
+  auction: ['startBidCents', 'reserveCents', 'shippingCents'],
+} as const;
 
 const Typed = z.object({
   type: ListingType,

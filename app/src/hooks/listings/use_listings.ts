@@ -2,7 +2,15 @@ import { useMutation, useQueryClient, type UseQueryResult } from '@tanstack/reac
 import { listingRoutes, type Listing, type ListingQuery } from '@vitrine/domain/listings';
 import type { Route } from '@vitrine/domain/route';
 import { announceError } from '@/hooks/feedback';
-import { queryKeyOf, useApiMutation, useApiPages, useApiQuery, useRefresh, type ApiMutation, type PagedQuery } from '@/hooks/use_api';
+import {
+  queryKeyOf,
+  useApiMutation,
+  useApiPages,
+  useApiQuery,
+  useRefresh,
+  type ApiMutation,
+  type PagedQuery,
+} from '@/hooks/use_api';
 import { call } from '@/services/http';
 
 /** What a change to a listing or an order outdates: items carry their listing's price and lose sold pieces. */
@@ -21,16 +29,23 @@ export function useMarketMutation<R extends Route>(route: R): ApiMutation<R> {
 }
 
 /** Shows the new state at once, and goes back if the server refuses. */
-export function useListingMark(listing: Listing, mark: 'saved' | 'watching'): [marked: boolean, toggle: () => void] {
+export function useListingMark(
+  listing: Listing,
+  mark: 'saved' | 'watching',
+): [marked: boolean, toggle: () => void] {
   const client = useQueryClient();
   const { save, unsave, watch, unwatch } = listingRoutes;
   const input = { params: { id: listing.id } };
   const show = (marked: boolean): unknown =>
-    client.setQueryData<Listing>(queryKeyOf(listingRoutes.get, input), (known) => known && { ...known, [mark]: marked });
+    client.setQueryData<Listing>(
+      queryKeyOf(listingRoutes.get, input),
+      (known) => known && { ...known, [mark]: marked },
+    );
   const refresh = useRefresh();
   const { mutate } = useMutation({
     scope: { id: `${mark}:${listing.id}` },
-    mutationFn: (marked: boolean) => call(mark === 'saved' ? (marked ? save : unsave) : marked ? watch : unwatch, input),
+    mutationFn: (marked: boolean) =>
+      call(mark === 'saved' ? (marked ? save : unsave) : marked ? watch : unwatch, input),
     onMutate: show,
     onSuccess: () => void refresh('activity'),
     onError(error, marked) {

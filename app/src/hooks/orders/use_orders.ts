@@ -28,12 +28,16 @@ export function useCheckout(listingId: string): Checkout {
     const known = order;
     const first = await opening;
     const { id, listingType, status } = known?.id === first.id ? known : first;
-    if (listingType === 'buy_now' && status === 'awaiting_payment') await call(orderRoutes.cancel, { params: { id } });
+    if (listingType === 'buy_now' && status === 'awaiting_payment')
+      await call(orderRoutes.cancel, { params: { id } });
     await refresh(...MARKET_AREAS);
   });
   useEffect(() => {
     const opening = call(orderRoutes.checkout, { body: { listingId } });
-    opening.then((order) => setOpened({ order }), (error: Error) => setOpened({ error }));
+    opening.then(
+      (order) => setOpened({ order }),
+      (error: Error) => setOpened({ error }),
+    );
     // If this fails, the lock runs out by itself.
     return () => void release(opening).catch(() => undefined);
   }, [listingId, tries]);

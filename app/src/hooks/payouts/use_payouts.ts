@@ -1,5 +1,10 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { payoutRoutes, type OnboardingRequest, type PaymentSetup, type PayoutStatus } from '@vitrine/domain/payouts';
+import {
+  payoutRoutes,
+  type OnboardingRequest,
+  type PaymentSetup,
+  type PayoutStatus,
+} from '@vitrine/domain/payouts';
 import { useEffect } from 'react';
 import { refreshMe, useMe } from '@/hooks/accounts/use_session';
 import { useApiQuery, useRefresh } from '@/hooks/use_api';
@@ -22,11 +27,15 @@ export function usePayoutStatus(): UseQueryResult<PayoutStatus> {
 }
 
 /** Its `data` is the address of a page that the caller must show in a webview, if any. */
-export function useOnboarding(isTest: boolean): UseMutationResult<string | null, Error, Omit<OnboardingRequest, 'returnTo'>> {
+export function useOnboarding(
+  isTest: boolean,
+): UseMutationResult<string | null, Error, Omit<OnboardingRequest, 'returnTo'>> {
   const refresh = useRefresh();
   return useMutation({
     async mutationFn(request) {
-      const { url } = await call(payoutRoutes.link, { body: { ...request, returnTo: ONBOARDING_RETURNS_TO } });
+      const { url } = await call(payoutRoutes.link, {
+        body: { ...request, returnTo: ONBOARDING_RETURNS_TO },
+      });
       return openOnboarding(url, isTest);
     },
     onSuccess: () => void refresh(payoutRoutes.status),

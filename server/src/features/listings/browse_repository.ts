@@ -1,5 +1,6 @@
 import type { ListingQuery, ListingSort } from '@vitrine/domain/listings';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
+import { exactThenTypos, textMatch } from '#features/collections/finding/text_search_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Slice } from '#platform/paging.ts';
 import { visibleListings, type ListingRow } from './repository.ts';
@@ -7,7 +8,7 @@ import { visibleListings, type ListingRow } from './repository.ts';
 /** Buy Now never ends, so it follows every auction. */
 export const NEVER = '9999-01-01T00:00:00Z';
 
-const SORTED_BY: Record<ListingSort, unknown> = {
+const SORTED_BY: Record<ListingSort, RawBuilder<unknown>> = {
   ending_soon: sql`coalesce(listings.ends_at, ${sql.lit(NEVER)})`,
   newest: sql`listings.created_at`,
   price: sql`listings.present_cents`,
@@ -23,7 +24,7 @@ export function browseListings(
 ): Promise<ListingRow[]> {
   const direction = order ?? (sort === 'newest' ? 'desc' : 'asc');
   let query = visibleListings(db, viewerId)
-    .orderBy(sql`${SORTED_BY[sort]}`, direction)
+    .orderBy(SORTED_BY[sort], direction)
     .orderBy('listings.id', direction)
     .limit(take);
   if (sellerId !== viewerId) query = query.where(sql<boolean>`listings.status = 'active'`);
@@ -34,12 +35,14 @@ export function browseListings(
     query = query.where(sql<boolean>`listings.present_cents >= ${minCents}::bigint`);
   if (maxCents !== undefined)
     query = query.where(sql<boolean>`listings.present_cents <= ${maxCents}::bigint`);
-  if (q) query = query.where(sql<boolean>`strpos(items.search_text, fold(${q})) > 0`);
   if (after)
     query = query.where(
       sql<boolean>`(${SORTED_BY[sort]}, listings.id) ${sql.raw(direction === 'asc' ? '>' : '<')} (${sql.join(after)})`,
     );
-  return query.execute();
+  if (!q) return query.execute();
+  return exactThenTypos(q, (typos) =>
+    query.where(textMatch('items.searchText', q, { typos, tags: 'items.tags' })).execute(),
+  );
 }
 
 export function listingsOfInterest(

@@ -6,7 +6,9 @@ import { cancelListing, createListing, editListing, listAtAskingPrices } from '.
 import { getListing, listListings, markListing } from './service.ts';
 
 export const routes = [
-  handle(listingRoutes.list, ({ ctx, viewer, query }) => listListings(ctx, scopeOf(viewer, query).viewerId, query)),
+  handle(listingRoutes.list, ({ ctx, viewer, query }) =>
+    listListings(ctx, scopeOf(viewer, query).viewerId, query),
+  ),
   handle(listingRoutes.get, ({ ctx, viewer, params }) => getListing(ctx, viewer?.id ?? null, params.id)),
   handle(listingRoutes.create, ({ ctx, viewer, body }) => createListing(ctx, viewer.id, body)),
   handle(listingRoutes.createMany, ({ ctx, viewer, body }) => listAtAskingPrices(ctx, viewer.id, body)),

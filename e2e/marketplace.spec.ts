@@ -1,0 +1,184 @@
+import { becomeSeller, listNewItem } from '../server/src/local/market_client.ts';
+import { button, expect, expectAccessible, field, ok, shown, test } from './support/fixtures.ts';
+
+const DAY = 24 * 3600;
+const newSeller = async (server) => becomeSeller(await server.signUp('ink_ray'));
+
+async function bid(page, amount) {
+  await field(page, 'Your bid').fill(amount);
+  await button(page, `Bid $${amount}`).click();
+}
+
+async function fillAddress(page) {
+  const address = {
+    'Full name': 'Ann Vale',
+    'Street address': '12 Larch Row',
+    City: 'Portland',
+    'State or region': 'OR',
+    'Postal code': '97201',
+  };
+  for (const [name, value] of Object.entries(address)) await field(page, name).fill(value);
+  await button(page, 'Continue to payment').click();
+}
+
+test('listing is blocked until onboarding, then goes from a draft to the marketplace', async ({
+  server,
+  open,
+}) => {
+  const seller = await server.signUp('mara');
+  const { id } = await seller.addCollection({ mode: 'for_sale' });
+  await seller.addItem(id, { title: 'Star Courier #10' });
+  const page = await open(seller, 'sell');
+  await expect(shown(page, 'Finish payout onboarding')).toBeVisible();
+  await button(page, 'Set up payouts').click();
+  await button(page, 'Start onboarding').click();
+  await page.getByRole('link', { name: 'Finish test onboarding' }).click();
+  await button(page, 'List an item').click();
+
+  await button(page, 'Star Courier #10').click();
+  await button(page, 'Auction', 'radio').click();
+  await field(page, 'Start bid').fill('19,50');
+  await field(page, 'Reserve').fill('5');
+  await button(page, 'Save draft').click();
+  await expect(shown(page, 'The reserve is at least the start bid.')).toBeVisible();
+  await field(page, 'Reserve').fill('$100');
+  await expectAccessible(page);
+  await button(page, 'Save draft').click();
+  await button(page, 'Edit and publish').click();
+  await button(page, 'Publish').click();
+  await expect(shown(page, /^(7 d 0 h|6 d 23 h) left$/)).toBeVisible();
+  await page.goto('/app/');
+  await button(page, 'Marketplace', 'link').click();
+  await expect(button(page, 'Star Courier #10')).toContainText('$19.50');
+});
+
+test('two bidders: the minimum, the outbid alert, the soft close and an unmet reserve', async ({
+  server,
+  open,
+}) => {
+  const [seller, ann, bob] = await Promise.all([
+    newSeller(server),
+    server.signUp('ann'),
+    server.signUp('bob'),
+  ]);
+  const { id } = await listNewItem(
+    seller,
+    { startBidCents: 1950, reserveCents: 10_000 },
+    { title: 'Night Wing Tales #1', category: 'comics' },
+  );
+  const annPage = await open(ann, `listings/${id}`);
+  await button(annPage, 'Bid').click();
+  await button(annPage, 'Bid $19.50').click();
+  await expect(shown(annPage, 'You are the top bidder')).toBeVisible();
+
+  const bobPage = await open(bob, `listings/${id}`);
+  await button(bobPage, 'Watch').click();
+  await expect(button(bobPage, 'Stop watching')).toBeVisible();
+  await expectAccessible(bobPage);
+  await button(bobPage, 'Bid').click();
+  await expect(field(bobPage, 'Your bid')).toHaveValue('20.50');
+  await bid(bobPage, '20.00');
+  await expect(shown(bobPage, 'The minimum bid is $20.50.')).toBeVisible();
+  await bid(bobPage, '20.50');
+  await expect(shown(annPage, /You were outbid on/)).toBeVisible();
+  await expect(shown(annPage, '2 bids')).toBeVisible();
+
+  const { endsAt } = await ok(ann.get(`/listings/${id}`));
+  await server.advance((Date.parse(endsAt) - Date.parse((await server.advance(0)).now)) / 1000 - 60);
+  await button(annPage, 'Bid').click();
+  await bid(annPage, '80.00');
+  await expect(shown(bobPage, /^(2 m \d|1 m \d+) s left$/)).toBeVisible();
+
+  await server.advance(121);
+  await expect(shown(annPage, 'Ended unsold')).toBeVisible();
+  await expect(shown(annPage, 'Reserve not met')).toBeVisible();
+  await annPage.goto('/app/activity?segment=purchases');
+  await expect(shown(annPage, 'No purchases yet')).toBeVisible();
+  await button(annPage, 'Notifications', 'tab').click();
+  await expect(shown(annPage, /ends within 15 minutes/)).toBeVisible();
+});
+
+test('Buy Now: the lock, a decline, payment, shipping and the buyer’s shelf', async ({ server, open }) => {
+  const [seller, ann, bob] = await Promise.all([
+    newSeller(server),
+    server.signUp('ann'),
+    server.signUp('bob'),
+  ]);
+  const { id, title } = await listNewItem(seller);
+  await ann.addCollection({ name: 'New arrivals' });
+  const annPage = await open(ann, `listings/${id}`);
+  const bobPage = await open(bob, `listings/${id}`);
+  await button(bobPage, 'Buy').click();
+  await expect(button(annPage, 'Being purchased')).toBeDisabled();
+  await button(bobPage, 'Close').click();
+
+  await button(annPage, 'Buy').click();
+  await expect(shown(annPage, '$47.00')).toBeVisible();
+  await expectAccessible(annPage);
+  await fillAddress(annPage);
+  await field(annPage, 'Card number').fill('4000 0000 0000 0002');
+  await button(annPage, 'Pay $47.00').click();
+  await expect(shown(annPage, 'Your card was declined.')).toBeVisible();
+  await field(annPage, 'Card number').fill('4242 4242 4242 4242');
+  await button(annPage, 'Pay $47.00').click();
+  await expect(shown(annPage, /^Paid$/)).toBeVisible();
+  await expect(shown(bobPage, /^Sold$/)).toBeVisible();
+
+  const sellerPage = await open(seller, 'activity?segment=sold');
+  await button(sellerPage, title).click();
+  await expect(shown(sellerPage, /12 Larch Row/)).toBeVisible();
+  await field(sellerPage, 'Carrier').fill('USPS');
+  await field(sellerPage, 'Tracking number').fill('9400 1000');
+  await button(sellerPage, 'Mark as shipped').click();
+  await button(annPage, 'Mark as received').click();
+  await button(annPage, 'Yes, received').click();
+  await expect(shown(sellerPage, /^Released$/)).toBeVisible();
+  await button(annPage, 'Collection: Choose').click();
+  await button(annPage, 'New arrivals', 'radio').click();
+  await button(annPage, 'Add to my collection').click();
+  await expect(button(annPage, 'See it in my collection')).toBeVisible();
+  await annPage.goto('/app/activity?segment=purchases');
+  await expect(button(annPage, title)).toContainText('Delivered');
+});
+
+test('a winner pays from the alert, and opens a problem', async ({ server, open }) => {
+  const [seller, ann] = await Promise.all([newSeller(server), server.signUp('ann')]);
+  const { id } = await listNewItem(seller, { startBidCents: 1000 });
+  await ok(ann.post(`/listings/${id}/bids`, { amountCents: 1000 }));
+  await server.advance(DAY);
+  const page = await open(ann, 'activity');
+  await shown(page, /you won it for \$10.00/).click();
+  await button(page, 'Pay now').click();
+  await fillAddress(page);
+  await button(page, 'Pay $15.00').click();
+  await button(page, 'Open a problem').click();
+  await field(page, 'What went wrong?').fill('It never shipped.');
+  await button(page, 'Send to a moderator').click();
+  await expect(shown(page, 'Problem opened')).toBeVisible();
+});
+
+test('selected items are listed at their asking prices', async ({ server, open }) => {
+  const seller = await newSeller(server);
+  const { id } = await seller.addCollection({ mode: 'for_sale' });
+  const items = [
+    await seller.addItem(id, { askingPriceCents: 1500 }),
+    await seller.addItem(id, { title: 'Dune Coil #11' }),
+  ];
+  const page = await open(seller, `sell/selected?collectionId=${id}&ids=${items.map((item) => item.id)}`);
+  await expect(button(page, 'Dune Coil #11')).toContainText('needs an asking price');
+  await button(page, 'List 1 item').click();
+  await expect(shown(page, 'Listed 1 item.')).toBeVisible();
+});
+
+test('offline, Activity stays readable and Buy is disabled', async ({ server, open }) => {
+  const [seller, ann] = await Promise.all([newSeller(server), server.signUp('ann')]);
+  const { id, title } = await listNewItem(seller);
+  await ok(ann.put(`/listings/${id}/save`));
+  const page = await open(ann, 'activity?segment=saved');
+  await button(page, title).click();
+  await expect(button(page, 'Buy')).toBeEnabled();
+  await page.context().setOffline(true);
+  await expect(button(page, 'Buy')).toBeDisabled();
+  await button(page, 'Back').click();
+  await expect(button(page, title)).toContainText('$42.00');
+});
