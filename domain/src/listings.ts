@@ -178,7 +178,7 @@ export const BidNews = Listing.pick({
   bidCount: true,
   reserveMet: true,
   endsAt: true,
-}).extend({ listingId: Id });
+}).extend({ listingId: Id, placedAt: Timestamp });
 export type BidNews = z.infer<typeof BidNews>;
 
 export const bidPlaced = { name: 'bid:new', payload: BidNews } satisfies ServerEvent;

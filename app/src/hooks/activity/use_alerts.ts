@@ -1,10 +1,10 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { listingChanged, listingRoutes } from '@vitrine/domain/listings';
+import { bidPlaced, listingChanged, listingRoutes } from '@vitrine/domain/listings';
 import type { Notification } from '@vitrine/domain/notifications';
 import { orderChanged } from '@vitrine/domain/orders';
 import { use, useEffect, useEffectEvent } from 'react';
 import { announce } from '@/hooks/feedback';
-import { readServerClock } from '@/hooks/listings/server_clock';
+import { readServerClock, serverClockReached } from '@/hooks/listings/server_clock';
 import { MARKET_AREAS } from '@/hooks/listings/use_listings';
 import { followShownListings } from '@/hooks/listings/use_live_listing';
 import { useRefresh } from '@/hooks/use_api';
@@ -37,6 +37,7 @@ export function useAlerts(): void {
   });
   useEffect(() => whenConnected(() => catchUp()), []);
 
+  useServerEvent(bidPlaced, ({ placedAt }) => serverClockReached(placedAt));
   useServerEvent(listingChanged, () => void refresh(listingRoutes.get, listingRoutes.list, 'activity'));
   useServerEvent(orderChanged, () => void refresh(...MARKET_AREAS));
 }

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { create } from 'zustand';
 import { call } from '@/services/http';
 
-const REREAD_AFTER_MS = 5000;
+const REREAD_AFTER_MS = 15_000;
 
 /** How far the server's clock is ahead of this device's. */
 const useClockLead = create(() => 0);
@@ -15,13 +15,20 @@ export async function readServerClock(): Promise<void> {
   if (info) useClockLead.setState(Date.parse(info.now) - (asked + Date.now()) / 2, true);
 }
 
+/** The server's clock cannot be behind a moment that it has already told us of. */
+export function serverClockReached(moment: string): void {
+  useClockLead.setState((lead) => Math.max(lead, Date.parse(moment) - Date.now()), true);
+}
+
 /** Counts down by the server's clock, since the device's may be wrong. */
 export function useSecondsLeft(until: string): number {
   const lead = useClockLead();
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
-    if (Date.now() - lastAsked > REREAD_AFTER_MS) void readServerClock();
-    const timer = setInterval(() => setNow(Date.now()), 1000);
+    const timer = setInterval(() => {
+      setNow(Date.now());
+      if (Date.now() - lastAsked > REREAD_AFTER_MS) void readServerClock();
+    }, 1000);
     return () => clearInterval(timer);
   }, []);
   return Math.max(0, Math.ceil((Date.parse(until) - now - lead) / 1000));

@@ -61,7 +61,7 @@ async function acceptBid(
     endsAt: new Date(Math.max(before.endsAt?.getTime() ?? 0, now.getTime() + SOFT_CLOSE_MINUTES * MINUTE)),
   });
 
-  const news = { listingId, ...bidding(after) };
+  const news = { listingId, placedAt: now.toISOString(), ...bidding(after) };
   const rooms = [listingRoom(listingId), userRoom(before.sellerId), userRoom(bidderId)];
   const { leaderId } = before;
   if (leaderId && leaderId !== bidderId && (await seesSeller(ctx.db, leaderId, listingId))) {

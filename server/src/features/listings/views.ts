@@ -5,7 +5,7 @@ import type { Context } from '#platform/context.ts';
 import { mediaUrl } from '#platform/media_urls.ts';
 import type { ListingRow, StoredListing } from './repository.ts';
 
-export function bidding(row: StoredListing): Omit<BidNews, 'listingId'> {
+export function bidding(row: StoredListing): Omit<BidNews, 'listingId' | 'placedAt'> {
   const isAuction = row.type === 'auction';
   return {
     currentBidCents: row.currentBidCents,
