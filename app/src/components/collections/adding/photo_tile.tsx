@@ -40,13 +40,15 @@ export function PhotoTile({ draft, photo, edge }: Props): ReactNode {
         style={[styles.tile, { height: edge }, failure && styles.failed]}
       >
         <Photo url={url} size={edge > 120 ? 'medium' : 'thumb'} style={StyleSheet.absoluteFill} />
-        <View aria-hidden style={styles.marks}>
-          <View>{index === 0 && urls.length > 1 && <Badge strong label="First" />}</View>
-          <View style={styles.pencil}>
-            <Icon name="pencil" size={14} />
-          </View>
+        <View style={styles.pencil}>
+          <Icon name="pencil" size={14} />
         </View>
       </Tappable>
+      {index === 0 && urls.length > 1 && (
+        <View style={styles.first}>
+          <Badge strong label="First" />
+        </View>
+      )}
       {!photo.url && (
         <View style={styles.upload}>
           {failure ? (
@@ -94,7 +96,7 @@ export function PhotoTile({ draft, photo, edge }: Props): ReactNode {
 const styles = StyleSheet.create({
   tile: { borderWidth: BORDER, borderColor: colors.ink, backgroundColor: colors.mount },
   failed: { borderColor: colors.danger },
-  marks: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between', padding: BORDER },
-  pencil: { padding: space.xs, backgroundColor: colors.paper },
+  first: { position: 'absolute', top: space.xs, left: space.xs, pointerEvents: 'none' },
+  pencil: { alignSelf: 'flex-end', margin: BORDER, padding: space.xs, backgroundColor: colors.paper },
   upload: { position: 'absolute', left: space.xs, right: space.xs, bottom: space.xs },
 });

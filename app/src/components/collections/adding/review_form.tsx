@@ -47,6 +47,7 @@ export function ReviewForm({
   );
   const footer = (
     <Column grow gap="sm">
+      <RunProgress review={review} />
       <SaveProblem form={form} problem={photoError} />
       <Row gap="md">
         <Button variant="secondary" label="Skip" onPress={review.skip} />
@@ -79,7 +80,6 @@ export function ReviewForm({
         <KindField form={form} />
         <AskingPrice form={form} />
         <MoreDetails form={form}>{draft.photos.length > 0 && <AddPhotoButtons draft={draft} />}</MoreDetails>
-        <RunProgress review={review} />
       </Scroll>
     </Screen>
   );
