@@ -84,7 +84,7 @@ export function CollectionCard({ collection, isOwner, linkKey, onAdd }: Props): 
       ) : (
         <Row style={[styles.actions, styles.visitorActions]}>
           <Tappable
-            label={`@${owner.handle}`}
+            label={null}
             onPress={() => navigation.push('User', { id: owner.id })}
             style={styles.owner}
           >
