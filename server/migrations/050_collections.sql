@@ -70,7 +70,7 @@ create table items (
   -- Public facts only.
   search_text text not null generated always as (fold(
     title || ' ' || joined_values(details) || ' ' || joined_words(tags) || ' ' || joined_values(grade) || ' '
-    || coalesce(year::text, '') || ' ' || coalesce(barcode, '') || ' ' || notes
+    || coalesce(year::text, '') || ' ' || translate(coalesce(barcode, ''), ' +-', '') || ' ' || notes
   )) stored
 );
 create index on items (collection_id, id);

@@ -4,6 +4,7 @@ import { IconButton } from '@/components/ui/icon_button';
 import { Frame } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/accounts/use_session';
+import { useUnreadMessages } from '@/hooks/chat/use_unread_messages';
 import { useUnreadCount } from '@/hooks/notifications/use_unread_count';
 import { useNavigate } from '@/hooks/use_navigate';
 import { colors, space } from '@/theme/theme';
@@ -27,7 +28,12 @@ export function TabPage({ name, children }: { name: string; children: ReactNode 
         count={useUnreadCount()}
         onPress={() => navigation.navigate('Activity', {})}
       />
-      <IconButton icon="message-outline" label="Inbox" onPress={() => navigation.navigate('Inbox')} />
+      <IconButton
+        icon="message-outline"
+        label="Inbox"
+        count={useUnreadMessages()}
+        onPress={() => navigation.navigate('Inbox')}
+      />
       <IconButton icon="cog" label="Settings" onPress={() => navigation.navigate('Settings')} />
     </>
   );

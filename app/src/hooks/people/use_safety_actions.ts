@@ -13,8 +13,8 @@ type Target = ScreenParams['Report'] & {
   userId: string;
 };
 
-/** Report and Block, for a menu. There are none for one's own things. */
-export function useSafetyActions({ userId, ...target }: Target): MenuAction[] {
+/** Block, for a menu. There is none for one's own things. */
+export function useSafetyActions({ userId }: Target): MenuAction[] {
   const navigation = useNavigate();
   const block = useApiMutation(peopleRoutes.block, [...AREAS]);
   if (useMe().id === userId) return [];
@@ -35,12 +35,6 @@ export function useSafetyActions({ userId, ...target }: Target): MenuAction[] {
   }
 
   return [
-    {
-      label: 'Report',
-      icon: 'flag-outline',
-      needsNetwork: true,
-      onPress: () => navigation.navigate('Report', target),
-    },
     {
       label: 'Block',
       icon: 'account-cancel-outline',

@@ -3,7 +3,8 @@ import { routes as arrangingRoutes } from './arranging/routes.ts';
 import { routes as findingRoutes } from './finding/routes.ts';
 import { routes as itemRoutes } from './items/routes.ts';
 import { routes } from './routes.ts';
+import { routes as suggestingRoutes } from './suggesting/routes.ts';
 
 export const collectionsArea: Area = {
-  routes: [...routes, ...itemRoutes, ...findingRoutes, ...arrangingRoutes],
+  routes: [...routes, ...itemRoutes, ...findingRoutes, ...suggestingRoutes, ...arrangingRoutes],
 };

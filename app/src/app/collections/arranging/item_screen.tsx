@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { ItemActions } from '@/components/collections/arranging/item_actions';
 import { ItemFacts } from '@/components/collections/arranging/item_facts';
 import { PrivatePanel } from '@/components/collections/arranging/private_panel';
-import { ItemPicture } from '@/components/collections/item_picture';
 import { ModeBadge } from '@/components/collections/mode_badge';
+import { PhotoCarousel } from '@/components/media/photo_viewer';
+import { ItemReactions } from '@/components/sharing/item_reactions';
+import { ShareButton } from '@/components/sharing/share_button';
 import { Chip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list_row';
@@ -20,18 +21,20 @@ export default function ItemScreen({ params: { id, key, as } }: ScreenProps<'Ite
   const query = useItem(id, { key, as });
   const collection = useCollection(query.data?.collectionId, { key, as }).data;
   return (
-    <Screen title="Item">
+    <Screen
+      title="Item"
+      actions={query.data && collection && <ShareButton target={{ item: query.data, collection }} />}
+    >
       <Loaded query={query} skeleton="page">
         {(item) => (
           <Scroll>
-            <View style={styles.picture}>
-              <ItemPicture item={item} size="medium" />
-            </View>
-            <Text role="heading" size="display" weight="bold">
+            <PhotoCarousel urls={item.photoUrls} placeholders={item.placeholders} category={item.category} />
+            <Text role="heading" size="display" weight="bold" centered>
               {item.title}
             </Text>
             {collection && (
               <>
+                <ItemReactions item={item} collection={collection} linkKey={key} />
                 <ListRow
                   label={collection.name}
                   hint={`@${collection.owner.handle}`}
@@ -59,5 +62,3 @@ export default function ItemScreen({ params: { id, key, as } }: ScreenProps<'Ite
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ picture: { height: 320 } });

@@ -4,8 +4,6 @@ declare module '@/types/screen_params' {
   interface ScreenParams {
     CollectionEditor: { id?: string };
     Item: { id: string; key?: string; as?: 'visitor' };
-    Stats: { id: string };
-    Trash: undefined;
   }
 }
 

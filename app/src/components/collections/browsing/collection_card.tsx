@@ -6,7 +6,6 @@ import { FollowCollectionButton } from '@/components/sharing/follow_collection_b
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
-import { IconButton } from '@/components/ui/icon_button';
 import { Column, Row } from '@/components/ui/layout';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
@@ -79,7 +78,6 @@ export function CollectionCard({ collection, isOwner, linkKey, onAdd }: Props): 
             onPress={() => navigation.navigate('CollectionEditor', { id })}
             style={[styles.flat, styles.edit]}
           />
-          <IconButton icon="chart-bar" label="Stats" onPress={() => navigation.navigate('Stats', { id })} />
         </Row>
       ) : (
         <Row style={[styles.actions, styles.visitorActions]}>

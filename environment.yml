@@ -1,0 +1,7 @@
+channels:
+  - conda-forge
+dependencies:
+  - nodejs=24
+  - postgresql=18
+  - ffmpeg
+  - mediamtx

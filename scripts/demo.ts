@@ -1,0 +1,12 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { addSampleCommunity } from '../server/src/local/sample_community.ts';
+import { serve } from '../server/src/serve.ts';
+
+const dataDir = mkdtempSync('/tmp/vitrine-demo-');
+process.on('exit', () => rmSync(dataDir, { recursive: true, force: true }));
+
+// No other setting is read, so that samples can never land in a real database.
+const server = await serve({ PORT: process.env.PORT, DATA_DIR: dataDir }, { sampleData: true });
+console.log('Adding sample data…');
+const email = await addSampleCommunity(server.url);
+console.log(`Sign in as ${email} with the code 000000. All of it is deleted when you stop.`);

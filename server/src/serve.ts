@@ -1,0 +1,28 @@
+import { readConfig, type StartOptions } from '#platform/config.ts';
+import { StartupError } from '#platform/startup_error.ts';
+import { startServer, type RunningServer } from './server.ts';
+
+const ORPHAN_CHECK_MS = 250;
+
+/** Runs the server until a signal comes, or until the process that started it is gone. */
+export async function serve(
+  environment: NodeJS.ProcessEnv,
+  options: StartOptions = {},
+): Promise<RunningServer> {
+  const parent = process.ppid;
+  try {
+    const server = await startServer(readConfig(environment, options));
+    let stopping: Promise<void> | undefined;
+    const stop = (): void => {
+      stopping ??= server.stop().then(() => process.exit());
+    };
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stop);
+    setInterval(() => process.ppid !== parent && stop(), ORPHAN_CHECK_MS);
+    console.log(`Vitrine is running at ${server.ctx.origin()}`);
+    return server;
+  } catch (error) {
+    if (!(error instanceof StartupError)) throw error;
+    console.error(error.message);
+    return process.exit(1);
+  }
+}
