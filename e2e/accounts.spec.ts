@@ -35,3 +35,13 @@ test('sign-up returns to the link that was opened, and sign-out forgets the sess
   await page.reload();
   await expect(button(page, 'Send code')).toBeVisible();
 });
+
+test('a deleted collection comes back from the Trash', async ({ server, open }) => {
+  const owner = await server.signUp();
+  const { id } = await owner.addCollection({ name: 'Promos' });
+  await owner.delete(`/collections/${id}`);
+  const page = await open(owner, 'trash');
+  await button(page, 'Promos').click();
+  await expect(shown(page, 'The Trash is empty')).toBeVisible();
+  expect((await owner.get(`/collections/${id}`)).status).toBe(200);
+});

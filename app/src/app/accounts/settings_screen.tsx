@@ -27,6 +27,7 @@ export default function SettingsScreen(): ReactNode {
             label="Export everything"
             onPress={() => navigate('Export', {})}
           />
+          <ListRow icon="trash-can-outline" label="Trash" onPress={() => navigate('Trash')} />
           <ListRow icon="logout" label="Sign out" onPress={signOut} />
         </Column>
       </Scroll>

@@ -82,7 +82,12 @@ export function ImportOutcome({ file }: { file: Import }): ReactNode {
         ))}
         {!file.undone && <SkippedRows file={file} />}
         {file.undone ? (
-          <Button variant="secondary" label="Done" onPress={() => navigation.popTo('Tabs')} />
+          <Button
+            variant="secondary"
+            icon="trash-can-outline"
+            label="Open the Trash"
+            onPress={() => navigation.navigate('Trash')}
+          />
         ) : (
           <Button
             variant="danger"

@@ -4,7 +4,17 @@ import { routes as findingRoutes } from './finding/routes.ts';
 import { routes as itemRoutes } from './items/routes.ts';
 import { routes } from './routes.ts';
 import { routes as suggestingRoutes } from './suggesting/routes.ts';
+import { routes as trashRoutes } from './trash/routes.ts';
+import { trashSweeps } from './trash/service.ts';
 
 export const collectionsArea: Area = {
-  routes: [...routes, ...itemRoutes, ...findingRoutes, ...suggestingRoutes, ...arrangingRoutes],
+  routes: [
+    ...routes,
+    ...itemRoutes,
+    ...findingRoutes,
+    ...suggestingRoutes,
+    ...arrangingRoutes,
+    ...trashRoutes,
+  ],
+  sweeps: trashSweeps,
 };

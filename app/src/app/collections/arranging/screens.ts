@@ -2,6 +2,7 @@ import { screen, type AppArea } from '@/app/navigation/screen_entry';
 
 declare module '@/types/screen_params' {
   interface ScreenParams {
+    Trash: undefined;
     CollectionEditor: { id?: string };
     Item: { id: string; key?: string; as?: 'visitor' };
   }
@@ -9,6 +10,7 @@ declare module '@/types/screen_params' {
 
 export const arrangingArea: AppArea = {
   screens: [
+    screen('Trash', 'trash', () => import('./trash_screen')),
     screen('CollectionEditor', 'collection-editor', () => import('./collection_editor_screen')),
     screen('Item', 'items/:id', () => import('./item_screen')),
   ],

@@ -1,13 +1,11 @@
 import type { BulkAction } from '@vitrine/domain/bulk';
-import { TRASH_DAYS } from '@vitrine/domain/collections';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { conflict, notFound } from '#platform/errors.ts';
 import { lockOwnCollection, owned } from '../access.ts';
 import { refuseIfHeld } from '../holds.ts';
+import { TRASH_MS } from '../trash/service.ts';
 import { lockItems, updateItems, type SelectedItem } from './repository.ts';
-
-const TRASH_MS = TRASH_DAYS * 86_400_000;
 
 async function lockOwnItems(ctx: Context, ownerId: string, ids: readonly string[]): Promise<SelectedItem[]> {
   const items = await lockItems(ctx.db, ownerId, ids);
