@@ -5,3 +5,4 @@ dependencies:
   - postgresql=18
   - ffmpeg
   - mediamtx
+  - mailpit

@@ -10,6 +10,8 @@ export default defineConfig({
   reporter: 'list',
   use: {
     viewport: PHONE_VIEWPORT,
+    // Requests that pass through one cannot be intercepted.
+    serviceWorkers: 'block',
     actionTimeout: 30_000,
     launchOptions: chromiumOptions(),
     screenshot: 'only-on-failure',

@@ -82,7 +82,7 @@ test('a newcomer signs up from a link-only page, lands on it, follows and sees w
   await visited;
   await expectAccessible(page);
   await owner.addItem(collection.id);
-  await page.goto('/app/discover');
+  await page.goto(new URL('/app/discover', collection.shareUrl).href);
   await expect(shown(page, '1 new')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Doubles').click();

@@ -39,7 +39,10 @@ const appSettings = [
   'app/assets/logo.svg',
   'scripts/app_assets.ts',
 ];
-const appSources = digestOf([...appSettings, ...['app/src', 'app/public', 'domain/src'].flatMap(filesIn)]);
+const appSources = digestOf([
+  ...appSettings,
+  ...['app/src', 'app/public', 'app/service_worker', 'domain/src'].flatMap(filesIn),
+]);
 unlessFresh('Building the web app', path.join(ROOT, 'app/dist/web'), appSources, () => {
   run('node', ['scripts/app_assets.ts']);
   run(

@@ -6,7 +6,8 @@ function check(title: string, tool: string, args: string[], folder = '.'): void 
   run(process.execPath, [path.join(ROOT, 'node_modules/.bin', tool), ...args], path.join(ROOT, folder));
 }
 
-for (const project of ['domain', 'server', 'app', '.']) check(`Types: ${project}`, 'tsc', ['-p', project]);
+for (const project of ['domain', 'server', 'app', 'app/service_worker', '.'])
+  check(`Types: ${project}`, 'tsc', ['-p', project]);
 check('Lint', 'eslint', ['.']);
 check('Formatting', 'prettier', ['--check', '.']);
 check('Domain and server', 'vitest', ['run']);

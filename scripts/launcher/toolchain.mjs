@@ -11,7 +11,7 @@ const cache = process.getuid?.() === 0 ? '/var/cache/vitrine' : path.join(homedi
 function fromCondaForge() {
   const digest = digestOf(['environment.yml']);
   const prefix = path.join(cache, `conda-${digest}`);
-  unlessFresh('Installing Node, PostgreSQL, ffmpeg and MediaMTX', prefix, digest, () => {
+  unlessFresh('Installing Node, PostgreSQL, ffmpeg, MediaMTX and Mailpit', prefix, digest, () => {
     rmSync(prefix, { recursive: true, force: true });
     run('micromamba', ['create', '--yes', '--prefix', prefix, '--file', path.join(ROOT, 'environment.yml')]);
   });

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { keepAppOffline } from '@/services/offline_shell';
 import { connectSocket, whenConnected } from '@/services/socket';
 import { refreshMe, useSession } from './use_session';
 
@@ -6,6 +7,7 @@ import { refreshMe, useSession } from './use_session';
 export function useConnection(): void {
   const token = useSession((session) => session.token);
   useEffect(() => (token ? connectSocket(token) : undefined), [token]);
+  useEffect(keepAppOffline, []);
   useEffect(() => {
     void refreshMe();
     return whenConnected(() => void refreshMe());

@@ -1,0 +1,7 @@
+import { Platform } from 'react-native';
+
+/** Starts the web build's service worker. A phone has the app installed already. */
+export function keepAppOffline(): void {
+  if (Platform.OS !== 'web' || __DEV__ || !('serviceWorker' in navigator)) return;
+  navigator.serviceWorker.register('/app/service_worker.js').catch(() => undefined);
+}
