@@ -59,3 +59,7 @@ const child = spawn('node', [path.join(ROOT, script), ...flags, ...process.argv.
 for (const signal of /** @type {const} */ (['SIGINT', 'SIGTERM', 'SIGHUP']))
   process.on(signal, () => child.kill(signal));
 child.on('exit', (code) => process.exit(code ?? 1));
+
+// npm, killed outright, cannot pass a signal on.
+const parent = process.ppid;
+setInterval(() => process.ppid !== parent && child.kill(), 250);
