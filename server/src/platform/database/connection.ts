@@ -11,7 +11,10 @@ pg.types.setTypeParser(pg.types.builtins.DATE, String);
 
 export function createPool(connectionString: string, max: number, onError: (error: Error) => void): pg.Pool {
   const pool = new pg.Pool({ connectionString, max, connectionTimeoutMillis: 15_000, options: '-c jit=off' });
-  pool.on('error', onError);
+  // While the server stops, its own PostgreSQL may close connections that are still saying goodbye.
+  pool.on('error', (error) => {
+    if (!pool.ending) onError(error);
+  });
   // A connection that breaks while lent out fails its query; unheard, it would also end the process.
   pool.on('connect', (client) => client.on('error', () => null));
   return pool;
