@@ -45,10 +45,14 @@ export function orderTotal(order: { itemCents: number; shippingCents: number }):
   return order.itemCents + order.shippingCents;
 }
 
+/** A partial refund comes out of the seller's share and the fee in proportion. */
 export function sellerProceeds(order: {
   itemCents: number;
   shippingCents: number;
   feeCents: number;
+  refundedCents?: number;
 }): number {
-  return orderTotal(order) - order.feeCents;
+  const total = orderTotal(order);
+  const kept = total - (order.refundedCents ?? 0);
+  return kept - Math.round((order.feeCents * kept) / total);
 }

@@ -30,6 +30,9 @@ export const ORDER_STEPS = {
   deliver: { from: ['shipped'], to: 'delivered' },
   dispute: { from: ['paid', 'shipped'], to: 'disputed' },
   refund: { from: ['disputed'], to: 'refunded' },
+  // Made in the processor's dashboard, and only noticed here.
+  refundByHand: { from: ['paid', 'shipped', 'disputed'], to: 'refunded' },
+  refundAfterDelivery: { from: ['delivered'], to: 'refunded' },
   release: { from: ['disputed'], to: 'delivered' },
 } as const satisfies Record<string, { from: readonly OrderStatus[]; to: OrderStatus }>;
 export type OrderStep = keyof typeof ORDER_STEPS;

@@ -45,7 +45,9 @@ export const Order = z.object({
   shippingCents: z.int(),
   feeCents: z.int(),
   totalCents: z.int(),
+  /** What the seller will get or, once it is sent, what they have. */
   payoutCents: z.int(),
+  refundedCents: z.int(),
   currency: z.string(),
   status: OrderStatus,
   paymentIntentId: z.string().nullable(),

@@ -26,7 +26,9 @@ create table orders (
   charge_id text,
   paid_at timestamptz,
   payout_status text check (payout_status in ('held', 'releasing', 'released', 'failed', 'reversed')),
-  transfer_id text,
+  -- These two follow the processor's records, whoever made them.
+  paid_out_cents integer not null default 0,
+  refunded_cents integer not null default 0,
   refund_status text check (refund_status in ('pending', 'succeeded', 'failed')),
   chargeback text check (chargeback in ('open', 'won', 'lost')),
   -- Part of every idempotency key. It rises only once the processor has confirmed that a try came to nothing.
@@ -34,8 +36,7 @@ create table orders (
   -- When the order is next compared with the processor and the clock.
   check_at timestamptz,
   added_item_id uuid references items on delete set null,
-  created_at timestamptz not null,
-  check (payout_status is null or refund_status is null)
+  created_at timestamptz not null
 );
 create unique index orders_one_per_listing on orders (listing_id) where status <> 'cancelled';
 create index on orders (buyer_id, id);

@@ -26,12 +26,37 @@ export interface Amount {
   currency: string;
 }
 
+/** A payment's refunds, whoever made them. */
+export interface Refunds {
+  /** Of those that have not failed. */
+  cents: number;
+  pending: boolean;
+  count: number;
+}
+
+/** An order's transfers, after reversals. */
+export interface Transfers {
+  netCents: number;
+  standing: { id: string; cents: number }[];
+  reversedByHandCents: number;
+  /** How many transfers there are, and reversals made by this server. */
+  ourMoves: number;
+}
+
 /** What a webhook is about. Nothing else in it is believed: the object is read again. */
 export interface WebhookSubject {
   paymentId?: string;
   orderId?: string;
   accountId?: string;
 }
+
+/** Tells our reversals from those made in the dashboard. */
+const OURS = { made_by: 'vitrine' };
+/** The longest page, which is more than one order can have. */
+const ALL = { limit: 100 };
+
+const sumOf = (objects: { amount: number }[]): number => objects.reduce((sum, { amount }) => sum + amount, 0);
+const hasFailed = ({ status }: Stripe.Refund): boolean => status === 'failed' || status === 'canceled';
 
 const idOf = (object: string | { id: string } | null | undefined): string | undefined =>
   typeof object === 'string' ? object : object?.id;
@@ -53,7 +78,7 @@ function explainRefusal(error: unknown): never {
   throw error;
 }
 
-/** Stripe Connect with separate charges and transfers. Whatever moves money first looks for an earlier try. */
+/** Stripe Connect with separate charges and transfers. */
 export class StripeProcessor {
   private readonly stripe: Stripe;
   private readonly webhookSecrets: StripeAccess['webhookSecrets'];
@@ -118,16 +143,20 @@ export class StripeProcessor {
   }
 
   async createPayment({ orderId, amountCents, currency }: Amount, idempotencyKey: string): Promise<Payment> {
+    const params: Stripe.PaymentIntentCreateParams = {
+      amount: amountCents,
+      currency: currency.toLowerCase(),
+      allowed_payment_method_types: ['card'],
+      transfer_group: orderId,
+    };
     const intent = await this.stripe.v1.paymentIntents
-      .create(
-        {
-          amount: amountCents,
-          currency: currency.toLowerCase(),
-          allowed_payment_method_types: ['card'],
-          transfer_group: orderId,
-        },
-        { idempotencyKey },
-      )
+      .create(params, { idempotencyKey })
+      .catch((error: unknown) => {
+        // The key would replay its 500 for a day. A payment whose secret nobody got cannot be paid, so a second is safe.
+        if (error instanceof Stripe.errors.StripeAPIError && error.statusCode === 500)
+          return this.stripe.v1.paymentIntents.create(params);
+        throw error;
+      })
       .catch(explainRefusal);
     return paymentOf(intent);
   }
@@ -150,17 +179,26 @@ export class StripeProcessor {
       : 'open';
   }
 
-  /** The order's transfer that has not been reversed. */
-  async findTransfer(orderId: string): Promise<string | undefined> {
-    const { data } = await this.stripe.v1.transfers.list({ transfer_group: orderId });
-    return data.find((transfer) => !transfer.reversed)?.id;
+  async transfersOf(orderId: string): Promise<Transfers> {
+    const { data } = await this.stripe.v1.transfers.list({ transfer_group: orderId, ...ALL });
+    const all: Transfers = { netCents: 0, standing: [], reversedByHandCents: 0, ourMoves: data.length };
+    for (const { id, amount, amount_reversed } of data) {
+      const reversals = amount_reversed ? (await this.stripe.v1.transfers.listReversals(id, ALL)).data : [];
+      const byHand = reversals.filter(({ metadata }) => metadata?.made_by !== OURS.made_by);
+      const cents = amount - sumOf(reversals);
+      if (cents > 0) all.standing.push({ id, cents });
+      all.netCents += cents;
+      all.reversedByHandCents += sumOf(byHand);
+      all.ourMoves += reversals.length - byHand.length;
+    }
+    return all;
   }
 
   async createTransfer(
     { orderId, amountCents, currency, accountId, chargeId }: Amount & { accountId: string; chargeId: string },
     idempotencyKey: string,
-  ): Promise<string> {
-    const transfer = await this.stripe.v1.transfers
+  ): Promise<void> {
+    await this.stripe.v1.transfers
       .create(
         {
           amount: amountCents,
@@ -172,23 +210,30 @@ export class StripeProcessor {
         { idempotencyKey },
       )
       .catch(explainRefusal);
-    return transfer.id;
   }
 
-  async reverseTransfer(transferId: string, idempotencyKey: string): Promise<void> {
-    await this.stripe.v1.transfers.createReversal(transferId, {}, { idempotencyKey }).catch(explainRefusal);
+  async reverseTransfer(transferId: string, amount: number, idempotencyKey: string): Promise<void> {
+    await this.stripe.v1.transfers
+      .createReversal(transferId, { amount, metadata: OURS }, { idempotencyKey })
+      .catch(explainRefusal);
   }
 
-  async refund(paymentId: string, idempotencyKey: string): Promise<NonNullable<Order['refundStatus']>> {
-    const failed = ({ status }: Stripe.Refund): boolean => status === 'failed' || status === 'canceled';
-    const earlier = await this.stripe.v1.refunds.list({ payment_intent: paymentId });
-    const refund =
-      earlier.data.find((refund) => !failed(refund)) ??
-      (await this.stripe.v1.refunds
-        .create({ payment_intent: paymentId }, { idempotencyKey })
-        .catch(explainRefusal));
-    if (failed(refund)) return 'failed';
-    return refund.status === 'succeeded' ? 'succeeded' : 'pending';
+  async refundsOf(paymentId: string): Promise<Refunds> {
+    const { data } = await this.stripe.v1.refunds.list({ payment_intent: paymentId, ...ALL });
+    const standing = data.filter((refund) => !hasFailed(refund));
+    return {
+      cents: sumOf(standing),
+      pending: standing.some(({ status }) => status !== 'succeeded'),
+      count: data.length,
+    };
+  }
+
+  /** With no amount, Stripe refunds what earlier refunds have left. */
+  async refundRest(paymentId: string, idempotencyKey: string): Promise<void> {
+    const refund = await this.stripe.v1.refunds
+      .create({ payment_intent: paymentId }, { idempotencyKey })
+      .catch(explainRefusal);
+    if (hasFailed(refund)) throw new ProcessorRefusal('The refund failed.');
   }
 
   /** Null when the signature is wrong, or older than five minutes. */

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { refundByHand } from '#local/payments/dashboard.ts';
 import { standIn } from '#local/payments/stand_in.ts';
 import { becomeSeller, bid, DAY, HOUR, newModerator, payFor, SHIPMENT, TEST_ADDRESS } from '#test/market.ts';
 import { ok, serverForFile } from '#test/server.ts';
@@ -16,7 +17,12 @@ const CARDS = [
   '4000000000000002',
   '4000000000000259',
 ];
-const UNRELIABLE = ['POST /v1/transfers', 'POST /v1/refunds', 'POST /v1/payment_intents/:id/cancel'];
+const UNRELIABLE = [
+  'POST /v1/transfers',
+  'POST /v1/transfers/:id/reversals',
+  'POST /v1/refunds',
+  'POST /v1/payment_intents/:id/cancel',
+];
 const pick = (choices, n) => choices[n % choices.length];
 
 /** Each is tried whether or not it is allowed just then. `n` makes its choices. */
@@ -42,6 +48,12 @@ const MOVES = {
     order && pick([buyer, seller], n).post(`/orders/${order.id}/cancel`),
   settle: ({ order }, n) =>
     order && moderator.post(`/orders/${order.id}/settle`, { outcome: pick(['refund', 'release'], n) }),
+  async refundByHand({ orders }, n) {
+    const paymentId = pick(orders, n)?.paymentIntentId;
+    // The processor refuses it for a payment that is open, disputed or used up.
+    if (paymentId)
+      await refundByHand(server.ctx, paymentId, n % 4 ? 1 + (n % 90) : undefined).catch(() => null);
+  },
   wait: (_, n) => server.advance(pick([90, 601, DAY, DAY, 2 * DAY, 14 * DAY], n)),
   falter(_, n) {
     faults.loseWebhooks = n % 2 === 0;
@@ -68,14 +80,16 @@ async function audit({ seller, item }) {
           object === 'refund' && charges.some(({ id }) => id === payment_intent),
       ),
     );
-    const paidOut = sum(ofOrder('transfer').filter(({ reversed }) => !reversed));
+    const paidOut = ofOrder('transfer').reduce((net, sent) => net + sent.amount - sent.amount_reversed, 0);
     const total = order.item_cents + order.shipping_cents;
-    const fee = paidOut > 0 ? Math.round(order.item_cents * 0.08) : 0;
+    const fee =
+      paidOut > 0 ? Math.round((Math.round(order.item_cents * 0.08) * (total - refunded)) / total) : 0;
     const isHeld = ['paid', 'shipped', 'disputed'].includes(order.status) || order.chargeback === 'open';
     expect(sum(charges)).toBe(['awaiting_payment', 'cancelled'].includes(order.status) ? 0 : total);
-    expect((isHeld ? total : 0) + paidOut + refunded + fee).toBe(sum(charges));
+    expect((isHeld ? total - refunded : 0) + paidOut + refunded + fee).toBe(sum(charges));
+    expect([order.paid_out_cents, order.refunded_cents]).toEqual([paidOut, refunded]);
     if (paidOut > 0) expect(order.status).toBe('delivered');
-    if (refunded > 0) expect(order.status).toBe('refunded');
+    if (refunded === total) expect(order.status).toBe('refunded');
   }
   const gone = orders.filter((order) => order.charge_id && !(order.status === 'refunded' && !order.tracking));
   expect(gone.length + (await ok(seller.get(`/items/${item.id}`))).quantity).toBe(PIECES);
@@ -109,7 +123,15 @@ test('every cent charged is held, paid out, refunded or our fee, and no piece is
           pair.map(([name, n]) => {
             const order = pick(open.length > 0 ? open : orders, n);
             return MOVES[name](
-              { seller, buyers, item, listing, order, buyer: buyers.find(({ id }) => id === order?.buyerId) },
+              {
+                seller,
+                buyers,
+                item,
+                listing,
+                orders,
+                order,
+                buyer: buyers.find(({ id }) => id === order?.buyerId),
+              },
               n,
             );
           }),
@@ -117,7 +139,7 @@ test('every cent charged is held, paid out, refunded or our fee, and no piece is
         for (const reply of replies) expect(reply?.status ?? 200).toBeLessThan(500);
       }
       faults.failAfter.clear();
-      for (const seconds of [DAY + HOUR, 2 * DAY, HOUR]) await server.advance(seconds);
+      for (const seconds of [7 * DAY, DAY + HOUR, 2 * DAY, HOUR]) await server.advance(seconds);
       for (const { status } of await audit({ seller, item })) reached.add(status);
     }),
     { seed: 7, numRuns: 12, endOnFailure: true },

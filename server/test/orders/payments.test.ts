@@ -52,6 +52,14 @@ test('a decline gives the processor’s message, and neither ends nor extends th
   expect(again.paymentIntentId).not.toBe(order.paymentIntentId);
 });
 
+test('a 500 from the processor does not spoil the rest of a checkout', async () => {
+  const { ann, listing } = await stall(server);
+  faults.failAfter.add('POST /v1/payment_intents');
+  await expect(checkOut(ann, listing.id)).rejects.toThrow('processor_unavailable');
+  faults.failAfter.clear();
+  expect((await buy(ann, listing.id)).status).toBe('paid');
+});
+
 test('a payment at 10:01 charges nothing', async () => {
   const { ann, listing } = await stall(server);
   const order = await checkOut(ann, listing.id);

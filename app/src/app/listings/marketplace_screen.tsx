@@ -18,6 +18,7 @@ const SORTS: Choice<Partial<ListingQuery>>[] = [
   { label: 'Ending soon', value: { sort: 'ending_soon' } },
   { label: 'Newest', value: { sort: 'newest' } },
   { label: 'Lowest price', value: { sort: 'price' } },
+  { label: 'Highest price', value: { sort: 'price', order: 'desc' } },
 ];
 
 export default function MarketplaceScreen(): ReactNode {

@@ -1,3 +1,4 @@
+import { sellerProceeds } from '@vitrine/domain/market_rules';
 import { formatMoney } from '@vitrine/domain/money';
 import type { Order } from '@vitrine/domain/orders';
 import type { ReactNode } from 'react';
@@ -6,22 +7,21 @@ import { Column } from '@/components/ui/layout';
 
 export function OrderTotals({ order, forSeller }: { order: Order; forSeller?: boolean }): ReactNode {
   const money = (cents: number): string => formatMoney(cents, order.currency);
+  const hasPayout = order.status !== 'refunded' && order.status !== 'cancelled';
+  const deductedCents = sellerProceeds({ ...order, refundedCents: 0 }) - order.payoutCents;
   return (
     <Column gap="none">
       <FactRow label="Item price" value={money(order.itemCents)} />
       <FactRow label="Shipping" value={money(order.shippingCents)} />
       <FactRow strong={!forSeller} label="Total" value={money(order.totalCents)} />
-      {forSeller && (
+      {forSeller && hasPayout ? (
         <>
           <FactRow label="Fee" value={money(-order.feeCents)} />
-          <FactRow
-            strong
-            label="Your payout"
-            value={
-              order.status === 'refunded' || order.status === 'cancelled' ? null : money(order.payoutCents)
-            }
-          />
+          <FactRow label="Refunds and reversals" value={deductedCents > 0 ? money(-deductedCents) : null} />
+          <FactRow strong label="Your payout" value={money(order.payoutCents)} />
         </>
+      ) : (
+        <FactRow label="Refunded" value={order.refundedCents > 0 ? money(-order.refundedCents) : null} />
       )}
     </Column>
   );

@@ -1,24 +1,26 @@
+import { sellerProceeds } from '@vitrine/domain/market_rules';
 import { DAY, HOUR, MINUTE } from '#platform/clock.ts';
 import type { StoredOrder } from './repository.ts';
 
-/** Banks take chargebacks for months after a payment. */
+/** Chargebacks and refunds by hand can come months after a payment. */
 const CHARGEBACK_WINDOW = 180 * DAY;
 
 export const isFrozen = ({ chargeback }: StoredOrder): boolean =>
   chargeback === 'open' || chargeback === 'lost';
-export const owesRefund = ({ refundStatus }: StoredOrder): boolean =>
-  refundStatus === 'pending' || refundStatus === 'failed';
-export const owesPayout = (order: StoredOrder): boolean =>
-  order.status === 'delivered' && order.payoutStatus !== 'released';
+/** The most that the seller may hold just now. */
+export const payableCents = (order: StoredOrder): number =>
+  order.status === 'delivered' && !isFrozen(order) ? sellerProceeds(order) : 0;
+
+const isMoneyOwed = (order: StoredOrder): boolean =>
+  ['pending', 'failed'].includes(order.refundStatus ?? '') ||
+  ['releasing', 'failed'].includes(order.payoutStatus ?? '') ||
+  order.paidOutCents > payableCents(order);
 
 /** How long until the processor is asked again, in case a webhook was lost or a try failed. */
 function pollInterval(order: StoredOrder, now: Date): number | undefined {
   if (order.clientSecret) return MINUTE;
-  if (order.chargeback === 'open') return HOUR;
-  if (order.chargeback === 'lost') return order.payoutStatus === 'released' ? HOUR : undefined;
-  if (owesRefund(order) || owesPayout(order)) return HOUR;
-  const canBeChargedBack =
-    order.payoutStatus && order.paidAt && now.getTime() - order.paidAt.getTime() < CHARGEBACK_WINDOW;
+  if (order.chargeback === 'open' || isMoneyOwed(order)) return HOUR;
+  const canBeChargedBack = order.paidAt && now.getTime() - order.paidAt.getTime() < CHARGEBACK_WINDOW;
   return canBeChargedBack ? 7 * DAY : undefined;
 }
 

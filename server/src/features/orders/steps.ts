@@ -94,6 +94,12 @@ const EFFECTS: Record<OrderStep, Effect> = {
     await restock(ctx, order);
     await alert(ctx, order, 'both', 'is settled: the buyer gets their money back.');
   },
+  async refundByHand(ctx, order) {
+    await restock(ctx, order);
+    await alert(ctx, order, 'seller', 'was refunded in full. Do not ship it, if you have not yet.');
+  },
+  refundAfterDelivery: (ctx, order) =>
+    alert(ctx, order, 'seller', 'was refunded in full, which cancels its payout.'),
   release: (ctx, order) => alert(ctx, order, 'both', 'is settled: the seller is paid.'),
 };
 

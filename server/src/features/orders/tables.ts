@@ -30,7 +30,8 @@ declare module '#platform/database/tables.ts' {
       chargeId: string | null;
       paidAt: Date | null;
       payoutStatus: Order['payoutStatus'];
-      transferId: string | null;
+      paidOutCents: Generated<number>;
+      refundedCents: Generated<number>;
       refundStatus: Order['refundStatus'];
       chargeback: Order['chargeback'];
       attempt: Generated<number>;

@@ -9,6 +9,7 @@ import type { OrderRow } from './repository.ts';
 export function orderView(ctx: Context, viewerId: string, row: OrderRow): Order {
   const isBuyer = viewerId === row.buyerId;
   const isPaidSeller = viewerId === row.sellerId && row.paidAt !== null && row.status !== 'cancelled';
+  const isSent = row.payoutStatus === 'released' || row.payoutStatus === 'reversed';
   return {
     ...row,
     title: row.facts.title,
@@ -17,7 +18,7 @@ export function orderView(ctx: Context, viewerId: string, row: OrderRow): Order 
     buyer: row.buyer && userSummaryView(ctx, row.buyer),
     seller: row.seller && userSummaryView(ctx, row.seller),
     totalCents: orderTotal(row),
-    payoutCents: sellerProceeds(row),
+    payoutCents: isSent ? row.paidOutCents : sellerProceeds(row),
     clientSecret: (isBuyer && row.status === 'awaiting_payment' && row.clientSecret) || undefined,
     shipTo: isBuyer || isPaidSeller ? row.shipTo : null,
     addedItemId: isBuyer ? row.addedItemId : null,

@@ -3,6 +3,7 @@ import { processor } from '#adapters/payments.ts';
 import type { WebhookKind, WebhookSubject } from '#adapters/stripe_processor.ts';
 import type { Context } from '#platform/context.ts';
 import { ApiError } from '#platform/errors.ts';
+import { explainProcessorError } from './service.ts';
 
 export const webhookPath = (kind: WebhookKind): string => `/webhooks/stripe/${kind}`;
 
@@ -23,7 +24,7 @@ export function serveWebhook(
       String(request.headers['stripe-signature']),
     );
     if (!subject) throw new ApiError(400, 'bad_signature', 'This webhook is not signed by the processor.');
-    await reread(subject);
+    await reread(subject).catch((error) => explainProcessorError(ctx, error));
     return { received: true };
   });
 }

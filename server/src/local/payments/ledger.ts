@@ -6,7 +6,7 @@ import { newId } from '#platform/ids.ts';
 
 /** What the stand-in keeps. Stripe's objects are cut from the SDK's own types. */
 export interface Kept {
-  acct: { id: string; active: boolean };
+  acct: { id: string; active: boolean; isEmpty?: boolean };
   link: { id: string; account: string; returnUrl: string; expiresAt: number };
   pi: Pick<
     Stripe.PaymentIntent,
@@ -19,10 +19,12 @@ export interface Kept {
     | 'amount'
     | 'currency'
     | 'destination'
+    | 'amount_reversed'
     | 'reversed'
     | 'source_transaction'
     | 'transfer_group'
   >;
+  trr: Pick<Stripe.TransferReversal, 'id' | 'object' | 'amount' | 'metadata'>;
   re: Pick<Stripe.Refund, 'id' | 'object' | 'amount' | 'status' | 'payment_intent'>;
   dp: Pick<Stripe.Dispute, 'id' | 'object' | 'amount' | 'status' | 'payment_intent'>;
   key: { id: string; request: string; status: number; body: object; expiresAt: number };
@@ -31,6 +33,17 @@ export interface Kept {
 declare module '#platform/database/tables.ts' {
   interface Tables {
     testProcessorObjects: { id: string; kind: keyof Kept; parent: string | null; body: object };
+  }
+}
+
+export class Rejection extends Error {
+  readonly status: number;
+  readonly code: string;
+
+  constructor(code: string, message: string, status = 400) {
+    super(message);
+    this.code = code;
+    this.status = status;
   }
 }
 
@@ -48,6 +61,16 @@ export async function read<Kind extends keyof Kept>(
     .where('kind', '=', kind)
     .executeTakeFirst();
   return row?.body as Kept[Kind] | undefined;
+}
+
+export async function existing<Kind extends keyof Kept>(
+  ctx: Context,
+  kind: Kind,
+  id: string,
+): Promise<Kept[Kind]> {
+  const object = await read(ctx, kind, id);
+  if (!object) throw new Rejection('resource_missing', `No such object: ${id}`, 404);
+  return object;
 }
 
 export async function list<Kind extends keyof Kept>(

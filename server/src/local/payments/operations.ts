@@ -2,30 +2,14 @@ import type Stripe from 'stripe';
 import { MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { randomToken } from '#platform/ids.ts';
-import { keep, list, newObjectId, read, type Kept } from './ledger.ts';
+import { existing, keep, list, newObjectId, Rejection, type Kept } from './ledger.ts';
+import { createRefund, createReversal } from './money_operations.ts';
 
 export const ONBOARDING_PATH = '/local/payouts/onboarding';
-
-export class Rejection extends Error {
-  readonly status: number;
-  readonly code: string;
-
-  constructor(code: string, message: string, status = 400) {
-    super(message);
-    this.code = code;
-    this.status = status;
-  }
-}
 
 /** A v1 form holds only text. */
 type Form<Params> = Record<keyof Params, string>;
 type Operation = (ctx: Context, sent: never, id: string) => Promise<object>;
-
-async function existing<Kind extends keyof Kept>(ctx: Context, kind: Kind, id: string): Promise<Kept[Kind]> {
-  const object = await read(ctx, kind, id);
-  if (!object) throw new Rejection('resource_missing', `No such object: ${id}`, 404);
-  return object;
-}
 
 function accountReply({ id, active }: Kept['acct']): object {
   const capability = { status: active ? 'active' : 'restricted', status_details: [] };
@@ -125,36 +109,20 @@ export const OPERATIONS: Record<string, Operation> = {
         destination,
         source_transaction,
         transfer_group,
+        amount_reversed: 0,
         reversed: false,
       },
       transfer_group,
     );
   },
 
-  async 'POST /v1/transfers/:id/reversals'(ctx, _sent, id) {
-    const transfer = await existing(ctx, 'tr', id);
-    if (transfer.reversed)
-      throw new Rejection('transfer_already_reversed', 'The transfer is already reversed.');
-    await keep(ctx, 'tr', { ...transfer, reversed: true });
-    return { id: newObjectId('trr'), object: 'transfer_reversal', transfer: id, amount: transfer.amount };
-  },
+  'GET /v1/transfers/:id/reversals': async (ctx, _sent, id) => listReply(await list(ctx, 'trr', id)),
+
+  'POST /v1/transfers/:id/reversals': (ctx, sent: { amount: string; 'metadata[made_by]': string }, id) =>
+    createReversal(ctx, id, Number(sent.amount), { made_by: sent['metadata[made_by]'] }),
 
   'GET /v1/refunds': async (ctx, sent: Form<Stripe.RefundListParams>) =>
     listReply(await list(ctx, 're', sent.payment_intent)),
 
-  async 'POST /v1/refunds'(ctx, { payment_intent }: Form<Stripe.RefundCreateParams>) {
-    const { status, amount } = await existing(ctx, 'pi', payment_intent);
-    if (status !== 'succeeded')
-      throw new Rejection('payment_intent_unexpected_state', 'Nothing was charged.');
-    if ((await list(ctx, 're', payment_intent)).some((refund) => refund.status !== 'failed'))
-      throw new Rejection('charge_already_refunded', 'The charge has already been refunded.');
-    if ((await list(ctx, 'dp', payment_intent)).some((dispute) => dispute.status !== 'won'))
-      throw new Rejection('charge_disputed', 'The charge has been charged back.');
-    return keep(
-      ctx,
-      're',
-      { id: newObjectId('re'), object: 'refund', amount, status: 'succeeded', payment_intent },
-      payment_intent,
-    );
-  },
+  'POST /v1/refunds': (ctx, sent: Form<Stripe.RefundCreateParams>) => createRefund(ctx, sent.payment_intent),
 };

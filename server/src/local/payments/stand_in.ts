@@ -7,8 +7,8 @@ import { DAY } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { defineResource } from '#platform/resources.ts';
 import { sign } from '#platform/signing.ts';
-import { alone, keep, newObjectId, read, type Kept } from './ledger.ts';
-import { OPERATIONS, Rejection } from './operations.ts';
+import { alone, keep, newObjectId, read, Rejection, type Kept } from './ledger.ts';
+import { OPERATIONS } from './operations.ts';
 
 type Answer = Pick<Kept['key'], 'status' | 'body'>;
 
@@ -120,7 +120,11 @@ async function deliver(ctx: Context, kind: WebhookKind, event: object): Promise<
   });
 }
 
-export function sendPaymentEvent(ctx: Context, type: string, object: Kept['pi' | 'dp']): Promise<void> {
+export function sendPaymentEvent(
+  ctx: Context,
+  type: string,
+  object: Kept['pi' | 'dp' | 're' | 'tr'],
+): Promise<void> {
   return deliver(ctx, 'payments', { object: 'event', type, data: { object } });
 }
 
