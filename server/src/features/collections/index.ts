@@ -3,6 +3,8 @@ import { routes as arrangingRoutes } from './arranging/routes.ts';
 import { routes as findingRoutes } from './finding/routes.ts';
 import { routes as itemRoutes } from './items/routes.ts';
 import { routes } from './routes.ts';
+import { routes as saleRoutes } from './sales/routes.ts';
+import { routes as statsRoutes } from './stats/routes.ts';
 import { routes as suggestingRoutes } from './suggesting/routes.ts';
 import { routes as trashRoutes } from './trash/routes.ts';
 import { trashSweeps } from './trash/service.ts';
@@ -15,6 +17,8 @@ export const collectionsArea: Area = {
     ...suggestingRoutes,
     ...arrangingRoutes,
     ...trashRoutes,
+    ...saleRoutes,
+    ...statsRoutes,
   ],
   sweeps: trashSweeps,
 };

@@ -21,6 +21,7 @@ import {
   type Place,
 } from './filters_sql.ts';
 import { allOf } from './text_search_sql.ts';
+import { ITEM_CURRENCY, TOTALS } from './totals_sql.ts';
 
 /** Settles first whether typos are allowed for, so that the count itself can use the text indexes. */
 async function searched(db: Db, place: Place, filters: ItemFilters): Promise<RawBuilder<boolean>> {
@@ -33,21 +34,17 @@ async function searched(db: Db, place: Place, filters: ItemFilters): Promise<Raw
 export async function countItems(db: Db, place: Place, filters: ItemFilters): Promise<ItemCount> {
   const perCurrency = await db
     .selectFrom('items')
-    .select([
-      sql<string | null>`private ->> 'currency'`.as('currency'),
-      sql<number>`count(*)`.as('items'),
-      sql<number>`sum(quantity)`.as('pieces'),
-      sql<number>`coalesce(sum(paid_key * quantity), 0)`.as('paidCents'),
-      sql<number>`coalesce(sum(value_key * quantity), 0)`.as('valueCents'),
-    ])
+    .select([ITEM_CURRENCY.as('currency'), ...TOTALS])
     .where(await searched(db, place, filters))
     .where(passesFilters(filters))
     .groupBy('currency')
-    .orderBy('valueCents', 'desc')
-    .orderBy('paidCents', 'desc')
+    .orderBy('valueCents', (order) => order.desc().nullsLast())
+    .orderBy('paidCents', (order) => order.desc().nullsLast())
     .execute();
   const totals = perCurrency.flatMap(({ currency, paidCents, valueCents }) =>
-    currency && paidCents + valueCents > 0 ? [{ currency, paidCents, valueCents }] : [],
+    currency && (paidCents || valueCents)
+      ? [{ currency, paidCents: paidCents ?? 0, valueCents: valueCents ?? 0 }]
+      : [],
   );
   return {
     items: perCurrency.reduce((sum, row) => sum + row.items, 0),

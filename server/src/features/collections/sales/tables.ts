@@ -1,0 +1,7 @@
+import type { SaleFacts } from '@vitrine/domain/sales';
+
+declare module '#platform/database/tables.ts' {
+  interface Tables {
+    itemSales: SaleFacts & { id: string; itemId: string; createdAt: Date };
+  }
+}

@@ -1,0 +1,8 @@
+import { statsRoutes } from '@vitrine/domain/stats';
+import { handle } from '#platform/http/handler.ts';
+import { getStats } from './service.ts';
+
+export const routes = [
+  handle(statsRoutes.ofCollection, ({ ctx, viewer, params }) => getStats(ctx, viewer.id, params.id)),
+  handle(statsRoutes.own, ({ ctx, viewer }) => getStats(ctx, viewer.id)),
+];
