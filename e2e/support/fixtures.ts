@@ -35,7 +35,7 @@ export const test = base.extend({
       const context = await browser.newContext(options);
       contexts.push(context);
       const page = await context.newPage();
-      page.on('pageerror', (error) => crashes.push(error.stack));
+      page.on('pageerror', (error) => crashes.push(error.stack || error.message));
       if (collector) {
         await page.goto('/health');
         await page.evaluate((token) => localStorage.setItem('session_token', token), collector.token);

@@ -11,6 +11,7 @@ import { ListRow } from '@/components/ui/list_row';
 import { Loaded } from '@/components/ui/loaded';
 import { Screen, Scroll } from '@/components/ui/screen';
 import { SectionTitle } from '@/components/ui/section_title';
+import { selectOnFocus } from '@/components/ui/select_on_focus';
 import { TextField } from '@/components/ui/text_field';
 import { announceSaved } from '@/hooks/feedback';
 import { useListingPlan } from '@/hooks/listings/use_listing_plan';
@@ -72,7 +73,7 @@ function ListSelected({ params }: ScreenProps<'ListSelected'>): ReactNode {
               label="Shipping fee"
               hint={`For each item, in ${currency}.`}
               inputMode="decimal"
-              selectTextOnFocus
+              {...selectOnFocus}
               value={shipping}
               onChangeText={setShipping}
               error={problem}

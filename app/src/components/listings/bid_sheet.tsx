@@ -3,6 +3,7 @@ import { amountText, formatMoney, parseAmount } from '@vitrine/domain/money';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
+import { selectOnFocus } from '@/components/ui/select_on_focus';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text_field';
 import { announceSaved } from '@/hooks/feedback';
@@ -46,7 +47,7 @@ export function BidSheet({ listing, onClose }: { listing: Listing; onClose(): vo
         <TextField
           label="Your bid"
           inputMode="decimal"
-          selectTextOnFocus
+          {...selectOnFocus}
           value={typed}
           onChangeText={(text) => {
             setTyped(text);

@@ -10,6 +10,7 @@ import { ChipChoice, choicesOf } from '@/components/ui/chip';
 import { ErrorText } from '@/components/ui/field';
 import { FormText } from '@/components/ui/form_text';
 import { Screen, Scroll } from '@/components/ui/screen';
+import { selectOnFocus } from '@/components/ui/select_on_focus';
 import { Text } from '@/components/ui/text';
 import { announceSaved } from '@/hooks/feedback';
 import { ListingForm, typedTerms } from '@/hooks/listings/listing_form';
@@ -148,7 +149,7 @@ export function TermsEditor({
           name="shippingCents"
           label="Shipping fee"
           placeholder={currency}
-          selectTextOnFocus
+          {...selectOnFocus}
         />
         <Text size="small" color="muted">
           Amounts are in {currency}. The fee is {FEE_PERCENT}% of the price, and none of the shipping.

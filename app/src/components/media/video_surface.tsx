@@ -1,9 +1,8 @@
-import { useEventListener } from 'expo';
-import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { videoSource } from '@/hooks/media/videos';
+import { VideoElement } from './video_element';
 
 export interface VideoProps {
   url: string;
@@ -12,28 +11,18 @@ export interface VideoProps {
 
 export default function VideoSurface({ url, onEnd }: VideoProps): ReactNode {
   // A refreshed post can bring a new URL, which must not restart what is playing.
-  const [source] = useState(() => videoSource(url));
-  const [failed, setFailed] = useState(false);
-  const player = useVideoPlayer(source);
-  useEffect(() => player.play(), [player]);
-  useEventListener(player, 'playToEnd', () => onEnd?.());
-  useEventListener(player, 'statusChange', ({ status }) => setFailed(status === 'error'));
+  const [source, setSource] = useState<{ uri: string } | null>(() => videoSource(url));
   return (
-    <View style={styles.fill}>
-      <VideoView player={player} nativeControls playsInline contentFit="contain" style={styles.fill} />
-      {failed && (
-        <Button
-          icon="refresh"
-          label="Retry the video"
-          onPress={() => player.replaceAsync(videoSource(url))}
-          style={styles.retry}
-        />
+    <View style={styles.stage}>
+      {source ? (
+        <VideoElement source={source} onEnd={() => onEnd?.()} onError={() => setSource(null)} />
+      ) : (
+        <Button icon="refresh" label="Retry the video" onPress={() => setSource(videoSource(url))} />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { position: 'absolute', width: '100%', height: '100%', justifyContent: 'center' },
-  retry: { alignSelf: 'center' },
+  stage: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
 });

@@ -2,6 +2,7 @@ import { testPaymentRoutes } from '@vitrine/domain/payouts';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
+import { selectOnFocus } from '@/components/ui/select_on_focus';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text_field';
@@ -30,7 +31,7 @@ export function TestSheet({ clientSecret, payLabel, onClose }: SheetProps): Reac
           inputMode="numeric"
           autoComplete="off"
           maxLength={23}
-          selectTextOnFocus
+          {...selectOnFocus}
           value={cardNumber}
           onChangeText={(text) => {
             setCardNumber(text);

@@ -1,6 +1,7 @@
 import type { Item } from '@vitrine/domain/items';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { selectOnFocus } from '@/components/ui/select_on_focus';
 import { TextField, type InputProps } from '@/components/ui/text_field';
 import { useAskingPrice } from '@/hooks/collections/browsing/use_asking_price';
 import { useOnline } from '@/hooks/use_online';
@@ -28,7 +29,7 @@ export function PriceInput({ item, ref, onStep }: Props): ReactNode {
       inputMode="decimal"
       enterKeyHint="next"
       textAlign="right"
-      selectTextOnFocus
+      {...selectOnFocus}
       blurOnSubmit={false}
       onChangeText={price.setText}
       onBlur={price.save}
