@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { Category } from './categories.ts';
 import { Id, text, Timestamp } from './common.ts';
+import type { ServerEvent } from './event.ts';
 import { MediaUrl } from './media.ts';
 import { defineRoutes } from './route.ts';
 
@@ -72,6 +73,18 @@ export const Me = PublicUser.extend({
 });
 export type Me = z.infer<typeof Me>;
 
+/** Neither suspended nor being deleted. */
+export function inGoodStanding({ suspended, deletionRequested }: Me): boolean {
+  return !suspended && !deletionRequested;
+}
+
+/** The addresses that sign in to an account. */
+export const Logins = z.object({ email: z.string().nullable(), phone: z.string().nullable() });
+export type Logins = z.infer<typeof Logins>;
+
+/** The account's standing changed, or this session ended: read `/me` again. */
+export const accountChanged = { name: 'account:changed', payload: z.object({}) } satisfies ServerEvent;
+
 export const Interests = z
   .array(Category)
   .max(50)
@@ -119,4 +132,26 @@ export const accountRoutes = defineRoutes('accounts', {
   },
   signOut: { method: 'DELETE', path: '/session', summary: 'End this session', access: 'session' },
   me: { method: 'GET', path: '/me', summary: "The caller's own account", access: 'account', response: Me },
+  logins: {
+    method: 'GET',
+    path: '/me/logins',
+    summary: "The caller's email address and phone number",
+    access: 'member',
+    response: Logins,
+  },
+  changeLogin: {
+    method: 'PUT',
+    path: '/me/logins',
+    summary: 'Add or change the email address or phone number, with a code sent to it',
+    access: 'member',
+    body: ContactWithCode,
+    response: Logins,
+    slow: true,
+  },
+  signOutOthers: {
+    method: 'DELETE',
+    path: '/me/other-sessions',
+    summary: 'End every session but this one',
+    access: 'account',
+  },
 });

@@ -3,7 +3,8 @@ import { Id, pageOf, PageQuery, Timestamp } from './common.ts';
 import type { ServerEvent } from './event.ts';
 import { defineRoutes } from './route.ts';
 
-export const NOTIFICATION_KINDS = [
+/** Those that a person can turn off. */
+export const OPTIONAL_KINDS = [
   'outbid',
   'ending_soon',
   'won',
@@ -12,14 +13,15 @@ export const NOTIFICATION_KINDS = [
   'message',
   'order_update',
 ] as const;
-export const NotificationKind = z.enum(NOTIFICATION_KINDS);
+const OptionalKind = z.enum(OPTIONAL_KINDS);
+export const NotificationKind = z.enum([...OPTIONAL_KINDS, 'removed']);
 export type NotificationKind = z.infer<typeof NotificationKind>;
 
 export const Notification = z.object({
   id: Id,
   userId: Id,
   kind: NotificationKind,
-  /** A listing (outbid, ending_soon), an order (won, sold, order_update), a user or a conversation. */
+  /** A listing (outbid, ending_soon), an order (won, sold, order_update), a user, a conversation, or what was removed. */
   refId: Id,
   text: z.string(),
   read: z.boolean(),
@@ -27,7 +29,7 @@ export const Notification = z.object({
 });
 export type Notification = z.infer<typeof Notification>;
 
-export const NotificationSettings = z.record(NotificationKind, z.boolean());
+export const NotificationSettings = z.record(OptionalKind, z.boolean());
 export type NotificationSettings = z.infer<typeof NotificationSettings>;
 
 export const notificationCreated = { name: 'notification:new', payload: Notification } satisfies ServerEvent;
@@ -67,7 +69,7 @@ export const notificationRoutes = defineRoutes('notifications', {
     path: '/notifications/settings',
     summary: 'Turn kinds on or off',
     access: 'member',
-    body: z.partialRecord(NotificationKind, z.boolean()),
+    body: z.partialRecord(OptionalKind, z.boolean()),
     response: NotificationSettings,
   },
 });

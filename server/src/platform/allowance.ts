@@ -1,5 +1,5 @@
 import type { Context } from './context.ts';
-import { countUse } from './database/allowance_repository.ts';
+import { countUse, deleteUses } from './database/allowance_repository.ts';
 import { ApiError } from './errors.ts';
 import { sign } from './signing.ts';
 
@@ -10,14 +10,21 @@ export interface Allowance {
   message: string;
 }
 
+/** Subjects are addresses and ids; only their signature is stored. */
+const keyOf = (ctx: Context, { name }: Allowance, subject: string): string =>
+  sign(ctx, `allowance:${name}:${subject}`);
+
 /** Counts one use by `subject`, across all servers, and answers 429 past the limit. */
 export async function spend(ctx: Context, allowance: Allowance, subject: string): Promise<void> {
   const now = ctx.clock.now();
-  // Subjects are addresses and ids; only their signature is stored.
-  const key = sign(ctx, `allowance:${allowance.name}:${subject}`);
+  const key = keyOf(ctx, allowance, subject);
   const { uses, resetsAt } = await countUse(ctx.db, key, now, ctx.clock.after(allowance.windowMs));
   if (uses > allowance.limit) {
     const retryAfterSeconds = Math.ceil((resetsAt.getTime() - now.getTime()) / 1000);
     throw new ApiError(429, 'too_often', allowance.message, { retryAfterSeconds });
   }
+}
+
+export function forgetUses(ctx: Context, allowance: Allowance, subject: string): Promise<void> {
+  return deleteUses(ctx.db, keyOf(ctx, allowance, subject));
 }

@@ -1,12 +1,18 @@
-import type { AppArea } from '@/app/navigation/screen_entry';
+import type { TargetKind } from '@vitrine/domain/moderation';
+import { screen, type AppArea } from '@/app/navigation/screen_entry';
 
 declare module '@/types/screen_params' {
   interface ScreenParams {
     Report: {
-      targetKind: 'user' | 'collection' | 'item' | 'listing' | 'post' | 'story' | 'live' | 'message';
+      targetKind: TargetKind;
       targetId: string;
+      key?: string;
+      /** Starts the reason, for words that the server does not keep. */
+      quote?: string;
     };
   }
 }
 
-export const moderationArea: AppArea = { screens: [] };
+export const moderationArea: AppArea = {
+  screens: [screen('Report', 'report/:targetKind/:targetId', () => import('./report_screen'))],
+};

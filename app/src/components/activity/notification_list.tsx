@@ -17,6 +17,7 @@ const ICONS: Record<NotificationKind, IconName> = {
   order_update: 'package-variant-closed',
   new_follower: 'account-plus-outline',
   message: 'message-outline',
+  removed: 'shield-alert-outline',
 };
 
 export function NotificationList(): ReactNode {

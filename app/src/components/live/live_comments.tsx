@@ -10,7 +10,12 @@ import { colors, space } from '@/theme/theme';
 
 function Comment({ author, text }: LiveComment): ReactNode {
   // Comments are not stored, so a report is about their author.
-  const safety = useSafetyActions({ targetKind: 'user', targetId: author.id, userId: author.id });
+  const safety = useSafetyActions({
+    targetKind: 'user',
+    targetId: author.id,
+    userId: author.id,
+    quote: text,
+  });
   return (
     <Row gap="none" style={styles.comment}>
       <Text size="small" color="paper" style={styles.words}>

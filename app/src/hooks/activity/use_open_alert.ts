@@ -13,5 +13,8 @@ const SCREENS = {
 
 export function useOpenAlert(): (alert: Notification) => void {
   const navigation = useNavigate();
-  return ({ kind, refId }) => navigation.navigate(SCREENS[kind], { id: refId });
+  return ({ kind, refId }) =>
+    kind === 'removed'
+      ? navigation.navigate('Activity', {})
+      : navigation.navigate(SCREENS[kind], { id: refId });
 }

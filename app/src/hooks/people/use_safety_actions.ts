@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { peopleRoutes } from '@vitrine/domain/people';
 import { AREAS } from '@vitrine/domain/route';
 import type { MenuAction } from '@/components/ui/menu';
@@ -13,9 +14,11 @@ type Target = ScreenParams['Report'] & {
   userId: string;
 };
 
-/** Block, for a menu. There is none for one's own things. */
-export function useSafetyActions({ userId }: Target): MenuAction[] {
+/** Report and Block, for a menu. There is none for one's own things. */
+export function useSafetyActions({ userId, ...target }: Target): MenuAction[] {
   const navigation = useNavigate();
+  // What was opened by a link-only collection's key can be reported only with it.
+  const { key } = (useRoute().params ?? {}) as { key?: string };
   const block = useApiMutation(peopleRoutes.block, [...AREAS]);
   if (useMe().id === userId) return [];
 
@@ -35,6 +38,12 @@ export function useSafetyActions({ userId }: Target): MenuAction[] {
   }
 
   return [
+    {
+      label: 'Report',
+      icon: 'flag-outline',
+      needsNetwork: true,
+      onPress: () => navigation.navigate('Report', { key, ...target }),
+    },
     {
       label: 'Block',
       icon: 'account-cancel-outline',

@@ -33,3 +33,7 @@ export async function consumeCode(db: Db, addressHash: string, codeHash: string)
     .executeTakeFirst();
   return numDeletedRows > 0n;
 }
+
+export async function deleteCode(db: Db, addressHash: string): Promise<void> {
+  await db.deleteFrom('signInCodes').where('addressHash', '=', addressHash).execute();
+}

@@ -1,5 +1,12 @@
 import type { Area } from '#platform/area.ts';
 import { deleteWhenDue } from '#platform/database/expiry_repository.ts';
+import { on } from '#platform/hooks.ts';
+import { purgeUser } from './hooks.ts';
+import { forgetSignIn } from './login_service.ts';
 import { routes } from './routes.ts';
 
-export const accountsArea: Area = { routes, sweeps: [deleteWhenDue('signInCodes', 'expiresAt')] };
+export const accountsArea: Area = {
+  routes,
+  sweeps: [deleteWhenDue('signInCodes', 'expiresAt')],
+  listeners: [on(purgeUser, (ctx, { authId }) => forgetSignIn(ctx, authId))],
+};

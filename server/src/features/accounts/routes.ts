@@ -1,7 +1,8 @@
 import { accountRoutes } from '@vitrine/domain/accounts';
 import { handle } from '#platform/http/handler.ts';
 import { callerOf, sendCode } from './code_service.ts';
-import { signIn, signOut } from './session_service.ts';
+import { changeLogin, getLogins } from './login_service.ts';
+import { endSessions, signIn, signOut } from './session_service.ts';
 import { getAccount, register } from './user_service.ts';
 
 export const routes = [
@@ -13,4 +14,9 @@ export const routes = [
   handle(accountRoutes.register, ({ ctx, session, body }) => register(ctx, session, body.handle)),
   handle(accountRoutes.signOut, ({ ctx, session }) => signOut(ctx, session)),
   handle(accountRoutes.me, ({ ctx, viewer }) => getAccount(ctx, viewer.id)),
+  handle(accountRoutes.logins, ({ ctx, session }) => getLogins(ctx, session.authId)),
+  handle(accountRoutes.changeLogin, ({ ctx, request, viewer, session, body }) =>
+    changeLogin(ctx, callerOf(ctx, request), { id: viewer.id, authId: session.authId }, body),
+  ),
+  handle(accountRoutes.signOutOthers, ({ ctx, session }) => endSessions(ctx, session.authId, session.id)),
 ];

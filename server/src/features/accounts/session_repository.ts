@@ -3,17 +3,6 @@ import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import type { Session } from '#platform/viewer.ts';
 
-/** Resolves to the account that holds the address, which is the given one if the address is new. */
-export async function ensureLogin(db: Db, login: Tables['logins']): Promise<string> {
-  const { authId } = await db
-    .insertInto('logins')
-    .values(login)
-    .onConflict((conflict) => conflict.column('address').doUpdateSet({ address: login.address }))
-    .returning('authId')
-    .executeTakeFirstOrThrow();
-  return authId;
-}
-
 export async function insertSession(db: Db, session: Tables['sessions']): Promise<void> {
   await db.insertInto('sessions').values(session).execute();
 }
@@ -30,4 +19,9 @@ export async function findSession(db: Db, tokenHash: string): Promise<Session | 
 
 export async function deleteSession(db: Db, id: string): Promise<void> {
   await db.deleteFrom('sessions').where('id', '=', id).execute();
+}
+
+export function deleteSessionsOf(db: Db, authId: string, keptId?: string): Promise<{ id: string }[]> {
+  const all = db.deleteFrom('sessions').where('authId', '=', authId).returning('id');
+  return (keptId ? all.where('id', '<>', keptId) : all).execute();
 }

@@ -1,11 +1,12 @@
 import { hash } from 'node:crypto';
-import type { ContactWithCode, Me } from '@vitrine/domain/accounts';
+import { accountChanged, type ContactWithCode, type Me } from '@vitrine/domain/accounts';
 import type { Context } from '#platform/context.ts';
 import { newId, randomToken } from '#platform/ids.ts';
-import { disconnect, sessionRoom } from '#platform/realtime.ts';
+import { disconnect, emit, sessionRoom } from '#platform/realtime.ts';
 import type { Session } from '#platform/viewer.ts';
 import { redeemCode, type Caller } from './code_service.ts';
-import { deleteSession, ensureLogin, findSession, insertSession } from './session_repository.ts';
+import { ensureLogin } from './login_repository.ts';
+import { deleteSession, deleteSessionsOf, findSession, insertSession } from './session_repository.ts';
 import { findMe } from './user_service.ts';
 
 const tokenHash = (token: string): string => hash('sha256', token, 'base64url');
@@ -34,4 +35,12 @@ export async function signIn(
 export async function signOut(ctx: Context, session: Session): Promise<void> {
   await deleteSession(ctx.db, session.id);
   await disconnect(ctx, sessionRoom(session.id));
+}
+
+/** Each device is told first, so that it shows the sign-in screen at once. */
+export async function endSessions(ctx: Context, authId: string, keptId?: string): Promise<void> {
+  for (const { id } of await deleteSessionsOf(ctx.db, authId, keptId)) {
+    await emit(ctx, sessionRoom(id), accountChanged, {});
+    await disconnect(ctx, sessionRoom(id));
+  }
 }

@@ -26,3 +26,8 @@ export async function updateUser(db: Db, id: string, changes: UserChanges): Prom
     .where('id', '=', id)
     .execute();
 }
+
+/** Holds off other changes to the account, and its new bids and listings, until the transaction ends. */
+export function lockUser(db: Db, id: string): Promise<Selectable<Tables['users']> | undefined> {
+  return db.selectFrom('users').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
+}

@@ -1,8 +1,9 @@
-import type { Me } from '@vitrine/domain/accounts';
+import { accountChanged, type Me } from '@vitrine/domain/accounts';
 import type { Context } from '#platform/context.ts';
 import { isUniqueViolation } from '#platform/database/connection.ts';
 import { conflict, found } from '#platform/errors.ts';
 import { newId } from '#platform/ids.ts';
+import { emit, userRoom } from '#platform/realtime.ts';
 import type { Session } from '#platform/viewer.ts';
 import { findUser, insertUser, updateUser, type UserChanges } from './user_repository.ts';
 import { meView } from './views.ts';
@@ -36,8 +37,17 @@ export async function register(ctx: Context, session: Session, handle: string): 
   return getAccount(ctx, id);
 }
 
-/** How higher areas change an account: its profile, payout state, role or standing. */
+/** How higher areas change an account: its profile or its payout state. */
 export async function changeAccount(ctx: Context, id: string, changes: UserChanges): Promise<Me> {
   await updateUser(ctx.db, id, changes);
   return getAccount(ctx, id);
+}
+
+export async function changeStanding(
+  ctx: Context,
+  id: string,
+  standing: Pick<UserChanges, 'suspended' | 'deletionRequested'>,
+): Promise<void> {
+  await updateUser(ctx.db, id, standing);
+  await emit(ctx, userRoom(id), accountChanged, {});
 }

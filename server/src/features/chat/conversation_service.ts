@@ -2,6 +2,7 @@ import type { Conversation } from '@vitrine/domain/chat';
 import { Id, type Page, type PageQuery } from '@vitrine/domain/common';
 import { z } from 'zod';
 import { userSummaryView } from '#features/accounts/views.ts';
+import { markReadAbout } from '#features/notifications/service.ts';
 import { requireVisiblePerson } from '#features/people/service.ts';
 import type { Context } from '#platform/context.ts';
 import { found, invalid } from '#platform/errors.ts';
@@ -58,7 +59,9 @@ export function countUnread(ctx: Context, viewerId: string): Promise<{ count: nu
   return messages.countUnread(ctx.db, viewerId);
 }
 
+/** Once nothing in it is unread, its line under the bell is read too. */
 export async function markRead(ctx: Context, viewerId: string, id: string, upToId: string): Promise<void> {
-  await getConversation(ctx, viewerId, id);
   await messages.markRead(ctx.db, viewerId, id, upToId);
+  if ((await getConversation(ctx, viewerId, id)).unreadCount === 0)
+    await markReadAbout(ctx, { userId: viewerId, kind: 'message', refId: id });
 }

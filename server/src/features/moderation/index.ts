@@ -1,3 +1,14 @@
 import type { Area } from '#platform/area.ts';
+import { on } from '#platform/hooks.ts';
+import { disputeSettled } from '#features/orders/hooks.ts';
+import { recordAction } from './record_service.ts';
+import { routes } from './routes.ts';
 
-export const moderationArea: Area = {};
+export const moderationArea: Area = {
+  routes,
+  listeners: [
+    on(disputeSettled, (ctx, { moderatorId, orderId, sellerId, outcome }) =>
+      recordAction(ctx, { moderatorId, orderId, subjectId: sellerId, action: outcome, targetKind: 'order' }),
+    ),
+  ],
+};

@@ -56,6 +56,17 @@ export async function markRead(db: Db, userId: string, upToId: string): Promise<
     .execute();
 }
 
+export async function markReadAbout(
+  db: Db,
+  about: Pick<NotificationRow, 'userId' | 'kind' | 'refId'>,
+): Promise<void> {
+  await db
+    .updateTable('notifications')
+    .set({ read: true })
+    .where((eb) => eb.and({ ...about, read: false }))
+    .execute();
+}
+
 export async function listMutedKinds(db: Db, userId: string): Promise<NotificationKind[]> {
   const rows = await db
     .selectFrom('mutedNotifications')

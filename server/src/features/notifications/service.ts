@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@vitrine/domain/common';
 import {
-  NOTIFICATION_KINDS,
+  OPTIONAL_KINDS,
   notificationCreated,
   type Notification,
   type NotificationSettings,
@@ -48,10 +48,18 @@ export function markRead(ctx: Context, userId: string, upToId: string): Promise<
   return notifications.markRead(ctx.db, userId, upToId);
 }
 
+/** For when the user has seen the news at its source. */
+export function markReadAbout(
+  ctx: Context,
+  about: Pick<Notification, 'userId' | 'kind' | 'refId'>,
+): Promise<void> {
+  return notifications.markReadAbout(ctx.db, about);
+}
+
 export async function getSettings(ctx: Context, userId: string): Promise<NotificationSettings> {
   const muted = await notifications.listMutedKinds(ctx.db, userId);
   return Object.fromEntries(
-    NOTIFICATION_KINDS.map((kind) => [kind, !muted.includes(kind)]),
+    OPTIONAL_KINDS.map((kind) => [kind, !muted.includes(kind)]),
   ) as NotificationSettings;
 }
 
@@ -60,7 +68,7 @@ export async function changeSettings(
   userId: string,
   changes: Partial<NotificationSettings>,
 ): Promise<NotificationSettings> {
-  for (const kind of NOTIFICATION_KINDS.filter((kind) => kind in changes)) {
+  for (const kind of OPTIONAL_KINDS.filter((kind) => kind in changes)) {
     await notifications.setMuted(ctx.db, { userId, kind }, !changes[kind]);
   }
   return getSettings(ctx, userId);

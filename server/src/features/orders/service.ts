@@ -5,8 +5,10 @@ import type { Order, Shipment } from '@vitrine/domain/orders';
 import { addPurchase } from '#features/collections/stock/service.ts';
 import type { Context } from '#platform/context.ts';
 import { conflict, forbidden, found, notFound } from '#platform/errors.ts';
+import { runHook } from '#platform/hooks.ts';
 import { pageById } from '#platform/paging.ts';
 import { tryCheckOrder } from './checking.ts';
+import { disputeSettled } from './hooks.ts';
 import {
   findOrderRow,
   hasUnshipped,
@@ -132,10 +134,11 @@ export async function settleDispute(
   id: string,
   outcome: 'refund' | 'release',
 ): Promise<Order> {
-  await withOrder(ctx, id, (ctx, order) => {
+  await withOrder(ctx, id, async (ctx, order) => {
     if (order.buyerId === moderatorId || order.sellerId === moderatorId)
       throw forbidden('party_to_order', 'Another moderator must settle an order to which you are a party.');
-    return takeStep(ctx, order, outcome);
+    await takeStep(ctx, order, outcome);
+    await runHook(ctx, disputeSettled, { moderatorId, orderId: id, sellerId: order.sellerId, outcome });
   });
   await tryCheckOrder(ctx, id);
   return orderView(ctx, moderatorId, found(await findOrderRow(ctx.db, id), 'order'));

@@ -20,3 +20,7 @@ export function countUse(
     .returning(['uses', 'resetsAt'])
     .executeTakeFirstOrThrow();
 }
+
+export async function deleteUses(db: Db, key: string): Promise<void> {
+  await db.deleteFrom('allowances').where('key', '=', key).execute();
+}

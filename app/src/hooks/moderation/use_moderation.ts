@@ -1,0 +1,40 @@
+import type { UserSummary } from '@vitrine/domain/accounts';
+import { moderationRoutes, type ModerationAction, type QueuedReport } from '@vitrine/domain/moderation';
+import { orderRoutes, type Order } from '@vitrine/domain/orders';
+import { AREAS } from '@vitrine/domain/route';
+import { useApiMutation, useApiPages, type ApiMutation, type PagedQuery } from '@/hooks/use_api';
+
+/** Other moderators work on the same lists. */
+const fresh = { staleTime: 0 };
+
+export function useFileReport(): ApiMutation<typeof moderationRoutes.report> {
+  return useApiMutation(moderationRoutes.report);
+}
+
+export function useReportQueue(): PagedQuery<QueuedReport> {
+  return useApiPages(moderationRoutes.queue, {}, fresh);
+}
+
+export function useDecideReport(): ApiMutation<typeof moderationRoutes.decide> {
+  return useApiMutation(moderationRoutes.decide, [...AREAS]);
+}
+
+export function useDisputes(): PagedQuery<Order> {
+  return useApiPages(orderRoutes.disputed, {}, fresh);
+}
+
+export function useSettleDispute(): ApiMutation<typeof orderRoutes.settle> {
+  return useApiMutation(orderRoutes.settle, ['orders', 'moderation']);
+}
+
+export function useSuspensions(): PagedQuery<UserSummary> {
+  return useApiPages(moderationRoutes.suspended, {}, fresh);
+}
+
+export function useLiftSuspension(): ApiMutation<typeof moderationRoutes.lift> {
+  return useApiMutation(moderationRoutes.lift, [...AREAS]);
+}
+
+export function useModerationRecord(): PagedQuery<ModerationAction> {
+  return useApiPages(moderationRoutes.record, {}, fresh);
+}

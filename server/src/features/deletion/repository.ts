@@ -1,0 +1,45 @@
+import { sql } from 'kysely';
+import type { Db } from '#platform/database/connection.ts';
+import type { Tables } from '#platform/database/tables.ts';
+
+export type StoredRequest = Tables['deletionRequests'];
+
+export async function insertRequest(db: Db, request: StoredRequest): Promise<void> {
+  await db.insertInto('deletionRequests').values(request).execute();
+}
+
+export function findRequest(db: Db, userId: string): Promise<StoredRequest | undefined> {
+  return db.selectFrom('deletionRequests').selectAll().where('userId', '=', userId).executeTakeFirst();
+}
+
+/** Takes one due request and puts it off until `retryAt`, so that a purge that fails holds up no other. */
+export async function leaseDueRequest(db: Db, now: Date, retryAt: Date): Promise<string | undefined> {
+  const { rows } = await sql<{ userId: string }>`
+    update deletion_requests set purge_at = ${retryAt} where user_id = (
+      select user_id from deletion_requests where purge_at <= ${now} order by purge_at limit 1 for update skip locked
+    ) returning user_id`.execute(db);
+  return rows[0]?.userId;
+}
+
+/** The user's stored replies, and other people's that show them or a chat card of something of theirs. */
+export async function deleteStoredReplies(db: Db, userId: string, authId: string): Promise<void> {
+  await sql`
+    delete from idempotency_keys where auth_id = ${authId} or strpos(reply, ${userId}) > 0
+    or case when strpos(reply, '"card":{') > 0 then reply::json #>> '{card,id}' end in (
+      select id::text from items where owner_id = ${userId}
+      union all select id::text from collections where owner_id = ${userId}
+      union all select id::text from listings where seller_id = ${userId}
+    )`.execute(db);
+}
+
+/** Those that name the user or one of their uploads. */
+export async function deleteJobs(db: Db, userId: string): Promise<void> {
+  await sql`
+    delete from pgboss.job where strpos(data::text, ${userId}) > 0
+    or data ->> 'id' in (select id::text from media where uploader_id = ${userId})`.execute(db);
+}
+
+/** Cascades take all that they made, and triggers then let go of its files. */
+export async function deleteUser(db: Db, id: string): Promise<void> {
+  await db.deleteFrom('users').where('id', '=', id).execute();
+}

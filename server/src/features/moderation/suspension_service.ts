@@ -1,0 +1,43 @@
+import type { UserSummary } from '@vitrine/domain/accounts';
+import type { Page, PageQuery } from '@vitrine/domain/common';
+import type { Context } from '#platform/context.ts';
+import { transaction } from '#platform/database/transaction.ts';
+import { conflict, found } from '#platform/errors.ts';
+import { runHook } from '#platform/hooks.ts';
+import { pageById } from '#platform/paging.ts';
+import { hideUser } from '#features/accounts/hooks.ts';
+import { lockUser } from '#features/accounts/user_repository.ts';
+import { changeStanding } from '#features/accounts/user_service.ts';
+import { userSummaryView } from '#features/accounts/views.ts';
+import { recordAction } from './record_service.ts';
+import { listSuspended } from './standing_repository.ts';
+
+/** Call it in a transaction. */
+export async function suspend(ctx: Context, userId: string): Promise<void> {
+  const user = found(await lockUser(ctx.db, userId), 'collector');
+  // Otherwise one stolen moderator's account could lock out all the others.
+  if (user.role === 'moderator')
+    throw conflict(
+      'is_moderator',
+      "A moderator cannot be suspended until the server's operator ends their role.",
+    );
+  if (user.suspended) return;
+  await changeStanding(ctx, userId, { suspended: true });
+  await runHook(ctx, hideUser, { userId, reason: 'suspended' });
+}
+
+export function liftSuspension(ctx: Context, moderatorId: string, userId: string): Promise<void> {
+  return transaction(ctx, async (ctx) => {
+    if (!found(await lockUser(ctx.db, userId), 'collector').suspended) return;
+    await changeStanding(ctx, userId, { suspended: false });
+    await recordAction(ctx, { moderatorId, subjectId: userId, action: 'lift', targetKind: 'user' });
+  });
+}
+
+export function listSuspensions(ctx: Context, query: PageQuery): Promise<Page<UserSummary>> {
+  return pageById(
+    query,
+    (slice) => listSuspended(ctx.db, slice),
+    (row) => userSummaryView(ctx, row.person),
+  );
+}
