@@ -91,6 +91,7 @@ test('the owner gets no marker from a public page, from Discover or when viewing
     `export?format=xlsx gave ${SECRET}note`,
     `export?format=zip gave ${SECRET_COLOR}`,
     'gave :7654321',
+    '/sales gave :5432198',
   ];
   expect(expected.filter((ending) => !found.some((leak) => leak.endsWith(ending)))).toEqual([]);
 });

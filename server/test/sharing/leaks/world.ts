@@ -82,6 +82,10 @@ export async function createWorld(server) {
       await ok(owner.patch(`/items/${id}`, { private: facts }));
     }
     markers.add('2011-11-11');
+    // A spare comes and goes, so the public quantity ends as it was.
+    await ok(owner.patch(`/items/${items[0].id}`, { quantity: 3 }));
+    const sale = { priceCents: cents(5_432_198), soldOn: '2011-11-11', note: word('salenote') };
+    hidden(await ok(owner.post(`/items/${items[0].id}/sales`, sale)));
     await server.sql('update listings set reserve_cents = $1 where id = $2', [cents(7_654_321), auction.id]);
     hidden(
       await ok(
