@@ -73,6 +73,23 @@ test('the share picture keeps its URL through a rename, and draws any name', asy
 });
 
 test.each([
+  ['Japanese', 'ポケモン', 'リザードン', '旧裏面'],
+  ['Korean', '초판', '리자몽'],
+  ['Chinese', '喷', '龙'],
+  ['Cyrillic and Greek', 'Дракон', 'Δράκος'],
+  ['Thai and Hindi', 'การ์ด', 'कार्ड'],
+])('the share picture draws %s', async (_, ...names) => {
+  const { owner, collection, path } = await showcase();
+  const drawings = new Set();
+  // Names that were left out would all look like the first.
+  for (const name of ['', ...names]) {
+    await ok(owner.patch(path, { name: `No. ${name}` }));
+    drawings.add((await ok(nobody.get(sharePictureUrl(collection.shareUrl)))).toString('base64'));
+  }
+  expect(drawings.size).toBe(names.length + 1);
+});
+
+test.each([
   ['making it private', 'community', (owner, path) => owner.patch(path, { visibility: 'private' })],
   ['making it link-only', 'community', (owner, path) => owner.patch(path, { visibility: 'link' })],
   ['renewing its link', 'link', (owner, path) => owner.post(`${path}/link`)],

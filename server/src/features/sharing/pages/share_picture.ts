@@ -7,7 +7,7 @@ import { readStoredPhoto } from '#features/media/photo_service.ts';
 import type { Context } from '#platform/context.ts';
 import { defineResource } from '#platform/resources.ts';
 import type { Subject } from './subjects.ts';
-import { typefaces, wrapText, type Lettering, type Typeface } from './typeface.ts';
+import { typefaceFor, wrapText, type Lettering, type Typeface } from './typeface.ts';
 
 export const SHARE_PICTURE = { width: 1200, height: 630 };
 
@@ -62,7 +62,7 @@ function drawBadge(face: Typeface, label: string, top: number): string {
 }
 
 async function drawGround(ctx: Context, { title, facts, badge, owner, category }: Subject): Promise<Buffer> {
-  const { regular, bold } = await typefaces(ctx);
+  const [regular, bold] = await Promise.all([typefaceFor(ctx, '400', facts), typefaceFor(ctx, '700', title)]);
   const { size, lines } = setTitle(bold, bold.drawable(title) || `@${owner.handle}`);
   const below = TEXT.top + lines.length * size * LINE_HEIGHT;
   const brand = bold.letter('Vitrine', 36);

@@ -1,6 +1,8 @@
 import type { FontWeight } from '@vitrine/domain/public_pages';
 import type { Font } from 'fontkit';
+import type { Context } from '#platform/context.ts';
 import { defineResource } from '#platform/resources.ts';
+import { fallbackFonts, hasCharacter } from './fallback_fonts.ts';
 import { readFontFile } from './font_files.ts';
 
 export interface Lettering {
@@ -18,7 +20,7 @@ export interface Typeface {
 
 function typefaceOf(subsets: Font[]): Typeface {
   const subsetWith = (character: string): Font | undefined =>
-    subsets.find((font) => font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0));
+    subsets.find((font) => hasCharacter(font, character));
 
   function runsOf(text: string): { font: Font; text: string }[] {
     const runs: { font: Font; text: string }[] = [];
@@ -40,8 +42,13 @@ function typefaceOf(subsets: Font[]): Typeface {
         const scale = size / run.font.unitsPerEm;
         const { glyphs, positions } = run.font.layout(run.text);
         for (const [index, glyph] of glyphs.entries()) {
-          lettering.outline += glyph.path.scale(scale, -scale).translate(lettering.width, 0).toSVG();
-          lettering.width += (positions[index]?.xAdvance ?? 0) * scale;
+          const { xOffset = 0, yOffset = 0, xAdvance = 0 } = positions[index] ?? {};
+          lettering.outline += glyph.path
+            .translate(xOffset, yOffset)
+            .scale(scale, -scale)
+            .translate(lettering.width, 0)
+            .toSVG();
+          lettering.width += xAdvance * scale;
         }
       }
       return lettering;
@@ -49,16 +56,25 @@ function typefaceOf(subsets: Font[]): Typeface {
   };
 }
 
-async function loadTypeface(weight: FontWeight): Promise<Typeface> {
+async function loadOwnFonts(weight: FontWeight): Promise<Font[]> {
   const { create } = await import('fontkit');
   const files = await Promise.all([readFontFile(weight, 'latin'), readFontFile(weight, 'latin-ext')]);
-  return typefaceOf(files.map((file) => create(file) as Font));
+  return files.map((file) => create(file) as Font);
 }
 
-export const typefaces = defineResource(async () => ({
-  regular: await loadTypeface('400'),
-  bold: await loadTypeface('700'),
+const ownFonts = defineResource(async () => ({
+  400: await loadOwnFonts('400'),
+  700: await loadOwnFonts('700'),
 }));
+
+/** Vend Sans, and Noto Sans for whatever in this text it lacks. */
+export async function typefaceFor(ctx: Context, weight: FontWeight, text: string): Promise<Typeface> {
+  const own = (await ownFonts(ctx))[weight];
+  const lacking = [...text.normalize().replace(/\s/g, '')].filter(
+    (character) => !own.some((font) => hasCharacter(font, character)),
+  );
+  return typefaceOf([...own, ...(await fallbackFonts(ctx, weight, lacking))]);
+}
 
 /** Breaks at spaces, or inside a word that is wider than a line. */
 export function wrapText(text: string, fits: (line: string) => boolean): string[] {
