@@ -37,7 +37,7 @@ async function atWeight(file: string, weight: FontWeight): Promise<Font> {
   const [{ create }, { default: subsetFont }] = await Promise.all([import('fontkit'), import('subset-font')]);
   const variable = await readPackageFile(file);
   const everything = String.fromCodePoint(...(create(variable) as Font).characterSet);
-  const options = { targetFormat: 'sfnt' as const, variationAxes: { wght: Number(weight) } };
+  const options = { targetFormat: 'truetype' as const, variationAxes: { wght: Number(weight) } };
   return create(await subsetFont(variable, everything, options)) as Font;
 }
 
