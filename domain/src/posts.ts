@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { UserSummary } from './accounts.ts';
+import { ViewQuery } from './collections.ts';
 import { Id, IdParams, pageOf, PageQuery, text, Timestamp } from './common.ts';
 import { Item } from './items.ts';
 import { Attachment, MediaKind, MediaUrl } from './media.ts';
@@ -74,7 +75,7 @@ export const postRoutes = defineRoutes('posts', {
     summary: "A collector's posts, newest first",
     access: 'member',
     params: IdParams,
-    query: PageQuery,
+    query: PageQuery.extend({ as: ViewQuery.shape.as }),
     response: pageOf(Post),
   },
   get: { ...onePost, method: 'GET', path: '/posts/:id', summary: 'A post', response: Post },

@@ -7,15 +7,21 @@ import { usePostsOf } from '@/hooks/posts/use_posts';
 import { useNavigate } from '@/hooks/use_navigate';
 import { PostCard } from './post_card';
 
-export function ProfilePosts({ userId, header }: { userId: string; header: ReactElement }): ReactNode {
+interface Props {
+  userId: string;
+  header: ReactElement;
+  as?: 'visitor';
+}
+
+export function ProfilePosts({ userId, header, as }: Props): ReactNode {
   const { navigate } = useNavigate();
-  const isMine = useMe().id === userId;
+  const isMine = useMe().id === userId && !as;
   const message = isMine
     ? 'Show your followers a new pickup.'
     : 'Follow them to see their first post on Home.';
   return (
     <PagedList
-      query={usePostsOf(userId)}
+      query={usePostsOf(userId, as)}
       header={header}
       render={(post) => <PostCard post={post} />}
       empty={

@@ -23,8 +23,8 @@ export function useFeed(): PagedQuery<Post> {
   return useApiPages(postRoutes.feed, { query });
 }
 
-export function usePostsOf(id: string): PagedQuery<Post> {
-  return useApiPages(postRoutes.ofUser, { params: { id }, query });
+export function usePostsOf(id: string, as?: 'visitor'): PagedQuery<Post> {
+  return useApiPages(postRoutes.ofUser, { params: { id }, query: { ...query, as } });
 }
 
 export function usePost(id: string): UseQueryResult<Post> {

@@ -21,7 +21,12 @@ export interface PostRow extends Pick<Tables['posts'], 'id' | 'authorId' | 'capt
 
 const collectionJson = sql`json_build_object('id', collections.id, 'name', collections.name, 'category', collections.category)`;
 
-function visiblePosts(db: Db, viewerId: string): SelectQueryBuilder<Tables, 'posts', PostRow> {
+/** What is tagged is shown as `tagViewerId` may see it. */
+function visiblePosts(
+  db: Db,
+  viewerId: string,
+  tagViewerId: string | null = viewerId,
+): SelectQueryBuilder<Tables, 'posts', PostRow> {
   const likes = sql`from post_likes where post_id = posts.id`;
   return db
     .selectFrom('posts')
@@ -33,11 +38,11 @@ function visiblePosts(db: Db, viewerId: string): SelectQueryBuilder<Tables, 'pos
         select json_build_object('id', items.id, 'title', items.title, 'category', items.category, 'tags', items.tags,
           'photos', ${mediaLinks(sql`items.photo_ids[1:1]`)}, 'collection', ${collectionJson})
         from items join collections on collections.id = items.collection_id
-        where items.id = any(posts.tagged_item_ids) and ${itemVisible({ viewerId })}
+        where items.id = any(posts.tagged_item_ids) and ${itemVisible({ viewerId: tagViewerId })}
         order by array_position(posts.tagged_item_ids, items.id)
       ))`.as('items'),
       sql<PostRow['collection']>`(
-        select ${collectionJson} from collections where collections.id = posts.tagged_collection_id and ${collectionVisible({ viewerId })}
+        select ${collectionJson} from collections where collections.id = posts.tagged_collection_id and ${collectionVisible({ viewerId: tagViewerId })}
       )`.as('collection'),
       sql<number>`(select count(*) ${likes} and ${personVisible(viewerId, 'postLikes.userId')})`.as(
         'likeCount',
@@ -57,8 +62,9 @@ export function listPosts(
   viewerId: string,
   authorId: string | null,
   { after, take }: Slice<string>,
+  tagViewerId?: string | null,
 ): Promise<PostRow[]> {
-  const newestFirst = visiblePosts(db, viewerId)
+  const newestFirst = visiblePosts(db, viewerId, tagViewerId)
     .where(authorId ? sql<boolean>`posts.author_id = ${authorId}` : followedBy(viewerId, 'posts.authorId'))
     .orderBy('posts.id', 'desc')
     .limit(take);

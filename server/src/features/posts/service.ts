@@ -1,3 +1,4 @@
+import type { ViewQuery } from '@vitrine/domain/collections';
 import type { Page, PageQuery } from '@vitrine/domain/common';
 import type { NewPost, Post } from '@vitrine/domain/posts';
 import { owned } from '#features/collections/access.ts';
@@ -69,12 +70,12 @@ export async function listPosts(
   ctx: Context,
   viewerId: string,
   authorId: string | null,
-  query: PageQuery,
+  query: PageQuery & Pick<ViewQuery, 'as'>,
 ): Promise<Page<Post>> {
   if (authorId) await requireVisiblePerson(ctx, viewerId, authorId);
   return pageById(
     query,
-    (slice) => posts.listPosts(ctx.db, viewerId, authorId, slice),
+    (slice) => posts.listPosts(ctx.db, viewerId, authorId, slice, query.as ? null : viewerId),
     (row) => postView(ctx, row),
   );
 }
