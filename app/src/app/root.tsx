@@ -2,16 +2,16 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
-import { MD3LightTheme, PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Glyph } from '@/components/ui/icon';
 import { InputRoot } from '@/components/ui/keyboard';
+import { LayerHost } from '@/components/ui/layer';
 import { QuestionDialog } from '@/components/ui/question_dialog';
 import { Toasts } from '@/components/ui/toasts';
 import { restoreSession, useSession } from '@/hooks/accounts/use_session';
 import { createQueryClient } from '@/services/query_cache';
 import { fontFiles } from '@/theme/font_files';
-import { colors, fonts } from '@/theme/theme';
+import { fonts } from '@/theme/theme';
 import { Gate } from './navigation/gate';
 
 const FONT_SOURCES = {
@@ -20,12 +20,6 @@ const FONT_SOURCES = {
   [fonts.italic]: fontFiles.italic,
   [fonts.semibold]: fontFiles.semibold,
   [fonts.bold]: fontFiles.bold,
-};
-
-const paperTheme = {
-  ...MD3LightTheme,
-  roundness: 0,
-  colors: { ...MD3LightTheme.colors, primary: colors.ink, background: colors.paper },
 };
 
 function AccountCache({ userId, children }: { userId: string | undefined; children: ReactNode }): ReactNode {
@@ -44,11 +38,11 @@ export function Root(): ReactNode {
     <SafeAreaProvider>
       <InputRoot>
         <AccountCache key={userId} userId={userId}>
-          <PaperProvider theme={paperTheme}>
+          <LayerHost>
             <StatusBar style="dark" />
             <Gate />
             <QuestionDialog />
-          </PaperProvider>
+          </LayerHost>
         </AccountCache>
         <Toasts />
       </InputRoot>

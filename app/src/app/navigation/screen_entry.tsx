@@ -1,6 +1,6 @@
 import { lazy, Suspense, type ComponentType, type ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
 import { CrashGuard } from '@/components/ui/crash_guard';
+import { LayerHost } from '@/components/ui/layer';
 import { Frame } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
 import type { ScreenParams, ScreenProps } from '@/types/screen_params';
@@ -51,9 +51,9 @@ export function screen<Name extends keyof ScreenParams>(
     path,
     // Sheets open inside the screen's own host, where they can still navigate.
     component: ({ route }) => (
-      <Portal.Host>
+      <LayerHost>
         <Content params={(route.params ?? {}) as ScreenProps<Name>['params']} />
-      </Portal.Host>
+      </LayerHost>
     ),
   };
 }

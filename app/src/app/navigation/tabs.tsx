@@ -1,29 +1,39 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
+import HomeScreen from '@/app/posts/home_screen';
 import { TabBar } from '@/components/navigation/tab_bar';
+import { CrashGuard } from '@/components/ui/crash_guard';
+import { LayerHost } from '@/components/ui/layer';
 import type { TabParams } from '@/types/screen_params';
 import { lazyScreen } from './screen_entry';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-const HomeScreen = lazyScreen(() => import('@/app/posts/home_screen'));
 const DiscoverScreen = lazyScreen(() => import('@/app/discover/discover_screen'));
 const MarketplaceScreen = lazyScreen(() => import('@/app/listings/marketplace_screen'));
 const ProfileScreen = lazyScreen(() => import('@/app/people/profile_screen'));
 
+/** Comes with the app's first file, so that the first screen waits for no second one. */
+function Home(): ReactNode {
+  return (
+    <CrashGuard>
+      <HomeScreen />
+    </CrashGuard>
+  );
+}
+
 export function Tabs(): ReactNode {
   return (
-    <Portal.Host>
+    <LayerHost>
       <Tab.Navigator
         screenOptions={{ headerShown: false }}
         tabBar={({ state }) => <TabBar active={state.routes[state.index]?.name} />}
       >
-        <Tab.Screen name="Home" component={HomeScreen} />
+        <Tab.Screen name="Home" component={Home} />
         <Tab.Screen name="Discover" component={DiscoverScreen} />
         <Tab.Screen name="Marketplace" component={MarketplaceScreen} />
         <Tab.Screen name="Profile" component={ProfileScreen} />
       </Tab.Navigator>
-    </Portal.Host>
+    </LayerHost>
   );
 }

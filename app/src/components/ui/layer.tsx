@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
@@ -7,6 +7,9 @@ export interface LayerProps {
   onClose(): void;
   children: ReactNode;
 }
+
+/** Layers open over the nearest host, and get the contexts that it has. */
+export const LayerHost: ComponentType<{ children: ReactNode }> = Portal.Host;
 
 /** Covers the screen. It is no native modal, so that a picker or another layer can open at once from it. */
 export function Layer({ label, onClose, children }: LayerProps): ReactNode {
