@@ -80,6 +80,8 @@ export const ImportQuestion = z.object({
   id: z.string(),
   text: z.string(),
   options: z.array(z.object({ id: z.string(), label: z.string() })),
+  /** What a run does without an answer. It never picks an option for you. */
+  ifUnanswered: z.string(),
 });
 export type ImportQuestion = z.infer<typeof ImportQuestion>;
 

@@ -42,11 +42,19 @@ export function currencyNamedIn(typed: string): string | undefined {
   return SIGNS[mark] ?? /^[A-Z]{3}/.exec(mark)?.[0];
 }
 
+/** ISO 4217's code for no currency: that of an imported price whose currency nobody has said. */
+export const NO_CURRENCY = 'XXX';
+
 const formats = new Map<string, Intl.NumberFormat>();
 
 /** Amounts are hundredths of the unit in every currency, yen included. */
 export function formatMoney(cents: number, currency: string): string {
-  const format = formats.get(currency) ?? new Intl.NumberFormat('en-US', { style: 'currency', currency });
+  const format =
+    formats.get(currency) ??
+    new Intl.NumberFormat(
+      'en-US',
+      currency === NO_CURRENCY ? { minimumFractionDigits: 2 } : { style: 'currency', currency },
+    );
   formats.set(currency, format);
   return format.format(cents / 100);
 }

@@ -32,6 +32,12 @@ create unlogged table socket_io_attachments (
   payload bytea
 );
 
--- Text as it is searched: lower case, without accents. Kana keep their voicing marks.
-create function fold(text) returns text language sql immutable strict parallel safe
-return normalize(regexp_replace(lower(normalize($1, nfkd)), '[\u0300-\u036f]', '', 'g'), nfc);
+-- Text as it is searched: lower case, without accents, strokes through letters or the curly apostrophes that
+-- phones type. Kana keep their voicing marks. Every item that is written comes through here, and most are ASCII.
+create function fold(text) returns text language plpgsql immutable strict parallel safe as $$
+begin
+  if octet_length($1) = length($1) then return lower($1); end if;
+  return normalize(replace(
+    translate(regexp_replace(lower(normalize($1, nfkd)), '[\u0300-\u036f]', '', 'g'), 'øłđıς’‘', 'oldiσ'''''), 'ß', 'ss'
+  ), nfc);
+end $$;

@@ -1,13 +1,7 @@
--- Search also ignores strokes through letters, and the curly apostrophes that phones type.
-create or replace function fold(text) returns text language sql immutable strict parallel safe
-return normalize(replace(
-  translate(regexp_replace(lower(normalize($1, nfkd)), '[\u0300-\u036f]', '', 'g'), 'øłđıς’‘', 'oldiσ'''''), 'ß', 'ss'
-), nfc);
-
 -- Pads every run of digits to twelve, so that "#2" sorts before "#10". It is stored, because builds of
 -- PostgreSQL differ in their collations, and cut short to fit an index entry and a cursor.
 create function natural_key(text) returns text language sql immutable strict parallel safe
-return left(regexp_replace(regexp_replace(fold($1), '[0-9]+', '000000000000\&', 'g'), '0*([0-9]{12})', '\1', 'g'), 200);
+return left(regexp_replace(regexp_replace(fold($1), '[0-9]+', '000000000000\&', 'g'), '(?<![0-9])0+(?=[0-9]{12})', '', 'g'), 200);
 
 alter table items
   add title_key text collate "C" not null generated always as (natural_key(title)) stored,
@@ -33,5 +27,5 @@ create index items_by_value on items (collection_id, value_key, id) where trashe
 -- Every search reads an index's whole pending list, so it is kept short.
 create index items_public_words on items using gin (owner_id, search_text gin_trgm_ops)
   with (gin_pending_list_limit = 256);
-create index items_private_words on items using gin (owner_id, (search_text || ' ' || private_text) gin_trgm_ops)
+create index items_private_words on items using gin (owner_id, private_text gin_trgm_ops)
   with (gin_pending_list_limit = 256) where private_text <> '';

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from './clock.ts';
 import type { Context } from './context.ts';
+import { defineResource } from './resources.ts';
 
 /**
  * Handles a batch of rows whose deadline has passed, claiming them with `FOR UPDATE SKIP LOCKED`.
@@ -13,6 +14,13 @@ export interface Sweeper {
   runDue(): Promise<void>;
   start(): void;
   stop(): Promise<void>;
+}
+
+const alarms = defineResource(() => new Map<Sweep, AbortController>());
+
+/** Has this server run a sweep now, for work that someone is waiting on. */
+export function wakeSweep(ctx: Context, sweep: Sweep): void {
+  alarms(ctx).get(sweep)?.abort();
 }
 
 export function createSweeper(ctx: Context, sweeps: Sweep[]): Sweeper {
@@ -41,13 +49,15 @@ export function createSweeper(ctx: Context, sweeps: Sweep[]): Sweeper {
     start() {
       loops = lanes.map(async (lane) => {
         while (!stopping.signal.aborted) {
-          if ((await run(lane)) === 0)
-            await sleep(SECOND, null, { signal: stopping.signal }).catch(() => null);
+          const alarm = new AbortController();
+          alarms(ctx).set(lane.sweep, alarm);
+          if ((await run(lane)) === 0) await sleep(SECOND, null, { signal: alarm.signal }).catch(() => null);
         }
       });
     },
     async stop() {
       stopping.abort();
+      for (const { sweep } of lanes) wakeSweep(ctx, sweep);
       await Promise.all(loops);
     },
   };

@@ -145,6 +145,21 @@ test('importing again updates, adds no duplicates, keeps photos, and can be undo
   ).toEqual([{ item_count: 3 }]);
 });
 
+test('prices with no currency are totalled apart, until an import names it', async () => {
+  const owner = await server.signUp();
+  const file = 'Card Name,Paid\nEmber,4.50';
+  const [collectionId] = (await importFile(server, owner, file)).collectionIds;
+  await owner.addItem(collectionId, { private: { pricePaidCents: 100 } });
+  const paid = async () =>
+    (await ok(owner.get(`/collections/${collectionId}/count`))).totals
+      .map(({ currency, paidCents }) => `${paidCents} ${currency}`)
+      .sort();
+  expect(await paid()).toEqual(['100 USD', '450 XXX']);
+  await importFile(server, owner, file, { collectionId, answers: { currency: 'EUR' } });
+  expect(await importFile(server, owner, file, { collectionId })).toMatchObject({ same: 1 });
+  expect(await paid()).toEqual(['100 USD', '450 EUR']);
+});
+
 test('photos are paired all or nothing, and only by the owner', async () => {
   const [owner, other] = [await server.signUp(), await server.signUp()];
   const { items, collectionIds } = await importFile(server, owner, FILE);

@@ -180,6 +180,18 @@ test('what is ambiguous is asked, and kept as text until it is answered', () => 
   expect(read(`${file}\nTug,£2.50,04/21/2021`).questions.map(({ id }) => id)).toEqual(['kind']);
 });
 
+test('a currency that nobody has said is not assumed', () => {
+  const file = 'Card Name,Paid,Value,Asking price\nEmber,0.25,3,4.50';
+  const open = read(file);
+  expect(open.questions).toMatchObject([{ id: 'currency', ifUnanswered: expect.stringContaining('XXX') }]);
+  expect(open.items[0]).toMatchObject({
+    askingPriceCents: null,
+    private: { pricePaidCents: 25, valueCents: 300, currency: 'XXX', fields: { 'Asking price': '4.50' } },
+  });
+  expect(read(file, { answers: { currency: 'USD' } }).items[0].askingPriceCents).toBe(450);
+  expect(read('Card Name,Asking price\nEmber,4.50').questions).toMatchObject([{ id: 'currency' }]);
+});
+
 test('a file with no names is refused for that', () => {
   expect(() => read('idProduct;groupCount;price;condition\n743311;1;1.50;2')).toThrow(/names of the items/);
 });

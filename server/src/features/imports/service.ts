@@ -6,16 +6,18 @@ import { fileStore } from '#adapters/file_store.ts';
 import { createPrivateCollection, type CollectionSeed } from '#features/collections/importing/service.ts';
 import { DAY } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
-import { transaction } from '#platform/database/transaction.ts';
+import { afterCommit, transaction } from '#platform/database/transaction.ts';
 import { conflict, found } from '#platform/errors.ts';
 import type { Upload } from '#platform/http/upload.ts';
 import { newId } from '#platform/ids.ts';
 import { pageById } from '#platform/paging.ts';
+import { wakeSweep } from '#platform/sweeper.ts';
 import { storeArchivedPhoto } from './archive_photos.ts';
 import { importFolder, planKey, skippedKey, uploadKey } from './file_keys.ts';
 import type { FinishedPlan } from './planning/plan_worker.ts';
 import { planUpload, scratchFile } from './planning/planner.ts';
 import * as imports from './repository.ts';
+import { advanceImports } from './run_service.ts';
 import { importView, summaryView } from './views.ts';
 
 const PREVIEW_LIFETIME = 2 * DAY;
@@ -149,6 +151,7 @@ export async function startImport(
       dueAt: ctx.clock.now(),
       discardAt: ctx.clock.after(IMPORT_LIMITS.undoDays * DAY),
     });
+    await afterCommit(ctx, (ctx) => wakeSweep(ctx, advanceImports));
     return getImport(ctx, ownerId, id);
   });
 }

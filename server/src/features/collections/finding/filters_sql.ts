@@ -70,11 +70,8 @@ export function passesFilters(filters: ItemFilters, except?: ChoiceFilter | Flag
 /** The owner is named even within one collection, because the text indexes start with it. */
 export function hasWords({ ownerId, asOwner }: Place, search = '', typos = false): RawBuilder<boolean> {
   if (!search) return sql`true`;
-  const options = { typos, tags: 'items.tags' };
-  const inPublic = textMatch('items.searchText', search, options);
-  if (!asOwner) return sql`(items.owner_id = ${ownerId} and ${inPublic})`;
-  const inAll = textMatch(sql`(items.search_text || ' ' || items.private_text)`, search, options);
-  return sql`(items.owner_id = ${ownerId} and (${inPublic} or (items.private_text <> '' and ${inAll})))`;
+  const options = { typos, tags: 'items.tags', orIn: asOwner ? 'items.privateText' : undefined };
+  return sql`(items.owner_id = ${ownerId} and ${textMatch('items.searchText', search, options)})`;
 }
 
 /** Whether the search, as typed, finds nothing in the place. Only then are typos allowed for. */

@@ -6,6 +6,8 @@ export interface TextMatchOptions {
   typos?: boolean;
   /** The row's `text[]` of tags, such as `items.tags`. Without it, a #tag is looked for in the text. */
   tags?: string;
+  /** A second folded column, often empty, that may hold any of the words. */
+  orIn?: string;
 }
 
 const escapeLike = (text: string): string => text.replace(/[\\%_]/g, '\\$&');
@@ -38,10 +40,16 @@ function termMatch(
 export function textMatch(
   text: string | Expression<unknown>,
   search: string,
-  { typos, tags }: TextMatchOptions = {},
+  { typos, tags, orIn }: TextMatchOptions = {},
 ): RawBuilder<boolean> {
   const folded = typeof text === 'string' ? sql.ref(text) : text;
-  return allOf(searchTerms(search, typos).flatMap((term) => termMatch(folded, term, tags)));
+  return allOf(
+    searchTerms(search, typos).map((term) => {
+      const found = allOf(termMatch(folded, term, tags));
+      if (!orIn) return found;
+      return sql`(${found} or (${sql.ref(orIn)} <> '' and ${allOf(termMatch(sql.ref(orIn), term, tags))}))`;
+    }),
+  );
 }
 
 /** Near misses would bury what was spelt right, so they are looked for only when nothing else is found. */

@@ -26,7 +26,9 @@ export function tooManyRows(): ApiError {
 }
 
 export function addLine(lines: Line[], number: number, raw: string[]): void {
-  const cells = raw.map((cell) => cell.trim());
+  const above = lines.at(-1)?.cells;
+  // Most cells repeat the one above them, and sharing its string saves much of a large sheet's memory.
+  const cells = raw.map((cell, index) => (above?.[index] === cell ? above[index] : cell.trim()));
   cells.length = cells.findLastIndex(Boolean) + 1;
   if (cells.length > IMPORT_LIMITS.columns)
     throw tooLarge(`Row ${number} has more than ${formatCount(IMPORT_LIMITS.columns)} columns.`);

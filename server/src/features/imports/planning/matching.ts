@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { groupOf, numberOf } from '@vitrine/domain/item_fields';
 import { ITEM_LIMITS } from '@vitrine/domain/items';
+import { NO_CURRENCY } from '@vitrine/domain/money';
 import { ITEM_FACTS, type ItemFacts, type OwnedItem } from '#features/collections/importing/facts.ts';
 import { mergeFacts, mergePrivate } from '#features/collections/items/facts.ts';
 import type { Draft } from '../reading/draft.ts';
@@ -38,9 +39,12 @@ export function factsAfter(
   for (const fact of ITEM_FACTS)
     if (facts[fact] !== undefined) Object.assign(result, { [fact]: facts[fact] });
   result.details = mergeFacts(base.details, facts.details);
+  // A file that names no currency leaves an item's as it is.
+  const currency =
+    (facts.private.currency === NO_CURRENCY && base.private.currency) || facts.private.currency;
   result.private = mergePrivate(
     base.private,
-    { ...facts.private, fields: count > 0 && count <= ITEM_LIMITS.ownFields ? fields : undefined },
+    { ...facts.private, currency, fields: count > 0 && count <= ITEM_LIMITS.ownFields ? fields : undefined },
     marketCurrency,
   );
   return result;

@@ -1,6 +1,7 @@
 import { CATEGORY_LABELS, type Category } from '@vitrine/domain/categories';
 import { dateOrderShownBy, formatDate, parseDate, type DateOrder } from '@vitrine/domain/dates';
 import type { ImportQuestion, Target } from '@vitrine/domain/imports';
+import { NO_CURRENCY } from '@vitrine/domain/money';
 import { invalidField } from '#platform/errors.ts';
 import { COMMON_CURRENCIES, CURRENCY_CODES } from '../vocabulary/values.ts';
 import {
@@ -22,6 +23,13 @@ export interface Conventions {
   currency?: string;
 }
 
+const IF_UNANSWERED = {
+  kind: 'Those items get no kind of their own, and are filed under Other.',
+  dateOrder: 'Such dates are kept as typed, in a private field.',
+  decimalMark: 'Such prices are kept as typed, in a private field.',
+  currency: `The amounts are kept with no currency (${NO_CURRENCY}), and are totalled apart.`,
+};
+
 /** Collects each question once, and gives the answer where there is one. */
 export class Interview {
   readonly questions: ImportQuestion[] = [];
@@ -31,9 +39,17 @@ export class Interview {
     this.#answers = answers;
   }
 
-  ask<Option extends string>(id: string, text: string, labels: Record<Option, string>): Option | undefined {
+  /** With `sheet`, the question is about that sheet alone. */
+  ask<Option extends string>(
+    topic: keyof typeof IF_UNANSWERED,
+    text: string,
+    labels: Record<Option, string>,
+    sheet = '',
+  ): Option | undefined {
+    const id = sheet ? `${topic}:${sheet}` : topic;
     const options = Object.entries<string>(labels).map(([id, label]) => ({ id, label }));
-    if (!this.questions.some((question) => question.id === id)) this.questions.push({ id, text, options });
+    if (!this.questions.some((question) => question.id === id))
+      this.questions.push({ id, text, options, ifUnanswered: IF_UNANSWERED[topic] });
     const answer = this.#answers[id];
     const isOffered =
       answer === undefined ||
@@ -75,11 +91,7 @@ export function settleKind(
     : table.name
       ? `“${table.name}”`
       : 'this file';
-  return interview.ask(
-    table.name ? `kind:${table.name}` : 'kind',
-    `What kind of collectible is in ${subject}?`,
-    CATEGORY_LABELS,
-  );
+  return interview.ask('kind', `What kind of collectible is in ${subject}?`, CATEGORY_LABELS, table.name);
 }
 
 function settleDateOrder(table: Table, interview: Interview): DateOrder | undefined {
@@ -116,7 +128,7 @@ function settleDecimalMark(table: Table, amounts: string[], interview: Interview
 }
 
 function settleCurrency(table: Table, marketCurrency: string, interview: Interview): string | undefined {
-  const prices = table.columns.filter(({ target }) => target === 'paid' || target === 'value');
+  const prices = table.columns.filter(({ target }) => MONEY.includes(target));
   const currencies = columnFor(table, 'currency');
   const named = (text = ''): string | undefined => readCurrency(text, marketCurrency);
   const unstated = prices.find(
@@ -147,7 +159,8 @@ function settleCurrency(table: Table, marketCurrency: string, interview: Intervi
       'currency',
       `Which currency is “${unstated.name}” in?`,
       Object.fromEntries(offered.map((code) => [code, code])),
-    )
+    ) ??
+    NO_CURRENCY
   );
 }
 

@@ -84,11 +84,14 @@ export function toTable({ lines, ...sheet }: Sheet): Table {
   const headers = lines[headerAt]?.cells ?? [];
   const lowered = headers.map((header) => header.toLowerCase());
   const rows: Row[] = lines.slice(headerAt + 1);
+  const idIndex = lowered.indexOf(ID_HEADER.toLowerCase());
   let width = headers.length;
   for (const row of rows) {
     width = Math.max(width, row.cells.length);
-    row.cells = row.cells.map(own ? unguardFormula : (cell) => (BLANK.test(cell) ? '' : cell));
-    const exported = own && row.cells[lowered.indexOf(ID_HEADER.toLowerCase())]?.includes('-');
+    row.cells.forEach((cell, index, cells) => {
+      cells[index] = own ? unguardFormula(cell) : BLANK.test(cell) ? '' : cell;
+    });
+    const exported = own && row.cells[idIndex]?.includes('-');
     row.notAnItem = exported ? undefined : layoutFault(row, lowered);
   }
 
