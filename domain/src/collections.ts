@@ -26,6 +26,14 @@ export function widens(from: Visibility, to: Visibility): boolean {
   return VISIBILITIES.indexOf(to) > VISIBILITIES.indexOf(from);
 }
 
+export type Audience = { id: string; visibility: Visibility };
+
+/** As `widens`, between collections: two links go to different people. */
+export function reachesNewPeople(from: Audience, to: Audience): boolean {
+  const anotherLink = from.visibility === 'link' && to.visibility === 'link' && from.id !== to.id;
+  return anotherLink || widens(from.visibility, to.visibility);
+}
+
 export const Collection = z.object({
   id: Id,
   ownerId: Id,
@@ -66,6 +74,16 @@ export type NewCollection = z.output<typeof NewCollection>;
 
 export const CollectionChanges = NewCollection.extend({ pinned: z.boolean() }).partial();
 export type CollectionChanges = z.output<typeof CollectionChanges>;
+
+const CollectionIds = z.array(Id).max(10_000);
+
+export const Arrangement = z.object({
+  /** Collections that are not named follow, in the order that they had. */
+  ids: CollectionIds,
+  /** Which of `ids` are pinned. Without it, pins stay as they are. */
+  pinnedIds: CollectionIds.optional(),
+});
+export type Arrangement = z.output<typeof Arrangement>;
 
 export const ViewQuery = z.object({
   /** Opens a link-only collection. */
@@ -122,6 +140,13 @@ export const collectionRoutes = defineRoutes('collections', {
     access: 'member',
     params: IdParams,
     response: Collection,
+  },
+  arrange: {
+    method: 'PUT',
+    path: '/me/collections/order',
+    summary: 'Order and pin your collections',
+    access: 'member',
+    body: Arrangement,
   },
   ofUser: {
     method: 'GET',

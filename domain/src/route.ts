@@ -49,6 +49,8 @@ export interface RouteShape {
   upload?: { maxBytes: number };
   /** Waits on something outside the database, so it is never wrapped in one transaction. */
   slow?: true;
+  /** Its work grows with a collection, so clients wait longer for the reply. */
+  lengthy?: true;
 }
 
 export interface Route extends RouteShape {

@@ -65,7 +65,7 @@ export async function call<R extends Route>(
         'Content-Type': file ? 'multipart/form-data' : 'application/json',
         ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
       },
-      timeout: file ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+      timeout: file || route.lengthy ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
       signal,
       onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
     });

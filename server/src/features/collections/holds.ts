@@ -1,5 +1,21 @@
 import { conflict } from '#platform/errors.ts';
 
+/** What a buyer relies on, and so cannot change while a listing holds the item. */
+export const FROZEN_FACTS = [
+  'title',
+  'category',
+  'condition',
+  'year',
+  'notes',
+  'photoIds',
+  'tags',
+  'details',
+  'grade',
+  'barcode',
+] as const;
+
+const MAX_NAMED = 100;
+
 /** Refuses a change to items that listings hold, and names the listings in the way. */
 export function refuseIfHeld(
   items: readonly { title: string; listingId: string | null }[],
@@ -14,6 +30,6 @@ export function refuseIfHeld(
   const others = listings.length > 3 ? ` and ${listings.length - 3} more` : '';
   const subject = listings.length === 1 ? `${named} is listed` : `${named}${others} are listed`;
   throw conflict('held_by_listing', `You cannot ${change} while ${subject} in the marketplace.`, {
-    listings,
+    listings: listings.slice(0, MAX_NAMED),
   });
 }

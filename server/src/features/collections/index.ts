@@ -1,4 +1,5 @@
 import type { Area } from '#platform/area.ts';
+import { forgetOldActions } from './arranging/journal.ts';
 import { routes as arrangingRoutes } from './arranging/routes.ts';
 import { routes as findingRoutes } from './finding/routes.ts';
 import { routes as itemRoutes } from './items/routes.ts';
@@ -20,5 +21,5 @@ export const collectionsArea: Area = {
     ...saleRoutes,
     ...statsRoutes,
   ],
-  sweeps: trashSweeps,
+  sweeps: [...trashSweeps, forgetOldActions],
 };

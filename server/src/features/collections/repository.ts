@@ -101,6 +101,17 @@ export function listHeldItems(
     .select(['title', 'listingId'])
     .where('collectionId', '=', collectionId)
     .where('listingId', 'is not', null)
-    .limit(100)
+    .orderBy('id')
     .execute();
+}
+
+export async function showsPhoto(db: Db, collectionId: string, photoId: string): Promise<boolean> {
+  const item = await db
+    .selectFrom('items')
+    .select('id')
+    .where('collectionId', '=', collectionId)
+    .where(sql<boolean>`${photoId}::uuid = any(photo_ids)`)
+    .limit(1)
+    .executeTakeFirst();
+  return item !== undefined;
 }

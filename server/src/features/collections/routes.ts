@@ -1,5 +1,6 @@
 import { collectionRoutes } from '@vitrine/domain/collections';
 import { handle } from '#platform/http/handler.ts';
+import { arrangeCollections } from './arranging/order_service.ts';
 import { scopeOf } from './scope.ts';
 import * as collections from './service.ts';
 
@@ -19,6 +20,7 @@ export const routes = [
   handle(collectionRoutes.renewLink, ({ ctx, viewer, params }) =>
     collections.renewLink(ctx, viewer.id, params.id),
   ),
+  handle(collectionRoutes.arrange, ({ ctx, viewer, body }) => arrangeCollections(ctx, viewer.id, body)),
   handle(collectionRoutes.ofUser, ({ ctx, viewer, params, query }) =>
     collections.listCollectionsOf(ctx, scopeOf(viewer, query), params.id, query),
   ),

@@ -6,6 +6,7 @@ import type {
   Visibility,
 } from '@vitrine/domain/collections';
 import { Id, type Page, type PageQuery } from '@vitrine/domain/common';
+import { mediaIdOf } from '@vitrine/domain/media';
 import { z } from 'zod';
 import { claimPhotoId } from '#features/media/service.ts';
 import { requireVisiblePerson } from '#features/people/service.ts';
@@ -36,6 +37,17 @@ function explainTakenName(error: unknown): never {
   if (!isUniqueViolation(error, 'collections_name_key')) throw error;
   const message = 'You already have a collection with this name.';
   throw conflict('name_taken', message, { fields: { name: message } });
+}
+
+/** A cover is an upload, or a photo of one of the items, which for a bought item its seller uploaded. */
+async function claimCover(
+  ctx: Context,
+  { id, ownerId, coverId }: collections.StoredCollection,
+  url: string | null | undefined,
+): Promise<string | null | undefined> {
+  const photoId = url && mediaIdOf(url);
+  const isHeld = photoId && (photoId === coverId || (await collections.showsPhoto(ctx.db, id, photoId)));
+  return claimPhotoId(ctx, ownerId, url, { alreadyHeld: isHeld ? [photoId] : [] });
 }
 
 export async function getCollection(ctx: Context, scope: Scope, id: string): Promise<Collection> {
@@ -92,7 +104,7 @@ export function editCollection(
     requirePublicForSale(changes.mode ?? current.mode, changes.visibility ?? current.visibility);
     if (changes.mode === 'display_only')
       refuseIfHeld(await collections.listHeldItems(ctx.db, id), 'switch to Display Only');
-    const coverId = await claimPhotoId(ctx, ownerId, coverUrl, { alreadyHeld: [current.coverId] });
+    const coverId = await claimCover(ctx, current, coverUrl);
     // Whoever had the link does not come back in when the collection is next shared by link.
     const linkKey = changes.visibility === 'private' ? newLinkKey() : undefined;
     await collections

@@ -50,6 +50,7 @@ declare module '#platform/database/tables.ts' {
       position: Generated<number>;
       rarityVotes: Generated<boolean>;
       trashedAt: Date | null;
+      merged: Generated<boolean>;
       createdAt: Date;
     };
     collectionFollows: {

@@ -1,12 +1,10 @@
 import type { Collection } from '@vitrine/domain/collections';
-import { formatCount } from '@vitrine/domain/wording';
-import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import type { ReactNode } from 'react';
 import { TabBar } from '@/components/navigation/tab_bar';
-import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon_button';
 import { Screen } from '@/components/ui/screen';
 import type { Selection } from '@/hooks/collections/browsing/use_selection';
+import { useSelectionFrame } from '../arranging/use_selection_frame';
 import { SelectionActions } from './selection_actions';
 
 interface Props {
@@ -20,17 +18,8 @@ interface Props {
 
 /** The frame around a list of items. While selecting, its header and tab bar give way to the selection's. */
 export function BrowseScreen({ title, collection, selection, actions, children }: Props): ReactNode {
-  const ids = selection?.ids;
-  useEffect(() => {
-    if (!ids || Platform.OS !== 'android') return;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      selection.end();
-      return true;
-    });
-    return () => listener.remove();
-  }, [ids, selection]);
-
-  if (!ids) {
+  const selecting = useSelectionFrame(selection);
+  if (!selecting || !selection?.ids) {
     const select = selection && (
       <IconButton
         icon="checkbox-multiple-marked-outline"
@@ -55,23 +44,8 @@ export function BrowseScreen({ title, collection, selection, actions, children }
   }
   return (
     <Screen
-      editor
-      title={`${formatCount(ids.size)} selected`}
-      onBack={selection.end}
-      actions={
-        <>
-          {ids.size > 0 && <Button compact variant="quiet" label="None" onPress={selection.selectNone} />}
-          <Button
-            compact
-            needsNetwork
-            variant="quiet"
-            label="Select all"
-            busy={selection.selectingAll}
-            onPress={selection.selectAll}
-          />
-        </>
-      }
-      footer={<SelectionActions collection={collection} ids={[...ids]} onDone={selection.end} />}
+      {...selecting}
+      footer={<SelectionActions collection={collection} picked={selection.ids} onDone={selection.end} />}
     >
       {children}
     </Screen>

@@ -1,85 +1,67 @@
-import { bulkRoutes, type BulkAction } from '@vitrine/domain/bulk';
 import type { Collection } from '@vitrine/domain/collections';
 import { countOf } from '@vitrine/domain/wording';
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
-import { Sheet } from '@/components/ui/sheet';
-import { confirmWidening } from '@/hooks/collections/confirm_widening';
-import { announceError, announceSaved } from '@/hooks/feedback';
-import { useApiMutation } from '@/hooks/use_api';
+import { useBulk } from '@/hooks/collections/arranging/use_bulk';
+import type { Picked } from '@/hooks/collections/arranging/use_picks';
 import { useNavigate } from '@/hooks/use_navigate';
-import { CollectionSelect } from '../collection_select';
+import { ActionSheet } from '../arranging/action_sheet';
+import { EditSheet } from '../arranging/edit_sheet';
+import { MoveSheet } from '../arranging/move_sheet';
+import { TagSheet } from '../arranging/tag_sheet';
+import { ToolButton } from '../arranging/tool_button';
 
 interface Props {
   /** Where the items are, when that is one collection. */
   collection?: Collection;
-  ids: string[];
+  picked: Picked;
   onDone(): void;
 }
 
-export function SelectionActions({ collection, ids, onDone }: Props): ReactNode {
+export function SelectionActions({ collection, picked, onDone }: Props): ReactNode {
   const navigation = useNavigate();
-  const bulk = useApiMutation(bulkRoutes.apply);
-  const [moving, setMoving] = useState(false);
-  const items = countOf(ids.length, 'item');
-  const look = {
-    grow: true,
-    compact: true,
-    needsNetwork: true,
-    disabled: ids.length === 0 || bulk.isPending,
-  };
-
-  async function apply(body: BulkAction, done: string, undo: BulkAction): Promise<void> {
-    await bulk.mutateAsync({ body });
-    announceSaved(done, {
-      label: 'Undo',
-      onPress: () => void bulk.mutateAsync({ body: undo }).catch(announceError),
-    });
-    onDone();
-  }
-
-  async function move(from: Collection, to: Collection): Promise<void> {
-    setMoving(false);
-    if (!(await confirmWidening(from, to, ids.length))) return;
-    const moveTo = ({ id }: Collection): BulkAction => ({ action: 'move', ids, collectionId: id });
-    await apply(moveTo(to), `Moved ${items} to ${to.name}`, moveTo(from));
-  }
-
-  const trash = (): Promise<void> =>
-    apply({ action: 'trash', ids }, `Deleted ${items}`, { action: 'restore', ids });
-
+  const trash = useBulk(onDone);
+  const [open, setOpen] = useState<'move' | 'tag' | 'edit'>();
+  const disabled = picked.size === 0 || trash.busy;
+  const sheet = { picked, onDone, onClose: () => setOpen(undefined) };
+  const { ids = [] } = picked.request;
   return (
     <>
-      {collection && (
-        <Button {...look} icon="folder-move-outline" label="Move" onPress={() => setMoving(true)} />
-      )}
+      <ToolButton
+        icon="folder-move-outline"
+        label="Move"
+        disabled={disabled}
+        onPress={() => setOpen('move')}
+      />
+      <ToolButton icon="tag-outline" label="Tag" disabled={disabled} onPress={() => setOpen('tag')} />
+      <ToolButton icon="pencil-outline" label="Edit" disabled={disabled} onPress={() => setOpen('edit')} />
       {collection?.mode === 'for_sale' && (
-        <Button
-          {...look}
-          variant="secondary"
-          icon="cart"
+        <ToolButton
+          icon="cart-outline"
           label="List"
+          disabled={disabled || ids.length === 0}
           onPress={() =>
             navigation.navigate('ListSelected', { collectionId: collection.id, ids: ids.join() })
           }
         />
       )}
-      <Button
-        {...look}
-        variant="danger"
+      <ToolButton
+        danger
         icon="trash-can-outline"
         label="Delete"
-        onPress={() => trash().catch(announceError)}
+        busy={trash.busy}
+        disabled={disabled}
+        onPress={() => trash.apply({ ...picked.request, action: 'trash' })}
       />
-      {collection && (
-        <Sheet open={moving} title={`Move ${items}`} onClose={() => setMoving(false)}>
-          <CollectionSelect
-            label="Move to"
-            value={null}
-            only={({ id }) => id !== collection.id}
-            onChange={(_id, to) => void move(collection, to).catch(announceError)}
-          />
-        </Sheet>
+      {open === 'move' && <MoveSheet {...sheet} />}
+      {open === 'tag' && <TagSheet {...sheet} />}
+      {open === 'edit' && <EditSheet {...sheet} forSale={collection?.mode !== 'display_only'} />}
+      {trash.error && (
+        <ActionSheet
+          title={`Delete ${countOf(picked.size, 'item')}`}
+          size={picked.size}
+          request={trash}
+          onClose={trash.dismissError}
+        />
       )}
     </>
   );

@@ -1,9 +1,17 @@
 import { bulkRoutes } from '@vitrine/domain/bulk';
 import { handle } from '#platform/http/handler.ts';
+import { listPastActions } from './journal.ts';
+import { mergeCollection } from './merging.ts';
+import { summarise } from './selection.ts';
 import { applyBulk } from './service.ts';
+import { undoAction } from './undoing.ts';
 
 export const routes = [
-  handle(bulkRoutes.apply, async ({ ctx, viewer, body }) => ({
-    count: await applyBulk(ctx, viewer.id, body),
-  })),
+  handle(bulkRoutes.apply, ({ ctx, viewer, body }) => applyBulk(ctx, viewer.id, body)),
+  handle(bulkRoutes.summarise, ({ ctx, viewer, body }) => summarise(ctx, viewer.id, body)),
+  handle(bulkRoutes.merge, ({ ctx, viewer, params, body }) =>
+    mergeCollection(ctx, viewer.id, params.id, body.intoId),
+  ),
+  handle(bulkRoutes.history, ({ ctx, viewer, query }) => listPastActions(ctx, viewer.id, query)),
+  handle(bulkRoutes.undo, ({ ctx, viewer, params }) => undoAction(ctx, viewer.id, params.id)),
 ];

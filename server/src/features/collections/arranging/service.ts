@@ -1,61 +1,100 @@
-import type { BulkAction } from '@vitrine/domain/bulk';
+import type { BulkAction, BulkChanges, BulkResult } from '@vitrine/domain/bulk';
+import { changedFieldLabels } from '@vitrine/domain/bulk_fields';
+import { countOf } from '@vitrine/domain/wording';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
-import { conflict, notFound } from '#platform/errors.ts';
-import { lockOwnCollection, owned } from '../access.ts';
-import { refuseIfHeld } from '../holds.ts';
-import { TRASH_MS } from '../trash/service.ts';
-import { lockItems, updateItems, type SelectedItem } from './repository.ts';
+import { conflict } from '#platform/errors.ts';
+import { edited, retagged } from './edits.ts';
+import { record, type Done } from './journal.ts';
+import { moveItems } from './moving.ts';
+import { deleteItems } from './rewrite_repository.ts';
+import { inBatches, rewriteItems } from './rewriting.ts';
+import { lockLiveItems, lockTrashedItems } from './selection.ts';
 
-async function lockOwnItems(ctx: Context, ownerId: string, ids: readonly string[]): Promise<SelectedItem[]> {
-  const items = await lockItems(ctx.db, ownerId, ids);
-  if (items.length !== new Set(ids.map((id) => id.toLowerCase())).size) throw notFound('item');
-  return items.map((item) => owned(item, ownerId, 'item'));
-}
+type Action<Name> = Extract<BulkAction, { action: Name }>;
 
-async function lockLiveItems(ctx: Context, ownerId: string, ids: readonly string[]): Promise<SelectedItem[]> {
-  const items = await lockOwnItems(ctx, ownerId, ids);
-  if (items.some((item) => item.trashedAt ?? item.collectionTrashedAt)) throw notFound('item');
-  return items;
-}
+const hashtags = (tags: string[]): string => tags.map((tag) => `#${tag}`).join(' ');
 
-export function trashItems(ctx: Context, ownerId: string, ids: readonly string[]): Promise<number> {
-  return transaction(ctx, async (ctx) => {
-    const items = await lockLiveItems(ctx, ownerId, ids);
-    refuseIfHeld(items, 'delete these items');
-    await updateItems(ctx.db, ids, { trashedAt: ctx.clock.now() });
-    return items.length;
+async function tagItems(ctx: Context, ownerId: string, bulk: Action<'tag'>): Promise<Done> {
+  const { add = [], remove = [], skipListed } = bulk;
+  const { ids } = await lockLiveItems(ctx, ownerId, bulk);
+  const changes = await rewriteItems(ctx, ids, {
+    reads: ['tags'],
+    next: (item) => ({ tags: retagged(item, add, remove) }),
+    doing: 'change tags',
+    skipListed,
   });
+  const items = countOf(changes.length, 'item');
+  if (remove.length === 0) return { changes, description: `Added ${hashtags(add)} to ${items}` };
+  if (add.length === 0) return { changes, description: `Removed ${hashtags(remove)} from ${items}` };
+  return { changes, description: `Changed the tags of ${items}` };
 }
 
-export function restoreItems(ctx: Context, ownerId: string, ids: readonly string[]): Promise<number> {
-  return transaction(ctx, async (ctx) => {
-    const items = await lockOwnItems(ctx, ownerId, ids);
-    const expired = ctx.clock.now().getTime() - TRASH_MS;
-    if (items.some(({ trashedAt }) => trashedAt && trashedAt.getTime() <= expired)) throw notFound('item');
-    if (items.some((item) => item.collectionTrashedAt))
-      throw conflict('collection_trashed', 'The collection that held these items is in the trash.');
-    await updateItems(ctx.db, ids, { trashedAt: null });
-    return items.length;
+async function editItems(ctx: Context, ownerId: string, bulk: Action<'edit'>): Promise<Done> {
+  const { ids } = await lockLiveItems(ctx, ownerId, bulk);
+  const changes = await rewriteItems(ctx, ids, {
+    reads: Object.keys(bulk.changes) as (keyof BulkChanges)[],
+    next: (item) => edited(item, bulk.changes, ctx.config.CURRENCY),
+    doing: 'change what buyers see',
+    skipListed: bulk.skipListed,
   });
+  const fields = changedFieldLabels(bulk.changes).join(', ');
+  return { changes, description: `Changed ${fields} on ${countOf(changes.length, 'item')}` };
 }
 
-function moveItems(
+async function trashItems(ctx: Context, ownerId: string, bulk: Action<'trash'>): Promise<Done> {
+  const { ids } = await lockLiveItems(ctx, ownerId, bulk);
+  const trashedAt = ctx.clock.now().toISOString();
+  const changes = await rewriteItems(ctx, ids, {
+    reads: ['trashedAt'],
+    next: () => ({ trashedAt }),
+    doing: 'delete these items',
+    skipListed: bulk.skipListed,
+  });
+  return { changes, description: `Deleted ${countOf(changes.length, 'item')}` };
+}
+
+async function restoreItems(ctx: Context, ownerId: string, bulk: Action<'restore'>): Promise<Done> {
+  const { ids } = await lockTrashedItems(ctx, ownerId, bulk);
+  const changes = await rewriteItems(ctx, ids, {
+    reads: ['trashedAt'],
+    next: () => ({ trashedAt: null }),
+    doing: 'restore these items',
+  });
+  return { changes, description: `Restored ${countOf(changes.length, 'item')}` };
+}
+
+async function eraseItems(ctx: Context, ownerId: string, bulk: Action<'erase'>): Promise<BulkResult> {
+  const { ids, trashed } = await lockTrashedItems(ctx, ownerId, bulk);
+  if (trashed < ids.length)
+    throw conflict('not_in_trash', 'Only what is in the Trash can be deleted for good.');
+  for (const batch of inBatches(ids)) await deleteItems(ctx.db, batch);
+  return { count: trashed, description: `Deleted ${countOf(trashed, 'item')} for good`, undoId: null };
+}
+
+function applyUndoable(
   ctx: Context,
   ownerId: string,
-  ids: readonly string[],
-  collectionId: string,
-): Promise<number> {
-  return transaction(ctx, async (ctx) => {
-    const items = await lockLiveItems(ctx, ownerId, ids);
-    const target = await lockOwnCollection(ctx, ownerId, collectionId);
-    if (target.mode !== 'for_sale') refuseIfHeld(items, 'move these items out of For Sale');
-    await updateItems(ctx.db, ids, { collectionId, updatedAt: ctx.clock.now() });
-    return items.length;
-  });
+  bulk: Exclude<BulkAction, Action<'erase'>>,
+): Promise<Done> {
+  switch (bulk.action) {
+    case 'move':
+      return moveItems(ctx, ownerId, bulk);
+    case 'tag':
+      return tagItems(ctx, ownerId, bulk);
+    case 'edit':
+      return editItems(ctx, ownerId, bulk);
+    case 'trash':
+      return trashItems(ctx, ownerId, bulk);
+    case 'restore':
+      return restoreItems(ctx, ownerId, bulk);
+  }
 }
 
-export function applyBulk(ctx: Context, ownerId: string, bulk: BulkAction): Promise<number> {
-  if (bulk.action === 'move') return moveItems(ctx, ownerId, bulk.ids, bulk.collectionId);
-  return (bulk.action === 'trash' ? trashItems : restoreItems)(ctx, ownerId, bulk.ids);
+export function applyBulk(ctx: Context, ownerId: string, bulk: BulkAction): Promise<BulkResult> {
+  return transaction(ctx, async (ctx) =>
+    bulk.action === 'erase'
+      ? eraseItems(ctx, ownerId, bulk)
+      : record(ctx, ownerId, await applyUndoable(ctx, ownerId, bulk)),
+  );
 }

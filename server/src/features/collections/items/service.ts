@@ -6,25 +6,11 @@ import { transaction } from '#platform/database/transaction.ts';
 import { found } from '#platform/errors.ts';
 import { newId } from '#platform/ids.ts';
 import { owned, requireOwnCollection } from '../access.ts';
-import { refuseIfHeld } from '../holds.ts';
+import { FROZEN_FACTS, refuseIfHeld } from '../holds.ts';
 import type { Scope } from '../scope.ts';
 import { mergeFacts, mergePrivate } from './facts.ts';
 import { findItem, insertItem, updateItem, type ItemRow } from './repository.ts';
 import { itemView } from './views.ts';
-
-/** What a buyer relies on, and so cannot change while a listing holds the item. */
-const FROZEN_FACTS = [
-  'title',
-  'category',
-  'condition',
-  'year',
-  'notes',
-  'photoIds',
-  'tags',
-  'details',
-  'grade',
-  'barcode',
-] as const;
 
 export async function getItem(ctx: Context, scope: Scope, id: string): Promise<Item> {
   return itemView(ctx, scope.viewerId, found(await findItem(ctx.db, scope, id), 'item'));

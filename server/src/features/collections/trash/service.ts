@@ -1,34 +1,75 @@
 import { TRASH_DAYS } from '@vitrine/domain/collections';
-import type { Page, PageQuery } from '@vitrine/domain/common';
-import type { TrashEntry } from '@vitrine/domain/trash';
+import { Id, type Page } from '@vitrine/domain/common';
+import type { TrashCounts, TrashEntry, TrashFilters, TrashQuery } from '@vitrine/domain/trash';
+import { z } from 'zod';
 import { DAY } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { isUniqueViolation } from '#platform/database/connection.ts';
 import { deleteWhenDue } from '#platform/database/expiry_repository.ts';
+import { transaction } from '#platform/database/transaction.ts';
 import { conflict, found } from '#platform/errors.ts';
-import { pageById } from '#platform/paging.ts';
-import { listTrash, untrashCollection } from './repository.ts';
+import { mediaUrl } from '#platform/media_urls.ts';
+import { pageByKey } from '#platform/paging.ts';
+import { updateCollection } from '../repository.ts';
+import * as trash from './repository.ts';
 
-export const TRASH_MS = TRASH_DAYS * DAY;
+const TRASH_MS = TRASH_DAYS * DAY;
 
 export const trashSweeps = [
   deleteWhenDue('items', 'trashedAt', TRASH_MS),
   deleteWhenDue('collections', 'trashedAt', TRASH_MS),
 ];
 
-export function getTrash(ctx: Context, ownerId: string, query: PageQuery): Promise<Page<TrashEntry>> {
-  return pageById(
-    query,
-    (slice) => listTrash(ctx.db, ownerId, slice),
-    (row) => ({ ...row, goneAt: new Date(row.trashedAt.getTime() + TRASH_MS).toISOString() }),
-  );
+/** What was trashed at or before this is gone, even if no sweep has taken it yet. */
+export const oldestInTrash = (ctx: Context): Date => ctx.clock.after(-TRASH_MS);
+
+function trashView(ctx: Context, { trashedAt, photo, ...entry }: trash.TrashRow): TrashEntry {
+  const goneAt = trashedAt.getTime() + TRASH_MS;
+  return {
+    ...entry,
+    photoUrl: photo && mediaUrl(ctx, photo),
+    goneAt: new Date(goneAt).toISOString(),
+    daysLeft: Math.ceil((goneAt - ctx.clock.now().getTime()) / DAY),
+  };
 }
 
-export async function restoreCollection(ctx: Context, ownerId: string, id: string): Promise<void> {
-  try {
-    found(await untrashCollection(ctx.db, ownerId, id), 'collection');
-  } catch (error) {
-    if (!isUniqueViolation(error, 'collections_name_key')) throw error;
-    throw conflict('name_taken', 'Another of your collections now has this name. Rename that one first.');
-  }
+export function getTrash(ctx: Context, ownerId: string, query: TrashQuery): Promise<Page<TrashEntry>> {
+  return pageByKey(query, {
+    key: z.tuple([z.iso.datetime().startsWith('2'), Id]),
+    fetch: (slice) => trash.listTrash(ctx.db, ownerId, oldestInTrash(ctx), query, slice),
+    keyOf: (row): trash.TrashKey => [row.trashedAt.toISOString(), row.id],
+    view: (row) => trashView(ctx, row),
+  });
+}
+
+export function countTrash(ctx: Context, ownerId: string, filters: TrashFilters): Promise<TrashCounts> {
+  return trash.countTrash(ctx.db, ownerId, oldestInTrash(ctx), filters);
+}
+
+export function restoreCollection(ctx: Context, ownerId: string, id: string): Promise<void> {
+  return transaction(ctx, async (ctx) => {
+    const { name } = found(
+      await trash.lockUnexpiredCollection(ctx.db, ownerId, id, oldestInTrash(ctx)),
+      'collection',
+    );
+    await updateCollection(ctx.db, id, { trashedAt: null, merged: false }).catch((error: unknown) => {
+      if (!isUniqueViolation(error, 'collections_name_key')) throw error;
+      throw conflict(
+        'name_taken',
+        `Another of your collections is now called “${name}”. Rename that one first.`,
+      );
+    });
+  });
+}
+
+/** It expires at once, and the sweep takes its rows, so the reply does not wait for 100,000 of them. */
+export function eraseCollection(ctx: Context, ownerId: string, id: string): Promise<void> {
+  return transaction(ctx, async (ctx) => {
+    const { trashedAt } = found(
+      await trash.lockUnexpiredCollection(ctx.db, ownerId, id, oldestInTrash(ctx)),
+      'collection',
+    );
+    if (!trashedAt) throw conflict('not_in_trash', 'Only what is in the Trash can be deleted for good.');
+    await updateCollection(ctx.db, id, { trashedAt: new Date(0) });
+  });
 }

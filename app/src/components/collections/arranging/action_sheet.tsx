@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { Sheet, type SheetProps } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import type { Picked } from '@/hooks/collections/arranging/use_picks';
+import { useNavigate } from '@/hooks/use_navigate';
+import { Refusal } from './refusal';
+
+/** From this many items on, the wait is worth a word. */
+const LONG_JOB = 3000;
+
+interface Props extends Omit<SheetProps, 'children'> {
+  request: { busy: boolean; error: Error | null; retryWithoutListed?(): void };
+  size: number;
+  children?: ReactNode;
+}
+
+/** The sheet of an action on many items. It stays open until the server answers, and shows a refusal. */
+export function ActionSheet({ title, onClose, request, size, children }: Props): ReactNode {
+  const navigation = useNavigate();
+  const openListing = (id: string): void => {
+    onClose();
+    navigation.navigate('Listing', { id });
+  };
+  return (
+    <Sheet open title={title} onClose={onClose}>
+      {children}
+      {request.busy && size >= LONG_JOB && (
+        <Text role="status" size="small" color="muted" centered>
+          This many items take a while. It finishes even if you leave.
+        </Text>
+      )}
+      <Refusal
+        error={request.error}
+        onOpenListing={openListing}
+        onSkipListed={size > 1 ? request.retryWithoutListed : undefined}
+      />
+    </Sheet>
+  );
+}
+
+export interface BulkSheetProps {
+  picked: Pick<Picked, 'size' | 'request'>;
+  onClose(): void;
+  onDone(): void;
+}

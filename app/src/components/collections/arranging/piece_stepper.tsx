@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Field, fieldStyles } from '@/components/ui/field';
+import { IconButton } from '@/components/ui/icon_button';
+import { Row } from '@/components/ui/layout';
+import { Input } from '@/components/ui/text_field';
+import { colors, raised } from '@/theme/theme';
+
+interface Props {
+  text: string;
+  /** What the text reads as, when that is between 1 and `most`. */
+  pieces: number | undefined;
+  most: number;
+  onChange(text: string): void;
+}
+
+export function PieceStepper({ text, pieces, most, onChange }: Props): ReactNode {
+  const staying = most - (pieces ?? 0);
+  const step = (by: number): void => onChange(String(pieces ? pieces + by : 1));
+  return (
+    <Field
+      label="How many pieces?"
+      error={pieces ? undefined : `Enter a number from 1 to ${most}.`}
+      hint={
+        staying > 0
+          ? `${staying} will stay. Both parts keep the photos and the cost per piece.`
+          : 'All of them will move.'
+      }
+    >
+      <Row>
+        <IconButton
+          icon="minus"
+          label="Fewer"
+          disabled={pieces === 1}
+          onPress={() => step(-1)}
+          style={styles.step}
+        />
+        <Input
+          aria-label="Pieces"
+          inputMode="numeric"
+          selectTextOnFocus
+          value={text}
+          onChangeText={onChange}
+          style={[fieldStyles.box, styles.count]}
+        />
+        <IconButton
+          icon="plus"
+          label="More"
+          disabled={pieces === most}
+          onPress={() => step(1)}
+          style={styles.step}
+        />
+        <Button compact variant="quiet" label={`All ${most}`} onPress={() => onChange(String(most))} />
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ step: raised(colors.ink), count: { flex: 1, textAlign: 'center' } });

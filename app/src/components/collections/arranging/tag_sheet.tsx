@@ -1,0 +1,67 @@
+import { splitTags } from '@vitrine/domain/item_form';
+import { Tags } from '@vitrine/domain/items';
+import { countOf, formatCount } from '@vitrine/domain/wording';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/ui/button';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { Field } from '@/components/ui/field';
+import { Loaded } from '@/components/ui/loaded';
+import { TextField } from '@/components/ui/text_field';
+import { useBulk, useSelectionSummary } from '@/hooks/collections/arranging/use_bulk';
+import { ActionSheet, type BulkSheetProps } from './action_sheet';
+
+export function TagSheet({ picked, onClose, onDone }: BulkSheetProps): ReactNode {
+  const bulk = useBulk(onDone);
+  const summary = useSelectionSummary(picked.request);
+  const [typed, setTyped] = useState('');
+  const [remove, setRemove] = useState<string[]>([]);
+  const add = Tags.safeParse(splitTags(typed));
+  const ready = add.success && add.data.length + remove.length > 0;
+  const toggle = (tag: string): void =>
+    setRemove(remove.includes(tag) ? remove.filter((other) => other !== tag) : [...remove, tag]);
+  const apply = (): void => {
+    if (ready && !bulk.busy) bulk.apply({ ...picked.request, action: 'tag', add: add.data, remove });
+  };
+  return (
+    <ActionSheet
+      title={`Tag ${countOf(picked.size, 'item')}`}
+      size={picked.size}
+      request={bulk}
+      onClose={onClose}
+    >
+      <Loaded query={summary}>
+        {({ tags }) => (
+          <>
+            <TextField
+              label="Add tags"
+              hint="Part them with commas."
+              placeholder="holo, first print"
+              autoCapitalize="none"
+              value={typed}
+              error={add.error?.issues[0]?.message}
+              onChangeText={setTyped}
+              onSubmitEditing={apply}
+            />
+            {tags.length > 0 && (
+              <Field label="Remove tags" hint="Tap the ones to take off.">
+                <ChipRow>
+                  {tags.map(({ tag, count }) => (
+                    <Chip
+                      key={tag}
+                      role="checkbox"
+                      label={`#${tag} · ${formatCount(count)}`}
+                      icon={remove.includes(tag) ? 'close' : undefined}
+                      selected={remove.includes(tag)}
+                      onPress={() => toggle(tag)}
+                    />
+                  ))}
+                </ChipRow>
+              </Field>
+            )}
+            <Button needsNetwork label="Save tags" disabled={!ready} busy={bulk.busy} onPress={apply} />
+          </>
+        )}
+      </Loaded>
+    </ActionSheet>
+  );
+}

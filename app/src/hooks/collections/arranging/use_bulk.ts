@@ -1,0 +1,86 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  bulkRoutes,
+  type BulkAction,
+  type BulkResult,
+  type ItemSelection,
+  type SelectionSummary,
+  type UndoResult,
+} from '@vitrine/domain/bulk';
+import { countOf } from '@vitrine/domain/wording';
+import { announce, announceError, announceSaved } from '@/hooks/feedback';
+import { useApiMutation } from '@/hooks/use_api';
+import { call } from '@/services/http';
+
+function undoneText({ count, kept }: UndoResult): string {
+  if (kept === 0) return 'Undone';
+  return `Undone for ${countOf(count, 'item')}. Left ${countOf(kept, 'item')} that you changed since.`;
+}
+
+export function useUndo(): { undo(id: string): void; pendingId: string | undefined } {
+  const request = useApiMutation(bulkRoutes.undo);
+  return {
+    undo: (id) =>
+      void request
+        .mutateAsync({ params: { id } })
+        .then((result) => announceSaved(undoneText(result)), announceError),
+    pendingId: request.isPending ? request.variables.params.id : undefined,
+  };
+}
+
+/** Says what was done, with its Undo. */
+export function useAnnounceDone(): (result: BulkResult) => void {
+  const { undo } = useUndo();
+  return ({ description, undoId }) => {
+    if (!undoId) return announce(description);
+    announceSaved(description, {
+      label: 'Undo',
+      onPress() {
+        announce('Undoing…');
+        undo(undoId);
+      },
+    });
+  };
+}
+
+export interface Bulk {
+  apply(action: BulkAction): void;
+  busy: boolean;
+  error: Error | null;
+  /** Sends the refused action again, without the items that listings hold. */
+  retryWithoutListed(): void;
+  dismissError(): void;
+}
+
+export function useBulk(onDone: () => void): Bulk {
+  const request = useApiMutation(bulkRoutes.apply);
+  const announceDone = useAnnounceDone();
+  function send(body: NonNullable<typeof request.variables>['body']): void {
+    // The promise settles even if the screen has been left, so the outcome is always announced.
+    request.mutateAsync({ body }).then(
+      (result) => {
+        announceDone(result);
+        onDone();
+      },
+      () => null,
+    );
+  }
+  return {
+    apply: send,
+    busy: request.isPending,
+    error: request.error,
+    retryWithoutListed: () => request.variables && send({ ...request.variables.body, skipListed: true }),
+    dismissError: request.reset,
+  };
+}
+
+/** Always read afresh, since a move asks about widening by it. */
+export function useSelectionSummary(body: ItemSelection): UseQueryResult<SelectionSummary> {
+  return useQuery({
+    queryKey: [bulkRoutes.summarise.path, body],
+    queryFn: ({ signal }) => call(bulkRoutes.summarise, { body }, { signal }),
+    gcTime: 0,
+    staleTime: 0,
+    persister: undefined,
+  });
+}

@@ -1,0 +1,18 @@
+import type { BulkChanges } from '@vitrine/domain/bulk';
+import type { StoredItem } from '../items/repository.ts';
+
+/** The columns that a bulk action can rewrite, as JSON holds them. */
+export interface Facts extends Pick<StoredItem, keyof BulkChanges | 'collectionId'> {
+  trashedAt: string | null;
+}
+export type Fact = keyof Facts;
+
+export type ItemWith<Name extends Fact> = Pick<StoredItem, 'id' | 'title' | 'listingId'> & Pick<Facts, Name>;
+
+export interface Change {
+  id: string;
+  before: Partial<Facts>;
+  after: Partial<Facts>;
+  /** Set when the item was made by taking these pieces from another. */
+  split?: { originalId: string; pieces: number };
+}

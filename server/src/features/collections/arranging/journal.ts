@@ -1,0 +1,54 @@
+import { UNDO_HOURS, type BulkResult, type PastAction } from '@vitrine/domain/bulk';
+import type { Audience } from '@vitrine/domain/collections';
+import type { Page, PageQuery } from '@vitrine/domain/common';
+import { HOUR } from '#platform/clock.ts';
+import type { Context } from '#platform/context.ts';
+import { deleteWhenDue } from '#platform/database/expiry_repository.ts';
+import { newId } from '#platform/ids.ts';
+import { pageById } from '#platform/paging.ts';
+import type { Change } from './facts.ts';
+import { insertAction, listActions } from './journal_repository.ts';
+import { inBatches } from './rewriting.ts';
+import type { MergeRecord } from './tables.ts';
+
+const UNDO_MS = UNDO_HOURS * HOUR;
+
+export const forgetOldActions = deleteWhenDue('bulkActions', 'createdAt', UNDO_MS);
+
+export const oldestUndoable = (ctx: Context): Date => ctx.clock.after(-UNDO_MS);
+
+export interface Done {
+  description: string;
+  changes: Change[];
+  /** The collections that items left. */
+  sources?: readonly Audience[];
+  merge?: MergeRecord;
+}
+
+/** Keeps what an action changed, for its Undo. */
+export async function record(
+  ctx: Context,
+  ownerId: string,
+  { description, changes, sources = [], merge }: Done,
+): Promise<BulkResult> {
+  if (changes.length === 0 && !merge)
+    return { count: 0, description: 'Nothing needed changing', undoId: null };
+  const action = {
+    id: newId(),
+    ownerId,
+    description,
+    sources: JSON.stringify(sources.map(({ id, visibility }) => ({ id, visibility }))),
+    merge: JSON.stringify(merge ?? null),
+    createdAt: ctx.clock.now(),
+  };
+  await insertAction(ctx.db, action, inBatches(changes));
+  return { count: changes.length, description, undoId: action.id };
+}
+
+export function listPastActions(ctx: Context, ownerId: string, query: PageQuery): Promise<Page<PastAction>> {
+  return pageById(
+    query,
+    (slice) => listActions(ctx.db, ownerId, oldestUndoable(ctx), slice),
+    (action) => ({ ...action, createdAt: action.createdAt.toISOString() }),
+  );
+}

@@ -1,0 +1,55 @@
+import type { Move } from '@vitrine/domain/bulk';
+import { countOf } from '@vitrine/domain/wording';
+import type { Context } from '#platform/context.ts';
+import { conflict } from '#platform/errors.ts';
+import { newId } from '#platform/ids.ts';
+import { requireOwnCollection } from '../access.ts';
+import type { Change, ItemWith } from './facts.ts';
+import type { Done } from './journal.ts';
+import { splitItems } from './rewrite_repository.ts';
+import { inBatches, rewriteItems } from './rewriting.ts';
+import { lockLiveItems } from './selection.ts';
+
+function piecesToMove({ title, quantity }: ItemWith<'quantity'>, { pieces, sparesOnly }: Move): number {
+  if (pieces && pieces > quantity) {
+    const message = `“${title}” has only ${countOf(quantity, 'piece')}.`;
+    throw conflict('too_few_pieces', message, { fields: { pieces: message } });
+  }
+  return sparesOnly ? quantity - 1 : (pieces ?? quantity);
+}
+
+/** Pieces that leave an item become a new one, with the same photos, facts and cost per piece. */
+export async function moveItems(ctx: Context, ownerId: string, move: Move): Promise<Done> {
+  const { collectionId } = move;
+  const { ids, homes } = await lockLiveItems(ctx, ownerId, move, collectionId);
+  const target = await requireOwnCollection(ctx, ownerId, collectionId);
+  const splits: Change[] = [];
+  const whole = await rewriteItems(ctx, ids, {
+    reads: ['collectionId', 'quantity'],
+    doing: 'move items out of For Sale',
+    skipListed: move.skipListed,
+    destinations: [target],
+    next(item) {
+      const pieces = piecesToMove(item, move);
+      if (pieces === item.quantity) return { collectionId };
+      // A listing holds one piece, which stays, so the spares of a listed item are free to go.
+      if (pieces > 0 && item.collectionId !== collectionId) {
+        const before = { collectionId: item.collectionId };
+        splits.push({ id: newId(), before, after: { collectionId }, split: { originalId: item.id, pieces } });
+      }
+      return null;
+    },
+  });
+  for (const batch of inBatches(splits)) await splitItems(ctx.db, batch, ctx.clock.now());
+
+  const pieces = splits.reduce((sum, { split }) => sum + (split?.pieces ?? 0), 0);
+  const what =
+    pieces > 0 ? countOf(pieces, move.sparesOnly ? 'spare' : 'piece') : countOf(whole.length, 'item');
+  const changes = [...whole, ...splits];
+  const left = new Set(changes.map(({ before }) => before.collectionId));
+  return {
+    description: `Moved ${what} to ${target.name}`,
+    changes,
+    sources: homes.filter(({ id }) => left.has(id)),
+  };
+}

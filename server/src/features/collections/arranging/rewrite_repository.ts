@@ -1,0 +1,118 @@
+import { ITEM_LIMITS } from '@vitrine/domain/items';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '#platform/database/connection.ts';
+import type { Change, Fact, ItemWith } from './facts.ts';
+import { among } from './selection_repository.ts';
+
+const FACT_TYPES: Record<Fact, string> = {
+  collectionId: 'uuid',
+  category: 'text',
+  condition: 'text',
+  year: 'integer',
+  notes: 'text',
+  quantity: 'integer',
+  tags: 'text[]',
+  details: 'jsonb',
+  grade: 'jsonb',
+  barcode: 'text',
+  askingPriceCents: 'bigint',
+  private: 'jsonb',
+  trashedAt: 'timestamptz',
+};
+
+/** What both halves of a split item have. */
+const SHARED_COLUMNS = [
+  'ownerId',
+  'title',
+  'category',
+  'condition',
+  'year',
+  'notes',
+  'photoIds',
+  'tags',
+  'details',
+  'grade',
+  'barcode',
+  'askingPriceCents',
+  'private',
+];
+const sharedColumns = (table = ''): RawBuilder<unknown> =>
+  sql.join(SHARED_COLUMNS.map((column) => sql.ref(table + column)));
+
+export async function readFacts<Name extends Fact>(
+  db: Db,
+  ids: readonly string[],
+  facts: readonly Name[],
+): Promise<ItemWith<Name>[]> {
+  const rows = await db
+    .selectFrom('items')
+    .select(['id', 'title', 'listingId', ...(facts as readonly Fact[])])
+    .where(among(ids))
+    .orderBy('id')
+    .execute();
+  const asJson = rows.map((row) =>
+    row.trashedAt ? { ...row, trashedAt: row.trashedAt.toISOString() } : row,
+  );
+  return asJson as unknown as ItemWith<Name>[];
+}
+
+/** Every change must name the same facts. */
+export async function writeFacts(db: Db, changes: readonly Change[], now: Date): Promise<void> {
+  const facts = Object.keys(changes[0]?.after ?? {}) as Fact[];
+  const columns = facts.map((fact) => `"${fact}" ${FACT_TYPES[fact]}`);
+  const assignments = facts.map((fact) => sql`${sql.ref(fact)} = next.${sql.raw(`"${fact}"`)}`);
+  // A spell in the trash is not an edit.
+  if (!facts.includes('trashedAt')) assignments.push(sql`updated_at = ${now}`);
+  const rows = JSON.stringify(changes.map(({ id, after }) => ({ id, ...after })));
+  await sql`update items set ${sql.join(assignments)}
+    from json_to_recordset(${rows}) as next (id uuid, ${sql.raw(columns.join())})
+    where items.id = next.id`.execute(db);
+}
+
+function splitsOf(changes: readonly Change[]): RawBuilder<unknown> {
+  const rows = changes.map(({ id, before, after, split }) => ({
+    id,
+    original: split?.originalId,
+    pieces: split?.pieces,
+    source: before.collectionId,
+    target: after.collectionId,
+  }));
+  return sql`json_to_recordset(${JSON.stringify(rows)})
+    as split (id uuid, original uuid, pieces integer, source uuid, target uuid)`;
+}
+
+/** Takes pieces from each original, and makes a copy of it that has them. */
+export async function splitItems(db: Db, changes: readonly Change[], now: Date): Promise<void> {
+  await sql`
+    with original as (
+      update items set quantity = quantity - split.pieces, updated_at = ${now}
+      from ${splitsOf(changes)} where items.id = split.original
+      returning split.id, split.target, split.pieces, ${sharedColumns('items.')}
+    )
+    insert into items (id, collection_id, quantity, ${sharedColumns()}, created_at, updated_at)
+    select *, ${now}, ${now} from original`.execute(db);
+}
+
+/** Gives each copy's pieces back, where neither half has changed since. Resolves to how many it rejoined. */
+export async function rejoinItems(db: Db, changes: readonly Change[], now: Date): Promise<number> {
+  // The test is a value, not a filter, so that no statistics can turn two look-ups by id into a search.
+  const unchanged = sql`(
+    select part.collection_id = split.target and whole.collection_id = split.source
+      and part.trashed_at is null and whole.trashed_at is null and part.quantity = split.pieces
+      and whole.quantity between 1 and ${ITEM_LIMITS.quantity} - split.pieces
+      and (${sharedColumns('part.')}) is not distinct from (${sharedColumns('whole.')})
+      and not exists (select from listings where item_id = part.id)
+    from items part, items whole where part.id = split.id and whole.id = split.original)`;
+  const { numAffectedRows } = await sql`
+    with rejoined as (
+      delete from items using ${splitsOf(changes)} where items.id = split.id and ${unchanged}
+      returning split.original, split.pieces
+    )
+    update items set quantity = quantity + rejoined.pieces, updated_at = ${now}
+    from rejoined where items.id = rejoined.original`.execute(db);
+  return Number(numAffectedRows);
+}
+
+export async function deleteItems(db: Db, ids: readonly string[]): Promise<void> {
+  await db.deleteFrom('items').where(among(ids)).execute();
+}

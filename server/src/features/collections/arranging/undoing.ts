@@ -1,0 +1,84 @@
+import { UNDO_HOURS, type UndoResult } from '@vitrine/domain/bulk';
+import { widens, type Audience } from '@vitrine/domain/collections';
+import { DAY } from '#platform/clock.ts';
+import type { Context } from '#platform/context.ts';
+import { transaction } from '#platform/database/transaction.ts';
+import { ApiError, conflict } from '#platform/errors.ts';
+import type { StoredCollection } from '../repository.ts';
+import { oldestInTrash, restoreCollection } from '../trash/service.ts';
+import type { Change, Fact, Facts } from './facts.ts';
+import { oldestUndoable } from './journal.ts';
+import { lockAction, takeChanges } from './journal_repository.ts';
+import { dropCarriedFollows } from './merge_repository.ts';
+import { reverted } from './reverting.ts';
+import { rejoinItems } from './rewrite_repository.ts';
+import { factsOf, inBatches, rewriteItems } from './rewriting.ts';
+import { lockCollections, lockItems, selected, waitForTurn } from './selection_repository.ts';
+
+/** Items go back only to a collection that is still there, and that shows them to nobody new. */
+function requireWayBack(then: Audience, now: StoredCollection | undefined): void {
+  if (!now || now.trashedAt)
+    throw conflict('collection_trashed', 'The collection that these items came from has been deleted.');
+  if (widens(then.visibility, now.visibility))
+    throw conflict(
+      'audience_widened',
+      `More people can see “${now.name}” now. Move the items back yourself.`,
+    );
+}
+
+/** What goes back to the trash has a day left at least, so that an Undo never deletes for good. */
+function withTimeLeft(ctx: Context, facts: Partial<Facts>): Partial<Facts> {
+  if (!facts.trashedAt) return facts;
+  const earliest = oldestInTrash(ctx).getTime() + DAY;
+  return Date.parse(facts.trashedAt) < earliest ? { trashedAt: new Date(earliest).toISOString() } : facts;
+}
+
+async function revertChanges(
+  ctx: Context,
+  changes: Change[],
+  destinations: StoredCollection[],
+): Promise<number> {
+  let rejoined = 0;
+  for (const batch of inBatches(changes.filter(({ split }) => split)))
+    rejoined += await rejoinItems(ctx.db, batch, ctx.clock.now());
+  // A half that could not be rejoined moves back as an item of its own.
+  const byId = new Map(changes.map((change) => [change.id, change]));
+  const rewritten = await rewriteItems(ctx, [...byId.keys()], {
+    reads: Object.keys(changes[0]?.after ?? {}) as Fact[],
+    doing: 'undo this',
+    destinations,
+    next(item) {
+      const { before = {}, after = {} } = byId.get(item.id) ?? {};
+      return reverted([withTimeLeft(ctx, before), after, factsOf(item, after)]);
+    },
+  });
+  return rejoined + rewritten.length;
+}
+
+export function undoAction(ctx: Context, ownerId: string, id: string): Promise<UndoResult> {
+  return transaction(ctx, async (ctx) => {
+    await waitForTurn(ctx.db, ownerId);
+    const action = await lockAction(ctx.db, ownerId, id, oldestUndoable(ctx));
+    if (!action)
+      throw new ApiError(
+        404,
+        'not_found',
+        `Only your changes of the last ${UNDO_HOURS} hours can be undone.`,
+      );
+    if (action.undone) throw conflict('already_undone', 'This has been undone already.');
+    const changes = await takeChanges(ctx.db, id);
+    const itemIds = changes.flatMap(({ id, split }) => (split ? [id, split.originalId] : id));
+    const { collectionIds } = await lockItems(ctx.db, selected(ctx.db, ownerId, { ids: itemIds }));
+    const involved = [...collectionIds, ...action.sources.map((source) => source.id)];
+    let collections = await lockCollections(ctx.db, ownerId, involved);
+    if (action.merge) {
+      await restoreCollection(ctx, ownerId, action.merge.sourceId);
+      await dropCarriedFollows(ctx.db, action.merge);
+      collections = await lockCollections(ctx.db, ownerId, involved);
+    }
+    const byId = new Map(collections.map((collection) => [collection.id, collection]));
+    for (const source of action.sources) requireWayBack(source, byId.get(source.id));
+    const count = await revertChanges(ctx, changes, collections);
+    return { count, kept: changes.length - count };
+  });
+}
