@@ -1,3 +1,4 @@
+import { inGoodStanding } from '@vitrine/domain/accounts';
 import { ActivitySegment } from '@vitrine/domain/activity';
 import type { ReactNode } from 'react';
 import { ActivityList } from '@/components/activity/activity_list';
@@ -5,6 +6,7 @@ import { NotificationList } from '@/components/activity/notification_list';
 import { choicesOf } from '@/components/ui/chip';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
+import { useMe } from '@/hooks/accounts/use_session';
 import { useNavigate } from '@/hooks/use_navigate';
 import type { ScreenProps } from '@/types/screen_params';
 
@@ -17,13 +19,17 @@ const SEGMENTS = choicesOf({
   watching: 'Watching',
 });
 
+const ORDER_SEGMENTS = SEGMENTS.filter(({ value }) => value === 'purchases' || value === 'sold');
+
 export default function ActivityScreen({ params }: ScreenProps<'Activity'>): ReactNode {
   const navigation = useNavigate();
-  const segment = ActivitySegment.safeParse(params.segment).data;
+  const choices = inGoodStanding(useMe()) ? SEGMENTS : ORDER_SEGMENTS;
+  const chosen = choices.find(({ value }) => value === params.segment) ?? choices[0];
+  const segment = ActivitySegment.safeParse(chosen?.value).data;
   return (
     <Screen title="Activity">
       <Segments
-        choices={SEGMENTS}
+        choices={choices}
         value={segment ?? 'notifications'}
         onChange={(segment) => navigation.setParams({ segment })}
       />

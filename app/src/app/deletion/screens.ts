@@ -1,3 +1,11 @@
-import type { AppArea } from '@/app/navigation/screen_entry';
+import { screen, type AppArea } from '@/app/navigation/screen_entry';
 
-export const deletionArea: AppArea = { screens: [] };
+declare module '@/types/screen_params' {
+  interface ScreenParams {
+    DeleteAccount: undefined;
+  }
+}
+
+export const deletionArea: AppArea = {
+  screens: [screen('DeleteAccount', 'settings/delete', () => import('./delete_account_screen'))],
+};

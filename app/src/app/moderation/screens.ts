@@ -3,6 +3,7 @@ import { screen, type AppArea } from '@/app/navigation/screen_entry';
 
 declare module '@/types/screen_params' {
   interface ScreenParams {
+    Moderation: undefined;
     Report: {
       targetKind: TargetKind;
       targetId: string;
@@ -14,5 +15,8 @@ declare module '@/types/screen_params' {
 }
 
 export const moderationArea: AppArea = {
-  screens: [screen('Report', 'report/:targetKind/:targetId', () => import('./report_screen'))],
+  screens: [
+    screen('Report', 'report/:targetKind/:targetId', () => import('./report_screen')),
+    screen('Moderation', 'moderation', () => import('./moderation_screen')),
+  ],
 };

@@ -1,4 +1,4 @@
-import { MIN_INTERESTS } from '@vitrine/domain/accounts';
+import { inGoodStanding, MIN_INTERESTS } from '@vitrine/domain/accounts';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty_state';
@@ -26,7 +26,6 @@ export function Gate(): ReactNode {
   }
   if (!token) return <SignInScreen />;
   if (!user) return <HandleScreen />;
-  if (user.interests.length < MIN_INTERESTS && !user.suspended && !user.deletionRequested)
-    return <InterestsScreen />;
+  if (user.interests.length < MIN_INTERESTS && inGoodStanding(user)) return <InterestsScreen />;
   return <SignedIn />;
 }

@@ -1,25 +1,40 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { inGoodStanding, type Me } from '@vitrine/domain/accounts';
 import { Suspense, type ReactNode } from 'react';
 import { useConnection } from '@/hooks/accounts/use_connection';
+import { useMe } from '@/hooks/accounts/use_session';
 import { colors } from '@/theme/theme';
 import type { StackParams } from '@/types/screen_params';
 import { appAreas } from './areas';
 import { links } from './links';
+import { lazyScreen } from './screen_entry';
 import { Tabs } from './tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.paper } };
 
+const StandingScreen = lazyScreen(() => import('@/app/accounts/standing_screen'));
+
+const OPEN_TO_ANY_ACCOUNT: (keyof StackParams)[] = ['Activity', 'Order', 'Payouts', 'Export'];
+
+/** A screen that stops being allowed closes by itself. */
+function mayOpen(me: Me, name: keyof StackParams): boolean {
+  if (name === 'DeleteAccount') return !me.deletionRequested;
+  return inGoodStanding(me) || OPEN_TO_ANY_ACCOUNT.includes(name);
+}
+
 export function SignedIn(): ReactNode {
   useConnection();
+  const me = useMe();
   return (
     <NavigationContainer linking={links} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Tabs" component={inGoodStanding(me) ? Tabs : StandingScreen} />
         {appAreas
           .flatMap((area) => area.screens)
+          .filter(({ name }) => mayOpen(me, name))
           .map(({ name, component }) => (
             <Stack.Screen key={name} name={name} component={component} />
           ))}

@@ -1,3 +1,4 @@
+import { inGoodStanding } from '@vitrine/domain/accounts';
 import type { Address, Order } from '@vitrine/domain/orders';
 import type { ReactNode } from 'react';
 import { PieceSummary } from '@/components/listings/piece_summary';
@@ -42,7 +43,7 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
       )}
       {!isSeller && <BuyerActions order={order} />}
       {isSeller && order.status === 'paid' && <SellerActions order={order} />}
-      {isSeller && order.status === 'cancelled' && (
+      {isSeller && order.status === 'cancelled' && inGoodStanding(me) && (
         <Button
           variant="secondary"
           label="View listing"
@@ -53,7 +54,7 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
         <Button label="Open Payouts" onPress={() => navigate('Payouts')} />
       )}
       <OrderTotals order={order} forSeller={isSeller} />
-      {other && !me.suspended && !me.deletionRequested && (
+      {other && inGoodStanding(me) && (
         <Button
           variant="quiet"
           icon="message-outline"

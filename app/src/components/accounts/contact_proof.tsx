@@ -34,12 +34,15 @@ const CODE_HINTS = {
 
 /** Asks for an email address or phone number, sends it a code, and asks for the code. */
 export function ContactProof({
+  only,
   onCode,
 }: {
+  /** Without it, there is a choice of the channels that the server has. */
+  only?: keyof typeof CHANNELS;
   onCode(contact: Contact, code: string): Promise<unknown>;
 }): ReactNode {
   const server = useServerInfo().data;
-  const channels = server?.codeChannels ?? (['email', 'phone'] as const);
+  const channels = only ? [only] : (server?.codeChannels ?? (['email', 'phone'] as const));
   const [chosen, setChosen] = useState<keyof typeof CHANNELS>();
   const [contact, setContact] = useState<Contact>();
   const channel = chosen ?? channels[0] ?? 'email';

@@ -1,3 +1,4 @@
+import { inGoodStanding } from '@vitrine/domain/accounts';
 import { allowsStep } from '@vitrine/domain/order_states';
 import { orderRoutes, Problem, type Order } from '@vitrine/domain/orders';
 import { useState, type ReactNode } from 'react';
@@ -6,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text_field';
+import { useMe } from '@/hooks/accounts/use_session';
 import { announceError, announceSaved } from '@/hooks/feedback';
 import { useMarketMutation } from '@/hooks/listings/use_listings';
 import { confirm } from '@/hooks/use_confirm';
@@ -76,6 +78,7 @@ function AddPurchase({ order: { id, addedItemId } }: { order: Order }): ReactNod
 
 export function BuyerActions({ order }: { order: Order }): ReactNode {
   const navigation = useNavigate();
+  const me = useMe();
   const { id, status, listingId } = order;
   const receive = useMarketMutation(orderRoutes.receive);
   const cancel = useMarketMutation(orderRoutes.cancel);
@@ -113,7 +116,7 @@ export function BuyerActions({ order }: { order: Order }): ReactNode {
         />
       )}
       {allowsStep(status, 'dispute') && <OpenProblem order={order} />}
-      {status === 'delivered' && <AddPurchase order={order} />}
+      {status === 'delivered' && inGoodStanding(me) && <AddPurchase order={order} />}
     </Column>
   );
 }

@@ -1,0 +1,34 @@
+import { useState, type ReactNode } from 'react';
+import {
+  DisputeQueue,
+  ModerationRecord,
+  ReportQueue,
+  SuspensionList,
+} from '@/components/moderation/moderation_lists';
+import { choicesOf } from '@/components/ui/chip';
+import { Screen } from '@/components/ui/screen';
+import { Segments } from '@/components/ui/segments';
+
+const LISTS = {
+  reports: ReportQueue,
+  orders: DisputeQueue,
+  suspended: SuspensionList,
+  record: ModerationRecord,
+};
+const SEGMENTS = choicesOf({
+  reports: 'Reports',
+  orders: 'Orders',
+  suspended: 'Suspended',
+  record: 'Record',
+});
+
+export default function ModerationScreen(): ReactNode {
+  const [segment, setSegment] = useState<keyof typeof LISTS>('reports');
+  const List = LISTS[segment];
+  return (
+    <Screen title="Moderator queue">
+      <Segments choices={SEGMENTS} value={segment} onChange={setSegment} />
+      <List />
+    </Screen>
+  );
+}

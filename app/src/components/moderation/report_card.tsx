@@ -1,0 +1,93 @@
+import { targetNoun, type Decision, type QueuedReport, type TargetKind } from '@vitrine/domain/moderation';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/ui/button';
+import { Menu } from '@/components/ui/menu';
+import { announceError, announceSaved } from '@/hooks/feedback';
+import { useDecideReport } from '@/hooks/moderation/use_moderation';
+import { confirm } from '@/hooks/use_confirm';
+import { useNavigate } from '@/hooks/use_navigate';
+import { CaseCard } from './case_card';
+import { ReportedContent } from './reported_content';
+
+const REMOVAL_EFFECTS: Partial<Record<TargetKind, string>> = {
+  user: 'Their display name, bio and picture are cleared.',
+  collection: 'It is deleted with every item in it, and their listings are cancelled.',
+  item: 'It is deleted, and its listing is cancelled.',
+  listing: 'It is cancelled and hidden. A paid order carries on.',
+  live: 'It ends for everyone.',
+};
+
+const DONE: Record<Decision['action'], string> = {
+  dismiss: 'Dismissed.',
+  remove: 'Removed.',
+  suspend: 'Suspended.',
+  remove_and_suspend: 'Removed and suspended.',
+};
+
+export function ReportCard({ report }: { report: QueuedReport }): ReactNode {
+  const { id, targetKind, targetId, author, reporter } = report;
+  const { navigate } = useNavigate();
+  const decision = useDecideReport();
+  const [suspending, setSuspending] = useState(false);
+  const noun = targetNoun(targetKind);
+
+  async function decide(action: Decision['action']): Promise<void> {
+    const warning = {
+      title: `Remove this ${noun}?`,
+      message: `${REMOVAL_EFFECTS[targetKind] ?? 'It is deleted.'} Nobody can undo this.`,
+      action: 'Remove for good',
+      danger: true,
+    };
+    if ((action === 'remove' || action === 'remove_and_suspend') && !(await confirm(warning))) return;
+    await decision
+      .mutateAsync({ params: { id }, body: { action } })
+      .then(() => announceSaved(DONE[action]), announceError);
+  }
+
+  const each = { grow: true, compact: true, needsNetwork: true, disabled: decision.isPending };
+  return (
+    <CaseCard
+      kind={noun.toUpperCase()}
+      since={report.createdAt}
+      complainant={`Reported by @${reporter.handle}`}
+      complaint={report.reason}
+      actions={
+        <>
+          <Button {...each} variant="secondary" label="Dismiss" onPress={() => decide('dismiss')} />
+          <Button {...each} variant="danger" label="Remove" onPress={() => decide('remove')} />
+          <Button {...each} variant="danger" label="Suspend" onPress={() => setSuspending(true)} />
+        </>
+      }
+    >
+      <ReportedContent report={report} />
+      {targetKind === 'live' && (
+        <Button
+          compact
+          variant="secondary"
+          label="Watch"
+          onPress={() => navigate('Live', { id: targetId })}
+        />
+      )}
+      <Menu
+        open={suspending}
+        title={`Suspend @${author.handle}`}
+        onClose={() => setSuspending(false)}
+        actions={[
+          {
+            label: 'Suspend only',
+            hint: 'Hides all their content until you lift it, and cancels their listings, bids and unpaid orders.',
+            icon: 'account-lock-outline',
+            onPress: () => void decide('suspend'),
+          },
+          {
+            label: 'Suspend and remove',
+            hint: `The same, and this ${noun} does not come back.`,
+            icon: 'trash-can-outline',
+            danger: true,
+            onPress: () => void decide('remove_and_suspend'),
+          },
+        ]}
+      />
+    </CaseCard>
+  );
+}

@@ -1,0 +1,20 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { notificationRoutes, type NotificationSettings } from '@vitrine/domain/notifications';
+import { useInstantChoice } from '@/hooks/people/use_instant_choice';
+import { useApiQuery, useRefresh } from '@/hooks/use_api';
+import { call } from '@/services/http';
+
+export function useNotificationSettings(): UseQueryResult<NotificationSettings> {
+  return useApiQuery(notificationRoutes.settings, {});
+}
+
+export function useNotificationToggle(
+  kind: keyof NotificationSettings,
+  saved: boolean,
+): [on: boolean, turn: (on: boolean) => void] {
+  const refresh = useRefresh();
+  return useInstantChoice(`notify ${kind}`, saved, async (on) => {
+    await call(notificationRoutes.changeSettings, { body: { [kind]: on } });
+    await refresh(notificationRoutes.settings);
+  });
+}
