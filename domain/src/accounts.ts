@@ -82,7 +82,7 @@ export function inGoodStanding({ suspended, deletionRequested }: Me): boolean {
 export const Logins = z.object({ email: z.string().nullable(), phone: z.string().nullable() });
 export type Logins = z.infer<typeof Logins>;
 
-/** The account's standing changed, or this session ended: read `/me` again. */
+/** The account's standing changed: read `/me` again. */
 export const accountChanged = { name: 'account:changed', payload: z.object({}) } satisfies ServerEvent;
 
 export const Interests = z

@@ -47,6 +47,13 @@ export function whenConnected(run: () => void): () => void {
   return () => void socket.off('connect', run);
 }
 
+/** Runs when the server itself closes the connection, as it does when the session ends. */
+export function whenSentAway(run: () => void): () => void {
+  const hear = (reason: string): unknown => reason === 'io server disconnect' && run();
+  socket.on('disconnect', hear);
+  return () => void socket.off('disconnect', hear);
+}
+
 /** Never buffered: it fails when there is no connection. */
 export async function send<Event extends ClientEvent>(
   event: Event,

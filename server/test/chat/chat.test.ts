@@ -47,6 +47,21 @@ test('a message arrives once, whether resent by socket or by HTTP, and is unread
   expect(await ok(ann.get('/conversations/unread'))).toEqual({ count: 0 });
 });
 
+test('reading a chat to its end clears its line under the bell, and no other', async () => {
+  const [ann, bo, cy] = [await server.signUp(), await server.signUp(), await server.signUp()];
+  async function write(sender, clientId) {
+    const { id } = await ok(sender.post('/conversations', { userId: ann.id }));
+    return ok(sender.post(`/conversations/${id}/messages`, { clientId, text: 'Hello' }));
+  }
+  const [first, last, other] = [await write(bo, 'one'), await write(bo, 'two'), await write(cy, 'one')];
+  async function unreadAfter({ id, conversationId }) {
+    await ok(ann.post(`/conversations/${conversationId}/read`, { upToId: id }));
+    return (await ok(ann.get('/notifications'))).items.filter(({ read }) => !read).map(({ refId }) => refId);
+  }
+  expect(await unreadAfter(first)).toHaveLength(2);
+  expect(await unreadAfter(last)).toEqual([other.conversationId]);
+});
+
 test('the inbox is paged, latest first', async () => {
   const { ann, say, id } = await pair();
   const other = await ok(ann.post('/conversations', { userId: (await server.signUp()).id }));

@@ -3,7 +3,17 @@ import { PURGE_DAYS } from '@vitrine/domain/deletion';
 import { mediaIdOf } from '@vitrine/domain/media';
 import { expect, test } from 'vitest';
 import { fileStore } from '#adapters/file_store.ts';
-import { becomeSeller, bid, buy, checkOut, DAY, listNewItem, newModerator, SHIPMENT, TEST_ADDRESS } from '#test/market.ts';
+import {
+  becomeSeller,
+  bid,
+  buy,
+  checkOut,
+  DAY,
+  listNewItem,
+  newModerator,
+  SHIPMENT,
+  TEST_ADDRESS,
+} from '#test/market.ts';
 import { ok, serverForFile } from '#test/server.ts';
 import { decide, publishEverything, report } from '../moderation/support.ts';
 
@@ -17,7 +27,8 @@ async function everythingStored() {
     "select schemaname, tablename from pg_tables where schemaname not in ('pg_catalog', 'information_schema')",
   );
   const selects = tables.map(
-    ({ schemaname, tablename }) => `select '${tablename}' as place, whole::text from "${schemaname}"."${tablename}" whole`,
+    ({ schemaname, tablename }) =>
+      `select '${tablename}' as place, whole::text from "${schemaname}"."${tablename}" whole`,
   );
   const stored = (await server.sql(selects.join(' union all '))).map(({ place, whole }) => [place, whole]);
   const files = fileStore(server.ctx);
@@ -40,16 +51,30 @@ async function liveAFullLife(leaver, friend, third) {
   await ok(leaver.patch('/notifications/settings', { sold: false }));
   const things = await publishEverything(leaver, friend, WORD);
   await keyed(leaver, '/collections', { name: `${WORD} vault`, mode: 'display_only', visibility: 'private' });
-  await ok(leaver.delete(`/items/${(await leaver.addItem(things.collection.id, { private: { note: WORD } })).id}`));
+  await ok(
+    leaver.delete(`/items/${(await leaver.addItem(things.collection.id, { private: { note: WORD } })).id}`),
+  );
   await leaver.addPhoto();
 
   const theirs = await publishEverything(friend, third, 'Friendly');
-  for (const [who, of] of [[leaver, theirs], [friend, things]]) {
-    const paths = [`users/${of.user.id}/follow`, `collections/${of.collection.id}/follow`, `items/${of.item.id}/like`, `posts/${of.post.id}/like`, `listings/${of.listing.id}/watch`];
+  for (const [who, of] of [
+    [leaver, theirs],
+    [friend, things],
+  ]) {
+    const paths = [
+      `users/${of.user.id}/follow`,
+      `collections/${of.collection.id}/follow`,
+      `items/${of.item.id}/like`,
+      `posts/${of.post.id}/like`,
+      `listings/${of.listing.id}/watch`,
+    ];
     for (const path of paths) await ok(who.put(`/${path}`));
   }
   await keyed(friend, '/conversations', { userId: leaver.id });
-  await keyed(friend, `/conversations/${theirs.message.conversationId}/messages`, { clientId: 'card', itemId: things.item.id });
+  await keyed(friend, `/conversations/${theirs.message.conversationId}/messages`, {
+    clientId: 'card',
+    itemId: things.item.id,
+  });
   await ok(leaver.put(`/users/${(await server.signUp()).id}/block`));
 
   await ok(bid(leaver, await listNewItem(friend, { startBidCents: 1000, durationDays: 7 }), 1000));
@@ -113,5 +138,9 @@ test('every column that names a user lets go of them, but for the records that m
     left join pg_constraint on conrelid = attrelid and conkey = array[attnum] and confrelid = 'users'::regclass
     where (confrelid is not null or (atttypid = 'uuid'::regtype and attname ~ '^(user|author|actor|host|\\w+[eo]r)_id$' and attname <> 'order_id' and attname <> 'cover_id'))
     and coalesce(confdeltype, 'a') not in ('c', 'n') order by 1`);
-  expect(holding.map(({ name }) => name)).toEqual(['orders.buyer_id', 'orders.seller_id', 'payout_accounts.user_id']);
+  expect(holding.map(({ name }) => name)).toEqual([
+    'orders.buyer_id',
+    'orders.seller_id',
+    'payout_accounts.user_id',
+  ]);
 });

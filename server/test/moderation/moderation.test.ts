@@ -1,7 +1,17 @@
 import { TargetKind } from '@vitrine/domain/moderation';
 import { expect, test, vi } from 'vitest';
 import { makeModerator } from '#features/moderation/standing_repository.ts';
-import { alerts, bid, buy, checkOut, DAY, newModerator, readListing, readOrder, stall } from '#test/market.ts';
+import {
+  alerts,
+  bid,
+  buy,
+  checkOut,
+  DAY,
+  newModerator,
+  readListing,
+  readOrder,
+  stall,
+} from '#test/market.ts';
 import { ok, serverForFile } from '#test/server.ts';
 import { decide, publishEverything, report } from './support.ts';
 
@@ -9,7 +19,8 @@ const server = await serverForFile();
 const moderator = await newModerator(server);
 
 const list = async (who, path) => (await ok(who.get(`${path}?limit=100`))).items;
-const queued = async ({ id }) => (await list(moderator, '/moderation/reports')).find((entry) => entry.id === id);
+const queued = async ({ id }) =>
+  (await list(moderator, '/moderation/reports')).find((entry) => entry.id === id);
 const status = async (pending) => (await pending).status;
 const two = () => Promise.all([server.signUp(), server.signUp()]);
 
@@ -28,26 +39,34 @@ async function sees(who, kind, thing) {
   return reply.status === 200 && JSON.stringify(reply.body).includes(kind === 'user' ? 'Rude bio' : thing.id);
 }
 
-test.each(TargetKind.options)('a reported %s is queued with its content, and removal hides it', async (kind) => {
-  const [author, reader] = await two();
-  const thing = (await publishEverything(author, reader, 'Rude'))[kind];
-  const filed = await ok(report(reader, kind, thing.id));
-  expect(filed).toMatchObject({ reporterId: reader.id, targetKind: kind, status: 'open' });
-  expect((await report(author, kind, thing.id)).body.code).toBe('own_content');
+test.each(TargetKind.options)(
+  'a reported %s is queued with its content, and removal hides it',
+  async (kind) => {
+    const [author, reader] = await two();
+    const thing = (await publishEverything(author, reader, 'Rude'))[kind];
+    const filed = await ok(report(reader, kind, thing.id));
+    expect(filed).toMatchObject({ reporterId: reader.id, targetKind: kind, status: 'open' });
+    expect((await report(author, kind, thing.id)).body.code).toBe('own_content');
 
-  const { content, ...entry } = await queued(filed);
-  expect(entry).toMatchObject({ author: { id: author.id }, reporter: { id: reader.id }, reason: 'This is a fake.' });
-  if (kind !== 'story') expect(content.title + content.text).toContain('Rude');
-  if (kind !== 'live') expect(await status(moderator.get(content.media[0].url))).toBe(200);
-  expect(await sees(reader, kind, thing)).toBe(true);
+    const { content, ...entry } = await queued(filed);
+    expect(entry).toMatchObject({
+      author: { id: author.id },
+      reporter: { id: reader.id },
+      reason: 'This is a fake.',
+    });
+    if (kind !== 'story') expect(content.title + content.text).toContain('Rude');
+    if (kind !== 'live') expect(await status(moderator.get(content.media[0].url))).toBe(200);
+    expect(await sees(reader, kind, thing)).toBe(true);
 
-  expect((await ok(decide(moderator, filed, 'remove'))).status).toBe('actioned');
-  expect(await sees(reader, kind, thing)).toBe(false);
-  expect(await queued(filed)).toBeUndefined();
-  expect(await alerts(author, 'removed')).toMatchObject([{ refId: thing.id }]);
-  // A listing's photos are its item's, which stays.
-  if (kind !== 'listing') for (const { url } of content.media) expect(await status(reader.get(url))).toBe(404);
-});
+    expect((await ok(decide(moderator, filed, 'remove'))).status).toBe('actioned');
+    expect(await sees(reader, kind, thing)).toBe(false);
+    expect(await queued(filed)).toBeUndefined();
+    expect(await alerts(author, 'removed')).toMatchObject([{ refId: thing.id }]);
+    // A listing's photos are its item's, which stays.
+    if (kind !== 'listing')
+      for (const { url } of content.media) expect(await status(reader.get(url))).toBe(404);
+  },
+);
 
 test('only what the reporter can see is reported, and a link key counts', async () => {
   const [[author, reader], stranger] = [await two(), await server.signUp()];
@@ -73,21 +92,29 @@ test('only a moderator who is not its subject reads or decides a report, and onl
     expect(await status(reader.get(`/moderation/${path}`))).toBe(403);
   expect(await status(reader.delete(`/moderation/suspensions/${colleague.id}`))).toBe(403);
   expect(await status(decide(reader, filed, 'remove'))).toBe(403);
-  expect(await list(colleague, '/moderation/reports')).not.toContainEqual(expect.objectContaining({ id: filed.id }));
+  expect(await list(colleague, '/moderation/reports')).not.toContainEqual(
+    expect.objectContaining({ id: filed.id }),
+  );
   expect(await status(decide(colleague, filed, 'dismiss'))).toBe(404);
   expect((await decide(moderator, filed, 'remove_and_suspend')).body.code).toBe('is_moderator');
   expect(await alerts(colleague, 'removed')).toEqual([]);
 
   const both = await Promise.all([1, 2].map(() => status(decide(moderator, filed, 'dismiss'))));
   expect(both.sort()).toEqual([200, 409]);
-  expect((await list(colleague, '/moderation/actions'))[0]).toMatchObject({ action: 'dismiss', reason: null });
+  expect((await list(colleague, '/moderation/actions'))[0]).toMatchObject({
+    action: 'dismiss',
+    reason: null,
+  });
 });
 
 test('reporting twice is one report, removal answers everyone, and a flood is refused', async () => {
   const [[author, ann], bob] = [await two(), await server.signUp()];
   const post = await ok(author.post('/posts', { caption: 'Buy followers' }));
   const first = await ok(report(ann, 'post', post.id));
-  expect(await ok(report(ann, 'post', post.id, { reason: 'Spam' }))).toMatchObject({ id: first.id, reason: 'Spam' });
+  expect(await ok(report(ann, 'post', post.id, { reason: 'Spam' }))).toMatchObject({
+    id: first.id,
+    reason: 'Spam',
+  });
   const second = await ok(report(bob, 'post', post.id));
   await ok(decide(moderator, first, 'remove'));
   expect(await queued(second)).toBeUndefined();
@@ -96,19 +123,22 @@ test('reporting twice is one report, removal answers everyone, and a flood is re
   expect(await status(report(bob, 'user', author.id))).toBe(429);
 });
 
-test.each(['item', 'collection'])('a removed %s cannot be restored, even if it was trashed first', async (kind) => {
-  const [author, reader] = await two();
-  const collection = await author.addCollection();
-  const item = await author.addItem(collection.id);
-  const { id } = { item, collection }[kind];
-  const filed = await ok(report(reader, kind, id));
-  await ok(author.delete(`/${kind}s/${id}`));
-  await ok(decide(moderator, filed, 'remove'));
-  expect(await list(author, '/trash')).toEqual([]);
-  expect(await status(author.post('/items/bulk', { ids: [item.id], action: 'restore' }))).toBe(404);
-  if (kind === 'collection') expect(await status(author.post(`/collections/${id}/restore`))).toBe(404);
-  else expect((await ok(author.get(`/collections/${collection.id}`))).itemCount).toBe(0);
-});
+test.each(['item', 'collection'])(
+  'a removed %s cannot be restored, even if it was trashed first',
+  async (kind) => {
+    const [author, reader] = await two();
+    const collection = await author.addCollection();
+    const item = await author.addItem(collection.id);
+    const { id } = { item, collection }[kind];
+    const filed = await ok(report(reader, kind, id));
+    await ok(author.delete(`/${kind}s/${id}`));
+    await ok(decide(moderator, filed, 'remove'));
+    expect(await list(author, '/trash')).toEqual([]);
+    expect(await status(author.post('/items/bulk', { ids: [item.id], action: 'restore' }))).toBe(404);
+    if (kind === 'collection') expect(await status(author.post(`/collections/${id}/restore`))).toBe(404);
+    else expect((await ok(author.get(`/collections/${collection.id}`))).itemCount).toBe(0);
+  },
+);
 
 test('removing a listed item cancels its unpaid order, and a paid order carries on', async () => {
   const [unpaid, paid] = [await stall(server, {}, { quantity: 2 }), await stall(server, {}, { quantity: 2 })];
@@ -128,7 +158,11 @@ test('a suspension holds at once, on open sockets too, and lifting it brings the
   const things = await publishEverything(author, reader, 'Rude');
   const socket = await server.connect(author);
   const say = (clientId) =>
-    socket.emitWithAck('message:send', { conversationId: things.message.conversationId, clientId, text: 'Hi' });
+    socket.emitWithAck('message:send', {
+      conversationId: things.message.conversationId,
+      clientId,
+      text: 'Hi',
+    });
   const visible = async () => {
     const kinds = [];
     for (const kind of TargetKind.options) if (await sees(reader, kind, things[kind])) kinds.push(kind);
@@ -138,10 +172,13 @@ test('a suspension holds at once, on open sockets too, and lifting it brings the
   await ok(decide(moderator, await ok(report(reader, 'post', things.post.id)), 'remove_and_suspend'));
   expect((await author.post('/posts', { caption: 'More' })).body.code).toBe('suspended');
   expect(await say('two')).toMatchObject({ ok: false, code: 'suspended' });
-  await vi.waitFor(() => expect(socket.received).toContainEqual({ event: 'account:changed', payload: {} }), 60_000);
+  await vi.waitFor(
+    () => expect(socket.received).toContainEqual({ event: 'account:changed', payload: {} }),
+    60_000,
+  );
   expect(await visible()).toEqual([]);
   expect((await readListing(reader, auction)).bidCount).toBe(0);
-  for (const path of ['/me', '/activity?segment=sold', '/export?format=csv'])
+  for (const path of ['/me', '/activity?segment=sold', '/me/export?format=csv'])
     expect(await status(author.get(path))).toBe(200);
   expect(await list(moderator, '/moderation/suspensions')).toMatchObject([{ id: author.id }]);
 

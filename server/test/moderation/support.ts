@@ -10,7 +10,9 @@ export const decide = (moderator, { id }, action) =>
 /** One of everything that can be reported, each with `word` in it, and a message to `reader`. */
 export async function publishEverything(author, reader, word) {
   const photo = () => author.addPhoto();
-  await ok(author.patch('/me', { displayName: `${word} name`, bio: `${word} bio`, avatarUrl: await photo() }));
+  await ok(
+    author.patch('/me', { displayName: `${word} name`, bio: `${word} bio`, avatarUrl: await photo() }),
+  );
   const collection = await author.addCollection({ name: `${word} shelf`, coverUrl: await photo() });
   const item = await author.addItem(collection.id, { title: `${word} piece` });
   const listing = await listNewItem(await becomeSeller(author), {}, { title: `${word} offer` });
@@ -19,7 +21,11 @@ export async function publishEverything(author, reader, word) {
   const story = await ok(author.post('/stories', { mediaUrl: await photo(), kind: 'photo' }));
   const chat = await ok(author.post('/conversations', { userId: reader.id }));
   const message = await ok(
-    author.post(`/conversations/${chat.id}/messages`, { clientId: 'one', text: `${word} text`, imageUrl: await photo() }),
+    author.post(`/conversations/${chat.id}/messages`, {
+      clientId: 'one',
+      text: `${word} text`,
+      imageUrl: await photo(),
+    }),
   );
   const live = await ok(author.post('/lives', { title: `${word} live`, canStream: false }));
   return { user: author, collection, item, listing, post, story, live, message };

@@ -19,7 +19,7 @@ const SEGMENTS = choicesOf({
   reports: 'Reports',
   orders: 'Orders',
   suspended: 'Suspended',
-  record: 'Record',
+  record: 'Log',
 });
 
 export default function ModerationScreen(): ReactNode {

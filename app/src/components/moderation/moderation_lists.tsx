@@ -70,8 +70,8 @@ export function ModerationRecord(): ReactNode {
       empty={
         <EmptyState
           icon="history"
-          title="Nothing on record"
-          message="Each moderator's decisions are listed here."
+          title="No decisions yet"
+          message="What each moderator decides is listed here."
         />
       }
     />

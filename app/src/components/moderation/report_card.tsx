@@ -55,7 +55,9 @@ export function ReportCard({ report }: { report: QueuedReport }): ReactNode {
         <>
           <Button {...each} variant="secondary" label="Dismiss" onPress={() => decide('dismiss')} />
           <Button {...each} variant="danger" label="Remove" onPress={() => decide('remove')} />
-          <Button {...each} variant="danger" label="Suspend" onPress={() => setSuspending(true)} />
+          {!report.authorSuspended && (
+            <Button {...each} variant="danger" label="Suspend" onPress={() => setSuspending(true)} />
+          )}
         </>
       }
     >

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { PhotoCarousel } from '@/components/media/photo_viewer';
 import { VideoPlayer } from '@/components/media/video_player';
 import { Avatar } from '@/components/ui/avatar';
-import { Badge } from '@/components/ui/badge';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 
@@ -15,12 +14,14 @@ export function ReportedContent({ report }: { report: QueuedReport }): ReactNode
     <Column gap="sm">
       <Row>
         <Avatar user={author} size={32} />
-        <Column grow>
-          <Text weight="semibold" numberOfLines={1}>
-            @{author.handle}
-          </Text>
+        <Column grow gap="none">
+          <Text weight="semibold">@{author.handle}</Text>
+          {authorSuspended && (
+            <Text size="small" color="danger">
+              Suspended
+            </Text>
+          )}
         </Column>
-        {authorSuspended && <Badge label="Suspended" />}
       </Row>
       {content.title ? <Text weight="bold">{content.title}</Text> : null}
       {content.text ? <Text selectable>{content.text}</Text> : null}

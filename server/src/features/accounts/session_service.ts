@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
-import { accountChanged, type ContactWithCode, type Me } from '@vitrine/domain/accounts';
+import type { ContactWithCode, Me } from '@vitrine/domain/accounts';
 import type { Context } from '#platform/context.ts';
 import { newId, randomToken } from '#platform/ids.ts';
-import { disconnect, emit, sessionRoom } from '#platform/realtime.ts';
+import { disconnect, sessionRoom } from '#platform/realtime.ts';
 import type { Session } from '#platform/viewer.ts';
 import { redeemCode, type Caller } from './code_service.ts';
 import { ensureLogin } from './login_repository.ts';
@@ -37,10 +37,6 @@ export async function signOut(ctx: Context, session: Session): Promise<void> {
   await disconnect(ctx, sessionRoom(session.id));
 }
 
-/** Each device is told first, so that it shows the sign-in screen at once. */
 export async function endSessions(ctx: Context, authId: string, keptId?: string): Promise<void> {
-  for (const { id } of await deleteSessionsOf(ctx.db, authId, keptId)) {
-    await emit(ctx, sessionRoom(id), accountChanged, {});
-    await disconnect(ctx, sessionRoom(id));
-  }
+  for (const { id } of await deleteSessionsOf(ctx.db, authId, keptId)) await disconnect(ctx, sessionRoom(id));
 }

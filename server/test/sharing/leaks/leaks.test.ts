@@ -1,4 +1,5 @@
 import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { newModerator } from '#test/market.ts';
 import { ok, serverForFile } from '#test/server.ts';
 import { markersIn, SECRET, SECRET_COLOR } from './markers.ts';
 import { listOperations, walk, walkOperation } from './walk.ts';
@@ -33,6 +34,18 @@ function changed(earlier, later) {
     .map(({ request }) => request);
 }
 
+/** The replies for an id that never was, once for each hidden id. */
+function asIfHidden(replies) {
+  // As a cursor, an id is only a place in time.
+  const unused = replies.filter(({ request }) => request.includes(UNUSED_ID) && !request.includes('cursor='));
+  return hiddenIds.flatMap((id) =>
+    unused.map((reply) => ({ ...reply, request: reply.request.replaceAll(UNUSED_ID, id) })),
+  );
+}
+
+let ownersReplies;
+const ownersWalk = () => (ownersReplies ??= walk(owner, reads, [...publicIds, ...hiddenIds], photoIds));
+
 beforeAll(async () => {
   for (const role of ROLES) clients[role] = await OUTSIDERS[role](server, world);
   // Someone who keeps what the owner keeps in secret would be the first to get a telling suggestion.
@@ -60,19 +73,12 @@ describe.each(ROLES)('reading as %s', (role) => {
   });
 
   test('answers for what is hidden as for what never was', () => {
-    // As a cursor, an id is only a place in time.
-    const unused = replies.filter(
-      ({ request }) => request.includes(UNUSED_ID) && !request.includes('cursor='),
-    );
-    const expected = hiddenIds.flatMap((id) =>
-      unused.map((reply) => ({ ...reply, request: reply.request.replaceAll(UNUSED_ID, id) })),
-    );
-    expect(changed(expected, replies)).toEqual([]);
+    expect(changed(asIfHidden(replies), replies)).toEqual([]);
   });
 });
 
 test('the owner gets no marker from a public page, from Discover or when viewing as a visitor', async () => {
-  const replies = await walk(owner, reads, [...publicIds, ...hiddenIds], photoIds);
+  const replies = await ownersWalk();
   const isOutward = ({ request }) =>
     PUBLIC_PAGES.test(request.slice('GET '.length)) ||
     request.includes('as=visitor') ||
@@ -94,6 +100,29 @@ test('the owner gets no marker from a public page, from Discover or when viewing
     '/sales gave :5432198',
   ];
   expect(expected.filter((ending) => !found.some((leak) => leak.endsWith(ending)))).toEqual([]);
+});
+
+test('a moderator gets the reason of a report, which its subject does not, and no other marker', async () => {
+  const ids = [...publicIds, ...hiddenIds];
+  const replies = await walk(await newModerator(server), reads, ids, photoIds);
+  const [{ id }] = await server.sql('select id from reports');
+  expect(new Set(leaks(replies).map((leak) => leak.replace(/\?.* gave/, ' gave')))).toEqual(
+    new Set([`${SECRET}reason`, id].map((marker) => `GET /moderation/reports gave ${marker}`)),
+  );
+  expect(leaks(await ownersWalk()).filter((leak) => leak.endsWith(`${SECRET}reason`))).toEqual([]);
+});
+
+test('the world holds something for every route that reads by id, so that none is walked in vain', async () => {
+  const answered = (await ownersWalk()).filter(({ status }) => status !== 404).map(({ request }) => request);
+  // The walk has no signature, without which a file rightly answers nobody.
+  const unreached = readsOf(/^(?!\/media\/).*\{id\}/).filter(({ path }) => {
+    const pattern = new RegExp(`^GET ${path.replace(/\{\w+\}/g, '[^/]+')}(\\?|$)`);
+    return !answered.some((request) => pattern.test(request));
+  });
+  expect(
+    unreached.map(({ path }) => path),
+    'add one to createWorld',
+  ).toEqual([]);
 });
 
 test('the walk fails when something does leak', async () => {
@@ -135,13 +164,20 @@ test('no socket event carries a marker', async () => {
     expect(markersIn(JSON.stringify(received), world.markers())).toEqual([]);
 });
 
-test.each(ROLES)('no write as %s gives a marker', async (role) => {
-  const replies = [];
-  for (const operation of operations.filter(({ method }) => method !== 'GET')) {
-    // A new person each time, since a write can sign out, block or unfollow.
-    const client = await OUTSIDERS[role](server, world);
-    replies.push(...(await walkOperation(client, operation, [...hiddenIds, ...publicIds], photoIds)));
-  }
-  expect(leaks(replies)).toEqual([]);
-  expect(crashes(replies)).toEqual([]);
-});
+test.each(ROLES)(
+  'no write as %s gives a marker, or tells what is hidden from what never was',
+  async (role) => {
+    const replies = [];
+    for (const operation of operations.filter(({ method }) => method !== 'GET')) {
+      // A new person each time, since a write can sign out, block or unfollow.
+      const client = await OUTSIDERS[role](server, world);
+      replies.push(
+        ...(await walkOperation(client, operation, [UNUSED_ID, ...hiddenIds, ...publicIds], photoIds)),
+      );
+    }
+    const statuses = replies.map(({ request, status }) => ({ request, digest: status }));
+    expect(changed(asIfHidden(statuses), statuses)).toEqual([]);
+    expect(leaks(replies)).toEqual([]);
+    expect(crashes(replies)).toEqual([]);
+  },
+);

@@ -18,7 +18,8 @@ export async function listOperations(client) {
 /** Values worth trying for a schema: each choice of a fixed list, and otherwise the id in hand or the secret. */
 function valuesOf(schema, id) {
   const alternatives = schema.anyOf ?? schema.oneOf;
-  if (alternatives) return valuesOf(alternatives[0], id);
+  if (alternatives)
+    return alternatives.filter(({ type }) => type !== 'null').flatMap((one) => valuesOf(one, id));
   if (schema.allOf) return [Object.assign({}, ...schema.allOf.map((part) => valuesOf(part, id)[0]))];
   if (schema.enum || 'const' in schema) return schema.enum ?? [schema.const];
   if (schema.format === 'uuid') return [id];
@@ -29,7 +30,14 @@ function valuesOf(schema, id) {
   const wanted = Object.entries(schema.properties ?? {}).filter(
     ([name]) => schema.required?.includes(name) || /Ids?$|^ids$/.test(name),
   );
-  return [Object.fromEntries(wanted.map(([name, part]) => [name, valuesOf(part, id)[0]]))];
+  const choices = wanted.map(([name, part]) => [name, valuesOf(part, id)]);
+  const first = Object.fromEntries(choices.map(([name, values]) => [name, values[0]]));
+  // What a kind field says decides what the id beside it is taken for.
+  const kinds = choices.filter(([name]) => /kind$/i.test(name));
+  return [
+    first,
+    ...kinds.flatMap(([name, values]) => values.slice(1).map((value) => ({ ...first, [name]: value }))),
+  ];
 }
 
 function urlsOf({ path, parameters }, id, photoIds) {
@@ -37,7 +45,8 @@ function urlsOf({ path, parameters }, id, photoIds) {
     .filter((parameter) => parameter.in === 'path')
     .reduce(
       (urls, { name, schema }) => {
-        const values = { id: [id], photoId: photoIds, size: ['thumb'] }[name] ?? valuesOf(schema, id);
+        const ids = path.startsWith('/media/') ? photoIds : [id];
+        const values = { id: ids, photoId: photoIds, size: ['thumb'] }[name] ?? valuesOf(schema, id);
         return urls.flatMap((url) => values.map((value) => url.replace(`{${name}}`, value)));
       },
       [path],
@@ -80,8 +89,8 @@ export async function walkOperation(client, operation, ids, photoIds) {
     return [await ask(client, method, url, body)];
   };
   const replies = [];
-  for (const id of ids) {
-    const body = bodySchema && valuesOf(bodySchema, id)[0];
+  const bodiesFor = (id) => (bodySchema ? valuesOf(bodySchema, id) : [undefined]).map((body) => [id, body]);
+  for (const [id, body] of ids.flatMap(bodiesFor)) {
     const calls = urlsOf(operation, id, photoIds).map(async (url) => {
       const bare = await askOnce(url, body);
       if (method !== 'GET' || [401, 404].includes(bare[0]?.status)) return bare;

@@ -3,13 +3,14 @@ import { becomeSeller, checkOut, payFor, TEST_ADDRESS } from '#local/market_clie
 import { ok } from '#test/server.ts';
 import { photoIn, SECRET, SECRET_COLOR, secretPhoto } from './markers.ts';
 
+const PHONE = '+15550104242';
 const AUCTION = { type: 'auction', startBidCents: 1000, durationDays: 7, shippingCents: 0 };
 
 /** A collector with a public life, and the means to give them a secret one. */
 export async function createWorld(server) {
   const owner = await server.signUp('owner');
   const confidant = await server.signUp('confidant');
-  const markers = new Set([SECRET_COLOR, 'owner@example.org']);
+  const markers = new Set([SECRET_COLOR, 'owner@example.org', PHONE]);
   const hiddenIds = [];
   const photoIds = [];
 
@@ -41,6 +42,7 @@ export async function createWorld(server) {
 
   const photoUrls = [await owner.addPhoto(await photoIn('#227744'))];
   photoIds.push(mediaIdOf(photoUrls[0]));
+  await ok(owner.patch('/me', { avatarUrl: photoUrls[0] }));
   const shop = await owner.addCollection({ name: 'Doubles', mode: 'for_sale' });
   const items = [];
   for (const title of ['Plain', 'Auctioned', 'Bought'])
@@ -66,6 +68,11 @@ export async function createWorld(server) {
     }),
   );
   await ok(owner.patch(`/collections/${withdrawn.id}`, { visibility: 'private' }));
+
+  const story = await ok(owner.post('/stories', { mediaUrl: photoUrls[0], kind: 'photo' }));
+  // Ended, so that it stays the same however long the walk takes.
+  const live = await ok(owner.post('/lives', { title: 'Mail day', canStream: false }));
+  await ok(owner.post(`/lives/${live.id}/end`));
 
   /** Adds only what no outsider may learn of, so nothing that they are told may change. */
   async function plantSecrets() {
@@ -110,13 +117,12 @@ export async function createWorld(server) {
     await ok(owner.delete(`/items/${(await hiddenItem(shop.id, 'trashed', photoUrl)).id}`));
 
     const chat = hidden(await ok(owner.post('/conversations', { userId: confidant.id })));
-    await ok(
-      owner.post(`/conversations/${chat.id}/messages`, {
-        clientId: 'one',
-        text: word('message'),
-        imageUrl: await hiddenPhoto(),
-      }),
+    const message = { clientId: 'one', text: word('message'), imageUrl: await hiddenPhoto() };
+    hidden(await ok(owner.post(`/conversations/${chat.id}/messages`, message)));
+    hidden(
+      await ok(confidant.post('/reports', { targetKind: 'post', targetId: post.id, reason: word('reason') })),
     );
+    await ok(owner.put('/me/logins', { phone: PHONE, code: '000000' }));
     hidden(await ok(owner.upload('/imports', `Title,Notes\n${word('row')},x\n`, `${word('file')}.csv`)));
   }
 
@@ -128,6 +134,8 @@ export async function createWorld(server) {
     auction.id,
     offer.id,
     post.id,
+    story.id,
+    live.id,
   ];
   return {
     owner,

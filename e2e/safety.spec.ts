@@ -1,0 +1,149 @@
+import pg from 'pg';
+import { becomeSeller, buy, listNewItem } from '../server/src/local/market_client.ts';
+import { button, expect, expectAccessible, field, ok, shown, test } from './support/fixtures.ts';
+
+async function sql(server, statement, values) {
+  const database = new pg.Client(server.databaseUrl);
+  await database.connect();
+  await database.query(statement, values).finally(() => database.end());
+}
+
+async function newModerator(server) {
+  const moderator = await server.signUp('keeper');
+  await sql(server, "update users set role = 'moderator' where id = $1", [moderator.id]);
+  return moderator;
+}
+
+const caseOf = (page, person) => page.getByRole('article').filter({ hasText: `@${person.handle}` });
+
+test('a post is reported, its author suspended in their open app, and brought back', async ({
+  server,
+  open,
+}) => {
+  const [author, reader] = [await server.signUp('slabs'), await server.signUp('mara')];
+  await ok(reader.put(`/users/${author.id}/follow`));
+  await ok(author.post('/posts', { caption: 'Reprints, sold as real.' }));
+  const [home, authors] = [await open(reader), await open(author, 'inbox')];
+  await button(home, 'Post options').click();
+  await button(home, 'Report').click();
+  await button(home, 'Send report').click();
+  await expect(shown(home, 'Say what is wrong.')).toBeVisible();
+  await field(home, 'What is wrong?').fill('These are fakes.');
+  await expectAccessible(home);
+  await button(home, 'Send report').click();
+  await expect(button(home, 'Post options')).toBeVisible();
+
+  const queue = await open(await newModerator(server), 'settings');
+  await button(queue, 'Moderator queue').click();
+  await expect(caseOf(queue, author)).toContainText(/Reprints, sold as real.*These are fakes/);
+  await expectAccessible(queue);
+  await button(caseOf(queue, author), 'Suspend').click();
+  await button(queue, 'Suspend only').click();
+  await expect(caseOf(queue, author)).toBeHidden();
+
+  await expect(shown(authors, 'Your account is suspended')).toBeVisible();
+  await expectAccessible(authors);
+  await button(authors, 'Export everything').click();
+  await Promise.all([authors.waitForEvent('download'), button(authors, 'Download').click()]);
+  await authors.goto('/app/new-post');
+  await expect(button(authors, 'Request data deletion')).toBeVisible();
+  expect((await ok(reader.get('/feed'))).items).toEqual([]);
+
+  await button(queue, 'Suspended', 'tab').click();
+  await button(queue, 'Lift').click();
+  await expect(shown(authors, `Hello ${author.handle}!`)).toBeVisible();
+  expect((await ok(reader.get('/feed'))).items).toHaveLength(1);
+  await button(queue, 'Log', 'tab').click();
+  await expect(shown(queue, `Lifted @${author.handle}'s suspension`)).toBeVisible();
+});
+
+test('a moderator removes a link-only collection, and refunds a disputed order', async ({ server, open }) => {
+  const [seller, buyer] = [await becomeSeller(await server.signUp('tovi')), await server.signUp('mara')];
+  const order = await buy(buyer, (await listNewItem(seller)).id);
+  await ok(buyer.post(`/orders/${order.id}/dispute`, { reason: 'It never came.' }));
+  const collection = await seller.addCollection({ name: 'Bootlegs', visibility: 'link' });
+  const page = await open(buyer, `collections/${collection.id}${new URL(collection.shareUrl).search}`);
+  await button(page, 'More').click();
+  await button(page, 'Report').click();
+  await field(page, 'What is wrong?').fill('Stolen photos.');
+  await button(page, 'Send report').click();
+  await expect(button(page, 'More')).toBeVisible();
+
+  const queue = await open(await newModerator(server), 'moderation');
+  await button(caseOf(queue, seller), 'Remove').click();
+  await button(queue, 'Remove for good').click();
+  await expect.poll(async () => (await seller.get(`/collections/${collection.id}`)).status).toBe(404);
+  await button(queue, 'Orders', 'tab').click();
+  await button(caseOf(queue, seller), 'Refund buyer').click();
+  await button(queue, 'Refund $47.00').click();
+  await expect(caseOf(queue, seller)).toBeHidden();
+  expect((await ok(buyer.get(`/orders/${order.id}`))).status).toBe('refunded');
+});
+
+test('deletion waits for an unshipped sale, then hides the profile from search at once', async ({
+  server,
+  open,
+}) => {
+  const [leaver, buyer] = [await becomeSeller(await server.signUp('leaving')), await server.signUp('mara')];
+  const order = await buy(buyer, (await listNewItem(leaver)).id);
+  async function search() {
+    const discover = await open(buyer, 'discover');
+    await discover.getByRole('searchbox').fill(leaver.handle);
+    return discover;
+  }
+  await expect(shown(await search(), `@${leaver.handle}`)).toBeVisible();
+
+  const page = await open(leaver, 'settings');
+  await button(page, 'Request data deletion').click();
+  await expect(button(page, 'Export everything')).toBeVisible();
+  await expectAccessible(page);
+  async function request() {
+    await button(page, 'Request deletion').click();
+    await button(page, 'Delete my account').click();
+  }
+  await request();
+  await expect(button(page, 'See my sales')).toBeVisible();
+  await ok(leaver.post(`/orders/${order.id}/ship`, { carrier: 'USPS', tracking: '9400 1000' }));
+  await request();
+  await expect(shown(page, 'Your account is being deleted')).toBeVisible();
+
+  await expect(shown(await search(), 'Nothing matches')).toBeVisible();
+
+  await button(page, 'Your orders').click();
+  await button(page, 'Sold', 'tab').click();
+  await button(page, order.title).click();
+  await expect(shown(page, '9400 1000')).toBeVisible();
+  // The clock is shared with other tests, so the deadline moves instead.
+  await sql(server, 'update deletion_requests set purge_at = requested_at where user_id = $1', [leaver.id]);
+  await expect(button(page, 'Send code')).toBeVisible();
+});
+
+test('Settings turns an alert off, adds a phone, and signs another device out', async ({ server, open }) => {
+  const [me, fan] = [await server.signUp('mara'), await server.signUp()];
+  const page = await open(me, 'settings');
+  await button(page, 'Notifications').click();
+  await Promise.all([
+    page.waitForResponse((response) => response.request().method() === 'PATCH'),
+    button(page, 'New followers', 'switch').click(),
+  ]);
+  await expect(button(page, 'New followers', 'switch')).not.toBeChecked();
+  await ok(fan.put(`/users/${me.id}/follow`));
+  expect((await ok(me.get('/notifications'))).items).toEqual([]);
+  await button(page, 'Back').click();
+
+  const phone = `+1555${String(parseInt(me.id.slice(-5), 16)).padStart(7, '0')}`;
+  await button(page, 'Phone').click();
+  await field(page, 'Phone number').fill(phone);
+  await button(page, 'Send code').click();
+  await field(page, 'Code').fill('000000');
+  await button(page, 'Continue').click();
+  await expect(button(page, 'Phone')).toContainText(phone);
+  await expectAccessible(page);
+
+  const other = await open(await ok(server.nobody.post('/auth/verify', { phone, code: '000000' })));
+  await expect(shown(other, `Hello ${me.handle}!`)).toBeVisible();
+  await button(page, 'Sign out other devices').click();
+  await button(page, 'Sign them out').click();
+  await expect(button(other, 'Send code')).toBeVisible();
+  expect((await me.get('/me')).status).toBe(200);
+});
