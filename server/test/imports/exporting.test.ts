@@ -134,6 +134,23 @@ test('an archive of everything brings back collections, covers and photos in ord
   ]);
 });
 
+test('an archive brings back sold-out items and their sales, once', async () => {
+  const [owner, heir] = [await server.signUp(), await server.signUp()];
+  const { id } = await owner.addCollection();
+  const item = await owner.addItem(id, { quantity: 3 });
+  const sales = [
+    { kind: 'sold', quantity: 2, soldOn: '2024-03-12', priceCents: 900, currency: 'EUR', note: 'Card fair' },
+    { kind: 'traded', quantity: 1, soldOn: '2023-01-02', priceCents: null, currency: null, note: '' },
+  ];
+  for (const sale of sales) await ok(owner.post(`/items/${item.id}/sales`, sale));
+  const archive = await ok(owner.get('/me/export?format=zip'));
+  const [collectionId] = (await importFile(server, heir, archive)).collectionIds;
+  expect(await importFile(server, heir, archive, { collectionId })).toMatchObject({ same: 1, added: 0 });
+  const [copy] = (await ok(heir.get(`/collections/${collectionId}/items?sold=true`))).items;
+  expect(copy.quantity).toBe(0);
+  expect((await ok(heir.get(`/items/${copy.id}/sales`))).items).toMatchObject(sales);
+});
+
 test('an archive of format version 1 opens', async () => {
   const owner = await server.signUp();
   const { items } = await importFile(
@@ -150,6 +167,7 @@ test('an archive of format version 1 opens', async () => {
     },
   ]);
   expect(await colours(owner, items[0])).toEqual(['blue', 'red']);
+  expect((await ok(owner.get(`/items/${items[0].id}/sales`))).items).toMatchObject([{ priceCents: 600 }]);
 });
 
 test('an edited export updates its items by id', async () => {
@@ -182,7 +200,24 @@ test('cells and the inventory keep text as text, and totals keep currencies apar
   expect((await server.nobody.get(/<img src="(.*?)"/.exec(page)[1])).status).toBe(200);
 });
 
-test('only the owner exports, even when suspended', async () => {
+test.each(['suspended', 'deletion_requested'])(
+  'an account that is %s exports everything, with its photos',
+  async (state) => {
+    const [owner, heir] = [await server.signUp(), await server.signUp()];
+    const { id } = await owner.addCollection();
+    await owner.addItem(id, { title: 'Ember', photoUrls: [await owner.addPhoto(await solid('blue'))] });
+    if (state === 'suspended')
+      await server.sql('update users set suspended = true where id = $1', [owner.id]);
+    else await ok(owner.post('/me/deletion', {}));
+    const { items } = await importFile(server, heir, await ok(owner.get('/me/export?format=zip')));
+    expect(await colours(heir, items[0])).toEqual(['blue']);
+    expect(String(await ok(owner.get(`/collections/${id}/export`)))).toContain('Ember');
+    const page = String(await ok(owner.get('/me/inventory')));
+    expect((await server.nobody.get(/<img src="(.*?)"/.exec(page)[1])).status).toBe(200);
+  },
+);
+
+test('only the owner exports', async () => {
   const [owner, other] = [await server.signUp(), await server.signUp()];
   const { id } = await owner.addCollection();
   const statuses = (user) =>
@@ -191,6 +226,5 @@ test('only the owner exports, even when suspended', async () => {
     );
   expect(await statuses(other)).toEqual([403, 403]);
   expect(await statuses(server.nobody)).toEqual([401, 401]);
-  await server.sql('update users set suspended = true where id = $1', [owner.id]);
   expect(await statuses(owner)).toEqual([200, 200]);
 });

@@ -3,18 +3,9 @@ import * as fc from 'fast-check';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import { csvLines } from '#features/imports/exporting/csv.ts';
-import { readDelimited } from '#features/imports/files/delimited.ts';
-import { planImport } from '#features/imports/planning/plan.ts';
 import { readCondition } from '#features/imports/reading/conditions.ts';
 import { ApiError } from '#platform/errors.ts';
-
-function read(content, choices = {}) {
-  const items = [];
-  const source = { sheets: [{ name: '', lines: readDelimited(Buffer.from(content)) }] };
-  const request = { fileName: 'list.csv', marketCurrency: 'USD', choices, collections: [] };
-  const add = ({ id, collectionId, photos, ...facts }) => items.push(facts);
-  return { ...planImport(source, request, [], { add }).preview, items };
-}
+import { read } from './support.ts';
 
 const CLEAN = `Card Name,Set,Card Number,Qty,Condition,Price paid,Date bought
 Café Golem,Tides,007,2,Near Mint,€4.50,2021-03-04

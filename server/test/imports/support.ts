@@ -1,7 +1,18 @@
 import { buffer } from 'node:stream/consumers';
 import { expect } from 'vitest';
 import { ZipFile } from 'yazl';
+import { readDelimited } from '#features/imports/files/delimited.ts';
+import { planImport } from '#features/imports/planning/plan.ts';
 import { ok } from '#test/server.ts';
+
+/** What a file would give, with no server. */
+export function read(content, choices = {}) {
+  const items = [];
+  const source = { sheets: [{ name: '', lines: readDelimited(Buffer.from(content)) }] };
+  const request = { fileName: 'list.csv', marketCurrency: 'USD', choices, collections: [] };
+  const add = ({ id, collectionId, photos, sales, ...facts }) => items.push(facts);
+  return { ...planImport(source, request, [], { add }).preview, items };
+}
 
 export const upload = (user, content, name = 'binder.csv') => user.upload('/imports', content, name);
 

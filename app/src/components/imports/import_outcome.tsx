@@ -25,8 +25,11 @@ function wordsFor(file: Import): [title: string, message: string] {
       'The import stopped early',
       `${soFar} came in. Import the file into the same collection to add the rest, or undo.`,
     ];
+  const passedOver = file.added + file.changed - file.imported;
   const facts = [
     file.changed + file.same > 0 ? `${changeSummary(file)}.` : `${countOf(file.pieces, 'piece')} in all.`,
+    passedOver > 0 &&
+      `${countOf(passedOver, 'item')} did not change, having been edited or listed meanwhile.`,
     file.photosLost > 0 && `${countOf(file.photosLost, 'photo')} in the archive could not be read.`,
   ];
   return [`${countOf(file.imported, 'item')} imported`, facts.filter(Boolean).join(' ')];

@@ -1,5 +1,6 @@
 import { TARGET_LABELS, type Target } from '@vitrine/domain/imports';
 import { DETAIL_KEYS } from '@vitrine/domain/item_fields';
+import { SaleFacts } from '@vitrine/domain/sales';
 import { z } from 'zod';
 import { Category } from '@vitrine/domain/categories';
 import { text } from '@vitrine/domain/common';
@@ -44,6 +45,7 @@ export const ARCHIVE = {
   version: 1,
   manifest: 'manifest.json',
   items: 'items.csv',
+  sales: 'sales.json',
 } as const;
 
 export const ArchivedCollection = z.object({
@@ -53,6 +55,9 @@ export const ArchivedCollection = z.object({
   cover: z.string().nullable(),
 });
 export type ArchivedCollection = z.infer<typeof ArchivedCollection>;
+
+export const ArchivedSale = SaleFacts.extend({ itemId: z.string() });
+export type ArchivedSale = z.infer<typeof ArchivedSale>;
 
 /** Without it, Excel reads a CSV in the computer's old code page. */
 export const BOM = '\ufeff';

@@ -2,9 +2,11 @@ import { json } from 'node:stream/consumers';
 import { fileStore } from '#adapters/file_store.ts';
 import { insertItems, listOwnCollections } from '#features/collections/importing/repository.ts';
 import { replaceFacts } from '#features/collections/importing/service.ts';
+import { insertSales } from '#features/collections/sales/repository.ts';
 import { SECOND } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { afterCommit, transaction } from '#platform/database/transaction.ts';
+import { newId } from '#platform/ids.ts';
 import { storeArchivedPhoto } from './archive_photos.ts';
 import { planKey, workFolder } from './file_keys.ts';
 import type { Batch } from './planning/plan_file.ts';
@@ -62,6 +64,10 @@ async function applyBatch(ctx: Context, run: ProgressRow, plan: StoredPlan): Pro
     const replaced = await replaceFacts(ctx, run.ownerId, batch.changed, new Date(plan.plannedAt));
     const now = ctx.clock.now();
     await insertItems(ctx.db, run.ownerId, batch.added, now);
+    const sales = batch.added.flatMap(({ id, sales = [] }) =>
+      sales.map((sale) => ({ ...sale, id: newId(), itemId: id, createdAt: now })),
+    );
+    if (sales.length > 0) await insertSales(ctx.db, sales);
     await insertBatch(ctx.db, {
       importId: run.id,
       position: run.batchesDone,

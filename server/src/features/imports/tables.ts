@@ -1,6 +1,6 @@
 import type { ImportChoices, ImportPreview, ImportSummary } from '@vitrine/domain/imports';
 import type { Generated, JSONColumnType } from 'kysely';
-import type { IdentifiedFacts } from '#features/collections/importing/facts.ts';
+import type { Replacement } from '#features/collections/importing/facts.ts';
 
 export interface StoredPlan {
   /** The byte at which each batch ends. */
@@ -36,7 +36,7 @@ declare module '#platform/database/tables.ts' {
       importId: string;
       position: number;
       addedIds: string[];
-      replaced: JSONColumnType<IdentifiedFacts[]>;
+      replaced: JSONColumnType<Replacement[]>;
       appliedAt: Date;
     };
   }

@@ -22,6 +22,11 @@ export interface IdentifiedFacts extends ItemFacts {
   id: string;
 }
 
+export interface Replacement extends IdentifiedFacts {
+  /** It applies only while the item has this many pieces. A sale takes one, and is no edit. */
+  whileQuantity: number;
+}
+
 export interface NewFacts extends IdentifiedFacts {
   collectionId: string;
   photoIds?: string[];

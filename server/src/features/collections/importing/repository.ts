@@ -1,3 +1,4 @@
+import type { SaleFacts } from '@vitrine/domain/sales';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import { mediaLink, type MediaLink } from '#platform/media_links_sql.ts';
@@ -53,6 +54,18 @@ export async function listOwnFieldNames(db: Db, collectionIds: string[]): Promis
     select distinct jsonb_object_keys(private -> 'fields') as name from items
     where collection_id = any(${collectionIds}) and trashed_at is null order by 1`.execute(db);
   return rows.map(({ name }) => name);
+}
+
+/** The sales and trades that were recorded by hand. */
+export function listSalesIn(db: Db, collectionIds: string[]): Promise<(SaleFacts & { itemId: string })[]> {
+  return db
+    .selectFrom('itemSales as sale')
+    .innerJoin('items', 'items.id', 'sale.itemId')
+    .select(['itemId', 'kind', 'sale.quantity', 'soldOn', 'priceCents', 'currency', 'note'])
+    .where(sql<boolean>`collection_id = any(${collectionIds})`)
+    .where('trashedAt', 'is', null)
+    .orderBy('sale.id')
+    .execute();
 }
 
 export async function insertItems(

@@ -5,7 +5,7 @@ import { isUniqueViolation } from '#platform/database/connection.ts';
 import { refuseIfHeld } from '../holds.ts';
 import { insertCollection, type StoredCollection } from '../repository.ts';
 import { trashCollection } from '../service.ts';
-import type { IdentifiedFacts } from './facts.ts';
+import type { Replacement } from './facts.ts';
 import * as items from './repository.ts';
 
 export type CollectionSeed = Pick<
@@ -31,27 +31,31 @@ export async function createPrivateCollection(
   });
 }
 
-/** Passes over items that are listed or were edited after `editedBy`. Resolves to the others, as they were. */
+/** Passes over items that are listed, sold from, or edited after `editedBy`. Resolves to what changes the others back. */
 export async function replaceFacts(
   ctx: Context,
   ownerId: string,
-  changes: IdentifiedFacts[],
+  changes: Replacement[],
   editedBy: Date,
-): Promise<IdentifiedFacts[]> {
+): Promise<Replacement[]> {
   if (changes.length === 0) return [];
-  const before = await items.lockUnedited(
+  const unedited = await items.lockUnedited(
     ctx.db,
     ownerId,
     changes.map(({ id }) => id),
     editedBy,
   );
-  const free = new Set(before.map(({ id }) => id));
+  const byId = new Map(unedited.map((item) => [item.id, item]));
+  const steps = changes.flatMap((change) => {
+    const before = byId.get(change.id);
+    return before?.quantity === change.whileQuantity ? { before, change } : [];
+  });
   await items.updateFacts(
     ctx.db,
-    changes.filter(({ id }) => free.has(id)),
+    steps.map(({ change }) => change),
     ctx.clock.now(),
   );
-  return before;
+  return steps.map(({ before, change }) => ({ ...before, whileQuantity: change.quantity }));
 }
 
 /** A collection among `createdIds` that holds nothing else goes to the trash whole, so that it comes back whole. */

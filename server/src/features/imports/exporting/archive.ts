@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { Readable } from 'node:stream';
 import { ZipFile } from 'yazl';
+import { listSalesIn } from '#features/collections/importing/repository.ts';
 import type { StoredCollection } from '#features/collections/repository.ts';
 import { readStoredPhoto } from '#features/media/photo_service.ts';
 import type { Context } from '#platform/context.ts';
@@ -41,6 +42,11 @@ export function archiveStream(ctx: Context, collections: StoredCollection[]): Re
     const photoIds = new Set(collections.flatMap(({ coverId }) => coverId ?? []));
     await add(ARCHIVE.manifest, [manifest(collections)], true);
     await add(ARCHIVE.items, csvChunks(pagesOfRows(ctx, collections, photoIds)), true);
+    const sales = await listSalesIn(
+      ctx.db,
+      collections.map(({ id }) => id),
+    );
+    await add(ARCHIVE.sales, [Buffer.from(JSON.stringify(sales, null, 2))], true);
     for (const id of photoIds) {
       const photo = await readStoredPhoto(ctx, id, 'large');
       if (photo) await add(photoPath(id), [photo], false);

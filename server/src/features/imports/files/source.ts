@@ -6,14 +6,18 @@ import { fileTypeFromFile } from 'file-type';
 import { z } from 'zod';
 import { invalid, tooLarge, type ApiError } from '#platform/errors.ts';
 import { rejectUnstorableText } from '#platform/http/storable_text.ts';
-import { ARCHIVE, ArchivedCollection } from '../own_format.ts';
+import { ARCHIVE, ArchivedCollection, ArchivedSale } from '../own_format.ts';
 import { notASheet, readDelimited } from './delimited.ts';
 import type { Sheet } from './sheet.ts';
 import { inflatesTooFar, openZip, type Zip, type ZipSpan } from './zip.ts';
 
 export interface Source {
   sheets: Sheet[];
-  archive?: { collections: ArchivedCollection[]; photos: Map<string, ZipSpan> };
+  archive?: {
+    collections: ArchivedCollection[];
+    photos: Map<string, ZipSpan>;
+    sales: Map<string, ArchivedSale[]>;
+  };
 }
 
 const MAX_MANIFEST_BYTES = 10 * 1024 * 1024;
@@ -26,9 +30,24 @@ function sheetTooLarge(): ApiError {
   );
 }
 
+async function readJson(zip: Zip, name: string, maxBytes: number): Promise<unknown> {
+  const bytes = await zip.read(name, maxBytes);
+  return json(Readable.from([bytes])).catch(() => undefined);
+}
+
+/** By the exported id of their item. */
+async function readSales(zip: Zip): Promise<Map<string, ArchivedSale[]>> {
+  if (!zip.has(ARCHIVE.sales)) return new Map();
+  const sales = z
+    .array(ArchivedSale)
+    .safeParse(await readJson(zip, ARCHIVE.sales, IMPORT_LIMITS.sheetBytes)).data;
+  if (!sales) throw invalid('damaged_archive', `The archive's ${ARCHIVE.sales} is damaged. Export it again.`);
+  rejectUnstorableText(sales);
+  return Map.groupBy(sales, ({ itemId }) => itemId);
+}
+
 async function readArchive(zip: Zip): Promise<Source> {
-  const bytes = await zip.read(ARCHIVE.manifest, MAX_MANIFEST_BYTES);
-  const manifest = await json(Readable.from([bytes])).catch(() => undefined);
+  const manifest = await readJson(zip, ARCHIVE.manifest, MAX_MANIFEST_BYTES);
   const version = Versioned.safeParse(manifest).data?.version;
   if (version !== undefined && version > ARCHIVE.version)
     throw invalid(
@@ -39,7 +58,10 @@ async function readArchive(zip: Zip): Promise<Source> {
   if (version === undefined || !collections) throw notASheet();
   rejectUnstorableText(collections);
   const lines = readDelimited(await zip.read(ARCHIVE.items, IMPORT_LIMITS.workbookBytes));
-  return { sheets: [{ name: '', lines }], archive: { collections, photos: await zip.photoSpans() } };
+  return {
+    sheets: [{ name: '', lines }],
+    archive: { collections, photos: await zip.photoSpans(), sales: await readSales(zip) },
+  };
 }
 
 /** Goes by a file's content, never by its name. */

@@ -72,7 +72,10 @@ export function planImport(
       id: newId(),
       collectionId: destination.id,
       photos,
+      sales: archive?.sales.get(draft.exportedId ?? ''),
     });
+    // A row that was copied, id and all, must not repeat the sales.
+    archive?.sales.delete(draft.exportedId ?? '');
   }
 
   for (const reading of readings) {
@@ -109,7 +112,7 @@ export function planImport(
         skips.push({ ...origin, reason: 'Listed in the marketplace, so it cannot change' });
       else {
         counts.changed++;
-        steps?.change({ ...after, id: item.id });
+        steps?.change({ ...after, id: item.id, whileQuantity: item.quantity });
       }
     }
   }

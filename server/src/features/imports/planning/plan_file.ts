@@ -1,12 +1,13 @@
 import { closeSync, openSync, writeFileSync } from 'node:fs';
-import type { IdentifiedFacts, NewFacts } from '#features/collections/importing/facts.ts';
+import type { SaleFacts } from '@vitrine/domain/sales';
+import type { Replacement, NewFacts } from '#features/collections/importing/facts.ts';
 import type { ZipSpan } from '../files/zip.ts';
 
 /** What one transaction writes. */
 export interface Batch {
   /** A photo that the archive lacks is null. */
-  added: (NewFacts & { photos?: (ZipSpan | null)[] })[];
-  changed: IdentifiedFacts[];
+  added: (NewFacts & { photos?: (ZipSpan | null)[]; sales?: SaleFacts[] })[];
+  changed: Replacement[];
 }
 
 const BATCH_ITEMS = 1000;
@@ -26,10 +27,10 @@ export class PlanFile implements Disposable {
 
   add(item: Batch['added'][number]): void {
     this.#batch.added.push(item);
-    this.#weigh(1 + (item.photos?.length ?? 0) * ITEMS_PER_PHOTO);
+    this.#weigh(1 + (item.sales?.length ?? 0) + (item.photos?.length ?? 0) * ITEMS_PER_PHOTO);
   }
 
-  change(item: IdentifiedFacts): void {
+  change(item: Replacement): void {
     this.#batch.changed.push(item);
     this.#weigh(1);
   }

@@ -2,27 +2,19 @@ import type { Category } from '@vitrine/domain/categories';
 import type { Condition } from '@vitrine/domain/conditions';
 
 import type { Target } from '@vitrine/domain/imports';
-import { DETAIL_KEYS, type Details } from '@vitrine/domain/item_fields';
 import { ITEM_LIMITS, normaliseTag, type Grade, type PrivateFacts } from '@vitrine/domain/items';
 import type { ItemFacts } from '#features/collections/importing/facts.ts';
 import { IN_PENNIES, NOT_OWNED } from '../vocabulary/values.ts';
 import { FIRST_NAMES, LAST_NAMES, VALUE_CURRENCY } from '../vocabulary/headers.ts';
 import { keyOf, keys } from '../vocabulary/words.ts';
-import {
-  readAmount,
-  readCurrency,
-  readDate,
-  readFlag,
-  readKind,
-  readQuantity,
-  readYear,
-  shorten,
-} from './cells.ts';
+import { readAmount, readCurrency, readDate, readFlag, readKind, readYear, shorten } from './cells.ts';
 import { conditionOfWords, readCondition } from './conditions.ts';
 import type { Conventions } from './conventions.ts';
+import { readDetails } from './details.ts';
+import { readCopies } from './copies.ts';
 import { packOwnFields } from './own_fields.ts';
 import { RowCells } from './row_cells.ts';
-import type { Row, Table } from './table.ts';
+import type { Column, Row, Table } from './table.ts';
 
 export interface Reading extends Conventions {
   table: Table;
@@ -30,6 +22,11 @@ export interface Reading extends Conventions {
   marketCurrency: string;
   /** The table is a checklist, where a row with no tick is not owned. */
   ticksOwned: boolean;
+  /** The same, with a count in place of the tick: "Have", "Owned". */
+  countsOwned: boolean;
+  /** Its conditions are an app's codes, such as 1 to 5, which are no grades. */
+  codedConditions: boolean;
+  finishes: Column[];
 }
 
 /** What a row says. A fact that it leaves out is undefined. */
@@ -46,12 +43,20 @@ const SHORT_TEXT = 40;
 const FIRST_NAME_KEYS = keys(FIRST_NAMES);
 const LAST_NAME_KEYS = keys(LAST_NAMES);
 
-function whyNotOwned(cells: RowCells, { table, ticksOwned }: Reading): string | undefined {
+function whyNotOwned(cells: RowCells, { table, ticksOwned, countsOwned }: Reading): string | undefined {
   if (table.own) return undefined;
   const owned = readFlag(cells.peek('owned') ?? '');
   if (owned) return undefined;
-  if (readFlag(cells.peek('wanted') ?? '')) return 'On the wish list';
-  const said = [cells.peek('status'), cells.peek('collection'), table.name].map((text) =>
+  // Someone who has two may want a third.
+  if (readFlag(cells.peek('wanted') ?? '') && !(countsOwned && cells.peek('quantity')))
+    return 'On the wish list';
+  const status = cells.peek('status') ?? '';
+  // A tick or a date under "Sold" says what the word itself would. A number beside a quantity only counts sales.
+  const ticked =
+    NOT_OWNED.has(cells.key('status')) &&
+    !(Number(status) && cells.peek('quantity')) &&
+    (readFlag(status) ?? readDate(status, 'day_first'));
+  const said = [ticked ? cells.key('status') : status, cells.peek('collection'), table.name].map((text) =>
     NOT_OWNED.get(keyOf(text ?? '')),
   );
   return (
@@ -67,28 +72,9 @@ function wholeTitle(cells: RowCells, own: boolean): string | undefined {
     FIRST_NAME_KEYS.includes(cells.key('title')) &&
     cells.beside('title', (key) => LAST_NAME_KEYS.includes(key));
   const title = (surname ? `${name} ${surname}` : name).replace(/\s+/g, ' ');
-  return issue && !title.includes(`#${issue}`) ? `${title} #${issue}` : title;
-}
-
-function readDetails(cells: RowCells, own: boolean): Details {
-  const details: Details = {};
-  for (const key of DETAIL_KEYS) {
-    const cell = cells.peek(key);
-    if (cell === undefined) continue;
-    // A tick under "Foil" means the variant Foil.
-    const mayBeTick =
-      !own &&
-      (key === 'variant' || key === 'exclusive') &&
-      !(cells.key(key) === 'variant' ? /\d/ : /^\d\d|^[2-9]/).test(cell);
-    const tick = mayBeTick ? readFlag(cell) : undefined;
-    if (tick === undefined) details[key] = cells.text(key, ITEM_LIMITS.detail);
-    else if (tick)
-      details[key] = cells.take(
-        key,
-        () => shorten(cells.header(key).replace(/^is ?/i, ''), SHORT_TEXT) || cell,
-      );
-  }
-  return details;
+  if (!issue || title.includes(`#${issue}`)) return title;
+  // "Annual 1" is no number.
+  return /^\p{L}{3,} /u.test(issue) ? `${title} ${issue}` : `${title} #${issue}`;
 }
 
 function readTags(cell: string, own: boolean): string[] | undefined {
@@ -100,7 +86,7 @@ function readTags(cell: string, own: boolean): string[] | undefined {
 
 function readState(
   cells: RowCells,
-  { table, sports }: Reading,
+  { table, sports, codedConditions }: Reading,
   kind?: Category,
 ): { condition?: Condition; grade?: Grade } {
   if (table.own) {
@@ -114,7 +100,7 @@ function readState(
     kind === 'comics' ? 'comics' : kind === 'trading_cards' && sports ? 'sports_cards' : 'general';
   const { condition, grade } = readCondition(
     {
-      condition: cells.peek('condition'),
+      condition: codedConditions && !cells.peek('grader') ? undefined : cells.peek('condition'),
       grade: cells.peek('grade'),
       grader: cells.peek('grader'),
       gradeHeader: cells.header('grade'),
@@ -182,7 +168,8 @@ export function readRow(row: Row, reading: Reading): Draft | string {
   const notOwned = whyNotOwned(cells, reading);
   if (notOwned) return notOwned;
   const exportedId = cells.take('id', (cell) => cell.toLowerCase());
-  const quantity = cells.take('quantity', readQuantity);
+  const { quantity, finish } = readCopies(cells, reading.finishes);
+  if (reading.countsOwned && quantity === undefined && !cells.peek('quantity')) return 'Not owned';
   // In our own export, 0 is an item that has sold out.
   if (quantity !== undefined && quantity < (exportedId ? 0 : 1)) return `Quantity ${quantity}`;
 
@@ -214,7 +201,7 @@ export function readRow(row: Row, reading: Reading): Draft | string {
     barcode: cells.take('barcode', (cell) =>
       cell.length <= SHORT_TEXT && (own || !/e\+\d+$/i.test(cell)) ? cell : undefined,
     ),
-    details: readDetails(cells, own),
+    details: { ...(finish && { variant: shorten(finish, SHORT_TEXT) }), ...readDetails(cells, own) },
     private: privateFacts,
   };
   const binder = own ? cells.take('collection', String) : cells.peek('collection');

@@ -1,5 +1,5 @@
 import type { Target } from '@vitrine/domain/imports';
-import { HEADER_PATTERNS, HEADERS } from '../vocabulary/headers.ts';
+import { HEADER_FILLER, HEADER_PATTERNS, HEADERS } from '../vocabulary/headers.ts';
 import { CURRENCY_CODES, IN_PENNIES } from '../vocabulary/values.ts';
 import { folded, keyOf, keys } from '../vocabulary/words.ts';
 
@@ -9,6 +9,7 @@ export interface Meaning {
   rank: number;
 }
 
+const FILLED_OUT_RANK = 200;
 const PATTERN_RANK = 500;
 const LONGEST_HEADER = 100;
 
@@ -31,15 +32,20 @@ export function headerKey(header: string): string {
   return keyOf(words);
 }
 
+export function withoutFiller(key: string): string {
+  return listed.has(key) ? key : key.replace(HEADER_FILLER, '');
+}
+
 export function isKnownHeader(header: string): boolean {
-  return listed.has(headerKey(header));
+  return listed.has(withoutFiller(headerKey(header)));
 }
 
 export function meaningsOf(key: string): Meaning[] {
-  const exact = listed.get(key);
-  if (exact) return exact;
-  return HEADER_PATTERNS.filter(([, pattern]) => pattern.test(key)).map(([target]) => ({
-    target,
-    rank: PATTERN_RANK,
-  }));
+  return (
+    listed.get(key) ??
+    listed.get(withoutFiller(key))?.map(({ target, rank }) => ({ target, rank: rank + FILLED_OUT_RANK })) ??
+    HEADER_PATTERNS.flatMap(([target, pattern], rank) =>
+      pattern.test(key) ? { target, rank: PATTERN_RANK + rank } : [],
+    )
+  );
 }

@@ -17,7 +17,10 @@ export function evidentKind(table: Table, fileName: string): Category | undefine
   const wordsIn = (text: string): Category | undefined =>
     KIND_WORDS.find(([, words]) => words.test(text))?.[0];
 
-  add(wordsIn(folded(table.name)) ?? wordsIn(folded(fileName)), WEIGHTS.name);
+  add(
+    wordsIn(folded(table.name)) ?? wordsIn(folded(table.caption)) ?? wordsIn(folded(fileName)),
+    WEIGHTS.name,
+  );
   for (const { key, sample } of table.columns) {
     add(KIND_HEADERS.get(key), WEIGHTS.header);
     const weight = WEIGHTS.fullColumn / Math.max(sample.length, Math.min(table.rows.length, 150));

@@ -9,11 +9,13 @@ import {
 import { amountText } from '@vitrine/domain/money';
 import { invalid, invalidField } from '#platform/errors.ts';
 import { tooManyRows, type Sheet } from '../files/sheet.ts';
+import { SHARED_TARGETS } from '../vocabulary/headers.ts';
 import { NOT_OWNED } from '../vocabulary/values.ts';
 import { keyOf } from '../vocabulary/words.ts';
 import { readDate, readFlag, shorten } from './cells.ts';
 import { Interview, settleConventions, settleKind } from './conventions.ts';
 import { amountIn, readRow, type Reading } from './draft.ts';
+import { finishCounts, isCountOfOwned } from './copies.ts';
 import { evidentKind, isAboutSports } from './kind.ts';
 import { hasNames, proposeTargets } from './proposal.ts';
 import { columnFor, share, toTable, type Column, type Table } from './table.ts';
@@ -38,7 +40,11 @@ function applyMapping(tables: Table[], mapping: ImportChoices['mapping'] = {}): 
       if (!target) continue;
       unused.delete(columnId(table, column));
       for (const rival of table.columns)
-        if (rival.target === target && !Object.hasOwn(mapping, columnId(table, rival)))
+        if (
+          rival.target === target &&
+          !SHARED_TARGETS.includes(target) &&
+          !Object.hasOwn(mapping, columnId(table, rival))
+        )
           rival.target = 'field';
       column.target = target;
     }
@@ -125,6 +131,9 @@ export function readTables(
       marketCurrency,
       sports: isAboutSports(table, fileName),
       ticksOwned: ticks.length > 0 && ticks.every(readFlag),
+      codedConditions: columnFor(table, 'condition')?.sample.every((cell) => /^[0-5]$/.test(cell)) ?? false,
+      countsOwned: isCountOfOwned(columnFor(table, 'quantity')),
+      finishes: finishCounts(table),
     };
   });
   const columns = readings.flatMap((reading) =>

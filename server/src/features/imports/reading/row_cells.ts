@@ -34,6 +34,22 @@ export class RowCells {
     return (neighbour && this.#row.cells[neighbour.index]) || undefined;
   }
 
+  under(column: Column): string {
+    return this.#row.cells[column.index] ?? '';
+  }
+
+  /** Reads every filled column of a target that has several. */
+  takeEach<Value>(target: Target, read: (cell: string, column: Column) => Value | undefined): Value[] {
+    if (!this.#columns.has(target)) return [];
+    return this.#table.columns.flatMap((column) => {
+      const value =
+        column.target === target && this.under(column) ? read(this.under(column), column) : undefined;
+      if (value === undefined) return [];
+      this.#taken.add(column);
+      return [value];
+    });
+  }
+
   key(target: Target): string {
     return this.#columns.get(target)?.key ?? '';
   }

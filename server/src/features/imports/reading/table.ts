@@ -27,6 +27,8 @@ export interface Table extends Omit<Sheet, 'lines'> {
   /** One of our own exports, whose cells are taken to the letter. */
   own: boolean;
   knownHeaders: number;
+  /** What stands above the header. */
+  caption: string;
   columns: Column[];
   rows: Row[];
 }
@@ -108,6 +110,7 @@ export function toTable({ lines, ...sheet }: Sheet): Table {
     ...sheet,
     own,
     rows,
+    caption: lines.slice(0, Math.max(0, headerAt)).flatMap(filled).join(' ').slice(0, ITEM_LIMITS.detail),
     knownHeaders: headers.filter(isKnownHeader).length,
     columns: columns.filter(({ header, sample }) => header || sample.length > 0),
   };

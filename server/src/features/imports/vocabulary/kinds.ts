@@ -4,18 +4,18 @@ import { anyOf, meanings } from './words.ts';
 /** Headers that only one kind of collection has. */
 export const KIND_HEADERS = meanings<Category>({
   trading_cards: `card, card name, card number, card #, card no, card condition, card set, collector number, set code, edition code,
-    foil, is foil, holo, rarity, printing, scryfall id, multiverse id, tcgplayer id, mana cost, tradelist count, parallel, rookie,
+    foil, is foil, foiling, holo, reverse holo, rarity, printing, scryfall id, multiverse id, tcgplayer id, mana cost, tradelist count, parallel, rookie,
     rc, expansion, id product, karte, kartenname, kartennummer, seltenheit, erweiterung, carte, nom de la carte, rarete,
     extension, carta, nombre de la carta, rareza, pokemon, カード名`,
   comics: `issue, issue #, issue no, issue number, issue nr, cover date, cover price, cover artist, writer, penciller, story arc,
     key issue, marked read, page quality, variant description, comic, comic title, heft, heftnummer, zeichner, tome,
-    dessinateur, scenariste, guionista`,
+    n° tome, dessinateur, scenariste, scenario, dessin, guionista, dibujante`,
   vinyl_figures:
-    'pop, pop number, pop #, pop no, pop name, pop line, funko, funko number, box number, vaulted, chase, exclusive, hdbid',
+    'pop, pop number, pop #, pop no, pop nr, pop name, pop line, funko, funko number, box number, vaulted, chase, exclusive, hdbid',
   sports_memorabilia:
     'signed by, authenticator, authentication, authenticated by, coa, game used, game worn, inscription',
   games: `min players, max players, playing time, num plays, bgg id, bgg rating, designer, platform, console, plattform,
-    plateforme, plataforma, spieleranzahl, spieldauer, board game`,
+    plateforme, plataforma, spieleranzahl, spieldauer, board game, spiel, brettspiel, nombre de joueurs, jugadores`,
   toys: 'scale, massstab, echelle, escala, schaal, minifigs, subtheme, casting, toy, toy line, toy #, accessories',
   other: 'catalog #, release id, collection media condition, denomination, mint mark, mintage',
 });
@@ -30,7 +30,7 @@ export const KIND_WORDS: readonly (readonly [Category, RegExp])[] = [
   [
     'comics',
     anyOf(`comic, comics, comic book, graphic novel, trade paperback, manga, bande dessinee, bandes dessinees, bd,
-    tebeo, tebeos, fumetti, dark horse, idw, vertigo`),
+    tebeo, tebeos, fumetti, dark horse, idw, vertigo, dargaud, dupuis, casterman, glenat, ehapa, bruguera`),
   ],
   [
     'games',

@@ -2,7 +2,7 @@ import type { Condition } from '@vitrine/domain/conditions';
 import { anyOf, keys, meanings } from './words.ts';
 
 /** What people write in a cell that is empty. */
-export const BLANK = /^(?:[-–—?;,.\s]*|n\/a|#n\/a|null|#value!|#ref!|#div\/0!|```\w*)$/i;
+export const BLANK = /^(?:[-–—?;,.\s]*|n\/a|#n\/a|null|0000-00-00|#value!|#ref!|#div\/0!|```\w*)$/i;
 
 export const YES = new Set(
   keys('1, x, y, yes, true, ja, j, oui, si, sim, wahr, vrai, verdadero, owned, have'),
@@ -13,18 +13,22 @@ export const TOTALS_ROW =
   /^(?:(?:grand |sub ?-?)?total(?:s|e|es)?(?: (?:value|cost|items|cards|general|paid))?|sum|summe|gesamt(?:summe|wert)?|insgesamt|somme|totaux|suma|totaal|合計)\s*(?::.*|\(.*\))?$/i;
 
 export const NOT_OWNED = meanings({
-  'On the wish list': `wish list, on wish list, in wish list, my wish list, wish, want, wants, wanted, want list, want to buy,
+  'On the wish list': `wish list, on wish list, in wish list, my wish list, wish, wished, want, wants, wanted, want list, want to buy,
     to buy, need, needed, looking for, wunschliste, wunsch, gesucht, suche, fehlt, liste de souhaits, souhait, souhaits,
     recherche, manquant, lista de deseos, deseos, deseado, busco, falta`,
   'No longer owned':
-    'sold, traded, previously owned, given away, verkauft, vendu, vendido, venduto, verkocht',
+    'sold, date sold, sold date, traded, previously owned, given away, verkauft, vendu, vendido, venduto, verkocht',
   'Not owned': 'not in collection, not owned',
 });
+
+export const OWNED = new Set(
+  keys('owned, own, have, in collection, collection, vorhanden, possede, lo tengo'),
+);
 
 export const CONDITION_WORDS = meanings<Condition>({
   mint: `mint, m, mt, gem mint, gem mt, gem, pristine, new, brand new, sealed, factory sealed, new sealed, new in box, nib, bnib,
     mib, misb, moc, mosc, nrfb, mint in box, mint on card, new in shrink, nis, neu, neu ovp, versiegelt, neuf, neuve, scelle,
-    neuf sous blister, nuevo, nueva, precintado, perfecto, nuovo, novo, nieuw, 新品`,
+    neuf sous blister, parfait, parfait etat, nuevo, nueva, precintado, perfecto, nuovo, novo, nieuw, 新品`,
   near_mint: `near mint, nm, nmt, nrmt, nr mint, nm/m, nm-mt, m/nm, near mint mint, mint/near mint, near mint or better, nmib,
     like new, as new, wie neu, neuwertig, fast neu, comme neuf, quasi neuf, presque neuf, como nuevo, como nueva, casi nuevo,
     casi nueva, come nuovo, 美品`,
@@ -33,11 +37,11 @@ export const CONDITION_WORDS = meanings<Condition>({
     fine, fn, fn/vf, f/vf, fine/very fine, vg/fn, vg/f, very good/fine, gut, sehr gut, exzellent, leicht bespielt, bon, bon etat,
     tres bon, tres bon etat, tbe, be, excellent etat, bueno, buena, muy bueno, muy buena, buen estado, muy buen estado, excelente,
     buono, ottimo, bom, goed, zeer goed`,
-  fair: `fair, fr, mp, moderately played, moderate play, played, pl, acceptable, gd/vg, g/vg, good/very good, fr/gd, fair/good,
+  fair: `fair, fr, mp, moderately played, moderate play, medium played, mod play, played, pl, acceptable, gd/vg, g/vg, good/very good, fr/gd, fair/good,
     bespielt, akzeptabel, mittel, massig, befriedigend, moyen, etat moyen, correct, etat correct, passable, joue, regular,
     aceptable, jugado, jugada, discreto, redelijk`,
   poor: `poor, p, pr, po, hp, heavily played, heavy play, heavy played, damaged, dmg, dm, d, bad, broken, for parts, schlecht,
-    beschadigt, stark bespielt, defekt, mauvais, mauvais etat, abime, endommage, malo, mala, mal estado, danado, danada, pobre,
+    beschadigt, stark bespielt, defekt, mauvais, mauvais etat, abime, abimee, endommage, malo, mala, mal estado, danado, danada, pobre,
     scarso, slecht`,
 });
 

@@ -1,0 +1,87 @@
+import type { Target } from '@vitrine/domain/imports';
+import { WHEN_OR_FOR_HOW_MUCH } from '../vocabulary/headers.ts';
+import { CARD_BRANDS, GAMES_AND_SPORTS, GRADERS, NOT_OWNED, OWNED } from '../vocabulary/values.ts';
+import { folded, keyOf, keys } from '../vocabulary/words.ts';
+import { readAmount, readCurrency, readDate, readFlag, readKind, readQuantity, readYear } from './cells.ts';
+import { conditionOfWords } from './conditions.ts';
+import { share, type Column } from './table.ts';
+
+export const most = (passes: (cell: string) => unknown) => (column: Column) => share(column, passes) >= 0.5;
+export const hasWords = (cell: string): boolean =>
+  /\p{L}/u.test(cell) && !/^https?:|^[0-9a-f-]{36}$/i.test(cell);
+/** Some apps write -1 for a price that they do not know. */
+const isAmount = (cell: string): boolean => cell === '-1' || readAmount(cell, '.') !== undefined;
+export const isFlag = (cell: string): boolean => readFlag(cell) !== undefined;
+const isCondition = (cell: string): unknown =>
+  conditionOfWords(cell, 'general') ?? (GRADERS.test(cell) && /\d/.test(cell));
+export const variety = ({ sample }: Column): number => new Set(sample).size;
+
+/** What a column's values must look like for its header to be believed. */
+export const FITS: Partial<Record<Target, (column: Column) => boolean>> = {
+  title: (column) => share(column, hasWords) >= 0.3 || /name|title/.test(column.key),
+  quantity: (column) =>
+    most((cell) => readQuantity(cell) !== undefined)(column) &&
+    // An Owned column of ones and zeros is a tick box, and an Amount with decimals is money.
+    !(/^(owned|have)$/.test(column.key) && column.sample.every((cell) => Number(cell) <= 1)) &&
+    !(column.key === 'amount' && column.sample.some((cell) => /[.,]/.test(cell))),
+  number: (column) =>
+    !most((cell) => /^\d{11,}$/.test(cell))(column) &&
+    (column.key !== 'card' || most((cell) => /\d/.test(cell))(column)),
+  year: most(readYear),
+  paid: (column) =>
+    most(isAmount)(column) &&
+    (!keys(WHEN_OR_FOR_HOW_MUCH).includes(column.key) ||
+      [column.header, ...column.sample].some((text) => readCurrency(text, 'USD'))),
+  value: most(isAmount),
+  askingPrice: most(isAmount),
+  currency: most((cell) => readCurrency(cell, 'USD')),
+  acquiredOn: (column) => share(column, (cell) => readDate(cell, 'day_first')) >= 0.3,
+  category: (column) =>
+    most(readKind)(column) &&
+    !most((cell) => GAMES_AND_SPORTS.test(folded(cell)) && !/card/i.test(cell))(column),
+  game: (column) =>
+    /^(sport|tcg|productline)$/.test(column.key) ||
+    most((cell) => GAMES_AND_SPORTS.test(folded(cell)))(column),
+  condition: (column) => !/^(state|shape|estado|quality)$/.test(column.key) || share(column, isCondition) > 0,
+  grade: (column) => !most((cell) => /\D/.test(cell) && isFlag(cell))(column),
+  grader: (column) => /grad/.test(column.key) || most((cell) => GRADERS.test(cell))(column),
+  location: (column) => !most((cell) => /\D/.test(cell) && isFlag(cell))(column),
+  collection: (column) => !most((cell) => /\D/.test(cell) && isFlag(cell))(column),
+  status: (column) =>
+    column.sample.some((cell) => NOT_OWNED.has(keyOf(cell))) ||
+    /status/.test(column.key) ||
+    NOT_OWNED.has(column.key),
+  note: (column) => !most((cell) => /^\d\d?([.,]5)?$/.test(cell))(column),
+  player: most(hasWords),
+  owned: (column) => most(isFlag)(column) && !column.sample.some((cell) => Number(cell) > 1),
+  wanted: most(isFlag),
+};
+
+/** Values that say what their column is, whatever its header. */
+export const SPEAK_FOR_THEMSELVES: readonly (readonly [Target, (column: Column) => boolean])[] = [
+  [
+    'status',
+    (column) =>
+      share(column, (cell) => OWNED.has(keyOf(cell))) > 0.2 &&
+      share(column, (cell) => NOT_OWNED.has(keyOf(cell))) > 0,
+  ],
+  ['grader', (column) => share(column, (cell) => /^(psa|bgs|sgc|cgc|cbcs|raw)$/i.test(cell)) > 0.8],
+];
+
+/** For columns with no header, or one in a language that the vocabulary lacks. */
+export const LOOKS_LIKE: readonly (readonly [Target, (column: Column) => boolean])[] = [
+  ['year', (column) => share(column, (cell) => /^(19|20)\d\d$/.test(cell)) > 0.8],
+  ['condition', (column) => share(column, (cell) => cell.length > 1 && isCondition(cell)) > 0.7],
+  ['maker', (column) => share(column, (cell) => cell.length < 20 && CARD_BRANDS.test(folded(cell))) > 0.6],
+  ['barcode', (column) => share(column, (cell) => /^\d{12,13}$/.test(cell)) > 0.8],
+  ['number', (column) => share(column, (cell) => /^#\w+$|^\d+\/\d+$/.test(cell)) > 0.8],
+];
+
+/** Small whole numbers that vary too much for quantities, and do not just count the rows. */
+export function holdsCardNumbers(column: Column): boolean {
+  const numbers = column.sample.map(Number);
+  const rises = numbers.every((number, index) => number > (numbers[index - 1] ?? 0));
+  return (
+    !rises && variety(column) > numbers.length / 2 && share(column, (cell) => /^\d{1,3}$/.test(cell)) > 0.9
+  );
+}
