@@ -1,8 +1,8 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { chmod, mkdtemp, readFile, rm } from 'node:fs/promises';
+import { chmod, mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { socketUrl } from '../server/src/platform/database/own_postgres.ts';
+import { runningSocketDir, socketUrl } from '../server/src/platform/database/own_postgres.ts';
 import { freePort } from '../server/src/platform/free_port.ts';
 
 const MAIN = path.resolve(import.meta.dirname, '../server/src/main.ts');
@@ -16,11 +16,14 @@ export interface ServerProcess {
 }
 
 /** A server in a process of its own, as users run it. With no `DATA_DIR` given, its data goes when it stops. */
-export async function startServerProcess(settings: Record<string, string> = {}): Promise<ServerProcess> {
+export async function startServerProcess(
+  settings: Record<string, string> = {},
+  [program = '', ...args]: string[] = [process.execPath, MAIN],
+): Promise<ServerProcess> {
   const dataDir = settings.DATA_DIR ?? (await mkdtemp('/tmp/vitrine-throwaway-'));
   if (!settings.DATA_DIR) await chmod(dataDir, 0o711);
   const port = settings.PORT ?? String(await freePort());
-  const child = spawn(process.execPath, [MAIN], {
+  const child = spawn(program, args, {
     env: { PATH: process.env.PATH, ...settings, PORT: port, DATA_DIR: dataDir },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
@@ -31,11 +34,9 @@ export async function startServerProcess(settings: Record<string, string> = {}):
     );
     void exited.then(() => reject(new Error('The server stopped before it was ready.')));
   });
-  const socketDir = async (): Promise<string> =>
-    (await readFile(path.join(dataDir, 'postgres/postmaster.pid'), 'utf8')).split('\n')[4] ?? '';
   return {
     url: `http://127.0.0.1:${port}`,
-    databaseUrl: settings.DATABASE_URL ?? socketUrl(await socketDir()),
+    databaseUrl: settings.DATABASE_URL ?? socketUrl((await runningSocketDir(dataDir)) ?? ''),
     dataDir,
     child,
     async stop() {

@@ -19,10 +19,12 @@ import { discoverArea } from '#features/discover/index.ts';
 import { activityArea } from '#features/activity/index.ts';
 import { moderationArea } from '#features/moderation/index.ts';
 import { deletionArea } from '#features/deletion/index.ts';
+import { operatingArea } from './operating/index.ts';
 
 /** Lowest first. */
 export const productAreas: readonly Area[] = [
   platformArea,
+  operatingArea,
   accountsArea,
   mediaArea,
   peopleArea,

@@ -1,5 +1,5 @@
 import { readConfig, type StartOptions } from '#platform/config.ts';
-import { StartupError } from '#platform/startup_error.ts';
+import { exitWithReason } from '#platform/startup_error.ts';
 import { startServer, type RunningServer } from './server.ts';
 
 const ORPHAN_CHECK_MS = 250;
@@ -21,8 +21,6 @@ export async function serve(
     console.log(`Vitrine is running at ${server.ctx.origin()}`);
     return server;
   } catch (error) {
-    if (!(error instanceof StartupError)) throw error;
-    console.error(error.message);
-    return process.exit(1);
+    return exitWithReason(error);
   }
 }

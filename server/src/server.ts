@@ -1,15 +1,16 @@
 import type { AddressInfo } from 'node:net';
 import type { DestinationStream } from 'pino';
+import { attachFileStore, openFileStore } from '#adapters/file_store.ts';
 import { authenticate } from '#features/accounts/session_service.ts';
 import type { Area } from '#platform/area.ts';
 import { Clock } from '#platform/clock.ts';
 import type { Config } from '#platform/config.ts';
 import type { Context } from '#platform/context.ts';
-import { claimDataDir } from '#platform/data_dir.ts';
+import { openDataDir } from '#platform/data_dir.ts';
 import { createDb, createPool, type Db } from '#platform/database/connection.ts';
 import { claimInstallation } from '#platform/database/installation_repository.ts';
 import { migrate } from '#platform/database/migrate.ts';
-import { startOwnPostgres } from '#platform/database/own_postgres.ts';
+import { EventBus } from '#platform/event_bus.ts';
 import { isPortFree } from '#platform/free_port.ts';
 import { createHttp } from '#platform/http/create_http.ts';
 import { registerRoute } from '#platform/http/register_route.ts';
@@ -33,13 +34,6 @@ export interface RunningServer {
 function listenHost(config: Config): string {
   if (config.mode === 'deployment') return config.HOST ?? '0.0.0.0';
   return config.mode === 'lan' ? '0.0.0.0' : '127.0.0.1';
-}
-
-/** The database's address: the operator's, or that of a PostgreSQL which lasts as long as `cleanup`. */
-export async function openDataDir(config: Config, cleanup: AsyncDisposableStack): Promise<string> {
-  cleanup.defer(await claimDataDir(config.DATA_DIR));
-  if (config.DATABASE_URL) return config.DATABASE_URL;
-  return cleanup.adopt(await startOwnPostgres(config.DATA_DIR), (postgres) => postgres.stop()).url();
 }
 
 /** Anyone can sign in as anyone in local mode, so the two kinds of data never mix. */
@@ -67,6 +61,7 @@ export async function startServer(config: Config, logTo?: DestinationStream): Pr
   const log = createLogger(config, logTo);
   const onDatabaseError = (err: Error): void => log.warn({ err }, 'database connection lost');
 
+  const files = await openFileStore(config);
   const databaseUrl = await openDataDir(config, cleanup);
   const pool = cleanup.adopt(createPool(databaseUrl, config.DATABASE_POOL_SIZE, onDatabaseError), (pool) =>
     pool.end(),
@@ -84,6 +79,7 @@ export async function startServer(config: Config, logTo?: DestinationStream): Pr
     areas.flatMap((area) => part(area) ?? []);
 
   const app = await createHttp(config, log);
+  const eventBus = cleanup.use(new EventBus(databaseUrl, sidePool));
   const port = (): number => (app.server.address() as AddressInfo | null)?.port ?? config.PORT;
   const ctx: Context = {
     db,
@@ -93,10 +89,11 @@ export async function startServer(config: Config, logTo?: DestinationStream): Pr
     secret,
     origin: () => config.PUBLIC_URL ?? `http://${config.lanAddress ?? 'localhost'}:${port()}`,
     boss: createBoss(sidePool),
-    io: createRealtime(app.server, sidePool, onDatabaseError),
+    io: createRealtime(app.server, eventBus, onDatabaseError),
     listeners: fromAreas((area) => area.listeners),
     resources: new Map(),
   };
+  attachFileStore(ctx, files);
   const sweeper = createSweeper(
     ctx,
     fromAreas((area) => area.sweeps),

@@ -1,3 +1,4 @@
+import type { Context } from '#platform/context.ts';
 import { conflict, invalidField, unavailable } from '#platform/errors.ts';
 import { defineResource } from '#platform/resources.ts';
 import { startMediaMtx, type MediaMtx } from './mediamtx.ts';
@@ -12,9 +13,24 @@ export interface LiveRelay {
   available: boolean;
   /** Answers a WebRTC offer. It checks no access. The first call starts the relay. */
   connect(role: 'publish' | 'watch', peer: Peer, offer: string): Promise<string>;
+  /** Undefined unless the host streams to this server. */
+  watchHere(peer: Peer, offer: string): Promise<string | undefined>;
   connections(): Promise<(Peer & { id: string })[]>;
   disconnect(id: string): Promise<unknown>;
   stop(): Promise<unknown>;
+}
+
+const WATCH = 'relay:watch';
+const HOST_MOVED = 'relay:host-moved';
+
+/** A stream stays on the server that its host reached. That server's answer sends the viewer's video there. */
+function watchElsewhere(ctx: Context, peer: Peer, offer: string): Promise<string | undefined> {
+  return new Promise((resolve) => {
+    // The error only says that some server was silent, and another may still have answered.
+    ctx.io.serverSideEmit(WATCH, peer, offer, (_error: unknown, answers: (string | null)[]) =>
+      resolve(answers.find(Boolean) ?? undefined),
+    );
+  });
 }
 
 export const liveRelay = defineResource(
@@ -33,20 +49,36 @@ export const liveRelay = defineResource(
       return running;
     }
 
+    async function negotiate(
+      protocol: 'whip' | 'whep',
+      peer: Peer,
+      offer: string,
+    ): Promise<string | undefined> {
+      const init = { method: 'POST', headers: { 'content-type': 'application/sdp' }, body: offer };
+      const response = await started()
+        .then((relay) => relay.request('webrtc', `/${peer.liveId}/${protocol}?${peer.userId}`, init))
+        .catch(() =>
+          Promise.reject(unavailable('relay_down', 'The live relay is not answering. Try again.')),
+        );
+      const answer = await response.text();
+      if (response.status === 404) return undefined;
+      if (!response.ok) throw invalidField('sdp', 'This is not a WebRTC offer that the relay can use.');
+      return answer;
+    }
+
+    const watchHere: LiveRelay['watchHere'] = async (peer, offer) =>
+      running && negotiate('whep', peer, offer);
+
     return {
       available: isOnPath('mediamtx'),
-      async connect(role, { liveId, userId }, offer) {
-        const path = `/${liveId}/${role === 'publish' ? 'whip' : 'whep'}?${userId}`;
-        const init = { method: 'POST', headers: { 'content-type': 'application/sdp' }, body: offer };
-        const response = await started()
-          .then((relay) => relay.request('webrtc', path, init))
-          .catch(() =>
-            Promise.reject(unavailable('relay_down', 'The live relay is not answering. Try again.')),
-          );
-        const answer = await response.text();
-        if (response.status === 404)
-          throw conflict('not_streaming', "The host's camera is not connected yet.");
-        if (!response.ok) throw invalidField('sdp', 'This is not a WebRTC offer that the relay can use.');
+      watchHere,
+      async connect(role, peer, offer) {
+        const answer =
+          role === 'publish'
+            ? await negotiate('whip', peer, offer)
+            : ((await watchHere(peer, offer)) ?? (await watchElsewhere(ctx, peer, offer)));
+        if (!answer) throw conflict('not_streaming', "The host's camera is not connected yet.");
+        if (role === 'publish') ctx.io.serverSideEmit(HOST_MOVED, peer.liveId);
         return answer;
       },
       async connections() {
@@ -64,3 +96,19 @@ export const liveRelay = defineResource(
   },
   (relay) => relay.stop(),
 );
+
+async function dropStream(relay: LiveRelay, liveId: string): Promise<void> {
+  for (const connection of await relay.connections())
+    if (connection.liveId === liveId) await relay.disconnect(connection.id);
+}
+
+export function shareRelayWithOtherServers(ctx: Context): void {
+  const failed = (err: unknown): void => ctx.log.warn({ err }, 'live relay failed another server');
+  ctx.io.on(WATCH, (peer: Peer, offer: string, reply: (answer: string | null) => void) => {
+    void liveRelay(ctx)
+      .watchHere(peer, offer)
+      .catch(failed)
+      .then((answer) => reply(answer ?? null));
+  });
+  ctx.io.on(HOST_MOVED, (liveId: string) => void dropStream(liveRelay(ctx), liveId).catch(failed));
+}

@@ -37,6 +37,11 @@ const Settings = z.object({
   STRIPE_PUBLISHABLE_KEY: z.string().optional(),
   STRIPE_WEBHOOK_SECRET: z.string().optional(),
   STRIPE_ACCOUNT_WEBHOOK_SECRET: z.string().optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_ENDPOINT: webUrl.optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
   LIVE_UDP_PORT: port.optional(),
   LIVE_PUBLIC_HOST: z.string().optional(),
 });
@@ -61,7 +66,18 @@ function defaultDataDir(): string {
   return isRoot() ? '/var/lib/vitrine' : path.join(homedir(), '.local/share/vitrine');
 }
 
+/** For commands that work on the data and serve nobody. */
+export function readStorageConfig(environment: NodeJS.ProcessEnv): Config {
+  return parseConfig(environment, {});
+}
+
 export function readConfig(environment: NodeJS.ProcessEnv, options: StartOptions = {}): Config {
+  const config = parseConfig(environment, options);
+  if (config.PUBLIC_URL) checkDeployment(config, options);
+  return config;
+}
+
+function parseConfig(environment: NodeJS.ProcessEnv, options: StartOptions): Config {
   const parsed = Settings.safeParse(
     Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
   );
@@ -71,7 +87,7 @@ export function readConfig(environment: NodeJS.ProcessEnv, options: StartOptions
     );
   }
   const settings = parsed.data;
-  if (settings.PUBLIC_URL) checkDeployment(settings, options);
+  checkBucket(settings);
   return {
     ...settings,
     DATA_DIR: path.resolve(settings.DATA_DIR ?? defaultDataDir()),
@@ -79,6 +95,12 @@ export function readConfig(environment: NodeJS.ProcessEnv, options: StartOptions
     sampleData: options.sampleData ?? false,
     lanAddress: options.lanAddress,
   };
+}
+
+function checkBucket({ S3_BUCKET, S3_ENDPOINT, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY }: Settings): void {
+  const needed = [S3_BUCKET, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY];
+  if ([...needed, S3_ENDPOINT].some(Boolean) && !needed.every(Boolean))
+    throw new StartupError('To keep files in S3, set S3_BUCKET, S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY.');
 }
 
 function checkDeployment(settings: Settings, options: StartOptions): void {

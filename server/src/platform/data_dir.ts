@@ -3,7 +3,8 @@ import { once } from 'node:events';
 import { chmod, mkdir, realpath, rm, stat } from 'node:fs/promises';
 import { connect, createServer, type Server } from 'node:net';
 import path from 'node:path';
-import { isRoot } from './config.ts';
+import { isRoot, type Config } from './config.ts';
+import { startOwnPostgres } from './database/own_postgres.ts';
 import { StartupError } from './startup_error.ts';
 
 /** Uploads and other working files. Emptied at each start. */
@@ -48,4 +49,11 @@ export async function claimDataDir(dataDir: string): Promise<() => void> {
   await rm(scratchDir(dataDir), { recursive: true });
   await mkdir(scratchDir(dataDir), { mode: 0o700 });
   return () => held.close();
+}
+
+/** The database's address: the operator's, or that of a PostgreSQL which lasts as long as `cleanup`. */
+export async function openDataDir(config: Config, cleanup: AsyncDisposableStack): Promise<string> {
+  cleanup.defer(await claimDataDir(config.DATA_DIR));
+  if (config.DATABASE_URL) return config.DATABASE_URL;
+  return cleanup.adopt(await startOwnPostgres(config.DATA_DIR), (postgres) => postgres.stop()).url();
 }

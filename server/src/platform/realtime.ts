@@ -1,12 +1,12 @@
 import type { Server as HttpServer } from 'node:http';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Acknowledgement, ClientEvent, ServerEvent } from '@vitrine/domain/event';
-import type { Pool } from 'pg';
 import { Server, type Socket } from 'socket.io';
 import type { z } from 'zod';
 import type { Context } from './context.ts';
 import { afterCommit } from './database/transaction.ts';
 import { invalidInput, unauthenticated } from './errors.ts';
+import type { EventBus } from './event_bus.ts';
 import { toApiError } from './http/error_reply.ts';
 import { rejectUnstorableText } from './http/storable_text.ts';
 import { checkAccess, type Authenticate, type Session, type Viewer } from './viewer.ts';
@@ -50,10 +50,12 @@ export function disconnect(ctx: Context, room: string): Promise<void> {
   return afterCommit(ctx, () => ctx.io.in(room).disconnectSockets(true));
 }
 
-export function createRealtime(http: HttpServer, pool: Pool, onError: (error: Error) => void): Server {
+export function createRealtime(http: HttpServer, bus: EventBus, onError: (error: Error) => void): Server {
   // A socket is authenticated by a token, never a cookie, so other origins gain nothing.
   const io = new Server(http, { serveClient: false, cors: { origin: true }, maxHttpBufferSize: 64 * 1024 });
-  io.adapter(createAdapter(pool, { errorHandler: onError }));
+  io.adapter(createAdapter(bus.asPool(), { errorHandler: onError }));
+  // Other servers' events were missed, perhaps a sign-out. Clients reconnect, are checked again, and catch up.
+  bus.onResumed = () => io.sockets.sockets.forEach((socket) => socket.conn.close());
   return io;
 }
 

@@ -9,7 +9,7 @@ import { startServer } from '../../src/server.ts';
 
 export { ok };
 
-async function query(url, statement, values = []) {
+export async function query(url, statement, values = []) {
   const client = new pg.Client(url);
   await client.connect();
   try {
@@ -27,6 +27,21 @@ export async function createDatabase(template = 'template_vitrine') {
 }
 
 export const newDataDir = () => `${inject('postgres').root}/${randomUUID()}`;
+
+export async function connectSocket(url, client) {
+  const socket = io(url, {
+    auth: { token: client.token },
+    transports: ['websocket'],
+    reconnection: false,
+  });
+  socket.received = [];
+  socket.onAny((event, payload) => socket.received.push({ event, payload }));
+  await Promise.race([
+    once(socket, 'connect'),
+    once(socket, 'connect_error').then(([error]) => Promise.reject(error)),
+  ]);
+  return socket;
+}
 
 /** A real server on a database of its own. Pass another's `DATABASE_URL` or `DATA_DIR` to share or reopen them. */
 export async function startTestServer(settings = {}, options = {}) {
@@ -52,18 +67,8 @@ export async function startTestServer(settings = {}, options = {}) {
     advance: (advanceSeconds) => ok(nobody.post('/local/clock', { advanceSeconds })),
     /** A connected socket. `socket.received` lists what it got, as `{event, payload}`. */
     async connect(client) {
-      const socket = io(server.url, {
-        auth: { token: client.token },
-        transports: ['websocket'],
-        reconnection: false,
-      });
+      const socket = await connectSocket(server.url, client);
       sockets.push(socket);
-      socket.received = [];
-      socket.onAny((event, payload) => socket.received.push({ event, payload }));
-      await Promise.race([
-        once(socket, 'connect'),
-        once(socket, 'connect_error').then(([error]) => Promise.reject(error)),
-      ]);
       return socket;
     },
     async stop() {

@@ -6,8 +6,11 @@ import { MIGRATIONS_DIR } from '../package_files.ts';
 import { StartupError } from '../startup_error.ts';
 import type { Db } from './connection.ts';
 
-async function getMigrations(): Promise<Record<string, Migration>> {
-  const names = (await readdir(MIGRATIONS_DIR)).filter((name) => name.endsWith('.sql'));
+export async function migrationNames(): Promise<string[]> {
+  return (await readdir(MIGRATIONS_DIR)).filter((name) => name.endsWith('.sql'));
+}
+
+function migrationsOf(names: string[]): Record<string, Migration> {
   const up = (name: string) => async (db: Kysely<unknown>) => {
     await sql.raw(await readFile(path.join(MIGRATIONS_DIR, name), 'utf8')).execute(db);
   };
@@ -15,10 +18,12 @@ async function getMigrations(): Promise<Record<string, Migration>> {
 }
 
 /** Applies what is missing, in one transaction and under a lock that other servers wait for. */
-export async function migrate(db: Db): Promise<void> {
+export async function migrate(db: Db, only?: string[]): Promise<void> {
   const { error, results } = await new Migrator({
     db: db.withoutPlugins(),
-    provider: { getMigrations },
+    provider: { getMigrations: async () => migrationsOf(only ?? (await migrationNames())) },
+    // Files are numbered by area, so a new one may sort before those already applied.
+    allowUnorderedMigrations: true,
   }).migrateToLatest();
   if (!error) return;
   const failed = results?.find((result) => result.status === 'Error')?.migrationName;

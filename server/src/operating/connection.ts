@@ -1,0 +1,58 @@
+import { existsSync } from 'node:fs';
+import pg from 'pg';
+import type { Config } from '#platform/config.ts';
+import { openDataDir } from '#platform/data_dir.ts';
+import { createDb, type Db } from '#platform/database/connection.ts';
+import { clusterDir, runningSocketDir, socketUrl } from '#platform/database/own_postgres.ts';
+import { StartupError } from '#platform/startup_error.ts';
+import { isInstalled } from './dump_repository.ts';
+
+/** One connection under two names, so that COPY joins Kysely's transaction. */
+export interface Connection {
+  db: Db;
+  client: pg.PoolClient;
+}
+
+/** It has no time limits, and writes values in the forms that any PostgreSQL reads back. */
+const SESSION = [
+  'statement_timeout=0',
+  'lock_timeout=0',
+  'idle_in_transaction_session_timeout=0',
+  'datestyle=ISO',
+  'intervalstyle=postgres',
+  'extra_float_digits=3',
+];
+
+export async function connect(connectionString: string, cleanup: AsyncDisposableStack): Promise<Connection> {
+  const options = SESSION.map((setting) => `-c ${setting}`).join(' ');
+  const pool = new pg.Pool({
+    connectionString,
+    options,
+    max: 1,
+    idleTimeoutMillis: 0,
+    connectionTimeoutMillis: 15_000,
+  });
+  cleanup.defer(() => pool.on('error', () => null).end());
+  const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new StartupError(`The database cannot be reached: ${error.message || error.code}`);
+  });
+  client.on('error', () => null).release();
+  return { db: createDb(pool), client };
+}
+
+async function existingDatabaseUrl(config: Config, cleanup: AsyncDisposableStack): Promise<string> {
+  if (config.DATABASE_URL) return config.DATABASE_URL;
+  if (!existsSync(clusterDir(config.DATA_DIR)))
+    throw new StartupError(
+      `There is no database in ${config.DATA_DIR}. Set DATA_DIR or DATABASE_URL as for the server.`,
+    );
+  const socketDir = await runningSocketDir(config.DATA_DIR);
+  return socketDir ? socketUrl(socketDir) : openDataDir(config, cleanup);
+}
+
+/** To a server's database, whether or not that server runs. */
+export async function connectToExisting(config: Config, cleanup: AsyncDisposableStack): Promise<Connection> {
+  const connection = await connect(await existingDatabaseUrl(config, cleanup), cleanup);
+  if (!(await isInstalled(connection.db))) throw new StartupError('Vitrine has never run on this database.');
+  return connection;
+}

@@ -1,0 +1,94 @@
+import { readdir, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { createGunzip } from 'node:zlib';
+import { openFileStore, type FileStore } from '#adapters/file_store.ts';
+import type { Config } from '#platform/config.ts';
+import { openDataDir } from '#platform/data_dir.ts';
+import { migrate, migrationNames } from '#platform/database/migrate.ts';
+import { StartupError } from '#platform/startup_error.ts';
+import { checkArchive, FILES, readArchive, tableEntry, type Manifest } from './archive.ts';
+import { connect, type Connection } from './connection.ts';
+import * as dump from './dump_repository.ts';
+
+export interface RestoreReport {
+  manifest: Manifest;
+  files: number;
+}
+
+/** A freshly made volume holds `lost+found`. */
+async function contentsOf(folder: string): Promise<string[]> {
+  return (await readdir(folder).catch(() => [])).filter((name) => name !== 'lost+found');
+}
+
+async function requireEmpty(config: Config, store: FileStore): Promise<void> {
+  if ((await contentsOf(config.DATA_DIR)).length > 0)
+    throw new StartupError(`${config.DATA_DIR} is not empty. Set DATA_DIR to a new or empty folder.`);
+  for await (const key of store.keys())
+    throw new StartupError(
+      `The bucket ${config.S3_BUCKET} is not empty: it holds ${key}. Restore into an empty one.`,
+    );
+}
+
+async function requireKnown({ migrations }: Manifest, file: string): Promise<void> {
+  const known = await migrationNames();
+  const newer = migrations.find((name) => !known.includes(name));
+  if (newer) throw new StartupError(`${file} comes from a later release (it has ${newer}). Upgrade Vitrine.`);
+}
+
+/** Builds the schema that the backup had, loads it, and then migrates it, all in one transaction. */
+function load(
+  { db, client }: Connection,
+  manifest: Manifest,
+  file: string,
+  putFile: FileStore['put'],
+): Promise<void> {
+  const tables = new Map(manifest.tables.map((table) => [tableEntry(table.name), table]));
+  return db.transaction().execute(async (db) => {
+    await migrate(db, manifest.migrations);
+    await dump.replaceRows({ db, client }, async () => {
+      for await (const { name, content } of readArchive(file)) {
+        const table = tables.get(name);
+        if (table) await pipeline(content, createGunzip(), dump.writeTable({ db, client }, table));
+        else if (name.startsWith(FILES)) await putFile(name.slice(FILES.length), Readable.from(content));
+      }
+    });
+    await dump.restoreSequencesAndJobs(db, manifest);
+    await migrate(db);
+  });
+}
+
+/** A restore that fails leaves the folder, the database and the bucket empty, as it found them. */
+export async function restore(
+  config: Config,
+  file: string,
+  cleanup: AsyncDisposableStack,
+): Promise<RestoreReport> {
+  const store = await openFileStore(config);
+  await requireEmpty(config, store);
+  const manifest = await checkArchive(file);
+  await requireKnown(manifest, file);
+
+  const keys: string[] = [];
+  let mustUndo = false;
+  cleanup.defer(async () => {
+    if (!mustUndo) return;
+    for (const key of keys) await store.remove(key);
+    for (const name of await contentsOf(config.DATA_DIR))
+      await rm(path.join(config.DATA_DIR, name), { recursive: true });
+  });
+  // Checking a large archive takes long enough for a server to have been started here.
+  await requireEmpty(config, store);
+  const databaseUrl = await openDataDir(config, cleanup);
+  mustUndo = true;
+  const connection = await connect(databaseUrl, cleanup);
+  if ((await dump.listTables(connection.db)).length > 0)
+    throw new StartupError('The database at DATABASE_URL is not empty. Restore into a new one.');
+  await load(connection, manifest, file, (key, content) => {
+    keys.push(key);
+    return store.put(key, content);
+  });
+  mustUndo = false;
+  return { manifest, files: keys.length };
+}
