@@ -5,4 +5,3 @@ dependencies:
   - postgresql=18
   - ffmpeg
   - mediamtx
-  - mailpit

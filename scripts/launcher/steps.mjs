@@ -1,4 +1,4 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
@@ -32,4 +32,25 @@ export function unlessFresh(title, folder, digest, work) {
   work();
   mkdirSync(folder, { recursive: true });
   writeFileSync(stamp, digest);
+}
+
+/**
+ * Runs a script on the PATH's Node, and ends when it does.
+ * @type {(script: string, args: string[]) => void}
+ */
+export function handOver(script, args) {
+  const child = spawn('node', [path.join(ROOT, script), ...args], { stdio: 'inherit' });
+  for (const signal of /** @type {const} */ (['SIGINT', 'SIGTERM', 'SIGHUP']))
+    process.on(signal, () => child.kill(signal));
+  child.on('exit', (code) => process.exit(code ?? 1));
+
+  // npm, killed outright, cannot pass a signal on.
+  const parent = process.ppid;
+  if (process.env.npm_command) setInterval(() => process.ppid !== parent && child.kill(), 250);
+}
+
+/** When npm runs a script for some other project, its settings there must not steer the installs made here. */
+export function forgetOuterInstall() {
+  for (const name of ['global', 'prefix', 'location', 'omit', 'dry_run'])
+    delete process.env[`npm_config_${name}`];
 }

@@ -2,18 +2,18 @@ import { spawnSync } from 'node:child_process';
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { homedir } from 'node:os';
 import path from 'node:path';
-import { digestOf, ROOT, run, unlessFresh } from './steps.mjs';
+import { digestOf, forgetOuterInstall, ROOT, run, unlessFresh } from './steps.mjs';
 
 // As root, PostgreSQL runs as a user who cannot enter root's home.
 const cache = process.getuid?.() === 0 ? '/var/cache/vitrine' : path.join(homedir(), '.cache/vitrine');
 
-/** @type {() => string[]} */
-function fromCondaForge() {
-  const digest = digestOf(['environment.yml']);
+/** @type {(file: string, programs: string) => string[]} */
+function fromCondaForge(file, programs) {
+  const digest = digestOf([file]);
   const prefix = path.join(cache, `conda-${digest}`);
-  unlessFresh('Installing Node, PostgreSQL, ffmpeg, MediaMTX and Mailpit', prefix, digest, () => {
+  unlessFresh(`Installing ${programs}`, prefix, digest, () => {
     rmSync(prefix, { recursive: true, force: true });
-    run('micromamba', ['create', '--yes', '--prefix', prefix, '--file', path.join(ROOT, 'environment.yml')]);
+    run('micromamba', ['create', '--yes', '--prefix', prefix, '--file', path.join(ROOT, file)]);
   });
   return [path.join(prefix, 'bin')];
 }
@@ -34,11 +34,32 @@ function fromNpm() {
   return ['node/bin', `${postgres}/native/bin`].map((folder) => path.join(prefix, 'node_modules', folder));
 }
 
+/** micromamba cannot install into a path with a space. */
+const hasMicromamba = () => !cache.includes(' ') && spawnSync('micromamba', ['--version']).status === 0;
+
+/** @type {(folders: string[]) => void} */
+function putFirstOnPath(folders) {
+  process.env.PATH = [...folders, process.env.PATH].join(path.delimiter);
+}
+
 /** Puts Node 24 and PostgreSQL 18 first on the PATH, installing them the first time. */
 export function useToolchain() {
-  // micromamba cannot install into a path with a space.
-  const hasMicromamba = !cache.includes(' ') && spawnSync('micromamba', ['--version']).status === 0;
-  process.env.PATH = [...(hasMicromamba ? fromCondaForge() : fromNpm()), process.env.PATH].join(
-    path.delimiter,
+  forgetOuterInstall();
+  putFirstOnPath(
+    hasMicromamba() ? fromCondaForge('environment.yml', 'Node, PostgreSQL, ffmpeg and MediaMTX') : fromNpm(),
   );
+}
+
+export function useTestPrograms() {
+  if (hasMicromamba()) putFirstOnPath(fromCondaForge('environment.test.yml', 'Mailpit and SeaweedFS'));
+}
+
+/** @type {(program: string) => number} */
+function majorVersion(program) {
+  return Number(/\d+/.exec(spawnSync(program, ['--version'], { encoding: 'utf8' }).stdout ?? '')?.[0]);
+}
+
+/** Whether the operator has supplied what a server needs, as a container does. */
+export function hasOwnToolchain() {
+  return majorVersion('node') >= 24 && (Boolean(process.env.DATABASE_URL) || majorVersion('postgres') === 18);
 }

@@ -1,0 +1,6 @@
+# Programs that only the tests use.
+channels:
+  - conda-forge
+dependencies:
+  - mailpit
+  - seaweedfs
