@@ -3,14 +3,16 @@ import type { Collection } from './collections.ts';
 
 type Shelved = Pick<Collection, 'category' | 'pinned'>;
 
+export type ShelfId = Category | 'pinned';
+
 export interface ProfileShelf<Entry> {
-  id: Category | 'pinned';
+  id: ShelfId;
   collections: Entry[];
 }
 
 /** The pinned shelf, then a shelf for each kind, in the order of its first collection. */
 export function shelvesOf<Entry extends Shelved>(collections: readonly Entry[]): ProfileShelf<Entry>[] {
-  const shelves = new Map<Category | 'pinned', Entry[]>([['pinned', []]]);
+  const shelves = new Map<ShelfId, Entry[]>([['pinned', []]]);
   for (const collection of collections) {
     const id = collection.pinned ? 'pinned' : collection.category;
     const shelf = shelves.get(id) ?? [];

@@ -1,42 +1,59 @@
-import { CATEGORIES, CATEGORY_LABELS } from '@vitrine/domain/categories';
 import type { Collection } from '@vitrine/domain/collections';
+import { shelvesOf } from '@vitrine/domain/shelves';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty_state';
-import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { Loaded } from '@/components/ui/loaded';
+import { MoreButton } from '@/components/ui/menu';
 import { Shelf } from '@/components/ui/shelf';
 import { Text } from '@/components/ui/text';
-import { KIND_ICONS } from '@/const/kind_icons';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useCollectionsOf } from '@/hooks/collections/use_collections';
 import { useNavigate } from '@/hooks/use_navigate';
-import { BORDER, colors, space } from '@/theme/theme';
+import { space } from '@/theme/theme';
+import { ShelfHeading } from './arranging/shelf_heading';
 import { CollectionTile } from './collection_tile';
 
-function ShelvesByKind({ collections, as }: { collections: Collection[]; as?: 'visitor' }): ReactNode {
-  return CATEGORIES.map((category) => {
-    const ofKind = collections.filter((collection) => collection.category === category);
-    return (
-      ofKind.length > 0 && (
-        <Column key={category} gap="sm">
-          <Row style={styles.heading}>
-            <Icon name={KIND_ICONS[category]} size={20} />
-            <Text role="heading" aria-level={2} weight="bold" style={styles.kind}>
-              {CATEGORY_LABELS[category]}
-            </Text>
-            <Text weight="bold">{ofKind.length}</Text>
-          </Row>
-          <Shelf
-            entries={ofKind}
-            render={(collection) => <CollectionTile collection={collection} as={as} />}
-          />
-        </Column>
-      )
-    );
-  });
+function Shelves({ collections, as }: { collections: Collection[]; as?: 'visitor' }): ReactNode {
+  return shelvesOf(collections).map((shelf) => (
+    <Column key={shelf.id} gap="sm">
+      <ShelfHeading id={shelf.id}>
+        <Text weight="bold">{shelf.collections.length}</Text>
+      </ShelfHeading>
+      <Shelf
+        entries={shelf.collections}
+        render={(collection) => <CollectionTile collection={collection} as={as} />}
+      />
+    </Column>
+  ));
+}
+
+function Housekeeping(): ReactNode {
+  const { navigate } = useNavigate();
+  return (
+    <MoreButton
+      label="Arrange and tidy"
+      title="Your collections"
+      actions={[
+        {
+          label: 'Arrange shelves',
+          hint: 'Order and pin',
+          icon: 'swap-vertical',
+          onPress: () => navigate('ArrangeShelves'),
+        },
+        { label: 'Search all your items', icon: 'magnify', onPress: () => navigate('MyItems', {}) },
+        {
+          label: 'Recent changes',
+          hint: 'Undo a move, a merge or an edit',
+          icon: 'history',
+          onPress: () => navigate('RecentChanges'),
+        },
+        { label: 'Trash', icon: 'trash-can-outline', onPress: () => navigate('Trash') },
+      ]}
+    />
+  );
 }
 
 /** A profile's Collections tab. The profile's header scrolls with it. */
@@ -60,27 +77,30 @@ export function CollectionShelves({
       {header}
       <Column>
         {isOwner && (
-          <Row gap="md">
+          <Row>
             <Button
               grow
+              compact
               needsNetwork
               icon="plus"
               label="New collection"
               onPress={() => navigation.navigate('CollectionEditor', {})}
             />
             <Button
+              compact
               needsNetwork
               variant="secondary"
               icon="file-import-outline"
               label="Import"
               onPress={() => navigation.navigate('Import', {})}
             />
+            <Housekeeping />
           </Row>
         )}
         <Loaded query={query} skeleton="tiles">
           {(collections) =>
             collections.length ? (
-              <ShelvesByKind collections={collections} as={as} />
+              <Shelves collections={collections} as={as} />
             ) : (
               <EmptyState icon="treasure-chest" title="No collections yet" message={emptyMessage} />
             )
@@ -93,6 +113,4 @@ export function CollectionShelves({
 
 const styles = StyleSheet.create({
   page: { paddingHorizontal: space.lg, paddingBottom: space.lg },
-  heading: { paddingBottom: space.xs, borderBottomWidth: BORDER, borderColor: colors.ink },
-  kind: { flex: 1 },
 });

@@ -9,13 +9,14 @@ import { Refusal } from './refusal';
 const LONG_JOB = 3000;
 
 interface Props extends Omit<SheetProps, 'children'> {
-  request: { busy: boolean; error: Error | null; retryWithoutListed?(): void };
-  size: number;
+  request: { busy?: boolean; error: Error | null; retryWithoutListed?(): void };
+  /** How many items it is about. */
+  size?: number;
   children?: ReactNode;
 }
 
 /** The sheet of an action on many items. It stays open until the server answers, and shows a refusal. */
-export function ActionSheet({ title, onClose, request, size, children }: Props): ReactNode {
+export function ActionSheet({ title, onClose, request, size = 0, children }: Props): ReactNode {
   const navigation = useNavigate();
   const openListing = (id: string): void => {
     onClose();

@@ -1,83 +1,85 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  collectionRoutes,
-  MODE_LABELS,
-  NewCollection,
-  VISIBILITY_LABELS,
-  type Collection,
-  type Mode,
-  type Visibility,
-} from '@vitrine/domain/collections';
+import { CATEGORY_LABELS, type Category } from '@vitrine/domain/categories';
+import { NewCollection, type Collection } from '@vitrine/domain/collections';
 import { useState, type ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { Button } from '@/components/ui/button';
+import { choicesOf, type Choice } from '@/components/ui/chip';
 import { FormText } from '@/components/ui/form_text';
-import { RadioList } from '@/components/ui/radio_list';
 import { Screen, Scroll } from '@/components/ui/screen';
+import { SelectField } from '@/components/ui/select_field';
 import { ToggleRow } from '@/components/ui/toggle_row';
+import { useCreateCollection } from '@/hooks/collections/adding/use_adding_api';
+import { useEditCollection } from '@/hooks/collections/arranging/use_collection_changes';
 import { confirmWidening } from '@/hooks/collections/confirm_widening';
-import { announceError, announceSaved } from '@/hooks/feedback';
-import { useApiMutation } from '@/hooks/use_api';
+import { announceSaved } from '@/hooks/feedback';
 import { useLeaveGuard } from '@/hooks/use_leave_guard';
 import { useNavigate } from '@/hooks/use_navigate';
+import { showOnForm } from '@/utils/form_errors';
+import { RequestError } from '@/utils/request_error';
+import { ActionSheet } from './action_sheet';
 import { CoverField } from './cover_field';
+import { ModeFields } from './mode_fields';
 
-const MODES: { value: Mode; label: string; hint: string }[] = [
-  {
-    value: 'display_only',
-    label: MODE_LABELS.display_only,
-    hint: 'For showing. No prices, and nothing can be listed.',
-  },
-  {
-    value: 'for_sale',
-    label: MODE_LABELS.for_sale,
-    hint: 'Always public. Items can have prices and be listed.',
-  },
-];
-const AUDIENCES: { value: Visibility; label: string; hint: string }[] = [
-  { value: 'community', label: VISIBILITY_LABELS.community, hint: 'On your profile and in search.' },
-  { value: 'link', label: VISIBILITY_LABELS.link, hint: 'Kept off your profile and out of search.' },
-  { value: 'private', label: VISIBILITY_LABELS.private, hint: 'Nobody else can open it.' },
+const SHELVES: Choice<Category | null>[] = [
+  { value: null, label: 'Like most of its items' },
+  ...choicesOf(CATEGORY_LABELS),
 ];
 const BLANK = {
   name: '',
   description: '',
   coverUrl: null,
+  chosenCategory: null,
   mode: 'display_only',
   visibility: 'community',
   rarityVotes: true,
 } as const;
 const DIRTY = { shouldDirty: true };
 
+function valuesOf(collection: Collection | undefined): Required<NewCollection> {
+  const { name, description, coverUrl, chosenCategory, mode, visibility, rarityVotes } = collection ?? BLANK;
+  return { name, description, coverUrl, category: chosenCategory, mode, visibility, rarityVotes };
+}
+
+/** Only what was changed here, so that a form left open cannot publish again what was hidden elsewhere. */
+function changed(from: NewCollection, to: NewCollection): Partial<NewCollection> {
+  return Object.fromEntries(
+    Object.entries(to).filter(([key, value]) => value !== from[key as keyof NewCollection]),
+  );
+}
+
 export function CollectionForm({ collection }: { collection?: Collection }): ReactNode {
   const navigation = useNavigate();
-  const create = useApiMutation(collectionRoutes.create);
-  const edit = useApiMutation(collectionRoutes.edit);
+  const [create, edit] = [useCreateCollection(), useEditCollection()];
   const [uploading, setUploading] = useState(false);
-  const { name, description, coverUrl, mode, visibility, rarityVotes } = collection ?? BLANK;
-  const { control, formState, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(NewCollection),
-    defaultValues: { name, description, coverUrl, mode, visibility, rarityVotes },
-  });
-  const values = useWatch({ control });
-  const markSaved = useLeaveGuard(formState.isDirty);
+  const [refusal, setRefusal] = useState<Error>();
+  const [defaultValues] = useState(() => valuesOf(collection));
+  const form = useForm({ resolver: zodResolver(NewCollection), defaultValues });
+  const { control, setValue } = form;
+  const { isDirty, isSubmitting } = useFormState({ control });
+  const values = { ...defaultValues, ...useWatch({ control }) };
+  const markSaved = useLeaveGuard(isDirty);
 
-  const save = async (input: NewCollection): Promise<void> => {
-    const audience = input.mode === 'for_sale' ? 'community' : (input.visibility ?? visibility);
-    const body = { ...input, visibility: audience };
-    if (
-      collection &&
-      !(await confirmWidening(collection, { id: collection.id, visibility: audience }, collection.itemCount))
-    )
-      return;
+  async function save(input: NewCollection): Promise<void> {
+    const whole = input.mode === 'for_sale' ? { ...input, visibility: 'community' as const } : input;
+    const body = changed(defaultValues, whole);
+    if (collection && body.visibility) {
+      const to = { id: collection.id, visibility: body.visibility };
+      if (!(await confirmWidening(collection, to, collection.itemCount))) return;
+    }
     const saved = await (collection
       ? edit.mutateAsync({ params: { id: collection.id }, body })
-      : create.mutateAsync({ body }));
+      : create.mutateAsync({ body: whole }));
     markSaved();
     announceSaved('Collection saved');
     if (collection && navigation.canGoBack()) navigation.goBack();
     else navigation.replace('Collection', { id: saved.id });
-  };
+  }
+
+  function explain(error: Error): void {
+    if (error instanceof RequestError && error.body.fields?.name) showOnForm(form, error);
+    else setRefusal(error);
+  }
 
   return (
     <Screen
@@ -88,40 +90,45 @@ export function CollectionForm({ collection }: { collection?: Collection }): Rea
           grow
           needsNetwork
           label="Save"
-          busy={formState.isSubmitting || uploading}
-          onPress={() => handleSubmit(save)().catch(announceError)}
+          busy={isSubmitting || uploading}
+          onPress={() => form.handleSubmit(save)().catch(explain)}
         />
       }
     >
       <Scroll>
-        <FormText control={control} name="name" label="Name" />
+        <FormText control={control} name="name" label="Name" placeholder="Such as Base Set binder" />
         <FormText control={control} name="description" label="Description" multiline />
         <CoverField
-          value={values.coverUrl}
+          collection={collection}
+          shown={{ coverUrl: values.coverUrl, category: values.category ?? collection?.category ?? 'other' }}
+          busy={uploading}
           onChange={(url) => setValue('coverUrl', url, DIRTY)}
           onBusy={setUploading}
         />
-        <RadioList
-          label="Mode"
-          choices={MODES}
-          value={values.mode}
-          onChange={(next) => next && setValue('mode', next, DIRTY)}
+        <ModeFields
+          saved={collection}
+          mode={values.mode}
+          visibility={values.visibility}
+          onMode={(mode) => setValue('mode', mode, DIRTY)}
+          onVisibility={(visibility) => setValue('visibility', visibility, DIRTY)}
         />
-        {values.mode === 'display_only' && (
-          <RadioList
-            label="Who can see it"
-            choices={AUDIENCES}
-            value={values.visibility}
-            onChange={(next) => setValue('visibility', next, DIRTY)}
-          />
-        )}
+        <SelectField
+          label="Kind"
+          hint="Decides its shelf on your profile."
+          choices={SHELVES}
+          value={values.category}
+          onChange={(category) => setValue('category', category, DIRTY)}
+        />
         <ToggleRow
           label="Rarity votes"
           hint="Visitors can vote on how rare each item is."
-          value={values.rarityVotes ?? true}
+          value={values.rarityVotes}
           onChange={(next) => setValue('rarityVotes', next, DIRTY)}
         />
       </Scroll>
+      {refusal && (
+        <ActionSheet title="Not saved" request={{ error: refusal }} onClose={() => setRefusal(undefined)} />
+      )}
     </Screen>
   );
 }

@@ -1,38 +1,71 @@
+import type { Collection } from '@vitrine/domain/collections';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
-import { Row } from '@/components/ui/layout';
-import { Photo } from '@/components/ui/photo';
-import { announceError } from '@/hooks/feedback';
+import { Column, Row } from '@/components/ui/layout';
+import { Sheet } from '@/components/ui/sheet';
 import { askForPhotos, uploadPhoto } from '@/hooks/media/photos';
+import { BORDER, colors } from '@/theme/theme';
+import { messageOf } from '@/utils/request_error';
+import { CollectionCover } from '../collection_cover';
+import { CoverPicker } from './cover_picker';
 
 interface Props {
-  value: string | null | undefined;
+  collection?: Collection;
+  shown: Pick<Collection, 'category' | 'coverUrl'>;
+  busy: boolean;
   onChange(url: string | null): void;
   onBusy(busy: boolean): void;
 }
 
-export function CoverField({ value, onChange, onBusy }: Props): ReactNode {
-  const [busy, setBusy] = useState(false);
+export function CoverField({ collection, shown, busy, onChange, onBusy }: Props): ReactNode {
+  const [picking, setPicking] = useState(false);
+  const [error, setError] = useState<string>();
+  const mosaicUrls = collection?.mosaicUrls ?? [];
+  const choose = (url: string | null): void => {
+    setPicking(false);
+    setError(undefined);
+    onChange(url);
+  };
   const upload = async (): Promise<void> => {
     const [photo] = await askForPhotos('library', 1);
     if (!photo) return;
-    setBusy(true);
     onBusy(true);
-    await uploadPhoto(photo).then(onChange, announceError);
-    setBusy(false);
+    await uploadPhoto(photo).then(choose, (failure: unknown) => setError(messageOf(failure)));
     onBusy(false);
   };
+  const look = { compact: true, variant: 'secondary', disabled: busy } as const;
   return (
-    <Field label="Cover">
-      {value ? <Photo url={value} style={styles.cover} /> : null}
-      <Row wrap>
-        <Button needsNetwork variant="secondary" label="Choose a cover" busy={busy} onPress={upload} />
-        {value ? <Button variant="quiet" label="Use item photos" onPress={() => onChange(null)} /> : null}
+    <Field
+      label="Cover"
+      error={error}
+      hint={shown.coverUrl ? undefined : 'Without a cover, the first items make a mosaic.'}
+    >
+      <Row gap="md" style={styles.row}>
+        <View testID="cover" style={styles.cover}>
+          <CollectionCover collection={{ ...shown, mosaicUrls }} />
+        </View>
+        <Column gap="sm" grow>
+          <Button {...look} needsNetwork icon="upload" label="Upload a photo" busy={busy} onPress={upload} />
+          {mosaicUrls.length > 0 && (
+            <Button {...look} icon="cards" label="Pick an item" onPress={() => setPicking(true)} />
+          )}
+          {shown.coverUrl ? (
+            <Button {...look} variant="quiet" label="Use the mosaic" onPress={() => choose(null)} />
+          ) : null}
+        </Column>
       </Row>
+      {collection && (
+        <Sheet open={picking} title="Pick a cover" onClose={() => setPicking(false)}>
+          <CoverPicker collectionId={collection.id} onPick={choose} />
+        </Sheet>
+      )}
     </Field>
   );
 }
 
-const styles = StyleSheet.create({ cover: { width: '100%', height: 140 } });
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  cover: { width: 112, height: 112, borderWidth: BORDER, borderColor: colors.ink },
+});

@@ -1,12 +1,15 @@
 import type { Collection } from '@vitrine/domain/collections';
 import { chosenValues, SORTS } from '@vitrine/domain/item_search';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ShareButton } from '@/components/sharing/share_button';
 import { MoreButton, type MenuAction } from '@/components/ui/menu';
+import { useTogglePin, useTrashCollection } from '@/hooks/collections/arranging/use_collection_changes';
 import type { Browse } from '@/hooks/collections/browsing/use_browse';
 import { useLayout } from '@/hooks/collections/browsing/use_layout';
 import { useSafetyActions } from '@/hooks/people/use_safety_actions';
 import { useNavigate } from '@/hooks/use_navigate';
+import { ActionSheet } from '../arranging/action_sheet';
+import { MergeSheet } from '../arranging/merge_sheet';
 
 interface Props {
   collection: Collection;
@@ -25,6 +28,9 @@ export function CollectionActions({ collection, browse, isOwner }: Props): React
   const navigation = useNavigate();
   const { id, ownerId, mode, visibility, shareUrl } = collection;
   const safety = useSafetyActions({ targetKind: 'collection', targetId: id, userId: ownerId });
+  const [merging, setMerging] = useState(false);
+  const togglePin = useTogglePin(collection);
+  const trashing = useTrashCollection(collection, () => navigation.popTo('Tabs', { screen: 'Profile' }));
   const key = shareUrl?.split('?key=')[1];
   const ownerActions: (MenuAction | false)[] = [
     mode === 'for_sale' && {
@@ -51,12 +57,36 @@ export function CollectionActions({ collection, browse, isOwner }: Props): React
       onPress: () => navigation.navigate('Import', { collectionId: id }),
     },
     { label: 'Export', icon: 'download', onPress: () => navigation.navigate('Export', { collectionId: id }) },
+    {
+      label: collection.pinned ? 'Unpin' : 'Pin to your profile',
+      icon: 'pin-outline',
+      needsNetwork: true,
+      onPress: togglePin,
+    },
+    { label: 'Merge into another', icon: 'call-merge', needsNetwork: true, onPress: () => setMerging(true) },
+    { label: 'Recent changes', icon: 'history', onPress: () => navigation.navigate('RecentChanges') },
+    {
+      label: 'Trash',
+      icon: 'trash-can-outline',
+      onPress: () => navigation.push('Trash', { collectionId: id }),
+    },
+    {
+      label: 'Delete collection',
+      icon: 'delete-forever-outline',
+      danger: true,
+      needsNetwork: true,
+      onPress: () => void trashing.start(),
+    },
   ];
   const actions = isOwner ? ownerActions : safety;
   return (
     <>
       <ShareButton target={{ collection, view: sharedView(browse) }} />
       {actions.length > 0 && <MoreButton title={collection.name} actions={actions} />}
+      {merging && <MergeSheet source={collection} onClose={() => setMerging(false)} />}
+      {trashing.error && (
+        <ActionSheet title="Not deleted" request={trashing} onClose={trashing.dismissError} />
+      )}
     </>
   );
 }

@@ -1,0 +1,65 @@
+import { UNDO_HOURS, type PastAction } from '@vitrine/domain/bulk';
+import { format } from 'date-fns/format';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty_state';
+import { Column, Row } from '@/components/ui/layout';
+import { PagedList } from '@/components/ui/paged_list';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useUndo } from '@/hooks/collections/arranging/use_bulk';
+import { usePastActions } from '@/hooks/collections/arranging/use_collection_changes';
+import { colors, space } from '@/theme/theme';
+
+const PROMISE = `Moves, merges and changes to many items can be undone for ${UNDO_HOURS} hours. Whatever you edited since is kept.`;
+
+export default function RecentChangesScreen(): ReactNode {
+  const query = usePastActions();
+  const { undo, pendingId } = useUndo();
+  const render = ({ id, description, undone, createdAt }: PastAction): ReactNode => (
+    <Row gap="md" testID="past-action" style={styles.row}>
+      <Column gap="none" grow>
+        <Text weight="semibold" color={undone ? 'muted' : 'ink'} numberOfLines={3}>
+          {description}
+        </Text>
+        <Text size="small" color="muted">
+          {format(createdAt, 'EEEE, p')}
+          {undone && ' · Undone'}
+        </Text>
+      </Column>
+      {!undone && (
+        <Button
+          compact
+          needsNetwork
+          variant="secondary"
+          icon="undo"
+          label="Undo"
+          busy={pendingId === id}
+          disabled={pendingId !== undefined}
+          onPress={() => undo(id)}
+        />
+      )}
+    </Row>
+  );
+  const header = (
+    <Text size="small" color="muted" style={styles.header}>
+      {PROMISE}
+    </Text>
+  );
+  return (
+    <Screen title="Recent changes">
+      <PagedList
+        query={query}
+        render={render}
+        header={query.data?.length ? header : undefined}
+        empty={<EmptyState icon="history" title="Nothing to undo" message={PROMISE} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: space.lg, paddingBottom: space.xs },
+  row: { paddingVertical: space.md, borderBottomWidth: 1, borderColor: colors.rule },
+});
