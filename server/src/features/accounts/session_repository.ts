@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
+import { prepared } from '#platform/database/prepared_sql.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import type { Session } from '#platform/viewer.ts';
 
@@ -13,7 +14,7 @@ export async function findSession(db: Db, tokenHash: string): Promise<Session | 
       select json_build_object('id', id, 'handle', handle, 'role', role, 'suspended', suspended, 'deletionRequested', deletion_requested)
       from users where users.auth_id = sessions.auth_id
     ) as "user"
-    from sessions where token_hash = ${tokenHash}`.execute(db);
+    from sessions where token_hash = ${tokenHash} ${prepared}`.execute(db);
   return rows[0];
 }
 

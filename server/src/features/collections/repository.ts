@@ -2,6 +2,7 @@ import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type Up
 import { userSummary, type UserSummaryRow } from '#features/accounts/user_sql.ts';
 import { personVisible } from '#features/people/visibility_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
+import { prepared } from '#platform/database/prepared_sql.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import { mediaLink, mediaLinks, type MediaLink } from '#platform/media_links_sql.ts';
 import type { Slice } from '#platform/paging.ts';
@@ -53,7 +54,7 @@ export function findStoredCollection(
   lock = false,
 ): Promise<StoredCollection | undefined> {
   const query = db.selectFrom('collections').selectAll().where('id', '=', id).where(collectionVisible(scope));
-  return (lock ? query.forUpdate() : query).executeTakeFirst();
+  return (lock ? query.forUpdate() : query).modifyEnd(prepared).executeTakeFirst();
 }
 
 export type ShelfKey = [unpinned: boolean, position: number, id: string];

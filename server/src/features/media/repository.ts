@@ -1,5 +1,6 @@
 import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
+import { prepared } from '#platform/database/prepared_sql.ts';
 import type { Tables } from '#platform/database/tables.ts';
 
 export type MediaRow = Selectable<Tables['media']>;
@@ -14,6 +15,7 @@ export function findMedia(db: Db, ids: string[], now: Date): Promise<MediaRow[]>
     .selectFrom('media')
     .selectAll()
     .where(sql<boolean>`id = any(${ids}::uuid[]) and (discard_at is null or discard_at > ${now})`)
+    .modifyEnd(prepared)
     .execute();
 }
 

@@ -1,5 +1,6 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type UnknownRow } from 'kysely';
 import pg from 'pg';
+import { preparingPool } from './prepared_sql.ts';
 import type { Tables } from './tables.ts';
 
 export type Db = Kysely<Tables>;
@@ -21,10 +22,18 @@ export function createPool(connectionString: string, max: number, onError: (erro
 }
 
 /** Columns are snake_case in SQL and camelCase in TypeScript. Keys inside JSON values are left alone. */
+class CamelCaseColumns extends CamelCasePlugin {
+  protected override mapRow(row: UnknownRow): UnknownRow {
+    const renamed: UnknownRow = {};
+    for (const column in row) renamed[this.camelCase(column)] = row[column];
+    return renamed;
+  }
+}
+
 export function createDb(pool: pg.Pool): Db {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    dialect: new PostgresDialect({ pool: preparingPool(pool) }),
+    plugins: [new CamelCaseColumns()],
   });
 }
 

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import type { Route } from '@vitrine/domain/route';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Context } from '../context.ts';
 import { invalid, invalidInput, unauthenticated } from '../errors.ts';
 import { checkAccess, type Authenticate, type Session } from '../viewer.ts';
@@ -35,6 +35,8 @@ export function registerRoute(
   handler: RouteHandler,
 ): void {
   const { route } = handler;
+  // Compiled at its first use, to keep start-up short.
+  let shapeReply: z.ZodType | undefined;
 
   async function identify(request: FastifyRequest): Promise<Session | undefined> {
     const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
@@ -64,7 +66,8 @@ export function registerRoute(
         handler.run({ ctx, session, viewer: session?.user ?? null, ...input, file, request, reply } as never);
       const runToJson = async (ctx: Context): Promise<string> => {
         const result = await run(ctx);
-        return route.response ? JSON.stringify(route.response.parse(result)) : '';
+        shapeReply ??= route.response && z.compile(route.response);
+        return shapeReply ? JSON.stringify(shapeReply.parse(result)) : '';
       };
 
       try {

@@ -43,13 +43,13 @@ export function textMatch(
   { typos, tags, orIn }: TextMatchOptions = {},
 ): RawBuilder<boolean> {
   const folded = typeof text === 'string' ? sql.ref(text) : text;
-  return allOf(
-    searchTerms(search, typos).map((term) => {
-      const found = allOf(termMatch(folded, term, tags));
-      if (!orIn) return found;
-      return sql`(${found} or (${sql.ref(orIn)} <> '' and ${allOf(termMatch(sql.ref(orIn), term, tags))}))`;
-    }),
-  );
+  const terms = searchTerms(search, typos);
+  const inText = terms.map((term) => allOf(termMatch(folded, term, tags)));
+  if (!orIn || terms.length === 0) return allOf(inText);
+  const inOther = terms.map((term) => allOf(termMatch(sql.ref(orIn), term, tags)));
+  const inEither = inText.map((found, index) => sql<boolean>`(${found} or ${inOther[index]})`);
+  // Spelt so that the usual case, every word in `text`, is one scan of its index.
+  return sql`(${allOf(inText)} or (${sql.ref(orIn)} <> '' and (${sql.join(inOther, sql` or `)}) and ${allOf(inEither)}))`;
 }
 
 /** Near misses would bury what was spelt right, so they are looked for only when nothing else is found. */

@@ -2,6 +2,7 @@ import type { Mode } from '@vitrine/domain/collections';
 import type { Item } from '@vitrine/domain/items';
 import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type Updateable } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
+import { prepared } from '#platform/database/prepared_sql.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import { mediaLinks, type MediaLink } from '#platform/media_links_sql.ts';
 import type { Scope } from '../scope.ts';
@@ -64,11 +65,16 @@ export function visibleItems(
 
 export function findItem(db: Db, scope: Scope, id: string, lock = false): Promise<ItemRow | undefined> {
   const query = visibleItems(db, scope).where('items.id', '=', id);
-  return (lock ? query.forUpdate('items') : query).executeTakeFirst();
+  return (lock ? query.forUpdate('items') : query).modifyEnd(prepared).executeTakeFirst();
 }
 
 export function insertItem(db: Db, item: NewItemRow): Promise<StoredItem> {
-  return db.insertInto('items').values(item).returning(storedColumns).executeTakeFirstOrThrow();
+  return db
+    .insertInto('items')
+    .values(item)
+    .returning(storedColumns)
+    .modifyEnd(prepared)
+    .executeTakeFirstOrThrow();
 }
 
 export async function updateItem(db: Db, id: string, changes: ItemRowChanges): Promise<void> {
