@@ -129,7 +129,7 @@ test('a long list keeps its place and few tiles when covered, and a write reread
 
   await pressTileInView();
   await expect(page).toHaveURL(/\/items\//);
-  await expect(button(page, 'Duplicate')).toBeVisible();
+  await expect(shown(page, 'Only you see this').last()).toBeVisible();
   expect(await page.getByTestId('item-tile').count()).toBeLessThan(100);
   await page.goBack();
   await expect(search(page)).toBeVisible();

@@ -2,10 +2,11 @@ import { z } from 'zod';
 import { Category } from './categories.ts';
 import { text } from './common.ts';
 import { Condition } from './conditions.ts';
-import { formatDate, parseDate } from './dates.ts';
+import { formatDate } from './dates.ts';
 import { DETAIL_KEYS, GROUP_DETAIL } from './item_fields.ts';
 import { ITEM_LIMITS, NewItem, PrivateChanges, Tags, type Item, type ItemChanges } from './items.ts';
-import { amountText, currencyNamedIn, parseAmount } from './money.ts';
+import { amountText, currencyNamedIn } from './money.ts';
+import { optional, readDate, refuse, typedAmount, wholeNumber } from './typed_fields.ts';
 import { blankItem, type TypedItem } from './typed_item.ts';
 
 export type ItemFields = Omit<NewItem, 'photoUrls'>;
@@ -14,33 +15,6 @@ export type ItemFields = Omit<NewItem, 'photoUrls'>;
 export function splitTags(typed: string): string[] {
   return typed.split(/[,;、，\n]|\s#/).filter((tag) => tag.trim());
 }
-
-function refuse(ctx: z.RefinementCtx, message: string, path: (string | number)[] = []): never {
-  ctx.addIssue({ code: 'custom', message, path });
-  return z.NEVER;
-}
-
-/** A field that may be left empty. */
-function optional<Value>(
-  read: (typed: string, ctx: z.RefinementCtx) => Value,
-): z.ZodType<Value | null, string> {
-  return z
-    .string()
-    .trim()
-    .transform((typed, ctx) => (typed ? read(typed, ctx) : null));
-}
-
-const wholeNumber = (typed: string): number => {
-  const digits = typed.normalize('NFKC').replace(/[,. ](?=\d{3}\b)/g, '');
-  return /^\d+$/.test(digits) ? Number(digits) : NaN;
-};
-
-const amount = optional((typed, ctx) => {
-  const read = parseAmount(typed);
-  return 'cents' in read
-    ? { cents: read.cents, currency: currencyNamedIn(typed) }
-    : refuse(ctx, read.problem);
-});
 
 const ownFields = z
   .array(z.object({ name: text(ITEM_LIMITS.ownFieldName), value: text(ITEM_LIMITS.ownFieldValue) }))
@@ -58,15 +32,12 @@ const ownFields = z
 const privatePanel = z
   .object({
     ...PrivateChanges.shape,
-    pricePaidCents: amount,
-    valueCents: amount,
+    pricePaidCents: typedAmount,
+    valueCents: typedAmount,
     currency: optional((typed) => currencyNamedIn(typed) ?? typed).pipe(
       PrivateChanges.shape.currency.unwrap(),
     ),
-    acquiredOn: optional((typed, ctx) => {
-      const read = parseDate(typed);
-      return 'date' in read ? read.date : refuse(ctx, read.problem);
-    }),
+    acquiredOn: optional(readDate),
     fields: ownFields,
   })
   .transform(({ pricePaidCents: paid, valueCents: value, ...facts }, ctx) => {
@@ -108,7 +79,7 @@ export function itemForm(marketCurrency: string, original?: TypedItem): z.ZodTyp
       .unwrap()
       .transform((grade) => (grade.grader || grade.grade ? grade : null)),
     barcode: optional(String).pipe(shape.barcode.unwrap()),
-    askingPriceCents: amount.transform((price, ctx) =>
+    askingPriceCents: typedAmount.transform((price, ctx) =>
       price?.currency && price.currency !== marketCurrency
         ? refuse(ctx, `Asking prices are in ${marketCurrency}.`)
         : (price?.cents ?? null),

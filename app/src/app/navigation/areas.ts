@@ -3,6 +3,8 @@ import { peopleArea } from '@/app/people/screens';
 import { browsingArea } from '@/app/collections/browsing/screens';
 import { arrangingArea } from '@/app/collections/arranging/screens';
 import { addingArea } from '@/app/collections/adding/screens';
+import { itemArea } from '@/app/collections/item/screens';
+import { statsArea } from '@/app/collections/stats/screens';
 import { payoutsArea } from '@/app/payouts/screens';
 import { listingsArea } from '@/app/listings/screens';
 import { ordersArea } from '@/app/orders/screens';
@@ -25,6 +27,8 @@ export const appAreas: AppArea[] = [
   browsingArea,
   arrangingArea,
   addingArea,
+  itemArea,
+  statsArea,
   payoutsArea,
   listingsArea,
   ordersArea,

@@ -1,11 +1,12 @@
 import type { Category } from '@vitrine/domain/categories';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ItemPicture } from '@/components/collections/item_picture';
 import { Row } from '@/components/ui/layout';
 import { Photo } from '@/components/ui/photo';
 import { Tappable } from '@/components/ui/tappable';
 import { BORDER, colors, kindColors, space } from '@/theme/theme';
+import { PhotoSteps } from './photo_steps';
 import { PhotoZoom } from './photo_zoom';
 
 const HEIGHT = 280;
@@ -22,6 +23,18 @@ export function PhotoCarousel({ urls, placeholders, category }: Props): ReactNod
   const [shown, setShown] = useState(0);
   const [zoomed, setZoomed] = useState<number | null>(null);
   const { fill, edge } = kindColors[category];
+  const strip = useRef<ComponentRef<typeof ScrollView>>(null);
+  const pages = useRef<(ComponentRef<typeof View> | null)[]>([]);
+  const hasFocus = useRef(false);
+
+  function step(by: number): void {
+    const next = (shown + by + urls.length) % urls.length;
+    setShown(next);
+    strip.current?.scrollTo({ x: next * width, animated: false });
+    // So that Enter zooms in on the photo that is in view.
+    if (hasFocus.current) pages.current[next]?.focus();
+  }
+
   return (
     <View
       // A covered screen is laid out at size zero.
@@ -33,24 +46,31 @@ export function PhotoCarousel({ urls, placeholders, category }: Props): ReactNod
           <ItemPicture item={{ category, photoUrls: urls }} edge={HEIGHT / 2} />
         </View>
       ) : (
-        <ScrollView
-          horizontal
-          pagingEnabled
-          showsHorizontalScrollIndicator={false}
-          scrollEventThrottle={50}
-          onScroll={({ nativeEvent }) => setShown(Math.round(nativeEvent.contentOffset.x / width))}
-        >
-          {urls.map((url, index) => (
-            <Tappable
-              key={index}
-              label={`Zoom in on photo ${index + 1} of ${urls.length}`}
-              onPress={() => setZoomed(index)}
-              style={[styles.page, { width }]}
-            >
-              <Photo url={url} size="medium" placeholder={placeholders?.[index]} style={styles.photo} />
-            </Tappable>
-          ))}
-        </ScrollView>
+        <PhotoSteps onStep={urls.length > 1 ? step : undefined}>
+          <ScrollView
+            ref={strip}
+            horizontal
+            pagingEnabled
+            showsHorizontalScrollIndicator={false}
+            scrollEventThrottle={50}
+            onScroll={({ nativeEvent }) => setShown(Math.round(nativeEvent.contentOffset.x / width))}
+          >
+            {urls.map((url, index) => (
+              <Tappable
+                key={index}
+                ref={(page) => void (pages.current[index] = page)}
+                tabIndex={index === shown ? 0 : -1}
+                onFocus={() => (hasFocus.current = true)}
+                onBlur={() => (hasFocus.current = false)}
+                label={`Zoom in on photo ${index + 1} of ${urls.length}`}
+                onPress={() => setZoomed(index)}
+                style={[styles.page, { width }]}
+              >
+                <Photo url={url} size="medium" placeholder={placeholders?.[index]} style={styles.photo} />
+              </Tappable>
+            ))}
+          </ScrollView>
+        </PhotoSteps>
       )}
       <Row aria-hidden style={styles.dots}>
         {urls.length > 1 &&

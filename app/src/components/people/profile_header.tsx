@@ -40,10 +40,8 @@ function OwnActions({ person }: { person: User }): ReactNode {
         label="Edit profile"
         onPress={() => navigation.navigate('ProfileEditor')}
       />
-      <Button
-        grow
-        compact
-        variant="secondary"
+      <IconButton
+        icon="eye-outline"
         label="View as a visitor"
         onPress={() => navigation.push('User', { id: person.id, as: 'visitor' })}
       />
@@ -52,6 +50,7 @@ function OwnActions({ person }: { person: User }): ReactNode {
         label="Search all my items"
         onPress={() => navigation.navigate('MyItems', {})}
       />
+      <IconButton icon="chart-bar" label="Stats" onPress={() => navigation.navigate('Stats', {})} />
     </Row>
   );
 }

@@ -1,4 +1,3 @@
-import type { Collection } from '@vitrine/domain/collections';
 import type { Item } from '@vitrine/domain/items';
 import {
   countVotes,
@@ -80,12 +79,11 @@ function RarityButton({ votes, myVote, onVote }: VoteProps): ReactNode {
 
 interface Props {
   item: Pick<Item, 'id' | 'ownerId'>;
-  collection: Pick<Collection, 'rarityVotes'>;
   linkKey?: string;
 }
 
 /** The like and the rarity vote. The owner sees the counts. */
-export function ItemReactions({ item, collection, linkKey }: Props): ReactNode {
+export function ItemReactions({ item, linkKey }: Props): ReactNode {
   const { reactions, setLiked, setVote } = useReactions(item.id, linkKey);
   const isOwner = useMe().id === item.ownerId;
   const online = useOnline();
@@ -109,7 +107,7 @@ export function ItemReactions({ item, collection, linkKey }: Props): ReactNode {
           <Text weight="bold">{formatCount(likeCount)}</Text>
         </Tappable>
       )}
-      {collection.rarityVotes && rarityVotes && (
+      {rarityVotes && (
         <RarityButton votes={rarityVotes} myVote={myVote} onVote={online && !isOwner ? setVote : undefined} />
       )}
     </Row>

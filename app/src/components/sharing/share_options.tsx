@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/list_row';
 import { Text } from '@/components/ui/text';
 import { hasShareMenu, shareActions } from '@/hooks/sharing/share_actions';
 import { pictureUrlOf, shareSubject, type ShareTarget } from '@/hooks/sharing/share_subject';
+import { useRenewLink } from '@/hooks/sharing/use_renew_link';
 import { useNavigate } from '@/hooks/use_navigate';
 import { useOnline } from '@/hooks/use_online';
 import { BORDER, colors } from '@/theme/theme';
@@ -19,6 +20,7 @@ export default function ShareOptions({ target, onDone }: { target: ShareTarget; 
   const [showsCode, setShowsCode] = useState(false);
   const subject = shareSubject(target);
   const collection = 'collection' in target ? target.collection : undefined;
+  const renewLink = useRenewLink(collection);
   const closing = (action: () => void) => () => {
     action();
     onDone();
@@ -79,6 +81,15 @@ export default function ShareOptions({ target, onDone }: { target: ShareTarget; 
             icon="message-outline"
             label="Send in chat"
             onPress={closing(() => navigation.navigate('NewMessage', { ...card, key }))}
+          />
+        )}
+        {renewLink && (
+          <ListRow
+            icon="link-variant-off"
+            label="Renew the link"
+            hint="Shuts out whoever has this one"
+            disabled={!online}
+            onPress={renewLink}
           />
         )}
       </Column>

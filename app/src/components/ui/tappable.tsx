@@ -1,11 +1,19 @@
-import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { ComponentRef, ReactNode, Ref } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** What a screen reader says. It must hold all the text shown; with null, that text is read. */
   label: string | null;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
+  ref?: Ref<ComponentRef<typeof View>>;
 }
 
 /** The base of everything that can be pressed. */

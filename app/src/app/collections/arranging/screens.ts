@@ -6,7 +6,6 @@ declare module '@/types/screen_params' {
     ArrangeShelves: undefined;
     RecentChanges: undefined;
     CollectionEditor: { id?: string };
-    Item: { id: string; key?: string; as?: 'visitor' };
   }
 }
 
@@ -16,6 +15,5 @@ export const arrangingArea: AppArea = {
     screen('ArrangeShelves', 'arrange', () => import('./arrange_screen')),
     screen('RecentChanges', 'recent-changes', () => import('./recent_changes_screen')),
     screen('CollectionEditor', 'collection-editor', () => import('./collection_editor_screen')),
-    screen('Item', 'items/:id', () => import('./item_screen')),
   ],
 };

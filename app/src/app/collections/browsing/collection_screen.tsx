@@ -1,4 +1,4 @@
-import { ItemSort, SortOrder } from '@vitrine/domain/item_search';
+import { CHOICE_FILTERS, ItemSort, SortOrder } from '@vitrine/domain/item_search';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { UnsentItems } from '@/components/collections/adding/unsent_items';
@@ -19,11 +19,11 @@ import { space } from '@/theme/theme';
 import type { ScreenProps } from '@/types/screen_params';
 
 function CollectionPage({ params }: ScreenProps<'Collection'>): ReactNode {
-  const { id, key, as, tag } = params;
+  const { id, key, as } = params;
   const query = useCollection(id, { key, as });
   const browse = useBrowse(
     { collectionId: id, key, as },
-    { tag, sort: ItemSort.safeParse(params.sort).data, order: SortOrder.safeParse(params.order).data },
+    { ...params, sort: ItemSort.safeParse(params.sort).data, order: SortOrder.safeParse(params.order).data },
   );
   const [adding, setAdding] = useState(false);
   const shown = shownData(query);
@@ -82,7 +82,12 @@ function CollectionPage({ params }: ScreenProps<'Collection'>): ReactNode {
 
 export default function CollectionScreen({ params }: ScreenProps<'Collection'>): ReactNode {
   // A link to another collection, or to another view of this one, starts afresh.
-  return <CollectionPage key={[params.id, params.as, params.tag].join()} params={params} />;
+  return (
+    <CollectionPage
+      key={[params.id, params.as, ...CHOICE_FILTERS.map((filter) => params[filter])].join()}
+      params={params}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ top: { paddingTop: space.lg, paddingBottom: space.xs } });

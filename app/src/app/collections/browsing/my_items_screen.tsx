@@ -11,7 +11,7 @@ import type { ScreenProps } from '@/types/screen_params';
 
 export default function MyItemsScreen({ params }: ScreenProps<'MyItems'>): ReactNode {
   const navigation = useNavigate();
-  const browse = useBrowse({}, { q: params.q });
+  const browse = useBrowse({}, params);
   const selection = useSelection(browse);
   return (
     <BrowseScreen

@@ -1,10 +1,13 @@
+import type { ChoiceFilter } from '@vitrine/domain/item_search';
 import { lazy } from 'react';
 import { screen, type AppArea } from '@/app/navigation/screen_entry';
 
+type Filters = Partial<Record<ChoiceFilter, string>>;
+
 declare module '@/types/screen_params' {
   interface ScreenParams {
-    Collection: { id: string; key?: string; as?: 'visitor'; tag?: string; sort?: string; order?: string };
-    MyItems: { q?: string };
+    Collection: Filters & { id: string; key?: string; as?: 'visitor'; sort?: string; order?: string };
+    MyItems: Filters & { q?: string };
   }
 }
 

@@ -1,15 +1,17 @@
 import { ITEM_LIMITS } from '@vitrine/domain/items';
-import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
 import { CameraCapture } from '@/components/media/camera_capture';
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/field';
 import { Column, Row } from '@/components/ui/layout';
-import { addPhotos } from '@/hooks/collections/adding/photo_edits';
+import { addPhotos, photoEdits } from '@/hooks/collections/adding/photo_edits';
 import { useQueue } from '@/hooks/collections/adding/queue';
 import { askForPhotos } from '@/hooks/media/photos';
 import type { Draft } from '@/types/draft';
 import { PhotoTile } from './photo_tile';
+
+const SortableRow = lazy(() => import('@/components/media/sortable_row'));
 
 export const roomForPhotos = (draft: Draft): number => ITEM_LIMITS.photos - draft.photos.length;
 
@@ -24,11 +26,14 @@ export function DraftPhotos({ draft, edge, centered }: Props): ReactNode {
   if (draft.photos.length === 0) return null;
   return (
     <Column gap="xs">
-      <Row wrap style={centered && styles.centered}>
-        {draft.photos.map((photo) => (
-          <PhotoTile key={photo.id} draft={draft} photo={photo} edge={edge} />
-        ))}
-      </Row>
+      <Suspense fallback={<View style={{ height: edge }} />}>
+        <SortableRow
+          entries={draft.photos}
+          centered={centered}
+          render={(photo) => <PhotoTile draft={draft} photo={photo} edge={edge} />}
+          onMove={(photo, index) => photoEdits(draft.id, photo).moveTo(index)}
+        />
+      </Suspense>
       <ErrorText message={failure?.message} />
     </Column>
   );
@@ -70,5 +75,3 @@ export function AddPhotoButtons({ draft }: { draft: Draft }): ReactNode {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ centered: { justifyContent: 'center' } });

@@ -28,7 +28,7 @@ import { SaveProblem } from './save_problem';
 import { UnsentItems } from './unsent_items';
 
 const TILE = 112;
-const PHOTO_HINT = `Up to ${ITEM_LIMITS.photos}.${CAN_DROP_PHOTOS ? ' You can also drop or paste them here.' : ''}`;
+const PHOTO_HINT = `Up to ${ITEM_LIMITS.photos}. Tap one to change it, or hold and drag to reorder.${CAN_DROP_PHOTOS ? ' You can also drop or paste them here.' : ''}`;
 
 interface Props {
   draft: Draft;

@@ -6,6 +6,7 @@ import { FollowCollectionButton } from '@/components/sharing/follow_collection_b
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon_button';
 import { Column, Row } from '@/components/ui/layout';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
@@ -77,6 +78,11 @@ export function CollectionCard({ collection, isOwner, linkKey, onAdd }: Props): 
             label="Edit"
             onPress={() => navigation.navigate('CollectionEditor', { id })}
             style={[styles.flat, styles.edit]}
+          />
+          <IconButton
+            icon="chart-bar"
+            label="Stats"
+            onPress={() => navigation.push('Stats', { collectionId: id })}
           />
         </Row>
       ) : (

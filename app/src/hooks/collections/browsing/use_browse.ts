@@ -4,13 +4,13 @@ import {
   CHOICE_FILTERS,
   chosenValues,
   FLAG_FILTERS,
+  ItemFilters,
   itemSearchRoutes,
   SORTS,
   type ChoiceFilter,
   type Facets,
   type FlagFilter,
   type ItemCount,
-  type ItemFilters,
   type ItemSort,
   type SortOrder,
 } from '@vitrine/domain/item_search';
@@ -45,9 +45,9 @@ export interface Browse extends WindowedPages<Item> {
   clearFilters(): void;
 }
 
-interface Start {
+/** The filters are as a link gives them. */
+interface Start extends Partial<Record<ChoiceFilter, string>> {
   q?: string;
-  tag?: string;
   sort?: ItemSort;
   order?: SortOrder;
 }
@@ -58,7 +58,9 @@ function inputOf<R extends Route>({ collectionId, ...view }: Source, query: obje
 
 export function useBrowse(source: Source, start: Start = {}): Browse {
   const [text, setText] = useState(start.q ?? '');
-  const [chosen, setChosen] = useState<ItemFilters>({ tag: start.tag });
+  const [chosen, setChosen] = useState<ItemFilters>(
+    () => ItemFilters.safeParse({ ...start, q: undefined }).data ?? {},
+  );
   const [ordering, setOrdering] = useState({ sort: start.sort ?? 'added', order: start.order });
   const { sort, order = SORTS[sort].usualOrder } = ordering;
   const filters = { ...chosen, q: useDebounced(text.trim(), 150) || undefined };

@@ -1,0 +1,72 @@
+import type { Collection, ViewQuery } from '@vitrine/domain/collections';
+import type { Item } from '@vitrine/domain/items';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/layout';
+import { useMe } from '@/hooks/accounts/use_session';
+import { useNavigate } from '@/hooks/use_navigate';
+import { space } from '@/theme/theme';
+
+interface Props {
+  item: Item;
+  collection: Collection | undefined;
+  view: ViewQuery;
+}
+
+/** At most two buttons. The rest is in the menu. */
+export function ItemActions({ item, collection, view }: Props): ReactNode {
+  const navigation = useNavigate();
+  const { id, ownerId, listing } = item;
+  const isOwner = useMe().id === ownerId;
+  const forSale = collection?.mode === 'for_sale';
+  const sellable = item.private && forSale && !listing && item.quantity > 0;
+  return (
+    <Row gap="md" style={styles.actions}>
+      {listing && (
+        <Button
+          grow
+          icon={listing.type === 'auction' ? 'gavel' : 'cart'}
+          label="See listing"
+          style={styles.button}
+          onPress={() => navigation.navigate('Listing', { id: listing.id })}
+        />
+      )}
+      {sellable && (
+        <Button
+          grow
+          icon="gavel"
+          label="Sell this"
+          style={styles.button}
+          onPress={() => navigation.navigate('ListingEditor', { itemId: id })}
+        />
+      )}
+      {item.private ? (
+        <Button
+          grow
+          variant="secondary"
+          icon="pencil"
+          label="Edit"
+          style={styles.button}
+          onPress={() => navigation.navigate('ItemEditor', { id })}
+        />
+      ) : (
+        <Button
+          grow
+          needsNetwork
+          variant={listing ? 'secondary' : 'primary'}
+          icon={listing ? undefined : 'message-outline'}
+          label="Ask about this"
+          disabled={isOwner}
+          style={styles.button}
+          onPress={() => navigation.navigate('NewMessage', { userId: ownerId, itemId: id, key: view.key })}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { alignItems: 'stretch' },
+  button: { paddingHorizontal: space.xs },
+});

@@ -1,0 +1,59 @@
+import { formatDate } from '@vitrine/domain/dates';
+import type { Item, PrivateFacts } from '@vitrine/domain/items';
+import { formatMoney } from '@vitrine/domain/money';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { FactRow } from '@/components/ui/fact_row';
+import { Icon } from '@/components/ui/icon';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { useCurrency } from '@/hooks/use_server_info';
+import { BORDER, colors, space } from '@/theme/theme';
+import { SaleList } from './sale_list';
+
+export function PrivatePanel({ item, facts }: { item: Item; facts: PrivateFacts }): ReactNode {
+  const { currency = '', fields = {}, ...rest } = facts;
+  const usualCurrency = useCurrency();
+  const each = item.quantity > 1 ? ' each' : '';
+  const money = (cents?: number): string | null =>
+    cents === undefined ? null : formatMoney(cents, currency || usualCurrency) + each;
+  const isEmpty = Object.keys({ ...rest, ...fields }).length === 0;
+  return (
+    <Column role="group" aria-label="Only you see this" gap="none" style={styles.panel}>
+      <Row>
+        <Icon name="lock" size={18} />
+        <Text weight="bold">Only you see this</Text>
+      </Row>
+      {isEmpty && (
+        <Text size="small" color="muted">
+          Edit the item to note what you paid, its value and where you keep it.
+        </Text>
+      )}
+      <FactRow label="Paid" value={money(facts.pricePaidCents)} />
+      <FactRow label="Value" value={money(facts.valueCents)} />
+      <FactRow label="Acquired" value={facts.acquiredOn && formatDate(facts.acquiredOn)} />
+      <FactRow label="Kept in" value={facts.location} />
+      <FactRow label="Certificate" value={facts.certificate} />
+      {Object.entries(fields).map(([label, value]) => (
+        <FactRow key={label} label={label} value={value} />
+      ))}
+      {facts.note ? (
+        <Text selectable weight="italic" style={styles.note}>
+          {facts.note}
+        </Text>
+      ) : null}
+      <SaleList itemId={item.id} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    padding: space.md,
+    borderWidth: BORDER,
+    borderStyle: 'dashed',
+    borderColor: colors.ink,
+    backgroundColor: colors.field,
+  },
+  note: { paddingTop: space.sm },
+});

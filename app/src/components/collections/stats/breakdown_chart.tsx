@@ -1,0 +1,62 @@
+import type { Category } from '@vitrine/domain/categories';
+import { barsOf, BREAKDOWN_NOUNS, footnoteOf, type Measure } from '@vitrine/domain/stat_charts';
+import type { Breakdown, Group } from '@vitrine/domain/stats';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/layout';
+import { SectionTitle } from '@/components/ui/section_title';
+import { Text } from '@/components/ui/text';
+import { colors, kindColors } from '@/theme/theme';
+import { Bar, StandingBar } from './bar';
+
+const FIRST_BARS = 8;
+const MORE_BARS = 50;
+
+interface Props {
+  breakdown: Breakdown;
+  groups: Group[];
+  measure: Measure;
+  onOpen(value: string): void;
+}
+
+export function BreakdownChart({ breakdown, groups, measure, onOpen }: Props): ReactNode {
+  const [limit, setLimit] = useState(FIRST_BARS);
+  const standing = breakdown === 'year';
+  const Shape = standing ? StandingBar : Bar;
+  const bars = barsOf(breakdown, groups, measure).map(({ value, ...bar }) => (
+    <Shape
+      key={value}
+      {...bar}
+      fill={breakdown === 'category' ? kindColors[value as Category].fill : colors.goldOnInk}
+      onPress={() => onOpen(value)}
+    />
+  ));
+  if (bars.length === 0) return null;
+  const title = `By ${BREAKDOWN_NOUNS[breakdown]}`;
+  const footnote = footnoteOf(breakdown, groups, measure);
+  return (
+    <Column role="group" aria-label={title} gap="sm">
+      <SectionTitle>{title}</SectionTitle>
+      {standing ? (
+        <ScrollView horizontal contentContainerStyle={styles.columns}>
+          {bars}
+        </ScrollView>
+      ) : (
+        <Column gap="none">
+          {bars.slice(0, limit)}
+          {bars.length > limit && (
+            <Button compact variant="quiet" label="Show more" onPress={() => setLimit(limit + MORE_BARS)} />
+          )}
+        </Column>
+      )}
+      {footnote !== '' && (
+        <Text size="small" color="muted">
+          {footnote}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ columns: { flexGrow: 1 } });

@@ -1,0 +1,54 @@
+import { formatMoney } from '@vitrine/domain/money';
+import type { Stats } from '@vitrine/domain/stats';
+import { countOf, formatCount } from '@vitrine/domain/wording';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { colors, raised } from '@/theme/theme';
+
+function Figure({ count, noun }: { count: number; noun: string }): ReactNode {
+  return (
+    <Column gap="none" style={styles.figure}>
+      <Text size="display" weight="bold" color="goldOnInk">
+        {formatCount(count)}
+      </Text>
+      <Text size="small" color="paper">
+        {count === 1 ? noun : `${noun}s`}
+      </Text>
+    </Column>
+  );
+}
+
+export function StatsSummary({ name, stats }: { name: string; stats: Stats }): ReactNode {
+  const { items, pieces, soldElsewhere: sold } = stats;
+  const takings = Object.entries(sold.priceCents).map(([currency, cents]) => formatMoney(cents, currency));
+  return (
+    <Column padded style={styles.card}>
+      <Row>
+        <Text role="heading" aria-level={2} size="title" weight="bold" color="paper" style={styles.name}>
+          {name}
+        </Text>
+        <Icon name="lock" size={18} color="goldOnInk" label="Only you see this" />
+      </Row>
+      <Row wrap>
+        <Figure count={items} noun="item" />
+        <Figure count={pieces} noun="piece" />
+        <Figure count={pieces - items} noun="spare" />
+      </Row>
+      {sold.pieces > 0 && (
+        <Text size="small" color="paper">
+          {countOf(sold.pieces, 'piece')} sold or traded elsewhere
+          {takings.length > 0 && `, for ${takings.join(' and ')}`}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...raised(colors.trim), backgroundColor: colors.ink },
+  name: { flex: 1 },
+  figure: { flexGrow: 1 },
+});

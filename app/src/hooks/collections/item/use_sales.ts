@@ -1,0 +1,53 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { formatDate } from '@vitrine/domain/dates';
+import { SaleForm, type TypedSale } from '@vitrine/domain/sale_form';
+import { saleRoutes, type NewSale, type Sale } from '@vitrine/domain/sales';
+import { countOf } from '@vitrine/domain/wording';
+import { formatISO } from 'date-fns/formatISO';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { announceError, announceSaved } from '@/hooks/feedback';
+import { useApiMutation, useApiPages, type PagedQuery } from '@/hooks/use_api';
+import { showOnForm } from '@/utils/form_errors';
+
+export function useSales(id: string): PagedQuery<Sale> {
+  return useApiPages(saleRoutes.ofItem, { params: { id }, query: { limit: 10 } });
+}
+
+export function useUndoSale(): (id: string) => void {
+  const undo = useApiMutation(saleRoutes.undo);
+  return (id) =>
+    void undo.mutateAsync({ params: { id } }).then(() => announceSaved('Sale undone.'), announceError);
+}
+
+function blankSale(): TypedSale {
+  return { kind: 'sold', quantity: '1', soldOn: formatDate(formatISO(new Date())), priceCents: '', note: '' };
+}
+
+interface SaleFormControls {
+  form: UseFormReturn<TypedSale, unknown, NewSale>;
+  saving: boolean;
+  save(): void;
+}
+
+export function useSaleForm(itemId: string, onSaved: () => void): SaleFormControls {
+  const form = useForm<TypedSale, unknown, NewSale>({
+    resolver: zodResolver(SaleForm),
+    defaultValues: blankSale(),
+  });
+  const record = useApiMutation(saleRoutes.record);
+  const undo = useUndoSale();
+
+  function finish({ id, kind, quantity }: Sale): void {
+    announceSaved(`${countOf(quantity, 'piece')} recorded as ${kind}.`, {
+      label: 'Undo',
+      onPress: () => undo(id),
+    });
+    form.reset(blankSale());
+    onSaved();
+  }
+
+  const submit = form.handleSubmit((body) =>
+    record.mutateAsync({ params: { id: itemId }, body }).then(finish, (error) => showOnForm(form, error)),
+  );
+  return { form, saving: record.isPending, save: () => void submit() };
+}

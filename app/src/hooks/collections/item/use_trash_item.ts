@@ -1,0 +1,23 @@
+import { bulkRoutes } from '@vitrine/domain/bulk';
+import type { Item } from '@vitrine/domain/items';
+import { announceError } from '@/hooks/feedback';
+import { useApiMutation } from '@/hooks/use_api';
+import { useNavigate } from '@/hooks/use_navigate';
+import { useAnnounceDone } from '../arranging/use_bulk';
+
+/** Moves the item on screen to the trash, leaves it, and offers Undo. */
+export function useTrashItem({ id, collectionId }: Item): () => void {
+  const navigation = useNavigate();
+  const bulk = useApiMutation(bulkRoutes.apply);
+  const announceDone = useAnnounceDone();
+
+  async function trash(): Promise<void> {
+    announceDone(await bulk.mutateAsync({ body: { action: 'trash', ids: [id] } }));
+    if (!navigation.isFocused()) return;
+    // With only the tabs beneath it, its collection shows best what happened.
+    if (navigation.getState().routes.length > 2) navigation.goBack();
+    else navigation.replace('Collection', { id: collectionId });
+  }
+
+  return () => void trash().catch(announceError);
+}
