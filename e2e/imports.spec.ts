@@ -93,3 +93,25 @@ test('importing into a public collection shows what changes, and asks first', as
   await button(page, 'Show them').click();
   await expect(shown(page, '2 items imported')).toBeVisible();
 });
+
+test('the camera names each next item, and its shots pair in order', async ({ server, open }) => {
+  const collector = await server.signUp();
+  const { id } = await collector.addCollection();
+  const sheet = 'Card Name,Set,Card Number\nEmber,Tides,7\nEmber,Tides,8\nKite,Orbit,1';
+  const upload = await ok(collector.upload('/imports', sheet, 'binder.csv'));
+  await ok(collector.post(`/imports/${upload.id}/run`, { collectionId: id }));
+  await expect.poll(async () => (await ok(collector.get(`/imports/${upload.id}`))).status).toBe('done');
+
+  const page = await open(collector, `collections/${id}/needs-photo`, { permissions: ['camera'] });
+  await button(page, 'Camera').click();
+  for (const next of ['Ember · Tides · #7', 'Ember · Tides · #8']) {
+    await expect(shown(page, next)).toBeVisible();
+    await button(page, 'Take photo').click();
+  }
+  await expect(shown(page, 'Kite · Orbit · #1')).toBeVisible();
+  await button(page, 'Done').click();
+  await button(page, 'Confirm 2 pairs').click();
+  await expect(shown(page, '1 to go')).toBeVisible();
+  const { items } = await ok(collector.get(`/collections/${id}/items?sort=added&order=asc`));
+  expect(items.map(({ photoUrls }) => photoUrls.length)).toEqual([1, 1, 0]);
+});

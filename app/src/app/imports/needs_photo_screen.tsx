@@ -1,7 +1,7 @@
 import { MAX_PHOTO_PAIRS } from '@vitrine/domain/imports';
 import { countOf, formatCount } from '@vitrine/domain/wording';
 import { useState, type ReactNode } from 'react';
-import { PairRow } from '@/components/imports/pair_row';
+import { PairRow, placeOf } from '@/components/imports/pair_row';
 import { CameraCapture } from '@/components/media/camera_capture';
 import { Button } from '@/components/ui/button';
 import { ChipChoice, choicesOf } from '@/components/ui/chip';
@@ -25,6 +25,7 @@ export default function NeedsPhotoScreen({ params: { collectionId } }: ScreenPro
   const { store, items, shots, batch, skippedIds, remaining, save } = pairs;
   const [shooting, setShooting] = useState(false);
   const spare = shots.slice(batch.length);
+  const next = items[shots.length];
   const pick = async (): Promise<void> => addShots(store, await askForPhotos('library', MAX_PHOTO_PAIRS));
 
   const footer = batch.length > 0 && (
@@ -87,7 +88,8 @@ export default function NeedsPhotoScreen({ params: { collectionId } }: ScreenPro
                     compact
                     variant="secondary"
                     icon="image-multiple-outline"
-                    label="Choose photos"
+                    label="Photos"
+                    aria-label="Choose photos"
                     onPress={pick}
                   />
                 </Row>
@@ -134,7 +136,7 @@ export default function NeedsPhotoScreen({ params: { collectionId } }: ScreenPro
       </Loaded>
       {shooting && (
         <CameraCapture
-          title={items[shots.length]?.title ?? 'This batch is full'}
+          title={next ? [next.title, placeOf(next)].filter(Boolean).join(' · ') : 'This batch is full'}
           count={shots.length}
           onPhoto={(photo) => addShots(store, [photo])}
           onDone={() => setShooting(false)}

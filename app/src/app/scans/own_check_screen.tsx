@@ -2,14 +2,35 @@ import { useState, type ReactNode } from 'react';
 import { BarcodeButton } from '@/components/scans/barcode_button';
 import { OwnAnswer } from '@/components/scans/own_answer';
 import { PhotoButtons } from '@/components/scans/photo_buttons';
-import { EmptyState } from '@/components/ui/empty_state';
+import { PhotoInHand } from '@/components/scans/photo_in_hand';
 import { Loaded } from '@/components/ui/loaded';
 import { Screen, Scroll } from '@/components/ui/screen';
+import { Tips, type Tip } from '@/components/ui/tips';
 import { useMatches, type Sighting } from '@/hooks/scans/use_matches';
+
+const TIPS: Tip[] = [
+  {
+    icon: 'camera-outline',
+    title: 'Photograph the front',
+    text: 'One piece at a time, close up and without glare.',
+  },
+  {
+    icon: 'barcode-scan',
+    title: 'Or read its barcode',
+    text: 'Use the button at the top, for comics and boxes.',
+  },
+  {
+    icon: 'lock-outline',
+    title: 'Only your own items are searched',
+    text: 'You see how many you have, and where. The photo is not kept.',
+  },
+];
 
 export default function OwnCheckScreen(): ReactNode {
   const [sighting, setSighting] = useState<Sighting | null>(null);
   const matches = useMatches(sighting);
+  const photoUrl = sighting && 'photo' in sighting ? sighting.photo.uri : undefined;
+  const searching = photoUrl && matches.isLoading;
   return (
     <Screen
       title="Do I own this?"
@@ -17,18 +38,15 @@ export default function OwnCheckScreen(): ReactNode {
       footer={<PhotoButtons onPhoto={(photo) => setSighting({ photo })} />}
     >
       <Scroll>
-        {sighting ? (
-          <Loaded query={matches} skeleton="page">
-            {(answer) => (
-              <OwnAnswer answer={answer} photoUrl={'photo' in sighting ? sighting.photo.uri : undefined} />
-            )}
-          </Loaded>
+        {!sighting && <Tips title="Check before you buy" tips={TIPS} />}
+        {searching ? (
+          <PhotoInHand url={photoUrl} busyWith="Searching your collections" />
         ) : (
-          <EmptyState
-            icon="image-search-outline"
-            title="Check before you buy"
-            message="Photograph the front of one piece, or scan its barcode. It is compared with your own items, and the photo is not kept."
-          />
+          sighting && (
+            <Loaded query={matches} skeleton="page">
+              {(answer) => <OwnAnswer answer={answer} photoUrl={photoUrl} />}
+            </Loaded>
+          )
         )}
       </Scroll>
     </Screen>

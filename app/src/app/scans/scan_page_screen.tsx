@@ -2,14 +2,30 @@ import { useState, type ReactNode } from 'react';
 import { CollectionSelect } from '@/components/collections/collection_select';
 import { CutEditor } from '@/components/scans/cut_editor';
 import { PhotoButtons } from '@/components/scans/photo_buttons';
+import { PhotoInHand } from '@/components/scans/photo_in_hand';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty_state';
 import { ProgressBar } from '@/components/ui/progress_bar';
 import { Screen, Scroll } from '@/components/ui/screen';
+import { Tips, type Tip } from '@/components/ui/tips';
 import { useHandOverCuts } from '@/hooks/scans/use_hand_over_cuts';
 import { usePageScan } from '@/hooks/scans/use_page_scan';
 import type { ScreenProps } from '@/types/screen_params';
 import { isRefusal, messageOf } from '@/utils/request_error';
+
+const TIPS: Tip[] = [
+  {
+    icon: 'view-grid-outline',
+    title: 'Lay them flat',
+    text: 'A binder page, or cards and comics on a plain table.',
+  },
+  { icon: 'flash-off', title: 'Shoot from above', text: 'Keep the flash off, and every corner in view.' },
+  {
+    icon: 'content-cut',
+    title: 'Each is cut out',
+    text: 'Straightened and in reading order. You can adjust any cut.',
+  },
+];
 
 export default function ScanPageScreen({ params }: ScreenProps<'ScanPage'>): ReactNode {
   const [collectionId, setCollectionId] = useState(params.collectionId);
@@ -28,21 +44,14 @@ export default function ScanPageScreen({ params }: ScreenProps<'ScanPage'>): Rea
     >
       <Scroll>
         {!params.collectionId && <CollectionSelect value={collectionId} onChange={setCollectionId} />}
-        {scan.isIdle && (
-          <EmptyState
-            icon="view-grid-plus-outline"
-            title="One photo, many items"
-            message="Photograph a binder page, or cards and comics on a plain table. Hold the phone above them, with the flash off and every corner in view."
-          />
-        )}
+        {scan.isIdle && <Tips title="One photo, many items" tips={TIPS} />}
         {scan.isPending && (
           <>
-            <EmptyState
-              icon="content-cut"
-              title={sent < 1 ? 'Sending the page' : 'Cutting the page'}
-              message="This takes a moment."
+            <PhotoInHand
+              url={scan.variables.uri}
+              busyWith={sent < 1 ? 'Sending the page' : 'Cutting the page'}
             />
-            <ProgressBar label="Sending the page" done={sent} />
+            {sent < 1 && <ProgressBar label="Sending the page" done={sent} />}
           </>
         )}
         {scan.isError && (

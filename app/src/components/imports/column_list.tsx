@@ -67,5 +67,5 @@ export function ColumnList({ columns, mapping, onChange }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.sm, borderBottomWidth: 1, borderBottomColor: colors.field },
-  picker: { width: '48%' },
+  picker: { width: '48%', minWidth: 168 },
 });

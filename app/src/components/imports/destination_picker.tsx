@@ -28,7 +28,10 @@ interface Props {
 export function DestinationPicker({ file, landing, collectionId, onChange }: Props): ReactNode {
   const { destinations, sameNamed } = file;
   const choices: Choice<Landing>[] = [
-    { value: 'new', label: 'New collection' },
+    {
+      value: 'new',
+      label: landing === 'new' && destinations.length > 1 ? 'New collections' : 'New collection',
+    },
     ...(sameNamed.length > 0
       ? [
           {

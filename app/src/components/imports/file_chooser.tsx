@@ -3,7 +3,6 @@ import type { ImportSummary } from '@vitrine/domain/imports';
 import { countOf } from '@vitrine/domain/wording';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty_state';
 import { ErrorText } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { Column } from '@/components/ui/layout';
@@ -11,9 +10,27 @@ import { ListRow } from '@/components/ui/list_row';
 import { ProgressBar } from '@/components/ui/progress_bar';
 import { Screen, Scroll } from '@/components/ui/screen';
 import { SectionTitle } from '@/components/ui/section_title';
-import { Text } from '@/components/ui/text';
+import { Tips, type Tip } from '@/components/ui/tips';
 import { useRecentImports, useUploadImport } from '@/hooks/imports/use_imports';
 import { messageOf } from '@/utils/request_error';
+
+const STEPS: Tip[] = [
+  {
+    icon: 'file-table-outline',
+    title: 'Start from what you have',
+    text: 'A CSV, TSV or XLSX from another app or your own sheet, or a Vitrine archive.',
+  },
+  {
+    icon: 'table-check',
+    title: 'See it before it is saved',
+    text: 'Each column is recognised or kept as your own field, and you can change any.',
+  },
+  {
+    icon: 'camera-plus-outline',
+    title: 'Add photos, then share',
+    text: 'A new collection starts private, and you can undo the whole import.',
+  },
+];
 
 function outcomeOf({ status, undone, imported }: ImportSummary): string {
   if (undone) return 'Undone';
@@ -39,33 +56,21 @@ export function FileChooser({
     <Screen
       title="Import"
       footer={
-        <Button
-          grow
-          needsNetwork
-          icon="file-upload-outline"
-          label="Choose a file"
-          busy={sent !== null}
-          onPress={choose}
-        />
+        <Column grow gap="sm">
+          {sent !== null && sent < 1 && <ProgressBar label="Uploading" done={sent} />}
+          {upload.error && <ErrorText message={messageOf(upload.error)} />}
+          <Button
+            needsNetwork
+            icon="file-upload-outline"
+            label={sent === null ? 'Choose a file' : sent < 1 ? 'Uploading' : 'Reading the columns'}
+            busy={sent !== null}
+            onPress={choose}
+          />
+        </Column>
       }
     >
       <Scroll>
-        <Column>
-          <EmptyState
-            icon="file-table-outline"
-            title="Bring your list"
-            message="Choose a CSV, TSV or XLSX file from another app or your own sheet, or a Vitrine archive. You check the columns before anything is saved."
-          />
-          {sent !== null && (
-            <Column gap="xs">
-              <Text size="small" color="muted">
-                {sent < 1 ? 'Uploading' : 'Reading the columns'}
-              </Text>
-              <ProgressBar label="Uploading" done={sent} />
-            </Column>
-          )}
-          {upload.error && <ErrorText message={messageOf(upload.error)} />}
-        </Column>
+        <Tips title="Bring your list" tips={STEPS} />
         {recent.data && recent.data.length > 0 && (
           <Column gap="xs">
             <SectionTitle>Recent imports</SectionTitle>

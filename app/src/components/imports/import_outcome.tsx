@@ -1,12 +1,13 @@
+import { VISIBILITY_LABELS } from '@vitrine/domain/collections';
 import type { Import } from '@vitrine/domain/imports';
 import { countOf, formatCount } from '@vitrine/domain/wording';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress_bar';
 import { Screen, Scroll } from '@/components/ui/screen';
-import { SectionTitle } from '@/components/ui/section_title';
 import { Text } from '@/components/ui/text';
 import { useUndoImport } from '@/hooks/imports/use_imports';
 import { useNavigate } from '@/hooks/use_navigate';
@@ -46,20 +47,26 @@ export function ImportOutcome({ file }: { file: Import }): ReactNode {
       <Scroll>
         <FileHeading file={file} />
         <Column gap="sm">
-          <Text size="display" weight="bold">
-            {title}
-          </Text>
+          <Row>
+            {file.status === 'done' && !file.undone && <Icon name="check-circle" size={28} color="success" />}
+            <Text role="heading" aria-level={2} size="display" weight="bold" style={styles.title}>
+              {title}
+            </Text>
+          </Row>
           {running && <ProgressBar label="Importing" done={file.progress} />}
           <Text color="muted">{message}</Text>
         </Column>
-        {landed.map(({ id, name, visibility }) => (
+        {landed.map(({ id, name, visibility, added }) => (
           <Column key={id} style={styles.collection}>
-            <SectionTitle>{name}</SectionTitle>
-            {visibility === 'private' && (
-              <Text size="small" color="muted">
-                Only you can see it, until you share it.
+            <Column gap="none">
+              <Text size="title" weight="bold">
+                {name}
               </Text>
-            )}
+              <Text size="small" color="muted">
+                {file.status === 'done' && `${countOf(added, 'new item')} · `}
+                {visibility === 'private' ? 'Private until you share it' : VISIBILITY_LABELS[visibility]}
+              </Text>
+            </Column>
             <Button label="Open collection" onPress={() => navigation.navigate('Collection', { id })} />
             <Row gap="md" wrap>
               <Button
@@ -107,5 +114,6 @@ export function ImportOutcome({ file }: { file: Import }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
   collection: { borderWidth: BORDER, borderColor: colors.ink, padding: space.md },
 });

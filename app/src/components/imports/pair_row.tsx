@@ -12,6 +12,13 @@ import type { Pairs } from '@/hooks/imports/use_pairs';
 import { askForPhotos } from '@/hooks/media/photos';
 import { colors, space } from '@/theme/theme';
 
+/** What tells an item from others of the same title: "Tides · #7 · Holo". */
+export function placeOf({ details }: Item): string {
+  return [groupOf(details), numberOf(details)?.replace(/^#?/, '#'), details.variant]
+    .filter(Boolean)
+    .join(' · ');
+}
+
 export function PairRow({
   item,
   index,
@@ -23,9 +30,7 @@ export function PairRow({
 }): ReactNode {
   const shot = batch[index];
   const picture = shot?.url ?? shot?.local?.uri;
-  const place = [groupOf(item.details), numberOf(item.details), item.details.variant]
-    .filter(Boolean)
-    .join(' · ');
+  const place = placeOf(item);
 
   async function retry(): Promise<void> {
     const photo = shot?.local ?? (await askForPhotos('library', 1))[0];

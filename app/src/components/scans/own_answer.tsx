@@ -11,6 +11,7 @@ import { SectionTitle } from '@/components/ui/section_title';
 import { Text } from '@/components/ui/text';
 import { useNavigate } from '@/hooks/use_navigate';
 import { BORDER, kindColors, space } from '@/theme/theme';
+import { PhotoInHand } from './photo_in_hand';
 import { SideBySide } from './side_by_side';
 
 function MatchCard({ match, photoUrl }: { match: Match; photoUrl?: string }): ReactNode {
@@ -73,6 +74,7 @@ export function OwnAnswer({ answer: { matches, unreadPhotos }, photoUrl }: Props
         <SectionTitle>{owned.length > 0 ? 'Also similar' : 'No sure match, but compare these'}</SectionTitle>
       )}
       {cards('similar')}
+      {matches.length === 0 && photoUrl && <PhotoInHand url={photoUrl} />}
       {matches.length === 0 && (
         <EmptyState
           icon="magnify-close"

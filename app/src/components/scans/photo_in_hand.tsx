@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Column, Row } from '@/components/ui/layout';
+import { Photo } from '@/components/ui/photo';
+import { Text } from '@/components/ui/text';
+import { colors } from '@/theme/theme';
+
+/** The photo that was just taken, so that a blurred one is noticed while it is `busyWith` something. */
+export function PhotoInHand({ url, busyWith }: { url: string; busyWith?: string }): ReactNode {
+  return (
+    <Column>
+      <Photo url={url} size="medium" style={styles.photo} />
+      {busyWith && (
+        <Row style={styles.status}>
+          <ActivityIndicator aria-hidden color={colors.ink} />
+          <Text role="status" weight="bold">
+            {busyWith}
+          </Text>
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: '100%', aspectRatio: 4 / 3, backgroundColor: colors.mount },
+  status: { justifyContent: 'center' },
+});
