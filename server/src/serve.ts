@@ -11,13 +11,15 @@ export async function serve(
 ): Promise<RunningServer> {
   const parent = process.ppid;
   try {
-    const server = await startServer(readConfig(environment, options));
+    const starting = startServer(readConfig(environment, options));
     let stopping: Promise<void> | undefined;
+    // A signal during the start waits for it, so that PostgreSQL is not left running.
     const stop = (): void => {
-      stopping ??= server.stop().then(() => process.exit());
+      stopping ??= starting.then((server) => server.stop(), exitWithReason).then(() => process.exit());
     };
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stop);
     setInterval(() => process.ppid !== parent && stop(), ORPHAN_CHECK_MS);
+    const server = await starting;
     console.log(`Vitrine is running at ${server.ctx.origin()}`);
     return server;
   } catch (error) {

@@ -3,7 +3,7 @@ import pg from 'pg';
 import type { Config } from '#platform/config.ts';
 import { openDataDir } from '#platform/data_dir.ts';
 import { createDb, type Db } from '#platform/database/connection.ts';
-import { clusterDir, runningSocketDir, socketUrl } from '#platform/database/own_postgres.ts';
+import { clusterDir, pidFile, runningSocketDir, socketUrl } from '#platform/database/own_postgres.ts';
 import { StartupError } from '#platform/startup_error.ts';
 import { isInstalled } from './dump_repository.ts';
 
@@ -47,7 +47,13 @@ async function existingDatabaseUrl(config: Config, cleanup: AsyncDisposableStack
       `There is no database in ${config.DATA_DIR}. Set DATA_DIR or DATABASE_URL as for the server.`,
     );
   const socketDir = await runningSocketDir(config.DATA_DIR);
-  return socketDir ? socketUrl(socketDir) : openDataDir(config, cleanup);
+  if (socketDir) return socketUrl(socketDir);
+  // It may be running in another container, and a second PostgreSQL would ruin its data.
+  if (existsSync(pidFile(config.DATA_DIR)))
+    throw new StartupError(
+      `The database in ${config.DATA_DIR} was not stopped, and does not answer. Run this where the server runs and as its user, or start the server first.`,
+    );
+  return openDataDir(config, cleanup);
 }
 
 /** To a server's database, whether or not that server runs. */

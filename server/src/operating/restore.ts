@@ -85,10 +85,14 @@ export async function restore(
   const connection = await connect(databaseUrl, cleanup);
   if ((await dump.listTables(connection.db)).length > 0)
     throw new StartupError('The database at DATABASE_URL is not empty. Restore into a new one.');
-  await load(connection, manifest, file, (key, content) => {
+  const loading = load(connection, manifest, file, (key, content) => {
+    if (cleanup.disposed) throw new Error('The restore was stopped.');
     keys.push(key);
     return store.put(key, content);
   });
+  // After a signal, nothing may still be writing while the undoing runs.
+  cleanup.defer(() => loading.catch(() => undefined));
+  await loading;
   mustUndo = false;
   return { manifest, files: keys.length };
 }
