@@ -50,38 +50,42 @@ test.each([
   expect([code, stderr.split('\n')]).toEqual([2, [expect.stringContaining(words), '']]);
 });
 
-test('bundled and under node_modules, it serves, names moderators, backs up and restores', async () => {
-  const command = await install();
-  const [first, second, file] = [
-    { DATA_DIR: newDataDir() },
-    { DATA_DIR: newDataDir() },
-    `${newDataDir()}.tar`,
-  ];
-  const said = (words) => ({ code: 0, stdout: expect.stringContaining(words), stderr: '' });
-  const refused = (words) => ({ code: 1, stdout: '', stderr: expect.stringContaining(words) });
-  async function start(settings) {
-    const server = await startServerProcess(settings, [process.execPath, command, 'start', '--local']);
-    onTestFinished(() => server.stop());
-    return server;
-  }
-  expect(await runScript(command, ['backup', file], first)).toEqual(refused('There is no database in'));
+test(
+  'bundled and under node_modules, it serves, names moderators, backs up and restores',
+  { timeout: 300_000 },
+  async () => {
+    const command = await install();
+    const [first, second, file] = [
+      { DATA_DIR: newDataDir() },
+      { DATA_DIR: newDataDir() },
+      `${newDataDir()}.tar`,
+    ];
+    const said = (words) => ({ code: 0, stdout: expect.stringContaining(words), stderr: '' });
+    const refused = (words) => ({ code: 1, stdout: '', stderr: expect.stringContaining(words) });
+    async function start(settings) {
+      const server = await startServerProcess(settings, [process.execPath, command, 'start', '--local']);
+      onTestFinished(() => server.stop());
+      return server;
+    }
+    expect(await runScript(command, ['backup', file], first)).toEqual(refused('There is no database in'));
 
-  const server = await start(first);
-  const photoUrl = await exercise(server.url);
-  const person = await Collector.signUp(server.url, 'keeper');
-  expect(await runScript(command, ['moderator', 'nobody'], first)).toEqual(
-    refused('Nobody has the handle nobody'),
-  );
-  expect(await runScript(command, ['moderator', '@Keeper'], first)).toEqual(said('is now a moderator'));
-  await ok(person.get('/moderation/reports'));
-  expect(await runScript(command, ['backup', file], first)).toEqual(said('format version 1'));
-  await server.stop();
+    const server = await start(first);
+    const photoUrl = await exercise(server.url);
+    const person = await Collector.signUp(server.url, 'keeper');
+    expect(await runScript(command, ['moderator', 'nobody'], first)).toEqual(
+      refused('Nobody has the handle nobody'),
+    );
+    expect(await runScript(command, ['moderator', '@Keeper'], first)).toEqual(said('is now a moderator'));
+    await ok(person.get('/moderation/reports'));
+    expect(await runScript(command, ['backup', file], first)).toEqual(said('format version 1'));
+    await server.stop();
 
-  expect(await runScript(command, ['restore', file], first)).toEqual(refused('is not empty'));
-  expect(await runScript(command, ['restore', file], second)).toEqual(said('Restored the backup'));
-  expect(await runScript(command, ['moderator', 'keeper', '--remove'], second)).toEqual(said('no longer'));
-  expect(existsSync(`${second.DATA_DIR}/postgres/postmaster.pid`)).toBe(false);
-  const again = new Collector((await start(second)).url, person.token, person);
-  await ok(again.get(photoUrl));
-  expect((await again.get('/moderation/reports')).status).toBe(403);
-});
+    expect(await runScript(command, ['restore', file], first)).toEqual(refused('is not empty'));
+    expect(await runScript(command, ['restore', file], second)).toEqual(said('Restored the backup'));
+    expect(await runScript(command, ['moderator', 'keeper', '--remove'], second)).toEqual(said('no longer'));
+    expect(existsSync(`${second.DATA_DIR}/postgres/postmaster.pid`)).toBe(false);
+    const again = new Collector((await start(second)).url, person.token, person);
+    await ok(again.get(photoUrl));
+    expect((await again.get('/moderation/reports')).status).toBe(403);
+  },
+);

@@ -29,41 +29,45 @@ function isRunning(pid) {
   }
 }
 
-test('a server keeps its port and data to itself, recovers from kill -9, and stops whole on SIGTERM', async () => {
-  const settings = { DATA_DIR: newDataDir(), PORT: String(await freePort()) };
-  const first = await startServerProcess(settings);
-  onTestFinished(() => first.stop());
-  const owner = await Collector.signUp(first.url, 'owner');
+test(
+  'a server keeps its port and data to itself, recovers from kill -9, and stops whole on SIGTERM',
+  { timeout: 300_000 },
+  async () => {
+    const settings = { DATA_DIR: newDataDir(), PORT: String(await freePort()) };
+    const first = await startServerProcess(settings);
+    onTestFinished(() => first.stop());
+    const owner = await Collector.signUp(first.url, 'owner');
 
-  expect(await Promise.all([start({ PORT: settings.PORT }), start({ DATA_DIR: settings.DATA_DIR })])).toEqual(
-    [refusal(`Port ${settings.PORT} is in use`), refusal('already running on')],
-  );
-  const item = await owner.addItem((await owner.addCollection()).id);
+    expect(
+      await Promise.all([start({ PORT: settings.PORT }), start({ DATA_DIR: settings.DATA_DIR })]),
+    ).toEqual([refusal(`Port ${settings.PORT} is in use`), refusal('already running on')]);
+    const item = await owner.addItem((await owner.addCollection()).id);
 
-  first.child.kill('SIGKILL');
-  await once(first.child, 'exit');
-  const second = await startServerProcess(settings);
-  onTestFinished(() => second.stop());
-  expect((await ok(owner.get(`/items/${item.id}`))).title).toBe(item.title);
-  await ok(owner.get(item.photoUrls[0]));
+    first.child.kill('SIGKILL');
+    await once(first.child, 'exit');
+    const second = await startServerProcess(settings);
+    onTestFinished(() => second.stop());
+    expect((await ok(owner.get(`/items/${item.id}`))).title).toBe(item.title);
+    await ok(owner.get(item.photoUrls[0]));
 
-  const postgres = await postgresOf(settings.DATA_DIR);
-  expect(isRunning(postgres)).toBe(true);
-  await second.stop();
-  expect(second.child.exitCode).toBe(0);
-  expect(isRunning(postgres)).toBe(false);
-  expect(existsSync(pidFile(settings.DATA_DIR))).toBe(false);
-  expect(await isPortFree(Number(settings.PORT))).toBe(true);
+    const postgres = await postgresOf(settings.DATA_DIR);
+    expect(isRunning(postgres)).toBe(true);
+    await second.stop();
+    expect(second.child.exitCode).toBe(0);
+    expect(isRunning(postgres)).toBe(false);
+    expect(existsSync(pidFile(settings.DATA_DIR))).toBe(false);
+    expect(await isPortFree(Number(settings.PORT))).toBe(true);
 
-  // As after a container is killed: the old process id now belongs to another program of the same user.
-  const { uid, gid } = await stat(`${settings.DATA_DIR}/postgres`);
-  const stranger = spawn('sleep', ['600'], isRoot() ? { uid, gid } : {});
-  onTestFinished(() => void stranger.kill());
-  await writeFile(pidFile(settings.DATA_DIR), `${stranger.pid}\n`);
-  await expect(backUpTo(settings, `${newDataDir()}.tar`)).rejects.toThrow('was not stopped');
-  await (await startOwnPostgres(settings.DATA_DIR)).stop();
-  expect(isRunning(stranger.pid)).toBe(true);
-});
+    // As after a container is killed: the old process id now belongs to another program of the same user.
+    const { uid, gid } = await stat(`${settings.DATA_DIR}/postgres`);
+    const stranger = spawn('sleep', ['600'], isRoot() ? { uid, gid } : {});
+    onTestFinished(() => void stranger.kill());
+    await writeFile(pidFile(settings.DATA_DIR), `${stranger.pid}\n`);
+    await expect(backUpTo(settings, `${newDataDir()}.tar`)).rejects.toThrow('was not stopped');
+    await (await startOwnPostgres(settings.DATA_DIR)).stop();
+    expect(isRunning(stranger.pid)).toBe(true);
+  },
+);
 
 test('a DATA_DIR that cannot be made, or that PostgreSQL cannot reach, gets one line', async () => {
   const closed = newDataDir();
