@@ -58,6 +58,16 @@ async function saveLogo(name: string, edge: number, margin: number, background?:
   );
 }
 
+/** Android tints a themed icon and reads only its alpha, so the gem and the glint become holes. */
+async function saveSilhouette(name: string, from: string): Promise<void> {
+  const logo = sharp(path.join(outputDir, from));
+  const { width, height } = await logo.metadata();
+  const darkParts = await logo.flatten({ background: 'white' }).threshold(170).png().toBuffer();
+  const alpha = await sharp(darkParts).negate().extractChannel(0).png().toBuffer();
+  const black = sharp({ create: { width, height, channels: 3, background: 'black' } });
+  await save(name, await black.joinChannel(alpha).png().toBuffer());
+}
+
 await mkdir(outputDir, { recursive: true });
 const latin = String.fromCodePoint(...Array.from({ length: 0x2300 }, (_, code) => code));
 for (const [name, face] of Object.entries(FACES)) {
@@ -70,5 +80,8 @@ for (const [name, face] of Object.entries(FACES)) {
 await saveIcons();
 await saveLogo('icon.png', 1024, 0.14, PAPER);
 await saveLogo('adaptive_icon.png', 1024, 0.25);
+await saveSilhouette('monochrome_icon.png', 'adaptive_icon.png');
+// Android shows only a circle of the splash picture.
+await saveLogo('splash.png', 1024, 0.17);
 await saveLogo('logo.png', 384, 0);
 await saveLogo('favicon.png', 64, 0);

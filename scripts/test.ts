@@ -18,4 +18,6 @@ check(
   ['export', '--platform', 'ios', '--platform', 'android', '--no-bytecode', '--output-dir', 'dist/native'],
   'app',
 );
+console.log('\nXcode and Gradle projects');
+run(process.execPath, ['scripts/native_projects.ts']);
 check('Browser', 'playwright', ['test']);

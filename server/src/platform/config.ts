@@ -44,6 +44,21 @@ const Settings = z.object({
   S3_SECRET_ACCESS_KEY: z.string().optional(),
   LIVE_UDP_PORT: port.optional(),
   LIVE_PUBLIC_HOST: z.string().optional(),
+  APP_ID: z.string().default('app.vitrine'),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/, 'must be 10 capital letters or digits')
+    .optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .transform((list) =>
+      list
+        .toUpperCase()
+        .trim()
+        .split(/[\s,]+/),
+    )
+    .pipe(z.array(z.string().regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must be 32 hex pairs with colons')))
+    .optional(),
 });
 export type Settings = z.output<typeof Settings>;
 

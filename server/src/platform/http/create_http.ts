@@ -11,6 +11,7 @@ import { invalid, notFound } from '../errors.ts';
 import { toApiError } from './error_reply.ts';
 import { isLoopbackUrl } from './loopback.ts';
 import { serveOpenApi } from './openapi.ts';
+import { servePhoneLinks } from './phone_links.ts';
 import { serveWebApp } from './web_app.ts';
 
 /** Fits the ids of 100,000 items. */
@@ -73,5 +74,6 @@ export async function createHttp(config: Config, log: FastifyBaseLogger): Promis
   }
   await serveOpenApi(app);
   await serveWebApp(app, config);
+  servePhoneLinks(app, config);
   return app;
 }

@@ -1,12 +1,16 @@
 import { createWriteStream } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
+import { unescape } from 'node:querystring';
 import { pipeline } from 'node:stream/promises';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context.ts';
 import { scratchDir } from '../data_dir.ts';
 import { ApiError, invalidField, tooLarge } from '../errors.ts';
 import { newId } from '../ids.ts';
+
+/** React Native percent-encodes the whole name. A name with any other character came as it was. */
+const plainName = (name: string): string => (/^[\w.!~*'()%-]+$/.test(name) ? unescape(name) : name);
 
 export interface Upload {
   path: string;
@@ -44,7 +48,7 @@ export async function receiveUpload(
     if (part.file.truncated) throw overLimit(maxBytes);
     return {
       path: target,
-      name: part.filename.toWellFormed().replaceAll('\0', '').slice(0, 200),
+      name: plainName(part.filename).toWellFormed().replaceAll('\0', '').slice(0, 200),
       bytes: written.bytesWritten,
     };
   } catch (error) {
