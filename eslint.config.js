@@ -13,6 +13,8 @@ const AREAS = areaList.match(/\w+/g);
 
 const ban = (regex, message, allowTypeImports = false) => ({ regex, message, allowTypeImports });
 const imports = (...patterns) => ({ '@typescript-eslint/no-restricted-imports': ['error', { patterns }] });
+const absent = (object, names, message) =>
+  names.split(' ').map((property) => ({ object, property, message }));
 
 const notTheServer = ban(
   '^@vitrine/server|/server/src/',
@@ -105,6 +107,24 @@ export default defineConfig(
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
           message: 'Colours come from the theme.',
         },
+      ],
+    },
+  },
+  {
+    files: ['{app,domain}/src/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...absent(
+          'Intl',
+          'RelativeTimeFormat PluralRules ListFormat DisplayNames Segmenter Locale',
+          'Hermes lacks it.',
+        ),
+        ...absent(
+          'z',
+          'locales compile withParser serialize deserialize fromJSONSchema',
+          'metro.config.js leaves it out.',
+        ),
       ],
     },
   },

@@ -6,6 +6,7 @@ function project(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: platform === 'android' ? [] : ['\\.android\\.test\\.'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['<rootDir>/test/support/native_modules.ts'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@assets/(.*)$': path.join(__dirname, 'assets/$1') },

@@ -1,18 +1,29 @@
-import { glob, readFile, writeFile } from 'node:fs/promises';
+import { copyFile, glob, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
 import { WEB_APP_DIR } from '../server/src/platform/package_files.ts';
 
+const appDir = path.resolve(import.meta.dirname, '../app');
+const built = (pattern: string): Promise<string[]> => Array.fromAsync(glob(pattern, { cwd: WEB_APP_DIR }));
+
 // Compressed once here, so that the server never does it per request.
-for await (const file of glob(path.join('**', '*.{js,wasm}'), { cwd: WEB_APP_DIR })) {
+for (const file of await built('**/*.{js,wasm}')) {
   const source = path.join(WEB_APP_DIR, file);
   await writeFile(`${source}.gz`, gzipSync(await readFile(source), { level: 9 }));
 }
 
-const shell = await Array.fromAsync(glob('**/*.{html,js,woff2,png}', { cwd: WEB_APP_DIR }));
+// The first screen waits for its fonts, which would otherwise be asked for only once the script has run.
+const page = path.join(WEB_APP_DIR, 'index.html');
+const fontLinks = (await built('**/*.woff2')).map(
+  (font) => `<link rel="preload" as="font" href="/app/${font}" crossorigin>`,
+);
+await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${fontLinks.join('')}</head>`));
+await copyFile(path.join(appDir, 'assets/logo.svg'), path.join(WEB_APP_DIR, 'logo.svg'));
+
+const shell = await built('**/*.{html,js,woff2,png,svg}');
 await build({
-  entryPoints: [path.join(import.meta.dirname, '../app/service_worker/index.ts')],
+  entryPoints: [path.join(appDir, 'service_worker/index.ts')],
   outfile: path.join(WEB_APP_DIR, 'service_worker.js'),
   bundle: true,
   define: { SHELL_FILES: JSON.stringify(shell.map((file) => `/app/${file}`)) },

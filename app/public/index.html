@@ -22,9 +22,21 @@
       #root {
         display: flex;
       }
-      :focus-visible {
-        outline: 2px solid #1d5fa8;
-        outline-offset: 2px;
+      #root:empty {
+        background: #fefdf0 url('/app/logo.svg') center / 120px no-repeat;
+      }
+      /* This blue shows on both paper and ink. Inside the edge, no list or bar can clip it. */
+      :focus-visible,
+      [role='search']:has(input:focus-visible) {
+        outline: 3px solid #2b7de0;
+        outline-offset: -2px;
+      }
+      [role='dialog']:focus-visible,
+      [role='search'] input:focus-visible {
+        outline: none;
+      }
+      input {
+        text-overflow: ellipsis;
       }
       /* A covered screen keeps its size. At size zero, a list would mount every row and lose its place. */
       #root [aria-hidden='true'][style*='display: none'] {

@@ -27,7 +27,7 @@ self.addEventListener('install', (event) => {
   event.waitUntil(
     caches
       .open(SHELL)
-      .then((cache) => cache.addAll(SHELL_FILES))
+      .then((cache) => cache.addAll(SHELL_FILES.map((file) => new Request(file, { priority: 'low' }))))
       .then(() => self.skipWaiting()),
   );
 });

@@ -21,6 +21,9 @@ export function buildWebApp() {
   const appSettings = [
     'package-lock.json',
     'app/app.json',
+    'app/app.config.js',
+    'app/metro.config.js',
+    'scripts/finish_web_app.ts',
     'app/index.ts',
     'app/assets/logo.svg',
     'scripts/app_assets.ts',

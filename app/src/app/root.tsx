@@ -3,6 +3,7 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppFrame } from '@/components/navigation/app_frame';
 import { Glyph } from '@/components/ui/icon';
 import { InputRoot } from '@/components/ui/keyboard';
 import { LayerHost } from '@/components/ui/layer';
@@ -10,6 +11,7 @@ import { QuestionDialog } from '@/components/ui/question_dialog';
 import { Toasts } from '@/components/ui/toasts';
 import { restoreSession, useSession } from '@/hooks/accounts/use_session';
 import { createQueryClient } from '@/services/query_cache';
+import { hideSplash } from '@/services/splash';
 import { fontFiles } from '@/theme/font_files';
 import { fonts } from '@/theme/theme';
 import { Gate } from './navigation/gate';
@@ -33,14 +35,18 @@ export function Root(): ReactNode {
   const restoring = useSession((session) => session.status === 'restoring');
   const userId = useSession((session) => session.user?.id);
   useEffect(() => void restoreSession(), []);
-  if (restoring || !(fontsLoaded || fontsFailed)) return null;
+  const ready = !restoring && (fontsLoaded || fontsFailed !== null);
+  useEffect(() => (ready ? hideSplash() : undefined), [ready]);
+  if (!ready) return null;
   return (
     <SafeAreaProvider>
       <InputRoot>
         <AccountCache key={userId} userId={userId}>
           <LayerHost>
             <StatusBar style="dark" />
-            <Gate />
+            <AppFrame>
+              <Gate />
+            </AppFrame>
             <QuestionDialog />
           </LayerHost>
         </AccountCache>

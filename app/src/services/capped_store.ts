@@ -39,7 +39,8 @@ export function cappedStore(store: TextStore, folder: string, capacity: number):
           total -= size;
         }
         sizes.set(key, value.length);
-        await store.setItem(keyOf(key), value);
+        // An older value must not pass for this one.
+        await store.setItem(keyOf(key), value).catch(() => drop(sizes, key));
       }),
   };
 }

@@ -1,5 +1,4 @@
 import { File, Paths } from 'expo-file-system';
-import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { unreachable } from '@/utils/request_error';
 import { absoluteUrl, authHeaders } from './http';
@@ -11,13 +10,4 @@ export async function saveDownload(path: string, name: string, mimeType: string)
     idempotent: true,
   }).catch(() => Promise.reject(unreachable()));
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
-}
-
-export async function printPage(html: string): Promise<void> {
-  await printAsync({ html: html.replace('<head>', `<head><base href="${absoluteUrl('/')}">`) }).catch(
-    (error: { code?: string }) => {
-      // iOS rejects when the person closes the dialog.
-      if (!/incomplete|cancel/i.test(error.code ?? '')) throw error;
-    },
-  );
 }

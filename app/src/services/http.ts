@@ -1,13 +1,27 @@
 import { ErrorBody } from '@vitrine/domain/common';
 import { fillPath, type Route, type RouteInput, type RouteOutput } from '@vitrine/domain/route';
-import axios, { isAxiosError, isCancel } from 'axios';
+import axios, { isAxiosError, isCancel, type AxiosProgressEvent } from 'axios';
 import type { LocalFile } from '@/types/local_file';
+import { movingDeadline } from '@/utils/moving_deadline';
 import { RequestError, unreachable } from '@/utils/request_error';
 import { fileForm } from './form_file';
 import { serverAddress } from './server_address';
 
-const TIMEOUT_MS = 30_000;
-const UPLOAD_TIMEOUT_MS = 10 * 60_000;
+const MINUTE = 60_000;
+const LONG_WAIT_MS = 15 * MINUTE;
+/** Their slow routes work through files. Other slow routes wait on a mail server or the card processor. */
+const FILE_AREAS: Route['area'][] = ['media', 'imports', 'scans'];
+/** For an upload that has stopped moving. One that moves may take any time. */
+const STALL_MS = 2 * MINUTE;
+/** Without a limit of ours, iOS gives up on a silent server after one minute. */
+const NO_LIMIT_MS = 24 * 60 * MINUTE;
+
+/** How long the server may take to answer, once it has the whole request. */
+function patienceFor(route: Route): number {
+  if (route.lengthy) return LONG_WAIT_MS;
+  if (!route.slow && !route.produces) return MINUTE / 2;
+  return FILE_AREAS.includes(route.area) ? LONG_WAIT_MS : 2 * MINUTE;
+}
 
 let session: { token: string; onEnded(): void } | null = null;
 
@@ -33,7 +47,7 @@ export interface CallOptions {
 }
 
 function toRequestError(error: unknown): unknown {
-  if (!isAxiosError(error) || isCancel(error)) return error;
+  if (!isAxiosError(error)) return error;
   const body = ErrorBody.safeParse(error.response?.data);
   return error.response && body.success ? new RequestError(error.response.status, body.data) : unreachable();
 }
@@ -51,6 +65,11 @@ export async function call<R extends Route>(
   };
   const { signal, idempotencyKey, file, onProgress } = options;
   const caller = session;
+  const deadline = movingDeadline(file ? STALL_MS : patienceFor(route), signal);
+  const onUploadProgress = ({ progress = 0 }: AxiosProgressEvent): void => {
+    deadline.moveTo(progress < 1 ? STALL_MS : patienceFor(route));
+    onProgress?.(progress);
+  };
   try {
     const response = await axios.request<RouteOutput<R>>({
       baseURL: serverAddress,
@@ -65,15 +84,17 @@ export async function call<R extends Route>(
         'Content-Type': file ? 'multipart/form-data' : 'application/json',
         ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
       },
-      timeout: file || route.lengthy ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
-      signal,
-      onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
+      timeout: NO_LIMIT_MS,
+      signal: deadline.signal,
+      onUploadProgress: file && onUploadProgress,
     });
     return response.data;
   } catch (caught) {
-    const error = toRequestError(caught);
+    const error = isCancel(caught) && signal?.aborted ? caught : toRequestError(caught);
     if (error instanceof RequestError && error.body.code === 'unauthenticated' && caller === session)
       caller?.onEnded();
     throw error;
+  } finally {
+    deadline.end();
   }
 }

@@ -3,9 +3,8 @@ import { experimental_createQueryPersister, type PersistedQuery } from '@tanstac
 import { isRefusal } from '@/utils/request_error';
 import { accountStore } from './account_store';
 import { cappedStore } from './capped_store';
+import { CACHE_CAPACITY } from './device_store';
 
-/** In characters. */
-const CACHE_CAPACITY = 8_000_000;
 const PAGES_KEPT = 10;
 
 function serialize(query: PersistedQuery): string {

@@ -1,6 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
 import { File, Paths } from 'expo-file-system';
-import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
@@ -19,11 +18,4 @@ export async function copyText(text: string): Promise<void> {
 export async function savePicture(url: string, name: string): Promise<void> {
   const file = await File.downloadFileAsync(url, new File(Paths.cache, name), { idempotent: true });
   await shareAsync(file.uri, { mimeType: 'image/jpeg', UTI: 'public.jpeg' });
-}
-
-export async function printPage(html: string): Promise<void> {
-  await printAsync({ html }).catch((error: { code?: string }) => {
-    // iOS rejects when the person closes the dialog.
-    if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
-  });
 }

@@ -13,14 +13,3 @@ export async function copyText(text: string): Promise<void> {
 export async function savePicture(url: string, name: string): Promise<void> {
   Object.assign(document.createElement('a'), { href: url, download: name }).click();
 }
-
-/** In a frame of its own, or the browser would print the app. */
-export async function printPage(html: string): Promise<void> {
-  const frame = Object.assign(document.createElement('iframe'), { srcdoc: html, title: 'Page to print' });
-  frame.style.cssText = 'position:fixed;width:0;height:0;border:0';
-  frame.onload = () => {
-    frame.contentWindow?.addEventListener('afterprint', () => frame.remove());
-    frame.contentWindow?.print();
-  };
-  document.body.append(frame);
-}

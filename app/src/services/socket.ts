@@ -2,6 +2,8 @@ import type { Acknowledgement, ClientEvent, ServerEvent } from '@vitrine/domain/
 import { io } from 'socket.io-client';
 import type { z } from 'zod';
 import { RequestError, unreachable } from '@/utils/request_error';
+import { onForeground } from './foreground';
+import { watchConnection } from './network';
 import { serverAddress } from './server_address';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
@@ -15,6 +17,10 @@ const socket = io(serverAddress, {
   reconnectionDelayMax: 10_000,
 });
 
+let backingOff = false;
+socket.on('connect', () => (backingOff = false));
+for (const lost of ['disconnect', 'connect_error']) socket.on(lost, () => (backingOff = socket.active));
+
 /** Stays connected until the returned function is called. */
 export function connectSocket(token: string): () => void {
   let retry: ReturnType<typeof setTimeout> | undefined;
@@ -23,10 +29,18 @@ export function connectSocket(token: string): () => void {
     const signedOut = typeof reason !== 'string' && reason.message === 'unauthenticated';
     if (!socket.active && !signedOut) retry = setTimeout(() => socket.connect(), REFUSED_RETRY_MS);
   };
+  // Back in front or back online, nobody should wait out the backoff. Disconnecting ends it.
+  const retryNow = (): void => {
+    if (backingOff) socket.disconnect().connect();
+    backingOff = false;
+  };
+  const stops = [onForeground(retryNow), watchConnection((online) => online && retryNow())];
   socket.auth = { token };
   socket.on('connect_error', retryIfGivenUp).on('disconnect', retryIfGivenUp).connect();
   return () => {
     clearTimeout(retry);
+    stops.forEach((stop) => stop());
+    backingOff = false;
     socket.off('connect_error', retryIfGivenUp).off('disconnect', retryIfGivenUp).disconnect();
   };
 }

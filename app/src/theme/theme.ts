@@ -30,11 +30,16 @@ export const textSizes = {
   display: { fontSize: 24, lineHeight: 30 },
 } as const;
 
+/** How far text follows the phone's text size. */
+export const MAX_TEXT_SCALE = 2;
+
 export const BORDER = 2;
 export const CARD_RADIUS = 20;
 export const TOUCH_TARGET = 44;
 /** Forms and reading columns stay this narrow in a wide window. */
 export const NARROW_WIDTH = 560;
+/** The whole app stays this wide in a wider window. */
+export const PAGE_WIDTH = 1080;
 
 /** A control's square frame with its hard shadow. */
 export function raised(color: string): { borderWidth: number; borderColor: string; boxShadow: string } {

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
-import { PaperProvider } from 'react-native-paper';
+import { LayerHost } from '@/components/ui/layer';
 import { QuestionDialog } from '@/components/ui/question_dialog';
 import { setSession } from '@/hooks/accounts/use_session';
 
@@ -57,12 +57,12 @@ export async function renderSignedIn(element, user = me) {
   return render(
     <QueryClientProvider client={client}>
       <NavigationContainer>
-        <PaperProvider>
+        <LayerHost>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Tabs">{() => element}</Stack.Screen>
           </Stack.Navigator>
           <QuestionDialog />
-        </PaperProvider>
+        </LayerHost>
       </NavigationContainer>
     </QueryClientProvider>,
   );

@@ -20,6 +20,7 @@ import { activityArea } from '@/app/activity/screens';
 import { moderationArea } from '@/app/moderation/screens';
 import { deletionArea } from '@/app/deletion/screens';
 import type { AppArea } from './screen_entry';
+import { navigationArea } from './screens';
 
 export const appAreas: AppArea[] = [
   accountsArea,
@@ -43,4 +44,5 @@ export const appAreas: AppArea[] = [
   activityArea,
   moderationArea,
   deletionArea,
+  navigationArea,
 ];

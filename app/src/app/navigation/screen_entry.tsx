@@ -1,4 +1,5 @@
-import { lazy, Suspense, type ComponentType, type ReactNode } from 'react';
+import { Suspense, useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { create } from 'zustand';
 import { CrashGuard } from '@/components/ui/crash_guard';
 import { LayerHost } from '@/components/ui/layer';
 import { Frame } from '@/components/ui/screen';
@@ -10,6 +11,8 @@ export interface ScreenEntry {
   /** Its link, under `/app/`. Other parameters go in the query string. */
   path: string;
   component(props: { route: { params?: object } }): ReactNode;
+  /** Fetches its code ahead of the press that opens it. */
+  preload(): void;
 }
 
 export interface AppArea {
@@ -18,26 +21,39 @@ export interface AppArea {
   Background?: ComponentType;
 }
 
-/** Loads a screen's code when it is first opened. */
+type LazyScreen<Props> = ComponentType<Props> & { preload(): void };
+
+const waiting = (
+  <Frame>
+    <Skeleton shape="page" />
+  </Frame>
+);
+
+/** Loads a screen's code when it is first opened. React's `lazy` would hold the skeleton for at least 300 ms. */
 export function lazyScreen<Props extends object>(
   load: () => Promise<{ default: ComponentType<Props> }>,
-): ComponentType<Props> {
-  const Content = lazy(load) as ComponentType<Props>;
-  return function LazyScreen(props: Props): ReactNode {
+): LazyScreen<Props> {
+  const useCode = create<{ Content?: ComponentType<Props> }>(() => ({}));
+  const fetchCode = async (): Promise<void> => useCode.setState({ Content: (await load()).default });
+
+  function Loader(props: Props): ReactNode {
+    const Content = useCode((code) => code.Content);
+    const [failure, setFailure] = useState<Error>();
+    useEffect(() => void fetchCode().catch(setFailure), []);
+    if (failure) throw failure;
+    return Content ? <Content {...props} /> : waiting;
+  }
+
+  function Guarded(props: Props): ReactNode {
     return (
       <CrashGuard>
-        <Suspense
-          fallback={
-            <Frame>
-              <Skeleton shape="page" />
-            </Frame>
-          }
-        >
-          <Content {...props} />
+        <Suspense fallback={waiting}>
+          <Loader {...props} />
         </Suspense>
       </CrashGuard>
     );
-  };
+  }
+  return Object.assign(Guarded, { preload: () => void fetchCode().catch(() => undefined) });
 }
 
 export function screen<Name extends keyof ScreenParams>(
@@ -49,6 +65,7 @@ export function screen<Name extends keyof ScreenParams>(
   return {
     name,
     path,
+    preload: Content.preload,
     // Sheets open inside the screen's own host, where they can still navigate.
     component: ({ route }) => (
       <LayerHost>

@@ -5,6 +5,7 @@ import { TabBar } from '@/components/navigation/tab_bar';
 import { CrashGuard } from '@/components/ui/crash_guard';
 import { LayerHost } from '@/components/ui/layer';
 import type { TabParams } from '@/types/screen_params';
+import { appAreas } from './areas';
 import { lazyScreen } from './screen_entry';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -22,11 +23,18 @@ function Home(): ReactNode {
   );
 }
 
+/** Every tab but Home leads to collections, so their code is fetched while that tab is being read. */
+function preloadCollection(): void {
+  for (const { name, preload } of appAreas.flatMap((area) => area.screens))
+    if (name === 'Collection') preload();
+}
+
 export function Tabs(): ReactNode {
   return (
     <LayerHost>
       <Tab.Navigator
         screenOptions={{ headerShown: false }}
+        screenListeners={({ route }) => (route.name === 'Home' ? {} : { focus: preloadCollection })}
         tabBar={({ state }) => <TabBar active={state.routes[state.index]?.name} />}
       >
         <Tab.Screen name="Home" component={Home} />

@@ -1,7 +1,7 @@
 import { MAX_PAGE_SIZE } from '@vitrine/domain/common';
 import type { SearchFilters, SearchResults } from '@vitrine/domain/discover';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ItemTile } from '@/components/collections/item_tile';
 import { ListingTile } from '@/components/listings/listing_tile';
 import { PersonRow } from '@/components/people/person_row';
@@ -13,6 +13,7 @@ import { SectionTitle } from '@/components/ui/section_title';
 import { Text } from '@/components/ui/text';
 import { useSearch } from '@/hooks/discover/use_discover';
 import { useNavigate } from '@/hooks/use_navigate';
+import { usePageWidth } from '@/hooks/use_page_width';
 import { space } from '@/theme/theme';
 import { tileWithOwner } from './discover_shelves';
 
@@ -31,7 +32,7 @@ const MIN_TILE_WIDTH = 200;
 
 function Results({ kind, results, count }: { kind: Kind; results: SearchResults; count: number }): ReactNode {
   const navigation = useNavigate();
-  const across = Math.max(2, Math.floor(useWindowDimensions().width / MIN_TILE_WIDTH));
+  const across = Math.max(2, Math.floor(usePageWidth() / MIN_TILE_WIDTH));
   const grid = <Entry extends { id: string }>(
     entries: Entry[],
     render: (entry: Entry) => ReactNode,

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { lazy, Suspense, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -11,6 +12,8 @@ export interface StreamViewProps {
 }
 
 export function StreamView({ stream }: StreamViewProps): ReactNode {
+  // Nobody touches the screen during a live, and a phone that locks itself stops its camera.
+  useKeepAwake();
   const url = (stream as MediaStream & { toURL(): string }).toURL();
   return (
     <Suspense>

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,6 +20,7 @@ export function FullScreen({ title, onClose, controls, children }: Props): React
   const insets = useSafeAreaInsets();
   return (
     <Layer label={title} onClose={onClose}>
+      <StatusBar style="light" />
       <Column
         grow
         gap="none"

@@ -6,12 +6,16 @@ import { Row } from '@/components/ui/layout';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { useNavigate } from '@/hooks/use_navigate';
-import { BORDER, colors, narrow, space } from '@/theme/theme';
+import { usePageWidth } from '@/hooks/use_page_width';
+import { BORDER, colors, space } from '@/theme/theme';
 import type { IconName } from '@/types/icon_name';
 import type { TabParams } from '@/types/screen_params';
 import { CreateMenu } from './create_menu';
 
 type TabName = keyof TabParams;
+
+/** From this width, labels stand beside their icons. */
+const WIDE_BAR = 760;
 
 const TAB_ICONS: Record<TabName, IconName> = {
   Home: 'home',
@@ -25,6 +29,7 @@ export function TabBar({ active }: { active?: string }): ReactNode {
   const navigation = useNavigate();
   const [creating, setCreating] = useState(false);
   const { bottom } = useSafeAreaInsets();
+  const wide = usePageWidth() >= WIDE_BAR;
 
   const tab = (name: TabName): ReactNode => (
     <Tappable
@@ -32,11 +37,11 @@ export function TabBar({ active }: { active?: string }): ReactNode {
       label={name}
       aria-current={name === active ? 'page' : undefined}
       onPress={() => navigation.navigate('Tabs', { screen: name }, { pop: true })}
-      style={styles.tab}
+      style={[styles.tab, wide && styles.wideTab, name === 'Marketplace' && styles.longTab]}
     >
       <Icon name={TAB_ICONS[name]} size={26} color={name === active ? 'trim' : 'ink'} />
       <Text
-        size="caption"
+        size={wide ? 'body' : 'caption'}
         weight={name === active ? 'bold' : 'regular'}
         color={name === active ? 'goldOnPaper' : 'ink'}
         numberOfLines={1}
@@ -49,14 +54,18 @@ export function TabBar({ active }: { active?: string }): ReactNode {
 
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
-      <Row gap="none" style={narrow}>
-        {tab('Home')}
-        {tab('Discover')}
+      <Row gap="none" style={styles.tabs}>
+        <Row grow gap="none">
+          {tab('Home')}
+          {tab('Discover')}
+        </Row>
         <Tappable label="Create" onPress={() => setCreating(true)} style={styles.create}>
           <Icon name="plus" size={28} color="goldOnInk" />
         </Tappable>
-        {tab('Marketplace')}
-        {tab('Profile')}
+        <Row grow gap="none">
+          {tab('Marketplace')}
+          {tab('Profile')}
+        </Row>
       </Row>
       <CreateMenu open={creating} onClose={() => setCreating(false)} />
     </View>
@@ -66,6 +75,9 @@ export function TabBar({ active }: { active?: string }): ReactNode {
 const styles = StyleSheet.create({
   bar: { borderTopWidth: BORDER, borderColor: colors.ink, backgroundColor: colors.paper },
   tab: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center' },
+  tabs: { width: '100%', maxWidth: WIDE_BAR, alignSelf: 'center' },
+  wideTab: { flexDirection: 'row', gap: space.sm },
+  longTab: { minWidth: 78 },
   create: {
     width: 48,
     height: 48,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useOnline } from '@/hooks/use_online';
-import { colors, raised, space, TOUCH_TARGET } from '@/theme/theme';
+import { BORDER, colors, NARROW_WIDTH, raised, space, TOUCH_TARGET } from '@/theme/theme';
 import type { IconName } from '@/types/icon_name';
 import { Icon } from './icon';
 import { Tappable, type TappableProps } from './tappable';
@@ -46,6 +46,7 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy || (needsNetwork && !online)}
       style={[styles.button, styles[variant], grow && styles.grow, compact && styles.compact, style]}
+      pressedStyle={variant === 'quiet' ? undefined : styles.sunk}
       {...rest}
     >
       {busy ? (
@@ -71,7 +72,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   label: { flexShrink: 1 },
-  grow: { flex: 1 },
+  grow: { flex: 1, maxWidth: NARROW_WIDTH, paddingHorizontal: space.sm },
+  sunk: { opacity: 0.85, boxShadow: 'none', transform: [{ translateX: BORDER }, { translateY: BORDER }] },
   compact: { paddingHorizontal: space.sm, gap: space.xs },
   primary: { ...raised(colors.trim), backgroundColor: colors.ink },
   secondary: { ...raised(colors.ink), backgroundColor: colors.paper },

@@ -48,7 +48,7 @@ export function Chip({
 
 export function ChipRow({ children }: { children: ReactNode }): ReactNode {
   return (
-    <Row wrap style={styles.row}>
+    <Row wrap gap="none" style={styles.row}>
       {children}
     </Row>
   );
@@ -74,7 +74,7 @@ export interface ChoiceProps<Value> extends FieldProps {
 export function ChipChoice<Value>({ choices, value, onChange, ...field }: ChoiceProps<Value>): ReactNode {
   return (
     <Field {...field}>
-      <Row wrap role="radiogroup" aria-label={field.label} style={styles.row}>
+      <Row wrap gap="none" role="radiogroup" aria-label={field.label} style={styles.row}>
         {choices.map((choice) => (
           <Chip
             key={choice.label}
@@ -91,7 +91,7 @@ export function ChipChoice<Value>({ choices, value, onChange, ...field }: Choice
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: 0, columnGap: space.sm },
+  row: { columnGap: space.sm },
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
   pill: {
     justifyContent: 'center',

@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollViewProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView, KeyboardProvider } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardProvider,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 export function InputRoot({ children }: { children: ReactNode }): ReactNode {
@@ -21,6 +25,14 @@ export function AboveKeyboard({ children }: { children: ReactNode }): ReactNode 
       {children}
     </KeyboardAvoidingView>
   );
+}
+
+/** Room for a footer, and for a field's error, between the caret and the keyboard. */
+const CARET_CLEARANCE = 120;
+
+/** Brings the field being typed in into view, which iOS does not do when its room shrinks. */
+export function FieldScroll(props: ScrollViewProps): ReactNode {
+  return <KeyboardAwareScrollView bottomOffset={CARET_CLEARANCE} {...props} />;
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -5,4 +5,5 @@ function Plain({ children }: { children: ReactNode }): ReactNode {
   return children;
 }
 
+export { ScrollView as FieldScroll } from 'react-native';
 export { Plain as AboveKeyboard, Plain as InputRoot };

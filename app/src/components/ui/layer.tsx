@@ -1,6 +1,7 @@
 import { useEffect, type ComponentType, type ReactNode } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useBackButton } from '@/hooks/use_back_button';
 
 export interface LayerProps {
   label: string;
@@ -13,13 +14,9 @@ export const LayerHost: ComponentType<{ children: ReactNode }> = Portal.Host;
 
 /** Covers the screen. It is no native modal, so that a picker or another layer can open at once from it. */
 export function Layer({ label, onClose, children }: LayerProps): ReactNode {
-  useEffect(() => {
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => back.remove();
-  }, [onClose]);
+  useBackButton(onClose);
+  // A keyboard left open by the screen beneath would cover the layer's buttons.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <View aria-label={label} aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>

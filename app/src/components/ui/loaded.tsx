@@ -33,11 +33,12 @@ export function Loaded<Data>({ query, skeleton, children }: Props<Data>): ReactN
   }
   if (!query.error) return <Skeleton shape={skeleton} />;
   const refused = isRefusal(query.error);
+  const badLink = isRefusal(query.error) && query.error.body.fields?.id !== undefined;
   return (
     <EmptyState
       icon={refused ? 'eye-off-outline' : 'alert-circle-outline'}
       title={refused ? 'Not available' : 'That did not load'}
-      message={messageOf(query.error)}
+      message={badLink ? 'This link is not complete. Ask for it again.' : messageOf(query.error)}
     >
       <Button variant="secondary" icon="refresh" label="Retry" onPress={() => query.refetch()} />
     </EmptyState>

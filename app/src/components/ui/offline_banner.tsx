@@ -9,7 +9,7 @@ import { Text } from './text';
 export function OfflineBanner(): ReactNode {
   if (useOnline()) return null;
   return (
-    <Row role="status" style={styles.banner}>
+    <Row wrap role="status" style={styles.banner}>
       <Icon name="cloud-off-outline" size={16} color="goldOnInk" />
       <Text size="small" weight="bold" color="goldOnInk">
         Offline

@@ -1,7 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { ActivityIndicator, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '@/hooks/use_api';
+import { usePageWidth } from '@/hooks/use_page_width';
 import { colors, NARROW_WIDTH, space } from '@/theme/theme';
 import { Button } from './button';
 import { Loaded, shownData } from './loaded';
@@ -28,10 +29,10 @@ export function PagedList<Entry extends { id: string }>({
   empty,
   ...list
 }: Props<Entry>): ReactNode {
-  const { width } = useWindowDimensions();
+  const width = usePageWidth();
   const [pulled, setPulled] = useState(false);
   const isGrid = columns > 1;
-  const across = isGrid ? Math.max(columns, Math.floor((width / (PHONE_WIDTH * 1.1)) * columns)) : 1;
+  const across = isGrid ? Math.max(columns, Math.floor((width / PHONE_WIDTH) * columns)) : 1;
   const margin = space.lg + (isGrid ? 0 : Math.max(0, (width - NARROW_WIDTH) / 2));
 
   const loadMore = (): void => {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { usePendingQuestion } from '@/hooks/use_confirm';
 import { colors, raised, space } from '@/theme/theme';
 import { Button } from './button';
@@ -19,7 +19,9 @@ export function QuestionDialog(): ReactNode {
           <Text role="heading" size="title" weight="bold">
             {title}
           </Text>
-          <Text>{message}</Text>
+          <ScrollView style={styles.message}>
+            <Text>{message}</Text>
+          </ScrollView>
           <Row wrap gap="md" style={styles.buttons}>
             <Button variant="secondary" label={cancel} onPress={() => answer(false)} />
             <Button variant={danger ? 'danger' : 'primary'} label={action} onPress={() => answer(true)} />
@@ -38,6 +40,13 @@ const styles = StyleSheet.create({
     padding: space.lg,
     backgroundColor: colors.scrim,
   },
-  dialog: { ...raised(colors.ink), width: '100%', maxWidth: 400, backgroundColor: colors.paper },
+  dialog: {
+    ...raised(colors.ink),
+    width: '100%',
+    maxWidth: 400,
+    maxHeight: '90%',
+    backgroundColor: colors.paper,
+  },
+  message: { flexGrow: 0 },
   buttons: { justifyContent: 'flex-end', marginTop: space.xs },
 });

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNavigate } from '@/hooks/use_navigate';
+import { usePageTitle } from '@/hooks/use_page_title';
 import { BORDER, colors, narrow, space } from '@/theme/theme';
 import { IconButton } from './icon_button';
-import { AboveKeyboard } from './keyboard';
+import { AboveKeyboard, FieldScroll } from './keyboard';
 import { Column, Row } from './layout';
 import { OfflineBanner } from './offline_banner';
+import { SampleBanner } from './sample_banner';
 import { Text } from './text';
 
 interface FrameProps {
@@ -24,6 +26,7 @@ export function Frame({ header, footer, bottom, children }: FrameProps): ReactNo
   return (
     <View style={[styles.page, { paddingTop: insets.top }]}>
       <AboveKeyboard>
+        <SampleBanner />
         {header && (
           <Row gap="none" style={styles.header}>
             {header}
@@ -51,13 +54,16 @@ export function Frame({ header, footer, bottom, children }: FrameProps): ReactNo
 
 interface ScreenProps extends Omit<FrameProps, 'header'> {
   title: string;
+  /** For the browser's tab, where it can say more than the header. */
+  pageTitle?: string;
   /** Editors close with a cross; other screens go back with an arrow. */
   editor?: boolean;
   actions?: ReactNode;
   onBack?(): void;
 }
 
-export function Screen({ title, editor, actions, onBack, ...frame }: ScreenProps): ReactNode {
+export function Screen({ title, pageTitle, editor, actions, onBack, ...frame }: ScreenProps): ReactNode {
+  usePageTitle(pageTitle ?? title);
   const navigation = useNavigate();
   const leave = (): void => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs'));
   const header = (
@@ -67,7 +73,14 @@ export function Screen({ title, editor, actions, onBack, ...frame }: ScreenProps
         label={editor ? 'Close' : 'Back'}
         onPress={onBack ?? leave}
       />
-      <Text role="heading" size="title" weight="bold" numberOfLines={1} style={styles.title}>
+      <Text
+        role="heading"
+        size="title"
+        weight="bold"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        style={styles.title}
+      >
         {title}
       </Text>
       {actions}
@@ -79,11 +92,11 @@ export function Screen({ title, editor, actions, onBack, ...frame }: ScreenProps
 /** A scrolling column with the page's margins, narrow in a wide window. */
 export function Scroll({ children }: { children: ReactNode }): ReactNode {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scroll}>
+    <FieldScroll keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scroll}>
       <Column padded gap="lg" style={[narrow, styles.scroll]}>
         {children}
       </Column>
-    </ScrollView>
+    </FieldScroll>
   );
 }
 

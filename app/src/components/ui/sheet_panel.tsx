@@ -1,9 +1,9 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { ComponentType, ReactNode } from 'react';
-import { Platform, Pressable, StyleSheet, TextInput, useWindowDimensions } from 'react-native';
+import { Platform, Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BORDER, CARD_RADIUS, colors, NARROW_WIDTH, space } from '@/theme/theme';
+import { BORDER, CARD_RADIUS, colors, narrow, space } from '@/theme/theme';
 import { IconButton } from './icon_button';
 import { Column, Row } from './layout';
 import type { SheetProps } from './sheet';
@@ -16,36 +16,37 @@ const SheetInput = (isWeb ? TextInput : BottomSheetTextInput) as ComponentType<I
 
 export default function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
   return (
     <GestureHandlerRootView style={styles.scrim}>
       <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-      <BottomSheet
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        enablePanDownToClose
-        enableContentPanningGesture={!isWeb}
-        keyboardBlurBehavior="restore"
-        topInset={insets.top + space.xxl}
-        animationConfigs={{ duration: 180 }}
-        onClose={onClose}
-        backgroundComponent={null}
-        handleComponent={Grip}
-        style={[styles.panel, { marginHorizontal: Math.max(0, (width - NARROW_WIDTH) / 2) }]}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <Column style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
-            <Row spread>
-              <Text role="heading" size="title" weight="bold" style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon="close" label="Close" onPress={onClose} style={styles.close} />
-            </Row>
-            <InputKind value={SheetInput}>{children}</InputKind>
-          </Column>
-        </BottomSheetScrollView>
-      </BottomSheet>
+      <View style={styles.column}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          enablePanDownToClose
+          enableContentPanningGesture={!isWeb}
+          keyboardBlurBehavior="restore"
+          topInset={insets.top + space.xxl}
+          animationConfigs={{ duration: 180 }}
+          onClose={onClose}
+          backgroundComponent={null}
+          handleComponent={Grip}
+          style={styles.panel}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <Column style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
+              <Row spread>
+                <Text role="heading" size="title" weight="bold" style={styles.title}>
+                  {title}
+                </Text>
+                <IconButton icon="close" label="Close" onPress={onClose} style={styles.close} />
+              </Row>
+              <InputKind value={SheetInput}>{children}</InputKind>
+            </Column>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
     </GestureHandlerRootView>
   );
 }
@@ -60,6 +61,7 @@ function Grip(): ReactNode {
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
+  column: { ...narrow, flex: 1, pointerEvents: 'box-none' },
   panel: {
     backgroundColor: colors.paper,
     borderTopLeftRadius: CARD_RADIUS,

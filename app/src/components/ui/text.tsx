@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { fontFamily } from '@/theme/font_family';
-import { colors, fonts, textSizes, type ColorName } from '@/theme/theme';
+import { colors, fonts, MAX_TEXT_SCALE, textSizes, type ColorName } from '@/theme/theme';
 
 export interface Props extends TextProps {
   size?: keyof typeof textSizes;
@@ -23,5 +23,7 @@ export function Text({
     color: colors[color],
     textAlign: centered ? 'center' : 'auto',
   } as const;
-  return <NativeText maxFontSizeMultiplier={2} style={[textSizes[size], look, style]} {...rest} />;
+  return (
+    <NativeText maxFontSizeMultiplier={MAX_TEXT_SCALE} style={[textSizes[size], look, style]} {...rest} />
+  );
 }

@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { fontFamily } from '@/theme/font_family';
-import { colors, fonts, space, textSizes } from '@/theme/theme';
+import { colors, fonts, MAX_TEXT_SCALE, space, textSizes } from '@/theme/theme';
 import { Field, fieldStyles, type FieldProps } from './field';
 
 export type InputProps = TextInputProps & { ref?: Ref<ComponentRef<typeof TextInput>> };
@@ -20,6 +20,7 @@ export const InputKind = createContext<ComponentType<InputProps>>(TextInput);
 /** The bare input, in our typeface. */
 export function Input({ style, ...rest }: InputProps): ReactNode {
   return createElement(use(InputKind), {
+    maxFontSizeMultiplier: MAX_TEXT_SCALE,
     placeholderTextColor: colors.muted,
     style: [styles.input, style],
     ...rest,

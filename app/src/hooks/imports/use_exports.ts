@@ -2,7 +2,8 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { EXPORT_TYPES, exportFileName, importRoutes, type ExportFormat } from '@vitrine/domain/imports';
 import { fillPath } from '@vitrine/domain/route';
 import { announceError } from '@/hooks/feedback';
-import { printPage, saveDownload } from '@/services/downloads';
+import { saveDownload } from '@/services/downloads';
+import { printPage } from '@/services/printing';
 import { call } from '@/services/http';
 
 export type ExportKind = ExportFormat | 'inventory';

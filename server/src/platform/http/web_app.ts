@@ -1,5 +1,4 @@
 import { existsSync } from 'node:fs';
-import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import type { Config } from '../config.ts';
@@ -23,6 +22,7 @@ function contentSecurityPolicy(config: Config): string {
   ].join('; ');
 }
 
+const BUILT_FILE = /\.(js|css|json|map|wasm|woff2|ttf|png|svg|ico)$/;
 const HASHED_NAME = /[-.][0-9a-f]{32}\./;
 
 export async function serveWebApp(app: FastifyInstance, config: Config): Promise<void> {
@@ -40,8 +40,8 @@ export async function serveWebApp(app: FastifyInstance, config: Config): Promise
     app.get(entrance, hidden, (_request, reply) => reply.redirect('/app/'));
 
   app.get<{ Params: { '*': string } }>('/app/*', hidden, (request, reply) => {
-    // A screen's link has no extension, and opens the app's shell.
-    const file = path.extname(request.params['*']) ? request.params['*'] : 'index.html';
+    // Anything else is a screen's link, and opens the app's shell.
+    const file = BUILT_FILE.test(request.params['*']) ? request.params['*'] : 'index.html';
     if (!existsSync(WEB_APP_DIR))
       throw unavailable('no_web_app', 'The web app has not been built. Start the server with "npm start".');
     if (file.includes('\0') || file.includes('..')) throw notFound('page');

@@ -30,6 +30,7 @@ export function BrowseScreen({ title, collection, selection, actions, children }
     return (
       <Screen
         title={title}
+        pageTitle={collection?.name}
         actions={
           <>
             {select}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SampleData } from '@/components/ui/sample_banner';
+import { useServerInfo } from '@/hooks/use_server_info';
+import { BORDER, colors, PAGE_WIDTH } from '@/theme/theme';
+
+/** Around every screen: a framed page in a wide window, clear of a notch at the side. */
+export function AppFrame({ children }: { children: ReactNode }): ReactNode {
+  const { left, right } = useSafeAreaInsets();
+  return (
+    <SampleData value={useServerInfo().data?.sampleData ?? false}>
+      <View style={[styles.surround, { paddingLeft: left, paddingRight: right }]}>
+        <View style={styles.page}>{children}</View>
+      </View>
+    </SampleData>
+  );
+}
+
+const styles = StyleSheet.create({
+  surround: { flex: 1, alignItems: 'center', backgroundColor: colors.field },
+  page: {
+    flex: 1,
+    width: '100%',
+    maxWidth: PAGE_WIDTH,
+    backgroundColor: colors.paper,
+    boxShadow: `0 0 0 ${BORDER}px ${colors.ink}`,
+  },
+});
