@@ -1,75 +1,74 @@
-import type { Category } from '@vitrine/domain/categories';
-import { CONDITIONS } from '@vitrine/domain/conditions';
+import type { Item } from '@vitrine/domain/items';
+import type { Listing } from '@vitrine/domain/listings';
 import { Collector, ok } from './api_client.ts';
 import { drawArtwork } from './artwork.ts';
-import { becomeSeller } from './market_client.ts';
+import { becomeSeller, buy } from './market_client.ts';
+import { SAMPLE_SHELVES, sampleItem, type SampleShelf } from './sample_shelves.ts';
 
-const SHELVES: [handle: string, name: string, category: Category, forSale: boolean][] = [
-  ['sample_cards', 'Ember set', 'trading_cards', false],
-  ['sample_cards', 'Doubles', 'trading_cards', true],
-  ['sample_cards', 'Desk shelf', 'vinyl_figures', false],
-  ['sample_comics', 'Copper Age keys', 'comics', true],
-  ['sample_sports', 'Signed balls', 'sports_memorabilia', false],
-  ['sample_vinyl', 'Boxed', 'vinyl_figures', true],
-];
-const TITLES = [
-  'Tide Drifter',
-  'Star Courier',
-  'Dune Coil',
-  'Reef King',
-  'Night Wing',
-  'Moss Golem',
-  'Ash Moth',
-  'Iron Owl',
-];
+/** The account that a newcomer signs in to. */
+const GUIDE = 'sample_cards';
+
+async function fillShelf(owner: Collector, shelf: SampleShelf): Promise<Item[]> {
+  const { name, description, category, forSale, size } = shelf;
+  const { id } = await owner.addCollection({
+    name,
+    description,
+    mode: forSale ? 'for_sale' : 'display_only',
+  });
+  const items: Item[] = [];
+  for (let position = 0; position < size; position++) {
+    const seed = SAMPLE_SHELVES.indexOf(shelf) * 100 + position;
+    const photoUrls = [await owner.addPhoto(await drawArtwork(seed, category))];
+    items.push(await owner.addItem(id, { ...sampleItem(category, seed, position), photoUrls }));
+  }
+  return items;
+}
+
+async function showOff(owner: Collector, fan: Collector, shelfName: string, item: Item): Promise<void> {
+  const [url] = item.photoUrls;
+  const post = { caption: `New in ${shelfName}.`, media: [{ url, kind: 'photo' }], taggedItemIds: [item.id] };
+  const { id } = await ok(owner.post<{ id: string }>('/posts', post));
+  await ok(owner.post('/stories', { mediaUrl: url, kind: 'photo' }));
+  await ok(fan.put(`/posts/${id}/like`));
+  await ok(fan.put(`/items/${item.id}/like`));
+  await ok(fan.put(`/items/${item.id}/rarity`, { rarity: 'rare' }));
+  await ok(fan.put(`/collections/${item.collectionId}/follow`));
+}
+
+/** Leaves an auction with a bid, a Buy Now listing, a paid order and a question in chat. */
+async function trade(seller: Collector, buyer: Collector, items: Item[]): Promise<void> {
+  const list = (position: number, terms: object): Promise<Listing> =>
+    ok(seller.post<Listing>('/listings', { itemId: items[position]?.id, shippingCents: 400, ...terms }));
+  const auction = await list(1, { type: 'auction', startBidCents: 1950, durationDays: 3 });
+  await ok(buyer.post(`/listings/${auction.id}/bids`, { amountCents: 1950 }));
+  await list(2, { type: 'buy_now', priceCents: items[2]?.askingPriceCents });
+  await buy(buyer, (await list(3, { type: 'buy_now', priceCents: 1200 })).id);
+  const chat = await ok(buyer.post<{ id: string }>('/conversations', { userId: seller.id }));
+  const question = {
+    clientId: crypto.randomUUID(),
+    text: 'Would you combine shipping?',
+    listingId: auction.id,
+  };
+  await ok(buyer.post(`/conversations/${chat.id}/messages`, question));
+}
 
 /** Fills a local server through its API, and resolves to an address to sign in with. */
 export async function addSampleCommunity(origin: string): Promise<string> {
-  const people = new Map<string, Collector>();
-  for (const [shelf, [handle, name, category, forSale]] of SHELVES.entries()) {
-    const owner =
-      people.get(handle) ??
-      (await becomeSeller(
-        await Collector.signUp(origin, handle, { bio: 'Sample data, with generated artwork.' }),
-      ));
-    people.set(handle, owner);
-    const { id } = await owner.addCollection({
-      name,
-      description: 'Sample data.',
-      mode: forSale ? 'for_sale' : 'display_only',
-    });
-    for (const [index, title] of TITLES.entries()) {
-      const url = await owner.addPhoto(await drawArtwork(shelf * 100 + index, category));
-      const priceCents = 450 + index * 725;
-      const item = await owner.addItem(id, {
-        title: `${title} #${index + 1}`,
-        category,
-        photoUrls: [url],
-        condition: CONDITIONS[index % 3],
-        year: 1992 + index,
-        tags: ['sample'],
-        askingPriceCents: priceCents,
-        private: { pricePaidCents: 300, valueCents: priceCents },
-      });
-      if (index === 0)
-        await ok(
-          owner.post('/posts', {
-            caption: `New in ${name}.`,
-            media: [{ url, kind: 'photo' }],
-            taggedItemIds: [item.id],
-          }),
-        );
-      if (index === 1) await ok(owner.post('/stories', { mediaUrl: url, kind: 'photo' }));
-      const terms =
-        index % 2
-          ? { type: 'auction', startBidCents: priceCents, durationDays: 3 }
-          : { type: 'buy_now', priceCents };
-      if (forSale && index < 2)
-        await ok(owner.post('/listings', { itemId: item.id, shippingCents: 400, ...terms }));
-    }
+  const signUp = (handle: string): Promise<Collector> =>
+    Collector.signUp(origin, handle, { bio: 'Sample data, with generated artwork.' });
+  const guide = await signUp(GUIDE);
+  const regular = await signUp('sample_comics');
+  await ok(guide.put(`/users/${regular.id}/follow`));
+  await ok(regular.put(`/users/${guide.id}/follow`));
+  for (const shelf of SAMPLE_SHELVES) {
+    const owner = await signUp(shelf.handle);
+    const visitor = shelf.handle === GUIDE ? regular : guide;
+    const items = await fillShelf(owner, shelf);
+    const newest = items.at(-1);
+    if (newest) await showOff(owner, visitor, shelf.name, newest);
+    if (!shelf.forSale) continue;
+    await trade(await becomeSeller(owner), visitor, items);
+    await ok(visitor.put(`/users/${owner.id}/follow`));
   }
-  const [first, ...others] = people.values();
-  if (!first) throw new Error('There are no sample shelves.');
-  for (const other of others.slice(0, -1)) await ok(first.put(`/users/${other.id}/follow`));
-  return `${first.handle}@example.org`;
+  return `${GUIDE}@example.org`;
 }
