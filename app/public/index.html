@@ -27,12 +27,12 @@
       }
       /* This blue shows on both paper and ink. Inside the edge, no list or bar can clip it. */
       :focus-visible,
-      [role='search']:has(input:focus-visible) {
+      div:has(> [role='searchbox']:focus-visible) {
         outline: 3px solid #2b7de0;
         outline-offset: -2px;
       }
       [role='dialog']:focus-visible,
-      [role='search'] input:focus-visible {
+      [role='searchbox']:focus-visible {
         outline: none;
       }
       input {

@@ -18,7 +18,7 @@ interface Props {
 
 export function SearchBox({ label, value, onChange, autoFocus, style }: Props): ReactNode {
   return (
-    <Row role="search" style={[fieldStyles.box, styles.box, style]}>
+    <Row style={[fieldStyles.box, styles.box, style]}>
       <Icon name="magnify" size={20} color="muted" />
       <Input
         role="searchbox"
