@@ -8,6 +8,8 @@ import { defineRoutes } from './route.ts';
 
 export const MAX_BULK_IDS = 10_000;
 export const UNDO_HOURS = 24;
+/** In characters. Each is written to every selected item. */
+const MAX_CHANGES_LENGTH = 16_000;
 
 const Ids = z.array(Id).max(MAX_BULK_IDS, `Name at most ${MAX_BULK_IDS} items. For more, send “matching”.`);
 
@@ -31,7 +33,11 @@ export type ItemSelection = z.output<typeof ItemSelection>;
 /** As in an edit of one item, except that the collector's own fields also merge one by one. */
 export const BulkChanges = z
   .strictObject(ItemChanges.omit({ collectionId: true, title: true, photoUrls: true }).shape)
-  .refine((changes) => Object.keys(changes).length > 0, 'Choose a field to change.');
+  .refine((changes) => Object.keys(changes).length > 0, 'Choose a field to change.')
+  .refine(
+    (changes) => JSON.stringify(changes).length <= MAX_CHANGES_LENGTH,
+    'Change fewer long fields at a time.',
+  );
 export type BulkChanges = z.output<typeof BulkChanges>;
 
 const common = {

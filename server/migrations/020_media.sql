@@ -30,7 +30,7 @@ declare
   change record;
 begin
   if tg_op <> 'INSERT' then execute read_column into dropped using old; end if;
-  if tg_op <> 'DELETE' then execute read_column into added using new; end if;
+  execute read_column into added using new;
   for change in
     select id, sum(delta) as delta
     from (select unnest(added) as id, 1 as delta union all select unnest(dropped), -1) as both_ways
@@ -45,6 +45,24 @@ begin
   return null;
 end $$;
 
+-- Deletes come in thousands, when a trash is emptied or an account purged, so they are counted once per statement.
+create function drop_media_references() returns trigger language plpgsql as $$
+begin
+  execute format($sql$
+    with dropped as (
+      select id, count(*) as times from (select unnest('{}'::uuid[] || %I) as id from old_rows) as held
+      where id is not null group by id
+    ), locked as (
+      select id, times from media join dropped using (id) order by id for no key update of media
+    )
+    update media set
+      reference_count = reference_count - times,
+      discard_at = case when reference_count = times then timestamptz 'epoch' end
+    from locked where media.id = locked.id
+  $sql$, tg_argv[0]);
+  return null;
+end $$;
+
 -- Declares that a uuid or uuid[] column refers to media. Files then last exactly as long as some row
 -- refers to them, however that row is written or deleted, cascades included.
 create procedure track_media(holder regclass, holding_column name) language plpgsql as $$
@@ -53,7 +71,8 @@ declare
   template text := 'create trigger %I after %s on %s for each row when (%s) execute function count_media_references(%L)';
 begin
   execute format(template, holding_column || '_added', 'insert', holder, format(holds, 'new'), holding_column);
-  execute format(template, holding_column || '_dropped', 'delete', holder, format(holds, 'old'), holding_column);
+  execute format('create trigger %I after delete on %s referencing old table as old_rows execute function drop_media_references(%L)',
+    holding_column || '_dropped', holder, holding_column);
   execute format(template, holding_column || '_changed', 'update', holder,
     format('old.%1$I is distinct from new.%1$I', holding_column), holding_column);
 end $$;

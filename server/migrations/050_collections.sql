@@ -120,19 +120,29 @@ create trigger items_changed after update on items referencing old table as old_
 create trigger items_deleted after delete on items referencing old table as old_rows execute function count_items();
 
 -- Picture URLs end at once when fewer people may see what they show.
-create function revoke_media_of_item() returns trigger language plpgsql as $$
+-- Rows are paired by grouping, since a join planned for one row would be kept for ten thousand.
+create function revoke_media_of_items() returns trigger language plpgsql as $$
+declare
+  withdrawn uuid[] := array(
+    select distinct unnest(photo_ids) from (
+      select any_value(photo_ids) filter (where is_old) as photo_ids,
+        any_value(collection_id) filter (where is_old) as source, any_value(collection_id) filter (where not is_old) as target,
+        bool_and((trashed_at is null) = is_old) as just_trashed
+      from (
+        select id, true as is_old, photo_ids, collection_id, trashed_at from old_rows
+        union all select id, false, null, collection_id, trashed_at from new_rows
+      ) versions group by id
+    ) item
+    where just_trashed or (source <> target
+      and (select visibility <> 'private' from collections where id = source) is not false
+      and (select visibility <> 'community' from collections where id = target))
+  );
 begin
-  if new.trashed_at is not null or (
-    (select visibility <> 'private' from collections where id = old.collection_id) is not false
-    and (select visibility <> 'community' from collections where id = new.collection_id)
-  ) then
-    perform revoke_media(old.photo_ids);
-  end if;
+  if withdrawn <> '{}' then perform revoke_media(withdrawn); end if;
   return null;
 end $$;
-create trigger item_withdrawn after update on items for each row
-when (old.photo_ids <> '{}' and (old.collection_id <> new.collection_id or (old.trashed_at is null and new.trashed_at is not null)))
-execute function revoke_media_of_item();
+create trigger items_withdrawn after update on items referencing old table as old_rows new table as new_rows
+execute function revoke_media_of_items();
 
 create function revoke_media_of_collection() returns trigger language plpgsql as $$
 begin

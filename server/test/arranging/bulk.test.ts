@@ -54,6 +54,14 @@ describe('choosing items', () => {
     ['no tag', { action: 'tag', matching: {}, add: ['#'] }],
     ['no field', { action: 'edit', matching: {}, changes: {} }],
     ['an unknown field', { action: 'edit', matching: {}, changes: { colour: 'red' } }],
+    [
+      'a change too long to repeat',
+      {
+        action: 'edit',
+        matching: {},
+        changes: { private: { fields: Object.fromEntries([1, 2, 3, 4].map((n) => [n, 'x'.repeat(5000)])) } },
+      },
+    ],
     ['pieces of many', { action: 'move', matching: {}, pieces: 1, collectionId: crypto.randomUUID() }],
   ])('%s is refused as invalid', async (_name, body) => {
     expect(await refusal(owner.bulk(body))).toBe('422 invalid');
@@ -264,4 +272,16 @@ describe('items that listings hold', async () => {
     expect(await refusal(seller.undo(moved))).toBe('409 held_by_listing');
     expect(await seller.counts(binder)).toEqual([1, 1]);
   });
+});
+
+test('photo URLs end when items are hidden or trashed, and last when nobody loses sight of them', async () => {
+  const [open, alsoOpen, hidden] = await Promise.all(
+    ['community', 'community', 'private'].map((visibility) => owner.addCollection({ visibility })),
+  );
+  const items = await Promise.all([1, 2, 3].map(() => owner.addItem(open.id)));
+  await ok(owner.bulk({ action: 'move', ids: idsOf(items), collectionId: alsoOpen.id }));
+  await ok(owner.bulk({ action: 'move', ids: [items[1].id], collectionId: hidden.id }));
+  await ok(owner.bulk({ action: 'trash', ids: [items[2].id] }));
+  const replies = await Promise.all(items.map(({ photoUrls }) => stranger.get(photoUrls[0])));
+  expect(replies.map(({ status }) => status)).toEqual([200, 404, 404]);
 });

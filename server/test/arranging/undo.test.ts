@@ -124,3 +124,16 @@ test('only its owner sees or undoes an action, and only for a day', async () => 
   expect(await refusal(me.undo(done))).toBe('404 not_found');
   expect(await server.sql('select from bulk_batches')).toEqual([]);
 });
+
+test('a sale recorded on moved pieces outlasts the Undo of the move', async () => {
+  const me = await arranger(server);
+  const [from, to] = [await me.addCollection(), await me.addCollection()];
+  const ids = idsOf(await me.add(from, { quantity: 3 }));
+  const moved = await ok(me.bulk({ action: 'move', ids, collectionId: to.id, pieces: 2 }));
+  const [part] = await me.itemsIn(to);
+  await ok(me.post(`/items/${part.id}/sales`, { priceCents: 700 }));
+  await me.edit(part, { quantity: 2 });
+  await ok(me.undo(moved));
+  expect((await me.read(`/items/${part.id}/sales`)).items).toMatchObject([{ priceCents: 700 }]);
+  expect(await me.counts(from)).toEqual([2, 3]);
+});

@@ -43,14 +43,13 @@ function Housekeeping(): ReactNode {
           icon: 'swap-vertical',
           onPress: () => navigate('ArrangeShelves'),
         },
-        { label: 'Search all your items', icon: 'magnify', onPress: () => navigate('MyItems', {}) },
         {
           label: 'Recent changes',
           hint: 'Undo a move, a merge or an edit',
           icon: 'history',
           onPress: () => navigate('RecentChanges'),
         },
-        { label: 'Trash', icon: 'trash-can-outline', onPress: () => navigate('Trash') },
+        { label: 'Trash', icon: 'delete-restore', onPress: () => navigate('Trash') },
       ]}
     />
   );

@@ -1,4 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/layout';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import type { Picked } from '@/hooks/collections/arranging/use_picks';
@@ -9,13 +12,13 @@ import { Refusal } from './refusal';
 const LONG_JOB = 3000;
 
 interface Props extends Omit<SheetProps, 'children'> {
-  request: { busy?: boolean; error: Error | null; retryWithoutListed?(): void };
+  request: { busy?: boolean; error: Error | null; dismissError?(): void; retryWithoutListed?(): void };
   /** How many items it is about. */
   size?: number;
   children?: ReactNode;
 }
 
-/** The sheet of an action on many items. It stays open until the server answers, and shows a refusal. */
+/** The sheet of an action on many items. A refusal takes the form's place, and the form keeps what was typed. */
 export function ActionSheet({ title, onClose, request, size = 0, children }: Props): ReactNode {
   const navigation = useNavigate();
   const openListing = (id: string): void => {
@@ -24,7 +27,7 @@ export function ActionSheet({ title, onClose, request, size = 0, children }: Pro
   };
   return (
     <Sheet open title={title} onClose={onClose}>
-      {children}
+      {children && <Column style={request.error && styles.hidden}>{children}</Column>}
       {request.busy && size >= LONG_JOB && (
         <Text role="status" size="small" color="muted" centered>
           This many items take a while. It finishes even if you leave.
@@ -35,6 +38,7 @@ export function ActionSheet({ title, onClose, request, size = 0, children }: Pro
         onOpenListing={openListing}
         onSkipListed={size > 1 ? request.retryWithoutListed : undefined}
       />
+      {children && request.error && <Button variant="quiet" label="Go back" onPress={request.dismissError} />}
     </Sheet>
   );
 }
@@ -44,3 +48,5 @@ export interface BulkSheetProps {
   onClose(): void;
   onDone(): void;
 }
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

@@ -38,10 +38,6 @@ export function EditSheet({
   const bulk = useBulk(onDone);
   const summary = useSelectionSummary(picked.request);
   const [field, setField] = useState<BulkField>();
-  const chooseAgain = (): void => {
-    bulk.dismissError();
-    setField(undefined);
-  };
   return (
     <ActionSheet
       title={`Edit ${countOf(picked.size, 'item')}`}
@@ -57,7 +53,12 @@ export function EditSheet({
             busy={bulk.busy}
             onSubmit={(changes) => bulk.apply({ ...picked.request, action: 'edit', changes })}
           />
-          <Button variant="quiet" label="Choose another field" disabled={bulk.busy} onPress={chooseAgain} />
+          <Button
+            variant="quiet"
+            label="Choose another field"
+            disabled={bulk.busy}
+            onPress={() => setField(undefined)}
+          />
         </>
       ) : (
         <Loaded query={summary}>

@@ -46,7 +46,7 @@ interface Props {
   onSubmit(changes: BulkChanges): void;
 }
 
-/** One field's new value. Left empty, the button offers to clear it. */
+/** One field's new value. While it is empty, the field can be cleared instead. */
 export function FieldForm({ field, size, busy, onSubmit }: Props): ReactNode {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(bulkFieldForm(field, useCurrency())),
@@ -56,7 +56,7 @@ export function FieldForm({ field, size, busy, onSubmit }: Props): ReactNode {
   const [label, choices, nameLabel] = [BULK_FIELD_LABELS[field], CHOICES[field], NAME_LABELS[field]];
   const locked = field.startsWith('private.');
   const empty = !typed.field.value.trim();
-  const clears = empty && !REQUIRED_FIELDS.includes(field);
+  const items = countOf(size, 'item');
   const submit = handleSubmit(onSubmit);
   return (
     <>
@@ -79,13 +79,16 @@ export function FieldForm({ field, size, busy, onSubmit }: Props): ReactNode {
           {...INPUTS[field]}
         />
       )}
-      <Button
-        needsNetwork
-        variant={clears ? 'secondary' : 'primary'}
-        label={`${clears ? 'Clear' : 'Set'} on ${countOf(size, 'item')}`}
-        busy={busy}
-        onPress={() => submit()}
-      />
+      <Button needsNetwork label={`Set on ${items}`} disabled={empty} busy={busy} onPress={() => submit()} />
+      {empty && !REQUIRED_FIELDS.includes(field) && (
+        <Button
+          needsNetwork
+          variant="quiet"
+          label={`Clear it on ${items}`}
+          disabled={busy}
+          onPress={() => submit()}
+        />
+      )}
     </>
   );
 }

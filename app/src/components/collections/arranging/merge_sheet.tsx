@@ -3,7 +3,7 @@ import { countOf } from '@vitrine/domain/wording';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { useAnnounceDone } from '@/hooks/collections/arranging/use_bulk';
+import { useAnnounceOutcome } from '@/hooks/collections/arranging/use_bulk';
 import { useMergeCollection } from '@/hooks/collections/arranging/use_collection_changes';
 import { confirmWidening } from '@/hooks/collections/confirm_widening';
 import { useNavigate } from '@/hooks/use_navigate';
@@ -22,7 +22,7 @@ function consequences(source: Collection, target: Collection | undefined): strin
 export function MergeSheet({ source, onClose }: { source: Collection; onClose(): void }): ReactNode {
   const navigation = useNavigate();
   const merge = useMergeCollection();
-  const announceDone = useAnnounceDone();
+  const announceOutcome = useAnnounceOutcome();
   const [target, setTarget] = useState<Collection>();
 
   async function mergeInto(into: Collection): Promise<void> {
@@ -31,26 +31,23 @@ export function MergeSheet({ source, onClose }: { source: Collection; onClose():
       onClose();
       navigation.replace('Collection', { id: into.id });
     };
-    await merge
-      .mutateAsync({ params: { id: source.id }, body: { intoId: into.id } }, { onSuccess })
-      .then(announceDone, () => null);
+    await announceOutcome(
+      merge.mutateAsync({ params: { id: source.id }, body: { intoId: into.id } }, { onSuccess }),
+    );
   }
 
   return (
     <ActionSheet
       title={`Merge ${source.name}`}
       size={source.itemCount}
-      request={{ busy: merge.isPending, error: merge.error }}
+      request={{ busy: merge.isPending, error: merge.error, dismissError: merge.reset }}
       onClose={onClose}
     >
       <CollectionSelect
         label="Merge into"
         value={target?.id}
         only={({ id }) => id !== source.id}
-        onChange={(_id, collection) => {
-          merge.reset();
-          setTarget(collection);
-        }}
+        onChange={(_id, collection) => setTarget(collection)}
       />
       <Text size="small">{consequences(source, target)}</Text>
       <Button

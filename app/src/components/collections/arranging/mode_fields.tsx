@@ -20,13 +20,13 @@ const MODES: Choice<Mode>[] = [
     value: 'display_only',
     label: MODE_LABELS.display_only,
     icon: 'eye-outline',
-    hint: 'For showing. No prices, and nothing can be listed.',
+    hint: 'No prices, and nothing is listed.',
   },
   {
     value: 'for_sale',
     label: MODE_LABELS.for_sale,
     icon: 'tag-outline',
-    hint: 'Always public. Items can have prices and be listed.',
+    hint: 'Public, with prices and listings.',
   },
 ];
 
@@ -45,7 +45,7 @@ const AUDIENCES = (Object.keys(AUDIENCE_HINTS) as Visibility[]).map((value) => (
 function modeConsequence(saved: Collection, mode: Mode): string | undefined {
   if (mode === saved.mode) return undefined;
   if (mode === 'display_only')
-    return 'Asking prices will be hidden, and kept for if you switch back. Any active listings have to end first.';
+    return 'Asking prices will be hidden, and come back if you switch again. Any active listings have to end first.';
   const publishing = saved.visibility === 'community' ? '' : 'The collection will become Public. ';
   return `${publishing}Visitors will see any asking prices. Nothing is listed until you list it, and what you paid stays private.`;
 }

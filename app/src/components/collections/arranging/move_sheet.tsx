@@ -80,7 +80,7 @@ function MoveForm({ sources, request, bulk }: FormProps): ReactNode {
         label={`Move ${asksHowMany ? countOf(pieces ?? 0, 'piece') : many}`}
         disabled={total('items') === 0 || (asksHowMany && !pieces)}
         busy={bulk.busy}
-        onPress={move}
+        onPress={() => void move()}
       />
     </>
   );

@@ -34,7 +34,7 @@ export function TagSheet({ picked, onClose, onDone }: BulkSheetProps): ReactNode
           <>
             <TextField
               label="Add tags"
-              hint="Part them with commas."
+              hint="Separate them with commas."
               placeholder="holo, first print"
               autoCapitalize="none"
               value={typed}

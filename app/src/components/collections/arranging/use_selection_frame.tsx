@@ -19,15 +19,19 @@ export function useSelectionFrame(selection: Selection | undefined): Frame | nul
     onBack: selection.end,
     actions: (
       <>
-        {ids.size > 0 && <Button compact variant="quiet" label="None" onPress={selection.selectNone} />}
-        <Button
-          compact
-          needsNetwork
-          variant="quiet"
-          label="Select all"
-          busy={selection.selectingAll}
-          onPress={selection.selectAll}
-        />
+        {(ids.size > 0 || ids.request.matching) && (
+          <Button compact variant="quiet" label="None" onPress={selection.selectNone} />
+        )}
+        {!ids.request.matching && (
+          <Button
+            compact
+            needsNetwork
+            variant="quiet"
+            label="Select all"
+            busy={selection.selectingAll}
+            onPress={selection.selectAll}
+          />
+        )}
       </>
     ),
   };

@@ -67,12 +67,12 @@ export function CollectionActions({ collection, browse, isOwner }: Props): React
     { label: 'Recent changes', icon: 'history', onPress: () => navigation.navigate('RecentChanges') },
     {
       label: 'Trash',
-      icon: 'trash-can-outline',
+      icon: 'delete-restore',
       onPress: () => navigation.push('Trash', { collectionId: id }),
     },
     {
       label: 'Delete collection',
-      icon: 'delete-forever-outline',
+      icon: 'trash-can-outline',
       danger: true,
       needsNetwork: true,
       onPress: () => void trashing.start(),

@@ -8,13 +8,14 @@ import {
   type UndoResult,
 } from '@vitrine/domain/bulk';
 import { countOf } from '@vitrine/domain/wording';
+import { useEffect, useRef } from 'react';
 import { announce, announceError, announceSaved } from '@/hooks/feedback';
 import { useApiMutation } from '@/hooks/use_api';
 import { call } from '@/services/http';
 
 function undoneText({ count, kept }: UndoResult): string {
   if (kept === 0) return 'Undone';
-  return `Undone for ${countOf(count, 'item')}. Left ${countOf(kept, 'item')} that you changed since.`;
+  return `Undone for ${countOf(count, 'item')}. Left ${countOf(kept, 'item')} changed since.`;
 }
 
 export function useUndo(): { undo(id: string): void; pendingId: string | undefined } {
@@ -31,16 +32,33 @@ export function useUndo(): { undo(id: string): void; pendingId: string | undefin
 /** Says what was done, with its Undo. */
 export function useAnnounceDone(): (result: BulkResult) => void {
   const { undo } = useUndo();
-  return ({ description, undoId }) => {
-    if (!undoId) return announce(description);
-    announceSaved(description, {
-      label: 'Undo',
-      onPress() {
-        announce('Undoing…');
-        undo(undoId);
-      },
-    });
+  const takeBack = (id: string): void => {
+    announce('Undoing…');
+    undo(id);
   };
+  return ({ description, undoId }) =>
+    announceSaved(description, undoId ? { label: 'Undo', onPress: () => takeBack(undoId) } : undefined);
+}
+
+/** Resolves to whether the action succeeded. A failure is the caller's to show, unless it was closed meanwhile. */
+export function useAnnounceOutcome(): (action: Promise<BulkResult>) => Promise<boolean> {
+  const announceDone = useAnnounceDone();
+  const onScreen = useRef(false);
+  useEffect(() => {
+    onScreen.current = true;
+    return () => void (onScreen.current = false);
+  }, []);
+  return (action) =>
+    action.then(
+      (result) => {
+        announceDone(result);
+        return true;
+      },
+      (error: unknown) => {
+        if (!onScreen.current) announceError(error);
+        return false;
+      },
+    );
 }
 
 export interface Bulk {
@@ -54,17 +72,9 @@ export interface Bulk {
 
 export function useBulk(onDone: () => void): Bulk {
   const request = useApiMutation(bulkRoutes.apply);
-  const announceDone = useAnnounceDone();
-  function send(body: NonNullable<typeof request.variables>['body']): void {
-    // The promise settles even if the screen has been left, so the outcome is always announced.
-    request.mutateAsync({ body }).then(
-      (result) => {
-        announceDone(result);
-        onDone();
-      },
-      () => null,
-    );
-  }
+  const announceOutcome = useAnnounceOutcome();
+  const send = (body: NonNullable<typeof request.variables>['body']): void =>
+    void announceOutcome(request.mutateAsync({ body })).then((done) => done && onDone());
   return {
     apply: send,
     busy: request.isPending,

@@ -102,6 +102,7 @@ export async function rejoinItems(db: Db, changes: readonly Change[], now: Date)
       and whole.quantity between 1 and ${ITEM_LIMITS.quantity} - split.pieces
       and (${sharedColumns('part.')}) is not distinct from (${sharedColumns('whole.')})
       and not exists (select from listings where item_id = part.id)
+      and not exists (select from item_sales where item_id = part.id)
     from items part, items whole where part.id = split.id and whole.id = split.original)`;
   const { numAffectedRows } = await sql`
     with rejoined as (

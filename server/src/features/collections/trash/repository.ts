@@ -12,7 +12,7 @@ export interface TrashRow extends Omit<TrashEntry, 'goneAt' | 'daysLeft' | 'phot
   trashedAt: Date;
   photo: MediaLink | null;
 }
-export type TrashKey = [trashedAt: string, id: string];
+export type TrashKey = [trashedAtMs: number, id: string];
 
 /** Items of a trashed collection are left out until it is back. */
 export function trashedItemMatches(
@@ -44,7 +44,7 @@ export async function listTrash(
   { kind, ...filters }: TrashFilters & { kind?: TrashKind },
   { after, take }: Slice<TrashKey>,
 ): Promise<TrashRow[]> {
-  const past = after ? sql`(trashed_at, id) < (${sql.join(after)})` : sql`true`;
+  const past = after ? sql`(trashed_at, id) < (${new Date(after[0])}, ${after[1]})` : sql`true`;
   const newest = sql`order by trashed_at desc, id desc limit ${take}`;
   const { rows } = await sql<TrashRow>`
     select trash.*, ${mediaLink('trash.photoId')} as photo, (select name from collections where id = home_id) as home

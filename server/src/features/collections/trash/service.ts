@@ -14,6 +14,7 @@ import { updateCollection } from '../repository.ts';
 import * as trash from './repository.ts';
 
 const TRASH_MS = TRASH_DAYS * DAY;
+const LAST_SORTABLE_MS = Date.UTC(9999, 0);
 
 export const trashSweeps = [
   deleteWhenDue('items', 'trashedAt', TRASH_MS),
@@ -35,9 +36,9 @@ function trashView(ctx: Context, { trashedAt, photo, ...entry }: trash.TrashRow)
 
 export function getTrash(ctx: Context, ownerId: string, query: TrashQuery): Promise<Page<TrashEntry>> {
   return pageByKey(query, {
-    key: z.tuple([z.iso.datetime().startsWith('2'), Id]),
+    key: z.tuple([z.int().min(0).max(LAST_SORTABLE_MS), Id]),
     fetch: (slice) => trash.listTrash(ctx.db, ownerId, oldestInTrash(ctx), query, slice),
-    keyOf: (row): trash.TrashKey => [row.trashedAt.toISOString(), row.id],
+    keyOf: (row): trash.TrashKey => [row.trashedAt.getTime(), row.id],
     view: (row) => trashView(ctx, row),
   });
 }
