@@ -35,7 +35,8 @@ export const invalid = (code: string, message: string, details?: Details): ApiEr
 export const invalidField = (field: string, message: string): ApiError =>
   invalid('invalid', message, { fields: { [field]: message } });
 
-export const unavailable = (code: string, message: string): ApiError => new ApiError(503, code, message);
+export const unavailable = (code: string, message: string): ApiError =>
+  new ApiError(503, code, message, { retryAfterSeconds: 2 });
 
 export function found<Value>(value: Value | null | undefined, thing: string): Value {
   if (value == null) throw notFound(thing);

@@ -31,9 +31,19 @@ export async function storeReply(db: Db, owner: KeyOwner, reply: string, expires
     .execute();
 }
 
+export async function renewLease(db: Db, owner: KeyOwner, expiresAt: Date): Promise<void> {
+  await db
+    .updateTable('idempotencyKeys')
+    .set({ expiresAt })
+    .where((eb) => eb.and(owner))
+    .where('reply', 'is', null)
+    .execute();
+}
+
 export async function releaseKey(db: Db, owner: KeyOwner): Promise<void> {
   await db
     .deleteFrom('idempotencyKeys')
     .where((eb) => eb.and(owner))
+    .where('reply', 'is', null)
     .execute();
 }

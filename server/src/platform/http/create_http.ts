@@ -8,7 +8,7 @@ import Fastify, {
 } from 'fastify';
 import type { Config } from '../config.ts';
 import { invalid, notFound } from '../errors.ts';
-import { toApiError } from './error_reply.ts';
+import { refuseUnreadable, toApiError } from './error_reply.ts';
 import { isLoopbackUrl } from './loopback.ts';
 import { serveOpenApi } from './openapi.ts';
 import { servePhoneLinks } from './phone_links.ts';
@@ -24,6 +24,7 @@ export async function createHttp(config: Config, log: FastifyBaseLogger): Promis
     bodyLimit: MAX_JSON_BYTES,
     trustProxy: config.mode === 'deployment' && config.TRUST_PROXY,
     forceCloseConnections: 'idle',
+    clientErrorHandler: refuseUnreadable,
     frameworkErrors: (error, _request, reply: FastifyReply) =>
       void reply.code(422).send(invalid('invalid', error.message).body),
   });

@@ -5,6 +5,7 @@ import {
   claimKey,
   findKey,
   releaseKey,
+  renewLease,
   storeReply,
   type KeyOwner,
 } from '../database/idempotency_repository.ts';
@@ -13,8 +14,9 @@ import { conflict, invalid } from '../errors.ts';
 
 /** Long enough for a phone that was put away with work queued. */
 const KEPT_FOR = 90 * DAY;
-/** After this, a slow write's server is taken for dead and the key is free again. */
-const LEASE = 30 * SECOND;
+/** A slow write renews its lease as it runs. Once that stops, its server is taken for dead and the key is free. */
+const LEASE = 6 * SECOND;
+const WAIT_FOR_FIRST = 35 * SECOND;
 
 interface KeyedWrite {
   owner: KeyOwner;
@@ -35,6 +37,8 @@ async function attempt(ctx: Context, write: KeyedWrite): Promise<string | null> 
     }
     return first?.reply ?? null;
   }
+  const renew = (): unknown => renewLease(ctx.db, owner, ctx.clock.after(LEASE)).catch(() => null);
+  const renewing = ctx.pending ? undefined : setInterval(renew, LEASE / 3);
   try {
     const reply = await write.run(ctx);
     await storeReply(ctx.db, owner, reply, ctx.clock.after(KEPT_FOR));
@@ -42,6 +46,8 @@ async function attempt(ctx: Context, write: KeyedWrite): Promise<string | null> 
   } catch (error) {
     if (!ctx.pending) await releaseKey(ctx.db, owner);
     throw error;
+  } finally {
+    clearInterval(renewing);
   }
 }
 
@@ -50,7 +56,7 @@ async function attempt(ctx: Context, write: KeyedWrite): Promise<string | null> 
  * hold a transaction, and holds a lease instead. A refusal is not stored: it changed nothing.
  */
 export async function writeOnce(ctx: Context, write: KeyedWrite, slow: boolean): Promise<string> {
-  const deadline = ctx.clock.after(LEASE + 5 * SECOND);
+  const deadline = ctx.clock.after(WAIT_FOR_FIRST);
   do {
     const reply = await (slow ? attempt(ctx, write) : transaction(ctx, (ctx) => attempt(ctx, write)));
     if (reply !== null) return reply;
