@@ -57,7 +57,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['{app,domain,server}/src/**/*.{ts,tsx}', 'scripts/**/*.ts', 'bench/**/*.ts'],
+    files: ['{app,domain,server}/src/**/*.{ts,tsx}', 'scripts/**/*.ts', '{bench,drill}/**/*.ts'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       'max-lines': ['error', 300],

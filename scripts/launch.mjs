@@ -10,6 +10,7 @@ const COMMANDS = {
   demo: ['scripts/demo.ts'],
   test: ['scripts/test.ts'],
   bench: ['bench/run.ts'],
+  drill: ['drill/run.ts'],
   package: ['scripts/package/bundle.ts'],
   'check-package': ['scripts/package/check.ts'],
   fixture: ['scripts/stored_fixture.ts'],

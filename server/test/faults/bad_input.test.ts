@@ -189,7 +189,9 @@ test('no upload route is upset by a damaged or cut-off file, and none is left on
 
 test('after all that, no work in the background has failed and the log holds no secret', async () => {
   const failures = log.filter((line) => /"msg":"(sweep|job|request|effect after commit) failed/.test(line));
-  expect([...new Set(failures.map((line) => JSON.parse(line).err.stack.replace(/\n.*node_modules.*/g, '')))]).toEqual([]);
+  expect([
+    ...new Set(failures.map((line) => JSON.parse(line).err.stack.replace(/\n.*node_modules.*/g, ''))),
+  ]).toEqual([]);
   const secrets = [
     ...world.people.map(({ token }) => token),
     world.linkKey,

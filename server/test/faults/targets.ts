@@ -101,7 +101,11 @@ function* callsFor({ schemas }, known) {
     Object.entries(schemas).map(([part, schema]) => [part, validValue(schema, part, known)]),
   );
   yield bare;
-  for (const [name, schema] of Object.entries(schemas.body?.properties ?? {}))
+  // Photos last, since they make every call slow.
+  const fields = Object.entries(schemas.body?.properties ?? {}).sort(
+    ([a], [b]) => /url/i.test(a) - /url/i.test(b),
+  );
+  for (const [name, schema] of fields)
     if (!(name in bare.body))
       yield { ...bare, body: { ...bare.body, [name]: validValue(schema, name, known) } };
 }

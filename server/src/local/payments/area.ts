@@ -12,9 +12,9 @@ import { isFromThisMachine } from '#platform/http/loopback.ts';
 import { payWithTestCard } from './cards.ts';
 import { keep, read } from './ledger.ts';
 import { ONBOARDING_PATH } from './operations.ts';
-import { setAccountActive, startStandIn } from './stand_in.ts';
+import { setAccountActive, standIn, startStandIn } from './stand_in.ts';
 
-const { onboarding } = defineRoutes('payouts', {
+const { onboarding, outage } = defineRoutes('payouts', {
   onboarding: {
     method: 'GET',
     path: `${ONBOARDING_PATH}/:token`,
@@ -23,6 +23,13 @@ const { onboarding } = defineRoutes('payouts', {
     params: z.object({ token: z.string().max(100) }),
     query: z.object({ finish: z.string().optional() }),
     produces: 'text/html; charset=utf-8',
+  },
+  outage: {
+    method: 'POST',
+    path: '/local/payments/outage',
+    summary: 'With TEST_CLOCK=1, cut the server off from the stand-in, or connect it again',
+    access: 'anyone',
+    body: z.object({ cutOff: z.boolean() }),
   },
 });
 
@@ -44,6 +51,10 @@ export const testPaymentsArea: Area = {
       const { accountId } = await ensureAccount(ctx, viewer.id, { country: 'US' });
       await setAccountActive(ctx, accountId, true);
       return payoutStatus(ctx, { accountId });
+    }),
+    handle(outage, ({ ctx, request, body }) => {
+      if (!ctx.config.TEST_CLOCK || !isFromThisMachine(request)) throw notFound('page');
+      standIn(ctx).faults.cutOff = body.cutOff;
     }),
     handle(onboarding, async ({ ctx, request, reply, params, query }) => {
       requireNearby(ctx, request);

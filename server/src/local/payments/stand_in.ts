@@ -17,13 +17,13 @@ interface StandIn {
   /** Our own server, to which webhooks go. */
   receiver?: FastifyInstance;
   /** What tests make go wrong. Operations are named as in `OPERATIONS`. */
-  faults: { loseWebhooks: boolean; failBefore: Set<string>; failAfter: Set<string> };
+  faults: { cutOff: boolean; loseWebhooks: boolean; failBefore: Set<string>; failAfter: Set<string> };
 }
 
 export const standIn = defineResource<StandIn>(
   () => ({
     api: Fastify({ forceCloseConnections: true }),
-    faults: { loseWebhooks: false, failBefore: new Set(), failAfter: new Set() },
+    faults: { cutOff: false, loseWebhooks: false, failBefore: new Set(), failAfter: new Set() },
   }),
   ({ api }) => api.close(),
 );
@@ -93,6 +93,7 @@ export async function startStandIn(ctx: Context, receiver: FastifyInstance): Pro
       method,
       url,
       async handler(request, reply) {
+        if (faults.cutOff) return void request.socket.destroy();
         const { status, body } = await answer(request);
         return reply.code(status).send(body);
       },
@@ -108,7 +109,7 @@ export async function startStandIn(ctx: Context, receiver: FastifyInstance): Pro
 
 async function deliver(ctx: Context, kind: WebhookKind, event: object): Promise<void> {
   const { receiver, faults } = standIn(ctx);
-  if (faults.loseWebhooks) return;
+  if (faults.loseWebhooks || faults.cutOff) return;
   const { default: Stripe } = await import('stripe');
   const payload = JSON.stringify({ id: newObjectId('evt'), livemode: false, ...event });
   const signature = Stripe.webhooks.generateTestHeaderString({ payload, secret: webhookSecret(ctx, kind) });

@@ -1,4 +1,4 @@
-import { execFile, execFileSync, spawn } from 'node:child_process';
+import { execFile, execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { chown, mkdir, mkdtemp, open, readFile, realpath, rename, rm } from 'node:fs/promises';
@@ -15,6 +15,7 @@ export interface OwnPostgres {
   stop(): Promise<void>;
 }
 
+const RESTART_DELAY_MS = 1000;
 const TUNING = [
   'shared_buffers=512MB',
   'work_mem=16MB',
@@ -134,22 +135,37 @@ export async function startOwnPostgres(dataDir: string, settings: string[] = [])
     ...settings,
   ];
   // Detached, so that Ctrl-C reaches the server first and it can finish its requests.
-  const child = spawn('postgres', ['-D', cluster, ...options.flatMap((option) => ['-c', option])], {
-    ...asUser,
-    detached: true,
-    stdio: ['ignore', log.fd, log.fd],
-  });
-  const exited = once(child, 'exit').then(() => rm(socketDir, { recursive: true, force: true }));
-  await log.close();
+  const launch = (): ChildProcess =>
+    spawn('postgres', ['-D', cluster, ...options.flatMap((option) => ['-c', option])], {
+      ...asUser,
+      detached: true,
+      stdio: ['ignore', log.fd, log.fd],
+    });
+  let child = launch();
+  let isWanted = false;
+  // One that dies after it has answered is started again, on the same socket.
+  async function supervise(): Promise<void> {
+    for (;;) {
+      await once(child, 'exit');
+      if (isWanted) await sleep(RESTART_DELAY_MS);
+      if (!isWanted) break;
+      child = launch();
+    }
+    await log.close();
+    await rm(socketDir, { recursive: true, force: true });
+  }
+  const exited = supervise();
 
   while (!(await answers(socketUrl(socketDir)))) {
     if (child.exitCode !== null || child.signalCode)
       throw new StartupError(`PostgreSQL did not start. Its log is ${logPath}.`);
     await sleep(25);
   }
+  isWanted = true;
   return {
     url: (database) => socketUrl(socketDir, database),
     async stop() {
+      isWanted = false;
       child.kill('SIGINT');
       await exited;
     },
