@@ -79,9 +79,9 @@ export const CHECKS: Check[] = [
       return broken;
     },
     async spoil(site, { photoUrls: [url = ''] }) {
-      const files = await readdir(site.dataDir, { recursive: true });
+      const files = await readdir(site.disk.path, { recursive: true });
       const thumb = files.find((file) => file.includes(`${mediaIdOf(url)}/thumb`));
-      await rm(path.join(site.dataDir, thumb ?? 'none'));
+      await rm(path.join(site.disk.path, thumb ?? 'none'));
     },
   },
   {
@@ -142,7 +142,7 @@ export const CHECKS: Check[] = [
 /** For after the days in which an unused upload is kept. A killed upload must not leave its files for ever. */
 export async function strayPhotos(site: Site): Promise<string[]> {
   const inUse = new Set(await found(site, 'select unnest(photo_ids) from items'));
-  const files = await readdir(path.join(site.dataDir, 'files'), { recursive: true });
+  const files = await readdir(path.join(site.disk.path, 'files'), { recursive: true });
   const ids = new Set(files.flatMap((file) => /([\da-f-]{36})\//.exec(file)?.[1] ?? []));
   return [...ids].filter((id) => !inUse.has(id));
 }

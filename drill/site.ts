@@ -11,7 +11,6 @@ import { mountSmallDisk, type SmallDisk } from './small_disk.ts';
 export interface Site extends AsyncDisposable {
   url: string;
   disk: SmallDisk;
-  dataDir: string;
   sql<Row>(statement: string, values?: unknown[]): Promise<Row[]>;
   killAndRestart(): Promise<void>;
   /** Nothing here starts it again: that is the product's job. */
@@ -29,7 +28,7 @@ export async function openSite(): Promise<Site> {
   const postgres = cleanup.adopt(await startOwnPostgres(root), (postgres) => postgres.stop());
   const settings = {
     PORT: String(await freePort()),
-    DATA_DIR: path.join(disk.path, 'data'),
+    DATA_DIR: disk.path,
     DATABASE_URL: postgres.url(),
     TEST_CLOCK: '1',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
@@ -48,7 +47,6 @@ export async function openSite(): Promise<Site> {
   return {
     url: server.url,
     disk,
-    dataDir: settings.DATA_DIR,
     crashed: crash.promise,
     async sql<Row>(statement: string, values: unknown[] = []) {
       const client = new pg.Client(settings.DATABASE_URL);

@@ -196,3 +196,14 @@ test('the stand-in and an open checkout survive a restart', async () => {
   expect((await readOrder(annAgain, order)).status).toBe('paid');
   await second.stop();
 });
+
+test('receiving or refunding again, as a retry after a crash does, is answered and moves nothing', async () => {
+  const { order, receive } = await shipped();
+  expect(await receive()).toEqual(await receive());
+  expect(await transfers(order)).toHaveLength(1);
+
+  const { seller, ann, listing } = await stall(server);
+  const cancel = `/orders/${(await buy(ann, listing.id)).id}/cancel`;
+  expect(await ok(seller.post(cancel))).toEqual(await ok(seller.post(cancel)));
+  expect((await ok(seller.get(`/items/${listing.itemId}`))).quantity).toBe(1);
+});

@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@vitrine/domain/common';
 import type { Item } from '@vitrine/domain/items';
-import type { OrderStep } from '@vitrine/domain/order_states';
+import { ORDER_STEPS, type OrderStep } from '@vitrine/domain/order_states';
 import type { Order, Shipment } from '@vitrine/domain/orders';
 import { addPurchase } from '#features/collections/stock/service.ts';
 import type { Context } from '#platform/context.ts';
@@ -31,6 +31,12 @@ function sideOf(order: StoredOrder, userId: string): Side {
 function requireSide(order: StoredOrder, userId: string, side: Side): void {
   if (sideOf(order, userId) !== side) throw forbidden(`not_${side}`, `Only the ${side} can do that.`);
 }
+
+/**
+ * Steps that go on to the processor commit before their reply does. If the server dies in between, the
+ * retry finds its own work done, which is no refusal.
+ */
+const hasTaken = (order: StoredOrder, step: OrderStep): boolean => order.status === ORDER_STEPS[step].to;
 
 export async function getOrder(ctx: Context, userId: string, id: string): Promise<Order> {
   const row = found(await findOrderRow(ctx.db, id), 'order');
@@ -78,13 +84,16 @@ export function disputeOrder(
 }
 
 export async function receiveOrder(ctx: Context, userId: string, id: string): Promise<Order> {
-  await act(ctx, userId, id, 'buyer', 'deliver');
+  await withOrder(ctx, id, async (ctx, order) => {
+    requireSide(order, userId, 'buyer');
+    if (!hasTaken(order, 'deliver')) await takeStep(ctx, order, 'deliver');
+  });
   return refreshOrder(ctx, userId, id);
 }
 
 export async function cancelOrder(ctx: Context, userId: string, id: string): Promise<Order> {
   await withOrder(ctx, id, async (ctx, order) => {
-    if (sideOf(order, userId) === 'seller') return takeStep(ctx, order, 'withdraw');
+    if (sideOf(order, userId) === 'seller') return hasTaken(order, 'withdraw') ? order : takeStep(ctx, order, 'withdraw');
     if (order.status === 'cancelled') return order;
     if (order.status !== 'awaiting_payment')
       throw conflict('wrong_status', 'This order has been paid for. Open a problem instead.');
@@ -137,6 +146,7 @@ export async function settleDispute(
   await withOrder(ctx, id, async (ctx, order) => {
     if (order.buyerId === moderatorId || order.sellerId === moderatorId)
       throw forbidden('party_to_order', 'Another moderator must settle an order to which you are a party.');
+    if (order.disputeReason && hasTaken(order, outcome)) return;
     await takeStep(ctx, order, outcome);
     await runHook(ctx, disputeSettled, { moderatorId, orderId: id, sellerId: order.sellerId, outcome });
   });
