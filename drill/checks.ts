@@ -55,7 +55,11 @@ export async function moneyTotals(site: Site): Promise<Record<string, string>> {
 }
 
 async function serves(url: string): Promise<boolean> {
-  const decoding = fetch(url).then(async (reply) => sharp(await reply.arrayBuffer()).raw().toBuffer());
+  const decoding = fetch(url).then(async (reply) =>
+    sharp(await reply.arrayBuffer())
+      .raw()
+      .toBuffer(),
+  );
   return decoding.then(Boolean, () => false);
 }
 

@@ -83,6 +83,7 @@ async function audit(site: Site, nobody: ApiClient, done: Acknowledged): Promise
   await advance(8 * DAY_SECONDS);
   await advance(DAY_SECONDS);
   report('No interrupted upload leaves files behind', await strayPhotos(site));
+  report('The server stops when asked', (await site.stopServer()) ? [] : ['it had to be killed']);
 }
 
 async function drill(site: Site): Promise<void> {

@@ -93,7 +93,8 @@ export async function receiveOrder(ctx: Context, userId: string, id: string): Pr
 
 export async function cancelOrder(ctx: Context, userId: string, id: string): Promise<Order> {
   await withOrder(ctx, id, async (ctx, order) => {
-    if (sideOf(order, userId) === 'seller') return hasTaken(order, 'withdraw') ? order : takeStep(ctx, order, 'withdraw');
+    if (sideOf(order, userId) === 'seller')
+      return hasTaken(order, 'withdraw') ? order : takeStep(ctx, order, 'withdraw');
     if (order.status === 'cancelled') return order;
     if (order.status !== 'awaiting_payment')
       throw conflict('wrong_status', 'This order has been paid for. Open a problem instead.');
