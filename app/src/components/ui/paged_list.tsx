@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '@/hooks/use_api';
+import { useDebounced } from '@/hooks/use_debounced';
 import { usePageWidth } from '@/hooks/use_page_width';
 import { colors, NARROW_WIDTH, space } from '@/theme/theme';
 import { Button } from './button';
@@ -9,6 +10,8 @@ import { Loaded, shownData } from './loaded';
 
 const GUTTER = space.md;
 const PHONE_WIDTH = 390;
+const SETTLE_MS = 600;
+const DRAWN_AHEAD = 400;
 
 interface Props<Entry> extends Omit<FlashListProps<Entry>, 'data' | 'renderItem' | 'numColumns'> {
   query: PagedQuery<Entry>;
@@ -31,6 +34,9 @@ export function PagedList<Entry extends { id: string }>({
 }: Props<Entry>): ReactNode {
   const width = usePageWidth();
   const [pulled, setPulled] = useState(false);
+  const entries = shownData(query) ?? [];
+  // Rows beyond the screen's edge would delay the first ones, so they are drawn a moment later.
+  const settled = useDebounced(entries.length > 0, SETTLE_MS);
   const isGrid = columns > 1;
   const across = isGrid ? Math.max(columns, Math.floor((width / PHONE_WIDTH) * columns)) : 1;
   const margin = space.lg + (isGrid ? 0 : Math.max(0, (width - NARROW_WIDTH) / 2));
@@ -46,7 +52,8 @@ export function PagedList<Entry extends { id: string }>({
 
   return (
     <FlashList
-      data={shownData(query) ?? []}
+      data={entries}
+      drawDistance={settled ? DRAWN_AHEAD : 0}
       numColumns={across}
       keyExtractor={(entry) => entry.id}
       renderItem={({ item, index }) => (
