@@ -8,7 +8,7 @@ import { answerWith, renderSignedIn } from './support/render';
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
   File: class {
-    static downloadFileAsync = jest.fn(async (_url, file) => file);
+    static createDownloadTask = jest.fn((_url, file) => ({ downloadAsync: async () => file }));
     constructor(...parts) {
       this.uri = parts.join('/');
     }
@@ -24,7 +24,7 @@ test('a phone downloads with the session, then opens the share sheet', async () 
   await waitFor(() =>
     expect(shareAsync).toHaveBeenCalledWith('file:///cache/All-collections.zip', expect.anything()),
   );
-  const [url, , { headers }] = File.downloadFileAsync.mock.calls[0];
+  const [url, , { headers }] = File.createDownloadTask.mock.calls[0];
   expect([url, headers]).toEqual([
     expect.stringMatching(/^http.*\/me\/export\?format=zip$/),
     { Authorization: 'Bearer token' },
