@@ -19,6 +19,21 @@ test("one browser goes live and another decodes its camera's frames", async ({ s
   await button(viewer, 'Send').click();
   await expect(shown(studio, 'Show the back!')).toBeVisible();
 
+  // Reporting and blocking a commenter leave the host on air.
+  await button(studio, `Options for ${fan.handle}`).click();
+  await button(studio, 'Report').click();
+  await expect(field(studio, 'What is wrong?')).toHaveValue(/Show the back!/);
+  await button(studio, 'Close').click();
+  await button(studio, `Options for ${fan.handle}`).click();
+  await button(studio, 'Block').click();
+  await expect(shown(studio, 'Block this collector?')).toBeVisible();
+  await button(studio, 'Block').click();
+  await expect(shown(studio, 'Show the back!')).toBeHidden();
+  await expect(shown(viewer, 'Not available')).toBeVisible();
+  await ok(host.delete(`/users/${fan.id}/block`));
+  await button(viewer, 'Retry').click();
+  await expect(field(viewer, 'Comment')).toBeVisible();
+
   await button(studio, 'End').click();
   await expect(studio).toHaveURL(/\/profile/);
   await expect(shown(viewer, 'This live has ended')).toBeVisible();

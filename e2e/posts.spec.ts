@@ -58,6 +58,10 @@ test('a post from an item survives a failed upload, and a follower likes it', as
   await expect(button(page, 'Remove photo 2')).toBeVisible();
   await button(page, 'Tag an item').click();
   await button(page, 'Dune Coil #11').click();
+  await page.context().setOffline(true);
+  await expect(shown(page, 'Offline')).toBeVisible();
+  await expect(button(page, 'Post')).toBeDisabled();
+  await page.context().setOffline(false);
   await page.route('**/media', (route) => route.abort(), { times: 1 });
   await button(page, 'Post').click();
   await expect(button(page, 'Retry')).toBeVisible();

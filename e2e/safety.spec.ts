@@ -57,6 +57,35 @@ test('a post is reported, its author suspended in their open app, and brought ba
   await expect(shown(queue, `Lifted @${author.handle}'s suspension`)).toBeVisible();
 });
 
+test('each other kind of content is reported from its own menu', async ({ server, open }) => {
+  const [author, reader] = [await becomeSeller(await server.signUp('dune')), await server.signUp('mara')];
+  const listing = await listNewItem(author);
+  await ok(author.post('/stories', { mediaUrl: await author.addPhoto(), kind: 'photo' }));
+  const chat = await ok(author.post('/conversations', { userId: reader.id }));
+  await ok(author.post(`/conversations/${chat.id}/messages`, { clientId: 'one', text: 'Pay me in cash' }));
+  const live = await ok(author.post('/lives', { canStream: false }));
+  const places = {
+    live: [`lives/${live.id}`, 'Live options'],
+    profile: [`users/${author.id}`, 'More'],
+    item: [`items/${listing.itemId}`, 'More'],
+    listing: [`listings/${listing.id}`, 'More'],
+    message: [`chats/${chat.id}`, 'Message options'],
+    story: [`stories/${author.id}`, 'Story options'],
+  };
+  const page = await open(reader);
+  for (const [noun, [path, menu]] of Object.entries(places)) {
+    await page.goto(`/app/${path}`);
+    await button(page, menu).click();
+    await button(page, 'Report').click();
+    await expect(shown(page, `Report this ${noun}`)).toBeVisible();
+    await field(page, 'What is wrong?').fill('A scam.');
+    await button(page, 'Send report').click();
+    await expect(button(page, menu)).toBeVisible();
+  }
+  const { items } = await ok((await newModerator(server)).get('/moderation/reports?limit=100'));
+  expect(items.filter((report) => report.author.id === author.id)).toHaveLength(6);
+});
+
 test('a moderator removes a link-only collection, and refunds a disputed order', async ({ server, open }) => {
   const [seller, buyer] = [await becomeSeller(await server.signUp('tovi')), await server.signUp('mara')];
   const order = await buy(buyer, (await listNewItem(seller)).id);

@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { countOf } from '@vitrine/domain/wording';
 import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { CommentComposer, LiveStage } from '@/components/live/live_stage';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty_state';
@@ -13,6 +14,7 @@ import { useEndLive, useLiveSession } from '@/hooks/live/use_live_session';
 import { useSafetyActions } from '@/hooks/people/use_safety_actions';
 import { confirm } from '@/hooks/use_confirm';
 import { useNavigate } from '@/hooks/use_navigate';
+import { space } from '@/theme/theme';
 import type { ScreenProps } from '@/types/screen_params';
 
 export default function LiveScreen({ params: { id } }: ScreenProps<'Live'>): ReactNode {
@@ -47,14 +49,14 @@ export default function LiveScreen({ params: { id } }: ScreenProps<'Live'>): Rea
   }, [finalPeak, navigation]);
 
   const actions = isHost ? (
-    <Button compact variant="danger" label="End" busy={ending.isPending} onPress={end} />
+    <Button compact variant="danger" label="End" busy={ending.isPending} onPress={end} style={styles.end} />
   ) : (
     live && <MoreButton label="Live options" title="Live" actions={safety} />
   );
   return (
     <Screen
       editor
-      title={live ? [live.host.handle, live.title].filter(Boolean).join(': ') : 'Live'}
+      title={live ? [isHost ? 'You' : live.host.handle, live.title].filter(Boolean).join(': ') : 'Live'}
       actions={actions}
       footer={onAir && <CommentComposer liveId={id} />}
     >
@@ -79,3 +81,5 @@ export default function LiveScreen({ params: { id } }: ScreenProps<'Live'>): Rea
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ end: { marginHorizontal: space.sm } });

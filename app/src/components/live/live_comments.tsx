@@ -1,5 +1,5 @@
 import type { LiveComment } from '@vitrine/domain/live';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Row } from '@/components/ui/layout';
 import { MoreButton } from '@/components/ui/menu';
@@ -8,13 +8,14 @@ import { useLiveComments } from '@/hooks/live/use_live_session';
 import { useSafetyActions } from '@/hooks/people/use_safety_actions';
 import { colors, space } from '@/theme/theme';
 
-function Comment({ author, text }: LiveComment): ReactNode {
+function Comment({ author, text, onBlocked }: LiveComment & { onBlocked(): void }): ReactNode {
   // Comments are not stored, so a report is about their author.
   const safety = useSafetyActions({
     targetKind: 'user',
     targetId: author.id,
     userId: author.id,
     quote: text,
+    onBlocked,
   });
   return (
     <Row gap="none" style={styles.comment}>
@@ -37,11 +38,15 @@ function Comment({ author, text }: LiveComment): ReactNode {
 }
 
 export function LiveComments({ liveId }: { liveId: string }): ReactNode {
+  const [blockedIds, setBlockedIds] = useState<string[]>([]);
+  const comments = useLiveComments(liveId).filter(({ author }) => !blockedIds.includes(author.id));
   return (
     <FlatList
       inverted
-      data={useLiveComments(liveId)}
-      renderItem={({ item }) => <Comment {...item} />}
+      data={comments}
+      renderItem={({ item }) => (
+        <Comment {...item} onBlocked={() => setBlockedIds((ids) => [...ids, item.author.id])} />
+      )}
       style={styles.overlay}
       contentContainerStyle={styles.comments}
     />

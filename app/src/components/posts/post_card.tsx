@@ -53,7 +53,7 @@ export function PostCard({ post, onDeleted }: { post: Post; onDeleted?(): void }
             {author.handle}
           </Text>
         </Tappable>
-        <Text size="small" color="paper">
+        <Text size="small" color="paper" style={styles.age}>
           {shortAge(post.createdAt)}
         </Text>
         <MoreButton
@@ -108,6 +108,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
   },
+  age: { paddingLeft: space.sm },
   shrinks: { flex: 1 },
   collection: { flexShrink: 1 },
   caption: { paddingHorizontal: space.md, paddingBottom: space.md },

@@ -1,4 +1,4 @@
-import { accountRoutes } from '@vitrine/domain/accounts';
+import { accountRoutes, type Me } from '@vitrine/domain/accounts';
 import { useEffect, useEffectEvent } from 'react';
 import { confirm } from '@/hooks/use_confirm';
 import { clearAccountStore } from '@/services/account_store';
@@ -27,6 +27,7 @@ export function useClearedOnSignOut(work: DeviceWork): void {
 }
 
 export async function signOut(): Promise<void> {
+  const { user } = useSession.getState();
   const queues = [...deviceWork];
   const unsent = queues.flatMap((work) => work.describeUnsent() ?? []);
   const warning = {
@@ -37,9 +38,18 @@ export async function signOut(): Promise<void> {
   };
   if (unsent.length > 0 && !(await confirm(warning))) return;
 
-  const { user } = useSession.getState();
   // Offline, the token is still forgotten here.
   await call(accountRoutes.signOut, {}).catch(() => undefined);
+  await clearDevice(queues, user);
+}
+
+/** A purged account cannot come back for what this device kept for it. */
+useSession.subscribe(({ token }, before) => {
+  if (!token && before.token && before.user?.deletionRequested)
+    void clearDevice([...deviceWork], before.user);
+});
+
+async function clearDevice(queues: DeviceWork[], user: Me | null): Promise<void> {
   await Promise.all(queues.map((work) => work.clear()));
   await setSession(null, null);
   await Promise.all([user && clearAccountStore(user.id), clearPictureCache()]);

@@ -12,10 +12,12 @@ import type { ScreenParams } from '@/types/screen_params';
 type Target = ScreenParams['Report'] & {
   /** Whose it is. */
   userId: string;
+  /** In place of leaving the screen, for one that is not theirs. */
+  onBlocked?(): void;
 };
 
 /** Report and Block, for a menu. There is none for one's own things. */
-export function useSafetyActions({ userId, ...target }: Target): MenuAction[] {
+export function useSafetyActions({ userId, onBlocked, ...target }: Target): MenuAction[] {
   const navigation = useNavigate();
   // What was opened by a link-only collection's key can be reported only with it.
   const { key } = (useRoute().params ?? {}) as { key?: string };
@@ -33,8 +35,9 @@ export function useSafetyActions({ userId, ...target }: Target): MenuAction[] {
     if (!agreed) return;
     await block.mutateAsync({ params: { id: userId } });
     announceSaved('Blocked.');
+    if (onBlocked) onBlocked();
     // Whatever was open here is now hidden.
-    navigation.popTo('Tabs');
+    else navigation.popTo('Tabs');
   }
 
   return [
