@@ -60,7 +60,9 @@ test('a post is reported, its author suspended in their open app, and brought ba
 test('each other kind of content is reported from its own menu', async ({ server, open }) => {
   const [author, reader] = [await becomeSeller(await server.signUp('dune')), await server.signUp('mara')];
   const listing = await listNewItem(author);
-  await ok(author.post('/stories', { mediaUrl: await author.addPhoto(), kind: 'photo' }));
+  const story = { mediaUrl: await author.addPhoto(), kind: 'photo' };
+  // The viewer closes after the last one, which a slow browser must not reach.
+  for (let count = 0; count < 10; count++) await ok(author.post('/stories', story));
   const chat = await ok(author.post('/conversations', { userId: reader.id }));
   await ok(author.post(`/conversations/${chat.id}/messages`, { clientId: 'one', text: 'Pay me in cash' }));
   const live = await ok(author.post('/lives', { canStream: false }));

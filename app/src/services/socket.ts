@@ -61,11 +61,12 @@ export function whenConnected(run: () => void): () => void {
   return () => void socket.off('connect', run);
 }
 
-/** Runs when the server itself closes the connection, as it does when the session ends. */
+/** Runs when the server itself closes or refuses the connection, as it does once the session has ended. */
 export function whenSentAway(run: () => void): () => void {
-  const hear = (reason: string): unknown => reason === 'io server disconnect' && run();
-  socket.on('disconnect', hear);
-  return () => void socket.off('disconnect', hear);
+  const closed = (reason: string): unknown => reason === 'io server disconnect' && run();
+  const refused = ({ message }: Error): unknown => message === 'unauthenticated' && run();
+  socket.on('disconnect', closed).on('connect_error', refused);
+  return () => void socket.off('disconnect', closed).off('connect_error', refused);
 }
 
 /** Never buffered: it fails when there is no connection. */
