@@ -28,10 +28,16 @@ export function createSweeper(ctx: Context, sweeps: Sweep[]): Sweeper {
   // Each sweep has its own lane, so a slow one never delays the closing of an auction.
   const lanes = sweeps.map((sweep) => ({ sweep, last: Promise.resolve(0) }));
   let loops: Promise<void>[] = [];
+  // By the loops too, whose work can also make something due for a lane that `runDue` has passed.
+  let handledInAll = 0;
 
   function run(lane: (typeof lanes)[number]): Promise<number> {
     lane.last = lane.last
-      .then(() => lane.sweep(ctx))
+      .then(async () => {
+        const handled = await lane.sweep(ctx);
+        handledInAll += handled;
+        return handled;
+      })
       .catch((err: unknown) => {
         ctx.log.error({ err, sweep: lane.sweep.name }, 'sweep failed');
         return 0;
@@ -41,9 +47,9 @@ export function createSweeper(ctx: Context, sweeps: Sweep[]): Sweeper {
 
   return {
     async runDue() {
-      for (let handled = 1; handled > 0;) {
-        handled = 0;
-        for (const lane of lanes) handled += await run(lane);
+      for (let before = -1; before !== handledInAll;) {
+        before = handledInAll;
+        for (const lane of lanes) await run(lane);
       }
     },
     start() {

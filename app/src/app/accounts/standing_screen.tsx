@@ -8,6 +8,7 @@ import { useMe } from '@/hooks/accounts/use_session';
 import { signOut } from '@/hooks/accounts/use_sign_out';
 import { useDeletionRequest } from '@/hooks/deletion/use_deletion';
 import { useNavigate } from '@/hooks/use_navigate';
+import { usePageTitle } from '@/hooks/use_page_title';
 
 /** Takes the place of the tabs for an account that is suspended or being deleted. */
 export default function StandingScreen(): ReactNode {
@@ -15,6 +16,7 @@ export default function StandingScreen(): ReactNode {
   const { handle, deletionRequested, payoutAccountId } = useMe();
   const purgeAt = useDeletionRequest().data?.purgeAt;
   const when = purgeAt ? `on ${format(purgeAt, 'd MMMM yyyy')}` : 'within 30 days';
+  usePageTitle('Your account');
   return (
     <Frame>
       <Scroll>
