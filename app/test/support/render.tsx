@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
+import { InputRoot } from '@/components/ui/keyboard';
 import { LayerHost } from '@/components/ui/layer';
 import { QuestionDialog } from '@/components/ui/question_dialog';
 import { setSession } from '@/hooks/accounts/use_session';
@@ -55,15 +56,17 @@ export async function renderSignedIn(element, user = me) {
     defaultOptions: { queries: { retry: false, gcTime: Infinity }, mutations: { gcTime: Infinity } },
   });
   return render(
-    <QueryClientProvider client={client}>
-      <NavigationContainer>
-        <LayerHost>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="Tabs">{() => element}</Stack.Screen>
-          </Stack.Navigator>
-          <QuestionDialog />
-        </LayerHost>
-      </NavigationContainer>
-    </QueryClientProvider>,
+    <InputRoot>
+      <QueryClientProvider client={client}>
+        <NavigationContainer>
+          <LayerHost>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="Tabs">{() => element}</Stack.Screen>
+            </Stack.Navigator>
+            <QuestionDialog />
+          </LayerHost>
+        </NavigationContainer>
+      </QueryClientProvider>
+    </InputRoot>,
   );
 }
