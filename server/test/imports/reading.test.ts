@@ -158,6 +158,12 @@ test('a long title is shortened and kept whole', () => {
   expect(item.private.fields).toEqual({ 'Whole title': title });
 });
 
+test('a row with more text than an item holds is skipped, not cut', () => {
+  const { items, skipped } = read(`Name,Story\nEmber,${'word '.repeat(250_000)}\nTug,short`);
+  expect(items).toMatchObject([{ title: 'Tug' }]);
+  expect(skipped).toMatchObject([{ row: 2, reason: 'Holds more text than an item can' }]);
+});
+
 test('what is ambiguous is asked, and kept as text until it is answered', () => {
   const file = 'Name,Paid,Bought on\nEmber,1.250,03/04/2021';
   const open = read(file);

@@ -1,7 +1,9 @@
-import { boxQuad, turnQuad, WHOLE_PHOTO } from '@vitrine/domain/quads';
+import { areaOf, boxQuad, partOf, scaleQuad, turnQuad, WHOLE_PHOTO } from '@vitrine/domain/quads';
 import { writeOutlines } from '@vitrine/domain/scans';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { cardAround } from '#features/scans/vision/panels.ts';
+import { pixelsOf } from '#features/scans/vision/picture.ts';
 import { overlap } from '#features/scans/vision/polygons.ts';
 import { ok, serverForFile } from '#test/server.ts';
 import { drawPage, drawPiece } from '../../../scripts/scans/pieces.ts';
@@ -81,4 +83,15 @@ test("refuses what is not a whole photo, and someone else's upload", async () =>
     expect((await server.nobody.upload(route, piece)).status).toBe(401);
   }
   expect((await mara.upload('/scans', piece.subarray(0, 4000))).body.code).toBe('damaged_photo');
+});
+
+test.each([
+  ['art', boxQuad(0.04, 0.08, 0.96, 0.55)],
+  ['text', boxQuad(0, 0.5, 1, 1)],
+])("a card's outline is found again from its %s alone", async (_, part) => {
+  const { jpeg, outlines } = await drawPage([13], { columns: 1, scale: 0.6, ground: '#d9d4c8' });
+  const picture = await pixelsOf(sharp(jpeg));
+  const card = scaleQuad(outlines[0], picture.width, picture.height);
+  const quad = partOf(card, part);
+  expect(overlap(cardAround(picture, { quad, area: areaOf(quad) }).quad, card)).toBeGreaterThan(0.75);
 });

@@ -15,7 +15,7 @@ function escaped(text: string): string {
 }
 
 async function write(pages: AsyncIterable<Cell[][]>, stream: PassThrough): Promise<void> {
-  const workbook = new Excel.stream.xlsx.WorkbookWriter({ stream, useSharedStrings: true });
+  const workbook = new Excel.stream.xlsx.WorkbookWriter({ stream, useSharedStrings: false });
   const sheet = workbook.addWorksheet('Items', { views: [{ state: 'frozen', ySplit: 1 }] });
   sheet.columns = [{ width: 40 }, { width: 20 }, { width: 16 }];
   for await (const rows of pages) {

@@ -6,7 +6,7 @@ import { csvLines } from '../exporting/csv.ts';
 import type { Source } from '../files/source.ts';
 import type { ZipSpan } from '../files/zip.ts';
 import { BOM } from '../own_format.ts';
-import { readRow, type Draft } from '../reading/draft.ts';
+import { draftOf, outlineRow, type Draft } from '../reading/draft.ts';
 import { readTables } from '../reading/read_tables.ts';
 import type { Row, Table } from '../reading/table.ts';
 import { Destinations, nameFromFile, type Destination, type KnownCollection } from './destinations.ts';
@@ -63,9 +63,10 @@ export function planImport(
   const toMatch = new Map<Destination, Map<Draft, Omit<Skip, 'reason'>>>();
   const fileName = nameFromFile(request.fileName);
 
-  function add(draft: Draft, destination: Destination): void {
+  function add(draft: Draft | undefined, destination: Destination): void {
     counts.added++;
     destination.added++;
+    if (!draft) return;
     const photos = archive && draft.photos.map((name) => archive.photos.get(name) ?? null);
     steps?.add({
       ...factsAfter(draft, request.marketCurrency),
@@ -85,15 +86,19 @@ export function planImport(
       : table.name;
     for (const row of table.rows) {
       counts.rows++;
-      const draft = readRow(row, reading);
-      if (typeof draft === 'string') {
-        skips.push({ table, row, reason: draft });
+      const outline = outlineRow(row, reading);
+      if (typeof outline === 'string') {
+        skips.push({ table, row, reason: outline });
         continue;
       }
-      counts.filePieces += draft.facts.quantity ?? 1;
-      const destination = destinations.for(draft.binder ?? sheetName);
-      if (!itemsByCollection.has(destination.id)) add(draft, destination);
-      else toMatch.set(destination, (toMatch.get(destination) ?? new Map()).set(draft, { table, row }));
+      counts.filePieces += outline.quantity ?? 1;
+      const destination = destinations.for(outline.binder ?? sheetName);
+      if (itemsByCollection.has(destination.id)) {
+        const drafts = toMatch.get(destination) ?? new Map();
+        toMatch.set(destination, drafts.set(draftOf(outline, reading), { table, row }));
+      }
+      // A preview only counts a new item, and so need not read the rest of its row.
+      else add(steps && draftOf(outline, reading), destination);
     }
   }
 

@@ -12,7 +12,7 @@ import { conditionOfWords, readCondition } from './conditions.ts';
 import type { Conventions } from './conventions.ts';
 import { readDetails } from './details.ts';
 import { readCopies } from './copies.ts';
-import { packOwnFields } from './own_fields.ts';
+import { mayOverflow, packOwnFields } from './own_fields.ts';
 import { RowCells } from './row_cells.ts';
 import type { Column, Row, Table } from './table.ts';
 
@@ -35,8 +35,9 @@ export interface Draft {
   /** Of the whole table, for a row that names none. */
   kind?: Category;
   exportedId?: string;
-  binder?: string;
   photos: string[];
+  /** Whether the item has room for all that is left over. */
+  fits: boolean;
 }
 
 const SHORT_TEXT = 40;
@@ -157,12 +158,21 @@ function readMoney(
   };
 }
 
-/** A row as an item, or the reason why it is none. */
-export function readRow(row: Row, reading: Reading): Draft | string {
+/** As much of a row as it takes to count it. */
+export interface Outline {
+  cells: RowCells;
+  title: string;
+  exportedId?: string;
+  quantity?: number;
+  finish?: string;
+  binder?: string;
+}
+
+/** A row's outline, or the reason why it is no item. */
+export function outlineRow(row: Row, reading: Reading): Outline | string {
   if (row.notAnItem) return row.notAnItem;
-  const { table, kind, dateOrder } = reading;
-  const { own } = table;
-  const cells = new RowCells(table, row);
+  const { own } = reading.table;
+  const cells = new RowCells(reading.table, row);
   const title = wholeTitle(cells, own);
   if (!title) return 'No title';
   const notOwned = whyNotOwned(cells, reading);
@@ -172,7 +182,16 @@ export function readRow(row: Row, reading: Reading): Draft | string {
   if (reading.countsOwned && quantity === undefined && !cells.peek('quantity')) return 'Not owned';
   // In our own export, 0 is an item that has sold out.
   if (quantity !== undefined && quantity < (exportedId ? 0 : 1)) return `Quantity ${quantity}`;
+  const binder = own ? cells.take('collection', String) : cells.peek('collection');
+  const outline = { cells, title, exportedId, quantity, finish, binder };
+  return mayOverflow(row.cells) && !draftOf(outline, reading).fits
+    ? 'Holds more text than an item can'
+    : outline;
+}
 
+export function draftOf({ cells, title, exportedId, quantity, finish }: Outline, reading: Reading): Draft {
+  const { table, kind, dateOrder } = reading;
+  const { own } = table;
   const category = own ? cells.take('category', readKind) : readKind(cells.peek('category') ?? '');
   const { askingPriceCents, ...money } = readMoney(cells, reading, quantity ?? 1);
   const plainYear = (cell: string): number | undefined =>
@@ -204,15 +223,17 @@ export function readRow(row: Row, reading: Reading): Draft | string {
     details: { ...(finish && { variant: shorten(finish, SHORT_TEXT) }), ...readDetails(cells, own) },
     private: privateFacts,
   };
-  const binder = own ? cells.take('collection', String) : cells.peek('collection');
   const photos =
     cells.take('photos', (cell) => (own ? cell.split(/\s+/, ITEM_LIMITS.photos) : undefined)) ?? [];
 
   const leftOver = cells.leftOver();
   if (title !== facts.title) leftOver.unshift(['Whole title', title]);
-  if (leftOver.length > 0) {
-    privateFacts.fields = packOwnFields(leftOver);
-    if (!privateFacts.fields) return 'Holds more text than an item can';
-  }
-  return { facts, kind, exportedId, binder, photos };
+  if (leftOver.length > 0) privateFacts.fields = packOwnFields(leftOver);
+  return {
+    facts,
+    kind,
+    exportedId,
+    photos,
+    fits: leftOver.length === 0 || privateFacts.fields !== undefined,
+  };
 }

@@ -15,6 +15,14 @@ function inParts([name, value]: OwnField): OwnField[] {
   return parts;
 }
 
+/** A quick look, which is never wrong when it says no. */
+export function mayOverflow(cells: string[]): boolean {
+  const characters = cells.reduce((sum, cell) => sum + cell.length, 0);
+  return (
+    cells.length + (3 * characters) / ITEM_LIMITS.ownFieldValue + ROOM_FOR_THE_REST > ITEM_LIMITS.ownFields
+  );
+}
+
 /** Fits any cells within the editor's limits: long ones go on in further fields, and too many share one. */
 export function packOwnFields(cells: OwnField[]): Record<string, string> | undefined {
   let parts = cells.flatMap(inParts);

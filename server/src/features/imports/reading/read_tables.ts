@@ -14,7 +14,7 @@ import { NOT_OWNED } from '../vocabulary/values.ts';
 import { keyOf } from '../vocabulary/words.ts';
 import { readDate, readFlag, shorten } from './cells.ts';
 import { Interview, settleConventions, settleKind } from './conventions.ts';
-import { amountIn, readRow, type Reading } from './draft.ts';
+import { amountIn, draftOf, outlineRow, type Reading } from './draft.ts';
 import { finishCounts, isCountOfOwned } from './copies.ts';
 import { evidentKind, isAboutSports } from './kind.ts';
 import { hasNames, proposeTargets } from './proposal.ts';
@@ -74,8 +74,9 @@ function meaningOf(cell: string, column: Column, reading: Reading): string | und
   if (target !== 'condition' && target !== 'grade' && target !== 'title' && target !== 'year')
     return undefined;
   const row = reading.table.rows.find(({ cells }) => cells[column.index] === cell);
-  const draft = row && readRow(row, reading);
-  if (typeof draft !== 'object') return undefined;
+  const outline = row && outlineRow(row, reading);
+  if (typeof outline !== 'object') return undefined;
+  const draft = draftOf(outline, reading);
   if (target === 'title' || target === 'year') return draft.facts[target]?.toString();
   return draft.facts.condition ? CONDITION_LABELS[draft.facts.condition] : undefined;
 }

@@ -11,6 +11,7 @@ import {
 import { canBeCut, SCAN_LIMITS } from '@vitrine/domain/scans';
 import { findCandidates, medianOf, withoutCollisions, type Candidate } from './candidates.ts';
 import { fillGaps } from './gaps.ts';
+import { cardAround } from './panels.ts';
 import { imageOf, pixelsOf, type Picture } from './picture.ts';
 import { sharedArea } from './polygons.ts';
 
@@ -140,5 +141,7 @@ export async function findSubject(photo: Picture): Promise<Quad | undefined> {
   const [subject] = choose(candidates)
     .filter(({ area }) => area > SMALLEST_SUBJECT * width * height)
     .sort((a, b) => offCentre(a) - offCentre(b));
-  return subject && asFractions(subject.quad, picture);
+  const card = subject?.lying ? cardAround(picture, subject) : undefined;
+  const best = card && card.quality > GOOD_QUALITY ? card : subject;
+  return best && asFractions(best.quad, picture);
 }
