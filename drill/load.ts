@@ -42,7 +42,7 @@ function post<Body = Thing>({ caller }: Stage, who: Collector, path: string, bod
 async function cataloguing(stage: Stage): Promise<Task> {
   const owner = await stage.signUp();
   const collection = await owner.addCollection();
-  const photo = await drawArtwork(1, 'comics', 1200);
+  const photo = await drawArtwork(1, 'comics');
   return async (round) => {
     const { url } = await stage.caller.insist('POST /media', (headers) =>
       owner.upload<{ url: string }>('/media', photo, 'photo.jpg', headers),

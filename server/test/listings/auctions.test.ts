@@ -179,3 +179,15 @@ describe('closing', () => {
     await idle.stop();
   });
 });
+
+test('a bid whose reply was lost in a crash is acknowledged when it is retried', async () => {
+  const { ann, bob, listing } = await stall(server, { startBidCents: 1000 });
+  const send = (key) =>
+    ann.post(`/listings/${listing.id}/bids`, { amountCents: 1000 }, { 'idempotency-key': key });
+  const first = await ok(send('first'));
+  await ok(bid(bob, listing, 2000));
+  await server.sql('delete from idempotency_keys');
+  expect(await ok(send('first'))).toEqual(first);
+  expect((await send('second')).body.code).toBe('bid_too_low');
+  expect((await readListing(ann, listing)).bidCount).toBe(2);
+});

@@ -8,6 +8,10 @@ export async function insertBid(db: Db, bid: Tables['bids']): Promise<void> {
   await db.insertInto('bids').values(bid).execute();
 }
 
+export function findBid(db: Db, id: string): Promise<Tables['bids'] | undefined> {
+  return db.selectFrom('bids').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
 export async function seesSeller(db: Db, viewerId: string, listingId: string): Promise<boolean> {
   const row = await db
     .selectFrom('listings')

@@ -5,11 +5,11 @@ import { notify } from '#features/notifications/service.ts';
 import { MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
-import { conflict, found, invalid, invalidField } from '#platform/errors.ts';
-import { newId } from '#platform/ids.ts';
+import { ApiError, conflict, found, invalid, invalidField } from '#platform/errors.ts';
+import { idFrom, newId } from '#platform/ids.ts';
 import { emit, userRoom } from '#platform/realtime.ts';
 import { defineResource } from '#platform/resources.ts';
-import { insertBid, seesSeller, voidBids } from './auction_repository.ts';
+import { findBid, insertBid, seesSeller, voidBids } from './auction_repository.ts';
 import { requireGoodStanding, requireOpenTo } from './lifecycle.ts';
 import { lockVisibleListing, updateListing, type LockedListing } from './repository.ts';
 import { announceChange, listingRoom } from './rooms.ts';
@@ -40,19 +40,17 @@ function requireAcceptable(listing: LockedListing, amountCents: number): void {
     throw invalidField('amountCents', `The highest possible bid is ${formatMoney(most, listing.currency)}.`);
 }
 
-async function acceptBid(
-  ctx: Context,
-  bidderId: string,
-  listingId: string,
-  amountCents: number,
-): Promise<Bid> {
+type Offer = Omit<Bid, 'createdAt'>;
+
+async function acceptBid(ctx: Context, offer: Offer): Promise<Bid> {
+  const { bidderId, listingId, amountCents } = offer;
   const before = found(await lockVisibleListing(ctx.db, bidderId, listingId), 'listing');
   const now = ctx.clock.now();
   requireOpenTo(ctx, bidderId, before, now);
   requireAcceptable(before, amountCents);
   await requireGoodStanding(ctx, bidderId);
 
-  const bid = { id: newId(), listingId, bidderId, amountCents, createdAt: now };
+  const bid = { ...offer, createdAt: now };
   await insertBid(ctx.db, bid);
   const after = await updateListing(ctx.db, listingId, {
     currentBidCents: amountCents,
@@ -82,14 +80,22 @@ async function acceptBid(
   return { ...bid, createdAt: now.toISOString() };
 }
 
+/** A bid commits before its reply is stored. Its id comes from the caller's key, so that a retry after a crash finds it. */
 export function placeBid(
   ctx: Context,
   bidderId: string,
   listingId: string,
   amountCents: number,
+  retryKey?: string,
 ): Promise<Bid> {
-  return inTurn(ctx, listingId, () =>
-    transaction(ctx, (ctx) => acceptBid(ctx, bidderId, listingId, amountCents)),
+  const id = retryKey ? idFrom([bidderId, listingId, amountCents, retryKey].join()) : newId();
+  const offer = { id, listingId, bidderId, amountCents };
+  return inTurn(ctx, listingId, () => transaction(ctx, (ctx) => acceptBid(ctx, offer))).catch(
+    async (error: unknown) => {
+      const placed = retryKey && error instanceof ApiError && (await findBid(ctx.db, id));
+      if (!placed) throw error;
+      return { ...offer, createdAt: placed.createdAt.toISOString() };
+    },
   );
 }
 

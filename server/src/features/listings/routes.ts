@@ -14,8 +14,8 @@ export const routes = [
   handle(listingRoutes.createMany, ({ ctx, viewer, body }) => listAtAskingPrices(ctx, viewer.id, body)),
   handle(listingRoutes.edit, ({ ctx, viewer, params, body }) => editListing(ctx, viewer.id, params.id, body)),
   handle(listingRoutes.cancel, ({ ctx, viewer, params }) => cancelListing(ctx, viewer.id, params.id)),
-  handle(listingRoutes.bid, ({ ctx, viewer, params, body }) =>
-    placeBid(ctx, viewer.id, params.id, body.amountCents),
+  handle(listingRoutes.bid, ({ ctx, viewer, params, body, request }) =>
+    placeBid(ctx, viewer.id, params.id, body.amountCents, request.headers['idempotency-key']?.toString()),
   ),
   handle(listingRoutes.save, ({ ctx, viewer, params }) =>
     markListing(ctx, viewer.id, params.id, 'saved', true),
