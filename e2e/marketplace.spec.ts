@@ -42,6 +42,7 @@ test('listing is blocked until onboarding, then goes from a draft to the marketp
   await button(page, 'Save draft').click();
   await expect(shown(page, 'The reserve is at least the start bid.')).toBeVisible();
   await field(page, 'Reserve').fill('$100');
+  await expect(shown(page, '$92.00')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Save draft').click();
   await button(page, 'Edit and publish').click();

@@ -11,8 +11,8 @@ import { ListingHeaderActions } from '@/components/listings/listing_header_actio
 import { ListingPrice } from '@/components/listings/listing_price';
 import { PhotoCarousel } from '@/components/media/photo_viewer';
 import { Avatar } from '@/components/ui/avatar';
-import { Button } from '@/components/ui/button';
 import { FactRow } from '@/components/ui/fact_row';
+import { IconButton } from '@/components/ui/icon_button';
 import { Column, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list_row';
 import { Loaded, shownData } from '@/components/ui/loaded';
@@ -58,15 +58,15 @@ function ListingDetail({ loaded }: { loaded: Listing }): ReactNode {
             <Column grow>
               <ListRow
                 label={seller.handle}
+                labelLines={1}
                 hint="Seller"
                 leading={<Avatar user={seller} />}
                 onPress={() => navigation.navigate('User', { id: seller.id })}
               />
             </Column>
             {!isSeller && (
-              <Button
-                compact
-                variant="secondary"
+              <IconButton
+                icon="message-outline"
                 label="Message seller"
                 onPress={() => navigation.navigate('NewMessage', { userId: seller.id, listingId: id })}
               />

@@ -1,6 +1,6 @@
 import type { ListingQuery } from '@vitrine/domain/listings';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { ListingTile } from '@/components/listings/listing_tile';
 import { TabPage } from '@/components/navigation/tab_page';
 import { SellingOff } from '@/components/payouts/selling_off';
@@ -33,14 +33,16 @@ export default function MarketplaceScreen(): ReactNode {
         query={listings}
         columns={2}
         header={
-          <ChipChoice
-            label="Sort by"
-            labelHidden
-            choices={SORTS}
-            value={sort}
-            onChange={setSort}
-            style={styles.sorts}
-          />
+          <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+            <ChipChoice
+              label="Sort by"
+              labelHidden
+              choices={SORTS}
+              value={sort}
+              onChange={setSort}
+              style={styles.sorts}
+            />
+          </ScrollView>
         }
         render={(listing) => <ListingTile listing={listing} />}
         empty={

@@ -18,7 +18,7 @@ import { useNavigate } from '@/hooks/use_navigate';
 import type { ScreenProps } from '@/types/screen_params';
 
 function addressText({ name, line1, line2, city, region, postalCode, country }: Address): string {
-  return [name, line1, line2, [city, region, postalCode].filter(Boolean).join(', '), country]
+  return [name, line1, line2, `${[city, region].filter(Boolean).join(', ')} ${postalCode}`.trim(), country]
     .filter(Boolean)
     .join('\n');
 }
@@ -35,13 +35,13 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
         caption={`${isSeller ? 'Bought by' : 'Sold by'} ${other?.handle ?? 'a deleted account'}`}
       />
       <OrderProgress order={order} isSeller={isSeller} />
+      {!isSeller && <BuyerActions order={order} />}
       {order.shipTo && (
         <Column gap="sm">
           <SectionTitle>Ship to</SectionTitle>
           <Text selectable>{addressText(order.shipTo)}</Text>
         </Column>
       )}
-      {!isSeller && <BuyerActions order={order} />}
       {isSeller && order.status === 'paid' && <SellerActions order={order} />}
       {isSeller && order.status === 'cancelled' && inGoodStanding(me) && (
         <Button
@@ -53,7 +53,10 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
       {isSeller && order.payoutStatus === 'failed' && (
         <Button label="Open Payouts" onPress={() => navigate('Payouts')} />
       )}
-      <OrderTotals order={order} forSeller={isSeller} />
+      <Column gap="xs">
+        <SectionTitle>Payment</SectionTitle>
+        <OrderTotals order={order} forSeller={isSeller} />
+      </Column>
       {other && inGoodStanding(me) && (
         <Button
           variant="quiet"

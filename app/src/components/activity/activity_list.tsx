@@ -51,10 +51,13 @@ const EMPTY: Record<ActivitySegment, { icon: IconName; title: string; message: s
 function ListingRow({ loaded }: { loaded: Listing }): ReactNode {
   const navigation = useNavigate();
   const listing = useLiveListing(loaded);
+  const standing = standingOf(listing);
   return (
     <ListRow
       label={listing.title}
-      hint={standingOf(listing)?.text ?? listingCaption(listing)}
+      labelLines={2}
+      hint={standing?.text ?? listingCaption(listing)}
+      hintColor={standing ? (standing.isGood ? 'success' : 'danger') : 'muted'}
       leading={<ItemPicture item={listing} edge={56} />}
       trailing={
         <Column gap="none" style={styles.end}>
@@ -69,14 +72,23 @@ function ListingRow({ loaded }: { loaded: Listing }): ReactNode {
   );
 }
 
-function OrderRow({ order }: { order: Order }): ReactNode {
+function OrderRow({ order, isSale }: { order: Order; isSale: boolean }): ReactNode {
   const navigation = useNavigate();
+  const mustShip = isSale && order.status === 'paid';
+  const mustPay = !isSale && order.status === 'awaiting_payment';
   return (
     <ListRow
       label={order.title}
-      hint={ORDER_STATUS_LABELS[order.status]}
+      labelLines={2}
+      hint={mustShip ? 'Paid: ship it' : ORDER_STATUS_LABELS[order.status]}
+      hintColor={mustShip || mustPay ? 'danger' : 'muted'}
       leading={<ItemPicture item={order} edge={56} />}
-      trailing={<Text weight="bold">{formatMoney(order.totalCents, order.currency)}</Text>}
+      trailing={
+        <Column gap="none" style={styles.end}>
+          <Text weight="bold">{formatMoney(order.totalCents, order.currency)}</Text>
+          {mustPay && <Countdown until={order.payDeadline} size="caption" />}
+        </Column>
+      }
       onPress={() => navigation.navigate('Order', { id: order.id })}
     />
   );
@@ -86,7 +98,13 @@ export function ActivityList({ segment }: { segment: ActivitySegment }): ReactNo
   return (
     <PagedList
       query={useActivity(segment)}
-      render={(entry) => ('buyerId' in entry ? <OrderRow order={entry} /> : <ListingRow loaded={entry} />)}
+      render={(entry) =>
+        'buyerId' in entry ? (
+          <OrderRow order={entry} isSale={segment === 'sold'} />
+        ) : (
+          <ListingRow loaded={entry} />
+        )
+      }
       empty={<EmptyState {...EMPTY[segment]} />}
     />
   );

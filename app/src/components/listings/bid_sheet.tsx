@@ -45,6 +45,7 @@ export function BidSheet({ listing, onClose }: { listing: Listing; onClose(): vo
     <Sheet open title="Place a bid" onClose={onClose}>
       <Column>
         <TextField
+          large
           label="Your bid"
           inputMode="decimal"
           {...selectOnFocus}

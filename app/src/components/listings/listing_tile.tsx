@@ -12,7 +12,7 @@ import { Countdown } from './countdown';
 
 export function listingCaption(listing: Listing): string {
   if (listing.status !== 'active') return LISTING_STATUS_LABELS[listing.status];
-  if (listing.type === 'auction') return countOf(listing.bidCount, 'bid');
+  if (listing.type === 'auction') return listing.bidCount > 0 ? countOf(listing.bidCount, 'bid') : 'No bids';
   return listing.beingPurchased ? 'Being purchased' : 'Buy Now';
 }
 

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { conditionText, type Item } from '@vitrine/domain/items';
 import { LISTING_TYPE_LABELS, listingRoutes, type Listing } from '@vitrine/domain/listings';
-import { AUCTION_DAYS, FEE_PERCENT } from '@vitrine/domain/market_rules';
+import { AUCTION_DAYS } from '@vitrine/domain/market_rules';
 import { countOf } from '@vitrine/domain/wording';
 import type { ReactNode } from 'react';
 import { Controller, useForm, useFormState, useWatch } from 'react-hook-form';
@@ -11,7 +11,6 @@ import { ErrorText } from '@/components/ui/field';
 import { FormText } from '@/components/ui/form_text';
 import { Screen, Scroll } from '@/components/ui/screen';
 import { selectOnFocus } from '@/components/ui/select_on_focus';
-import { Text } from '@/components/ui/text';
 import { announceSaved } from '@/hooks/feedback';
 import { ListingForm, typedTerms } from '@/hooks/listings/listing_form';
 import { useMarketMutation } from '@/hooks/listings/use_listings';
@@ -20,6 +19,7 @@ import { useNavigate } from '@/hooks/use_navigate';
 import { useCurrency } from '@/hooks/use_server_info';
 import { showOnForm } from '@/utils/form_errors';
 import { PieceSummary } from './piece_summary';
+import { Proceeds } from './proceeds';
 
 const DURATIONS = AUCTION_DAYS.map((value: number) => ({ value, label: countOf(value, 'day') }));
 
@@ -42,7 +42,7 @@ export function TermsEditor({
   });
   const { control } = form;
   const { isDirty, isSubmitting, errors } = useFormState({ control });
-  const type = useWatch({ control, name: 'type' });
+  const typed = useWatch({ control });
   const markSaved = useLeaveGuard(isDirty);
   const isActive = listing?.status === 'active';
 
@@ -117,7 +117,7 @@ export function TermsEditor({
             />
           )}
         />
-        {type === 'buy_now' ? (
+        {typed.type === 'buy_now' ? (
           <FormText {...amount} name="priceCents" label="Price" placeholder={currency} />
         ) : (
           <>
@@ -151,9 +151,7 @@ export function TermsEditor({
           placeholder={currency}
           {...selectOnFocus}
         />
-        <Text size="small" color="muted">
-          Amounts are in {currency}. The fee is {FEE_PERCENT}% of the price, and none of the shipping.
-        </Text>
+        <Proceeds typed={typed} currency={currency} />
       </Scroll>
     </Screen>
   );

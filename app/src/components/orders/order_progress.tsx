@@ -50,8 +50,8 @@ export function OrderProgress({ order, isSeller }: { order: Order; isSeller: boo
       </Column>
       <FactRow label="Problem" value={order.disputeReason} />
       <FactRow label="Carrier" value={order.carrier} />
-      <FactRow label="Tracking number" value={order.tracking} />
-      <FactRow label="Counts as delivered on" value={deliverAt && format(deliverAt, 'd MMM yyyy')} />
+      <FactRow label="Tracking" value={order.tracking} />
+      <FactRow label="Counts as delivered" value={deliverAt && format(deliverAt, 'd MMM yyyy')} />
       <FactRow label="Payout" value={isSeller && payoutStatus ? PAYOUTS[payoutStatus] : null} />
       <FactRow label="Refund" value={refundStatus && REFUNDS[refundStatus]} />
       <FactRow label="Chargeback" value={chargeback && CHARGEBACKS[chargeback]} />

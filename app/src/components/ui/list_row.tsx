@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, space } from '@/theme/theme';
+import { colors, space, type ColorName } from '@/theme/theme';
 import type { IconName } from '@/types/icon_name';
 import { Icon } from './icon';
 import { Column } from './layout';
@@ -9,7 +9,10 @@ import { Text } from './text';
 
 interface Props extends Omit<TappableProps, 'children'> {
   label: string;
+  /** Cuts a long label short. */
+  labelLines?: number;
   hint?: string;
+  hintColor?: ColorName;
   icon?: IconName;
   /** In place of the icon. */
   leading?: ReactNode;
@@ -18,17 +21,28 @@ interface Props extends Omit<TappableProps, 'children'> {
   danger?: boolean;
 }
 
-export function ListRow({ label, hint, icon, leading, trailing, danger, style, ...rest }: Props): ReactNode {
+export function ListRow({
+  label,
+  labelLines,
+  hint,
+  hintColor = 'muted',
+  icon,
+  leading,
+  trailing,
+  danger,
+  style,
+  ...rest
+}: Props): ReactNode {
   const color = danger ? 'danger' : 'ink';
   return (
     <Tappable label={null} style={[styles.row, style]} {...rest}>
       {leading ?? (icon && <Icon name={icon} color={color} />)}
       <Column gap="none" grow>
-        <Text weight="semibold" color={color}>
+        <Text weight="semibold" color={color} numberOfLines={labelLines}>
           {label}
         </Text>
         {hint ? (
-          <Text size="small" color="muted">
+          <Text size="small" color={hintColor}>
             {hint}
           </Text>
         ) : null}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { colors, space, TOUCH_TARGET } from '@/theme/theme';
 import type { Choice } from './chip';
@@ -13,8 +13,13 @@ interface Props<Value> {
 
 /** Tabs within a screen. They scroll when they do not fit. */
 export function Segments<Value>({ choices, value, onChange }: Props<Value>): ReactNode {
+  const bar = useRef<ComponentRef<typeof ScrollView>>(null);
+  // A screen can open on a tab that is past the edge.
+  const reveal = (x: number): void =>
+    bar.current?.scrollTo({ x: Math.max(0, x - 2 * TOUCH_TARGET), animated: false });
   return (
     <ScrollView
+      ref={bar}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -30,6 +35,7 @@ export function Segments<Value>({ choices, value, onChange }: Props<Value>): Rea
             label={choice.label}
             aria-selected={selected}
             onPress={() => onChange(choice.value)}
+            onLayout={({ nativeEvent }) => selected && reveal(nativeEvent.layout.x)}
             style={[styles.tab, selected && styles.selected]}
           >
             <Text weight={selected ? 'bold' : 'semibold'} color={selected ? 'ink' : 'muted'}>

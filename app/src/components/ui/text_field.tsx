@@ -27,7 +27,11 @@ export function Input({ style, ...rest }: InputProps): ReactNode {
   });
 }
 
-export type TextFieldProps = FieldProps & Omit<InputProps, 'style'>;
+export type TextFieldProps = FieldProps &
+  Omit<InputProps, 'style'> & {
+    /** For the one figure that a sheet is about. */
+    large?: boolean;
+  };
 
 export function TextField({
   label,
@@ -35,6 +39,7 @@ export function TextField({
   error,
   locked,
   labelHidden,
+  large,
   style,
   ...input
 }: TextFieldProps): ReactNode {
@@ -42,7 +47,12 @@ export function TextField({
     <Field {...{ label, hint, error, locked, labelHidden, style }}>
       <Input
         aria-label={label}
-        style={[fieldStyles.box, input.multiline && styles.multiline, error ? fieldStyles.invalid : null]}
+        style={[
+          fieldStyles.box,
+          large && styles.large,
+          input.multiline && styles.multiline,
+          error ? fieldStyles.invalid : null,
+        ]}
         {...input}
       />
     </Field>
@@ -56,5 +66,6 @@ const styles = StyleSheet.create({
     color: colors.ink,
     minWidth: 0,
   },
+  large: { fontFamily: fontFamily(fonts.bold), fontSize: textSizes.title.fontSize, minHeight: 52 },
   multiline: { minHeight: 88, paddingVertical: space.sm, textAlignVertical: 'top' },
 });
