@@ -74,8 +74,8 @@ async function check(name: string, source: string): Promise<void> {
 
 const [only] = process.argv.slice(2);
 if (only !== 'git') {
-  const tarball = run('npm', ['pack', '--loglevel=error', '--pack-destination', folder], ROOT);
-  await check('pack', path.join(folder, tarball));
+  const printed = run('npm', ['pack', '--loglevel=error', '--pack-destination', folder], ROOT);
+  await check('pack', path.join(folder, printed.split('\n').at(-1) ?? ''));
 }
 if (only !== 'pack')
   await check('git', `git+${pathToFileURL(ROOT).href}#${run('git', ['rev-parse', 'HEAD'], ROOT)}`);
