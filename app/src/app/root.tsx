@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppFrame } from '@/components/navigation/app_frame';
+import { CrashGuard } from '@/components/ui/crash_guard';
 import { Glyph } from '@/components/ui/icon';
 import { InputRoot } from '@/components/ui/keyboard';
 import { LayerHost } from '@/components/ui/layer';
@@ -45,7 +46,9 @@ export function Root(): ReactNode {
           <LayerHost>
             <StatusBar style="dark" />
             <AppFrame>
-              <Gate />
+              <CrashGuard>
+                <Gate />
+              </CrashGuard>
             </AppFrame>
             <QuestionDialog />
           </LayerHost>

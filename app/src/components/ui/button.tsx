@@ -54,7 +54,14 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={20} color={color} />
       )}
-      <Text weight="bold" size={compact ? 'small' : 'body'} color={color} centered style={styles.label}>
+      <Text
+        weight="bold"
+        size={compact ? 'small' : 'body'}
+        color={color}
+        centered
+        maxFontSizeMultiplier={1.6}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Tappable>

@@ -92,7 +92,13 @@ export function ChipChoice<Value>({ choices, value, onChange, ...field }: Choice
 
 const styles = StyleSheet.create({
   row: { columnGap: space.sm },
-  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: BORDER,
+  },
   pill: {
     justifyContent: 'center',
     borderWidth: BORDER,

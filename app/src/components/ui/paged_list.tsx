@@ -11,7 +11,7 @@ import { Loaded, shownData } from './loaded';
 const GUTTER = space.md;
 const PHONE_WIDTH = 390;
 const SETTLE_MS = 600;
-const DRAWN_AHEAD = 400;
+const DRAWN_AHEAD = 500;
 
 interface Props<Entry> extends Omit<FlashListProps<Entry>, 'data' | 'renderItem' | 'numColumns'> {
   query: PagedQuery<Entry>;

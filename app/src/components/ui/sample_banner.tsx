@@ -9,7 +9,7 @@ export const SampleData = createContext(false);
 export function SampleBanner(): ReactNode {
   if (!use(SampleData)) return null;
   return (
-    <Text size="caption" weight="semibold" centered style={styles.banner}>
+    <Text size="caption" weight="semibold" centered maxFontSizeMultiplier={1.2} style={styles.banner}>
       Sample data. All of it goes when the demo stops.
     </Text>
   );

@@ -1,4 +1,6 @@
 import { lazy, Suspense, type ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { colors } from '@/theme/theme';
 import { Layer } from './layer';
 
 // The animation libraries behind a sheet are large, so the first screen does not wait for them.
@@ -15,9 +17,13 @@ export function Sheet({ open, ...panel }: SheetProps & { open: boolean }): React
   if (!open) return null;
   return (
     <Layer label={panel.title} onClose={panel.onClose}>
-      <Suspense>
+      <Suspense
+        fallback={<Pressable accessible={false} tabIndex={-1} onPress={panel.onClose} style={styles.scrim} />}
+      >
         <SheetPanel {...panel} />
       </Suspense>
     </Layer>
   );
 }
+
+const styles = StyleSheet.create({ scrim: { flex: 1, backgroundColor: colors.scrim } });
