@@ -29,7 +29,11 @@ export default function ItemScreen({ params: { id, key, as } }: ScreenProps<'Ite
     </>
   );
   return (
-    <Screen title={as ? 'As visitors see it' : (collection?.name ?? 'Item')} actions={actions}>
+    <Screen
+      title={as ? 'As visitors see it' : (collection?.name ?? 'Item')}
+      pageTitle={query.data?.title}
+      actions={actions}
+    >
       <Loaded query={query} skeleton="page">
         {(item) => (
           <ScrollView key={item.id}>
