@@ -50,6 +50,19 @@ test('the owner sees the facts and the private panel on a small phone, and delet
   await expect(button(page, item.title)).toBeVisible();
 });
 
+test('an item that was never opened opens from its collection when the server cannot be reached', async ({
+  server,
+  open,
+}) => {
+  const { owner, collection, item } = await showcase(server);
+  const page = await open(owner, `collections/${collection.id}`);
+  await expect(button(page, item.title)).toBeVisible();
+  await page.route(new RegExp(`^${server.url}/items/|/medium`), (route) => route.abort());
+  await button(page, item.title).click();
+  await expect(shown(page, 'Case 2')).toBeVisible();
+  await expect(button(page, 'Zoom in on photo 1 of 3').locator('img[src*="/thumb"]')).toBeVisible();
+});
+
 test('the photos step by arrow and by key, and Enter zooms in on the one in view', async ({
   server,
   open,

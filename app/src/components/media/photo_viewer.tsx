@@ -1,10 +1,11 @@
 import type { Category } from '@vitrine/domain/categories';
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ItemPicture } from '@/components/collections/item_picture';
 import { Row } from '@/components/ui/layout';
 import { Photo } from '@/components/ui/photo';
 import { Tappable } from '@/components/ui/tappable';
+import { usePageWidth } from '@/hooks/use_page_width';
 import { BORDER, colors, kindColors, space } from '@/theme/theme';
 import { PhotoSteps } from './photo_steps';
 import { PhotoZoom } from './photo_zoom';
@@ -15,11 +16,13 @@ interface Props {
   urls: readonly string[];
   placeholders?: readonly string[];
   category: Category;
+  /** The first photo's thumbnail is likely on the device, and shows until the larger one does. */
+  fromTile?: boolean;
 }
 
 /** An item's photos on its kind's colour: swipe between them, and tap one to zoom. */
-export function PhotoCarousel({ urls, placeholders, category }: Props): ReactNode {
-  const [width, setWidth] = useState(useWindowDimensions().width);
+export function PhotoCarousel({ urls, placeholders, category, fromTile }: Props): ReactNode {
+  const [width, setWidth] = useState(usePageWidth());
   const [shown, setShown] = useState(0);
   const [zoomed, setZoomed] = useState<number | null>(null);
   const { fill, edge } = kindColors[category];
@@ -66,7 +69,14 @@ export function PhotoCarousel({ urls, placeholders, category }: Props): ReactNod
                 onPress={() => setZoomed(index)}
                 style={[styles.page, { width }]}
               >
-                <Photo url={url} size="medium" placeholder={placeholders?.[index]} style={styles.photo} />
+                {fromTile && index === 0 ? (
+                  <View style={styles.photo}>
+                    <Photo url={url} placeholder={placeholders?.[index]} style={StyleSheet.absoluteFill} />
+                    <Photo url={url} size="medium" style={StyleSheet.absoluteFill} />
+                  </View>
+                ) : (
+                  <Photo url={url} size="medium" placeholder={placeholders?.[index]} style={styles.photo} />
+                )}
               </Tappable>
             ))}
           </ScrollView>

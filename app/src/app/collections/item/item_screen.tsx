@@ -12,13 +12,14 @@ import { ShareButton } from '@/components/sharing/share_button';
 import { Column } from '@/components/ui/layout';
 import { Loaded, shownData } from '@/components/ui/loaded';
 import { Screen } from '@/components/ui/screen';
-import { useCollection, useItem } from '@/hooks/collections/use_collections';
+import { useOpenedItem } from '@/hooks/collections/item/use_opened_item';
+import { useCollection } from '@/hooks/collections/use_collections';
 import { narrow } from '@/theme/theme';
 import type { ScreenProps } from '@/types/screen_params';
 
 export default function ItemScreen({ params: { id, key, as } }: ScreenProps<'Item'>): ReactNode {
   const view = { key, as };
-  const query = useItem(id, view);
+  const query = useOpenedItem(id, view);
   const shown = shownData(query);
   const collection = useCollection(shown?.collectionId, view).data;
   // Only the owner's copy has the private part, so a preview as a visitor gets a visitor's screen.
@@ -31,13 +32,18 @@ export default function ItemScreen({ params: { id, key, as } }: ScreenProps<'Ite
   return (
     <Screen
       title={as ? 'As visitors see it' : (collection?.name ?? 'Item')}
-      pageTitle={query.data?.title}
+      pageTitle={shown?.title}
       actions={actions}
     >
       <Loaded query={query} skeleton="page">
         {(item) => (
           <ScrollView key={item.id}>
-            <PhotoCarousel urls={item.photoUrls} placeholders={item.placeholders} category={item.category} />
+            <PhotoCarousel
+              fromTile
+              urls={item.photoUrls}
+              placeholders={item.placeholders}
+              category={item.category}
+            />
             <Column padded style={narrow}>
               <Column gap="xs">
                 <ItemHeading item={item} />

@@ -1,0 +1,33 @@
+import {
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { ViewQuery } from '@vitrine/domain/collections';
+import type { Page } from '@vitrine/domain/common';
+import { itemSearchRoutes } from '@vitrine/domain/item_search';
+import type { Item } from '@vitrine/domain/items';
+import { queryKeyOf } from '@/hooks/use_api';
+import { useItem } from '../use_collections';
+
+/** In the lists that are open. A preview as a visitor never borrows the owner's copy, nor the other way round. */
+function findListed(client: QueryClient, id: string, as: ViewQuery['as']): Item | undefined {
+  return [itemSearchRoutes.inCollection, itemSearchRoutes.own]
+    .flatMap((route) =>
+      client.getQueriesData<InfiniteData<Page<Item>>>({ queryKey: queryKeyOf(route), type: 'active' }),
+    )
+    .filter(([[, , input]]) => (input as { query?: ViewQuery } | undefined)?.query?.as === as)
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((item) => item.id === id);
+}
+
+type OpenedItem = Pick<UseQueryResult<Item>, 'data' | 'error' | 'isPaused' | 'refetch'>;
+
+/** Until the server answers, the copy in the list stands in. So a tile opens at once, and with no signal. */
+export function useOpenedItem(id: string, view: ViewQuery): OpenedItem {
+  const client = useQueryClient();
+  const { data, error, isPaused, refetch } = useItem(id, view);
+  return { data: data ?? findListed(client, id, view.as), error, isPaused, refetch };
+}
