@@ -14,6 +14,9 @@ async function newModerator(server) {
   return moderator;
 }
 
+// The queue is oldest first, so an earlier test's reports would push this one's off the screen.
+test.beforeEach(({ server }) => sql(server, "update reports set status = 'dismissed' where status = 'open'"));
+
 const caseOf = (page, person) => page.getByRole('article').filter({ hasText: `@${person.handle}` });
 
 test('a post is reported, its author suspended in their open app, and brought back', async ({
