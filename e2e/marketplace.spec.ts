@@ -9,6 +9,14 @@ async function bid(page, amount) {
   await button(page, `Bid $${amount}`).click();
 }
 
+/** A recycling list keeps its tiles in any order, so this goes by where they are drawn. */
+function firstTileText(page) {
+  return page.getByTestId('listing-tile').evaluateAll((tiles) => {
+    const place = (tile) => tile.getBoundingClientRect().top * 10 + tile.getBoundingClientRect().left;
+    return tiles.toSorted((a, b) => place(a) - place(b))[0]?.textContent ?? '';
+  });
+}
+
 async function fillAddress(page) {
   const address = {
     'Full name': 'Ann Vale',
@@ -51,6 +59,13 @@ test('listing is blocked until onboarding, then goes from a draft to the marketp
   await page.goto('/app/');
   await button(page, 'Marketplace', 'link').click();
   await expect(button(page, 'Star Courier #10')).toContainText('$19.50');
+
+  await listNewItem(seller, { priceCents: 99_000_000 }, { title: 'Dearest' });
+  await listNewItem(seller, { priceCents: 100 }, { title: 'Cheapest' });
+  for (const title of ['Cheapest', 'Dearest']) {
+    await button(page, 'Price, lowest first', 'radio').click();
+    await expect.poll(() => firstTileText(page)).toContain(title);
+  }
 });
 
 test('two bidders: the minimum, the outbid alert, the soft close and an unmet reserve', async ({

@@ -1,6 +1,6 @@
 import type { ListingQuery } from '@vitrine/domain/listings';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ListingTile } from '@/components/listings/listing_tile';
 import { TabPage } from '@/components/navigation/tab_page';
 import { SellingOff } from '@/components/payouts/selling_off';
@@ -14,35 +14,45 @@ import { useRefetchOnFocus } from '@/hooks/listings/use_refetch_on_focus';
 import { useNavigate } from '@/hooks/use_navigate';
 import { space } from '@/theme/theme';
 
-const SORTS: Choice<Partial<ListingQuery>>[] = [
-  { label: 'Ending soon', value: { sort: 'ending_soon' } },
-  { label: 'Newest', value: { sort: 'newest' } },
-  { label: 'Lowest price', value: { sort: 'price' } },
-  { label: 'Highest price', value: { sort: 'price', order: 'desc' } },
-];
+type Sort = Choice<Partial<ListingQuery>>;
+const ENDING_SOON: Sort = { label: 'Ending soon', value: { sort: 'ending_soon' } };
+const NEWEST: Sort = { label: 'Newest', value: { sort: 'newest' } };
+const LOWEST: Sort = {
+  label: 'Price',
+  spoken: 'Price, lowest first',
+  icon: 'arrow-up',
+  value: { sort: 'price' },
+};
+const HIGHEST: Sort = {
+  label: 'Price',
+  spoken: 'Price, highest first',
+  icon: 'arrow-down',
+  value: { sort: 'price', order: 'desc' },
+};
 
 export default function MarketplaceScreen(): ReactNode {
   const navigation = useNavigate();
-  const [sort, setSort] = useState(SORTS[0]?.value);
-  const listings = useListings(sort ?? {});
+  const [sort, setSort] = useState(ENDING_SOON.value);
+  const listings = useListings(sort);
   const isOff = usePaymentSetup().data?.processor === 'off';
   useRefetchOnFocus(listings.refetch);
+  // Pressing Price again turns it round.
+  const choose = (chosen: Sort['value']): void =>
+    setSort(chosen === sort && chosen.sort === 'price' ? (sort.order ? LOWEST : HIGHEST).value : chosen);
   return (
     <TabPage name="Marketplace">
       <PagedList
         query={listings}
         columns={2}
         header={
-          <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-            <ChipChoice
-              label="Sort by"
-              labelHidden
-              choices={SORTS}
-              value={sort}
-              onChange={setSort}
-              style={styles.sorts}
-            />
-          </ScrollView>
+          <ChipChoice
+            label="Sort by"
+            labelHidden
+            choices={[ENDING_SOON, NEWEST, sort === HIGHEST.value ? HIGHEST : LOWEST]}
+            value={sort}
+            onChange={choose}
+            style={styles.sorts}
+          />
         }
         render={(listing) => <ListingTile listing={listing} />}
         empty={

@@ -10,6 +10,8 @@ import { Text } from './text';
 
 interface ChipProps {
   label: string;
+  /** For a screen reader, when the icon is part of the meaning. */
+  spoken?: string;
   onPress(): void;
   selected?: boolean;
   role?: 'button' | 'radio' | 'checkbox';
@@ -21,6 +23,7 @@ interface ChipProps {
 /** The pill is small, but the target around it is a thumb's height. */
 export function Chip({
   label,
+  spoken = label,
   onPress,
   selected = false,
   role = 'button',
@@ -30,7 +33,7 @@ export function Chip({
   const color = selected ? 'goldOnInk' : 'ink';
   return (
     <Tappable
-      label={label}
+      label={spoken}
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={onPress}
@@ -59,6 +62,7 @@ export interface Choice<Value> {
   label: string;
   icon?: IconName;
   hint?: string;
+  spoken?: string;
 }
 
 export function choicesOf<Value extends string>(labels: Record<Value, string>): Choice<Value>[] {
@@ -80,6 +84,7 @@ export function ChipChoice<Value>({ choices, value, onChange, ...field }: Choice
             key={choice.label}
             role="radio"
             label={choice.label}
+            spoken={choice.spoken}
             icon={choice.icon}
             selected={choice.value === value}
             onPress={() => onChange(choice.value)}

@@ -1,5 +1,5 @@
 import { useRef, type ComponentRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, type LayoutRectangle } from 'react-native';
 import { colors, space, TOUCH_TARGET } from '@/theme/theme';
 import type { Choice } from './chip';
 import { Tappable } from './tappable';
@@ -14,9 +14,10 @@ interface Props<Value> {
 /** Tabs within a screen. They scroll when they do not fit. */
 export function Segments<Value>({ choices, value, onChange }: Props<Value>): ReactNode {
   const bar = useRef<ComponentRef<typeof ScrollView>>(null);
+  const windowWidth = useWindowDimensions().width;
   // A screen can open on a tab that is past the edge.
-  const reveal = (x: number): void =>
-    bar.current?.scrollTo({ x: Math.max(0, x - 2 * TOUCH_TARGET), animated: false });
+  const reveal = ({ x, width }: LayoutRectangle): void =>
+    bar.current?.scrollTo({ x: Math.max(0, x + width + TOUCH_TARGET - windowWidth), animated: false });
   return (
     <ScrollView
       ref={bar}
@@ -35,7 +36,7 @@ export function Segments<Value>({ choices, value, onChange }: Props<Value>): Rea
             label={choice.label}
             aria-selected={selected}
             onPress={() => onChange(choice.value)}
-            onLayout={({ nativeEvent }) => selected && reveal(nativeEvent.layout.x)}
+            onLayout={({ nativeEvent }) => selected && reveal(nativeEvent.layout)}
             style={[styles.tab, selected && styles.selected]}
           >
             <Text weight={selected ? 'bold' : 'semibold'} color={selected ? 'ink' : 'muted'}>
