@@ -13,7 +13,10 @@ const ROLES = Object.keys(OUTSIDERS);
 const server = await serverForFile();
 const world = await createWorld(server);
 const { owner, publicIds, hiddenIds, photoIds } = world;
-const operations = await listOperations(server.nobody);
+// That switch would cut the processor off, and the payment routes would then be walked in vain.
+const operations = (await listOperations(server.nobody)).filter(
+  ({ path }) => path !== '/local/payments/outage',
+);
 const reads = operations.filter(({ method }) => method === 'GET');
 const readsOf = (pattern) => reads.filter(({ path }) => pattern.test(path));
 const PUBLIC_PAGES = /^\/[ciu]\//;
