@@ -153,7 +153,7 @@ const download = {
   query: z.object({ format: ExportFormat.default('csv') }),
   produces: 'application/octet-stream',
 } as const;
-const inventory = { method: 'GET', access: 'account', produces: 'text/html; charset=utf-8', lengthy: true } as const;
+const inventory = { method: 'GET', access: 'account', produces: 'text/html; charset=utf-8' } as const;
 
 export const importRoutes = defineRoutes('imports', {
   upload: {
@@ -182,7 +182,6 @@ export const importRoutes = defineRoutes('imports', {
     summary: 'Preview the import under other choices',
     body: ImportChoices,
     slow: true,
-    lengthy: true,
     response: Import,
   },
   run: {
@@ -192,7 +191,6 @@ export const importRoutes = defineRoutes('imports', {
     summary: 'Start the import. What the body leaves out is as last previewed',
     body: ImportChoices,
     slow: true,
-    lengthy: true,
     response: Import,
   },
   discard: {

@@ -91,7 +91,6 @@ const takesPhoto = {
   access: 'member',
   upload: { maxBytes: MAX_PHOTO_BYTES },
   slow: true,
-  lengthy: true,
 } as const;
 
 export const scanRoutes = defineRoutes('scans', {

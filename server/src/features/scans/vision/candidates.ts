@@ -51,9 +51,9 @@ export function examine(picture: Picture, guess: Quad, reach: number): Candidate
   return { quad, area: areaOf(quad), lying: width > height, quality, printed };
 }
 
-export function findCandidates(picture: Picture, smallestShare: number): Candidate[] {
+export function findCandidates(picture: Picture, smallestShare: number, { alone = false } = {}): Candidate[] {
   const distinct: Quad[] = [];
-  for (const quad of findOutlines(picture, smallestShare)) {
+  for (const quad of findOutlines(picture, smallestShare, alone)) {
     const near = 1 + Math.sqrt(areaOf(quad)) * 0.02;
     const repeats = (other: Quad): boolean =>
       other.every((corner, at) => distance(corner, quad[at] ?? corner) < near);

@@ -135,7 +135,7 @@ export async function findSubject(photo: Picture): Promise<Quad | undefined> {
   const picture = await searchable(photo, PIECE_SEARCH.edge);
   const { width, height } = picture;
   const offCentre = ({ quad }: Candidate): number => distance(centreOf(quad), [width / 2, height / 2]);
-  const candidates = findCandidates(picture, PIECE_SEARCH.smallest).filter(
+  const candidates = findCandidates(picture, PIECE_SEARCH.smallest, { alone: true }).filter(
     (card) => !isPartOfCard(card, picture),
   );
   const [subject] = choose(candidates)
@@ -143,5 +143,7 @@ export async function findSubject(photo: Picture): Promise<Quad | undefined> {
     .sort((a, b) => offCentre(a) - offCentre(b));
   const card = subject?.lying ? cardAround(picture, subject) : undefined;
   const best = card && card.quality > GOOD_QUALITY ? card : subject;
-  return best && asFractions(best.quad, picture);
+  // People aim at what they photograph, so a patch off to one side is a detail of a picture that fills the photo.
+  const isAside = best && offCentre(best) > Math.sqrt(best.area);
+  return best && !isAside ? asFractions(best.quad, picture) : undefined;
 }

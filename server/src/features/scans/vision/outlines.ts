@@ -50,6 +50,30 @@ function* masksOf(picture: Picture, keep: Keep): Generator<Mat> {
   }
 }
 
+const BUSY_LEVELS = [10, 18, 32];
+const BUSY_GAP = 0.035;
+/** As a share of the picture. A smaller busy patch is a detail of the piece. */
+const SMALLEST_BUSY = 0.15;
+
+/**
+ * Where the picture is printed on. A borderless card is lighter than its table here and darker there, so that no
+ * threshold outlines it. This would join neighbours, and so suits only a piece that lies alone.
+ */
+function* busyMasksOf(picture: Picture, keep: Keep): Generator<Mat> {
+  const [change, mask] = [matOf(picture, keep), keep(new cv.Mat())];
+  const square = (side: number): Mat => keep(cv.Mat.ones(side, side, cv.CV_8U));
+  cv.morphologyEx(change, change, cv.MORPH_GRADIENT, square(3));
+  cv.cvtColor(change, change, cv.COLOR_RGB2GRAY);
+  const gap = square(2 * Math.round((Math.max(picture.width, picture.height) * BUSY_GAP) / 2) + 1);
+  for (const level of BUSY_LEVELS) {
+    cv.threshold(change, mask, level, 255, cv.THRESH_BINARY);
+    cv.morphologyEx(mask, mask, cv.MORPH_CLOSE, gap);
+    // Takes off the grain of a table.
+    cv.morphologyEx(mask, mask, cv.MORPH_OPEN, gap);
+    yield mask;
+  }
+}
+
 function quadAround(contour: Mat, hull: Mat, smallestArea: number): Quad | undefined {
   const box = cv.boundingRect(contour);
   if (box.width * box.height < smallestArea) return undefined;
@@ -67,20 +91,24 @@ function quadAround(contour: Mat, hull: Mat, smallestArea: number): Quad | undef
 }
 
 /** Every four-sided shape that some threshold shows, with many repeats. */
-export function findOutlines(picture: Picture, smallestShare: number): Quad[] {
-  const smallestArea = picture.width * picture.height * smallestShare;
+export function findOutlines(picture: Picture, smallestShare: number, alone: boolean): Quad[] {
   return withMemory((keep) => {
     const [contours, nesting, hull] = [keep(new cv.MatVector()), keep(new cv.Mat()), keep(new cv.Mat())];
     const quads: Quad[] = [];
-    for (const mask of masksOf(picture, keep)) {
-      cv.findContours(mask, contours, nesting, cv.RETR_LIST, cv.CHAIN_APPROX_SIMPLE);
-      for (let index = 0, count = contours.size(); index < count; index++) {
-        const contour = contours.get(index);
-        const quad = contour.rows >= 4 ? quadAround(contour, hull, smallestArea) : undefined;
-        contour.delete();
-        if (quad) quads.push(quad);
+    function collect(masks: Iterable<Mat>, share: number): void {
+      const smallestArea = picture.width * picture.height * share;
+      for (const mask of masks) {
+        cv.findContours(mask, contours, nesting, cv.RETR_LIST, cv.CHAIN_APPROX_SIMPLE);
+        for (let index = 0, count = contours.size(); index < count; index++) {
+          const contour = contours.get(index);
+          const quad = contour.rows >= 4 ? quadAround(contour, hull, smallestArea) : undefined;
+          contour.delete();
+          if (quad) quads.push(quad);
+        }
       }
     }
+    collect(masksOf(picture, keep), smallestShare);
+    if (alone) collect(busyMasksOf(picture, keep), SMALLEST_BUSY);
     return quads;
   });
 }
