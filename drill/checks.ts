@@ -68,7 +68,7 @@ export const CHECKS: Check[] = [
     name: 'Each item is stored once',
     problems: (site, done) =>
       mismatches(site, `select id from items where title like 'Drill %'`, done.itemIds),
-    spoil: onOneRow('delete from items', 'items', `title like 'Drill %'`),
+    spoil: onOneRow(`update items set title = 'Lost'`, 'items', `title like 'Drill %'`),
   },
   {
     name: 'Each photo serves in every size',

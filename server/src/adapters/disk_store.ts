@@ -1,4 +1,4 @@
-import { createReadStream, existsSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { mkdir, open, opendir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { scratchDir } from '#platform/data_dir.ts';
@@ -32,7 +32,8 @@ export function diskStore(dataDir: string): FileStore {
     },
     read: (key) => readFile(pathOf(key)).catch(unlessMissing),
     size: (key) => stat(pathOf(key)).then((file) => file.size, unlessMissing),
-    stream: (key, range) => Promise.resolve(createReadStream(pathOf(key), range)),
+    // Opened first, so that a missing file rejects. As an error event that nobody hears yet, it would end the process.
+    stream: async (key, range) => (await open(pathOf(key))).createReadStream(range),
     remove: (key) => rm(pathOf(key), { force: true }),
     removeFolder: (folder) => rm(pathOf(folder), { recursive: true, force: true }),
     async *keys() {

@@ -82,7 +82,7 @@ test('no write or socket event answers bad input with a 500, or hangs', async ()
       let status = await send();
       if (hasWritten && [401, 403, 404, 409, 429].includes(status)) {
         // An earlier call used up what this one needs.
-        await world.restoreRows();
+        await restore();
         hasWritten = false;
         status = await send();
       }

@@ -7,7 +7,7 @@ import { defineResource } from '#platform/resources.ts';
 import { mediaFolder, mediaKey } from './file_keys.ts';
 import { damagedPhoto, readPhoto } from './photo_reading.ts';
 import { renderLargerSizes, renderThumb } from './photo_sizes.ts';
-import { insertMedia, leaseUnfinished, markFinished, type MediaRow } from './repository.ts';
+import { finishFrom, insertMedia, leaseUnfinished, markFinished, type MediaRow } from './repository.ts';
 
 export const UNATTACHED_LIFETIME = 7 * DAY;
 
@@ -21,23 +21,26 @@ export async function storePhoto(ctx: Context, uploaderId: string, upload: Buffe
   const id = newId();
   const scale = Math.min(1, PHOTO_SIZES.large / Math.max(width, height));
   const files = fileStore(ctx);
+  // The row comes first, so that the files of an interrupted upload are discarded with it.
+  const row = await insertMedia(ctx.db, {
+    id,
+    uploaderId,
+    kind: 'photo',
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+    placeholder,
+    finishAt: ctx.clock.after(MINUTE),
+    discardAt: ctx.clock.after(UNATTACHED_LIFETIME),
+    createdAt: ctx.clock.now(),
+  });
   try {
     await Promise.all([files.put(mediaKey(id, SOURCE), bytes), files.put(mediaKey(id, 'thumb'), thumb)]);
-    return await insertMedia(ctx.db, {
-      id,
-      uploaderId,
-      kind: 'photo',
-      width: Math.max(1, Math.round(width * scale)),
-      height: Math.max(1, Math.round(height * scale)),
-      placeholder,
-      finishAt: ctx.clock.now(),
-      discardAt: ctx.clock.after(UNATTACHED_LIFETIME),
-      createdAt: ctx.clock.now(),
-    });
   } catch (error) {
     await files.removeFolder(mediaFolder(id));
     throw error;
   }
+  await finishFrom(ctx.db, id, ctx.clock.now());
+  return row;
 }
 
 async function storeLargerSizes(ctx: Context, id: string): Promise<void> {

@@ -104,3 +104,7 @@ export async function takeDueOriginals(db: Db, now: Date): Promise<string[]> {
     .execute();
   return rows.map((row) => row.id);
 }
+
+export async function finishFrom(db: Db, id: string, finishAt: Date): Promise<void> {
+  await db.updateTable('media').set({ finishAt }).where('id', '=', id).execute();
+}
