@@ -3,7 +3,7 @@ import { defineRoutes } from '@vitrine/domain/route';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { noticePage } from '#features/payouts/notice_page.ts';
-import { ensureAccount, payoutStatus } from '#features/payouts/service.ts';
+import { ensureAccount, explainProcessorError, payoutStatus } from '#features/payouts/service.ts';
 import type { Area } from '#platform/area.ts';
 import type { Context } from '#platform/context.ts';
 import { notFound, unauthenticated } from '#platform/errors.ts';
@@ -48,9 +48,11 @@ export const testPaymentsArea: Area = {
     }),
     handle(testPaymentRoutes.completeOnboarding, async ({ ctx, request, viewer }) => {
       requireNearby(ctx, request);
-      const { accountId } = await ensureAccount(ctx, viewer.id, { country: 'US' });
+      const { accountId } = await ensureAccount(ctx, viewer.id, { country: 'US' }).catch((error) =>
+        explainProcessorError(ctx, error),
+      );
       await setAccountActive(ctx, accountId, true);
-      return payoutStatus(ctx, { accountId });
+      return payoutStatus(ctx, { accountId }).catch((error) => explainProcessorError(ctx, error));
     }),
     handle(outage, ({ ctx, request, body }) => {
       if (!ctx.config.TEST_CLOCK || !isFromThisMachine(request)) throw notFound('page');
