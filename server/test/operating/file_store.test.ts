@@ -2,16 +2,13 @@ import { randomBytes } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { buffer, text } from 'node:stream/consumers';
-import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { openFileStore } from '#adapters/file_store.ts';
 import { readConfig } from '#platform/config.ts';
 import { scratchDir } from '#platform/data_dir.ts';
 import { startS3 } from '#test/s3.ts';
 import { newDataDir } from '#test/server.ts';
 import { lacks } from '#test/video.ts';
-
-const s3 = lacks('weed') ? undefined : await startS3();
-afterAll(() => s3?.stop());
 
 async function onDisk() {
   const DATA_DIR = newDataDir();
@@ -78,7 +75,13 @@ function contract(newSettings) {
 
 describe('the disk store', () => contract(onDisk));
 
-describe.skipIf(!s3)('the S3 store (needs SeaweedFS)', () => {
+describe.skipIf(lacks('weed'))('the S3 store (needs SeaweedFS)', () => {
+  let s3;
+  beforeAll(async () => {
+    s3 = await startS3();
+  });
+  afterAll(() => s3?.stop());
+
   contract(() => s3.newBucket());
 
   test('names a missing bucket or a wrong key as it opens', async () => {
