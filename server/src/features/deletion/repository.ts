@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
+import { isDue } from '#platform/database/due_sql.ts';
 import type { Tables } from '#platform/database/tables.ts';
 
 export type StoredRequest = Tables['deletionRequests'];
@@ -14,11 +15,13 @@ export function findRequest(db: Db, userId: string): Promise<StoredRequest | und
 
 /** Takes one due request and puts it off until `retryAt`, so that a purge that fails holds up no other. */
 export async function leaseDueRequest(db: Db, now: Date, retryAt: Date): Promise<string | undefined> {
-  const { rows } = await sql<{ userId: string }>`
-    update deletion_requests set purge_at = ${retryAt} where user_id = (
-      select user_id from deletion_requests where purge_at <= ${now} order by purge_at limit 1 for update skip locked
-    ) returning user_id`.execute(db);
-  return rows[0]?.userId;
+  const leased = await db
+    .updateTable('deletionRequests')
+    .set({ purgeAt: retryAt })
+    .where(isDue('deletionRequests', 'purgeAt', now, 1, 'userId'))
+    .returning('userId')
+    .executeTakeFirst();
+  return leased?.userId;
 }
 
 /** The user's stored replies, and other people's that show them or a chat card of something of theirs. */

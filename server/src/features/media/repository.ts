@@ -1,5 +1,6 @@
 import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
+import { isDue } from '#platform/database/due_sql.ts';
 import { prepared } from '#platform/database/prepared_sql.ts';
 import type { Tables } from '#platform/database/tables.ts';
 
@@ -21,18 +22,10 @@ export function findMedia(db: Db, ids: string[], now: Date): Promise<MediaRow[]>
 
 /** Takes the photos whose larger sizes are due, and puts their deadline off in case this server dies. */
 export async function leaseUnfinished(db: Db, now: Date, until: Date, limit: number): Promise<string[]> {
-  const due = db
-    .selectFrom('media')
-    .select('id')
-    .where('finishAt', '<=', now)
-    .orderBy('finishAt')
-    .limit(limit)
-    .forUpdate()
-    .skipLocked();
   const rows = await db
     .updateTable('media')
     .set({ finishAt: until })
-    .where(sql<boolean>`id = any(array(${due}))`)
+    .where(isDue('media', 'finishAt', now, limit))
     .returning('id')
     .execute();
   return rows.map((row) => row.id);
@@ -49,16 +42,9 @@ export async function markFinished(db: Db, id: string): Promise<boolean> {
 }
 
 export async function deleteDiscarded(db: Db, now: Date): Promise<string[]> {
-  const due = db
-    .selectFrom('media')
-    .select('id')
-    .where('discardAt', '<=', now)
-    .limit(100)
-    .forUpdate()
-    .skipLocked();
   const rows = await db
     .deleteFrom('media')
-    .where(sql<boolean>`id = any(array(${due}))`)
+    .where(isDue('media', 'discardAt', now, 100))
     .returning('id')
     .execute();
   return rows.map((row) => row.id);
@@ -89,17 +75,10 @@ export async function markCompressed(db: Db, id: string, dropOriginalAt: Date): 
 }
 
 export async function takeDueOriginals(db: Db, now: Date): Promise<string[]> {
-  const due = db
-    .selectFrom('media')
-    .select('id')
-    .where('dropOriginalAt', '<=', now)
-    .limit(100)
-    .forUpdate()
-    .skipLocked();
   const rows = await db
     .updateTable('media')
     .set({ dropOriginalAt: null })
-    .where(sql<boolean>`id = any(array(${due}))`)
+    .where(isDue('media', 'dropOriginalAt', now, 100))
     .returning('id')
     .execute();
   return rows.map((row) => row.id);

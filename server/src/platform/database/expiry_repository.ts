@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Sweep } from '../sweeper.ts';
+import { isDue } from './due_sql.ts';
 import type { Tables } from './tables.ts';
 
 /** A sweep that deletes a table's rows once their deadline, and any grace after it, has passed. */
@@ -9,10 +10,8 @@ export function deleteWhenDue<Table extends keyof Tables>(
   graceMs = 0,
 ): Sweep {
   return async ({ db, clock }) => {
-    const { numAffectedRows } = await sql`
-      delete from ${sql.table(table)} where ctid = any(array(
-        select ctid from ${sql.table(table)} where ${sql.ref(deadline)} <= ${clock.after(-graceMs)} limit 1000 for update skip locked
-      ))`.execute(db);
+    const due = isDue(table, deadline, clock.after(-graceMs), 1000, 'ctid');
+    const { numAffectedRows } = await sql`delete from ${sql.table(table)} where ${due}`.execute(db);
     return Number(numAffectedRows);
   };
 }

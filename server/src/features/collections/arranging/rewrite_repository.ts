@@ -1,6 +1,7 @@
 import { ITEM_LIMITS } from '@vitrine/domain/items';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
+import { FROZEN_FACTS } from '../holds.ts';
 import type { Change, Fact, ItemWith } from './facts.ts';
 import { among } from './selection_repository.ts';
 
@@ -21,21 +22,7 @@ const FACT_TYPES: Record<Fact, string> = {
 };
 
 /** What both halves of a split item have. */
-const SHARED_COLUMNS = [
-  'ownerId',
-  'title',
-  'category',
-  'condition',
-  'year',
-  'notes',
-  'photoIds',
-  'tags',
-  'details',
-  'grade',
-  'barcode',
-  'askingPriceCents',
-  'private',
-];
+const SHARED_COLUMNS = ['ownerId', ...FROZEN_FACTS, 'askingPriceCents', 'private'];
 const sharedColumns = (table = ''): RawBuilder<unknown> =>
   sql.join(SHARED_COLUMNS.map((column) => sql.ref(table + column)));
 
