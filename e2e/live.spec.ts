@@ -1,4 +1,4 @@
-import { lacks } from '../server/test/support/video.ts';
+import { lacks } from '../server/test/support/programs.ts';
 import { button, expect, field, ok, shown, test } from './support/fixtures.ts';
 
 const decodedFrames = (page) =>

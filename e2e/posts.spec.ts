@@ -1,4 +1,5 @@
-import { lacks, makeVideo } from '../server/test/support/video.ts';
+import { lacks } from '../server/test/support/programs.ts';
+import { makeVideo } from '../server/test/support/video.ts';
 import {
   button,
   drawArtwork,

@@ -1,5 +1,5 @@
 import { startServerProcess } from '../scripts/server_process.ts';
-import { lacks } from '../server/test/support/video.ts';
+import { lacks } from '../server/test/support/programs.ts';
 import { button, expect, test } from './support/fixtures.ts';
 
 test('a live that is streamed to one server is watched through another', async ({ server, open }) => {

@@ -6,12 +6,16 @@ import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
+/** @type {(program: string, args: string[], cwd?: string) => boolean} */
+export function succeeds(program, args, cwd = ROOT) {
+  return spawnSync(program, args, { cwd, stdio: ['ignore', 'inherit', 'inherit'] }).status === 0;
+}
+
 /** @type {(program: string, args: string[], cwd?: string) => void} */
 export function run(program, args, cwd = ROOT) {
-  const { status } = spawnSync(program, args, { cwd, stdio: ['ignore', 'inherit', 'inherit'] });
-  if (status === 0) return;
+  if (succeeds(program, args, cwd)) return;
   console.error(`This step failed: ${path.basename(program)} ${args.join(' ')}`);
-  process.exit(status ?? 1);
+  process.exit(1);
 }
 
 /** @type {(files: string[]) => string} */
@@ -22,14 +26,14 @@ export function digestOf(files) {
 }
 
 /**
- * Does the work unless `folder` was finished from the same inputs.
- * @type {(title: string, folder: string, digest: string, work: () => void) => void}
+ * Does the work unless `folder` was finished from the same inputs. Work that returns false is not finished.
+ * @type {(title: string, folder: string, digest: string, work: () => unknown) => void}
  */
 export function unlessFresh(title, folder, digest, work) {
   const stamp = path.join(folder, '.vitrine-stamp');
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) return;
   console.log(`${title}…`);
-  work();
+  if (work() === false) return;
   mkdirSync(folder, { recursive: true });
   writeFileSync(stamp, digest);
 }

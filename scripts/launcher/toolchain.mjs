@@ -2,18 +2,18 @@ import { spawnSync } from 'node:child_process';
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { homedir } from 'node:os';
 import path from 'node:path';
-import { digestOf, forgetOuterInstall, ROOT, run, unlessFresh } from './steps.mjs';
+import { digestOf, forgetOuterInstall, ROOT, run, succeeds, unlessFresh } from './steps.mjs';
 
 // As root, PostgreSQL runs as a user who cannot enter root's home.
 const cache = process.getuid?.() === 0 ? '/var/cache/vitrine' : path.join(homedir(), '.cache/vitrine');
 
-/** @type {(file: string, programs: string) => string[]} */
-function fromCondaForge(file, programs) {
+/** @type {(file: string, programs: string, install?: (program: string, args: string[]) => unknown) => string[]} */
+function fromCondaForge(file, programs, install = run) {
   const digest = digestOf([file]);
   const prefix = path.join(cache, `conda-${digest}`);
   unlessFresh(`Installing ${programs}`, prefix, digest, () => {
     rmSync(prefix, { recursive: true, force: true });
-    run('micromamba', ['create', '--yes', '--prefix', prefix, '--file', path.join(ROOT, file)]);
+    return install('micromamba', ['create', '--yes', '--prefix', prefix, '--file', path.join(ROOT, file)]);
   });
   return [path.join(prefix, 'bin')];
 }
@@ -50,8 +50,10 @@ export function useToolchain() {
   );
 }
 
+/** Not every platform has builds of these. Without them, the tests that need them are skipped, except in CI. */
 export function useTestPrograms() {
-  if (hasMicromamba()) putFirstOnPath(fromCondaForge('environment.test.yml', 'Mailpit and SeaweedFS'));
+  if (!hasMicromamba()) return;
+  putFirstOnPath(fromCondaForge('environment.test.yml', 'Mailpit and SeaweedFS', succeeds));
 }
 
 /** @type {(program: string) => number} */

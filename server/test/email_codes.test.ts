@@ -1,11 +1,10 @@
-import { spawn, spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { expect, onTestFinished, test } from 'vitest';
 import { freePort } from '#platform/free_port.ts';
 import { ok, startTestServer } from '#test/server.ts';
+import { lacks } from '#test/programs.ts';
 
-const canRun = Boolean(process.env.CI) || !spawnSync('mailpit', ['--help']).error;
-
-test.runIf(canRun)('a code sent by SMTP signs in (needs Mailpit)', async () => {
+test.skipIf(lacks('mailpit'))('a code sent by SMTP signs in (needs Mailpit)', async () => {
   const [smtp, http] = [`127.0.0.1:${await freePort()}`, `127.0.0.1:${await freePort()}`];
   const mailpit = spawn(
     'mailpit',

@@ -6,7 +6,7 @@ import { removeLive, startLive } from '#features/live/service.ts';
 import { Collector } from '#local/api_client.ts';
 import { runHook } from '#platform/hooks.ts';
 import { createDatabase, ok, serverForFile } from '#test/server.ts';
-import { lacks } from '#test/video.ts';
+import { lacks } from '#test/programs.ts';
 import { startServerProcess } from '../../../scripts/server_process.ts';
 
 const server = await serverForFile();

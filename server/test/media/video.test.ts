@@ -2,7 +2,8 @@ import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
 import { describe, expect, test, vi } from 'vitest';
 import { fileStore } from '#adapters/file_store.ts';
 import { ok, serverForFile, startTestServer } from '#test/server.ts';
-import { lacks, makeVideo } from '#test/video.ts';
+import { lacks } from '#test/programs.ts';
+import { makeVideo } from '#test/video.ts';
 
 const server = await serverForFile();
 const mara = await server.signUp();

@@ -8,7 +8,7 @@ import { readConfig } from '#platform/config.ts';
 import { scratchDir } from '#platform/data_dir.ts';
 import { startS3 } from '#test/s3.ts';
 import { newDataDir } from '#test/server.ts';
-import { lacks } from '#test/video.ts';
+import { lacks } from '#test/programs.ts';
 
 async function onDisk() {
   const DATA_DIR = newDataDir();

@@ -6,7 +6,8 @@ import { becomeSeller, bid, DAY, listNewItem } from '#test/market.ts';
 import { backUpTo, emptyTarget, everythingIn, restoreInto } from '#test/operating.ts';
 import { startS3 } from '#test/s3.ts';
 import { connectSocket, createDatabase, newDataDir, ok, query } from '#test/server.ts';
-import { lacks, makeVideo } from '#test/video.ts';
+import { lacks } from '#test/programs.ts';
+import { makeVideo } from '#test/video.ts';
 import { startServerProcess } from '../../../scripts/server_process.ts';
 
 describe.skipIf(lacks('weed') || lacks('ffmpeg'))(

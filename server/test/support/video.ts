@@ -2,10 +2,6 @@ import { execFile } from 'node:child_process';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { promisify } from 'node:util';
-import { isOnPath } from '../../src/adapters/programs.ts';
-
-/** Outside CI, tests that need an absent program are skipped. */
-export const lacks = (program) => !isOnPath(program) && !process.env.CI;
 
 export const LOCATION = '+48.8577+002.2950/';
 
