@@ -1,6 +1,10 @@
 import { json } from 'node:stream/consumers';
 import { fileStore } from '#adapters/file_store.ts';
-import { insertItems, listOwnCollections } from '#features/collections/importing/repository.ts';
+import {
+  insertItems,
+  listOwnCollections,
+  refreshItemStatistics,
+} from '#features/collections/importing/repository.ts';
 import { replaceFacts } from '#features/collections/importing/service.ts';
 import { insertSales } from '#features/collections/sales/repository.ts';
 import { SECOND } from '#platform/clock.ts';
@@ -16,6 +20,8 @@ import type { StoredPlan } from './tables.ts';
 /** A batch that outlasts it may be tried twice, and still commits once. */
 const LEASE = 10 * SECOND;
 const MAX_FAILURES = 5;
+/** Fewer items are read quickly by any query plan. */
+const MANY_ITEMS = 2000;
 
 export async function endRun(ctx: Context, id: string, status: 'done' | 'failed'): Promise<void> {
   await updateImport(ctx.db, id, { status, dueAt: null });
@@ -57,6 +63,9 @@ function ifStillDue(ctx: Context, run: ProgressRow, work: (ctx: Context) => Prom
 async function applyBatch(ctx: Context, run: ProgressRow, plan: StoredPlan): Promise<void> {
   const batch = await readBatch(ctx, run, plan);
   const photosLost = await storePhotos(ctx, run, batch);
+  const isLast = run.batchesDone + 1 >= plan.batchEnds.length;
+  // Before the import shows as done, which is when its owner opens the collection.
+  if (isLast && run.imported >= MANY_ITEMS) await refreshItemStatistics(ctx.db);
   await ifStillDue(ctx, run, async (ctx) => {
     const live = new Set((await listOwnCollections(ctx.db, run.ownerId)).map(({ id }) => id));
     if (!plan.collectionIds.every((id) => live.has(id))) return endRun(ctx, run.id, 'failed');
@@ -85,7 +94,7 @@ async function applyBatch(ctx: Context, run: ProgressRow, plan: StoredPlan): Pro
       photosLost: run.photosLost + photosLost,
       dueAt: ctx.clock.now(),
     });
-    if (run.batchesDone + 1 >= plan.batchEnds.length) await endRun(ctx, run.id, 'done');
+    if (isLast) await endRun(ctx, run.id, 'done');
   });
 }
 

@@ -81,6 +81,16 @@ export async function insertItems(
   );
 }
 
+/**
+ * Until it has counted a new collection, PostgreSQL takes it for a few rows and reads them all for each page.
+ * Only what lists are planned by is sampled, which is quick and leaves autovacuum due for the rest.
+ */
+export async function refreshItemStatistics(db: Db): Promise<void> {
+  await sql`analyze (skip_locked) items (
+    id, owner_id, collection_id, trashed_at, quantity, search_text, private_text
+  )`.execute(db);
+}
+
 /** Locks those of the items that no listing holds and that were last edited by `editedBy`. */
 export function lockUnedited(
   db: Db,
