@@ -215,6 +215,24 @@ test('a run goes on after a restart, and writes each row once', async () => {
   await second.stop();
 });
 
+test('when a large import is done, queries are planned for the size of its collection', async () => {
+  const owner = await server.signUp();
+  await server.sql('alter table items set (autovacuum_enabled = off)');
+  const { collectionIds } = await finish(server, owner, (await ok(upload(owner, manyRows(2500)))).id);
+  const [explained] = await server.sql('explain (format json) select from items where collection_id = $1', [
+    collectionIds[0],
+  ]);
+  expect(explained['QUERY PLAN'][0].Plan['Plan Rows']).toBeGreaterThan(1500);
+});
+
+test('large files take turns in a thread that ends after each', async () => {
+  const owner = await server.signUp();
+  const file = `Card Name,Notes\n${`Ember,${'long '.repeat(100)}\n`.repeat(5000)}`;
+  const previews = await Promise.all([ok(upload(owner, file)), ok(upload(owner, file))]);
+  previews.push(await ok(owner.post(`/imports/${previews[0].id}/preview`, {})));
+  expect(previews.map(({ added }) => added)).toEqual([5000, 5000, 5000]);
+});
+
 test('what is no sheet, or is past a limit, is refused with its cause', async () => {
   const owner = await server.signUp();
   const manifest = (version) => JSON.stringify({ format: 'vitrine-archive', version, collections: [] });

@@ -1,25 +1,37 @@
-import { rm, writeFile } from 'node:fs/promises';
+import { rm, stat, writeFile } from 'node:fs/promises';
 import type { ImportChoices } from '@vitrine/domain/imports';
 import { Piscina } from 'piscina';
 import { requireOwnCollection } from '#features/collections/access.ts';
 import { listOwnCollections, pagesOfItems } from '#features/collections/importing/repository.ts';
+import { MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { ApiError, tooLarge } from '#platform/errors.ts';
 import { scratchPath } from '#platform/http/upload.ts';
 import { defineResource } from '#platform/resources.ts';
 import type { FinishedPlan, PlanOutcome, PlanTask } from './plan_worker.ts';
 
-const workers = defineResource(
-  () =>
-    new Piscina<PlanTask, PlanOutcome>({
-      filename: new URL('./plan_worker.ts', import.meta.url).href,
-      minThreads: 0,
-      maxThreads: 2,
-      idleTimeout: 60_000,
-      resourceLimits: { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 32 },
-    }),
-  (pool) => pool.destroy(),
-);
+const LARGE_FILE_BYTES = 2 * 1024 * 1024;
+
+function definePool(
+  maxThreads: number,
+  idleTimeout: number,
+): (ctx: Context) => Piscina<PlanTask, PlanOutcome> {
+  return defineResource(
+    () =>
+      new Piscina<PlanTask, PlanOutcome>({
+        filename: new URL('./plan_worker.ts', import.meta.url).href,
+        minThreads: 0,
+        maxThreads,
+        idleTimeout,
+        resourceLimits: { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 32 },
+      }),
+    (pool) => pool.destroy(),
+  );
+}
+
+const smallFileWorkers = definePool(2, MINUTE);
+/** A waiting thread keeps all the memory that it has used, so this one ends at once. */
+const largeFileWorker = definePool(1, 0);
 
 export function scratchFile(ctx: Context): AsyncDisposable & { path: string } {
   const path = scratchPath(ctx);
@@ -47,6 +59,8 @@ export async function planUpload(ctx: Context, ownerId: string, upload: Upload):
   const updatable = collectionId ? [collectionId] : updateSameNamed ? collections.map(({ id }) => id) : [];
   await using existing = scratchFile(ctx);
   await writeFile(existing.path, itemLines(ctx, updatable));
+  const workers =
+    (await stat(upload.uploadPath)).size > LARGE_FILE_BYTES ? largeFileWorker : smallFileWorkers;
   const outcome = await workers(ctx)
     .run({ ...upload, collections, existingPath: existing.path, marketCurrency: ctx.config.CURRENCY })
     .catch((error: NodeJS.ErrnoException) => {
