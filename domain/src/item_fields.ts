@@ -47,6 +47,11 @@ export function numberOf(details: Details): string | undefined {
   return details.number ?? details.issue ?? details.boxNumber;
 }
 
+/** The number as it is written on a label: "#4", also where it was entered with its sign. */
+export function numberLabel(details: Details): string | undefined {
+  return numberOf(details)?.replace(/^#?/, '#');
+}
+
 /** The field that a run of items shares, for the kinds that have one. */
 export const GROUP_DETAIL: Partial<Record<Category, DetailKey>> = {
   trading_cards: 'set',

@@ -12,17 +12,24 @@ interface Props {
   size?: PhotoSize;
   /** A fixed square. Without it, the picture fills its parent. */
   edge?: number;
+  /** Shown under the icon, when there is no photo. */
+  children?: ReactNode;
 }
 
 /** An item's first photo, whole, or else its kind's icon. */
-export function ItemPicture({ item, size, edge }: Props): ReactNode {
+export function ItemPicture({ item, size, edge, children }: Props): ReactNode {
   const [url] = item.photoUrls;
   const frame = edge ? { width: edge, height: edge } : styles.fill;
   if (url)
     return <Photo url={url} size={size} placeholder={item.placeholders?.[0]} style={[frame, styles.mount]} />;
   return (
     <View style={[frame, styles.centre, { backgroundColor: kindColors[item.category].edge }]}>
-      <Icon name={KIND_ICONS[item.category]} size={Math.min(48, (edge ?? 96) / 2)} color="field" />
+      <Icon
+        name={KIND_ICONS[item.category]}
+        size={children ? 32 : Math.min(48, (edge ?? 96) / 2)}
+        color="field"
+      />
+      {children}
     </View>
   );
 }

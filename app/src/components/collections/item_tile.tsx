@@ -1,3 +1,4 @@
+import { groupOf, numberLabel } from '@vitrine/domain/item_fields';
 import { conditionText, type Item } from '@vitrine/domain/items';
 import { formatMoney } from '@vitrine/domain/money';
 import type { ReactNode } from 'react';
@@ -39,6 +40,26 @@ export function SelectionMark({ selected }: { selected: boolean }): ReactNode {
   );
 }
 
+/** What tells one item without a photo from the next, as after an import. */
+function placard({ details }: Item): ReactNode {
+  const [number, group] = [numberLabel(details), groupOf(details)];
+  if (!number && !group) return null;
+  return (
+    <View style={styles.placard}>
+      {number ? (
+        <Text size="small" weight="bold" color="field" centered numberOfLines={1}>
+          {number}
+        </Text>
+      ) : null}
+      {group ? (
+        <Text size="caption" color="field" centered numberOfLines={1}>
+          {group}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
 export function ItemTile({ item, selected, ...press }: ItemPress & { item: Item }): ReactNode {
   return (
     <Tile
@@ -58,7 +79,7 @@ export function ItemTile({ item, selected, ...press }: ItemPress & { item: Item 
       {...selectableProps(selected)}
       {...press}
     >
-      <ItemPicture item={item} />
+      <ItemPicture item={item}>{placard(item)}</ItemPicture>
       {selected !== undefined && (
         <View style={styles.corner}>
           <SelectionMark selected={selected} />
@@ -71,5 +92,6 @@ export function ItemTile({ item, selected, ...press }: ItemPress & { item: Item 
 const styles = StyleSheet.create({
   selected: { boxShadow: `0 0 0 ${space.xs}px ${colors.trim}` },
   corner: { position: 'absolute', right: space.xs, bottom: space.xs },
+  placard: { alignSelf: 'stretch', paddingHorizontal: space.xs },
   mark: { backgroundColor: colors.paper },
 });

@@ -17,6 +17,13 @@ export function CreateMenu(sheet: { open: boolean; onClose(): void }): ReactNode
       icon: 'image-multiple',
       onPress: () => navigate('AddMany', {}),
     },
+    {
+      label: 'Collection',
+      hint: 'For Sale or Display Only',
+      icon: 'treasure-chest',
+      needsNetwork: true,
+      onPress: () => navigate('CollectionEditor', {}),
+    },
     { label: 'Post', icon: 'post-outline', needsNetwork: true, onPress: () => navigate('PostComposer', {}) },
     {
       label: 'Story',

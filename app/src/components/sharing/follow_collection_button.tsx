@@ -17,6 +17,7 @@ export function FollowCollectionButton({
   return (
     <Button
       grow
+      compact
       needsNetwork
       disabled={useMe().id === collection.ownerId}
       variant={following ? 'secondary' : 'primary'}

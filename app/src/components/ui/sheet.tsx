@@ -9,6 +9,8 @@ const SheetPanel = lazy(() => import('./sheet_panel'));
 export interface SheetProps {
   title: string;
   onClose(): void;
+  /** Buttons that stay in view while long content scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 

@@ -14,7 +14,7 @@ const isWeb = Platform.OS === 'web';
 // The sheet's own input throws on blur in a browser.
 const SheetInput = (isWeb ? TextInput : BottomSheetTextInput) as ComponentType<InputProps>;
 
-export default function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
+export default function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <GestureHandlerRootView style={styles.scrim}>
@@ -35,7 +35,7 @@ export default function SheetPanel({ title, onClose, children }: SheetProps): Re
           style={styles.panel}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <Column style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
+            <Column style={[styles.content, { paddingBottom: (footer ? 0 : insets.bottom) + space.lg }]}>
               <Row spread>
                 <Text role="heading" size="title" weight="bold" style={styles.title}>
                   {title}
@@ -47,6 +47,11 @@ export default function SheetPanel({ title, onClose, children }: SheetProps): Re
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
+      {footer && (
+        <Row gap="md" style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>
+          {footer}
+        </Row>
+      )}
     </GestureHandlerRootView>
   );
 }
@@ -67,6 +72,14 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: CARD_RADIUS,
     borderTopRightRadius: CARD_RADIUS,
     boxShadow: `0 0 0 ${BORDER}px ${colors.ink}`,
+  },
+  footer: {
+    ...narrow,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    borderTopWidth: BORDER,
+    borderColor: colors.ink,
+    backgroundColor: colors.paper,
   },
   gripArea: { alignItems: 'center', paddingTop: space.md, paddingBottom: space.xs },
   grip: { width: 44, height: 4, backgroundColor: colors.ink },

@@ -1,15 +1,15 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { MAX_PAGE_SIZE } from '@vitrine/domain/common';
 import { importRoutes, MAX_PHOTO_PAIRS } from '@vitrine/domain/imports';
-import { itemSearchRoutes } from '@vitrine/domain/item_search';
 import type { Item } from '@vitrine/domain/items';
 import { countOf } from '@vitrine/domain/wording';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { announceError, announceSaved } from '@/hooks/feedback';
-import { useApiPages, useApiQuery, useRefresh, type PagedQuery } from '@/hooks/use_api';
+import { useApiPages, useRefresh, type PagedQuery } from '@/hooks/use_api';
 import { call } from '@/services/http';
 import { dropShots, pairingStore, type Pairing, type PairingStore, type Shot } from './photo_pairing';
+import { useMissingPhotoCount } from './use_missing_photo_count';
 
 export interface Pairs extends Pairing {
   store: PairingStore;
@@ -32,7 +32,7 @@ export function usePairs(collectionId: string): Pairs {
     { params, query: { sort: pairing.sort, limit: MAX_PAGE_SIZE } },
     { staleTime: 0 },
   );
-  const count = useApiQuery(itemSearchRoutes.countInCollection, { params, query: { needsPhoto: true } });
+  const remaining = useMissingPhotoCount(collectionId);
   const skipped = new Set(pairing.skippedIds);
   const items = (query.data ?? []).filter(({ id }) => !skipped.has(id)).slice(0, MAX_PHOTO_PAIRS);
   const batch = pairing.shots.slice(0, items.length);
@@ -58,5 +58,5 @@ export function usePairs(collectionId: string): Pairs {
     onError: (error: Error) => announceError(error),
     onSettled: () => refresh('collections', importRoutes.needsPhoto),
   });
-  return { ...pairing, store, query, items, batch, save, remaining: count.data?.items };
+  return { ...pairing, store, query, items, batch, save, remaining };
 }

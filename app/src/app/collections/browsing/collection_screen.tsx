@@ -7,6 +7,7 @@ import { BrowseScreen } from '@/components/collections/browsing/browse_screen';
 import { CollectionActions } from '@/components/collections/browsing/collection_actions';
 import { CollectionCard } from '@/components/collections/browsing/collection_card';
 import { ItemBrowser } from '@/components/collections/browsing/item_browser';
+import { MissingPhotos } from '@/components/collections/browsing/missing_photos';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty_state';
 import { Column } from '@/components/ui/layout';
@@ -70,6 +71,7 @@ function CollectionPage({ params }: ScreenProps<'Collection'>): ReactNode {
                   onAdd={() => setAdding(true)}
                 />
                 {isOwner && <UnsentItems collectionId={id} />}
+                {isOwner && <MissingPhotos collectionId={id} browse={browse} />}
               </Column>
             }
           />

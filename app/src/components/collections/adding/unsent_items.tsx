@@ -8,8 +8,9 @@ import { ListRow } from '@/components/ui/list_row';
 import { Sheet } from '@/components/ui/sheet';
 import { awaitsReview, holdsWork, useDrafts } from '@/hooks/collections/adding/drafts';
 import { useNavigate } from '@/hooks/use_navigate';
-import { BORDER, colors, space } from '@/theme/theme';
+import { space } from '@/theme/theme';
 import type { Draft } from '@/types/draft';
+import { reminderStyles } from '../reminder_styles';
 import { UnsentRow } from './unsent_row';
 import { UploadProgress } from './upload_progress';
 
@@ -42,7 +43,7 @@ export function UnsentItems({ collectionId, except }: Props): ReactNode {
   const refused = unsent.filter((draft) => draft.problem).length;
   const chevron = <Icon name="chevron-right" />;
   return (
-    <Column gap="none" style={styles.card}>
+    <Column gap="none" style={reminderStyles.card}>
       {toReview.length > 0 && (
         <ListRow
           icon="image-multiple"
@@ -75,12 +76,6 @@ export function UnsentItems({ collectionId, except }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    paddingHorizontal: space.md,
-    borderWidth: BORDER,
-    borderColor: colors.trim,
-    backgroundColor: colors.field,
-  },
   row: { borderBottomWidth: 0 },
   progress: { paddingBottom: space.md },
 });

@@ -98,19 +98,19 @@ export function CollectionForm({ collection }: { collection?: Collection }): Rea
       <Scroll>
         <FormText control={control} name="name" label="Name" placeholder="Such as Base Set binder" />
         <FormText control={control} name="description" label="Description" multiline />
-        <CoverField
-          collection={collection}
-          shown={{ coverUrl: values.coverUrl, category: values.category ?? collection?.category ?? 'other' }}
-          busy={uploading}
-          onChange={(url) => setValue('coverUrl', url, DIRTY)}
-          onBusy={setUploading}
-        />
         <ModeFields
           saved={collection}
           mode={values.mode}
           visibility={values.visibility}
           onMode={(mode) => setValue('mode', mode, DIRTY)}
           onVisibility={(visibility) => setValue('visibility', visibility, DIRTY)}
+        />
+        <CoverField
+          collection={collection}
+          shown={{ coverUrl: values.coverUrl, category: values.category ?? collection?.category ?? 'other' }}
+          busy={uploading}
+          onChange={(url) => setValue('coverUrl', url, DIRTY)}
+          onBusy={setUploading}
         />
         <SelectField
           label="Kind"

@@ -16,6 +16,7 @@ import { BORDER, CARD_RADIUS, colors, narrow, space, TOUCH_TARGET } from '@/them
 import { CollectionCover } from '../collection_cover';
 import { ModeBadge } from '../mode_badge';
 
+const LONG_NAME = 30;
 const LONG_DESCRIPTION = 90;
 
 interface Props {
@@ -50,7 +51,12 @@ export function CollectionCard({ collection, isOwner, linkKey, onAdd }: Props): 
           <CollectionCover collection={collection} />
         </View>
         <Column gap="xs" grow>
-          <Text role="heading" aria-level={2} size="title" weight="bold">
+          <Text
+            role="heading"
+            aria-level={2}
+            size={collection.name.length > LONG_NAME ? 'body' : 'title'}
+            weight="bold"
+          >
             {collection.name}
           </Text>
           <Row wrap>

@@ -23,10 +23,10 @@ function totalText({ totals = [] }: ItemCount): string {
 export function CountPill({ browse, collection }: { browse: Browse; collection?: Collection }): ReactNode {
   const counted = useMatchCount(browse).data;
   const whole = collection && { items: collection.itemCount, pieces: collection.pieceCount };
-  const count = browse.narrowed ? counted : (whole ?? counted);
+  const matches = browse.narrowed ? counted : undefined;
+  const count = browse.narrowed ? (matches ?? whole) : (whole ?? counted);
   const total = counted && totalText(counted);
-  const found =
-    count && (browse.narrowed ? countOf(count.items, 'match', 'matches') : countOf(count.items, 'item'));
+  const found = count && (matches ? countOf(count.items, 'match', 'matches') : countOf(count.items, 'item'));
   return (
     <Row spread style={styles.pill}>
       <Text role="status" size="small" color="goldOnInk" numberOfLines={1}>

@@ -4,22 +4,24 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Chip, ChipChoice, ChipRow, choicesOf } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
-import { Row } from '@/components/ui/layout';
 import { Loaded } from '@/components/ui/loaded';
 import { useFacets, useMatchCount, type Browse } from '@/hooks/collections/browsing/use_browse';
 import { FacetGroup } from './facet_group';
 import { FLAG_LABELS } from './filter_labels';
 
-interface Props {
-  browse: Browse;
-  isOwner: boolean;
-  onDone(): void;
+export function FilterButtons({ browse, onDone }: { browse: Browse; onDone(): void }): ReactNode {
+  const count = useMatchCount(browse).data;
+  return (
+    <>
+      {browse.filterCount > 0 && <Button variant="secondary" label="Clear" onPress={browse.clearFilters} />}
+      <Button grow label={count ? `Show ${countOf(count.items, 'item')}` : 'Done'} onPress={onDone} />
+    </>
+  );
 }
 
 /** Each choice applies at once, and the counts follow it. */
-export function FilterPanel({ browse, isOwner, onDone }: Props): ReactNode {
+export function FilterPanel({ browse, isOwner }: { browse: Browse; isOwner: boolean }): ReactNode {
   const facets = useFacets(browse);
-  const count = useMatchCount(browse).data;
   const sorts = ItemSort.options
     .filter((sort) => isOwner || !SORTS[sort].ownerOnly)
     .map((sort) => ({
@@ -65,10 +67,6 @@ export function FilterPanel({ browse, isOwner, onDone }: Props): ReactNode {
           </>
         )}
       </Loaded>
-      <Row gap="md">
-        {browse.filterCount > 0 && <Button variant="secondary" label="Clear" onPress={browse.clearFilters} />}
-        <Button grow label={count ? `Show ${countOf(count.items, 'item')}` : 'Done'} onPress={onDone} />
-      </Row>
     </>
   );
 }

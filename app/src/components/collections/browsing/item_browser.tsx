@@ -15,7 +15,7 @@ import type { PagedQuery } from '@/hooks/use_api';
 import { useNavigate } from '@/hooks/use_navigate';
 import { ItemTile } from '../item_tile';
 import { BrowseBar } from './browse_bar';
-import { FilterPanel } from './filter_panel';
+import { FilterButtons, FilterPanel } from './filter_panel';
 import { ItemRow } from './item_row';
 import { OfflineResults } from './offline_results';
 import { usePinnedBar } from './pinned_bar';
@@ -125,8 +125,13 @@ function ItemList({
         {...listProps}
       />
       {overlay}
-      <Sheet open={filtering} title="Sort and filter" onClose={() => setFiltering(false)}>
-        <FilterPanel browse={browse} isOwner={isOwner} onDone={() => setFiltering(false)} />
+      <Sheet
+        open={filtering}
+        title="Sort and filter"
+        onClose={() => setFiltering(false)}
+        footer={<FilterButtons browse={browse} onDone={() => setFiltering(false)} />}
+      >
+        <FilterPanel browse={browse} isOwner={isOwner} />
       </Sheet>
     </View>
   );

@@ -5,7 +5,6 @@ import { selectOnFocus } from '@/components/ui/select_on_focus';
 import { TextField, type InputProps } from '@/components/ui/text_field';
 import { useAskingPrice } from '@/hooks/collections/browsing/use_asking_price';
 import { useOnline } from '@/hooks/use_online';
-import { useCurrency } from '@/hooks/use_server_info';
 
 interface Props {
   item: Item;
@@ -22,7 +21,7 @@ export function PriceInput({ item, ref, onStep }: Props): ReactNode {
       ref={ref}
       labelHidden
       label={`Asking price for ${item.title}`}
-      placeholder={useCurrency()}
+      placeholder="Price"
       value={price.text}
       error={price.error}
       readOnly={!useOnline()}

@@ -20,7 +20,11 @@ export function ItemActions({ item, collection, view }: Props): ReactNode {
   const { id, ownerId, listing } = item;
   const isOwner = useMe().id === ownerId;
   const forSale = collection?.mode === 'for_sale';
-  const sellable = item.private && forSale && !listing && item.quantity > 0;
+  const inStock = item.private && !listing && item.quantity > 0;
+  // A listing needs a photo, so that comes first.
+  const needsPhoto = inStock && item.photoUrls.length === 0;
+  const sellable = inStock && forSale && !needsPhoto;
+  const edit = (): void => navigation.navigate('ItemEditor', { id });
   return (
     <Row gap="md" style={styles.actions}>
       {listing && (
@@ -32,6 +36,9 @@ export function ItemActions({ item, collection, view }: Props): ReactNode {
           onPress={() => navigation.navigate('Listing', { id: listing.id })}
         />
       )}
+      {needsPhoto && (
+        <Button grow icon="camera-plus" label="Add a photo" style={styles.button} onPress={edit} />
+      )}
       {sellable && (
         <Button
           grow
@@ -42,14 +49,7 @@ export function ItemActions({ item, collection, view }: Props): ReactNode {
         />
       )}
       {item.private ? (
-        <Button
-          grow
-          variant="secondary"
-          icon="pencil"
-          label="Edit"
-          style={styles.button}
-          onPress={() => navigation.navigate('ItemEditor', { id })}
-        />
+        <Button grow variant="secondary" icon="pencil" label="Edit" style={styles.button} onPress={edit} />
       ) : (
         <Button
           grow

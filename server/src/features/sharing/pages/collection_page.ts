@@ -1,3 +1,4 @@
+import { groupOf, numberLabel } from '@vitrine/domain/item_fields';
 import { conditionText, type Item } from '@vitrine/domain/items';
 import { ItemSort, SortOrder, SORTS, type ItemQuery } from '@vitrine/domain/item_search';
 import { formatMoney } from '@vitrine/domain/money';
@@ -31,6 +32,7 @@ function itemTile(item: Item, currency: string, key?: string): Tile {
     key,
     category: item.category,
     photoIds: photoIdsIn(item.photoUrls).slice(0, 1),
+    placard: [groupOf(item.details), numberLabel(item.details)].filter(Boolean).join(' '),
     title: item.title,
     caption: [conditionText(item), item.year, item.quantity > 1 && `×${item.quantity}`]
       .filter(Boolean)
@@ -50,7 +52,7 @@ function searchForm({ kind, id, key }: Address, { q, ...view }: PublicPageQuery)
       value="${q}"
       maxlength="200"
       aria-label="Search this collection"
-      placeholder="Search this collection"
+      placeholder="Search items"
     />
     <button class="button">Search</button>
   </form>`;

@@ -38,6 +38,8 @@ export function ownerLink({ id, handle }: { id: string; handle: string }): Marku
 export interface Pictured extends Address {
   category: Category;
   photoIds: string[];
+  /** Shown when there is no photo, in place of the kind's name. */
+  placard?: string;
 }
 
 /** One photo, a mosaic of several, or the kind's name. The text beside it says what it shows. */
@@ -47,7 +49,7 @@ export function picture(pictured: Pictured, urgent = false): Markup {
     (photoId) => html`<img alt="" ${timing} src="${photoLink(pictured, photoId, 'thumb')}" />`,
   );
   return html`<div class="picture ${photos.length > 1 && 'mosaic'}">
-    ${photos.length > 0 ? photos : html`<span>${CATEGORY_LABELS[pictured.category]}</span>`}
+    ${photos.length > 0 ? photos : html`<span>${pictured.placard || CATEGORY_LABELS[pictured.category]}</span>`}
   </div>`;
 }
 

@@ -50,6 +50,7 @@ input{flex:1;min-width:0;background:${field}}
 form,.row{display:flex;gap:8px;align-items:center}
 .row{flex-wrap:wrap}
 .card{display:flex;gap:12px;align-items:start;padding:12px;border:2px solid ${ink};border-radius:20px 20px 0 0;box-shadow:2px 2px 0 ${ink}}
+.card h1{font-size:clamp(1.125rem,5.5vw,1.5rem)}
 .card>.picture{flex:none;width:clamp(96px,28vw,180px);border:0}
 .avatar{flex:none;display:grid;place-items:center;width:68px;height:68px;border-radius:50%;background:${trim};font-size:1.5rem;font-weight:700;object-fit:cover}
 .prose{white-space:pre-line}
@@ -65,7 +66,7 @@ form,.row{display:flex;gap:8px;align-items:center}
 .picture{display:grid;aspect-ratio:1;background:${mount};border:2px solid var(--edge)}
 .picture img{display:block;width:100%;aspect-ratio:1;object-fit:contain}
 .picture.mosaic{grid-template:1fr 1fr/1fr 1fr}
-.picture span{place-self:center;padding:8px;color:${field};text-align:center;font-size:.875rem}
+.picture span{place-self:center;max-height:7em;overflow:hidden;padding:8px;color:${field};text-align:center;font-size:.875rem}
 .more-photos{display:grid;gap:8px;grid-template-columns:repeat(5,1fr)}
 .stage{padding:12px;background:var(--fill);border:2px solid var(--edge)}
 .price{font-size:1.5rem;font-weight:700}

@@ -1,0 +1,7 @@
+import { itemSearchRoutes } from '@vitrine/domain/item_search';
+import { useApiQuery } from '@/hooks/use_api';
+
+export function useMissingPhotoCount(id: string): number | undefined {
+  return useApiQuery(itemSearchRoutes.countInCollection, { params: { id }, query: { needsPhoto: true } }).data
+    ?.items;
+}
