@@ -36,6 +36,7 @@ test('an owner searches, filters and sorts, and sees what visitors get', async (
   }
 
   await button(page, 'Sort and filter').click();
+  await expect(button(page, 'Show 3 items')).toBeInViewport();
   await button(page, 'Number', 'radio').click();
   await button(page, '#holo (2)', 'checkbox').click();
   await button(page, 'Show 2 items').click();

@@ -102,7 +102,10 @@ test('the camera names each next item, and its shots pair in order', async ({ se
   await ok(collector.post(`/imports/${upload.id}/run`, { collectionId: id }));
   await expect.poll(async () => (await ok(collector.get(`/imports/${upload.id}`))).status).toBe('done');
 
-  const page = await open(collector, `collections/${id}/needs-photo`, { permissions: ['camera'] });
+  const page = await open(collector, `collections/${id}`, { permissions: ['camera'] });
+  await expect(page.getByTestId('item-tile').filter({ hasText: '#8' })).toContainText('Tides');
+  expect(String(await ok(server.nobody.get(`/c/${id}`)))).toContain('Tides #8');
+  await button(page, '3 items need a photo').click();
   await button(page, 'Camera').click();
   for (const next of ['Ember · Tides · #7', 'Ember · Tides · #8']) {
     await expect(shown(page, next)).toBeVisible();
@@ -114,4 +117,10 @@ test('the camera names each next item, and its shots pair in order', async ({ se
   await expect(shown(page, '1 to go')).toBeVisible();
   const { items } = await ok(collector.get(`/collections/${id}/items?sort=added&order=asc`));
   expect(items.map(({ photoUrls }) => photoUrls.length)).toEqual([1, 1, 0]);
+
+  await button(page, 'Back').click();
+  await expect(button(page, '1 item needs a photo')).toBeVisible();
+  await button(page, 'Kite').click();
+  await button(page, 'Add a photo').click();
+  await expect(button(page, 'Library')).toBeVisible();
 });

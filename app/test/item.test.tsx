@@ -44,6 +44,13 @@ test('a sale that could not be sent keeps what was typed, and goes again under t
   expect(sent[0].headers['Idempotency-Key']).toBe(sent[1].headers['Idempotency-Key']);
 });
 
+test('a sold-out item still says that its cost is per piece', async () => {
+  answerWith({ [`GET /items/${item.id}`]: { ...item, quantity: 0 } });
+  await renderSignedIn(<ItemScreen params={{ id: item.id }} />);
+  await screen.findByText('€4.50 each');
+  expect(screen.queryByText('Add a photo')).toBeNull();
+});
+
 test('the stats show a loss, and chart it by year', async () => {
   const tally = { items: 1, pieces: 2, paidCents: { USD: 4000 }, valueCents: { USD: 3000 } };
   answerWith({

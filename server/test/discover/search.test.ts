@@ -15,6 +15,7 @@ const comic = await ray.addItem(keys.id, {
 await ray.addItem(cards.id, { title: 'Pokémon Charizard', details: { set: 'Base' } });
 await ray.addItem(cards.id, { title: 'リザードン 旧裏', notes: 'Not a first print.' });
 await ray.addItem(cards.id, { title: 'Медведь' });
+await ray.addItem(cards.id, { title: 'Tiles of Lisbon' });
 await ok(ray.post('/local/payouts/complete'));
 await ok(ray.post('/listings', { itemId: comic.id, type: 'buy_now', priceCents: 4200, shippingCents: 0 }));
 
@@ -67,6 +68,8 @@ describe.each([
     [{ q: 'медвидь' }, ['items: Медведь']],
     [{ q: '#first-print' }, COMIC],
     [{ q: 'night wing #1' }, COMIC],
+    [{ q: 'nihgt wing' }, COMIC],
+    [{ q: 'tiles' }, ['items: Tiles of Lisbon']],
     [{ q: 'night wing #2' }, []],
     [{ q: 'night', category: 'toys' }, []],
     [{ q: 'night', mode: 'display_only' }, []],

@@ -8,12 +8,15 @@ import { ItemPicture } from './item_picture';
 /** Fills its parent with the cover, or else a mosaic of the first items. */
 export function CollectionCover({
   collection,
+  edge,
 }: {
   collection: Pick<Collection, 'category' | 'coverUrl' | 'mosaicUrls'>;
+  /** The parent's size, where it is too small for the usual icon. */
+  edge?: number;
 }): ReactNode {
   const { category, coverUrl, mosaicUrls } = collection;
   if (coverUrl || mosaicUrls.length < 2)
-    return <ItemPicture item={{ category, photoUrls: coverUrl ? [coverUrl] : mosaicUrls }} />;
+    return <ItemPicture item={{ category, photoUrls: coverUrl ? [coverUrl] : mosaicUrls }} edge={edge} />;
   return (
     <View style={styles.mosaic}>
       {mosaicUrls.map((url, index) => (

@@ -1,4 +1,4 @@
-import { groupOf, numberOf } from '@vitrine/domain/item_fields';
+import { groupOf, numberLabel } from '@vitrine/domain/item_fields';
 import type { Item } from '@vitrine/domain/items';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,9 +14,7 @@ import { colors, space } from '@/theme/theme';
 
 /** What tells an item from others of the same title: "Tides · #7 · Holo". */
 export function placeOf({ details }: Item): string {
-  return [groupOf(details), numberOf(details)?.replace(/^#?/, '#'), details.variant]
-    .filter(Boolean)
-    .join(' · ');
+  return [groupOf(details), numberLabel(details), details.variant].filter(Boolean).join(' · ');
 }
 
 export function PairRow({

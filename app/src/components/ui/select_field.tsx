@@ -45,5 +45,5 @@ export function SelectField<Value>({
 
 const styles = StyleSheet.create({
   box: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingRight: space.sm },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 });

@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
   gripArea: { alignItems: 'center', paddingTop: space.md, paddingBottom: space.xs },
   grip: { width: 44, height: 4, backgroundColor: colors.ink },
   content: { paddingHorizontal: space.lg },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   close: { marginRight: -space.sm },
 });

@@ -19,9 +19,6 @@ async function searchCommunity(ctx: Context, search: Search): Promise<CommunityR
     findCollections(ctx.db, search),
     findItems(ctx.db, search),
   ]);
-  const foundNothing = people.length + collections.length + items.length === 0;
-  if (foundNothing && !search.typos && mayHaveTypo(search.q))
-    return searchCommunity(ctx, { ...search, typos: true });
   return {
     people: people.map((row) => personView(ctx, row)),
     collections: collections.map((row) => collectionView(ctx, row)),
@@ -37,11 +34,17 @@ export async function search(
 ): Promise<SearchResults> {
   const { q = '', category, mode, limit, type, minCents, maxCents } = query;
   const listingsOnly = [type, minCents, maxCents].some((filter) => filter !== undefined);
-  const [community, listings] = await Promise.all([
-    listingsOnly ? NOTHING : searchCommunity(ctx, { viewerId, q, category, mode, limit, typos: false }),
-    mode === 'display_only' ? [] : searchListings(ctx, viewerId, query),
-  ]);
-  return { ...community, listings };
+  async function find(typos: boolean): Promise<SearchResults> {
+    const [community, listings] = await Promise.all([
+      listingsOnly ? NOTHING : searchCommunity(ctx, { viewerId, q, category, mode, limit, typos }),
+      mode === 'display_only' ? [] : searchListings(ctx, viewerId, { ...query, typos }),
+    ]);
+    return { ...community, listings };
+  }
+  // One decision for all kinds, or near misses of one kind would stand above real matches of another.
+  const exact = await find(false);
+  const foundNothing = Object.values(exact).every((results) => results.length === 0);
+  return foundNothing && mayHaveTypo(q) ? find(true) : exact;
 }
 
 export async function getShelves(ctx: Context, viewerId: string): Promise<Shelves> {

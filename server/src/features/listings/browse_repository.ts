@@ -16,11 +16,13 @@ const SORTED_BY: Record<ListingSort, RawBuilder<unknown>> = {
 
 export type BrowseKey = [value: string | number, id: string];
 
+/** Without `typos`, they are allowed only if nothing matches as typed. */
 export function browseListings(
   db: Db,
   viewerId: string | null,
   { q, category, type, minCents, maxCents, sellerId, sort, order }: ListingQuery,
   { after, take }: Slice<BrowseKey>,
+  typos?: boolean,
 ): Promise<ListingRow[]> {
   const direction = order ?? (sort === 'newest' ? 'desc' : 'asc');
   let query = visibleListings(db, viewerId)
@@ -40,9 +42,9 @@ export function browseListings(
       sql<boolean>`(${SORTED_BY[sort]}, listings.id) ${sql.raw(direction === 'asc' ? '>' : '<')} (${sql.join(after)})`,
     );
   if (!q) return query.execute();
-  return exactThenTypos(q, (typos) =>
-    query.where(textMatch('items.searchText', q, { typos, tags: 'items.tags' })).execute(),
-  );
+  const find = (typos: boolean): Promise<ListingRow[]> =>
+    query.where(textMatch('items.searchText', q, { typos, tags: 'items.tags' })).execute();
+  return typos === undefined ? exactThenTypos(q, find) : find(typos);
 }
 
 export function listingsOfInterest(

@@ -26,11 +26,12 @@ export function listListings(
   ctx: Context,
   viewerId: string | null,
   query: ListingQuery,
+  typos?: boolean,
 ): Promise<Page<Listing>> {
   const { value, of } = SORT_KEYS[query.sort];
   return pageByKey<BrowseKey, ListingRow, Listing>(query, {
     key: z.tuple([value, Id]),
-    fetch: (slice) => browseListings(ctx.db, viewerId, query, slice),
+    fetch: (slice) => browseListings(ctx.db, viewerId, query, slice, typos),
     keyOf: (row) => [of(row), row.id],
     view: (row) => listingView(ctx, viewerId, row),
   });
@@ -40,11 +41,11 @@ export function listListings(
 export async function searchListings(
   ctx: Context,
   viewerId: string | null,
-  search: ListingFilters & { limit: number },
+  search: ListingFilters & { limit: number; typos: boolean },
 ): Promise<Listing[]> {
-  const { q, category, type, minCents, maxCents, limit } = search;
-  return (await listListings(ctx, viewerId, { q, category, type, minCents, maxCents, limit, sort: 'newest' }))
-    .items;
+  const { q, category, type, minCents, maxCents, limit, typos } = search;
+  const query = { q, category, type, minCents, maxCents, limit, sort: 'newest' as const };
+  return (await listListings(ctx, viewerId, query, typos)).items;
 }
 
 export async function markListing(

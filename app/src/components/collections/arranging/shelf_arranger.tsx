@@ -1,4 +1,4 @@
-import { MODE_LABELS, type Collection } from '@vitrine/domain/collections';
+import { MODE_LABELS, VISIBILITY_LABELS, type Collection } from '@vitrine/domain/collections';
 import { movedTo, shelvesOf, type ProfileShelf } from '@vitrine/domain/shelves';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -48,18 +48,18 @@ function CollectionRow({
   onPin(): void;
   children: ReactNode;
 }): ReactNode {
-  const { name, pinned, mode } = collection;
+  const { name, pinned, mode, visibility } = collection;
   return (
     <Row gap="none" style={styles.row}>
       <View style={styles.cover}>
-        <CollectionCover collection={collection} />
+        <CollectionCover collection={collection} edge={TOUCH_TARGET} />
       </View>
       <Column gap="none" grow>
         <Text size="small" weight="bold" numberOfLines={2}>
           {name}
         </Text>
         <Text size="caption" color="muted" numberOfLines={1}>
-          {MODE_LABELS[mode]}
+          {visibility === 'community' ? MODE_LABELS[mode] : VISIBILITY_LABELS[visibility]}
         </Text>
       </Column>
       <IconButton

@@ -24,5 +24,5 @@ export function ShelfHeading({ id, children }: { id: ShelfId; children?: ReactNo
 
 const styles = StyleSheet.create({
   heading: { paddingBottom: space.xs, borderBottomWidth: BORDER, borderColor: colors.ink },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

@@ -29,7 +29,7 @@ export function ItemPlace({ collection, withOwner, view }: Props): ReactNode {
         hint={countOf(itemCount, 'item')}
         leading={
           <View style={styles.cover}>
-            <CollectionCover collection={collection} />
+            <CollectionCover collection={collection} edge={PICTURE} />
           </View>
         }
         trailing={

@@ -14,7 +14,7 @@ import { SaleList } from './sale_list';
 export function PrivatePanel({ item, facts }: { item: Item; facts: PrivateFacts }): ReactNode {
   const { currency = '', fields = {}, ...rest } = facts;
   const usualCurrency = useCurrency();
-  const each = item.quantity > 1 ? ' each' : '';
+  const each = item.quantity === 1 ? '' : ' each';
   const money = (cents?: number): string | null =>
     cents === undefined ? null : formatMoney(cents, currency || usualCurrency) + each;
   const isEmpty = Object.keys({ ...rest, ...fields }).length === 0;

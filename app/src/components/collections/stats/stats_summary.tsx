@@ -49,6 +49,6 @@ export function StatsSummary({ name, stats }: { name: string; stats: Stats }): R
 
 const styles = StyleSheet.create({
   card: { ...raised(colors.trim), backgroundColor: colors.ink },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   figure: { flexGrow: 1 },
 });
