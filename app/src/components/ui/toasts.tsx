@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.ink,
   },
   failed: { ...raised(colors.ink), backgroundColor: colors.danger },
-  message: { flex: 1, paddingVertical: space.sm },
+  message: { flex: 1, minWidth: 0, paddingVertical: space.sm },
   action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
 });

@@ -72,7 +72,7 @@ export function StandingBar({ share, fill, ...bar }: BarProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET + space.xs, flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   track: { height: 14, backgroundColor: colors.field },
   bar: { borderWidth: BORDER, borderColor: colors.ink },
   lying: { height: '100%' },
