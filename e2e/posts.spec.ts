@@ -84,6 +84,17 @@ test('a post from an item survives a failed upload, and a follower likes it', as
   await expect.poll(async () => (await ok(fan.get('/feed'))).items).toEqual([]);
 });
 
+test('an empty post is refused, and the refusal goes once there is a caption', async ({ server, open }) => {
+  const page = await open(await server.signUp('ink_ray'), 'new-post');
+  const refusal = shown(page, 'Add a photo, a video or a caption.');
+  await button(page, 'Post').click();
+  await expect(refusal).toBeVisible();
+  await field(page, 'Caption').fill('Mail day.');
+  await expect(refusal).toBeHidden();
+  await button(page, 'Post').click();
+  await expect(button(page, 'Post options')).toBeVisible();
+});
+
 test('a 61 s video is refused before upload, and a shorter one plays and seeks', async ({ server, open }) => {
   test.skip(lacks('ffmpeg'), 'needs ffmpeg');
   const page = await open(await server.signUp('ink_ray'), 'new-post');
@@ -114,7 +125,8 @@ test('stories from the camera reach the tray, and are gone after 24 hours', asyn
   const page = await open(author);
   await button(page, 'You: add a story').click();
   await button(page, 'Take photo').click();
-  await button(page, 'Share story').click();
+  // Both taps land before the button can be drawn as busy, and share one story.
+  await button(page, 'Share story').evaluate((share) => [share.click(), share.click()]);
   await expect(button(page, 'Your story')).toBeVisible();
   await button(page, 'You: add a story').click();
   await page.getByRole('radio', { name: /Video/ }).click();

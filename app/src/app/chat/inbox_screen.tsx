@@ -1,5 +1,6 @@
 import type { Conversation } from '@vitrine/domain/chat';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
@@ -40,10 +41,11 @@ export default function InboxScreen(): ReactNode {
         render={(conversation) => (
           <ListRow
             label={conversation.other.handle}
+            labelLines={1}
             hint={preview(conversation)}
             leading={<Avatar user={conversation.other} size={44} />}
             trailing={
-              <Column gap="xs">
+              <Column gap="xs" style={styles.status}>
                 <Text size="caption" color="muted">
                   {conversation.lastMessageAt && shortAge(conversation.lastMessageAt)}
                 </Text>
@@ -66,3 +68,5 @@ export default function InboxScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ status: { alignItems: 'flex-end' } });

@@ -2,6 +2,7 @@ import type { UserSummary } from '@vitrine/domain/accounts';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty_state';
 import { ListRow } from '@/components/ui/list_row';
 import { Loaded } from '@/components/ui/loaded';
@@ -13,6 +14,7 @@ import type { ScreenProps } from '@/types/screen_params';
 
 /** Recent conversations first, then the people followed. */
 function Recipients({ onPick }: { onPick(userId: string): void }): ReactNode {
+  const navigation = useNavigate();
   const recent = (useInbox().data ?? []).map(({ other }) => other);
   const row = (person: UserSummary): ReactNode => (
     <ListRow
@@ -33,7 +35,12 @@ function Recipients({ onPick }: { onPick(userId: string): void }): ReactNode {
             icon="account-search-outline"
             title="Nobody to write to yet"
             message="Find collectors in Discover and follow them."
-          />
+          >
+            <Button
+              label="Find collectors"
+              onPress={() => navigation.popTo('Tabs', { screen: 'Discover' })}
+            />
+          </EmptyState>
         )
       }
     />

@@ -5,14 +5,14 @@ import { conditionText } from '@vitrine/domain/items';
 import { LISTING_TYPE_LABELS, type Listing } from '@vitrine/domain/listings';
 import { formatMoney } from '@vitrine/domain/money';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useListingAction } from '@/components/listings/listing_action';
 import { ListingHeaderActions } from '@/components/listings/listing_header_actions';
 import { ListingPrice } from '@/components/listings/listing_price';
 import { PhotoCarousel } from '@/components/media/photo_viewer';
 import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
 import { FactRow } from '@/components/ui/fact_row';
-import { IconButton } from '@/components/ui/icon_button';
 import { Column, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list_row';
 import { Loaded, shownData } from '@/components/ui/loaded';
@@ -61,12 +61,14 @@ function ListingDetail({ loaded }: { loaded: Listing }): ReactNode {
                 labelLines={1}
                 hint="Seller"
                 leading={<Avatar user={seller} />}
+                style={styles.seller}
                 onPress={() => navigation.navigate('User', { id: seller.id })}
               />
             </Column>
             {!isSeller && (
-              <IconButton
-                icon="message-outline"
+              <Button
+                compact
+                variant="secondary"
                 label="Message seller"
                 onPress={() => navigation.navigate('NewMessage', { userId: seller.id, listingId: id })}
               />
@@ -105,3 +107,5 @@ export default function ListingScreen({ params }: ScreenProps<'Listing'>): React
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ seller: { borderBottomWidth: 0 } });

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { StoryCapture } from '@/components/stories/story_capture';
 import { StoryPicture } from '@/components/stories/story_picture';
@@ -12,6 +11,7 @@ import { useMediaUpload, type DraftMedia } from '@/hooks/media/use_media_upload'
 import { useCreateStory } from '@/hooks/stories/use_stories';
 import { useLeaveGuard } from '@/hooks/use_leave_guard';
 import { useNavigate } from '@/hooks/use_navigate';
+import { useSubmission } from '@/hooks/use_submission';
 import { messageOf } from '@/utils/request_error';
 
 function StoryReview({ draft, onRetake }: { draft: DraftMedia; onRetake(): void }): ReactNode {
@@ -19,14 +19,12 @@ function StoryReview({ draft, onRetake }: { draft: DraftMedia; onRetake(): void 
   const allowLeaving = useLeaveGuard(true);
   const { progress, upload } = useMediaUpload();
   const creation = useCreateStory();
-  const { mutate, isPending, error } = useMutation({
-    async mutationFn() {
-      for (const { url, kind } of await upload([draft]))
-        await creation.mutateAsync({ body: { mediaUrl: url, kind } });
-      allowLeaving();
-      announceSaved('Shared for 24 hours.');
-      navigation.popTo('Tabs', { screen: 'Home' });
-    },
+  const { submit, isPending, error } = useSubmission(async () => {
+    for (const { url, kind } of await upload([draft]))
+      await creation.mutateAsync({ body: { mediaUrl: url, kind } });
+    allowLeaving();
+    announceSaved('Shared for 24 hours.');
+    navigation.popTo('Tabs', { screen: 'Home' });
   });
   const footer = (
     <Column grow gap="sm">
@@ -34,13 +32,7 @@ function StoryReview({ draft, onRetake }: { draft: DraftMedia; onRetake(): void 
       {progress !== null && <ProgressBar label="Uploading" done={progress} />}
       <Row gap="md">
         <Button variant="secondary" label="Retake" disabled={isPending} onPress={onRetake} />
-        <Button
-          grow
-          needsNetwork
-          label={error ? 'Retry' : 'Share story'}
-          busy={isPending}
-          onPress={() => mutate()}
-        />
+        <Button grow needsNetwork label={error ? 'Retry' : 'Share story'} busy={isPending} onPress={submit} />
       </Row>
     </Column>
   );

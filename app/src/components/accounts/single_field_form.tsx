@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import type { z } from 'zod';
 import { Button } from '@/components/ui/button';
 import { TextField, type TextFieldProps } from '@/components/ui/text_field';
+import { useSubmission } from '@/hooks/use_submission';
 import { isRefusal, messageOf, RequestError } from '@/utils/request_error';
 
 interface Props extends TextFieldProps {
@@ -14,16 +14,11 @@ interface Props extends TextFieldProps {
 /** One field and its button, which becomes Retry when the server cannot be reached. */
 export function SingleFieldForm({ schema, action, onSubmit, ...field }: Props): ReactNode {
   const [typed, setTyped] = useState('');
-  const { mutate, isPending, error, reset } = useMutation({
-    async mutationFn() {
-      const parsed = schema.safeParse(typed);
-      if (!parsed.success) throw new Error(parsed.error.issues[0]?.message);
-      await onSubmit(parsed.data);
-    },
+  const { submit, isPending, error, reset } = useSubmission(async () => {
+    const parsed = schema.safeParse(typed);
+    if (!parsed.success) throw new Error(parsed.error.issues[0]?.message);
+    await onSubmit(parsed.data);
   });
-  const submit = (): void => {
-    if (!isPending) mutate();
-  };
   return (
     <>
       <TextField

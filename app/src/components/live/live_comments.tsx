@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
   overlay: { position: 'absolute', left: 0, right: 0, bottom: 0, maxHeight: '40%' },
   comments: { gap: space.xs, padding: space.md },
   comment: { alignSelf: 'flex-start', maxWidth: '100%', borderRadius: space.md, backgroundColor: colors.ink },
-  words: { flexShrink: 1, paddingVertical: space.sm, paddingHorizontal: space.md },
+  words: { flexShrink: 1, minWidth: 0, paddingVertical: space.sm, paddingHorizontal: space.md },
 });

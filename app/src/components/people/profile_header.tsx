@@ -81,12 +81,17 @@ export function ProfileHeader({ person, as }: { person: User; as?: 'visitor' }):
       <Row gap="md" style={styles.top}>
         <Avatar user={person} size={68} />
         <Column gap="none" grow>
-          <Text size="title" weight="bold">
-            {displayName}{' '}
-            <Text size="small" color="muted">
-              @{handle}
-            </Text>
-          </Text>
+          <Row gap="none" style={styles.top}>
+            <Column gap="none" grow>
+              <Text size="title" weight="bold">
+                {displayName}
+              </Text>
+              <Text size="small" color="muted" numberOfLines={1}>
+                @{handle}
+              </Text>
+            </Column>
+            <ShareButton target={{ user: person }} />
+          </Row>
           {bio !== '' && <Text size="small">{bio}</Text>}
           <Row wrap gap="md" style={styles.counts}>
             <Count
@@ -101,7 +106,6 @@ export function ProfileHeader({ person, as }: { person: User; as?: 'visitor' }):
             />
           </Row>
         </Column>
-        <ShareButton target={{ user: person }} />
       </Row>
       {isMe ? !as && <OwnActions person={person} /> : <VisitorActions person={person} />}
     </Column>

@@ -38,4 +38,4 @@ export function RestrictedPerson({ person, action, done, lift }: Props): ReactNo
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingTop: space.md }, handle: { flex: 1 } });
+const styles = StyleSheet.create({ row: { paddingTop: space.md }, handle: { flex: 1, minWidth: 0 } });

@@ -1,7 +1,7 @@
 import type { Collection } from '@vitrine/domain/collections';
 import type { Item } from '@vitrine/domain/items';
 import { POST_LIMITS, type TaggedItem } from '@vitrine/domain/posts';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/button';
 import { FactRow } from '@/components/ui/fact_row';
@@ -16,7 +16,7 @@ import { useMediaUpload, type DraftMedia } from '@/hooks/media/use_media_upload'
 import { useCreatePost } from '@/hooks/posts/use_posts';
 import { useLeaveGuard } from '@/hooks/use_leave_guard';
 import { useNavigate } from '@/hooks/use_navigate';
-import { messageOf } from '@/utils/request_error';
+import { isRefusal, messageOf } from '@/utils/request_error';
 import { MediaField } from './media_field';
 import { TagField } from './tag_field';
 
@@ -38,7 +38,7 @@ export function PostForm({ item, collection }: { item?: Item; collection?: Colle
       tagged: item ? [item] : [],
     },
   });
-  const { errors, isDirty, isSubmitting } = form.formState;
+  const { isDirty, isSubmitting } = form.formState;
   const allowLeaving = useLeaveGuard(isDirty);
   const { progress, upload } = useMediaUpload();
   const creation = useCreatePost();
@@ -56,16 +56,25 @@ export function PostForm({ item, collection }: { item?: Item; collection?: Colle
     navigation.replace('Post', { id });
   }
 
-  const submit = form.handleSubmit((draft) =>
-    publish(draft).catch((error: unknown) => form.setError('root', { message: messageOf(error) })),
+  // A failure is about the draft that was sent, so any edit clears it.
+  const [failure, setFailure] = useState<unknown>();
+  useEffect(
+    () =>
+      form.subscribe({ formState: { values: true }, callback: ({ name }) => name && setFailure(undefined) }),
+    [form],
   );
+
+  const submit = form.handleSubmit((draft) => {
+    setFailure(undefined);
+    return publish(draft).catch(setFailure);
+  });
   const footer = (
     <Column grow gap="sm">
-      <ErrorText message={errors.root?.message} />
+      <ErrorText message={failure ? messageOf(failure) : undefined} />
       {progress !== null && <ProgressBar label="Uploading" done={progress} />}
       <Button
         needsNetwork
-        label={errors.root ? 'Retry' : 'Post'}
+        label={failure && !isRefusal(failure) ? 'Retry' : 'Post'}
         busy={isSubmitting}
         onPress={() => submit()}
       />

@@ -1,4 +1,5 @@
 import type { UserSummary } from '@vitrine/domain/accounts';
+import type { StoryGroup } from '@vitrine/domain/stories';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';
@@ -46,6 +47,14 @@ export function StoryTray(): ReactNode {
   const lives = useFollowedLives().data ?? [];
   const tray = useStoryTray();
   const groups = (tray.data ?? []).filter((group) => unexpired(group).length > 0);
+  const isMine = ({ author }: StoryGroup): boolean => author.id === myId;
+  const storyBubble = ({ author, stories }: StoryGroup): Bubble => ({
+    label: author.id === myId ? 'Your story' : `Story by ${author.handle}`,
+    caption: author.id === myId ? 'Your story' : author.handle,
+    user: author,
+    ring: stories.every((story) => story.seenByMe) ? 'rule' : 'ink',
+    onPress: () => navigate('Stories', { userId: author.id }),
+  });
 
   const bubbles: Bubble[] = [
     {
@@ -56,6 +65,7 @@ export function StoryTray(): ReactNode {
       disabled: !online,
       onPress: () => navigate('StoryCamera'),
     },
+    ...groups.filter(isMine).map(storyBubble),
     ...lives.map(({ id, host }): Bubble => ({
       label: `${host.handle} is live`,
       caption: 'LIVE',
@@ -63,13 +73,7 @@ export function StoryTray(): ReactNode {
       ring: 'danger',
       onPress: () => navigate('Live', { id }),
     })),
-    ...groups.map(({ author, stories }): Bubble => ({
-      label: author.id === myId ? 'Your story' : `Story by ${author.handle}`,
-      caption: author.id === myId ? 'Your story' : author.handle,
-      user: author,
-      ring: stories.every((story) => story.seenByMe) ? 'rule' : 'ink',
-      onPress: () => navigate('Stories', { userId: author.id }),
-    })),
+    ...groups.filter((group) => !isMine(group)).map(storyBubble),
   ];
   return (
     <FlatList

@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
     borderColor: colors.rule,
   },
   label: { maxWidth: '50%' },
-  value: { flex: 1, textAlign: 'right' },
+  value: { flex: 1, minWidth: 0, textAlign: 'right' },
 });

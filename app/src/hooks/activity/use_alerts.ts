@@ -21,7 +21,9 @@ export function useAlerts(): void {
 
   const receive = useEffectEvent((alert: Notification) => {
     void refresh('notifications', 'activity');
-    const inFront = navigator?.getCurrentRoute() as { params?: { id?: string } } | undefined;
+    const inFront = navigator?.getCurrentRoute() as { name: string; params?: { id?: string } } | undefined;
+    // Checkout turns into the paid order, or says that it has ended.
+    if (inFront?.name === 'Checkout' && alert.kind === 'order_update') return;
     // An open chat or order already shows the news; a lost lead is worth saying anywhere.
     if (inFront?.params?.id !== alert.refId)
       announce(alert.text, { label: 'View', onPress: () => open(alert) });
