@@ -41,7 +41,7 @@ test('a deleted collection comes back from the Trash', async ({ server, open }) 
   const { id } = await owner.addCollection({ name: 'Promos' });
   await owner.delete(`/collections/${id}`);
   const page = await open(owner, 'trash');
-  await button(page, 'Promos').click();
+  await button(page, 'Restore Promos').click();
   await expect(shown(page, 'The Trash is empty')).toBeVisible();
   expect((await owner.get(`/collections/${id}`)).status).toBe(200);
 });

@@ -84,3 +84,46 @@ test('a card and a photo reach the inbox as unread, with no WebSocket', async ({
   await button(inbox, 'Back').click();
   await expect(shown(inbox, '2 new')).toBeHidden();
 });
+
+test('a double tap sends a card once, and half a message is not lost without a question', async ({
+  server,
+  open,
+}) => {
+  const [ann, bo] = [await server.signUp('ann'), await server.signUp('bo')];
+  const item = await bo.addItem((await bo.addCollection()).id, { title: 'Star Courier #10' });
+  const { id } = await ok(ann.post('/conversations', { userId: bo.id }));
+  const page = await open(ann, `chats/${id}?itemId=${item.id}`);
+  await expect(button(page, 'Remove Star Courier #10')).toBeVisible();
+  await button(page, 'Send').evaluate(async (send) => {
+    send.click();
+    await Promise.resolve();
+    send.click();
+  });
+  await expect(button(page, 'Remove Star Courier #10')).toBeHidden();
+  await say(page, 'Would you trade this?');
+  const received = async () =>
+    (await ok(bo.get(`/conversations/${id}/messages`))).items.map(({ text }) => text);
+  await expect.poll(received).toEqual(['Would you trade this?', '']);
+
+  await field(page, 'Message').fill('I could offer');
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Message')).toHaveValue('I could offer');
+});
+
+test('an alert opens its own chat, and the draft stays with the first', async ({ server, open }) => {
+  const [ann, bo] = [await server.signUp('ann'), await server.signUp('bo')];
+  const { id } = await ok(ann.post('/conversations', { userId: bo.id }));
+  const page = await open(ann, `chats/${id}`);
+  await field(page, 'Message').fill('For Bo only');
+  // An alert needs the socket to be open and soon fades, so another comes if one is missed.
+  await expect(async () => {
+    const stranger = await server.signUp('cy');
+    const chat = await ok(stranger.post('/conversations', { userId: ann.id }));
+    await ok(stranger.post(`/conversations/${chat.id}/messages`, { clientId: 'one', text: 'Hello' }));
+    if (page.url().includes(id)) await button(page, 'View').click({ timeout: 5000 });
+  }).toPass();
+  await expect(field(page, 'Message')).toHaveValue('');
+  await button(page, 'Back').click();
+  await expect(field(page, 'Message')).toHaveValue('For Bo only');
+});

@@ -80,6 +80,7 @@ export function ChatComposer({ conversationId, cardParams, onCardDone }: Props):
         </Attached>
       )}
       <ComposerRow
+        guarded
         label="Message"
         maxLength={MAX_MESSAGE_LENGTH}
         mayBeEmpty={Boolean(card ?? photo)}

@@ -5,6 +5,7 @@ import { IconButton } from '@/components/ui/icon_button';
 import { Row } from '@/components/ui/layout';
 import { Input } from '@/components/ui/text_field';
 import { announceError } from '@/hooks/feedback';
+import { useLeaveGuard } from '@/hooks/use_leave_guard';
 import { colors, raised } from '@/theme/theme';
 
 interface Props {
@@ -13,22 +14,39 @@ interface Props {
   /** Something is attached, so no text is needed. */
   mayBeEmpty?: boolean;
   disabled?: boolean;
+  /** Asks before typed text is left behind. */
+  guarded?: boolean;
   leading?: ReactNode;
   /** If it rejects, the text comes back. */
   onSend(text: string): Promise<unknown>;
 }
 
-export function ComposerRow({ label, maxLength, mayBeEmpty, disabled, leading, onSend }: Props): ReactNode {
+export function ComposerRow({
+  label,
+  maxLength,
+  mayBeEmpty,
+  disabled,
+  guarded,
+  leading,
+  onSend,
+}: Props): ReactNode {
   const [typed, setTyped] = useState('');
-  const canSend = !disabled && (mayBeEmpty || typed.trim() !== '');
+  // An attachment stays until its message is queued, and a second tap must not send it again.
+  const [sending, setSending] = useState(false);
+  const hasText = typed.trim() !== '';
+  const canSend = !disabled && (hasText || (mayBeEmpty && !sending));
+  useLeaveGuard(Boolean(guarded) && hasText);
 
   function send(): void {
     if (!canSend) return;
     setTyped('');
-    onSend(typed.trim()).catch((error: unknown) => {
-      setTyped((since) => `${typed} ${since}`.trim());
-      announceError(error);
-    });
+    setSending(true);
+    onSend(typed.trim())
+      .catch((error: unknown) => {
+        setTyped((since) => `${typed} ${since}`.trim());
+        announceError(error);
+      })
+      .finally(() => setSending(false));
   }
 
   return (

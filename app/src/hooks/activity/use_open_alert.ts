@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import type { Notification } from '@vitrine/domain/notifications';
 import { useNavigate } from '@/hooks/use_navigate';
 
@@ -11,10 +12,11 @@ const SCREENS = {
   message: 'Chat',
 } as const;
 
+/** Always on a new screen: reusing the open one would carry its draft into another chat or order. */
 export function useOpenAlert(): (alert: Notification) => void {
   const navigation = useNavigate();
   return ({ kind, refId }) =>
     kind === 'removed'
       ? navigation.navigate('Activity', {})
-      : navigation.navigate(SCREENS[kind], { id: refId });
+      : navigation.dispatch(StackActions.push(SCREENS[kind], { id: refId }));
 }
