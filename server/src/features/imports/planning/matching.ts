@@ -22,8 +22,10 @@ const BLANK_FACTS: ItemFacts = {
   private: {},
 };
 
-export function factsOf(item: ItemFacts): ItemFacts {
-  return Object.fromEntries(ITEM_FACTS.map((fact) => [fact, item[fact]])) as ItemFacts;
+function factsOf(item: ItemFacts, stated: Partial<ItemFacts> = {}): ItemFacts {
+  const facts: Record<string, unknown> = {};
+  for (const fact of ITEM_FACTS) facts[fact] = stated[fact] === undefined ? item[fact] : stated[fact];
+  return facts as ItemFacts;
 }
 
 /** Another app's row changes only what it states. Our own export states everything, so its blanks clear. */
@@ -35,9 +37,7 @@ export function factsAfter(
   const base = current && !exportedId ? current : { ...BLANK_FACTS, category: kind ?? 'other' };
   const fields = { ...base.private.fields, ...facts.private.fields };
   const count = Object.keys(fields).length;
-  const result = factsOf(base);
-  for (const fact of ITEM_FACTS)
-    if (facts[fact] !== undefined) Object.assign(result, { [fact]: facts[fact] });
+  const result = factsOf(base, facts);
   result.details = mergeFacts(base.details, facts.details);
   // A file that names no currency leaves an item's as it is.
   const currency =

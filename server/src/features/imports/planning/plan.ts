@@ -1,7 +1,6 @@
 import type { ImportChoices, ImportPreview } from '@vitrine/domain/imports';
 import type { OwnedItem } from '#features/collections/importing/facts.ts';
 import type { CollectionSeed } from '#features/collections/importing/service.ts';
-import { newId } from '#platform/ids.ts';
 import { csvLines } from '../exporting/csv.ts';
 import type { Source } from '../files/source.ts';
 import type { ZipSpan } from '../files/zip.ts';
@@ -12,6 +11,7 @@ import type { Row, Table } from '../reading/table.ts';
 import { Destinations, nameFromFile, type Destination, type KnownCollection } from './destinations.ts';
 import { factsAfter, isSame, matchDrafts } from './matching.ts';
 import type { PlanFile } from './plan_file.ts';
+import { risingIds } from './rising_ids.ts';
 
 export interface PlanRequest {
   fileName: string;
@@ -62,6 +62,7 @@ export function planImport(
   const skips: Skip[] = [];
   const toMatch = new Map<Destination, Map<Draft, Omit<Skip, 'reason'>>>();
   const fileName = nameFromFile(request.fileName);
+  const nextId = risingIds();
 
   function add(draft: Draft | undefined, destination: Destination): void {
     counts.added++;
@@ -70,7 +71,7 @@ export function planImport(
     const photos = archive && draft.photos.map((name) => archive.photos.get(name) ?? null);
     steps?.add({
       ...factsAfter(draft, request.marketCurrency),
-      id: newId(),
+      id: nextId(),
       collectionId: destination.id,
       photos,
       sales: archive?.sales.get(draft.exportedId ?? ''),
