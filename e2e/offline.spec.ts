@@ -1,8 +1,8 @@
 import { startServerProcess } from '../scripts/server_process.ts';
 import { Collector } from '../server/src/local/api_client.ts';
-import { expect, shown, test } from './support/fixtures.ts';
+import { button, expect, shown, test } from './support/fixtures.ts';
 
-test('a collection that was seen opens again with the server gone', async ({ open }) => {
+test('a collection that was seen, and Home, open again with the server gone', async ({ open }) => {
   const server = await startServerProcess();
   let page;
   try {
@@ -23,4 +23,9 @@ test('a collection that was seen opens again with the server gone', async ({ ope
   }
   await page.reload();
   await expect(shown(page, 'Reef King')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL(/\/app$/);
+  await page.reload();
+  await expect(shown(page, 'Hello at_the_fair!')).toBeVisible();
 });

@@ -40,7 +40,7 @@ self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { pathname } = new URL(request.url);
   const isPicture = request.destination === 'image' && pathname.startsWith('/media/');
-  if (!isPicture && !pathname.startsWith('/app/')) return;
+  if (!isPicture && !pathname.startsWith('/app')) return;
   event.respondWith(
     fetch(request).then(
       (response) => {

@@ -45,6 +45,7 @@ export async function serveWebApp(app: FastifyInstance, config: Config): Promise
     if (!existsSync(WEB_APP_DIR))
       throw unavailable('no_web_app', 'The web app has not been built. Start the server with "npm start".');
     if (file.includes('\0') || file.includes('..')) throw notFound('page');
+    if (file === 'service_worker.js') reply.header('service-worker-allowed', '/app');
     return reply
       .header('content-security-policy', policy)
       .header('cache-control', HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache')
