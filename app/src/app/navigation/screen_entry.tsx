@@ -62,15 +62,11 @@ export function screen<Name extends keyof ScreenParams>(
   load: () => Promise<{ default: ComponentType<ScreenProps<Name>> }>,
 ): ScreenEntry {
   const Content = lazyScreen(load);
-  return {
-    name,
-    path,
-    preload: Content.preload,
-    // Sheets open inside the screen's own host, where they can still navigate.
-    component: ({ route }) => (
-      <LayerHost>
-        <Content params={(route.params ?? {}) as ScreenProps<Name>['params']} />
-      </LayerHost>
-    ),
-  };
+  // Sheets open inside the screen's own host, where they can still navigate.
+  const Hosted: ScreenEntry['component'] = ({ route }) => (
+    <LayerHost>
+      <Content params={(route.params ?? {}) as ScreenProps<Name>['params']} />
+    </LayerHost>
+  );
+  return { name, path, preload: Content.preload, component: Hosted };
 }
