@@ -8,24 +8,12 @@ import { transaction } from '#platform/database/transaction.ts';
 import { ApiError, conflict, found, invalid, invalidField } from '#platform/errors.ts';
 import { idFrom, newId } from '#platform/ids.ts';
 import { emit, userRoom } from '#platform/realtime.ts';
-import { defineResource } from '#platform/resources.ts';
+import { inTurn } from '#platform/turns.ts';
 import { findBid, insertBid, seesSeller, voidBids } from './auction_repository.ts';
 import { requireGoodStanding, requireOpenTo } from './lifecycle.ts';
 import { lockVisibleListing, updateListing, type LockedListing } from './repository.ts';
 import { announceChange, listingRoom } from './rooms.ts';
 import { bidding } from './views.ts';
-
-const lastInLine = defineResource(() => new Map<string, Promise<unknown>>());
-
-/** Bids on one auction wait here, not on its row lock, where a rush would hold every connection of the pool. */
-function inTurn<Result>(ctx: Context, listingId: string, work: () => Promise<Result>): Promise<Result> {
-  const lines = lastInLine(ctx);
-  const turn: Promise<Result> = (lines.get(listingId) ?? Promise.resolve()).then(work, work).finally(() => {
-    if (lines.get(listingId) === turn) lines.delete(listingId);
-  });
-  lines.set(listingId, turn);
-  return turn;
-}
 
 function requireAcceptable(listing: LockedListing, amountCents: number): void {
   if (listing.type !== 'auction')
@@ -90,7 +78,7 @@ export function placeBid(
 ): Promise<Bid> {
   const id = retryKey ? idFrom([bidderId, listingId, amountCents, retryKey].join()) : newId();
   const offer = { id, listingId, bidderId, amountCents };
-  return inTurn(ctx, listingId, () => transaction(ctx, (ctx) => acceptBid(ctx, offer))).catch(
+  return inTurn(ctx, listingId, 1, () => transaction(ctx, (ctx) => acceptBid(ctx, offer))).catch(
     async (error: unknown) => {
       const placed = retryKey && error instanceof ApiError && (await findBid(ctx.db, id));
       if (!placed) throw error;

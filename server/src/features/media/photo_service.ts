@@ -14,8 +14,15 @@ export const UNATTACHED_LIFETIME = 7 * DAY;
 /** The upload as it came. It is never served, and is deleted once the larger sizes exist. */
 const SOURCE = 'source';
 
+const arrivals = defineResource(() => ({ underWay: 0 }));
+
 /** Makes the thumbnail now and leaves the larger sizes for later, so that the uploader waits less. */
-export async function storePhoto(ctx: Context, uploaderId: string, upload: Buffer): Promise<MediaRow> {
+export function storePhoto(ctx: Context, uploaderId: string, upload: Buffer): Promise<MediaRow> {
+  arrivals(ctx).underWay++;
+  return storeSourceAndThumb(ctx, uploaderId, upload).finally(() => arrivals(ctx).underWay--);
+}
+
+async function storeSourceAndThumb(ctx: Context, uploaderId: string, upload: Buffer): Promise<MediaRow> {
   const { bytes, width, height } = await readPhoto(ctx, upload);
   const { thumb, placeholder } = await renderThumb(bytes).catch(() => Promise.reject(damagedPhoto()));
   const id = newId();
@@ -63,8 +70,10 @@ const finisher = defineResource((ctx) => {
   };
 });
 
+/** Gives way, for up to a minute, to uploads that someone is waiting for. */
 export async function finishDuePhotos(ctx: Context): Promise<number> {
-  const ids = await leaseUnfinished(ctx.db, ctx.clock.now(), ctx.clock.after(MINUTE), 4);
+  const dueBy = ctx.clock.after(arrivals(ctx).underWay > 0 ? -MINUTE : 0);
+  const ids = await leaseUnfinished(ctx.db, dueBy, ctx.clock.after(MINUTE), 4);
   for (const id of ids) await finisher(ctx)(id);
   return ids.length;
 }

@@ -34,11 +34,14 @@ type Result<R> = R extends { response: z.ZodType }
 export interface RouteHandler {
   route: Route;
   run(call: never): unknown;
+  contendsFor?(call: never): string;
 }
 
+/** `contendsFor` names a row that a rush of these writes would all lock, so that they take turns. */
 export function handle<R extends Route>(
   route: R,
   run: (call: Call<R>) => Result<R> | Promise<Result<R>>,
+  options: { contendsFor?(call: Call<R>): string } = {},
 ): RouteHandler {
-  return { route, run };
+  return { route, run, ...options };
 }

@@ -5,12 +5,16 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context.ts';
 import { invalid, invalidInput, unauthenticated } from '../errors.ts';
+import { inTurn } from '../turns.ts';
 import { checkAccess, type Authenticate, type Session } from '../viewer.ts';
 import type { RouteHandler } from './handler.ts';
 import { writeOnce } from './idempotency.ts';
 import { describeRoute } from './openapi.ts';
 import { rejectUnstorableText } from './storable_text.ts';
 import { receiveUpload } from './upload.ts';
+
+/** Enough that one can do its checks while another holds the lock. */
+const CONTENDERS_AT_ONCE = 6;
 
 function parse(schema: z.ZodType | undefined, sent: unknown): unknown {
   if (!schema) return undefined;
@@ -62,12 +66,21 @@ export function registerRoute(
       const key = idempotencyKey(route, request);
       const file =
         takesFile && route.upload ? await receiveUpload(ctx, request, route.upload.maxBytes) : undefined;
-      const run = async (ctx: Context): Promise<unknown> =>
-        handler.run({ ctx, session, viewer: session?.user ?? null, ...input, file, request, reply } as never);
+      const call = { ctx, session, viewer: session?.user ?? null, ...input, file, request, reply };
+      const run = async (ctx: Context): Promise<unknown> => handler.run({ ...call, ctx } as never);
       const runToJson = async (ctx: Context): Promise<string> => {
         const result = await run(ctx);
         shapeReply ??= route.response && z.compile(route.response);
         return shapeReply ? JSON.stringify(shapeReply.parse(result)) : '';
+      };
+      const answer = (): Promise<string> => {
+        if (!key || !session || route.access === 'anyone') return runToJson(ctx);
+        const fingerprint = hash('sha256', JSON.stringify([route.method, route.path, input, file?.bytes]));
+        return writeOnce(
+          ctx,
+          { owner: { authId: session.authId, key }, fingerprint, run: runToJson },
+          route.slow ?? false,
+        );
       };
 
       try {
@@ -75,18 +88,8 @@ export function registerRoute(
           reply.type(route.produces);
           return await run(ctx);
         }
-        const json =
-          key && session && route.access !== 'anyone'
-            ? await writeOnce(
-                ctx,
-                {
-                  owner: { authId: session.authId, key },
-                  fingerprint: hash('sha256', JSON.stringify([route.method, route.path, input, file?.bytes])),
-                  run: runToJson,
-                },
-                route.slow ?? false,
-              )
-            : await runToJson(ctx);
+        const row = handler.contendsFor?.(call as never);
+        const json = await (row ? inTurn(ctx, row, CONTENDERS_AT_ONCE, answer) : answer());
         reply.header('cache-control', 'no-store');
         if (!route.response) return reply.code(204).send();
         return reply

@@ -4,7 +4,9 @@ import { scopeOf } from '../scope.ts';
 import * as items from './service.ts';
 
 export const routes = [
-  handle(itemRoutes.create, ({ ctx, viewer, body }) => items.createItem(ctx, viewer.id, body)),
+  handle(itemRoutes.create, ({ ctx, viewer, body }) => items.createItem(ctx, viewer.id, body), {
+    contendsFor: ({ viewer, body }) => `${viewer.id} ${body.collectionId}`,
+  }),
   handle(itemRoutes.get, ({ ctx, viewer, params, query }) =>
     items.getItem(ctx, scopeOf(viewer, query), params.id),
   ),
