@@ -3,7 +3,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import type { Slice } from '#platform/paging.ts';
-import { itemRows, type ItemRow } from '../items/repository.ts';
+import { shownItems, type ShownItem } from '../items/repository.ts';
 import {
   hasWords,
   inPlace,
@@ -33,51 +33,59 @@ const SORT_COLUMNS: Record<ItemSort, { column: string; mayBeMissing?: true }> = 
 };
 
 /**
- * The ids of one page. Items without a value come last in both orders, which no one index scan gives, so
+ * The keys of one page. Items without a value come last in both orders, which no one index scan gives, so
  * those with and those without are read as two runs of the same index.
  */
-function pageIds(
+function pageKeys(
   matches: RawBuilder<boolean>,
   { sort, order }: Ordering,
   { after, take }: Slice<SortKey>,
-): RawBuilder<string[]> {
+): RawBuilder<unknown> {
   const { column, mayBeMissing } = SORT_COLUMNS[sort];
   const [value, direction, beyond] = [sql.ref(column), sql.raw(order), sql.raw(order === 'asc' ? '>' : '<')];
   const run = (range: RawBuilder<unknown>): RawBuilder<unknown> => sql`(
-    select items.id from items where ${matches} and ${range}
+    select ${value} as value, items.id from items where ${matches} and ${range}
     order by ${value} ${direction}, items.id ${direction} limit ${take})`;
   const pastId = after && sql`items.id ${beyond} ${after[1]}`;
 
-  if (sort === 'added') return sql`array${run(pastId ?? sql`true`)}`;
-  if (after?.[0] === null) return sql`array${run(sql`${value} is null and ${pastId}`)}`;
+  if (sort === 'added') return run(pastId ?? sql`true`);
+  if (after?.[0] === null) return run(sql`${value} is null and ${pastId}`);
   const present = run(
     after ? sql`(${value}, items.id) ${beyond} (${sql.join(after)})` : sql`${value} is not null`,
   );
-  if (!mayBeMissing) return sql`array${present}`;
-  return sql`array(${present} union all ${run(sql`${value} is null`)} limit ${take})`;
+  if (!mayBeMissing) return present;
+  return sql`(${present} union all ${run(sql`${value} is null`)} limit ${take})`;
 }
 
-export function listItems(
+/** Only the keys: this query must be planned for each search, so it is kept small. */
+export function listKeys(
   db: Db,
   place: Place,
   query: ItemFilters & Ordering,
   slice: Slice<SortKey>,
-): Promise<(ItemRow & { sortValue: SortValue })[]> {
-  const value = sql.ref<SortValue>(SORT_COLUMNS[query.sort].column);
+): Promise<SortKey[]> {
   const direction = sql.raw(query.order);
-  return exactThenTypos(query.q, (typos) => {
+  return exactThenTypos(query.q, async (typos) => {
     const matches = allOf([
       inPlace(place),
       passesFilters(query),
       hasWords(place, query.q, typos),
       ...(typos ? [nothingAsTyped(place, query)] : []),
     ]);
-    return itemRows(db)
-      .select(value.as('sortValue'))
-      .where(sql<boolean>`items.id = any(${pageIds(matches, query, slice)})`)
-      .orderBy(sql`${value} ${direction} nulls last, items.id ${direction}`)
-      .execute();
+    const { rows } = await sql<{ keys: SortKey[] | null }>`
+      select json_agg(json_build_array(value, id) order by value ${direction} nulls last, id ${direction}) as keys
+      from ${pageKeys(matches, query, slice)} as page`.execute(db);
+    return rows[0]?.keys ?? [];
   });
+}
+
+/** In the order given, less any that left the collection since its key was read. */
+export async function readItems(db: Db, { collectionId }: Place, ids: string[]): Promise<ShownItem[]> {
+  if (ids.length === 0) return [];
+  const rows = await shownItems(db, ids);
+  const stayed = rows.filter((row) => !collectionId || row.collectionId === collectionId);
+  const byId = new Map(stayed.map((row) => [row.id, row]));
+  return ids.flatMap((id) => byId.get(id) ?? []);
 }
 
 /**

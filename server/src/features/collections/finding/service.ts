@@ -22,7 +22,7 @@ import type { Scope } from '../scope.ts';
 import { countFacets, countItems } from './count_repository.ts';
 import type { Place } from './filters_sql.ts';
 import { readIndexPart } from './index_repository.ts';
-import { listItems, matchingItemIds, type SortKey, type SortValue } from './repository.ts';
+import { listKeys, matchingItemIds, readItems, type SortKey, type SortValue } from './repository.ts';
 
 const cursorOf = (value: z.ZodType<SortValue>): z.ZodType<SortKey> => z.tuple([value, Id]);
 
@@ -52,14 +52,16 @@ async function collectionPlace(
   return { ownerId, collectionId: id, asOwner };
 }
 
-function findItems(ctx: Context, place: Place, query: ItemQuery): Promise<Page<Item>> {
+async function findItems(ctx: Context, place: Place, query: ItemQuery): Promise<Page<Item>> {
   const { sort = 'added', order = SORTS[sort].usualOrder } = query;
-  return pageByKey(query, {
+  const { items: ids, nextCursor } = await pageByKey(query, {
     key: CURSORS[sort],
-    fetch: (slice) => listItems(ctx.db, place, { ...query, sort, order }, slice),
-    keyOf: (row): SortKey => [row.sortValue, row.id],
-    view: (row) => itemView(ctx, place.asOwner ? place.ownerId : null, row),
+    fetch: (slice) => listKeys(ctx.db, place, { ...query, sort, order }, slice),
+    keyOf: (key) => key,
+    view: ([, id]) => id,
   });
+  const rows = await readItems(ctx.db, place, ids);
+  return { items: rows.map((row) => itemView(ctx, place.asOwner ? place.ownerId : null, row)), nextCursor };
 }
 
 export async function findInCollection(

@@ -1,10 +1,10 @@
 import type { Item } from '@vitrine/domain/items';
 import type { Context } from '#platform/context.ts';
 import { mediaUrl } from '#platform/media_urls.ts';
-import type { ItemRow } from './repository.ts';
+import type { ShownItem } from './repository.ts';
 
 /** The one place where an item's private facts can leave, and only for its owner. */
-export function itemView(ctx: Context, viewerId: string | null, row: ItemRow): Item {
+export function itemView(ctx: Context, viewerId: string | null, row: ShownItem): Item {
   const {
     id,
     ownerId,
