@@ -24,6 +24,9 @@ create index items_by_quantity on items (collection_id, quantity, id) where tras
 create index items_by_paid on items (collection_id, paid_key, id) where trashed_at is null and quantity > 0;
 create index items_by_value on items (collection_id, value_key, id) where trashed_at is null and quantity > 0;
 
+-- With the default sample, a common word often looks rare, and all its items are read and sorted.
+alter table items alter search_text set statistics 300;
+
 -- Every search reads an index's whole pending list, so it is kept short.
 create index items_public_words on items using gin (owner_id, search_text gin_trgm_ops)
   with (gin_pending_list_limit = 256);

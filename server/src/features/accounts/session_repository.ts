@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
+import { batchedRead } from '#platform/database/batched_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
-import { prepared } from '#platform/database/prepared_sql.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import type { Session } from '#platform/viewer.ts';
 
@@ -8,15 +8,14 @@ export async function insertSession(db: Db, session: Tables['sessions']): Promis
   await db.insertInto('sessions').values(session).execute();
 }
 
-export async function findSession(db: Db, tokenHash: string): Promise<Session | undefined> {
-  const { rows } = await sql<Session>`
-    select id, auth_id, (
+export const findSession = batchedRead<{ tokenHash: string }, Session>(
+  (asked) => sql`
+    select id, auth_id as "authId", (
       select json_build_object('id', id, 'handle', handle, 'role', role, 'suspended', suspended, 'deletionRequested', deletion_requested)
       from users where users.auth_id = sessions.auth_id
     ) as "user"
-    from sessions where token_hash = ${tokenHash} ${prepared}`.execute(db);
-  return rows[0];
-}
+    from sessions where token_hash = ${asked('tokenHash')}`,
+);
 
 export async function deleteSession(db: Db, id: string): Promise<void> {
   await db.deleteFrom('sessions').where('id', '=', id).execute();

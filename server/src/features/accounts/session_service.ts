@@ -12,7 +12,7 @@ import { findMe } from './user_service.ts';
 const tokenHash = (token: string): string => hash('sha256', token, 'base64url');
 
 export function authenticate(ctx: Context, token: string): Promise<Session | undefined> {
-  return findSession(ctx.db, tokenHash(token));
+  return findSession(ctx.db, { tokenHash: tokenHash(token) });
 }
 
 export async function signIn(

@@ -1,9 +1,12 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import { personVisible } from '#features/people/visibility_sql.ts';
 import type { Scope } from './scope.ts';
 
+/** A scope that the statement itself supplies. Its viewer and key may be null. */
+type ScopeInSql = Pick<Scope, 'listed'> & Record<'viewerId' | 'key', Expression<string>>;
+
 /** Who may see a row of `collections`. Every read of a collection or its items uses it. */
-export function collectionVisible({ viewerId, key, listed }: Scope): RawBuilder<boolean> {
+export function collectionVisible({ viewerId, key, listed }: Scope | ScopeInSql): RawBuilder<boolean> {
   const hasKey = listed
     ? sql`false`
     : sql`collections.visibility = 'link' and (collections.link_key = ${key ?? ''} or exists (

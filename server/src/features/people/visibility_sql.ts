@@ -1,10 +1,13 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 
 /**
  * Whether the viewer may see the person whom `userColumn` names, and so anything of theirs:
  * they are not suspended or being deleted, and neither has blocked the other. Every read uses it.
  */
-export function personVisible(viewerId: string | null, userColumn: string): RawBuilder<boolean> {
+export function personVisible(
+  viewerId: Expression<string> | string | null,
+  userColumn: string,
+): RawBuilder<boolean> {
   const person = sql.ref(userColumn);
   const inGoodStanding = sql<boolean>`not exists (
     select from users hidden where hidden.id = ${person} and (hidden.suspended or hidden.deletion_requested)

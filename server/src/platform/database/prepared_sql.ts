@@ -1,7 +1,6 @@
 import { hash } from 'node:crypto';
-import { sql, type CompiledQuery, type PostgresPool, type PostgresPoolClient, type RawBuilder } from 'kysely';
+import { sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
-import type { Db } from './connection.ts';
 
 const MARK = '/* prepared */';
 
@@ -13,17 +12,6 @@ const MAX_STATEMENTS = 200;
  * same for all values, such as a read by key: a list's depends on the size of the collection.
  */
 export const prepared = sql.raw(MARK);
-
-/** A long statement that is also built only once. It takes its values as `$1`, `$2` and so on. */
-export function compiledOnce<Row>(
-  statement: RawBuilder<unknown>,
-): (db: Db, values: unknown[]) => Promise<Row[]> {
-  let compiled: CompiledQuery | undefined;
-  return async (db, parameters) => {
-    compiled ??= sql`${statement} ${prepared}`.compile(db);
-    return (await db.executeQuery<Row>({ ...compiled, parameters })).rows;
-  };
-}
 
 /** The pool as Kysely uses it, naming the statements that end in `prepared`. */
 export function preparingPool(pool: pg.Pool): PostgresPool {

@@ -1,9 +1,12 @@
 import type { ItemFilters, ItemSort, SortOrder } from '@vitrine/domain/item_search';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { batchedRead } from '#platform/database/batched_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import type { Slice } from '#platform/paging.ts';
 import { shownItems, type ShownItem } from '../items/repository.ts';
+import type { Scope } from '../scope.ts';
+import { collectionVisible } from '../visibility_sql.ts';
 import {
   hasWords,
   inPlace,
@@ -56,6 +59,16 @@ function pageKeys(
   if (!mayBeMissing) return present;
   return sql`(${present} union all ${run(sql`${value} is null`)} limit ${take})`;
 }
+
+/** The owner of a collection that the viewer may open. */
+export const findVisibleOwner = batchedRead<
+  Pick<Scope, 'viewerId' | 'key'> & { collectionId: string },
+  { ownerId: string }
+>(
+  (asked) => sql`
+    select owner_id as "ownerId" from collections where id = ${asked('collectionId')}::uuid
+    and ${collectionVisible({ viewerId: sql`${asked('viewerId')}::uuid`, key: asked('key') })}`,
+);
 
 /** Only the keys: this query must be planned for each search, so it is kept small. */
 export function listKeys(

@@ -14,15 +14,22 @@ import type { Item } from '@vitrine/domain/items';
 import { countOf } from '@vitrine/domain/wording';
 import { z } from 'zod';
 import type { Context } from '#platform/context.ts';
-import { forbidden, invalid } from '#platform/errors.ts';
+import { forbidden, found, invalid } from '#platform/errors.ts';
 import { pageByKey } from '#platform/paging.ts';
-import { requireOwnCollection, requireVisibleCollection } from '../access.ts';
+import { requireOwnCollection } from '../access.ts';
 import { itemView } from '../items/views.ts';
 import type { Scope } from '../scope.ts';
 import { countFacets, countItems } from './count_repository.ts';
 import type { Place } from './filters_sql.ts';
 import { readIndexPart } from './index_repository.ts';
-import { listKeys, matchingItemIds, readItems, type SortKey, type SortValue } from './repository.ts';
+import {
+  findVisibleOwner,
+  listKeys,
+  matchingItemIds,
+  readItems,
+  type SortKey,
+  type SortValue,
+} from './repository.ts';
 
 const cursorOf = (value: z.ZodType<SortValue>): z.ZodType<SortKey> => z.tuple([value, Id]);
 
@@ -45,7 +52,7 @@ async function collectionPlace(
   id: string,
   { sold, sort }: ItemFilters & { sort?: ItemSort },
 ): Promise<Place> {
-  const { ownerId } = await requireVisibleCollection(ctx, scope, id);
+  const { ownerId } = found(await findVisibleOwner(ctx.db, { ...scope, collectionId: id }), 'collection');
   const asOwner = ownerId === scope.viewerId;
   if (!asOwner && (sold || (sort && SORTS[sort].ownerOnly)))
     throw forbidden('not_owner', 'Only its owner can see a collection by cost, value or what was sold.');

@@ -1,8 +1,9 @@
 import type { Mode } from '@vitrine/domain/collections';
 import type { Item } from '@vitrine/domain/items';
 import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type Updateable } from 'kysely';
+import { batchedRead } from '#platform/database/batched_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
-import { compiledOnce, prepared } from '#platform/database/prepared_sql.ts';
+import { prepared } from '#platform/database/prepared_sql.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import { mediaLinks, type MediaLink } from '#platform/media_links_sql.ts';
 import type { Scope } from '../scope.ts';
@@ -63,18 +64,21 @@ const shownColumns = STORED_COLUMNS.filter(
 ).map((column) => sql`${sql.ref(`items.${column}`)} as "${sql.raw(column)}"`);
 
 /** A page arrives as one JSON value, which parses several times faster than its thousand fields would. */
-const shownItemsOf = compiledOnce<{
-  items: (Omit<ShownItem, 'createdAt'> & { createdAt: string })[] | null;
-}>(sql`
-  select json_agg(shown) as items from (
-    select ${sql.join(shownColumns)}, collections.mode, ${mediaLinks('items.photoIds')} as photos, ${holdingListing} as listing
-    from items join collections on collections.id = items.collection_id
-    where items.id = any($1::uuid[])
-  ) as shown`);
+const shownItemsOf = batchedRead<
+  { ids: string },
+  { items: (Omit<ShownItem, 'createdAt'> & { createdAt: string })[] | null }
+>(
+  (asked) => sql`
+    select json_agg(shown) as items from (
+      select ${sql.join(shownColumns)}, collections.mode, ${mediaLinks('items.photoIds')} as photos, ${holdingListing} as listing
+      from items join collections on collections.id = items.collection_id
+      where items.id = any(string_to_array(${asked('ids')}, ',')::uuid[])
+    ) as shown`,
+);
 
 /** For ids that have passed an access check. In no order. */
 export async function shownItems(db: Db, ids: string[]): Promise<ShownItem[]> {
-  const [page] = await shownItemsOf(db, [ids]);
+  const page = await shownItemsOf(db, { ids: ids.join() });
   return (page?.items ?? []).map((item) => Object.assign(item, { createdAt: new Date(item.createdAt) }));
 }
 

@@ -1,0 +1,39 @@
+import DataLoader from 'dataloader';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from './connection.ts';
+import { prepared } from './prepared_sql.ts';
+
+/** Small enough that a rush still spreads over several connections. */
+const MAX_BATCH = 16;
+
+type Question = Record<string, string | null | undefined>;
+
+/**
+ * A frequent read by key, of at most one row. Those that arrive together share a round trip, which costs more than
+ * the read. Nothing is cached. A value that cannot be cast fails its whole batch, so pass only validated ones.
+ */
+export function batchedRead<Asked extends Question, Row>(
+  select: (asked: (name: keyof Asked & string) => RawBuilder<string>) => RawBuilder<unknown>,
+): (db: Db, asked: Asked) => Promise<Row | undefined> {
+  const one = select((name) => sql`(asked.fields ->> ${sql.lit(name)})`);
+  const all = sql`
+    select (select to_json(found) from (${one}) as found) as found
+    from jsonb_array_elements($1) with ordinality as asked (fields, turn) order by asked.turn ${prepared}`;
+  const loaders = new WeakMap<Db, DataLoader<Asked, Row | undefined>>();
+
+  function createLoader(db: Db): DataLoader<Asked, Row | undefined> {
+    const compiled = all.compile(db);
+    const loader = new DataLoader<Asked, Row | undefined>(
+      async (questions) => {
+        const parameters = [JSON.stringify(questions)];
+        const { rows } = await db.executeQuery<{ found: Row | null }>({ ...compiled, parameters });
+        return rows.map(({ found }) => found ?? undefined);
+      },
+      { cache: false, maxBatchSize: MAX_BATCH, batchScheduleFn: setImmediate },
+    );
+    loaders.set(db, loader);
+    return loader;
+  }
+
+  return (db, asked) => (loaders.get(db) ?? createLoader(db)).load(asked);
+}
