@@ -73,7 +73,8 @@ create table items (
     || coalesce(year::text, '') || ' ' || translate(coalesce(barcode, ''), ' +-', '') || ' ' || notes
   )) stored
 );
-create index on items (collection_id, id);
+-- It answers a page by itself. Otherwise a large collection is read by primary key, past everyone else's items.
+create index on items (collection_id, id) include (trashed_at, quantity);
 create index on items (owner_id, id);
 create index items_with_photos on items (collection_id, id) where photo_ids <> '{}' and trashed_at is null and quantity > 0;
 create index items_held on items (collection_id) where listing_id is not null;

@@ -20,9 +20,10 @@ alter table items
 create index items_by_title on items (collection_id, title_key, id) where trashed_at is null and quantity > 0;
 create index items_by_number on items (collection_id, number_key, id) where trashed_at is null and quantity > 0;
 create index items_by_year on items (collection_id, year, id) where trashed_at is null and quantity > 0;
-create index items_by_quantity on items (collection_id, quantity, id) where trashed_at is null;
+create index items_by_quantity on items (collection_id, quantity, id) where trashed_at is null and quantity > 0;
 create index items_by_paid on items (collection_id, paid_key, id) where trashed_at is null and quantity > 0;
 create index items_by_value on items (collection_id, value_key, id) where trashed_at is null and quantity > 0;
+create index items_sold_out on items (collection_id, id) where trashed_at is null and quantity = 0;
 
 -- With the default sample, a common word often looks rare, and all its items are read and sorted.
 alter table items alter search_text set statistics 300;
