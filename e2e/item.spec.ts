@@ -92,8 +92,9 @@ test('photos are reordered by dragging', async ({ server, open }) => {
     .poll(async () => (await button(page, 'Edit photo 1').boundingBox()).x)
     .toBeGreaterThan(target.x + 50);
   await page.mouse.up();
-  // A drop swallows the clicks of its first moments, and no key.
-  await button(page, 'Save').press('Enter');
+  // A drop swallows clicks until its own 50 ms timer has fired, and the page's timers fire in order.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 50)));
+  await button(page, 'Save').click();
   await expect(shown(page, 'Changes saved.')).toBeVisible();
   const ids = ({ photoUrls }) => photoUrls.map((url) => url.split('/')[2]);
   const [first, second, third] = ids(item);
