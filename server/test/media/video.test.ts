@@ -1,6 +1,9 @@
+import { readdir } from 'node:fs/promises';
+import { request } from 'node:http';
 import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
 import { describe, expect, test, vi } from 'vitest';
 import { fileStore } from '#adapters/file_store.ts';
+import { scratchDir } from '#platform/data_dir.ts';
 import { ok, serverForFile, startTestServer } from '#test/server.ts';
 import { lacks } from '#test/programs.ts';
 import { makeVideo } from '#test/video.ts';
@@ -64,6 +67,42 @@ describe.skipIf(lacks('ffmpeg'))('with ffmpeg', () => {
   test('a video that was cut short is refused', async () => {
     const video = await makeVideo(3);
     expect((await mara.upload('/media', video.subarray(0, video.length / 2))).status).toBe(422);
+  });
+
+  test('an upload that is dropped half way leaves no working file', async ({ onTestFinished }) => {
+    const alone = await startTestServer();
+    onTestFinished(() => alone.stop());
+    const scratch = () => readdir(scratchDir(alone.settings.DATA_DIR));
+    const { token } = await alone.signUp();
+    const upload = request(`${alone.url}/media`, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${token}`, 'content-type': 'multipart/form-data; boundary=b' },
+    }).on('error', () => undefined);
+    upload.write('--b\r\ncontent-disposition: form-data; name="file"; filename="clip.mp4"\r\n\r\n');
+    upload.write(await makeVideo(3));
+    await expect.poll(scratch).toHaveLength(1);
+    upload.destroy();
+    await expect.poll(scratch).toEqual([]);
+  });
+
+  test('files that were stored just before a crash are discarded like any unused upload', async ({
+    onTestFinished,
+  }) => {
+    const alone = await startTestServer({ LOG_LEVEL: 'silent' });
+    onTestFinished(() => alone.stop());
+    const files = fileStore(alone.ctx);
+    const { put } = files;
+    // As in a crash, the upload gets no further and cleans nothing up.
+    vi.spyOn(files, 'put').mockImplementation(async (key, content) => {
+      await put(key, content);
+      if (key.endsWith('/video')) throw new Error('Killed.');
+    });
+    const removal = vi.spyOn(files, 'removeFolder').mockResolvedValue();
+    expect((await (await alone.signUp()).upload('/media', await makeVideo(1))).status).toBe(500);
+    removal.mockRestore();
+    expect(await Array.fromAsync(files.keys())).not.toEqual([]);
+    await alone.advance(7 * 24 * 3600);
+    expect(await Array.fromAsync(files.keys())).toEqual([]);
   });
 
   test('ranges let a player seek', async () => {

@@ -45,14 +45,15 @@ function scratchFile(ctx: Context): AsyncDisposable & { path: string } {
   return { path, [Symbol.asyncDispose]: () => rm(path, { force: true }) };
 }
 
-/** Stores the first frame in a photo's sizes, and resolves to its placeholder: empty without ffmpeg. */
-async function storePoster(ctx: Context, id: string, video: string): Promise<string> {
+/** The first frame in a photo's sizes. Without ffmpeg there is none. */
+async function renderPoster(
+  ctx: Context,
+  video: string,
+): Promise<{ placeholder: string; sizes: Record<string, Buffer> }> {
   const frame = await ffmpeg(ctx)?.firstFrame(video).catch(refuseAsDamaged);
-  if (!frame) return '';
+  if (!frame) return { placeholder: '', sizes: {} };
   const { thumb, placeholder } = await renderThumb(frame).catch(refuseAsDamaged);
-  for (const [size, bytes] of Object.entries({ thumb, ...(await renderLargerSizes(frame)) }))
-    await fileStore(ctx).put(mediaKey(id, size), bytes);
-  return placeholder;
+  return { placeholder, sizes: { thumb, ...(await renderLargerSizes(frame)) } };
 }
 
 /** The video can be played at once. Compression follows as a job. */
@@ -62,26 +63,28 @@ export async function storeVideo(ctx: Context, uploaderId: string, source: strin
     .run({ source, target: stripped.path }, { signal: AbortSignal.timeout(2 * MINUTE) })
     .catch(refuseAsDamaged);
   if ('code' in facts) throw invalid(facts.code, facts.message);
+  const { placeholder, sizes } = await renderPoster(ctx, stripped.path);
   const id = newId();
+  const files = fileStore(ctx);
+  // The row comes first, so that the files of an interrupted upload are discarded with it.
+  const row = await insertMedia(ctx.db, {
+    ...facts,
+    id,
+    uploaderId,
+    kind: 'video',
+    placeholder,
+    discardAt: ctx.clock.after(UNATTACHED_LIFETIME),
+    createdAt: ctx.clock.now(),
+  });
   try {
-    const placeholder = await storePoster(ctx, id, stripped.path);
-    await fileStore(ctx).put(mediaKey(id, VIDEO_FILES.original), createReadStream(stripped.path));
-    return await transaction(ctx, async (ctx) => {
-      if (ffmpeg(ctx)) await enqueue(ctx, videoCompression, { id });
-      return insertMedia(ctx.db, {
-        ...facts,
-        id,
-        uploaderId,
-        kind: 'video',
-        placeholder,
-        discardAt: ctx.clock.after(UNATTACHED_LIFETIME),
-        createdAt: ctx.clock.now(),
-      });
-    });
+    for (const [size, bytes] of Object.entries(sizes)) await files.put(mediaKey(id, size), bytes);
+    await files.put(mediaKey(id, VIDEO_FILES.original), createReadStream(stripped.path));
+    if (ffmpeg(ctx)) await enqueue(ctx, videoCompression, { id });
   } catch (error) {
-    await fileStore(ctx).removeFolder(mediaFolder(id));
+    await files.removeFolder(mediaFolder(id));
     throw error;
   }
+  return row;
 }
 
 export async function compressVideo(ctx: Context, { id }: { id: string }): Promise<void> {
