@@ -10,9 +10,10 @@ import { announceSaved } from '@/hooks/feedback';
 import { useMarketMutation } from '@/hooks/listings/use_listings';
 import { useRefresh } from '@/hooks/use_api';
 import { messageOf } from '@/utils/request_error';
+import { Countdown } from './countdown';
 
 export function BidSheet({ listing, onClose }: { listing: Listing; onClose(): void }): ReactNode {
-  const { id, minimumBidCents, shippingCents, currency } = listing;
+  const { id, minimumBidCents, shippingCents, currency, endsAt } = listing;
   // It never follows other bids by itself: nobody should bid a sum that changed under their thumb.
   const [typed, setTyped] = useState(amountText(minimumBidCents));
   const [problem, setProblem] = useState<string>();
@@ -44,6 +45,8 @@ export function BidSheet({ listing, onClose }: { listing: Listing; onClose(): vo
   return (
     <Sheet open title="Place a bid" onClose={onClose}>
       <Column>
+        {/* On a small phone, the sheet covers the listing's own countdown. */}
+        {endsAt && <Countdown until={endsAt} />}
         <TextField
           large
           label="Your bid"

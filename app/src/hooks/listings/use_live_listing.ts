@@ -1,13 +1,14 @@
 import {
   bidPlaced,
   followListings,
+  listingChanged,
   MAX_FOLLOWED_LISTINGS,
   type BidNews,
   type Listing,
 } from '@vitrine/domain/listings';
 import { useEffect, useState } from 'react';
 import { useServerEvent } from '@/hooks/use_server_event';
-import { send } from '@/services/socket';
+import { send, whenConnected } from '@/services/socket';
 
 /** One entry for each tile or screen that shows a listing. */
 const shown: string[] = [];
@@ -25,7 +26,7 @@ export function followShownListings(): void {
 /** The listing as it was loaded, with the bids that have come in since. */
 export function useLiveListing(listing: Listing): Listing {
   const { id, status } = listing;
-  const [heard, setHeard] = useState<{ news: BidNews; onTopOf: Listing }>();
+  const [heard, setHeard] = useState<BidNews>();
   useEffect(() => {
     if (status !== 'active' && status !== 'ended_sold') return;
     shown.push(id);
@@ -36,9 +37,13 @@ export function useLiveListing(listing: Listing): Listing {
     };
   }, [id, status]);
   useServerEvent(bidPlaced, (news) => {
-    if (news.listingId === id) setHeard({ news, onTopOf: listing });
+    if (news.listingId === id) setHeard(news);
   });
-  return heard?.onTopOf === listing && heard.news.bidCount > listing.bidCount
-    ? { ...listing, ...heard.news }
-    : listing;
+  // Voiding a bid is the one change that lowers the count.
+  useServerEvent(listingChanged, ({ listingId }) => {
+    if (listingId === id) setHeard(undefined);
+  });
+  useEffect(() => whenConnected(() => setHeard(undefined)), []);
+  // By count, not by arrival: a slow reply can be older than a bid that overtook it.
+  return heard?.listingId === id && heard.bidCount > listing.bidCount ? { ...listing, ...heard } : listing;
 }
