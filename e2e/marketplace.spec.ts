@@ -1,4 +1,4 @@
-import { becomeSeller, listNewItem } from '../server/src/local/market_client.ts';
+import { becomeSeller, buy, listNewItem } from '../server/src/local/market_client.ts';
 import { button, expect, expectAccessible, field, ok, shown, test } from './support/fixtures.ts';
 
 const DAY = 24 * 3600;
@@ -155,6 +155,68 @@ test('Buy Now: the lock, a decline, payment, shipping and the buyer’s shelf', 
   await expect(button(annPage, 'See it in my collection')).toBeVisible();
   await annPage.goto('/app/activity?segment=purchases');
   await expect(button(annPage, title)).toContainText('Delivered');
+});
+
+test('a slow reply does not hide a bid that overtook it', async ({ server, open }) => {
+  const [seller, ann, bob] = await Promise.all([
+    newSeller(server),
+    server.signUp('ann'),
+    server.signUp('bob'),
+  ]);
+  const { id } = await listNewItem(seller, { startBidCents: 1000 });
+  const page = await open(ann, `listings/${id}`);
+  await button(page, 'Bid').click();
+  await bid(page, '10.00');
+  await expect(shown(page, 'You are the top bidder')).toBeVisible();
+
+  const [read, overtaken] = [Promise.withResolvers(), Promise.withResolvers()];
+  await page.route(new URL(`/listings/${id}`, server.url).href, async (route) => {
+    const response = await route.fetch();
+    if ((await response.json()).bidCount === 2) read.resolve();
+    await overtaken.promise;
+    await route.fulfill({ response });
+  });
+  await ok(ann.put(`/listings/${id}/save`));
+  await button(page, 'Bid').click();
+  await bid(page, '11.00');
+  await read.promise;
+  await ok(bob.post(`/listings/${id}/bids`, { amountCents: 1200 }));
+  await expect(shown(page, '3 bids')).toBeVisible();
+  overtaken.resolve();
+  // Only the slow reply says that it is saved.
+  await expect(button(page, 'Remove from saved')).toBeVisible();
+  await expect(shown(page, '3 bids')).toBeVisible();
+  await expect(shown(page, /^You were outbid$/)).toBeVisible();
+
+  await ok(bob.post('/me/deletion'));
+  await expect(shown(page, 'You are the top bidder')).toBeVisible();
+});
+
+test('checkout starts from the last address, and a refunded sale can be listed again', async ({
+  server,
+  open,
+}) => {
+  const [seller, ann] = await Promise.all([newSeller(server), server.signUp('ann')]);
+  const first = await buy(ann, (await listNewItem(seller)).id);
+  const page = await open(ann, `checkout/${(await listNewItem(seller)).id}`);
+  await expect(field(page, 'Street address')).toHaveValue('12 Larch Row');
+  await field(page, 'Postal code').fill('');
+  await button(page, 'Continue to payment').click();
+  await expect(shown(page, 'Enter the postal code.')).toBeVisible();
+  await field(page, 'Postal code').fill('97202');
+  await button(page, 'Continue to payment').click();
+  await button(page, 'Pay $47.00').click();
+  await expect(shown(page, /Portland, OR 97202/)).toBeVisible();
+
+  await ok(seller.post(`/orders/${first.id}/cancel`));
+  await expect(button(await open(seller, `listings/${first.listingId}`), 'List again')).toBeVisible();
+});
+
+test('a seller is told not to ship an order that is charged back', async ({ server, open }) => {
+  const [seller, ann] = await Promise.all([newSeller(server), server.signUp('ann')]);
+  const { id } = await buy(ann, (await listNewItem(seller)).id, '4000000000000259');
+  const page = await open(seller, `orders/${id}`);
+  await expect(shown(page, 'Do not ship until their bank decides.')).toBeVisible();
 });
 
 test('a winner pays from the alert, and opens a problem', async ({ server, open }) => {

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
+import { Linking } from 'react-native';
 import PayoutsScreen from '@/app/payouts/payouts_screen';
 import { answerWith, me, renderSignedIn } from './support/render';
 
@@ -31,6 +32,8 @@ test('Stripe’s onboarding opens in the in-app browser', async () => {
   await continueOnboarding('stripe', 'https://connect.example/setup');
   await screen.findByText('Payouts are on', {}, patiently);
   expect(openBrowserAsync).toHaveBeenCalledWith('https://connect.example/setup');
+  await fireEvent.press(screen.getByRole('button', { name: 'Balance and bank details' }));
+  expect(Linking.openURL).toHaveBeenCalledWith('https://connect.stripe.com/express_login');
 });
 
 test('the test page opens in a webview, which closes on its return', async () => {

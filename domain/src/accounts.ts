@@ -74,7 +74,10 @@ export const Me = PublicUser.extend({
 export type Me = z.infer<typeof Me>;
 
 /** Neither suspended nor being deleted. */
-export function inGoodStanding({ suspended, deletionRequested }: Me): boolean {
+export function inGoodStanding({
+  suspended,
+  deletionRequested,
+}: Pick<Me, 'suspended' | 'deletionRequested'>): boolean {
   return !suspended && !deletionRequested;
 }
 

@@ -30,7 +30,7 @@ export const ORDER_STEPS = {
   deliver: { from: ['shipped'], to: 'delivered' },
   dispute: { from: ['paid', 'shipped'], to: 'disputed' },
   refund: { from: ['disputed'], to: 'refunded' },
-  // Made in the processor's dashboard, and only noticed here.
+  // Made in the processor's dashboard or by the buyer's bank, and only noticed here.
   refundByHand: { from: ['paid', 'shipped', 'disputed'], to: 'refunded' },
   refundAfterDelivery: { from: ['delivered'], to: 'refunded' },
   release: { from: ['disputed'], to: 'delivered' },

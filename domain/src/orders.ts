@@ -14,12 +14,27 @@ export const Address = z.object({
   line1: requiredText(200, 'Enter the street address.'),
   line2: text(200).nullish(),
   city: requiredText(100, 'Enter the city.'),
-  // Many countries have neither of these two.
   region: text(100),
   postalCode: text(20),
   country: Country,
 });
 export type Address = z.output<typeof Address>;
+
+/** Elsewhere both may be blank, since many countries have neither. */
+const NEEDS_REGION = ['US', 'CA', 'AU'];
+const NEEDS_POSTAL_CODE = [
+  ...NEEDS_REGION,
+  ...'AT BE CH DE DK ES FI FR GB IT JP NL NO NZ PL PT SE'.split(' '),
+];
+
+/** An address as a buyer gives it. It cannot be changed once the order is paid. */
+export const NewAddress = Address.refine(({ country, region }) => region || !NEEDS_REGION.includes(country), {
+  path: ['region'],
+  error: 'Enter the state or region.',
+}).refine(({ country, postalCode }) => postalCode || !NEEDS_POSTAL_CODE.includes(country), {
+  path: ['postalCode'],
+  error: 'Enter the postal code.',
+});
 
 export const Shipment = z.object({
   carrier: requiredText(60, 'Enter the carrier.'),
@@ -70,7 +85,7 @@ export const Order = z.object({
 });
 export type Order = z.infer<typeof Order>;
 
-export const NewOrder = z.object({ listingId: Id, shipTo: Address.optional() });
+export const NewOrder = z.object({ listingId: Id, shipTo: NewAddress.optional() });
 export type NewOrder = z.output<typeof NewOrder>;
 
 export const orderChanged = {

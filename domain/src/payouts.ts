@@ -49,7 +49,8 @@ export const payoutRoutes = defineRoutes('payouts', {
     method: 'POST',
     path: '/payouts/link',
     summary: 'A one-use link to payout onboarding',
-    access: 'member',
+    // A suspended or leaving seller may still be owed money.
+    access: 'account',
     body: OnboardingRequest,
     response: z.object({ url: z.string() }),
     slow: true,

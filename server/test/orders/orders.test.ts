@@ -166,3 +166,14 @@ test('a suspended seller loses listings and unpaid orders but can ship, and is p
     (await ok(moderator.post(`/orders/${stranded.id}/settle`, { outcome: 'refund' }))).refundStatus,
   ).toBe('succeeded');
 });
+
+test('an address needs a region and a postal code where the post does', async () => {
+  const { ann, listing } = await stall(server);
+  const send = (changes) =>
+    ann.post('/orders', { listingId: listing.id, shipTo: { ...TEST_ADDRESS, ...changes } });
+  expect((await send({ postalCode: ' ' })).body.message).toContain('Enter the postal code.');
+  expect((await send({ region: '' })).body.message).toContain('Enter the state or region.');
+  expect((await send({ country: 'de', region: '', postalCode: '' })).status).toBe(422);
+  expect((await send({ country: 'DE', region: '' })).status).toBe(201);
+  expect((await send({ country: 'HK', region: '', postalCode: '' })).status).toBe(201);
+});

@@ -4,6 +4,7 @@ import { keep, read } from '#local/payments/ledger.ts';
 import { sendPaymentEvent, setAccountActive, standIn, webhookSecret } from '#local/payments/stand_in.ts';
 import {
   alerts,
+  bid,
   buy,
   checkOut,
   DAY,
@@ -206,4 +207,56 @@ test('receiving or refunding again, as a retry after a crash does, is answered a
   const cancel = `/orders/${(await buy(ann, listing.id)).id}/cancel`;
   expect(await ok(seller.post(cancel))).toEqual(await ok(seller.post(cancel)));
   expect((await ok(seller.get(`/items/${listing.itemId}`))).quantity).toBe(1);
+});
+
+test('a suspended seller can repair their payout account and be paid, but not open one', async () => {
+  const { seller, bob, order, receive } = await shipped();
+  await setAccountActive(server.ctx, (await ok(seller.get('/me'))).payoutAccountId, false);
+  await Promise.all([suspend(server, seller), suspend(server, bob)]);
+  expect((await receive()).payoutStatus).toBe('failed');
+
+  const { url } = await ok(seller.post('/payouts/link', { country: 'US' }));
+  await server.nobody.get(`${new URL(url).pathname}?finish=1`);
+  await server.advance(HOUR);
+  expect(await transfers(order)).toMatchObject([{ amount: 4364 }]);
+  expect((await bob.post('/payouts/link', { country: 'US' })).body.code).toBe('suspended');
+});
+
+async function chargeBack(order, status) {
+  const dispute = { id: `dp_${order.id}`, object: 'dispute', status, payment_intent: order.paymentIntentId };
+  await keep(server.ctx, 'dp', dispute, order.paymentIntentId);
+  await sendPaymentEvent(server.ctx, 'charge.dispute.closed', dispute);
+}
+
+const latestNews = async (who) => (await alerts(who, 'order_update'))[0]?.text;
+
+test('a chargeback lost before shipping ends the order and gives the piece back, with no second refund', async () => {
+  const { seller, ann, listing } = await stall(server);
+  const order = await buy(ann, listing.id);
+  await chargeBack(order, 'needs_response');
+  expect(await latestNews(seller)).toContain('Do not ship');
+  await chargeBack(order, 'lost');
+  expect(await readOrder(seller, order)).toMatchObject({ status: 'refunded', refundStatus: 'succeeded' });
+  expect((await ok(seller.get(`/items/${listing.itemId}`))).quantity).toBe(1);
+  expect(await processorObjects(server, 're', order.paymentIntentId)).toEqual([]);
+  expect((await seller.post('/me/deletion')).status).toBe(200);
+});
+
+test.each([
+  ['won', 'no longer frozen'],
+  ['lost', 'will not be paid out'],
+])('the seller of a shipped order hears that its chargeback was %s', async (status, news) => {
+  const { seller, order } = await shipped();
+  await chargeBack(order, 'needs_response');
+  await chargeBack(order, status);
+  expect(await latestNews(seller)).toContain(news);
+  expect((await readOrder(seller, order)).status).toBe('shipped');
+});
+
+test('a winner whose seller is suspended is not told that they failed to pay', async () => {
+  const { seller, ann, listing } = await stall(server, { startBidCents: 1000 });
+  await ok(bid(ann, listing, 1000));
+  await server.advance(DAY);
+  await suspend(server, seller);
+  expect(await latestNews(ann)).toContain('No payment is due');
 });

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Address, orderRoutes, type Order } from '@vitrine/domain/orders';
+import { NewAddress, orderRoutes, type Address, type Order } from '@vitrine/domain/orders';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { Countdown } from '@/components/listings/countdown';
@@ -16,7 +16,7 @@ import { Screen, Scroll } from '@/components/ui/screen';
 import { SectionTitle } from '@/components/ui/section_title';
 import { Text } from '@/components/ui/text';
 import { useMarketMutation } from '@/hooks/listings/use_listings';
-import { useCheckout } from '@/hooks/orders/use_orders';
+import { useCheckout, useLastAddress } from '@/hooks/orders/use_orders';
 import { usePaymentSetup } from '@/hooks/payouts/use_payouts';
 import { useLeaveGuard } from '@/hooks/use_leave_guard';
 import { useNavigate } from '@/hooks/use_navigate';
@@ -27,15 +27,16 @@ export default function CheckoutScreen({ params: { listingId } }: ScreenProps<'C
   const navigation = useNavigate();
   const checkout = useCheckout(listingId);
   const order = checkout.data;
+  const lastAddress = useLastAddress();
   const setup = usePaymentSetup();
   const giveAddress = useMarketMutation(orderRoutes.checkout);
   const refresh = useMarketMutation(orderRoutes.refresh);
   const [clientSecret, setClientSecret] = useState<string>();
   const [problem, setProblem] = useState<string>();
   const form = useForm<Address>({
-    resolver: zodResolver(Address),
+    resolver: zodResolver(NewAddress),
     defaultValues: BLANK_ADDRESS,
-    values: order?.shipTo ?? undefined,
+    values: order?.shipTo ?? lastAddress,
     resetOptions: { keepDirtyValues: true },
   });
   const isOpen = order?.status === 'awaiting_payment';

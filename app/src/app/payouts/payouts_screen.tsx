@@ -1,5 +1,7 @@
+import { inGoodStanding } from '@vitrine/domain/accounts';
 import { FEE_PERCENT } from '@vitrine/domain/market_rules';
 import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { Linking } from 'react-native';
 import { CountryField } from '@/components/payouts/country_field';
 import { SellingOff } from '@/components/payouts/selling_off';
 import { Badge } from '@/components/ui/badge';
@@ -11,16 +13,20 @@ import { Loaded } from '@/components/ui/loaded';
 import { Screen, Scroll } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text_field';
+import { useMe } from '@/hooks/accounts/use_session';
 import { useOnboarding, usePaymentSetup, usePayoutStatus } from '@/hooks/payouts/use_payouts';
 import { useNavigate } from '@/hooks/use_navigate';
 import { messageOf } from '@/utils/request_error';
 
 const OnboardingWebview = lazy(() => import('@/components/payouts/onboarding_webview'));
 
+/** Where sellers sign in to Stripe, to follow their bank payouts or mend a failed one. */
+const STRIPE_EXPRESS = 'https://connect.stripe.com/express_login';
 const TERMS = `You get the price and shipping, less a fee of ${FEE_PERCENT}% of the price, once the item is delivered.`;
 
 export default function PayoutsScreen(): ReactNode {
   const navigation = useNavigate();
+  const maySell = inGoodStanding(useMe());
   const processor = usePaymentSetup().data?.processor;
   const status = usePayoutStatus();
   const onboarding = useOnboarding(processor === 'test');
@@ -63,11 +69,21 @@ export default function PayoutsScreen(): ReactNode {
         {({ payoutsEnabled, country: started }) =>
           payoutsEnabled ? (
             <EmptyState icon="check-circle-outline" title="Payouts are on" message={TERMS}>
-              <Button
-                label="List an item"
-                needsNetwork
-                onPress={() => navigation.popTo('ListingEditor', {}, { merge: true })}
-              />
+              {maySell && (
+                <Button
+                  label="List an item"
+                  needsNetwork
+                  onPress={() => navigation.popTo('ListingEditor', {}, { merge: true })}
+                />
+              )}
+              {processor === 'stripe' && (
+                <Button
+                  variant="secondary"
+                  label="Balance and bank details"
+                  needsNetwork
+                  onPress={() => void Linking.openURL(STRIPE_EXPRESS)}
+                />
+              )}
             </EmptyState>
           ) : (
             <Scroll>

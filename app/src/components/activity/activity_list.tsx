@@ -74,7 +74,7 @@ function ListingRow({ loaded }: { loaded: Listing }): ReactNode {
 
 function OrderRow({ order, isSale }: { order: Order; isSale: boolean }): ReactNode {
   const navigation = useNavigate();
-  const mustShip = isSale && order.status === 'paid';
+  const mustShip = isSale && order.status === 'paid' && order.chargeback !== 'open';
   const mustPay = !isSale && order.status === 'awaiting_payment';
   return (
     <ListRow

@@ -44,6 +44,10 @@ export function useListingAction(listing: Listing): ReactNode {
       />
     );
   if (listing.beingPurchased) return <Button grow disabled icon="lock-clock" label="Being purchased" />;
+  if (isSeller && (status === 'ended_unsold' || status === 'cancelled'))
+    return (
+      <Button grow needsNetwork label="List again" onPress={() => navigate('ListingEditor', { itemId })} />
+    );
   if (orderId) return <Button grow label="View order" onPress={() => navigate('Order', { id: orderId })} />;
   if (isSeller && isChangeable(listing))
     return (
@@ -54,10 +58,6 @@ export function useListingAction(listing: Listing): ReactNode {
         label={status === 'draft' ? 'Edit and publish' : 'Edit listing'}
         onPress={() => navigate('ListingEditor', { id })}
       />
-    );
-  if (isSeller && (status === 'ended_unsold' || status === 'cancelled'))
-    return (
-      <Button grow needsNetwork label="List again" onPress={() => navigate('ListingEditor', { itemId })} />
     );
   if (isSeller || status !== 'active') return null;
   return endsAt ? (

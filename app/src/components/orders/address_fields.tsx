@@ -19,6 +19,14 @@ export const BLANK_ADDRESS: Address = {
 export function AddressFields({ control }: { control: Control<Address> }): ReactNode {
   return (
     <Column>
+      {/* First, because it has a default that would go unseen below the fold. */}
+      <Controller
+        control={control}
+        name="country"
+        render={({ field, fieldState }) => (
+          <CountryField value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+        )}
+      />
       <FormText control={control} name="name" label="Full name" autoComplete="name" />
       <FormText control={control} name="line1" label="Street address" autoComplete="address-line1" />
       <FormText
@@ -46,13 +54,6 @@ export function AddressFields({ control }: { control: Control<Address> }): React
           style={styles.half}
         />
       </Row>
-      <Controller
-        control={control}
-        name="country"
-        render={({ field, fieldState }) => (
-          <CountryField value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
-        )}
-      />
     </Column>
   );
 }

@@ -35,6 +35,15 @@ const PAYOUTS = {
 const REFUNDS = { pending: 'Being sent', succeeded: 'Sent', failed: 'Failed, and will be tried again' };
 const CHARGEBACKS = { open: 'With the bank', won: 'Turned down by the bank', lost: 'Granted by the bank' };
 
+function whatNext({ status, chargeback, payoutStatus, addedItemId }: Order, isSeller: boolean): string {
+  if (isSeller && payoutStatus && chargeback === 'lost')
+    return 'The bank gave the buyer their money back, so there is no payout.';
+  if (isSeller && payoutStatus && chargeback === 'open')
+    return `The buyer has disputed the charge. ${status === 'paid' ? 'Do not ship' : 'The payout waits'} until their bank decides.`;
+  if (addedItemId && status === 'delivered') return 'It is yours, and in your collection.';
+  return WHAT_NEXT[status][isSeller ? 1 : 0];
+}
+
 export function OrderProgress({ order, isSeller }: { order: Order; isSeller: boolean }): ReactNode {
   const { status, payoutStatus, refundStatus, chargeback, deliverAt } = order;
   return (
@@ -46,7 +55,7 @@ export function OrderProgress({ order, isSeller }: { order: Order; isSeller: boo
           </Text>
           {status === 'awaiting_payment' && <Countdown until={order.payDeadline} />}
         </Row>
-        <Text>{WHAT_NEXT[status][isSeller ? 1 : 0]}</Text>
+        <Text>{whatNext(order, isSeller)}</Text>
       </Column>
       <FactRow label="Problem" value={order.disputeReason} />
       <FactRow label="Carrier" value={order.carrier} />

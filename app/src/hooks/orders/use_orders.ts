@@ -1,12 +1,18 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { orderRoutes, type Order } from '@vitrine/domain/orders';
+import { orderRoutes, type Address, type Order } from '@vitrine/domain/orders';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useActivity } from '@/hooks/activity/use_activity';
 import { MARKET_AREAS } from '@/hooks/listings/use_listings';
 import { useApiQuery, useRefresh } from '@/hooks/use_api';
 import { call } from '@/services/http';
 
 export function useOrder(id: string | undefined): UseQueryResult<Order> {
   return useApiQuery(orderRoutes.get, id ? { params: { id } } : null, { staleTime: 0 });
+}
+
+/** Where the latest purchase went. */
+export function useLastAddress(): Address | undefined {
+  return useActivity('purchases').data?.flatMap((entry) => ('shipTo' in entry && entry.shipTo) || [])[0];
 }
 
 export interface Checkout {

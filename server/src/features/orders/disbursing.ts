@@ -1,5 +1,6 @@
 import { orderTotal } from '@vitrine/domain/market_rules';
 import { formatMoney } from '@vitrine/domain/money';
+import { allowsStep } from '@vitrine/domain/order_states';
 import { processor } from '#adapters/payments.ts';
 import type { Refunds } from '#adapters/stripe_processor.ts';
 import type { Context } from '#platform/context.ts';
@@ -11,13 +12,20 @@ import type { StoredOrder } from './repository.ts';
 /** A transfer, a reversal and a refund each take a round, and news from the processor takes one more. */
 const MAX_ROUNDS = 10;
 
+const CHARGEBACK_NEWS = {
+  open: "is disputed with the buyer's bank, which freezes its payout.",
+  won: 'is no longer frozen: the bank turned the dispute down.',
+  lost: 'will not be paid out: the bank gave the buyer their money back.',
+};
+
 function chargebackNews(order: StoredOrder, chargeback: StoredOrder['chargeback']): Outcome | undefined {
   if (chargeback === order.chargeback) return undefined;
-  const isNews = chargeback === 'open' && order.payoutStatus !== null;
-  return {
-    changes: { chargeback },
-    tell: isNews ? ['seller', "is disputed with the buyer's bank, which freezes its payout."] : undefined,
-  };
+  const changes = { chargeback };
+  if (!chargeback || order.payoutStatus === null) return { changes };
+  const isUnshipped = order.tracking === null && allowsStep(order.status, 'refundByHand');
+  if (isUnshipped && chargeback === 'lost') return { changes, step: 'refundByHand' };
+  const advice = isUnshipped && chargeback === 'open' ? ' Do not ship it until the bank decides.' : '';
+  return { changes, tell: ['seller', CHARGEBACK_NEWS[chargeback] + advice] };
 }
 
 /** A refund counts whoever started it: the operator can make one in the processor's dashboard. */

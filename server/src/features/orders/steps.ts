@@ -80,7 +80,11 @@ const EFFECTS: Record<OrderStep, Effect> = {
     if (listing?.status === 'active') await setBeingPurchased(ctx, listing.id, false);
     if (listing?.status !== 'ended_sold') return;
     await endListing(ctx, listing, 'ended_unsold');
-    await alert(ctx, order, 'both', 'was not paid for, and its order is cancelled.');
+    const text =
+      order.payDeadline <= ctx.clock.now()
+        ? 'was not paid for, and its order is cancelled.'
+        : 'has had its order cancelled. No payment is due.';
+    await alert(ctx, order, 'both', text);
   },
   ship: (ctx, order) => alert(ctx, order, 'buyer', 'has been shipped.'),
   async withdraw(ctx, order) {

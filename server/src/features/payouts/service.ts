@@ -1,9 +1,10 @@
+import { inGoodStanding } from '@vitrine/domain/accounts';
 import type { OnboardingRequest, PaymentSetup, PayoutStatus } from '@vitrine/domain/payouts';
 import { payoutRoutes } from '@vitrine/domain/payouts';
 import { processor, processorKind, ProcessorRefusal, requireSelling } from '#adapters/payments.ts';
 import { findUser, updateUser } from '#features/accounts/user_repository.ts';
 import type { Context } from '#platform/context.ts';
-import { forbidden, invalid, unavailable, ApiError } from '#platform/errors.ts';
+import { forbidden, found, invalid, unavailable, ApiError } from '#platform/errors.ts';
 import { runHook } from '#platform/hooks.ts';
 import { sign } from '#platform/signing.ts';
 import { sellerPayable } from './hooks.ts';
@@ -42,6 +43,8 @@ export async function ensureAccount(
 ): Promise<PayoutAccount> {
   const existing = await findAccount(ctx.db, { userId });
   if (existing) return existing;
+  if (!inGoodStanding(found(await findUser(ctx.db, { id: userId }), 'account')))
+    throw forbidden('suspended', 'This account can no longer start selling.');
   const seller = { country, email: email ?? (await findSignInEmail(ctx.db, userId)) };
   const key = sign(ctx, `payout-account:${userId}:${JSON.stringify(seller)}`);
   const accountId = await (await processor(ctx)).createSeller(seller, key);
