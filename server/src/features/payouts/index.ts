@@ -3,17 +3,29 @@ import { processorKind } from '#adapters/payments.ts';
 import type { Area } from '#platform/area.ts';
 import { handle } from '#platform/http/handler.ts';
 import { noticePage } from './notice_page.ts';
-import { explainProcessorError, onboardingLink, paymentSetup, payoutStatus } from './service.ts';
+import {
+  explainProcessorError,
+  onboardingLink,
+  paymentSetup,
+  payoutStatus,
+  PROCESSOR_CALLS,
+} from './service.ts';
 import { serveWebhook } from './webhook.ts';
 
 export const payoutsArea: Area = {
   routes: [
     handle(payoutRoutes.setup, ({ ctx }) => paymentSetup(ctx)),
-    handle(payoutRoutes.status, ({ ctx, viewer }) =>
-      payoutStatus(ctx, { userId: viewer.id }).catch((error) => explainProcessorError(ctx, error)),
+    handle(
+      payoutRoutes.status,
+      ({ ctx, viewer }) =>
+        payoutStatus(ctx, { userId: viewer.id }).catch((error) => explainProcessorError(ctx, error)),
+      { allowance: PROCESSOR_CALLS },
     ),
-    handle(payoutRoutes.link, ({ ctx, viewer, body }) =>
-      onboardingLink(ctx, viewer.id, body).catch((error) => explainProcessorError(ctx, error)),
+    handle(
+      payoutRoutes.link,
+      ({ ctx, viewer, body }) =>
+        onboardingLink(ctx, viewer.id, body).catch((error) => explainProcessorError(ctx, error)),
+      { allowance: PROCESSOR_CALLS },
     ),
     handle(payoutRoutes.returned, () =>
       noticePage('Back to Vitrine', '<p>Close this page to see how your payouts stand.</p>'),

@@ -3,6 +3,8 @@ import type { OnboardingRequest, PaymentSetup, PayoutStatus } from '@vitrine/dom
 import { payoutRoutes } from '@vitrine/domain/payouts';
 import { processor, processorKind, ProcessorRefusal, requireSelling } from '#adapters/payments.ts';
 import { findUser, updateUser } from '#features/accounts/user_repository.ts';
+import type { Allowance } from '#platform/allowance.ts';
+import { MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { forbidden, found, invalid, unavailable, ApiError } from '#platform/errors.ts';
 import { runHook } from '#platform/hooks.ts';
@@ -10,6 +12,14 @@ import { sign } from '#platform/signing.ts';
 import { sellerPayable } from './hooks.ts';
 import { findAccount, findSignInEmail, storeAccount } from './repository.ts';
 import type { PayoutAccount } from './tables.ts';
+
+/** Stripe limits the whole platform's calls, so one account must not be able to use them up. */
+export const PROCESSOR_CALLS: Allowance = {
+  name: 'processor',
+  limit: 600,
+  windowMs: MINUTE,
+  message: 'That was too many payment requests. Try again in a minute.',
+};
 
 /** Turns a failed call to the processor into an answer for whoever waits on it. */
 export function explainProcessorError(ctx: Context, error: unknown): never {

@@ -1,6 +1,7 @@
 import type { Route } from '@vitrine/domain/route';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
+import type { Allowance } from '../allowance.ts';
 import type { Context } from '../context.ts';
 import type { Session, Viewer } from '../viewer.ts';
 import type { Upload } from './upload.ts';
@@ -35,13 +36,17 @@ export interface RouteHandler {
   route: Route;
   run(call: never): unknown;
   contendsFor?(call: never): string;
+  allowance?: Allowance;
 }
 
-/** `contendsFor` names a row that a rush of these writes would all lock, so that they take turns. */
+/**
+ * `contendsFor` names a row that a rush of these writes would all lock, so that they take turns.
+ * `allowance` limits how often one account may call.
+ */
 export function handle<R extends Route>(
   route: R,
   run: (call: Call<R>) => Result<R> | Promise<Result<R>>,
-  options: { contendsFor?(call: Call<R>): string } = {},
+  options: { contendsFor?(call: Call<R>): string; allowance?: Allowance } = {},
 ): RouteHandler {
   return { route, run, ...options };
 }

@@ -3,6 +3,7 @@ import { rm } from 'node:fs/promises';
 import type { Route } from '@vitrine/domain/route';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { spend } from '../allowance.ts';
 import type { Context } from '../context.ts';
 import { invalid, invalidInput, unauthenticated } from '../errors.ts';
 import { inTurn } from '../turns.ts';
@@ -64,6 +65,7 @@ export function registerRoute(
         body: takesFile ? undefined : parse(route.body, request.body),
       };
       const key = idempotencyKey(route, request);
+      if (handler.allowance && session) await spend(ctx, handler.allowance, session.authId);
       const file =
         takesFile && route.upload ? await receiveUpload(ctx, request, route.upload.maxBytes) : undefined;
       const call = { ctx, session, viewer: session?.user ?? null, ...input, file, request, reply };
