@@ -78,15 +78,27 @@ test.each([
   ['Chinese', '喷', '龙'],
   ['Cyrillic and Greek', 'Дракон', 'Δράκος'],
   ['Thai and Hindi', 'การ์ด', 'कार्ड'],
+  ['Arabic and Hebrew', 'بطاقات', 'نادرة', 'אוסף', 'קלפים'],
+  ['emoji and signs', '🔥', '❤️', '👩', '👩‍🚀', '🇯🇵', '🇫🇷', '♂', '♀', '™'],
 ])('the share picture draws %s', async (_, ...names) => {
   const { owner, collection, path } = await showcase();
   const drawings = new Set();
-  // Names that were left out would all look like the first.
-  for (const name of ['', ...names]) {
-    await ok(owner.patch(path, { name: `No. ${name}` }));
+  // A name that was not drawn would look like one of the first two.
+  for (const name of ['A collection', 'No.', ...names.map((name) => `No. ${name}`)]) {
+    await ok(owner.patch(path, { name }));
     drawings.add((await ok(nobody.get(sharePictureUrl(collection.shareUrl)))).toString('base64'));
   }
-  expect(drawings.size).toBe(names.length + 1);
+  expect(drawings.size).toBe(names.length + 2);
+});
+
+test('a name that would come out blank or with words missing gives way to a plain title', async () => {
+  const { owner, collection, path } = await showcase();
+  const drawings = new Set();
+  for (const name of ['A collection', 'அட்டைகள்', 'Not அட்டைகள் cards', '\u3164']) {
+    await ok(owner.patch(path, { name }));
+    drawings.add((await ok(nobody.get(sharePictureUrl(collection.shareUrl)))).toString('base64'));
+  }
+  expect(drawings.size).toBe(1);
 });
 
 test.each([

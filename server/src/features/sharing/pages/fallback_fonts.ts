@@ -5,9 +5,19 @@ import type { Font } from 'fontkit';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '#platform/context.ts';
 import { defineResource } from '#platform/resources.ts';
+import { hasCharacter } from './characters.ts';
 
 /** In order of preference. Each comes in slices of some 50 kB, so a name reads only the few that it needs. */
-const FAMILIES = ['noto-sans', 'noto-sans-jp', 'noto-sans-kr', 'noto-sans-sc', 'noto-sans-thai'];
+const FAMILIES = [
+  'noto-sans',
+  'noto-emoji',
+  'noto-sans-jp',
+  'noto-sans-kr',
+  'noto-sans-sc',
+  'noto-sans-thai',
+  'noto-sans-arabic',
+  'noto-sans-hebrew',
+];
 const CACHED_SLICES = 128;
 
 interface Slice {
@@ -49,9 +59,6 @@ const loaded = defineResource(
       fetchMethod: (_key, _stale, { context }) => atWeight(context.file, context.weight),
     }),
 );
-
-export const hasCharacter = (font: Font, character: string): boolean =>
-  font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
 
 /** Fonts for as many of these characters as have one. */
 export async function fallbackFonts(ctx: Context, weight: FontWeight, characters: string[]): Promise<Font[]> {

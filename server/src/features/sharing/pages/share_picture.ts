@@ -6,6 +6,7 @@ import sharp, { type OverlayOptions } from 'sharp';
 import { readStoredPhoto } from '#features/media/photo_service.ts';
 import type { Context } from '#platform/context.ts';
 import { defineResource } from '#platform/resources.ts';
+import { directionOf } from './runs.ts';
 import type { Subject } from './subjects.ts';
 import { typefaceFor, wrapText, type Lettering, type Typeface } from './typeface.ts';
 
@@ -21,6 +22,12 @@ const TEXT = {
   height: 260,
 };
 const TITLE_SIZES = [72, 60, 50, 42, 34, 26];
+/** In place of a name that cannot be drawn. */
+const UNNAMED: Record<Subject['kind'], string> = {
+  collection: 'A collection',
+  item: 'A piece from a collection',
+  user: 'A collector',
+};
 const LINE_HEIGHT = 1.15;
 const CACHE_BYTES = 32 * 1024 * 1024;
 
@@ -38,13 +45,16 @@ const box = (
   `<rect x="${left}" y="${top}" width="${width}" height="${height}" fill="${fill}" stroke="${stroke}" stroke-width="4"/>`;
 
 /** At the largest size that shows all of it. */
-function setTitle(face: Typeface, title: string): { size: number; lines: string[] } {
+function setTitle(face: Typeface, title: string): { size: number; lines: Lettering[] } {
   let setting = { size: 0, lines: [] as string[] };
   for (const size of TITLE_SIZES) {
     setting = { size, lines: wrapText(title, (line) => face.letter(line, size).width <= TEXT.width) };
     if (setting.lines.length * size * LINE_HEIGHT <= TEXT.height) break;
   }
-  return setting;
+  return {
+    ...setting,
+    lines: setting.lines.map((line) => face.letter(line, setting.size, directionOf(title))),
+  };
 }
 
 function oneLine(face: Typeface, text: string, size: number): Lettering {
@@ -61,9 +71,12 @@ function drawBadge(face: Typeface, label: string, top: number): string {
   );
 }
 
-async function drawGround(ctx: Context, { title, facts, badge, owner, category }: Subject): Promise<Buffer> {
+async function drawGround(
+  ctx: Context,
+  { kind, title, facts, badge, owner, category }: Subject,
+): Promise<Buffer> {
   const [regular, bold] = await Promise.all([typefaceFor(ctx, '400', facts), typefaceFor(ctx, '700', title)]);
-  const { size, lines } = setTitle(bold, bold.drawable(title) || `@${owner.handle}`);
+  const { size, lines } = setTitle(bold, bold.drawable(title) || UNNAMED[kind]);
   const below = TEXT.top + lines.length * size * LINE_HEIGHT;
   const brand = bold.letter('Vitrine', 36);
   const shapes = [
@@ -73,7 +86,7 @@ async function drawGround(ctx: Context, { title, facts, badge, owner, category }
     write(brand, TEXT.left, MARGIN + 30, PALETTE.goldOnInk),
     box(TEXT.left, MARGIN + 42, brand.width, 6, PALETTE.trim),
     ...lines.map((line, index) =>
-      write(bold.letter(line, size), TEXT.left, TEXT.top + size * (0.9 + index * LINE_HEIGHT), PALETTE.paper),
+      write(line, TEXT.left, TEXT.top + size * (0.9 + index * LINE_HEIGHT), PALETTE.paper),
     ),
     write(oneLine(regular, facts, 34), TEXT.left, below + 46, PALETTE.field),
     badge ? drawBadge(bold, badge, below + 72) : '',

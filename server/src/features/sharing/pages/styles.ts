@@ -32,6 +32,7 @@ export const STYLES = `${faces.join('')}${kinds.join('')}
 body{background:${paper};color:${ink};font:1rem/1.4 Vend,system-ui,sans-serif;overflow-wrap:anywhere}
 a{color:inherit}
 ul{list-style:none;padding:0}
+h1,.prose,.tile b{unicode-bidi:plaintext}
 h1{font-size:1.5rem;line-height:1.25}
 :focus-visible{outline:3px solid ${goldOnPaper};outline-offset:2px}
 header{border-bottom:2px solid ${ink}}

@@ -2,8 +2,10 @@ import type { FontWeight } from '@vitrine/domain/public_pages';
 import type { Font } from 'fontkit';
 import type { Context } from '#platform/context.ts';
 import { defineResource } from '#platform/resources.ts';
-import { fallbackFonts, hasCharacter } from './fallback_fonts.ts';
+import { charactersOf, hasCharacter } from './characters.ts';
+import { fallbackFonts } from './fallback_fonts.ts';
 import { readFontFile } from './font_files.ts';
+import { runsOf, type Direction } from './runs.ts';
 
 export interface Lettering {
   width: number;
@@ -13,34 +15,28 @@ export interface Lettering {
 
 /** Turns text into outlines, so that a picture needs none of the machine's fonts and holds no user's text as markup. */
 export interface Typeface {
-  /** The text without the characters that the typeface lacks. */
+  /** The text without the symbols that no font has. Empty if a letter or a digit would be lost, as the rest could mislead. */
   drawable(text: string): string;
-  letter(text: string, size: number): Lettering;
+  letter(line: string, size: number, paragraph?: Direction): Lettering;
 }
 
 function typefaceOf(subsets: Font[]): Typeface {
   const subsetWith = (character: string): Font | undefined =>
     subsets.find((font) => hasCharacter(font, character));
 
-  function runsOf(text: string): { font: Font; text: string }[] {
-    const runs: { font: Font; text: string }[] = [];
-    for (const character of text) {
-      const font = subsetWith(character);
-      const last = runs.at(-1);
-      if (last && last.font === font) last.text += character;
-      else if (font) runs.push({ font, text: character });
-    }
-    return runs;
-  }
-
   return {
-    drawable: (text) =>
-      [...text.normalize().replace(/\s/g, ' ')].filter(subsetWith).join('').replace(/ +/g, ' ').trim(),
-    letter(text, size) {
+    drawable(text) {
+      const characters = charactersOf(text);
+      if (characters.some((character) => /[\p{L}\p{N}]/u.test(character) && !subsetWith(character)))
+        return '';
+      const kept = characters.filter(subsetWith).join('').replace(/ +/g, ' ').trim();
+      return /[^ \p{Default_Ignorable_Code_Point}]/u.test(kept) ? kept : '';
+    },
+    letter(line, size, paragraph = 'ltr') {
       const lettering = { width: 0, outline: '' };
-      for (const run of runsOf(text)) {
+      for (const run of runsOf(line, paragraph, subsetWith)) {
         const scale = size / run.font.unitsPerEm;
-        const { glyphs, positions } = run.font.layout(run.text);
+        const { glyphs, positions } = run.font.layout(run.text, [], undefined, undefined, run.direction);
         for (const [index, glyph] of glyphs.entries()) {
           const { xOffset = 0, yOffset = 0, xAdvance = 0 } = positions[index] ?? {};
           lettering.outline += glyph.path
@@ -67,10 +63,10 @@ const ownFonts = defineResource(async () => ({
   700: await loadOwnFonts('700'),
 }));
 
-/** Vend Sans, and Noto Sans for whatever in this text it lacks. */
+/** Vend Sans, and Noto for whatever in this text it lacks. */
 export async function typefaceFor(ctx: Context, weight: FontWeight, text: string): Promise<Typeface> {
   const own = (await ownFonts(ctx))[weight];
-  const lacking = [...text.normalize().replace(/\s/g, '')].filter(
+  const lacking = charactersOf(text).filter(
     (character) => !own.some((font) => hasCharacter(font, character)),
   );
   return typefaceOf([...own, ...(await fallbackFonts(ctx, weight, lacking))]);
@@ -80,7 +76,7 @@ export async function typefaceFor(ctx: Context, weight: FontWeight, text: string
 export function wrapText(text: string, fits: (line: string) => boolean): string[] {
   const lines: string[] = [];
   for (const word of text.split(' ')) {
-    const pieces = fits(word) ? [` ${word}`] : [' ', ...word];
+    const pieces = fits(word) ? [` ${word}`] : [' ', ...charactersOf(word)];
     for (const piece of pieces) {
       const last = lines.at(-1);
       if (last !== undefined && fits(last + piece)) lines[lines.length - 1] = last + piece;
