@@ -64,3 +64,12 @@ export function drawArtwork(seed: number, category: Category = 'trading_cards', 
     <rect width="600" height="600" fill="#34302b"/>${piece(category, seededRandom(seed))}</svg>`;
   return sharp(Buffer.from(svg)).jpeg({ quality: 88 }).toBuffer();
 }
+
+/** A made-up profile photo, as a JPEG. */
+export function drawAvatar(seed: number): Promise<Buffer> {
+  const random = seededRandom(seed);
+  const hue = random() * 360;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-10 -10 120 120" width="360" height="360">
+    <rect x="-10" y="-10" width="120" height="120" fill="${colour(hue, 50, 32)}"/>${emblem(random, colour(hue + 30, 80, 80))}</svg>`;
+  return sharp(Buffer.from(svg)).jpeg({ quality: 88 }).toBuffer();
+}

@@ -1,9 +1,9 @@
 import type { Item } from '@vitrine/domain/items';
 import type { Listing } from '@vitrine/domain/listings';
 import { Collector, ok } from './api_client.ts';
-import { drawArtwork } from './artwork.ts';
+import { drawArtwork, drawAvatar } from './artwork.ts';
 import { becomeSeller, buy } from './market_client.ts';
-import { SAMPLE_SHELVES, sampleItem, type SampleShelf } from './sample_shelves.ts';
+import { SAMPLE_PROFILES, SAMPLE_SHELVES, sampleItem, type SampleShelf } from './sample_shelves.ts';
 
 /** The account that a newcomer signs in to. */
 const GUIDE = 'sample_cards';
@@ -54,14 +54,20 @@ async function trade(seller: Collector, buyer: Collector, items: Item[]): Promis
 
 /** Fills a local server through its API, and resolves to an address to sign in with. */
 export async function addSampleCommunity(origin: string): Promise<string> {
-  const signUp = (handle: string): Promise<Collector> =>
-    Collector.signUp(origin, handle, { bio: 'Sample data, with generated artwork.' });
-  const guide = await signUp(GUIDE);
-  const regular = await signUp('sample_comics');
+  for (const [index, [handle, profile]] of Object.entries(SAMPLE_PROFILES).entries()) {
+    const person = await Collector.signUp(origin, handle, {
+      ...profile,
+      bio: 'Sample data, with generated artwork.',
+    });
+    await ok(person.patch('/me', { avatarUrl: await person.addPhoto(await drawAvatar(index)) }));
+  }
+  const signIn = (handle: string): Promise<Collector> => Collector.signUp(origin, handle);
+  const guide = await signIn(GUIDE);
+  const regular = await signIn('sample_comics');
   await ok(guide.put(`/users/${regular.id}/follow`));
   await ok(regular.put(`/users/${guide.id}/follow`));
   for (const shelf of SAMPLE_SHELVES) {
-    const owner = await signUp(shelf.handle);
+    const owner = await signIn(shelf.handle);
     const visitor = shelf.handle === GUIDE ? regular : guide;
     const items = await fillShelf(owner, shelf);
     const newest = items.at(-1);

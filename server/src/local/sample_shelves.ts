@@ -36,6 +36,14 @@ export const SAMPLE_SHELVES = ROWS.map(
   }),
 );
 
+export const SAMPLE_PROFILES: Record<string, { displayName: string; interests: Category[] }> = {
+  sample_cards: { displayName: 'Holo Hoard', interests: ['trading_cards', 'vinyl_figures', 'games'] },
+  sample_comics: { displayName: 'Long Box', interests: ['comics', 'trading_cards', 'toys'] },
+  sample_sports: { displayName: 'Dugout Shelf', interests: ['sports_memorabilia', 'trading_cards', 'other'] },
+  sample_vinyl: { displayName: 'Mint in Box', interests: ['vinyl_figures', 'toys', 'comics'] },
+  sample_games: { displayName: 'Big Box Attic', interests: ['games', 'trading_cards', 'comics'] },
+};
+
 const FIRST_WORDS = [
   'Tide',
   'Star',
