@@ -231,3 +231,34 @@ test('fronts and backs pair up, and an owned piece is counted once or copied', a
       { title: 'Dune Coil', year: 1999, condition: 'fair', photoUrls: { length: 2 } },
     ]);
 });
+
+test('a double tap adds one item, and finds no fault with the next', async ({ server, open }) => {
+  const owner = await server.signUp();
+  const collection = await owner.addCollection();
+  const page = await open(owner, `add-many?collectionId=${collection.id}`);
+  await pickFiles(page, button(page, 'Choose photos'), await artworks(2));
+  await field(page, 'Title').fill('Dune Coil');
+  await button(page, 'Good', 'radio').click();
+  const tapped = Date.now();
+  await page.clock.setFixedTime(tapped);
+  await button(page, 'Add and next').click();
+  await expect(shown(page, '2 of 2')).toBeVisible();
+  await button(page, 'Add and next').click();
+  await expect.poll(() => titlesIn(owner, collection)).toEqual(['Dune Coil']);
+  await expect(page.getByRole('alert')).toHaveCount(0);
+
+  await page.clock.setFixedTime(tapped + 1000);
+  await button(page, 'Add and next').click();
+  await expect(page.getByRole('alert').first()).toBeVisible();
+});
+
+test("a browser's camera takes a photo large enough to read a card", async ({ server, open }) => {
+  const owner = await server.signUp();
+  const { id } = await owner.addCollection();
+  const page = await open(owner, `add-many?collectionId=${id}`, { permissions: ['camera'] });
+  await button(page, 'Open the camera').click();
+  const uploaded = page.waitForResponse('**/media');
+  await button(page, 'Take photo').click();
+  const { url } = await (await uploaded).json();
+  expect((await sharp(await ok(owner.get(url))).metadata()).width).toBeGreaterThanOrEqual(1280);
+});

@@ -1,19 +1,15 @@
 import { countOf } from '@vitrine/domain/wording';
-import type { CameraView } from 'expo-camera';
-import { lazy, Suspense, useRef, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
-import { useCameraAccess } from '@/hooks/media/use_camera_access';
+import { usePhotoCamera } from '@/hooks/media/use_photo_camera';
 import { colors } from '@/theme/theme';
 import type { LocalPhoto } from '@/types/local_file';
-import { messageOf } from '@/utils/request_error';
+import { CameraStage } from './camera_stage';
 import { FullScreen } from './full_screen';
-import { PermissionDenied } from './permission_denied';
-
-const Viewfinder = lazy(async () => ({ default: (await import('expo-camera')).CameraView }));
 
 interface Props {
   onPhoto(photo: LocalPhoto): void;
@@ -26,28 +22,7 @@ interface Props {
 
 /** A full-screen camera that stays open between shots. */
 export function CameraCapture({ onPhoto, onDone, count, title = 'Camera' }: Props): ReactNode {
-  const [access, askAgain] = useCameraAccess();
-  const camera = useRef<CameraView>(null);
-  const [ready, setReady] = useState(false);
-  const [problem, setProblem] = useState<string>();
-
-  async function shoot(): Promise<void> {
-    setReady(false);
-    setProblem(undefined);
-    const shot = await camera.current
-      ?.takePictureAsync({ quality: 0.9, imageType: 'jpg' })
-      .catch((error: unknown) => setProblem(messageOf(error)));
-    setReady(true);
-    if (!shot) return;
-    onPhoto({
-      uri: shot.uri,
-      width: shot.width,
-      height: shot.height,
-      name: 'photo.jpg',
-      mimeType: 'image/jpeg',
-    });
-  }
-
+  const { camera, frame, ready, problem, onCameraReady, shoot } = usePhotoCamera(onPhoto);
   const controls = (
     <>
       <Column grow>
@@ -60,30 +35,16 @@ export function CameraCapture({ onPhoto, onDone, count, title = 'Camera' }: Prop
     </>
   );
   return (
-    <FullScreen title={title} onClose={onDone} controls={access === 'granted' && controls}>
-      {access === 'denied' && (
-        <View style={styles.denied}>
-          <PermissionDenied permission="camera" onRetry={askAgain} />
-        </View>
-      )}
-      {access === 'granted' && (
-        <Suspense>
-          <Viewfinder
-            ref={camera}
-            facing="back"
-            onCameraReady={() => setReady(true)}
-            onMountError={() => setProblem('The camera did not start.')}
-            style={styles.viewfinder}
-          />
-        </Suspense>
-      )}
+    <FullScreen title={title} onClose={onDone} controls={controls}>
+      <View ref={frame} style={styles.frame}>
+        <CameraStage ref={camera} onCameraReady={onCameraReady} />
+      </View>
     </FullScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  viewfinder: { flex: 1 },
-  denied: { flex: 1, justifyContent: 'center', backgroundColor: colors.paper },
+  frame: { flex: 1, justifyContent: 'center', backgroundColor: colors.paper },
   shutter: {
     width: 72,
     height: 72,

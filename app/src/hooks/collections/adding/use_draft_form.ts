@@ -30,6 +30,13 @@ function writeOf({ original, photos }: Draft, typed: TypedItem, fields: ItemFiel
   };
 }
 
+const DOUBLE_TAP_MS = 500;
+let lastQueuedAt = -Infinity;
+
+/** The second half of a double tap lands on the form that the first half opened. */
+const isEcho = (draftId: string): boolean =>
+  !findDraft(draftId)?.touched && Math.abs(Date.now() - lastQueuedAt) < DOUBLE_TAP_MS;
+
 interface DraftForm {
   form: ItemForm;
   photoError: string | undefined;
@@ -80,6 +87,7 @@ export function useDraftForm(draft: Draft): DraftForm {
   }
 
   async function save(onQueued?: (values: TypedItem) => void): Promise<boolean> {
+    if (isEcho(draft.id)) return false;
     setTried(true);
     let queued = false;
     await form.handleSubmit(async (fields) => {
@@ -90,6 +98,7 @@ export function useDraftForm(draft: Draft): DraftForm {
       void changeDraft(draft.id, { values });
       void enqueue(draft.id, writeOf(current, values, fields));
       queued = true;
+      lastQueuedAt = Date.now();
       onQueued?.(values);
     })();
     return queued;
