@@ -51,7 +51,7 @@ test('a taken name shows by its field, and the rest of the form is kept', async 
   await expectAccessible(page);
   await field(page, 'Name').fill('Doubles');
   await button(page, 'Save').click();
-  await expect(shown(page, 'Collection saved')).toBeVisible();
+  await expect(button(page, 'Add items')).toBeVisible();
   const { items } = await ok(owner.get(`/users/${owner.id}/collections`));
   expect(items[1]).toMatchObject({
     name: 'Doubles',
@@ -77,7 +77,7 @@ test('a private collection goes For Sale only after a question, with a cover fro
   expect(await read(owner, binder)).toMatchObject({ visibility: 'private', coverUrl: null });
   await button(page, 'Save').click();
   await button(page, 'Show them').click();
-  await expect(shown(page, 'Collection saved')).toBeVisible();
+  await expect(button(page, 'Add items')).toBeVisible();
   expect(await read(owner, binder)).toMatchObject({
     mode: 'for_sale',
     visibility: 'community',

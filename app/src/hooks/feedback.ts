@@ -12,6 +12,9 @@ export function announce(message: string, action?: ToastAction): void {
   Toast.show({ type: 'note', text1: message, visibilityTime: action ? 8000 : 3000, props: { action } });
 }
 
+/** For a save whose result is on the screen, where a note would only cover it. */
+export { tick as feelSaved };
+
 export function announceSaved(message: string, action?: ToastAction): void {
   tick();
   announce(message, action);
@@ -19,4 +22,8 @@ export function announceSaved(message: string, action?: ToastAction): void {
 
 export function announceError(error: unknown): void {
   Toast.show({ type: 'note', text1: messageOf(error), visibilityTime: 6000, props: { failed: true } });
+}
+
+export function dismissNote(): void {
+  Toast.hide();
 }

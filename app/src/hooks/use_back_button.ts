@@ -1,8 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { onBackButton } from '@/services/back_button';
 
-/** Takes Android's back button while `onBack` is given and its screen is in front. The latest to take it gets it. */
+/** Takes Android's or the browser's Back while `onBack` is given and its screen is in front. The latest to take it gets it. */
 export function useBackButton(onBack: (() => void) | undefined): void {
   const navigation = use(NavigationContext);
   const taken = onBack !== undefined;
@@ -11,9 +11,5 @@ export function useBackButton(onBack: (() => void) | undefined): void {
     onBack?.();
     return true;
   });
-  useEffect(() => {
-    if (!taken || Platform.OS !== 'android') return;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => press());
-    return () => listener.remove();
-  }, [taken]);
+  useEffect(() => (taken ? onBackButton(() => press()) : undefined), [taken]);
 }

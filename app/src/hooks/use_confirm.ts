@@ -22,3 +22,13 @@ export function confirm(question: Question): Promise<boolean> {
     usePendingQuestion.setState({ ...question, answer }, true);
   });
 }
+
+export function confirmDiscard(): Promise<boolean> {
+  return confirm({
+    title: 'Discard your changes?',
+    message: 'What you entered has not been saved.',
+    action: 'Discard',
+    cancel: 'Keep editing',
+    danger: true,
+  });
+}

@@ -2,7 +2,7 @@ import { MODE_LABELS, VISIBILITY_LABELS, type Collection } from '@vitrine/domain
 import { countOf } from '@vitrine/domain/wording';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
-import { ErrorText } from '@/components/ui/field';
+import { Field } from '@/components/ui/field';
 import { Column } from '@/components/ui/layout';
 import { SelectField } from '@/components/ui/select_field';
 import { Sheet } from '@/components/ui/sheet';
@@ -43,8 +43,8 @@ export function CollectionSelect({ value, onChange, error, only, label = 'Collec
 
   return (
     <Column gap="xs">
-      {query.data?.length === 0 ? (
-        <>
+      {query.data && offered.length === 0 ? (
+        <Field label={label} error={error}>
           <Button
             needsNetwork
             variant="secondary"
@@ -52,8 +52,7 @@ export function CollectionSelect({ value, onChange, error, only, label = 'Collec
             label="New collection"
             onPress={() => setCreating(true)}
           />
-          <ErrorText message={error} />
-        </>
+        </Field>
       ) : (
         <SelectField
           label={label}

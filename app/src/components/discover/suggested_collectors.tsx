@@ -19,7 +19,7 @@ function CollectorCard({ person }: { person: SuggestedUser }): ReactNode {
     <Column gap="sm" style={styles.card}>
       <Tappable label={null} style={styles.person} onPress={() => navigation.push('User', { id: person.id })}>
         <Avatar user={person} size={48} />
-        <Text weight="bold" numberOfLines={1}>
+        <Text size="small" weight="bold" numberOfLines={1}>
           {person.handle}
         </Text>
         <Text size="caption" color="muted" centered numberOfLines={2}>

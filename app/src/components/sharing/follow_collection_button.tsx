@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/button';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useCollectionFollow, useRecordVisit } from '@/hooks/sharing/use_collection_follows';
 
-/** Fills its row. Showing it counts as a visit, which clears the collection's "new" badge. */
+/** Showing it counts as a visit, which clears the collection's "new" badge. */
 export function FollowCollectionButton({
   collection,
   linkKey,
@@ -16,7 +16,6 @@ export function FollowCollectionButton({
   useRecordVisit(collection, linkKey);
   return (
     <Button
-      grow
       compact
       needsNetwork
       disabled={useMe().id === collection.ownerId}

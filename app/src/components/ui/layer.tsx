@@ -1,7 +1,7 @@
 import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import { useBackButton } from '@/hooks/use_back_button';
+import { useLayer } from '@/hooks/use_layer';
 
 export interface LayerProps {
   label: string;
@@ -12,9 +12,12 @@ export interface LayerProps {
 /** Layers open over the nearest host, and get the contexts that it has. */
 export const LayerHost: ComponentType<{ children: ReactNode }> = Portal.Host;
 
+/** On a phone, what comes after the host is over its layers already. */
+export { Fragment as OverLayers } from 'react';
+
 /** Covers the screen. It is no native modal, so that a picker or another layer can open at once from it. */
 export function Layer({ label, onClose, children }: LayerProps): ReactNode {
-  useBackButton(onClose);
+  useLayer(onClose);
   // A keyboard left open by the screen beneath would cover the layer's buttons.
   useEffect(() => Keyboard.dismiss(), []);
   return (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHeaderEdge } from '@/hooks/use_header_edge';
 import { useNavigate } from '@/hooks/use_navigate';
 import { usePageTitle } from '@/hooks/use_page_title';
 import { BORDER, colors, narrow, space } from '@/theme/theme';
@@ -20,6 +21,11 @@ interface FrameProps {
   children: ReactNode;
 }
 
+function noteHeaderEdge({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+  // A covered screen measures nothing in a browser.
+  if (layout.height > 0) useHeaderEdge.setState(layout.y, true);
+}
+
 /** A page's skeleton: header, Offline banner, content and footer, clear of the system's bars. */
 export function Frame({ header, footer, bottom, children }: FrameProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -35,6 +41,7 @@ export function Frame({ header, footer, bottom, children }: FrameProps): ReactNo
         <OfflineBanner />
         <View
           role="main"
+          onLayout={header ? noteHeaderEdge : undefined}
           style={[styles.content, !footer && bottom === undefined && { paddingBottom: insets.bottom }]}
         >
           {children}

@@ -1,5 +1,7 @@
-import { lazy, Suspense, type ReactNode } from 'react';
+import { lazy, Suspense, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import { confirmDiscard } from '@/hooks/use_confirm';
+import { SheetGuard } from '@/hooks/use_sheet_guard';
 import { colors } from '@/theme/theme';
 import { Layer } from './layer';
 
@@ -14,18 +16,27 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet as tall as its content, which scrolls when it is taller than the screen. */
-export function Sheet({ open, ...panel }: SheetProps & { open: boolean }): ReactNode {
-  if (!open) return null;
+function OpenSheet({ onClose, ...panel }: SheetProps): ReactNode {
+  const [unsaved, setUnsaved] = useState(false);
+  const close = async (): Promise<void> => {
+    if (!unsaved || (await confirmDiscard())) onClose();
+  };
   return (
-    <Layer label={panel.title} onClose={panel.onClose}>
+    <Layer label={panel.title} onClose={close}>
       <Suspense
-        fallback={<Pressable accessible={false} tabIndex={-1} onPress={panel.onClose} style={styles.scrim} />}
+        fallback={<Pressable accessible={false} tabIndex={-1} onPress={close} style={styles.scrim} />}
       >
-        <SheetPanel {...panel} />
+        <SheetGuard value={setUnsaved}>
+          <SheetPanel {...panel} swipeable={!unsaved} onClose={close} />
+        </SheetGuard>
       </Suspense>
     </Layer>
   );
+}
+
+/** A bottom sheet as tall as its content, which scrolls when it is taller than the screen. */
+export function Sheet({ open, ...sheet }: SheetProps & { open: boolean }): ReactNode {
+  return open && <OpenSheet {...sheet} />;
 }
 
 const styles = StyleSheet.create({ scrim: { flex: 1, backgroundColor: colors.scrim } });

@@ -14,7 +14,13 @@ const isWeb = Platform.OS === 'web';
 // The sheet's own input throws on blur in a browser.
 const SheetInput = (isWeb ? TextInput : BottomSheetTextInput) as ComponentType<InputProps>;
 
-export default function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode {
+export default function SheetPanel({
+  title,
+  onClose,
+  swipeable,
+  footer,
+  children,
+}: SheetProps & { swipeable: boolean }): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <GestureHandlerRootView style={styles.scrim}>
@@ -24,7 +30,7 @@ export default function SheetPanel({ title, onClose, footer, children }: SheetPr
           accessible={false}
           accessibilityRole="none"
           accessibilityLabel={null}
-          enablePanDownToClose
+          enablePanDownToClose={swipeable}
           enableContentPanningGesture={!isWeb}
           keyboardBlurBehavior="restore"
           topInset={insets.top + space.xxl}

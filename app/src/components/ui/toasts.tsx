@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import type { ToastAction } from '@/hooks/feedback';
+import { useHeaderEdge } from '@/hooks/use_header_edge';
 import { colors, NARROW_WIDTH, raised, space, TOUCH_TARGET } from '@/theme/theme';
+import { OverLayers } from './layer';
 import { Row } from './layout';
 import { Tappable } from './tappable';
 import { Text } from './text';
@@ -39,12 +41,27 @@ function note({
   );
 }
 
-/** Shows what `announce` says, just under the header, where it covers no button. */
+/** Shows what `announce` says. It slides out from under the header, so it never covers it. */
 export function Toasts(): ReactNode {
-  return <Toast type="note" config={{ note }} topOffset={useSafeAreaInsets().top + 68} />;
+  const top = useSafeAreaInsets().top + useHeaderEdge();
+  return (
+    <OverLayers>
+      <View style={[styles.belowHeader, { top }]}>
+        <Toast type="note" config={{ note }} topOffset={space.sm} />
+      </View>
+    </OverLayers>
+  );
 }
 
 const styles = StyleSheet.create({
+  belowHeader: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   note: {
     ...raised(colors.trim),
     width: '92%',

@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { MODE_LABELS, NewCollection, VISIBILITY_LABELS, type Collection } from '@vitrine/domain/collections';
 import type { ReactNode } from 'react';
-import { useController, useForm, useFormState } from 'react-hook-form';
+import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
 import { Button } from '@/components/ui/button';
 import { ChipChoice, choicesOf } from '@/components/ui/chip';
 import { ErrorText } from '@/components/ui/field';
 import { FormText } from '@/components/ui/form_text';
 import { useCreateCollection } from '@/hooks/collections/adding/use_adding_api';
+import { useSheetGuard } from '@/hooks/use_sheet_guard';
 import { showOnForm } from '@/utils/form_errors';
 
 /** Only what a collection cannot do without. The collection editor has the rest. */
@@ -19,6 +20,7 @@ export function QuickCollection({ onCreated }: { onCreated(collection: Collectio
   const mode = useController({ control: form.control, name: 'mode' }).field;
   const visibility = useController({ control: form.control, name: 'visibility' }).field;
   const { errors } = useFormState({ control: form.control });
+  useSheetGuard(useWatch({ control: form.control, name: 'name' }).trim() !== '');
   const forSale = mode.value === 'for_sale';
   const submit = form.handleSubmit((body) =>
     create

@@ -12,7 +12,7 @@ import { ToggleRow } from '@/components/ui/toggle_row';
 import { useCreateCollection } from '@/hooks/collections/adding/use_adding_api';
 import { useEditCollection } from '@/hooks/collections/arranging/use_collection_changes';
 import { confirmWidening } from '@/hooks/collections/confirm_widening';
-import { announceSaved } from '@/hooks/feedback';
+import { feelSaved } from '@/hooks/feedback';
 import { useLeaveGuard } from '@/hooks/use_leave_guard';
 import { useNavigate } from '@/hooks/use_navigate';
 import { showOnForm } from '@/utils/form_errors';
@@ -71,7 +71,7 @@ export function CollectionForm({ collection }: { collection?: Collection }): Rea
       ? edit.mutateAsync({ params: { id: collection.id }, body })
       : create.mutateAsync({ body: whole }));
     markSaved();
-    announceSaved('Collection saved');
+    feelSaved();
     if (collection && navigation.canGoBack()) navigation.goBack();
     else navigation.replace('Collection', { id: saved.id });
   }

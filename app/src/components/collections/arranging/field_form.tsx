@@ -16,6 +16,7 @@ import { ChipChoice, choicesOf, type Choice } from '@/components/ui/chip';
 import { FormText } from '@/components/ui/form_text';
 import type { TextFieldProps } from '@/components/ui/text_field';
 import { useCurrency } from '@/hooks/use_server_info';
+import { useSheetGuard } from '@/hooks/use_sheet_guard';
 
 const CHOICES: Partial<Record<BulkField, Choice<string>[]>> = {
   category: choicesOf(CATEGORY_LABELS),
@@ -56,6 +57,7 @@ export function FieldForm({ field, size, busy, onSubmit }: Props): ReactNode {
   const [label, choices, nameLabel] = [BULK_FIELD_LABELS[field], CHOICES[field], NAME_LABELS[field]];
   const locked = field.startsWith('private.');
   const empty = !typed.field.value.trim();
+  useSheetGuard(!choices && !empty && !busy);
   const items = countOf(size, 'item');
   const submit = handleSubmit(onSubmit);
   return (

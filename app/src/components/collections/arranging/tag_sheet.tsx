@@ -7,12 +7,18 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
 import { Loaded } from '@/components/ui/loaded';
 import { TextField } from '@/components/ui/text_field';
-import { useBulk, useSelectionSummary } from '@/hooks/collections/arranging/use_bulk';
+import { useBulk, useSelectionSummary, type Bulk } from '@/hooks/collections/arranging/use_bulk';
+import { useSheetGuard } from '@/hooks/use_sheet_guard';
 import { ActionSheet, type BulkSheetProps } from './action_sheet';
 
-export function TagSheet({ picked, onClose, onDone }: BulkSheetProps): ReactNode {
-  const bulk = useBulk(onDone);
-  const summary = useSelectionSummary(picked.request);
+interface FormProps {
+  /** Those that the items have now. */
+  tags: { tag: string; count: number }[];
+  request: BulkSheetProps['picked']['request'];
+  bulk: Bulk;
+}
+
+function TagForm({ tags, request, bulk }: FormProps): ReactNode {
   const [typed, setTyped] = useState('');
   const [remove, setRemove] = useState<string[]>([]);
   const add = Tags.safeParse(splitTags(typed));
@@ -20,8 +26,45 @@ export function TagSheet({ picked, onClose, onDone }: BulkSheetProps): ReactNode
   const toggle = (tag: string): void =>
     setRemove(remove.includes(tag) ? remove.filter((other) => other !== tag) : [...remove, tag]);
   const apply = (): void => {
-    if (ready && !bulk.busy) bulk.apply({ ...picked.request, action: 'tag', add: add.data, remove });
+    if (ready && !bulk.busy) bulk.apply({ ...request, action: 'tag', add: add.data, remove });
   };
+  useSheetGuard(typed.trim() !== '' && !bulk.busy);
+  return (
+    <>
+      <TextField
+        label="Add tags"
+        hint="Separate them with commas."
+        placeholder="holo, first print"
+        autoCapitalize="none"
+        value={typed}
+        error={add.error?.issues[0]?.message}
+        onChangeText={setTyped}
+        onSubmitEditing={apply}
+      />
+      {tags.length > 0 && (
+        <Field label="Remove tags" hint="Tap the ones to take off.">
+          <ChipRow>
+            {tags.map(({ tag, count }) => (
+              <Chip
+                key={tag}
+                role="checkbox"
+                label={`#${tag} · ${formatCount(count)}`}
+                icon={remove.includes(tag) ? 'close' : undefined}
+                selected={remove.includes(tag)}
+                onPress={() => toggle(tag)}
+              />
+            ))}
+          </ChipRow>
+        </Field>
+      )}
+      <Button needsNetwork label="Save tags" disabled={!ready} busy={bulk.busy} onPress={apply} />
+    </>
+  );
+}
+
+export function TagSheet({ picked, onClose, onDone }: BulkSheetProps): ReactNode {
+  const bulk = useBulk(onDone);
+  const summary = useSelectionSummary(picked.request);
   return (
     <ActionSheet
       title={`Tag ${countOf(picked.size, 'item')}`}
@@ -30,37 +73,7 @@ export function TagSheet({ picked, onClose, onDone }: BulkSheetProps): ReactNode
       onClose={onClose}
     >
       <Loaded query={summary}>
-        {({ tags }) => (
-          <>
-            <TextField
-              label="Add tags"
-              hint="Separate them with commas."
-              placeholder="holo, first print"
-              autoCapitalize="none"
-              value={typed}
-              error={add.error?.issues[0]?.message}
-              onChangeText={setTyped}
-              onSubmitEditing={apply}
-            />
-            {tags.length > 0 && (
-              <Field label="Remove tags" hint="Tap the ones to take off.">
-                <ChipRow>
-                  {tags.map(({ tag, count }) => (
-                    <Chip
-                      key={tag}
-                      role="checkbox"
-                      label={`#${tag} · ${formatCount(count)}`}
-                      icon={remove.includes(tag) ? 'close' : undefined}
-                      selected={remove.includes(tag)}
-                      onPress={() => toggle(tag)}
-                    />
-                  ))}
-                </ChipRow>
-              </Field>
-            )}
-            <Button needsNetwork label="Save tags" disabled={!ready} busy={bulk.busy} onPress={apply} />
-          </>
-        )}
+        {({ tags }) => <TagForm tags={tags} request={picked.request} bulk={bulk} />}
       </Loaded>
     </ActionSheet>
   );

@@ -124,7 +124,7 @@ const styles = StyleSheet.create({
   edit: { paddingHorizontal: space.lg, borderTopWidth: 0, borderBottomWidth: 0 },
   visitorActions: { padding: space.sm },
   owner: {
-    maxWidth: '38%',
+    flex: 1,
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** How far below the status bar the screens' header and banners end. */
+export const useHeaderEdge = create<number>(() => 0);
