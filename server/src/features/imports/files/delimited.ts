@@ -4,7 +4,8 @@ import { CsvError, parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { invalid, type ApiError } from '#platform/errors.ts';
-import { addLine, type Line } from './sheet.ts';
+import { isCountedList } from '../reading/counted_list.ts';
+import { Grid, type Line } from './sheet.ts';
 
 const ENCODINGS = /^(UTF-16|windows-125[12]|ISO-8859-1$|Shift_JIS)/;
 const SEPARATORS = ['\t', ';', ',', '|', '*'];
@@ -34,6 +35,8 @@ function separatorOf(text: string): string {
     .slice(0, SAMPLE.bytes)
     .trim()
     .split(/[\r\n]+/, SAMPLE.lines);
+  // "1 Jace, the Mind Sculptor"
+  if (isCountedList(lines) && !lines.some((line) => /[;|]|,\S/.test(line))) return '\t';
   const guesses = lines.map((line) => Papa.parse<string[]>(line, { delimitersToGuess: SEPARATORS }));
   const split = guesses.filter(({ data }) => (data[0]?.length ?? 0) > 1);
   // In a plain list of names, a stray comma belongs to its name.
@@ -48,7 +51,7 @@ export function readDelimited(bytes: Buffer): Line[] {
   const decoded = decode(bytes);
   if (decoded.includes('\0')) throw notASheet();
   const text = decoded.replace(SEPARATOR_LINE, '');
-  const lines: Line[] = [];
+  const grid = new Grid();
   let records = 0;
   try {
     parse(text, {
@@ -58,15 +61,15 @@ export function readDelimited(bytes: Buffer): Line[] {
       relax_quotes: true,
       ltrim: true,
       skip_empty_lines: true,
-      on_record: (cells: string[], { empty_lines }) => void addLine(lines, ++records + empty_lines, cells),
+      on_record: (cells: string[], { empty_lines }) => void grid.add(++records + empty_lines, cells),
     });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    const row = (lines.at(-1)?.number ?? 0) + 1;
+    const row = (grid.lines.at(-1)?.number ?? 0) + 1;
     throw invalid(
       'damaged_sheet',
       `Row ${row} opens a quotation mark that is never closed. The file may be cut short.`,
     );
   }
-  return lines;
+  return grid.lines;
 }

@@ -25,13 +25,26 @@ export function tooManyRows(): ApiError {
   );
 }
 
-export function addLine(lines: Line[], number: number, raw: string[]): void {
-  const above = lines.at(-1)?.cells;
-  // Most cells repeat the one above them, and sharing its string saves much of a large sheet's memory.
-  const cells = raw.map((cell, index) => (above?.[index] === cell ? above[index] : cell.trim()));
-  cells.length = cells.findLastIndex(Boolean) + 1;
-  if (cells.length > IMPORT_LIMITS.columns)
-    throw tooLarge(`Row ${number} has more than ${formatCount(IMPORT_LIMITS.columns)} columns.`);
-  if (cells.length > 0) lines.push({ number, cells });
-  if (lines.length > IMPORT_LIMITS.rows + HEADER_SEARCH_LINES) throw tooManyRows();
+const SHARED_TEXTS = 50_000;
+
+/** Collects a sheet's lines, within the limits. */
+export class Grid {
+  readonly lines: Line[] = [];
+  /** Most cells repeat an earlier one, and sharing its string saves much of a large sheet's memory. */
+  readonly #texts = new Map<string, string>();
+
+  add(number: number, raw: string[]): void {
+    const cells = raw.map((cell) => this.#shared(cell.trim()));
+    cells.length = cells.findLastIndex(Boolean) + 1;
+    if (cells.length > IMPORT_LIMITS.columns)
+      throw tooLarge(`Row ${number} has more than ${formatCount(IMPORT_LIMITS.columns)} columns.`);
+    if (cells.length > 0) this.lines.push({ number, cells });
+    if (this.lines.length > IMPORT_LIMITS.rows + HEADER_SEARCH_LINES) throw tooManyRows();
+  }
+
+  #shared(text: string): string {
+    const known = this.#texts.get(text);
+    if (known === undefined && this.#texts.size < SHARED_TEXTS) this.#texts.set(text, text);
+    return known ?? text;
+  }
 }

@@ -9,6 +9,7 @@ import { rejectUnstorableText } from '#platform/http/storable_text.ts';
 import { ARCHIVE, ArchivedCollection, ArchivedSale } from '../own_format.ts';
 import { notASheet, readDelimited } from './delimited.ts';
 import type { Sheet } from './sheet.ts';
+import { readWorkbook } from './workbook/sheets.ts';
 import { inflatesTooFar, openZip, type Zip, type ZipSpan } from './zip.ts';
 
 export interface Source {
@@ -83,7 +84,5 @@ export async function readSource(path: string): Promise<Source> {
   if (tooBigForASheet) throw sheetTooLarge();
   if (zip.inflatedBytes > IMPORT_LIMITS.workbookBytes) throw inflatesTooFar();
   if (!zip.has('xl/workbook.xml')) throw notASheet();
-  await zip.verify();
-  const { readWorkbook } = await import('./workbook.ts');
-  return { sheets: await readWorkbook(path) };
+  return { sheets: await readWorkbook(zip) };
 }

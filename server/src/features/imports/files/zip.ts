@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { IMPORT_LIMITS } from '@vitrine/domain/imports';
 import { ITEM_LIMITS } from '@vitrine/domain/items';
@@ -17,8 +18,7 @@ export interface Zip extends Disposable {
   /** Of all entries, as declared. Reading an entry that declares less than it holds fails. */
   inflatedBytes: number;
   read(name: string, maxBytes: number): Promise<Buffer>;
-  /** Inflates every entry, and keeps nothing. */
-  verify(): Promise<void>;
+  stream(name: string): Promise<Readable>;
   photoSpans(): Promise<Map<string, ZipSpan>>;
 }
 
@@ -57,21 +57,16 @@ export async function openZip(path: string): Promise<Zip> {
     zip.close();
     refuse(new Error('repeated name'));
   }
+  const entryNamed = (name: string): Entry => entries.get(name) ?? refuse(new Error('missing entry'));
   return {
     inflatedBytes,
     has: (name) => entries.has(name),
     async read(name, maxBytes) {
-      const entry = entries.get(name) ?? refuse(new Error('missing entry'));
+      const entry = entryNamed(name);
       if (entry.uncompressedSize > maxBytes) throw inflatesTooFar();
       return zip.openReadStreamPromise(entry).then(buffer).catch(refuse);
     },
-    async verify() {
-      for (const entry of entries.values())
-        await zip
-          .openReadStreamPromise(entry)
-          .then((stream) => stream.forEach(() => undefined))
-          .catch(refuse);
-    },
+    stream: (name) => zip.openReadStreamPromise(entryNamed(name)).catch(refuse),
     async photoSpans() {
       const spans = new Map<string, ZipSpan>();
       for (const [name, entry] of entries) {

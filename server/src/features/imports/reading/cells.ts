@@ -53,7 +53,7 @@ export function readYear(cell: string): number | undefined {
 
 export function readFlag(cell: string): boolean | undefined {
   const key = keyOf(cell);
-  if (NO.has(key)) return false;
+  if (NO.has(key) || /^[✗✘❌☐]\ufe0f?$/u.test(cell)) return false;
   return YES.has(key) || /^(\d+|[✓✔☑✅]\ufe0f?)$/u.test(cell) ? true : undefined;
 }
 
@@ -89,7 +89,10 @@ export function isDoubtfulAmount(cell: string): boolean {
 export function readAmount(cell: string, decimalMark?: DecimalMark): number | undefined {
   if (cell.length > LONGEST_NUMBER || (!decimalMark && isDoubtfulAmount(cell))) return undefined;
   const plain = plainNumber(cell)
-    .replace(/\s*(?:each|ea\.?|apiece|euros?|円|[.,]-+)(?=\s*€?$)/i, '')
+    .replace(/^(?:~|≈|approx\.?|about|ca\.) ?/i, '')
+    .replace(/^([A-Z]{1,3}) \$/, '$1$$')
+    .replace(/(?<![\d.,])\d+(?:\.\d\d?)?k$/i, (thousands) => String(Math.round(parseFloat(thousands) * 1000)))
+    .replace(/\s*(?:\/? ?ea(?:ch|\.)?|apiece|euros?|円|[.,]-+)(?=\s*€?$)/i, '')
     .replace(/(\d+)([.,])(\d{3,})(?![\d.,])/, (all, whole: string, mark: string, fraction: string) => {
       const isFraction = fraction.length > 3 || mark === decimalMark || whole === '0';
       return isFraction

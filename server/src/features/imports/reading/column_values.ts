@@ -2,38 +2,48 @@ import type { Target } from '@vitrine/domain/imports';
 import { WHEN_OR_FOR_HOW_MUCH } from '../vocabulary/headers.ts';
 import { CARD_BRANDS, GAMES_AND_SPORTS, GRADERS, NOT_OWNED, OWNED } from '../vocabulary/values.ts';
 import { folded, keyOf, keys } from '../vocabulary/words.ts';
-import { readAmount, readCurrency, readDate, readFlag, readKind, readQuantity, readYear } from './cells.ts';
+import { readAmount, readCurrency, readDate, readFlag, readKind, readYear } from './cells.ts';
 import { conditionOfWords } from './conditions.ts';
+import { copiesIn, countBeforeRemark } from './copies.ts';
+import { lookLikeCounts } from './counted_list.ts';
 import { share, type Column } from './table.ts';
 
 export const most = (passes: (cell: string) => unknown) => (column: Column) => share(column, passes) >= 0.5;
 export const hasWords = (cell: string): boolean =>
   /\p{L}/u.test(cell) && !/^https?:|^[0-9a-f-]{36}$/i.test(cell);
 /** Some apps write -1 for a price that they do not know. */
-const isAmount = (cell: string): boolean => cell === '-1' || readAmount(cell, '.') !== undefined;
+const isAmount = (cell: string): boolean => /^-1(\.0+)?$/.test(cell) || readAmount(cell, '.') !== undefined;
+/** Among the prices there may be many a "gift" or "traded". */
+const holdsAmounts = (column: Column): boolean => share(column, isAmount) >= 0.25;
 export const isFlag = (cell: string): boolean => readFlag(cell) !== undefined;
 const isCondition = (cell: string): unknown =>
   conditionOfWords(cell, 'general') ?? (GRADERS.test(cell) && /\d/.test(cell));
+const holdsTicks = most((cell) => /\D/.test(cell) && isFlag(cell));
+const namesCardBrands = most((cell) => CARD_BRANDS.test(folded(cell)));
 export const variety = ({ sample }: Column): number => new Set(sample).size;
 
 /** What a column's values must look like for its header to be believed. */
 export const FITS: Partial<Record<Target, (column: Column) => boolean>> = {
   title: (column) => share(column, hasWords) >= 0.3 || /name|title/.test(column.key),
   quantity: (column) =>
-    most((cell) => readQuantity(cell) !== undefined)(column) &&
+    most((cell) => (countBeforeRemark(cell) ?? copiesIn(cell, column.key)) !== undefined)(column) &&
     // An Owned column of ones and zeros is a tick box, and an Amount with decimals is money.
     !(/^(owned|have)$/.test(column.key) && column.sample.every((cell) => Number(cell) <= 1)) &&
     !(column.key === 'amount' && column.sample.some((cell) => /[.,]/.test(cell))),
   number: (column) =>
     !most((cell) => /^\d{11,}$/.test(cell))(column) &&
-    (column.key !== 'card' || most((cell) => /\d/.test(cell))(column)),
+    (column.key !== 'card' ||
+      most((cell) => /\d/.test(cell) && !/ .*\p{L}{3}|\p{L}{4} /u.test(cell))(column)),
+  // To a collector of old cards, an issue is a set.
+  set: (column) => column.key !== 'issue' || namesCardBrands(column),
+  issue: (column) => !namesCardBrands(column),
   year: most(readYear),
   paid: (column) =>
-    most(isAmount)(column) &&
+    holdsAmounts(column) &&
     (!keys(WHEN_OR_FOR_HOW_MUCH).includes(column.key) ||
       [column.header, ...column.sample].some((text) => readCurrency(text, 'USD'))),
-  value: most(isAmount),
-  askingPrice: most(isAmount),
+  value: holdsAmounts,
+  askingPrice: holdsAmounts,
   currency: most((cell) => readCurrency(cell, 'USD')),
   acquiredOn: (column) => share(column, (cell) => readDate(cell, 'day_first')) >= 0.3,
   category: (column) =>
@@ -43,10 +53,14 @@ export const FITS: Partial<Record<Target, (column: Column) => boolean>> = {
     /^(sport|tcg|productline)$/.test(column.key) ||
     most((cell) => GAMES_AND_SPORTS.test(folded(cell)))(column),
   condition: (column) => !/^(state|shape|estado|quality)$/.test(column.key) || share(column, isCondition) > 0,
-  grade: (column) => !most((cell) => /\D/.test(cell) && isFlag(cell))(column),
-  grader: (column) => /grad/.test(column.key) || most((cell) => GRADERS.test(cell))(column),
-  location: (column) => !most((cell) => /\D/.test(cell) && isFlag(cell))(column),
-  collection: (column) => !most((cell) => /\D/.test(cell) && isFlag(cell))(column),
+  grade: (column) => !holdsTicks(column),
+  grader: (column) =>
+    column.key === 'graded'
+      ? column.sample.some((cell) => GRADERS.test(cell)) && !column.sample.some((cell) => /\d/.test(cell))
+      : /grad/.test(column.key) || most((cell) => GRADERS.test(cell))(column),
+  authenticator: (column) => !holdsTicks(column),
+  location: (column) => !holdsTicks(column),
+  collection: (column) => !holdsTicks(column),
   status: (column) =>
     column.sample.some((cell) => NOT_OWNED.has(keyOf(cell))) ||
     /status/.test(column.key) ||
@@ -72,10 +86,24 @@ export const SPEAK_FOR_THEMSELVES: readonly (readonly [Target, (column: Column) 
 export const LOOKS_LIKE: readonly (readonly [Target, (column: Column) => boolean])[] = [
   ['year', (column) => share(column, (cell) => /^(19|20)\d\d$/.test(cell)) > 0.8],
   ['condition', (column) => share(column, (cell) => cell.length > 1 && isCondition(cell)) > 0.7],
-  ['maker', (column) => share(column, (cell) => cell.length < 20 && CARD_BRANDS.test(folded(cell))) > 0.6],
+  [
+    'maker',
+    (column) => share(column, (cell) => /^\D{1,19}$/.test(cell) && CARD_BRANDS.test(folded(cell))) > 0.6,
+  ],
   ['barcode', (column) => share(column, (cell) => /^\d{12,13}$/.test(cell)) > 0.8],
   ['number', (column) => share(column, (cell) => /^#\w+$|^\d+\/\d+$/.test(cell)) > 0.8],
 ];
+
+/** With no header, counts are believed only where lists put them: before the name. */
+export function holdsCounts({ index, sample }: Column): boolean {
+  return index === 0 && sample.every((cell) => /^[1-9]\d?$/.test(cell)) && lookLikeCounts(sample.map(Number));
+}
+
+/** 1, 2, 3 and so on, in equal steps because the sample takes them. */
+export function numbersTheRows({ sample }: Column): boolean {
+  const step = Number(sample[1]) - 1;
+  return step > 0 && sample.every((cell, index) => Number(cell) === 1 + index * step);
+}
 
 /** Small whole numbers that vary too much for quantities, and do not just count the rows. */
 export function holdsCardNumbers(column: Column): boolean {

@@ -5,7 +5,8 @@ import { keyOf } from '../vocabulary/words.ts';
 
 export type Scale = 'comics' | 'sports_cards' | 'general';
 
-const GRADE_NUMBER = /(?<![\d.,])(10|\d)(?:[.,](\d)0?)?(?![\d.,])/;
+/** PSA's N1 to N9 are reasons for giving no grade. */
+const GRADE_NUMBER = /(?<![\d.,]|\bN)(10|\d)(?:[.,](\d)0?)?(?![\d.,])/;
 const LONGEST_WORDING = 100;
 
 /** "Good (Lightly Played)" is read by its first part, and "Used - Like New" by its last. */

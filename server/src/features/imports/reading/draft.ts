@@ -139,7 +139,7 @@ function readMoney(
     reading.currency;
   const amount = (target: Target): number | undefined => {
     const read = (cell = ''): number | undefined => amountIn(cell, cells.header(target), reading);
-    if (quantity < 2 || !/total/.test(cells.key(target))) return cells.take(target, read);
+    if (quantity < 2 || !/total/i.test(cells.header(target))) return cells.take(target, read);
     const total = read(cells.peek(target));
     return total && Math.round(total / quantity);
   };

@@ -1,10 +1,10 @@
 import type { Category } from '@vitrine/domain/categories';
-import { KIND_HEADERS, KIND_WORDS } from '../vocabulary/kinds.ts';
+import { COMIC_PUBLISHERS, KIND_HEADERS, KIND_WORDS } from '../vocabulary/kinds.ts';
 import { CARD_BRANDS, SPORTS_HEADERS } from '../vocabulary/values.ts';
 import { anyOf, folded } from '../vocabulary/words.ts';
 import { share, type Table } from './table.ts';
 
-const WEIGHTS = { header: 2, name: 3, fullColumn: 5 };
+const WEIGHTS = { header: 2, name: 3, fullColumn: 5, issues: 7 };
 const ENOUGH = 2;
 const CLEAR_LEAD = 1.5;
 const SPORTS = anyOf('baseball, basketball, football, hockey, soccer, sports, mlb, nba, nfl, nhl');
@@ -22,9 +22,12 @@ export function evidentKind(table: Table, fileName: string): Category | undefine
     WEIGHTS.name,
   );
   for (const { key, sample } of table.columns) {
-    add(KIND_HEADERS.get(key), WEIGHTS.header);
+    // Comics have a rarity and a printing too, but no card has an issue number.
+    const numbersIssues = key.startsWith('issue') && sample.some((cell) => /^#?\d{1,3}$/.test(cell));
+    add(KIND_HEADERS.get(key), numbersIssues ? WEIGHTS.issues : WEIGHTS.header);
     const weight = WEIGHTS.fullColumn / Math.max(sample.length, Math.min(table.rows.length, 150));
-    for (const cell of sample) add(wordsIn(folded(cell)), weight);
+    for (const text of sample.map(folded))
+      add(key === 'publisher' && COMIC_PUBLISHERS.test(text) ? 'comics' : wordsIn(text), weight);
   }
   const [best, second] = [...scores].toSorted((a, b) => b[1] - a[1]);
   return best && best[1] >= Math.max(ENOUGH, (second?.[1] ?? 0) * CLEAR_LEAD) ? best[0] : undefined;

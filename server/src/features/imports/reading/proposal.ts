@@ -15,9 +15,11 @@ import {
   FITS,
   hasWords,
   holdsCardNumbers,
+  holdsCounts,
   isFlag,
   LOOKS_LIKE,
   most,
+  numbersTheRows,
   SPEAK_FOR_THEMSELVES,
   variety,
 } from './column_values.ts';
@@ -43,7 +45,21 @@ function assignByHeader(table: Table): void {
     .filter((column) => !misleads(column))
     .flatMap((column) => meaningsOf(column.key).map((meaning) => ({ column, ...meaning })))
     .filter(({ column, target }) => (isEmpty(column) ? target !== 'owned' : (FITS[target]?.(column) ?? true)))
-    .toSorted((a, b) => isEmpty(a.column) - isEmpty(b.column) || a.rank - b.rank);
+    .map((candidate) => ({
+      ...candidate,
+      countsRows: Number(
+        candidate.target === 'number' && candidate.column.index === 0 && numbersTheRows(candidate.column),
+      ),
+      // Of a name in two languages, the one that more rows have.
+      names: candidate.target === 'title' ? candidate.column.sample.length : 0,
+    }))
+    .toSorted(
+      (a, b) =>
+        isEmpty(a.column) - isEmpty(b.column) ||
+        a.countsRows - b.countsRows ||
+        a.rank - b.rank ||
+        b.names - a.names,
+    );
   for (const { column, target } of candidates) {
     if (column.target !== 'field') continue;
     if (SHARED_TARGETS.includes(target) && !isEmpty(column)) column.target = target;
@@ -101,7 +117,8 @@ export function proposeTargets(table: Table, kind: Category | undefined): void {
     return;
   }
   assignByHeader(table);
-  if (table.knownHeaders < 2)
+  if (table.knownHeaders === 0) assign(table, unassigned(table).find(holdsCounts), 'quantity');
+  if (table.knownHeaders < 2 && table.columns.length > 1)
     for (const [target, looksRight] of LOOKS_LIKE) assign(table, unassigned(table).find(looksRight), target);
   for (const [from, choices] of Object.entries((kind && KIND_RETARGETS[kind]) ?? {})) {
     const column = columnFor(table, from as Target);
@@ -111,9 +128,12 @@ export function proposeTargets(table: Table, kind: Category | undefined): void {
   if (kind === 'trading_cards')
     assign(
       table,
-      unassigned(table).find(({ key }) => keys(SET_CODES).includes(key)),
+      keys(SET_CODES).flatMap((code) => unassigned(table).filter(({ key }) => key === code))[0],
       'set',
     );
+  // With no price paid beside it, a comic's bare "Date" is the one on its cover.
+  const dated = columnFor(table, 'acquiredOn');
+  if (kind === 'comics' && dated?.key === 'date' && !columnFor(table, 'paid')) assign(table, dated, 'year');
   // In a list of figures, the category "Games" is a line of figures.
   const kinds = columnFor(table, 'category');
   if (kind === 'vinyl_figures' && kinds && !kinds.sample.some((cell) => readKind(cell) === kind))

@@ -18,7 +18,7 @@ import { amountIn, draftOf, outlineRow, type Reading } from './draft.ts';
 import { finishCounts, isCountOfOwned } from './copies.ts';
 import { evidentKind, isAboutSports } from './kind.ts';
 import { hasNames, proposeTargets } from './proposal.ts';
-import { columnFor, share, toTable, type Column, type Table } from './table.ts';
+import { columnFor, share, toTable, type Column, type Row, type Table } from './table.ts';
 
 interface Setting {
   fileName: string;
@@ -52,15 +52,28 @@ function applyMapping(tables: Table[], mapping: ImportChoices['mapping'] = {}): 
   for (const id of unused.keys()) throw invalidField('mapping', `The file has no column “${id}”.`);
 }
 
-/** A line in capitals with nothing beside it, among full rows that are not in capitals, heads a section. */
+/**
+ * A name with nothing beside it, among full rows, heads a section if it alone is in capitals, or if the
+ * table starts with one and each is followed by a full row.
+ */
 function markHeadings(table: Table): void {
   const title = columnFor(table, 'title');
+  if (table.own || !title) return;
   const isShouted = (cell = ''): boolean =>
     /^\P{Ll}*$/u.test(cell) && /\p{Lu}{3}/u.test(cell) && !/\d/.test(cell);
-  if (table.own || !title || share(title, isShouted) > 0.2) return;
-  const lone = table.rows.filter(({ cells }) => cells.every((cell, index) => !cell || index === title.index));
-  if (lone.length > table.rows.length / 5) return;
-  for (const row of lone) if (isShouted(row.cells[title.index])) row.notAnItem ??= 'A section heading';
+  const isLone = ({ cells }: Row): boolean => cells.every((cell, index) => !cell || index === title.index);
+  const rows = table.rows.filter(({ notAnItem }) => !notAnItem);
+  const lone = rows.filter(isLone);
+  const isFull = (row?: Row): boolean => (row?.cells.filter(Boolean).length ?? 0) >= 3;
+  const inSections =
+    lone.length > 1 &&
+    lone.length * 3 <= rows.length &&
+    lone[0] === rows[0] &&
+    rows.every((row, index) => isFull(row) || (isLone(row) && isFull(rows[index + 1])));
+  const shoutingStandsOut = share(title, isShouted) <= 0.2 && lone.length <= table.rows.length / 5;
+  for (const row of lone)
+    if (inSections || (shoutingStandsOut && isShouted(row.cells[title.index])))
+      row.notAnItem = 'A section heading';
 }
 
 function meaningOf(cell: string, column: Column, reading: Reading): string | undefined {

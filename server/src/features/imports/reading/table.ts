@@ -2,9 +2,10 @@ import type { Target } from '@vitrine/domain/imports';
 import { ITEM_LIMITS } from '@vitrine/domain/items';
 import { HEADER_SEARCH_LINES, type Line, type Sheet } from '../files/sheet.ts';
 import { ID_HEADER, OWN_FIELD_PREFIX, unguardFormula } from '../own_format.ts';
-import { BLANK, TOTALS_ROW } from '../vocabulary/values.ts';
+import { BLANK, DITTO, KEPT_AS_TEXT, TOTALS_ROW } from '../vocabulary/values.ts';
 import { keyOf } from '../vocabulary/words.ts';
 import { shorten } from './cells.ts';
+import { withCountsApart } from './counted_list.ts';
 import { headerKey, isKnownHeader } from './headers.ts';
 
 export interface Column {
@@ -77,24 +78,42 @@ function sampleOf(rows: Row[], index: number): string[] {
     .map((cell) => shorten(cell, ITEM_LIMITS.detail));
 }
 
-export function toTable({ lines, ...sheet }: Sheet): Table {
+/** "Purchase" over "Date" and "Price" makes them "Purchase Date" and "Purchase Price". */
+function withGroups(header: Line | undefined, above: Line | undefined): string[] {
+  if (!header || above?.number !== header.number - 1 || filled(above).length < 2) return header?.cells ?? [];
+  let group = '';
+  return header.cells.map((cell, index) => {
+    group = above.cells[index] || group;
+    return cell && group && isKnownHeader(`${group} ${cell}`) ? `${group} ${cell}` : cell;
+  });
+}
+
+/** Without the marks that only tell a spreadsheet, or a reader, how to take it. */
+function plainCell(cell: string, above = ''): string {
+  if (DITTO.test(cell)) return above;
+  const text = cell.replace(KEPT_AS_TEXT, '$1$2');
+  return BLANK.test(text) ? '' : text;
+}
+
+export function toTable({ lines: read, ...sheet }: Sheet): Table {
+  const lines = withCountsApart(read);
   const ownHeader = lines
     .slice(0, HEADER_SEARCH_LINES)
     .findIndex(({ cells }) => cells.some((cell) => keyOf(cell) === keyOf(ID_HEADER)));
   const own = ownHeader >= 0;
   const headerAt = own ? ownHeader : findHeader(lines);
-  const headers = lines[headerAt]?.cells ?? [];
-  const lowered = headers.map((header) => header.toLowerCase());
+  const headers = withGroups(lines[headerAt], own ? undefined : lines[headerAt - 1]);
+  const lowered = lines[headerAt]?.cells.map((header) => header.toLowerCase()) ?? [];
   const rows: Row[] = lines.slice(headerAt + 1);
   const idIndex = lowered.indexOf(ID_HEADER.toLowerCase());
   let width = headers.length;
-  for (const row of rows) {
+  for (const [position, row] of rows.entries()) {
     width = Math.max(width, row.cells.length);
     row.cells.forEach((cell, index, cells) => {
-      cells[index] = own ? unguardFormula(cell) : BLANK.test(cell) ? '' : cell;
+      cells[index] = own ? unguardFormula(cell) : plainCell(cell, rows[position - 1]?.cells[index]);
     });
     const exported = own && row.cells[idIndex]?.includes('-');
-    row.notAnItem = exported ? undefined : layoutFault(row, lowered);
+    row.notAnItem ??= exported ? undefined : layoutFault(row, lowered);
   }
 
   const taken = new Set<string>();

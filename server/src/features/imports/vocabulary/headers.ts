@@ -8,7 +8,7 @@ export const FINISH_COUNTS =
   /^(?:qty)?((?:special|etched|reverse|cold)?(?:foil|holo|holofoil)|reverse)s?(count|qty|quantity)?$/;
 
 /** Over a date in one sheet, and over a price in the next. */
-export const WHEN_OR_FOR_HOW_MUCH = 'bought, purchased, purchase, acquired, gekauft, achat, compra';
+export const WHEN_OR_FOR_HOW_MUCH = 'bought, buy, purchased, purchase, acquired, gekauft, achat, compra';
 
 /** Words around a header that add nothing: "Card language" is "Language". Matched against its key. */
 export const HEADER_FILLER =
@@ -27,38 +27,38 @@ export const HEADERS: Partial<Record<Target, string>> = {
     figurine, character, charakter, personnage, personaje, model name, model, modell, modele, modelo, comic, book,
     album, toy, what, object, objekt, objet, objeto, gegenstand, piece`,
   quantity: `quantity, qty, quantity owned, qty owned, owned quantity, total quantity, total qty, count, copies,
-    number of copies, # of copies, # owned, no owned, number owned, card count, group count, quantityx, quant, qnty, qt,
+    number of copies, # of copies, # owned, no owned, number owned, card count, group count, quantityx, cardq, quant, qnty, qt,
     add to quantity, available quantity, quantity available, in stock, stock, how many, units, pcs, anzahl, menge, stuck,
     stuckzahl, stk, anz, bestand, quantite, qte, exemplaires, nb, nombre d'exemplaires, cantidad, cant, unidades, uds, copias,
     ejemplares, quantita, quantidade, qtd, aantal, ilosc, antal, 数量, 枚数, количество, ${PLAIN_COUNTS}, amount, nombre, owned, have`,
   condition: `condition, card condition, item condition, cond, media condition, collection media condition,
     condition text, condition string, condition name, figure condition, comic condition, raw condition, quality, new or used,
-    zustand, erhaltung, etat, estado, condicion, conservacion, estado de conservacion, condizione, condizioni, condicao,
+    zustand, erhaltung, etat, estado, condicion, conservacion, estado de conservacion, condizione, condizioni, condicao, qualidade,
     staat, conditie, stan, skick, 状態, состояние, state, shape`,
   grade: `grade, grading, card grade, numeric grade, slab grade, psa grade, cgc grade, bgs grade, sgc grade, my grade,
     grade value, raw grade, psa, cgc, bgs, sgc, include string, graded, bewertung, gradation, grado, calificacion`,
-  grader: `grader, grading company, grading co, grade co, grade issuer, graded by, grade company, grading service, professional grader,
+  grader: `grader, grading company, grading co, grade co, graded, grade issuer, graded by, grade company, grading service, professional grader,
     slab company, certification company, tpg, slabbing, slab, company`,
   certificate: `cert number, certificate number, certification number, cert, cert #, cert no, certificate, certification,
     slab certification number, slab serial, slab serial #, slab #, coa number, coa #, grading cert id, zertifikat, certificat, certificado`,
   year: `year, release year, year published, year released, year from, yr, card year, publication year, cover year, season, saison, temporada,
     jahr, erscheinungsjahr, baujahr, jahrgang, annee, annee de sortie, ano, anio, anno, jaar, rok, 年, год, release date,
-    released, released date, date released, publication date, published, cover date, launch date, erschienen,
+    released, released date, date released, publication date, publish date, pub date, published, cover date, launch date, erschienen,
     erscheinungsdatum, date de sortie, parution, depot legal, fecha de lanzamiento, fecha de publicacion`,
   paid: `price paid, purchase price, paid, my cost, price bought, cost basis, average cost paid, cost paid, amount paid,
     paid price, purchased price, buy price, bought for, bought price, what i paid, i paid, you paid, cost each, unit cost,
     cost per item, cost price, purchase cost, purchase amount, acquired price, acquisition price, acquisition cost,
-    price acquired, purchased for, cost, kaufpreis, einkaufspreis, bezahlt, gezahlt, ek, kosten, prix d'achat, prix achat,
+    price acquired, purchased for, cost, kaufpreis, einkaufspreis, bezahlt, gezahlt, ek, ek preis, kosten, prix d'achat, prix achat,
     prix paye, paye, cout, precio de compra, precio compra, precio pagado, pagado, coste, costo, prezzo d'acquisto,
     prezzo di acquisto, prezzo pagato, pagato, preco pago, preco de compra, aankoopprijs, betaald, cena zakupu, 購入価格,
     investment, invested, spent, ${WHEN_OR_FOR_HOW_MUCH}`,
   value: `my value, current value, curr value, value, estimated value, est value, market value, market price,
-    tcg market price, current price, fair market value, fmv, worth, estimate, psa estimate, book value, guide value,
-    covrprice value, ppg value, ppg, comp, comps, trend, price trend, trend price, wert, marktwert, aktueller wert, schatzwert, zeitwert,
+    tcg market price, current price, fair market value, fmv, worth, estimate, psa estimate, book value, bv, guide value,
+    covrprice value, ppg value, ppg, comp, comps, trend, price trend, trend price, cardmarket trend, preistrend, wert, marktwert, aktueller wert, schatzwert, zeitwert,
     valeur, valeur estimee, cote, valor, valor estimado, valor actual, valore, waarde, wartosc, price, price each,
     unit price, preis, prix, precio, prezzo, preco, prijs, cena, pris, 価格, цена, market, mid, avg, average price`,
   askingPrice: `asking price, asking, ask, list price, listing price, sell price, selling price, buy it now price,
-    start price, tcg marketplace price, price sale, verkaufspreis, vk, prix de vente, precio de venta, vraagprijs`,
+    start price, tcg marketplace price, price sale, verkaufspreis, vk, vk preis, prix de vente, precio de venta, vraagprijs`,
   currency: `purchase price currency, pp currency, purchase currency, currency, currency code, curr, ccy, wahrung, devise,
     monnaie, moneda, divisa, valuta, moeda, waluta`,
   acquiredOn: `date acquired, acquired on, acquired date, acquisition date, purchase date, date purchased,
@@ -80,13 +80,13 @@ export const HEADERS: Partial<Record<Target, string>> = {
     categorie, categoria, tipo, soort`,
   game: 'game, sport, tcg, product line, card game, league, spiel, sportart, jeu, juego, deporte, gioco, category',
   set: `set name, set, edition name, expansion, expansion name, card set, console name, set title, erweiterung, extension,
-    expansion set, espansione, colecao`,
-  number: `card number, collector number, collector's number, card #, card no, card num, collector #, cn, number, no, #, nr,
+    expansion set, espansione, colecao, issue`,
+  number: `card number, collector number, collector's number, card #, card no, card num, collector #, card code, cn, number, no, #, nr,
     num, pop number, pop #, pop no, funko number, figure number, set number, set #, set no, item number, item no, item #,
     ref number, ref #, reference number, catalog #, catalog number, model number, kartennummer, nummer, numero, n°, nº,
     numero de carte, numero de carta, reference, ref, referencia, 番号, card`,
   variant: `variant, variant description, variation, variety, variance, parallel, printing, finish, foil, foiling, is foil,
-    holo, reverse holo, reverse, treatment, 1st edition, first edition, 1. edition, 1. auflage, version, cover variant, variante, chase`,
+    holo, reverse holo, reverse, treatment, 1st edition, first edition, 1. edition, 1. auflage, version, cover variant, variante, chase, premium`,
   language:
     'language, lang, languages, version languages, sprache, langue, idioma, lengua, lingua, taal, jezyk, 言語',
   series: 'series, series name, series title, comic series, serie, reihe, serien, saga, reeks',
@@ -104,7 +104,7 @@ export const HEADERS: Partial<Record<Target, string>> = {
     'player, player name, players, athlete, player/athlete, subject, spieler, joueur, jugador, giocatore, speler',
   team: 'team, team name, club, mannschaft, verein, equipe, equipo, squadra',
   signedBy: 'signed by, autographed by, signer, signiert von, signe par, firmado por',
-  authenticator: 'authenticator, authenticated by, authentication, autograph authentication, coa',
+  authenticator: 'authenticator, authenticated by, authentication, autograph authentication, auth, coa',
   maker:
     'manufacturer, maker, brand, make, mfr, label, hersteller, marke, fabricant, marque, fabricante, marca, merk',
   edition: 'edition, pressing, version nickname, auflage, edicion, edizione, edicao',
@@ -113,9 +113,9 @@ export const HEADERS: Partial<Record<Target, string>> = {
     code barre, code barres, codigo de barras`,
   tags: 'tags, tag, labels, keywords, schlagworte, stichworte, mots cles, etiquettes, etiquetas',
   status:
-    'collection status, status, item status, ownership, own/want, have/want, list, sold status, sold, date sold, sold date, verkauft, vendu, vendido, statut, estatus, estado',
+    'collection status, status, item status, ownership, own/want, have/want, list, sold status, sold, date sold, sold date, sell date, sold on, verkauft am, verkauft, vendu, vendido, statut, estatus, estado',
   owned: `own, owned, in collection, have, i own, got, collected, vorhanden, im besitz, besitz, possede, lo tengo, tengo`,
-  wanted: `wishlist, in wish list, on wish list, want, wanted, wants, wantlist, want to buy, wunschliste, gesucht, souhait,
+  wanted: `wishlist, in wish list, on wish list, want, wanted, wants, wantlist, want to buy, need, needed, wunschliste, gesucht, souhait,
     liste de souhaits, lista de deseos, deseado`,
 };
 
@@ -136,7 +136,7 @@ export const HEADER_PATTERNS: readonly (readonly [Target, RegExp])[] = [
   ['value', /^(value|wert|valeur|valor)(?!.*(date|total|change))/],
   [
     'value',
-    /^(?!.*(date|total|cover|retail|original|sold|sale|sell|ask|list|buy|bought|purchas|kauf|foil|ship|grad|low|high|min|max|neu|rrp)).*(price|preis)$/,
+    /^(?!(uk|us|ca|eu)price$|.*(date|total|cover|retail|original|sold|sale|sell|ask|list|buy|bought|purchas|kauf|foil|ship|grad|low|high|min|max|neu|rrp)).*(price|preis)$/,
   ],
   ['paid', /^total(cost|paid|spent)$/],
   ['value', /^total(value|price)$/],
@@ -151,7 +151,8 @@ export const FALSE_FRIENDS: readonly { header: string; beside: RegExp }[] = [
   { header: 'count', beside: /median|listings|listedprice|auct\w*count|salescount|soldcount|issuecount/ },
   {
     header: 'cost',
-    beside: /^(power|toughness|ink|inkable|colou?rs?|colou?ridentity|attack|might|lore|cmc|manavalue)$/,
+    beside:
+      /^(power|toughness|ink|inkable|colou?rs?|colou?ridentity|attack|might|lore|cmc|manavalue|counter|pitch|aspects?|domain|effect|ability)$/,
   },
 ];
 

@@ -4,7 +4,7 @@ import { anyOf, meanings } from './words.ts';
 /** Headers that only one kind of collection has. */
 export const KIND_HEADERS = meanings<Category>({
   trading_cards: `card, card name, card number, card #, card no, card condition, card set, collector number, set code, edition code,
-    foil, is foil, foiling, holo, reverse holo, rarity, printing, scryfall id, multiverse id, tcgplayer id, mana cost, tradelist count, parallel, rookie,
+    foil, is foil, foiling, holo, reverse holo, rarity, printing, scryfall id, multiverse id, tcgplayer id, mana cost, hp, tradelist count, parallel, rookie,
     rc, expansion, id product, karte, kartenname, kartennummer, seltenheit, erweiterung, carte, nom de la carte, rarete,
     extension, carta, nombre de la carta, rareza, pokemon, カード名`,
   comics: `issue, issue #, issue no, issue number, issue nr, cover date, cover price, cover artist, writer, penciller, story arc,
@@ -14,7 +14,7 @@ export const KIND_HEADERS = meanings<Category>({
     'pop, pop number, pop #, pop no, pop nr, pop name, pop line, funko, funko number, box number, vaulted, chase, exclusive, hdbid',
   sports_memorabilia:
     'signed by, authenticator, authentication, authenticated by, coa, game used, game worn, inscription',
-  games: `min players, max players, playing time, num plays, bgg id, bgg rating, designer, platform, console, plattform,
+  games: `min players, max players, playing time, num plays, bgg id, bgg rating, designer, platform, console, cib, plattform,
     plateforme, plataforma, spieleranzahl, spieldauer, board game, spiel, brettspiel, nombre de joueurs, jugadores`,
   toys: 'scale, massstab, echelle, escala, schaal, minifigs, subtheme, casting, toy, toy line, toy #, accessories',
   other: 'catalog #, release id, collection media condition, denomination, mint mark, mintage',
@@ -54,6 +54,11 @@ export const KIND_WORDS: readonly (readonly [Category, RegExp])[] = [
     signed football, signed bat, signed photo, pennant, ticket stub, trikot, maillot, camiseta`),
   ],
 ];
+
+/** Elsewhere these may as well be a line of figures or a set of cards. */
+export const COMIC_PUBLISHERS = anyOf(
+  'marvel, dc, image, boom, valiant, dynamite, archie, dell, gold key, charlton',
+);
 
 /** Words that name a kind only when they fill a cell of a Kind column. */
 export const KIND_LABELS = meanings<Category>({

@@ -4,40 +4,46 @@ import { anyOf, keys, meanings } from './words.ts';
 /** What people write in a cell that is empty. */
 export const BLANK = /^(?:[-–—?;,.\s]*|n\/a|#n\/a|null|0000-00-00|#value!|#ref!|#div\/0!|```\w*)$/i;
 
+export const DITTO = /^(?:["“”„〃]|ditto|dito)$/i;
+/** How apps keep a spreadsheet from dropping leading zeros: ="007" and '007. */
+export const KEPT_AS_TEXT = /^(?:="([^"]*)"|'(0\d{2,}|\d{5,}))$/;
+export const DECK_SECTION =
+  /^(?:(?:\/\/ ?)?(?:deck|main ?(?:deck|board)|side ?(?:deck|board)|maybeboard|commander|companion):?|(?:pok[eé]mon|trainer|energy|total cards|creatures?|lands?|spells?|instants?|sorcer(?:y|ies)|artifacts?|enchantments?|planeswalkers?)(?:: ?\d+| \(\d+\)))$/i;
+
 export const YES = new Set(
   keys('1, x, y, yes, true, ja, j, oui, si, sim, wahr, vrai, verdadero, owned, have'),
 );
 export const NO = new Set(keys('0, n, no, false, nein, non, nee, nao, falsch, faux, falso'));
 
 export const TOTALS_ROW =
-  /^(?:(?:grand |sub ?-?)?total(?:s|e|es)?(?: (?:value|cost|items|cards|general|paid))?|sum|summe|gesamt(?:summe|wert)?|insgesamt|somme|totaux|suma|totaal|合計)\s*(?::.*|\(.*\))?$/i;
+  /^(?:(?:grand |sub ?-?|overall |collection )?total(?:s|e|es)?(?: (?:value|cost|items|cards|comics|general|paid|spent|invested|worth|qty|quantity|count))?|(?:total )?(?:collection|estimated) value|sum|summe|gesamt(?:summe|wert)?|insgesamt|somme|totaux|suma|totaal|合計)\s*(?::.*|\(.*\))?$/i;
 
 export const NOT_OWNED = meanings({
   'On the wish list': `wish list, on wish list, in wish list, my wish list, wish, wished, want, wants, wanted, want list, want to buy,
     to buy, need, needed, looking for, wunschliste, wunsch, gesucht, suche, fehlt, liste de souhaits, souhait, souhaits,
     recherche, manquant, lista de deseos, deseos, deseado, busco, falta`,
   'No longer owned':
-    'sold, date sold, sold date, traded, previously owned, given away, verkauft, vendu, vendido, venduto, verkocht',
+    'sold, date sold, sold date, sell date, sold on, verkauft am, traded, previously owned, given away, verkauft, vendu, vendido, venduto, verkocht',
   'Not owned': 'not in collection, not owned',
 });
 
 export const OWNED = new Set(
-  keys('owned, own, have, in collection, collection, vorhanden, possede, lo tengo'),
+  keys('owned, own, have, in collection, collection, my collection, vorhanden, possede, lo tengo'),
 );
 
 export const CONDITION_WORDS = meanings<Condition>({
   mint: `mint, m, mt, gem mint, gem mt, gem, pristine, new, brand new, sealed, factory sealed, new sealed, new in box, nib, bnib,
-    mib, misb, moc, mosc, nrfb, mint in box, mint on card, new in shrink, nis, neu, neu ovp, versiegelt, neuf, neuve, scelle,
+    mib, misb, moc, mosc, nrfb, mint in box, mint on card, new in shrink, nis, unopened, new item, new on card, neu, neu ovp, versiegelt, neuf, neuve, scelle,
     neuf sous blister, parfait, parfait etat, nuevo, nueva, precintado, perfecto, nuovo, novo, nieuw, 新品`,
-  near_mint: `near mint, nm, nmt, nrmt, nr mint, nm/m, nm-mt, m/nm, near mint mint, mint/near mint, near mint or better, nmib,
+  near_mint: `near mint, nm, nmt, nrmt, nr mint, nm/m, nm-mt, nrmt-mt, nm/mint, used as new, m/nm, near mint mint, mint/near mint, near mint or better, nmib,
     like new, as new, wie neu, neuwertig, fast neu, comme neuf, quasi neuf, presque neuf, como nuevo, como nueva, casi nuevo,
     casi nueva, come nuovo, 美品`,
   good: `good, g, gd, lp, lightly played, light played, light play, slightly played, sp, excellent, ex, exc, ex-mt, ex/nm,
-    excellent mint, very good, very good plus, good plus, vg, vg-ex, very good excellent, very fine, vf, vf/nm, very fine/near mint,
+    excellent mint, very good, very good plus, good plus, vg, vg-ex, very good excellent, very fine, vf, vfn, vfn/nm, fn/vfn, vgc, exmint, vf/nm, very fine/near mint,
     fine, fn, fn/vf, f/vf, fine/very fine, vg/fn, vg/f, very good/fine, gut, sehr gut, exzellent, leicht bespielt, bon, bon etat,
-    tres bon, tres bon etat, tbe, be, excellent etat, bueno, buena, muy bueno, muy buena, buen estado, muy buen estado, excelente,
+    tres bon, tres bon etat, tbe, tb, be, excellent etat, bueno, buena, muy bueno, muy buena, buen estado, muy buen estado, excelente,
     buono, ottimo, bom, goed, zeer goed`,
-  fair: `fair, fr, mp, moderately played, moderate play, medium played, mod play, played, pl, acceptable, gd/vg, g/vg, good/very good, fr/gd, fair/good,
+  fair: `fair, fr, mp, moderately played, moderate play, medium played, mod play, played, pl, acceptable, gd/vg, g/vg, good/very good, fr/gd, fa/g, fr/g, fair/good,
     bespielt, akzeptabel, mittel, massig, befriedigend, moyen, etat moyen, correct, etat correct, passable, joue, regular,
     aceptable, jugado, jugada, discreto, redelijk`,
   poor: `poor, p, pr, po, hp, heavily played, heavy play, heavy played, damaged, dmg, dm, d, bad, broken, for parts, schlecht,
@@ -69,9 +75,9 @@ export const SPORTS_HEADERS = new Set(
 
 /** The longest marks come first, so that "CA$" is not read as "$". */
 export const CURRENCY_MARKS: readonly (readonly [RegExp, string])[] = [
-  [/\bCA?\$/i, 'CAD'],
-  [/\bAU?\$/i, 'AUD'],
-  [/\bNZ\$/i, 'NZD'],
+  [/\bCA? ?\$/i, 'CAD'],
+  [/\bA(?:U ?)?\$/i, 'AUD'],
+  [/\bNZ ?\$/i, 'NZD'],
   [/\bR\$/i, 'BRL'],
   [/\bUS ?\$/i, 'USD'],
   [/€|\beuros?\b/i, 'EUR'],
