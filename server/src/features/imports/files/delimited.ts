@@ -9,7 +9,8 @@ import { Grid, type Line } from './sheet.ts';
 
 const ENCODINGS = /^(UTF-16|windows-125[12]|ISO-8859-1$|Shift_JIS)/;
 const SEPARATORS = ['\t', ';', ',', '|', '*'];
-const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*(?=[\r\n])/i;
+/** A byte order mark and a `sep=` line, where there are any. */
+const PREAMBLE = /^\ufeff?(?:"?sep=(.)"?[,;\t]*(?=[\r\n]))?/i;
 const SAMPLE = { bytes: 256 * 1024, lines: 40 };
 
 export function notASheet(): ApiError {
@@ -19,22 +20,19 @@ export function notASheet(): ApiError {
   );
 }
 
-function decode(bytes: Buffer): string {
-  const likeliest = isUtf8(bytes)
-    ? 'UTF-8'
-    : analyse(bytes.subarray(0, SAMPLE.bytes)).find(({ name }) => ENCODINGS.test(name))?.name;
+/** Stays in bytes, since each copy of a large file as text costs as much memory again. */
+function toUtf8(bytes: Buffer): Buffer {
+  if (isUtf8(bytes)) return bytes;
+  const likeliest = analyse(bytes.subarray(0, SAMPLE.bytes)).find(({ name }) => ENCODINGS.test(name))?.name;
   // Spreadsheets mean Windows-1252 by Latin-1, and keep the euro sign there.
-  return iconv
-    .decode(bytes, !likeliest || likeliest === 'ISO-8859-1' ? 'windows-1252' : likeliest)
-    .toWellFormed();
+  return Buffer.from(
+    iconv.decode(bytes, !likeliest || likeliest === 'ISO-8859-1' ? 'windows-1252' : likeliest),
+  );
 }
 
 /** Papa Parse judges each line alone, so that a title or a ragged row cannot sway it. */
 function separatorOf(text: string): string {
-  const lines = text
-    .slice(0, SAMPLE.bytes)
-    .trim()
-    .split(/[\r\n]+/, SAMPLE.lines);
+  const lines = text.trim().split(/[\r\n]+/, SAMPLE.lines);
   // "1 Jace, the Mind Sculptor"
   if (isCountedList(lines) && !lines.some((line) => /[;|]|,\S/.test(line))) return '\t';
   const guesses = lines.map((line) => Papa.parse<string[]>(line, { delimitersToGuess: SEPARATORS }));
@@ -48,14 +46,15 @@ function separatorOf(text: string): string {
 }
 
 export function readDelimited(bytes: Buffer): Line[] {
-  const decoded = decode(bytes);
-  if (decoded.includes('\0')) throw notASheet();
-  const text = decoded.replace(SEPARATOR_LINE, '');
+  const utf8 = toUtf8(bytes);
+  if (utf8.includes(0)) throw notASheet();
+  const start = utf8.toString('utf8', 0, SAMPLE.bytes);
+  const [preamble = '', separator] = PREAMBLE.exec(start) ?? [];
   const grid = new Grid();
   let records = 0;
   try {
-    parse(text, {
-      delimiter: SEPARATOR_LINE.exec(decoded)?.[1] ?? separatorOf(text),
+    parse(utf8.subarray(Buffer.byteLength(preamble)), {
+      delimiter: separator ?? separatorOf(start),
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,
