@@ -1,2 +1,2 @@
 /** A phone's camera takes photos at its full size already. */
-export async function raiseCameraDetail(_viewfinder: unknown): Promise<void> {}
+export async function raiseCameraDetail(_viewfinder: unknown, _longEdge: number): Promise<void> {}

@@ -1,3 +1,4 @@
+import { PHOTO_SIZES } from '@vitrine/domain/media';
 import { countOf } from '@vitrine/domain/wording';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,7 +23,7 @@ interface Props {
 
 /** A full-screen camera that stays open between shots. */
 export function CameraCapture({ onPhoto, onDone, count, title = 'Camera' }: Props): ReactNode {
-  const { camera, frame, ready, problem, onCameraReady, shoot } = usePhotoCamera(onPhoto);
+  const { camera, ready, problem, onCameraReady, shoot } = usePhotoCamera(onPhoto);
   const controls = (
     <>
       <Column grow>
@@ -36,8 +37,8 @@ export function CameraCapture({ onPhoto, onDone, count, title = 'Camera' }: Prop
   );
   return (
     <FullScreen title={title} onClose={onDone} controls={controls}>
-      <View ref={frame} style={styles.frame}>
-        <CameraStage ref={camera} onCameraReady={onCameraReady} />
+      <View style={styles.frame}>
+        <CameraStage ref={camera} longEdge={PHOTO_SIZES.large} onCameraReady={onCameraReady} />
       </View>
     </FullScreen>
   );

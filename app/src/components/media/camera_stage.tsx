@@ -1,17 +1,25 @@
 import type { CameraView, CameraViewProps } from 'expo-camera';
 import { lazy, Suspense, useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty_state';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useCameraAccess } from '@/hooks/media/use_camera_access';
-import { colors } from '@/theme/theme';
+import { useCameraDetail } from '@/hooks/media/use_camera_detail';
+import { colors, space } from '@/theme/theme';
 import { PermissionDenied } from './permission_denied';
 
 const Viewfinder = lazy(async () => ({ default: (await import('expo-camera')).CameraView }));
 
-/** The camera's picture, or why there is none. */
-export function CameraStage(camera: CameraViewProps & { ref?: Ref<CameraView> }): ReactNode {
+interface Props extends CameraViewProps {
+  ref?: Ref<CameraView>;
+  /** The size that a browser's camera is asked for. */
+  longEdge?: number;
+}
+
+/** The camera's picture with `children` over it, or why there is none. */
+export function CameraStage({ longEdge = 1280, onCameraReady, children, ...camera }: Props): ReactNode {
+  const [frame, raiseDetail] = useCameraDetail(longEdge);
   const [access, askAgain] = useCameraAccess();
   const [failed, setFailed] = useState(false);
   if (access === 'asking') return <Skeleton shape="page" />;
@@ -24,10 +32,27 @@ export function CameraStage(camera: CameraViewProps & { ref?: Ref<CameraView> })
     );
   }
   return (
-    <Suspense>
-      <Viewfinder facing="back" onMountError={() => setFailed(true)} style={styles.viewfinder} {...camera} />
-    </Suspense>
+    <View ref={frame} style={styles.frame}>
+      <Suspense>
+        <Viewfinder
+          facing="back"
+          onCameraReady={() => void raiseDetail().then(onCameraReady)}
+          onMountError={() => setFailed(true)}
+          style={StyleSheet.absoluteFill}
+          {...camera}
+        />
+      </Suspense>
+      {children}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ viewfinder: { flex: 1, backgroundColor: colors.black } });
+const styles = StyleSheet.create({
+  frame: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.lg,
+    backgroundColor: colors.black,
+  },
+});
