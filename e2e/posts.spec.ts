@@ -34,6 +34,9 @@ test('a fresh sign-up gets an empty Home with suggested people, and following on
   await expect(shown(page, 'Your feed is empty')).toBeVisible();
   await expect(shown(page, creator.handle).first()).toBeVisible();
   await expectAccessible(page);
+  await button(page, 'Start a collection').click();
+  await expect(field(page, 'Name')).toBeVisible();
+  await page.goBack();
   await page
     .getByRole('button', { name: /^Follow/ })
     .first()

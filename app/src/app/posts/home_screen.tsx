@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { FirstCollection } from '@/components/collections/first_collection';
 import { SuggestedCollectors } from '@/components/discover/suggested_collectors';
 import { TabPage } from '@/components/navigation/tab_page';
 import { PostCard } from '@/components/posts/post_card';
@@ -27,7 +28,9 @@ export default function HomeScreen(): ReactNode {
               icon="account-multiple-plus-outline"
               title="Your feed is empty"
               message="Follow collectors to see their posts, stories and lives here."
-            />
+            >
+              <FirstCollection />
+            </EmptyState>
             <SuggestedCollectors />
           </>
         }

@@ -62,9 +62,11 @@ export function PagedList<Entry extends { id: string }>({
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.inset}
       ListEmptyComponent={
-        <Loaded query={query} skeleton={isGrid ? 'tiles' : 'rows'}>
-          {() => empty}
-        </Loaded>
+        <View style={styles.inset}>
+          <Loaded query={query} skeleton={isGrid ? 'tiles' : 'rows'}>
+            {() => empty}
+          </Loaded>
+        </View>
       }
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}
       contentContainerStyle={{ paddingHorizontal: margin - GUTTER / 2 }}
