@@ -36,6 +36,8 @@ export const test = base.extend({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => crashes.push(error.stack || error.message));
+      // Playwright starts to intercept pickers only after its first listener, which a quick click can outrun.
+      page.on('filechooser', () => undefined);
       if (collector) {
         await page.goto('/health');
         await page.evaluate((token) => localStorage.setItem('session_token', token), collector.token);
