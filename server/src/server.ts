@@ -1,4 +1,5 @@
 import type { AddressInfo } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { DestinationStream } from 'pino';
 import { attachFileStore, openFileStore } from '#adapters/file_store.ts';
 import { authenticate } from '#features/accounts/session_service.ts';
@@ -14,6 +15,7 @@ import { EventBus } from '#platform/event_bus.ts';
 import { isPortFree } from '#platform/free_port.ts';
 import { createHttp } from '#platform/http/create_http.ts';
 import { registerRoute } from '#platform/http/register_route.ts';
+import { requestsFinished } from '#platform/http/under_way.ts';
 import { createBoss, createQueues, startWorkers } from '#platform/jobs.ts';
 import { createLogger } from '#platform/logger.ts';
 import { createRealtime, serveEvents } from '#platform/realtime.ts';
@@ -105,9 +107,10 @@ export async function startServer(config: Config, logTo?: DestinationStream): Pr
   cleanup.defer(() => sweeper.stop());
   cleanup.defer(async () => {
     ctx.io.engine.close();
-    const impatience = setTimeout(() => app.server.closeAllConnections(), 3000);
-    await app.close();
-    clearTimeout(impatience);
+    const closed = app.close();
+    await Promise.race([closed.then(() => requestsFinished(ctx)), sleep(3000, null, { ref: false })]);
+    app.server.closeAllConnections();
+    await closed;
   });
 
   for (const handler of fromAreas((area) => area.routes)) registerRoute(app, ctx, authenticate, handler);

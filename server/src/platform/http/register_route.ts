@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import type { Route } from '@vitrine/domain/route';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { spend } from '../allowance.ts';
 import type { Context } from '../context.ts';
@@ -12,6 +12,7 @@ import type { RouteHandler } from './handler.ts';
 import { writeOnce } from './idempotency.ts';
 import { describeRoute } from './openapi.ts';
 import { rejectUnstorableText } from './storable_text.ts';
+import { underWay } from './under_way.ts';
 import { receiveUpload } from './upload.ts';
 
 /** Enough that one can do its checks while another holds the lock. */
@@ -52,55 +53,57 @@ export function registerRoute(
     return session;
   }
 
+  async function serve(request: FastifyRequest, reply: FastifyReply): Promise<unknown> {
+    const session = await identify(request);
+    const takesFile = route.upload && (!route.body || request.isMultipart());
+    const input = {
+      params: parse(route.params, request.params),
+      query: parse(route.query, request.query),
+      body: takesFile ? undefined : parse(route.body, request.body),
+    };
+    const key = idempotencyKey(route, request);
+    if (handler.allowance && session) await spend(ctx, handler.allowance, session.authId);
+    const file =
+      takesFile && route.upload ? await receiveUpload(ctx, request, route.upload.maxBytes) : undefined;
+    const call = { ctx, session, viewer: session?.user ?? null, ...input, file, request, reply };
+    const run = async (ctx: Context): Promise<unknown> => handler.run({ ...call, ctx } as never);
+    const runToJson = async (ctx: Context): Promise<string> => {
+      const result = await run(ctx);
+      shapeReply ??= route.response && z.compile(route.response);
+      return shapeReply ? JSON.stringify(shapeReply.parse(result)) : '';
+    };
+    const answer = (): Promise<string> => {
+      if (!key || !session || route.access === 'anyone') return runToJson(ctx);
+      const fingerprint = hash('sha256', JSON.stringify([route.method, route.path, input, file?.bytes]));
+      return writeOnce(
+        ctx,
+        { owner: { authId: session.authId, key }, fingerprint, run: runToJson },
+        route.slow ?? false,
+      );
+    };
+
+    try {
+      if (route.produces) {
+        reply.type(route.produces);
+        return await run(ctx);
+      }
+      const row = handler.contendsFor?.(call as never);
+      const json = await (row ? inTurn(ctx, row, CONTENDERS_AT_ONCE, answer) : answer());
+      reply.header('cache-control', 'no-store');
+      if (!route.response) return reply.code(204).send();
+      return reply
+        .code(route.status ?? 200)
+        .type('application/json; charset=utf-8')
+        .send(json);
+    } finally {
+      if (file) await rm(file.path, { force: true });
+    }
+  }
+
   app.route({
     method: route.method,
     url: route.path,
     schema: describeRoute(route),
-    async handler(request, reply) {
-      const session = await identify(request);
-      const takesFile = route.upload && (!route.body || request.isMultipart());
-      const input = {
-        params: parse(route.params, request.params),
-        query: parse(route.query, request.query),
-        body: takesFile ? undefined : parse(route.body, request.body),
-      };
-      const key = idempotencyKey(route, request);
-      if (handler.allowance && session) await spend(ctx, handler.allowance, session.authId);
-      const file =
-        takesFile && route.upload ? await receiveUpload(ctx, request, route.upload.maxBytes) : undefined;
-      const call = { ctx, session, viewer: session?.user ?? null, ...input, file, request, reply };
-      const run = async (ctx: Context): Promise<unknown> => handler.run({ ...call, ctx } as never);
-      const runToJson = async (ctx: Context): Promise<string> => {
-        const result = await run(ctx);
-        shapeReply ??= route.response && z.compile(route.response);
-        return shapeReply ? JSON.stringify(shapeReply.parse(result)) : '';
-      };
-      const answer = (): Promise<string> => {
-        if (!key || !session || route.access === 'anyone') return runToJson(ctx);
-        const fingerprint = hash('sha256', JSON.stringify([route.method, route.path, input, file?.bytes]));
-        return writeOnce(
-          ctx,
-          { owner: { authId: session.authId, key }, fingerprint, run: runToJson },
-          route.slow ?? false,
-        );
-      };
-
-      try {
-        if (route.produces) {
-          reply.type(route.produces);
-          return await run(ctx);
-        }
-        const row = handler.contendsFor?.(call as never);
-        const json = await (row ? inTurn(ctx, row, CONTENDERS_AT_ONCE, answer) : answer());
-        reply.header('cache-control', 'no-store');
-        if (!route.response) return reply.code(204).send();
-        return reply
-          .code(route.status ?? 200)
-          .type('application/json; charset=utf-8')
-          .send(json);
-      } finally {
-        if (file) await rm(file.path, { force: true });
-      }
-    },
+    handler: (request, reply) => underWay(ctx, serve(request, reply)),
   });
 }
