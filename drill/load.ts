@@ -13,6 +13,8 @@ import type { Site } from './site.ts';
 
 export const STOCK = 5000;
 const PAUSE_MS = 150;
+/** Chat and checkout are limited per minute, and a caller who is waiting that out feels no fault. */
+const LIMITED_PAUSE_MS = 400;
 
 /** What the server said that it had done. */
 export interface Acknowledged {
@@ -93,6 +95,7 @@ async function chatting(stage: Stage): Promise<Task> {
       ? stage.caller.insist('message:send', overSocket)
       : post(stage, sender, `/conversations/${chat.id}/messages`, message));
     stage.done.messageIds.push(sent.id);
+    await sleep(LIMITED_PAUSE_MS);
   };
 }
 
@@ -119,6 +122,7 @@ async function trading(stage: Stage, moderator: Collector): Promise<Task> {
     const [status = 'paid', ...steps] = endings[round % endings.length] ?? [];
     for (const [who, step] of steps) await post(stage, who, `/orders/${order.id}/${step}`, details);
     stage.done.payments.push({ orderId: order.id, totalCents: order.totalCents, status });
+    await sleep(LIMITED_PAUSE_MS);
   };
 }
 
