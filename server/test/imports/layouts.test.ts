@@ -38,6 +38,12 @@ test.each([
   ['an annual', 'Series,Issue\nLune,Annual 1\nLune,2', ['Lune Annual 1 ×1', 'Lune #2 ×1']],
   ['a date of selling', 'Player,Sell date\nAl Reed,\nBo Park,3/14/2022', ['Al Reed ×1', 'No longer owned']],
   ['crosses in a checklist', 'Name,Have?\nEmber,✔\nTug,✘', ['Ember ×1', 'Not owned']],
+  ['counts in words', 'Name,Qty\nEmber,Two\nTug,3\nKite,zero', ['Ember ×2', 'Tug ×3', 'Quantity 0']],
+  [
+    'an invoice',
+    'Item,Qty,Price\nEmber,2,$4\nLand Tax,1,$9\nShipping,,$3\nSales tax,,$1',
+    ['Ember ×2', 'Land Tax ×1', 'A totals row', 'A totals row'],
+  ],
   ['a count with a remark', 'Name,Copies\nEmber,2 (1 sealed)', ['Ember ×2']],
   ['ditto marks', 'Series,Issue\nLune,1\n"""",2\nditto,3', ['Lune #1 ×1', 'Lune #2 ×1', 'Lune #3 ×1']],
   ['a name in two languages', 'Card (PT),Card (EN),Qty\nBrasa,Ember,2\n,Tug,1', ['Ember ×2', 'Tug ×1']],

@@ -3,7 +3,7 @@ import { parseDate, type DateOrder } from '@vitrine/domain/dates';
 import { ITEM_LIMITS } from '@vitrine/domain/items';
 import { parseAmount } from '@vitrine/domain/money';
 import { KIND_LABELS, KIND_WORDS } from '../vocabulary/kinds.ts';
-import { CURRENCY_CODES, CURRENCY_MARKS, DOLLARS, NO, YES } from '../vocabulary/values.ts';
+import { COUNT_WORDS, CURRENCY_CODES, CURRENCY_MARKS, DOLLARS, NO, YES } from '../vocabulary/values.ts';
 import { folded, keyOf, meanings } from '../vocabulary/words.ts';
 
 export type DecimalMark = '.' | ',';
@@ -35,8 +35,10 @@ export function readDate(cell: string, order?: DateOrder): string | undefined {
   return 'date' in parsed ? parsed.date : undefined;
 }
 
-/** "3", "3x", "x3", "3.0", "3 pcs", "1,000". */
+/** "3", "3x", "x3", "3.0", "3 pcs", "1,000", "three". */
 export function readQuantity(cell: string): number | undefined {
+  const spelt = COUNT_WORDS.indexOf(cell.toLowerCase());
+  if (spelt >= 0) return spelt;
   const digits =
     /^[x×]? ?(-?\d{1,3}(?:[,. ]\d{3})+|-?\d+)(?:[.,]0{1,2})? ?(?:[x×]|pcs?\.?|stk\.?|copies|copy)?$/i.exec(
       plainNumber(cell),

@@ -15,8 +15,14 @@ export const YES = new Set(
 );
 export const NO = new Set(keys('0, n, no, false, nein, non, nee, nao, falsch, faux, falso'));
 
+/** Each at its own index. */
+export const COUNT_WORDS = keys(
+  'zero, one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve',
+);
+
+/** Also the lines that stand above an invoice's total. */
 export const TOTALS_ROW =
-  /^(?:(?:grand |sub ?-?|overall |collection )?total(?:s|e|es)?(?: (?:value|cost|items|cards|comics|general|paid|spent|invested|worth|qty|quantity|count))?|(?:total )?(?:collection|estimated) value|sum|summe|gesamt(?:summe|wert)?|insgesamt|somme|totaux|suma|totaal|合計)\s*(?::.*|\(.*\))?$/i;
+  /^(?:(?:grand |sub ?-?|overall |collection )?total(?:s|e|es)?(?: (?:value|cost|items|cards|comics|general|paid|spent|invested|worth|qty|quantity|count))?|(?:total )?(?:collection|estimated) value|sum|summe|gesamt(?:summe|wert)?|insgesamt|somme|totaux|suma|totaal|合計|shipping|postage|(?:sales )?tax|vat|versand(?:kosten)?)\s*(?::.*|\(.*\))?$/i;
 
 export const NOT_OWNED = meanings({
   'On the wish list': `wish list, on wish list, in wish list, my wish list, wish, wished, want, wants, wanted, want list, want to buy,
