@@ -112,7 +112,12 @@ test('after the purge, no table or file holds anything of the user but order and
   // A code is asked for at the last moment, so that it is the purge that takes it, and not its age.
   await server.advance(PURGE_DAYS * DAY - 300);
   await ok(server.nobody.post('/auth/code', { phone: PHONE }));
-  await server.ctx.boss.send('compress-video', { id: uploads[0].id }, { startAfter: DAY });
+  // By now the uploads that nothing used are gone, and a job is for one that is left.
+  const [left] = await server.sql('select id from media where uploader_id = $1 and id <> $2', [
+    leaver.id,
+    soldPhotoId,
+  ]);
+  await server.ctx.boss.send('compress-video', left, { startAfter: DAY });
   const addressTraces = 'select key from allowances union all select address_hash from sign_in_codes';
   expect(await server.sql(addressTraces)).toHaveLength(2);
   await server.advance(300);
