@@ -1,6 +1,14 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type UnknownRow } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+  type PostgresPoolClient,
+  type UnknownRow,
+} from 'kysely';
 import pg from 'pg';
-import { preparingPool } from './prepared_sql.ts';
+import { retryDeadlocks } from './deadlocks.ts';
+import { statementNamer } from './prepared_sql.ts';
 import type { Tables } from './tables.ts';
 
 export type Db = Kysely<Tables>;
@@ -30,17 +38,33 @@ class CamelCaseColumns extends CamelCasePlugin {
   }
 }
 
+function poolForKysely(pool: pg.Pool): PostgresPool {
+  const nameOf = statementNamer();
+  return {
+    options: pool.options,
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      // Without the overload for cursors, which nothing here streams with.
+      return {
+        query(text: string, values: unknown[]) {
+          const send = (): Promise<unknown> => client.query({ text, values, name: nameOf(text) });
+          const standsAlone = client.getTransactionStatus() === 'I';
+          return standsAlone ? retryDeadlocks(send) : send();
+        },
+        release: (discard?: boolean) => client.release(discard),
+      } as unknown as PostgresPoolClient;
+    },
+  };
+}
+
 export function createDb(pool: pg.Pool): Db {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: preparingPool(pool) }),
+    dialect: new PostgresDialect({ pool: poolForKysely(pool) }),
     plugins: [new CamelCaseColumns()],
   });
 }
 
 export function isUniqueViolation(error: unknown, constraint: string): boolean {
   return error instanceof pg.DatabaseError && error.code === '23505' && error.constraint === constraint;
-}
-
-export function isDeadlock(error: unknown): boolean {
-  return error instanceof pg.DatabaseError && error.code === '40P01';
 }

@@ -1,6 +1,5 @@
 import { hash } from 'node:crypto';
-import { sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
-import type pg from 'pg';
+import { sql } from 'kysely';
 
 const MARK = '/* prepared */';
 
@@ -13,26 +12,12 @@ const MAX_STATEMENTS = 200;
  */
 export const prepared = sql.raw(MARK);
 
-/** The pool as Kysely uses it, naming the statements that end in `prepared`. */
-export function preparingPool(pool: pg.Pool): PostgresPool {
+/** Returns a function that names the statements that end in `prepared`. */
+export function statementNamer(): (text: string) => string | undefined {
   const names = new Map<string, string>();
-
-  function nameOf(text: string): string | undefined {
+  return (text) => {
     if (!text.endsWith(MARK)) return undefined;
     if (!names.has(text) && names.size < MAX_STATEMENTS) names.set(text, hash('sha1', text));
     return names.get(text);
-  }
-
-  return {
-    options: pool.options,
-    end: () => pool.end(),
-    async connect() {
-      const client = await pool.connect();
-      // Without the overload for cursors, which nothing here streams with.
-      return {
-        query: (text: string, values: unknown[]) => client.query({ text, values, name: nameOf(text) }),
-        release: (discard?: boolean) => client.release(discard),
-      } as unknown as PostgresPoolClient;
-    },
   };
 }

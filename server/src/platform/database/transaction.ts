@@ -1,7 +1,5 @@
 import type { Context } from '../context.ts';
-import { isDeadlock } from './connection.ts';
-
-const MAX_ATTEMPTS = 5;
+import { retryDeadlocks } from './deadlocks.ts';
 
 /**
  * Runs `work` in one transaction, or in the caller's if there is one. It is run again after a deadlock,
@@ -12,16 +10,12 @@ export async function transaction<Result>(
   work: (ctx: Context) => Promise<Result>,
 ): Promise<Result> {
   if (ctx.pending) return work(ctx);
-  for (let attempt = 1; ; attempt++) {
+  return retryDeadlocks(async () => {
     const pending: Context['pending'] = { outside: ctx, effects: [] };
-    try {
-      const result = await ctx.db.transaction().execute((db) => work({ ...ctx, db, pending }));
-      for (const effect of pending.effects) await afterCommit(ctx, effect);
-      return result;
-    } catch (error) {
-      if (!isDeadlock(error) || attempt === MAX_ATTEMPTS) throw error;
-    }
-  }
+    const result = await ctx.db.transaction().execute((db) => work({ ...ctx, db, pending }));
+    for (const effect of pending.effects) await afterCommit(ctx, effect);
+    return result;
+  });
 }
 
 /** Runs at once outside a transaction. A failure is only logged: what must happen is a job. */
