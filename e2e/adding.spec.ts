@@ -212,13 +212,13 @@ test('fronts and backs pair up, and an owned piece is counted once or copied', a
   const page = await open(owner, `add-many?collectionId=${collection.id}`);
   await button(page, 'Front and back', 'radio').click();
   await pickFiles(page, button(page, 'Choose photos'), await artworks(4, 700));
-  await expect(shown(page, '1 of 2')).toBeVisible();
+  await expect(shown(page, /^1 of 2$/)).toBeVisible();
   await field(page, 'Set').fill('eta');
   await button(page, 'Étagère').click();
   await field(page, 'Title').fill('dune coil');
   await button(page, 'Identical: add one').dblclick();
 
-  await expect(shown(page, '2 of 2')).toBeVisible();
+  await expect(shown(page, /^2 of 2$/)).toBeVisible();
   await field(page, 'Title').fill('dune coil');
   await button(page, 'A different copy').click();
   await button(page, 'Fair', 'radio').click();
@@ -242,7 +242,7 @@ test('a double tap adds one item, and finds no fault with the next', async ({ se
   const tapped = Date.now();
   await page.clock.setFixedTime(tapped);
   await button(page, 'Add and next').click();
-  await expect(shown(page, '2 of 2')).toBeVisible();
+  await expect(shown(page, /^2 of 2$/)).toBeVisible();
   await button(page, 'Add and next').click();
   await expect.poll(() => titlesIn(owner, collection)).toEqual(['Dune Coil']);
   await expect(page.getByRole('alert')).toHaveCount(0);

@@ -45,6 +45,9 @@ export const test = base.extend({
       await page.goto(`/app/${screenPath}`);
       return page;
     });
+    // A request that is still being intercepted would fail as its page closes.
+    const pages = contexts.flatMap((context) => context.pages());
+    await Promise.all(pages.map((page) => page.unrouteAll({ behavior: 'ignoreErrors' })));
     await Promise.all(contexts.map((context) => context.close()));
     expect(crashes, 'uncaught errors in the page').toEqual([]);
   },
