@@ -7,7 +7,7 @@ import { readFileSync } from 'node:fs';
 
 // Read as text, so that editors on a Node that cannot run TypeScript can still lint.
 const areaList = /AREAS = \[([^\]]+)\]/.exec(
-  readFileSync(new URL('domain/src/route.ts', import.meta.url), 'utf8'),
+  readFileSync(new URL('domain/src/core/route.ts', import.meta.url), 'utf8'),
 )[1];
 const AREAS = areaList.match(/\w+/g);
 

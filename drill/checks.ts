@@ -1,6 +1,6 @@
 import { readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { mediaIdOf, PHOTO_SIZES } from '@vitrine/domain/media';
+import { mediaIdOf, PHOTO_SIZES } from '@vitrine/domain/core/media';
 import sharp from 'sharp';
 import { STOCK, type Acknowledged } from './load.ts';
 import type { Site } from './site.ts';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Acknowledgement } from '@vitrine/domain/event';
-import type { Listing } from '@vitrine/domain/listings';
-import type { OrderStatus } from '@vitrine/domain/order_states';
-import type { Order } from '@vitrine/domain/orders';
+import type { Acknowledgement } from '@vitrine/domain/core/event';
+import type { Listing } from '@vitrine/domain/market/listings';
+import type { OrderStatus } from '@vitrine/domain/market/order_states';
+import type { Order } from '@vitrine/domain/market/orders';
 import { io } from 'socket.io-client';
 import { Collector, ok } from '../server/src/local/api_client.ts';
 import { drawArtwork } from '../server/src/local/artwork.ts';

@@ -1,7 +1,7 @@
 import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import type { ImportPreview } from '@vitrine/domain/imports';
+import type { ImportPreview } from '@vitrine/domain/collections/imports';
 import type { NewFacts } from '../server/src/features/collections/importing/facts.ts';
 import { readSource } from '../server/src/features/imports/files/source.ts';
 import { planImport } from '../server/src/features/imports/planning/plan.ts';

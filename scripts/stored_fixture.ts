@@ -1,7 +1,7 @@
 import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Import } from '@vitrine/domain/imports';
+import type { Import } from '@vitrine/domain/collections/imports';
 import { Collector, ok } from '../server/src/local/api_client.ts';
 import { drawArtwork } from '../server/src/local/artwork.ts';
 import { becomeSeller, buy, listNewItem } from '../server/src/local/market_client.ts';

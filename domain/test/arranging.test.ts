@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { BulkChanges } from '../src/bulk.ts';
-import { bulkFieldForm, bulkFieldsFor, changedFieldLabels } from '../src/bulk_fields.ts';
-import { CATEGORIES } from '../src/categories.ts';
-import { shelvesOf } from '../src/shelves.ts';
+import { BulkChanges } from '../src/collections/bulk.ts';
+import { bulkFieldForm, bulkFieldsFor, changedFieldLabels } from '../src/collections/bulk_fields.ts';
+import { CATEGORIES } from '../src/core/categories.ts';
+import { shelvesOf } from '../src/collections/shelves.ts';
 
 const read = (field, value, name = '') => bulkFieldForm(field, 'USD').safeParse({ name, value });
 

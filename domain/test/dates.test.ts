@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { dateOrderShownBy, formatDate, parseDate } from '../src/dates.ts';
+import { dateOrderShownBy, formatDate, parseDate } from '../src/core/dates.ts';
 
 test.each([
   '2024-03-21',

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { CONDITIONS, suggestedCondition } from '../src/conditions.ts';
-import { carriedForward, changedFields, itemForm, splitTags } from '../src/item_form.ts';
-import { suggestionsFor, withSuggestion } from '../src/item_suggestions.ts';
-import { NewItem, normaliseTag, Tags } from '../src/items.ts';
-import { blankItem } from '../src/typed_item.ts';
+import { CONDITIONS, suggestedCondition } from '../src/collections/conditions.ts';
+import { carriedForward, changedFields, itemForm, splitTags } from '../src/collections/adding/item_form.ts';
+import { suggestionsFor, withSuggestion } from '../src/collections/adding/item_suggestions.ts';
+import { NewItem, normaliseTag, Tags } from '../src/collections/items.ts';
+import { blankItem } from '../src/collections/adding/typed_item.ts';
 
 const seeded = { seed: 7 };
 const blank = blankItem('01900000-0000-7000-8000-000000000001');

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { MAX_TOTAL_CENTS, minimumBid, platformFee } from '../src/market_rules.ts';
+import { MAX_TOTAL_CENTS, minimumBid, platformFee } from '../src/market/market_rules.ts';
 
 test.each([
   [null, 700],

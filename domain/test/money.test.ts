@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { MAX_CENTS } from '../src/common.ts';
-import { amountText, currencyNamedIn, parseAmount } from '../src/money.ts';
+import { MAX_CENTS } from '../src/core/common.ts';
+import { amountText, currencyNamedIn, parseAmount } from '../src/core/money.ts';
 
 const seeded = { seed: 7 };
 const cents = fc.oneof(fc.nat(200_000), fc.integer({ min: 0, max: MAX_CENTS }));

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { SaleForm } from '../src/sale_form.ts';
+import { SaleForm } from '../src/collections/sale_form.ts';
 
 const read = (typed) =>
   SaleForm.safeParse({

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { agreedCode, formatBarcode, parseBarcode } from '../src/barcodes.ts';
-import { areaOf, boxQuad, gridQuads, inReadingOrder, mapQuad } from '../src/quads.ts';
-import { compareFacts } from '../src/same_piece.ts';
+import { agreedCode, formatBarcode, parseBarcode } from '../src/collections/barcodes.ts';
+import { areaOf, boxQuad, gridQuads, inReadingOrder, mapQuad } from '../src/collections/quads.ts';
+import { compareFacts } from '../src/collections/same_piece.ts';
 
 const seeded = { seed: 1 };
 const digits = (length) =>

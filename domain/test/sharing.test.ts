@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { RARITIES, rarityOf } from '../src/sharing.ts';
+import { RARITIES, rarityOf } from '../src/social/sharing.ts';
 
 test('the verdict is the middle vote, or the commoner of the middle two', () => {
   const property = fc.property(fc.array(fc.constantFrom(...RARITIES)), (cast) => {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { barsOf, footnoteOf, measuresOf } from '../src/stat_charts.ts';
+import { barsOf, footnoteOf, measuresOf } from '../src/collections/stat_charts.ts';
 
 const group = (value, items, paidCents = {}) => ({ value, items, pieces: items, paidCents, valueCents: {} });
 const [byItems] = measuresOf(group(null, 0));

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { fold, searchTexts } from '../src/text_search.ts';
+import { fold, searchTexts } from '../src/collections/text_search.ts';
 
 const finds = (text, search) => searchTexts([{ text: fold(text) }], search).length === 1;
 const letter = fc.constantFrom(...'abcdeéñжカ');

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Import } from '@vitrine/domain/imports';
+import type { Import } from '@vitrine/domain/collections/imports';
 import { Collector, ok } from '../../server/src/local/api_client.ts';
 import { becomeSeller } from '../../server/src/local/market_client.ts';
 import { ROOT } from '../launcher/steps.mjs';

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { areaOf, scaleQuad, type Quad } from '@vitrine/domain/quads';
+import { areaOf, scaleQuad, type Quad } from '@vitrine/domain/collections/quads';
 import sharp from 'sharp';
 import { rounded, type Figure } from '../../bench/support/measure.ts';
 import { overlap } from '../../server/src/features/scans/vision/polygons.ts';

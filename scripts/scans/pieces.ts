@@ -1,4 +1,4 @@
-import { boxQuad, type Quad } from '@vitrine/domain/quads';
+import { boxQuad, type Quad } from '@vitrine/domain/collections/quads';
 import sharp from 'sharp';
 import { seededRandom } from '../../server/src/local/artwork.ts';
 

@@ -1,4 +1,4 @@
-import { boxQuad, mapQuad } from '@vitrine/domain/quads';
+import { boxQuad, mapQuad } from '@vitrine/domain/collections/quads';
 import sharp from 'sharp';
 import {
   imageOf,

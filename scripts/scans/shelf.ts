@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
-import { WHOLE_PHOTO } from '@vitrine/domain/quads';
+import { WHOLE_PHOTO } from '@vitrine/domain/collections/quads';
 import { LAYOUT_BYTES, suspectsAmong } from '../../server/src/features/scans/layouts.ts';
 import { detailOf, viewOf } from '../../server/src/features/scans/vision/fingerprint.ts';
 import { layoutOf } from '../../server/src/features/scans/vision/layout.ts';

@@ -1,4 +1,4 @@
-import type { Category } from '@vitrine/domain/categories';
+import type { Category } from '@vitrine/domain/core/categories';
 import type { IconName } from '@/types/icon_name';
 
 export const KIND_ICONS: Record<Category, IconName> = {

@@ -11,8 +11,8 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { Page } from '@vitrine/domain/common';
-import type { Route, RouteInput, RouteOutput } from '@vitrine/domain/route';
+import type { Page } from '@vitrine/domain/core/common';
+import type { Route, RouteInput, RouteOutput } from '@vitrine/domain/core/route';
 import { useRef } from 'react';
 import { call } from '@/services/http';
 import { randomKey } from '@/services/ids';

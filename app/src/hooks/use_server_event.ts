@@ -1,4 +1,4 @@
-import type { ServerEvent } from '@vitrine/domain/event';
+import type { ServerEvent } from '@vitrine/domain/core/event';
 import { useEffect, useEffectEvent } from 'react';
 import type { z } from 'zod';
 import { listen } from '@/services/socket';

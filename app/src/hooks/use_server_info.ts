@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { serverRoutes, type ServerInfo } from '@vitrine/domain/server_info';
+import { serverRoutes, type ServerInfo } from '@vitrine/domain/core/server_info';
 import { useApiQuery } from './use_api';
 
 export function useServerInfo(): UseQueryResult<ServerInfo> {

@@ -1,4 +1,4 @@
-import { scanRoutes } from '@vitrine/domain/scans';
+import { scanRoutes } from '@vitrine/domain/collections/scans';
 import type { LocalPhoto } from '@/types/local_file';
 import { call } from './http';
 import { shrinkPhoto } from './photo_source';

@@ -1,4 +1,4 @@
-import { readProductCode } from '@vitrine/domain/barcodes';
+import { readProductCode } from '@vitrine/domain/collections/barcodes';
 import { Asset } from 'expo-asset';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import wasm from 'zxing-wasm/reader/zxing_reader.wasm';

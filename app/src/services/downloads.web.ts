@@ -1,4 +1,4 @@
-import { ErrorBody } from '@vitrine/domain/common';
+import { ErrorBody } from '@vitrine/domain/core/common';
 import { RequestError, unreachable } from '@/utils/request_error';
 import { absoluteUrl, authHeaders } from './http';
 

@@ -1,5 +1,5 @@
-import { ErrorBody } from '@vitrine/domain/common';
-import { fillPath, type Route, type RouteInput, type RouteOutput } from '@vitrine/domain/route';
+import { ErrorBody } from '@vitrine/domain/core/common';
+import { fillPath, type Route, type RouteInput, type RouteOutput } from '@vitrine/domain/core/route';
 import axios, { isAxiosError, isCancel, type AxiosProgressEvent } from 'axios';
 import type { LocalFile } from '@/types/local_file';
 import { movingDeadline } from '@/utils/moving_deadline';

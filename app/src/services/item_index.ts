@@ -1,4 +1,4 @@
-import { itemSearchRoutes, type IndexShelf } from '@vitrine/domain/item_search';
+import { itemSearchRoutes, type IndexShelf } from '@vitrine/domain/collections/item_search';
 import { accountStore } from './account_store';
 import { call } from './http';
 

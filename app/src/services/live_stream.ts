@@ -1,4 +1,4 @@
-import { liveRoutes } from '@vitrine/domain/live';
+import { liveRoutes } from '@vitrine/domain/social/live';
 import { isRefusal } from '@/utils/request_error';
 import { call } from './http';
 import { loadWebRtc } from './webrtc';

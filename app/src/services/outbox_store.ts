@@ -1,4 +1,4 @@
-import type { sendMessage } from '@vitrine/domain/chat';
+import type { sendMessage } from '@vitrine/domain/social/chat';
 import type { z } from 'zod';
 import { accountStore } from './account_store';
 

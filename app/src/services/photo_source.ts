@@ -1,4 +1,4 @@
-import { PHOTO_SIZES } from '@vitrine/domain/media';
+import { PHOTO_SIZES } from '@vitrine/domain/core/media';
 import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';

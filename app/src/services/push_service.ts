@@ -1,4 +1,4 @@
-import { notificationCreated, type Notification } from '@vitrine/domain/notifications';
+import { notificationCreated, type Notification } from '@vitrine/domain/core/notifications';
 import { listen } from './socket';
 
 /** How alerts reach this device. A vendor's push would be another implementation of it. */

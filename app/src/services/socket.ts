@@ -1,4 +1,4 @@
-import type { Acknowledgement, ClientEvent, ServerEvent } from '@vitrine/domain/event';
+import type { Acknowledgement, ClientEvent, ServerEvent } from '@vitrine/domain/core/event';
 import { io } from 'socket.io-client';
 import type { z } from 'zod';
 import { RequestError, unreachable } from '@/utils/request_error';

@@ -1,4 +1,4 @@
-import { KIND_COLORS, PALETTE } from '@vitrine/domain/palette';
+import { KIND_COLORS, PALETTE } from '@vitrine/domain/core/palette';
 
 export const colors = {
   ...PALETTE,

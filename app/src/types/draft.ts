@@ -1,6 +1,6 @@
-import type { ItemFields } from '@vitrine/domain/item_form';
-import type { ItemChanges } from '@vitrine/domain/items';
-import type { TypedItem } from '@vitrine/domain/typed_item';
+import type { ItemFields } from '@vitrine/domain/collections/adding/item_form';
+import type { ItemChanges } from '@vitrine/domain/collections/items';
+import type { TypedItem } from '@vitrine/domain/collections/adding/typed_item';
 import type { LocalPhoto } from './local_file';
 
 export interface DraftPhoto {

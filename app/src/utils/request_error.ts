@@ -1,4 +1,4 @@
-import type { ErrorBody } from '@vitrine/domain/common';
+import type { ErrorBody } from '@vitrine/domain/core/common';
 
 /** A failed call. `status` is 0 when the server was not reached. */
 export class RequestError extends Error {

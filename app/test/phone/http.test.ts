@@ -1,5 +1,5 @@
-import { accountRoutes } from '@vitrine/domain/accounts';
-import { importRoutes } from '@vitrine/domain/imports';
+import { accountRoutes } from '@vitrine/domain/core/accounts';
+import { importRoutes } from '@vitrine/domain/collections/imports';
 import axios, { CanceledError, isCancel } from 'axios';
 import { call } from '@/services/http';
 

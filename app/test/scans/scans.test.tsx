@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { boxQuad, turnQuad } from '@vitrine/domain/quads';
-import { writeOutlines } from '@vitrine/domain/scans';
+import { boxQuad, turnQuad } from '@vitrine/domain/collections/quads';
+import { writeOutlines } from '@vitrine/domain/collections/scans';
 import { BarcodeButton } from '@/components/scans/barcode_button';
 import { CutEditor } from '@/components/scans/cut_editor';
 import { OwnedMatch } from '@/components/scans/owned_match';

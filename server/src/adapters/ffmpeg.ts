@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-import { MAX_VIDEO_SECONDS } from '@vitrine/domain/media';
+import { MAX_VIDEO_SECONDS } from '@vitrine/domain/core/media';
 import { MINUTE, SECOND } from '#platform/clock.ts';
 import { defineResource } from '#platform/resources.ts';
 import { isOnPath } from './programs.ts';

@@ -1,4 +1,4 @@
-import type { PaymentSetup } from '@vitrine/domain/payouts';
+import type { PaymentSetup } from '@vitrine/domain/market/payouts';
 import type { Config } from '#platform/config.ts';
 import type { Context } from '#platform/context.ts';
 import { conflict } from '#platform/errors.ts';

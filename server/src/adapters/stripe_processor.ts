@@ -1,4 +1,4 @@
-import type { Order } from '@vitrine/domain/orders';
+import type { Order } from '@vitrine/domain/market/orders';
 import Stripe from 'stripe';
 import { ProcessorRefusal } from './payments.ts';
 

@@ -1,6 +1,6 @@
-import { LOCAL_CODE, type Me } from '@vitrine/domain/accounts';
-import type { Collection } from '@vitrine/domain/collections';
-import type { Item } from '@vitrine/domain/items';
+import { LOCAL_CODE, type Me } from '@vitrine/domain/core/accounts';
+import type { Collection } from '@vitrine/domain/collections/collections';
+import type { Item } from '@vitrine/domain/collections/items';
 import { drawArtwork } from './artwork.ts';
 
 export interface Reply<Body> {

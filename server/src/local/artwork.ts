@@ -1,4 +1,4 @@
-import type { Category } from '@vitrine/domain/categories';
+import type { Category } from '@vitrine/domain/core/categories';
 import sharp from 'sharp';
 
 /** The same seed always gives the same sequence of numbers from 0 to 1. */

@@ -1,5 +1,5 @@
-import type { Listing } from '@vitrine/domain/listings';
-import type { Order } from '@vitrine/domain/orders';
+import type { Listing } from '@vitrine/domain/market/listings';
+import type { Order } from '@vitrine/domain/market/orders';
 import { ok, type Collector, type Reply } from './api_client.ts';
 
 type Fields = Record<string, unknown>;

@@ -1,5 +1,5 @@
-import type { Item } from '@vitrine/domain/items';
-import type { Listing } from '@vitrine/domain/listings';
+import type { Item } from '@vitrine/domain/collections/items';
+import type { Listing } from '@vitrine/domain/market/listings';
 import { Collector, ok } from './api_client.ts';
 import { drawArtwork, drawAvatar } from './artwork.ts';
 import { becomeSeller, buy } from './market_client.ts';

@@ -1,6 +1,6 @@
-import type { Category } from '@vitrine/domain/categories';
-import { CONDITIONS } from '@vitrine/domain/conditions';
-import type { Details } from '@vitrine/domain/item_fields';
+import type { Category } from '@vitrine/domain/core/categories';
+import { CONDITIONS } from '@vitrine/domain/collections/conditions';
+import type { Details } from '@vitrine/domain/collections/item_fields';
 import { seededRandom } from './artwork.ts';
 
 export interface SampleShelf {

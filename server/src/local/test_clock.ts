@@ -1,5 +1,5 @@
-import { Timestamp } from '@vitrine/domain/common';
-import { defineRoutes } from '@vitrine/domain/route';
+import { Timestamp } from '@vitrine/domain/core/common';
+import { defineRoutes } from '@vitrine/domain/core/route';
 import { z } from 'zod';
 import type { Area } from '#platform/area.ts';
 import { advanceClockOffset } from '#platform/database/installation_repository.ts';

@@ -1,7 +1,7 @@
 import { homedir } from 'node:os';
 import path from 'node:path';
-import { Currency } from '@vitrine/domain/common';
-import type { ServerInfo } from '@vitrine/domain/server_info';
+import { Currency } from '@vitrine/domain/core/common';
+import type { ServerInfo } from '@vitrine/domain/core/server_info';
 import { z } from 'zod';
 import { StartupError } from './startup_error.ts';
 

@@ -1,4 +1,4 @@
-import type { ErrorBody } from '@vitrine/domain/common';
+import type { ErrorBody } from '@vitrine/domain/core/common';
 import type { z } from 'zod';
 
 type Details = Record<string, unknown>;

@@ -1,5 +1,5 @@
-import type { Page, PageQuery } from '@vitrine/domain/common';
-import { Id } from '@vitrine/domain/common';
+import type { Page, PageQuery } from '@vitrine/domain/core/common';
+import { Id } from '@vitrine/domain/core/common';
 import type { z } from 'zod';
 import { invalidField } from './errors.ts';
 import { rejectUnstorableText } from './http/storable_text.ts';

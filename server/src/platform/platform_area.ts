@@ -1,4 +1,4 @@
-import { serverRoutes } from '@vitrine/domain/server_info';
+import { serverRoutes } from '@vitrine/domain/core/server_info';
 import type { Area } from './area.ts';
 import type { Config } from './config.ts';
 import type { Context } from './context.ts';

@@ -1,6 +1,6 @@
 import type { Server as HttpServer } from 'node:http';
 import { createAdapter } from '@socket.io/postgres-adapter';
-import type { Acknowledgement, ClientEvent, ServerEvent } from '@vitrine/domain/event';
+import type { Acknowledgement, ClientEvent, ServerEvent } from '@vitrine/domain/core/event';
 import { Server, type Socket } from 'socket.io';
 import type { z } from 'zod';
 import type { Context } from './context.ts';

@@ -1,4 +1,4 @@
-import type { Access } from '@vitrine/domain/route';
+import type { Access } from '@vitrine/domain/core/route';
 import type { Context } from './context.ts';
 import { ApiError, forbidden, unauthenticated } from './errors.ts';
 

@@ -1,4 +1,4 @@
-import { fold } from '@vitrine/domain/text_search';
+import { fold } from '@vitrine/domain/collections/text_search';
 import { describe, expect, test } from 'vitest';
 import { ok, serverForFile } from '#test/server.ts';
 

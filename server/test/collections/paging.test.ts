@@ -1,4 +1,4 @@
-import { ItemSort, SortOrder } from '@vitrine/domain/item_search';
+import { ItemSort, SortOrder } from '@vitrine/domain/collections/item_search';
 import { expect, test } from 'vitest';
 import { ok, serverForFile } from '#test/server.ts';
 import { fillCollection } from '../../../bench/support/large_collection.ts';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { PURGE_DAYS } from '@vitrine/domain/deletion';
-import { mediaIdOf } from '@vitrine/domain/media';
+import { PURGE_DAYS } from '@vitrine/domain/safety/deletion';
+import { mediaIdOf } from '@vitrine/domain/core/media';
 import { expect, test } from 'vitest';
 import { fileStore } from '#adapters/file_store.ts';
 import {

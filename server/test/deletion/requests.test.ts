@@ -1,4 +1,4 @@
-import { ORDER_STATUS_LABELS } from '@vitrine/domain/order_states';
+import { ORDER_STATUS_LABELS } from '@vitrine/domain/market/order_states';
 import { describe, expect, test } from 'vitest';
 import { keep } from '#local/payments/ledger.ts';
 import { setAccountActive } from '#local/payments/stand_in.ts';

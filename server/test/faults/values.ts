@@ -1,4 +1,4 @@
-import { LOCAL_CODE } from '@vitrine/domain/accounts';
+import { LOCAL_CODE } from '@vitrine/domain/core/accounts';
 
 export const alternativesOf = (schema) =>
   (schema.anyOf ?? schema.oneOf)?.flatMap(alternativesOf).filter(({ type }) => type !== 'null') ??

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { CATEGORIES } from '@vitrine/domain/categories';
-import { CONDITIONS } from '@vitrine/domain/conditions';
-import { DETAIL_KEYS } from '@vitrine/domain/item_fields';
+import { CATEGORIES } from '@vitrine/domain/core/categories';
+import { CONDITIONS } from '@vitrine/domain/collections/conditions';
+import { DETAIL_KEYS } from '@vitrine/domain/collections/item_fields';
 import { parse } from 'csv-parse/sync';
 import * as fc from 'fast-check';
 import sharp from 'sharp';

@@ -1,4 +1,4 @@
-import { NewItem } from '@vitrine/domain/items';
+import { NewItem } from '@vitrine/domain/collections/items';
 import * as fc from 'fast-check';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';

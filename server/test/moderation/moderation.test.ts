@@ -1,4 +1,4 @@
-import { TargetKind } from '@vitrine/domain/moderation';
+import { TargetKind } from '@vitrine/domain/safety/moderation';
 import { expect, test, vi } from 'vitest';
 import { makeModerator } from '#features/moderation/standing_repository.ts';
 import {

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { accountChanged } from '@vitrine/domain/accounts';
+import { accountChanged } from '@vitrine/domain/core/accounts';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { ApiClient, Collector } from '#local/api_client.ts';
 import { becomeSeller, bid, DAY, listNewItem } from '#test/market.ts';

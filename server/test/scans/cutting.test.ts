@@ -1,5 +1,5 @@
-import { areaOf, boxQuad, partOf, scaleQuad, turnQuad, WHOLE_PHOTO } from '@vitrine/domain/quads';
-import { writeOutlines } from '@vitrine/domain/scans';
+import { areaOf, boxQuad, partOf, scaleQuad, turnQuad, WHOLE_PHOTO } from '@vitrine/domain/collections/quads';
+import { writeOutlines } from '@vitrine/domain/collections/scans';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { cardAround } from '#features/scans/vision/panels.ts';

@@ -1,4 +1,4 @@
-import { sharePictureUrl } from '@vitrine/domain/sharing';
+import { sharePictureUrl } from '@vitrine/domain/social/sharing';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { ok, serverForFile } from '#test/server.ts';

@@ -1,4 +1,4 @@
-import type { Contact } from '@vitrine/domain/accounts';
+import type { Contact } from '@vitrine/domain/core/accounts';
 import type { ReactNode } from 'react';
 import { ContactProof } from '@/components/accounts/contact_proof';
 import { Loaded } from '@/components/ui/loaded';

@@ -1,4 +1,4 @@
-import { Handle } from '@vitrine/domain/accounts';
+import { Handle } from '@vitrine/domain/core/accounts';
 import type { ReactNode } from 'react';
 import { SingleFieldForm } from '@/components/accounts/single_field_form';
 import { Welcome } from '@/components/accounts/welcome';

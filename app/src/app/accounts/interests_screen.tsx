@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { MIN_INTERESTS } from '@vitrine/domain/accounts';
-import type { Category } from '@vitrine/domain/categories';
+import { MIN_INTERESTS } from '@vitrine/domain/core/accounts';
+import type { Category } from '@vitrine/domain/core/categories';
 import { useState, type ReactNode } from 'react';
 import { InterestPicker } from '@/components/accounts/interest_picker';
 import { Welcome } from '@/components/accounts/welcome';

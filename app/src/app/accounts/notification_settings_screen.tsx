@@ -1,4 +1,4 @@
-import { OPTIONAL_KINDS, type NotificationSettings } from '@vitrine/domain/notifications';
+import { OPTIONAL_KINDS, type NotificationSettings } from '@vitrine/domain/core/notifications';
 import type { ReactNode } from 'react';
 import { Column } from '@/components/ui/layout';
 import { Loaded } from '@/components/ui/loaded';

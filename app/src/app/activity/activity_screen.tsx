@@ -1,5 +1,5 @@
-import { inGoodStanding } from '@vitrine/domain/accounts';
-import { ActivitySegment } from '@vitrine/domain/activity';
+import { inGoodStanding } from '@vitrine/domain/core/accounts';
+import { ActivitySegment } from '@vitrine/domain/market/activity';
 import type { ReactNode } from 'react';
 import { ActivityList } from '@/components/activity/activity_list';
 import { NotificationList } from '@/components/activity/notification_list';

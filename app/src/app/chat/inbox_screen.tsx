@@ -1,4 +1,4 @@
-import type { Conversation } from '@vitrine/domain/chat';
+import type { Conversation } from '@vitrine/domain/social/chat';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';

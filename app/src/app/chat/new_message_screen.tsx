@@ -1,4 +1,4 @@
-import type { UserSummary } from '@vitrine/domain/accounts';
+import type { UserSummary } from '@vitrine/domain/core/accounts';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';

@@ -1,4 +1,4 @@
-import { PURGE_DAYS } from '@vitrine/domain/deletion';
+import { PURGE_DAYS } from '@vitrine/domain/safety/deletion';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/field';

@@ -1,4 +1,4 @@
-import type { SearchFilters } from '@vitrine/domain/discover';
+import type { SearchFilters } from '@vitrine/domain/social/discover';
 import { useState, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { DiscoverBanner } from '@/components/discover/discover_banner';

@@ -1,5 +1,5 @@
-import { MAX_PHOTO_PAIRS } from '@vitrine/domain/imports';
-import { countOf, formatCount } from '@vitrine/domain/wording';
+import { MAX_PHOTO_PAIRS } from '@vitrine/domain/collections/imports';
+import { countOf, formatCount } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
 import { PairRow, placeOf } from '@/components/imports/pair_row';
 import { CameraCapture } from '@/components/media/camera_capture';

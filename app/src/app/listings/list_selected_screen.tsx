@@ -1,6 +1,6 @@
-import { listingRoutes } from '@vitrine/domain/listings';
-import { formatMoney, parseAmount } from '@vitrine/domain/money';
-import { countOf } from '@vitrine/domain/wording';
+import { listingRoutes } from '@vitrine/domain/market/listings';
+import { formatMoney, parseAmount } from '@vitrine/domain/core/money';
+import { countOf } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
 import { SellerGate } from '@/components/payouts/seller_gate';
 import { Button } from '@/components/ui/button';

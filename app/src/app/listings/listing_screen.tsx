@@ -1,9 +1,9 @@
-import { CATEGORY_LABELS } from '@vitrine/domain/categories';
-import { CONDITION_LABELS } from '@vitrine/domain/conditions';
-import { DETAIL_KEYS, DETAIL_LABELS } from '@vitrine/domain/item_fields';
-import { conditionText } from '@vitrine/domain/items';
-import { LISTING_TYPE_LABELS, type Listing } from '@vitrine/domain/listings';
-import { formatMoney } from '@vitrine/domain/money';
+import { CATEGORY_LABELS } from '@vitrine/domain/core/categories';
+import { CONDITION_LABELS } from '@vitrine/domain/collections/conditions';
+import { DETAIL_KEYS, DETAIL_LABELS } from '@vitrine/domain/collections/item_fields';
+import { conditionText } from '@vitrine/domain/collections/items';
+import { LISTING_TYPE_LABELS, type Listing } from '@vitrine/domain/market/listings';
+import { formatMoney } from '@vitrine/domain/core/money';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useListingAction } from '@/components/listings/listing_action';

@@ -1,4 +1,4 @@
-import type { ListingQuery } from '@vitrine/domain/listings';
+import type { ListingQuery } from '@vitrine/domain/market/listings';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListingTile } from '@/components/listings/listing_tile';

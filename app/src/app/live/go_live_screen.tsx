@@ -1,4 +1,4 @@
-import { LIVE_LIMITS } from '@vitrine/domain/live';
+import { LIVE_LIMITS } from '@vitrine/domain/social/live';
 import { useState, type ReactNode } from 'react';
 import { LiveUnavailable } from '@/components/live/live_unavailable';
 import { TestClip } from '@/components/live/test_clip';

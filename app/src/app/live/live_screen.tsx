@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { countOf } from '@vitrine/domain/wording';
+import { countOf } from '@vitrine/domain/core/wording';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CommentComposer, LiveStage } from '@/components/live/live_stage';

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { NewReport, targetNoun } from '@vitrine/domain/moderation';
+import { NewReport, targetNoun } from '@vitrine/domain/safety/moderation';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/button';

@@ -1,4 +1,4 @@
-import type { TargetKind } from '@vitrine/domain/moderation';
+import type { TargetKind } from '@vitrine/domain/safety/moderation';
 import { screen, type AppArea } from '@/app/navigation/screen_entry';
 
 declare module '@/types/screen_params' {

@@ -1,4 +1,4 @@
-import { inGoodStanding, MIN_INTERESTS } from '@vitrine/domain/accounts';
+import { inGoodStanding, MIN_INTERESTS } from '@vitrine/domain/core/accounts';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty_state';

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { inGoodStanding, type Me } from '@vitrine/domain/accounts';
+import { inGoodStanding, type Me } from '@vitrine/domain/core/accounts';
 import { Suspense, type ReactNode } from 'react';
 import { useConnection } from '@/hooks/accounts/use_connection';
 import { useMe } from '@/hooks/accounts/use_session';

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { NewAddress, orderRoutes, type Address, type Order } from '@vitrine/domain/orders';
+import { NewAddress, orderRoutes, type Address, type Order } from '@vitrine/domain/market/orders';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { Countdown } from '@/components/listings/countdown';

@@ -1,5 +1,5 @@
-import { inGoodStanding } from '@vitrine/domain/accounts';
-import type { Address, Order } from '@vitrine/domain/orders';
+import { inGoodStanding } from '@vitrine/domain/core/accounts';
+import type { Address, Order } from '@vitrine/domain/market/orders';
 import type { ReactNode } from 'react';
 import { PieceSummary } from '@/components/listings/piece_summary';
 import { BuyerActions } from '@/components/orders/buyer_actions';

@@ -1,5 +1,5 @@
-import { inGoodStanding } from '@vitrine/domain/accounts';
-import { FEE_PERCENT } from '@vitrine/domain/market_rules';
+import { inGoodStanding } from '@vitrine/domain/core/accounts';
+import { FEE_PERCENT } from '@vitrine/domain/market/market_rules';
 import { lazy, Suspense, useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { CountryField } from '@/components/payouts/country_field';

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { MIN_INTERESTS, ProfileChanges } from '@vitrine/domain/accounts';
+import { MIN_INTERESTS, ProfileChanges } from '@vitrine/domain/core/accounts';
 import type { ReactNode } from 'react';
 import { Controller, useForm, useFormState, useWatch } from 'react-hook-form';
 import { InterestPicker } from '@/components/accounts/interest_picker';

@@ -1,4 +1,4 @@
-import { Code, Email, LOCAL_CODE, Phone, type Contact } from '@vitrine/domain/accounts';
+import { Code, Email, LOCAL_CODE, Phone, type Contact } from '@vitrine/domain/core/accounts';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';

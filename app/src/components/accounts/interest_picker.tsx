@@ -1,4 +1,4 @@
-import { CATEGORIES, CATEGORY_LABELS, type Category } from '@vitrine/domain/categories';
+import { CATEGORIES, CATEGORY_LABELS, type Category } from '@vitrine/domain/core/categories';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/icon';

@@ -1,9 +1,9 @@
-import type { ActivitySegment } from '@vitrine/domain/activity';
-import type { Listing } from '@vitrine/domain/listings';
-import { presentPrice } from '@vitrine/domain/market_rules';
-import { formatMoney } from '@vitrine/domain/money';
-import { ORDER_STATUS_LABELS } from '@vitrine/domain/order_states';
-import type { Order } from '@vitrine/domain/orders';
+import type { ActivitySegment } from '@vitrine/domain/market/activity';
+import type { Listing } from '@vitrine/domain/market/listings';
+import { presentPrice } from '@vitrine/domain/market/market_rules';
+import { formatMoney } from '@vitrine/domain/core/money';
+import { ORDER_STATUS_LABELS } from '@vitrine/domain/market/order_states';
+import type { Order } from '@vitrine/domain/market/orders';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ItemPicture } from '@/components/collections/item_picture';

@@ -1,4 +1,4 @@
-import type { NotificationKind } from '@vitrine/domain/notifications';
+import type { NotificationKind } from '@vitrine/domain/core/notifications';
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/badge';

@@ -1,4 +1,4 @@
-import { MAX_MESSAGE_LENGTH } from '@vitrine/domain/chat';
+import { MAX_MESSAGE_LENGTH } from '@vitrine/domain/social/chat';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';

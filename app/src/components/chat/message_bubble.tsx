@@ -1,4 +1,4 @@
-import type { Message } from '@vitrine/domain/chat';
+import type { Message } from '@vitrine/domain/social/chat';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { PhotoZoom } from '@/components/media/photo_zoom';

@@ -1,4 +1,4 @@
-import type { Card, CardKind } from '@vitrine/domain/chat';
+import type { Card, CardKind } from '@vitrine/domain/social/chat';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ItemPicture } from '@/components/collections/item_picture';

@@ -1,4 +1,4 @@
-import type { Message } from '@vitrine/domain/chat';
+import type { Message } from '@vitrine/domain/social/chat';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/ui/empty_state';

@@ -1,4 +1,4 @@
-import type { Collection } from '@vitrine/domain/collections';
+import type { Collection } from '@vitrine/domain/collections/collections';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Photo } from '@/components/ui/photo';

@@ -1,5 +1,5 @@
-import { MODE_LABELS, VISIBILITY_LABELS, type Collection } from '@vitrine/domain/collections';
-import { countOf } from '@vitrine/domain/wording';
+import { MODE_LABELS, VISIBILITY_LABELS, type Collection } from '@vitrine/domain/collections/collections';
+import { countOf } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';

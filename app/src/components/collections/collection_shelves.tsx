@@ -1,5 +1,5 @@
-import type { Collection } from '@vitrine/domain/collections';
-import { shelvesOf } from '@vitrine/domain/shelves';
+import type { Collection } from '@vitrine/domain/collections/collections';
+import { shelvesOf } from '@vitrine/domain/collections/shelves';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';

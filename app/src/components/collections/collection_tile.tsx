@@ -1,5 +1,5 @@
-import { VISIBILITY_LABELS, type Collection } from '@vitrine/domain/collections';
-import { countOf } from '@vitrine/domain/wording';
+import { VISIBILITY_LABELS, type Collection } from '@vitrine/domain/collections/collections';
+import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';

@@ -1,5 +1,5 @@
-import type { Category } from '@vitrine/domain/categories';
-import type { PhotoSize } from '@vitrine/domain/media';
+import type { Category } from '@vitrine/domain/core/categories';
+import type { PhotoSize } from '@vitrine/domain/core/media';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';

@@ -1,6 +1,6 @@
-import { groupOf, numberLabel } from '@vitrine/domain/item_fields';
-import { conditionText, type Item } from '@vitrine/domain/items';
-import { formatMoney } from '@vitrine/domain/money';
+import { groupOf, numberLabel } from '@vitrine/domain/collections/item_fields';
+import { conditionText, type Item } from '@vitrine/domain/collections/items';
+import { formatMoney } from '@vitrine/domain/core/money';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/badge';

@@ -1,4 +1,4 @@
-import { MODE_LABELS, type Mode } from '@vitrine/domain/collections';
+import { MODE_LABELS, type Mode } from '@vitrine/domain/collections/collections';
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/badge';
 

@@ -1,4 +1,4 @@
-import type { Category } from '@vitrine/domain/categories';
+import type { Category } from '@vitrine/domain/core/categories';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';

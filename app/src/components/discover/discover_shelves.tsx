@@ -1,5 +1,5 @@
-import type { Collection } from '@vitrine/domain/collections';
-import { formatCount } from '@vitrine/domain/wording';
+import type { Collection } from '@vitrine/domain/collections/collections';
+import { formatCount } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { CollectionTile } from '@/components/collections/collection_tile';
 import { EmptyState } from '@/components/ui/empty_state';

@@ -1,8 +1,8 @@
-import { CATEGORY_LABELS } from '@vitrine/domain/categories';
-import { MODE_LABELS } from '@vitrine/domain/collections';
-import type { SearchFilters } from '@vitrine/domain/discover';
-import { LISTING_TYPE_LABELS } from '@vitrine/domain/listings';
-import { formatMoney } from '@vitrine/domain/money';
+import { CATEGORY_LABELS } from '@vitrine/domain/core/categories';
+import { MODE_LABELS } from '@vitrine/domain/collections/collections';
+import type { SearchFilters } from '@vitrine/domain/social/discover';
+import { LISTING_TYPE_LABELS } from '@vitrine/domain/market/listings';
+import { formatMoney } from '@vitrine/domain/core/money';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip, choicesOf } from '@/components/ui/chip';

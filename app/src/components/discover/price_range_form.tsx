@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { SearchFilters } from '@vitrine/domain/discover';
-import { amountText, parseAmount } from '@vitrine/domain/money';
+import type { SearchFilters } from '@vitrine/domain/social/discover';
+import { amountText, parseAmount } from '@vitrine/domain/core/money';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';

@@ -1,5 +1,5 @@
-import { MAX_PAGE_SIZE } from '@vitrine/domain/common';
-import type { SearchFilters, SearchResults } from '@vitrine/domain/discover';
+import { MAX_PAGE_SIZE } from '@vitrine/domain/core/common';
+import type { SearchFilters, SearchResults } from '@vitrine/domain/social/discover';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ItemTile } from '@/components/collections/item_tile';

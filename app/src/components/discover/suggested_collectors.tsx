@@ -1,4 +1,4 @@
-import type { SuggestedUser } from '@vitrine/domain/suggestions';
+import type { SuggestedUser } from '@vitrine/domain/social/suggestions';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { FollowButton } from '@/components/people/follow_button';

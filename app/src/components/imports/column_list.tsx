@@ -1,5 +1,10 @@
-import { PRIVATE_TARGETS, Target, TARGET_LABELS, type ImportColumn } from '@vitrine/domain/imports';
-import { countOf } from '@vitrine/domain/wording';
+import {
+  PRIVATE_TARGETS,
+  Target,
+  TARGET_LABELS,
+  type ImportColumn,
+} from '@vitrine/domain/collections/imports';
+import { countOf } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';

@@ -1,6 +1,6 @@
-import { VISIBILITY_LABELS } from '@vitrine/domain/collections';
-import type { Import, ImportChoices } from '@vitrine/domain/imports';
-import { countOf, formatCount } from '@vitrine/domain/wording';
+import { VISIBILITY_LABELS } from '@vitrine/domain/collections/collections';
+import type { Import, ImportChoices } from '@vitrine/domain/collections/imports';
+import { countOf, formatCount } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { CollectionSelect } from '@/components/collections/collection_select';
 import { ChipChoice, type Choice } from '@/components/ui/chip';

@@ -1,6 +1,6 @@
-import { formatDate } from '@vitrine/domain/dates';
-import type { ImportSummary } from '@vitrine/domain/imports';
-import { countOf } from '@vitrine/domain/wording';
+import { formatDate } from '@vitrine/domain/core/dates';
+import type { ImportSummary } from '@vitrine/domain/collections/imports';
+import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/field';

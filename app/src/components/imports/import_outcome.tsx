@@ -1,6 +1,6 @@
-import { VISIBILITY_LABELS } from '@vitrine/domain/collections';
-import type { Import } from '@vitrine/domain/imports';
-import { countOf, formatCount } from '@vitrine/domain/wording';
+import { VISIBILITY_LABELS } from '@vitrine/domain/collections/collections';
+import type { Import } from '@vitrine/domain/collections/imports';
+import { countOf, formatCount } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';

@@ -1,5 +1,5 @@
-import type { Import, ImportChoices, Target } from '@vitrine/domain/imports';
-import { countOf } from '@vitrine/domain/wording';
+import type { Import, ImportChoices, Target } from '@vitrine/domain/collections/imports';
+import { countOf } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/field';

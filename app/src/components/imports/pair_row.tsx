@@ -1,5 +1,5 @@
-import { groupOf, numberLabel } from '@vitrine/domain/item_fields';
-import type { Item } from '@vitrine/domain/items';
+import { groupOf, numberLabel } from '@vitrine/domain/collections/item_fields';
+import type { Item } from '@vitrine/domain/collections/items';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ItemPicture } from '@/components/collections/item_picture';

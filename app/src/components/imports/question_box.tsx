@@ -1,4 +1,4 @@
-import type { ImportQuestion } from '@vitrine/domain/imports';
+import type { ImportQuestion } from '@vitrine/domain/collections/imports';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChipChoice } from '@/components/ui/chip';

@@ -1,5 +1,5 @@
-import type { Import } from '@vitrine/domain/imports';
-import { countOf } from '@vitrine/domain/wording';
+import type { Import } from '@vitrine/domain/collections/imports';
+import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { FactRow } from '@/components/ui/fact_row';

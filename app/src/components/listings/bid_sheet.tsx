@@ -1,5 +1,5 @@
-import { listingRoutes, type Listing } from '@vitrine/domain/listings';
-import { amountText, formatMoney, parseAmount } from '@vitrine/domain/money';
+import { listingRoutes, type Listing } from '@vitrine/domain/market/listings';
+import { amountText, formatMoney, parseAmount } from '@vitrine/domain/core/money';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';

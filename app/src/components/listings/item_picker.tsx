@@ -1,5 +1,5 @@
-import { itemSearchRoutes } from '@vitrine/domain/item_search';
-import { conditionText } from '@vitrine/domain/items';
+import { itemSearchRoutes } from '@vitrine/domain/collections/item_search';
+import { conditionText } from '@vitrine/domain/collections/items';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ItemPicture } from '@/components/collections/item_picture';

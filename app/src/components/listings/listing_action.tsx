@@ -1,4 +1,4 @@
-import type { Listing } from '@vitrine/domain/listings';
+import type { Listing } from '@vitrine/domain/market/listings';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { useMe } from '@/hooks/accounts/use_session';

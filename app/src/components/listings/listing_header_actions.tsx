@@ -1,4 +1,4 @@
-import { listingRoutes, type Listing } from '@vitrine/domain/listings';
+import { listingRoutes, type Listing } from '@vitrine/domain/market/listings';
 import type { ReactNode } from 'react';
 import { IconButton } from '@/components/ui/icon_button';
 import { MoreButton } from '@/components/ui/menu';

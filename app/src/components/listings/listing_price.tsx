@@ -1,7 +1,7 @@
-import { LISTING_STATUS_LABELS, type Listing } from '@vitrine/domain/listings';
-import { presentPrice } from '@vitrine/domain/market_rules';
-import { formatMoney } from '@vitrine/domain/money';
-import { countOf } from '@vitrine/domain/wording';
+import { LISTING_STATUS_LABELS, type Listing } from '@vitrine/domain/market/listings';
+import { presentPrice } from '@vitrine/domain/market/market_rules';
+import { formatMoney } from '@vitrine/domain/core/money';
+import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/ui/badge';

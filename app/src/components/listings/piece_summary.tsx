@@ -1,4 +1,4 @@
-import type { Category } from '@vitrine/domain/categories';
+import type { Category } from '@vitrine/domain/core/categories';
 import type { ReactNode } from 'react';
 import { ItemPicture } from '@/components/collections/item_picture';
 import { Column, Row } from '@/components/ui/layout';

@@ -1,5 +1,5 @@
-import { FEE_PERCENT, platformFee, sellerProceeds } from '@vitrine/domain/market_rules';
-import { formatMoney, parseAmount } from '@vitrine/domain/money';
+import { FEE_PERCENT, platformFee, sellerProceeds } from '@vitrine/domain/market/market_rules';
+import { formatMoney, parseAmount } from '@vitrine/domain/core/money';
 import type { ReactNode } from 'react';
 import { FactRow } from '@/components/ui/fact_row';
 import { Column } from '@/components/ui/layout';

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { conditionText, type Item } from '@vitrine/domain/items';
-import { LISTING_TYPE_LABELS, listingRoutes, type Listing } from '@vitrine/domain/listings';
-import { AUCTION_DAYS } from '@vitrine/domain/market_rules';
-import { countOf } from '@vitrine/domain/wording';
+import { conditionText, type Item } from '@vitrine/domain/collections/items';
+import { LISTING_TYPE_LABELS, listingRoutes, type Listing } from '@vitrine/domain/market/listings';
+import { AUCTION_DAYS } from '@vitrine/domain/market/market_rules';
+import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { Controller, useForm, useFormState, useWatch } from 'react-hook-form';
 import { Button } from '@/components/ui/button';

@@ -1,4 +1,4 @@
-import type { LiveComment } from '@vitrine/domain/live';
+import type { LiveComment } from '@vitrine/domain/social/live';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Row } from '@/components/ui/layout';

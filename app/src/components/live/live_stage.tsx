@@ -1,5 +1,5 @@
-import { LIVE_LIMITS, type LiveSession } from '@vitrine/domain/live';
-import { formatCount } from '@vitrine/domain/wording';
+import { LIVE_LIMITS, type LiveSession } from '@vitrine/domain/social/live';
+import { formatCount } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ComposerRow } from '@/components/chat/composer_row';

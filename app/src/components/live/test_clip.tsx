@@ -1,4 +1,4 @@
-import { CATEGORIES } from '@vitrine/domain/categories';
+import { CATEGORIES } from '@vitrine/domain/core/categories';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/badge';

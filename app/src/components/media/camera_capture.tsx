@@ -1,5 +1,5 @@
-import { PHOTO_SIZES } from '@vitrine/domain/media';
-import { countOf } from '@vitrine/domain/wording';
+import { PHOTO_SIZES } from '@vitrine/domain/core/media';
+import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';

@@ -1,4 +1,4 @@
-import type { Category } from '@vitrine/domain/categories';
+import type { Category } from '@vitrine/domain/core/categories';
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ItemPicture } from '@/components/collections/item_picture';

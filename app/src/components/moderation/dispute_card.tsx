@@ -1,5 +1,5 @@
-import { formatMoney } from '@vitrine/domain/money';
-import type { Order } from '@vitrine/domain/orders';
+import { formatMoney } from '@vitrine/domain/core/money';
+import type { Order } from '@vitrine/domain/market/orders';
 import type { ReactNode } from 'react';
 import { PieceSummary } from '@/components/listings/piece_summary';
 import { Button } from '@/components/ui/button';

@@ -1,4 +1,4 @@
-import { targetNoun, type ModerationAction } from '@vitrine/domain/moderation';
+import { targetNoun, type ModerationAction } from '@vitrine/domain/safety/moderation';
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

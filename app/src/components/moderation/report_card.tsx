@@ -1,4 +1,9 @@
-import { targetNoun, type Decision, type QueuedReport, type TargetKind } from '@vitrine/domain/moderation';
+import {
+  targetNoun,
+  type Decision,
+  type QueuedReport,
+  type TargetKind,
+} from '@vitrine/domain/safety/moderation';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Menu } from '@/components/ui/menu';

@@ -1,4 +1,4 @@
-import type { QueuedReport } from '@vitrine/domain/moderation';
+import type { QueuedReport } from '@vitrine/domain/safety/moderation';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { PhotoCarousel } from '@/components/media/photo_viewer';

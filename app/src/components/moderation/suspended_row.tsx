@@ -1,4 +1,4 @@
-import type { UserSummary } from '@vitrine/domain/accounts';
+import type { UserSummary } from '@vitrine/domain/core/accounts';
 import type { ReactNode } from 'react';
 import { RestrictedPerson } from '@/components/people/restricted_person';
 import { useLiftSuspension } from '@/hooks/moderation/use_moderation';

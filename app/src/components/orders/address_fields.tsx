@@ -1,4 +1,4 @@
-import type { Address } from '@vitrine/domain/orders';
+import type { Address } from '@vitrine/domain/market/orders';
 import type { ReactNode } from 'react';
 import { Controller, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';

@@ -1,6 +1,6 @@
-import { inGoodStanding } from '@vitrine/domain/accounts';
-import { allowsStep } from '@vitrine/domain/order_states';
-import { orderRoutes, Problem, type Order } from '@vitrine/domain/orders';
+import { inGoodStanding } from '@vitrine/domain/core/accounts';
+import { allowsStep } from '@vitrine/domain/market/order_states';
+import { orderRoutes, Problem, type Order } from '@vitrine/domain/market/orders';
 import { useState, type ReactNode } from 'react';
 import { CollectionSelect } from '@/components/collections/collection_select';
 import { Button } from '@/components/ui/button';

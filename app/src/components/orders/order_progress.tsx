@@ -1,5 +1,5 @@
-import { ORDER_STATUS_LABELS, type OrderStatus } from '@vitrine/domain/order_states';
-import type { Order } from '@vitrine/domain/orders';
+import { ORDER_STATUS_LABELS, type OrderStatus } from '@vitrine/domain/market/order_states';
+import type { Order } from '@vitrine/domain/market/orders';
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

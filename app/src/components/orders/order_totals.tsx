@@ -1,6 +1,6 @@
-import { sellerProceeds } from '@vitrine/domain/market_rules';
-import { formatMoney } from '@vitrine/domain/money';
-import type { Order } from '@vitrine/domain/orders';
+import { sellerProceeds } from '@vitrine/domain/market/market_rules';
+import { formatMoney } from '@vitrine/domain/core/money';
+import type { Order } from '@vitrine/domain/market/orders';
 import type { ReactNode } from 'react';
 import { FactRow } from '@/components/ui/fact_row';
 import { Column } from '@/components/ui/layout';

@@ -1,6 +1,6 @@
-import { formatMoney } from '@vitrine/domain/money';
-import type { Order } from '@vitrine/domain/orders';
-import type { PaymentSetup } from '@vitrine/domain/payouts';
+import { formatMoney } from '@vitrine/domain/core/money';
+import type { Order } from '@vitrine/domain/market/orders';
+import type { PaymentSetup } from '@vitrine/domain/market/payouts';
 import { lazy, Suspense, type ReactNode } from 'react';
 import { TestSheet } from './test_sheet';
 

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { formatMoney } from '@vitrine/domain/money';
-import { orderRoutes, Shipment, type Order } from '@vitrine/domain/orders';
+import { formatMoney } from '@vitrine/domain/core/money';
+import { orderRoutes, Shipment, type Order } from '@vitrine/domain/market/orders';
 import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { Button } from '@/components/ui/button';

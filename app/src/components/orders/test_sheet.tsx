@@ -1,4 +1,4 @@
-import { testPaymentRoutes } from '@vitrine/domain/payouts';
+import { testPaymentRoutes } from '@vitrine/domain/market/payouts';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';

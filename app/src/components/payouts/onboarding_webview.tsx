@@ -1,4 +1,4 @@
-import { payoutRoutes } from '@vitrine/domain/payouts';
+import { payoutRoutes } from '@vitrine/domain/market/payouts';
 import type { ReactNode } from 'react';
 import { WebView } from 'react-native-webview';
 

@@ -1,4 +1,4 @@
-import type { User } from '@vitrine/domain/people';
+import type { User } from '@vitrine/domain/social/people';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { useFollowing } from '@/hooks/people/use_people';

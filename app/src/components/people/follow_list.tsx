@@ -1,4 +1,4 @@
-import type { FollowSide } from '@vitrine/domain/people';
+import type { FollowSide } from '@vitrine/domain/social/people';
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/empty_state';
 import { PagedList } from '@/components/ui/paged_list';

@@ -1,4 +1,4 @@
-import type { User } from '@vitrine/domain/people';
+import type { User } from '@vitrine/domain/social/people';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';

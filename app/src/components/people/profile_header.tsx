@@ -1,5 +1,5 @@
-import type { User } from '@vitrine/domain/people';
-import { formatCount } from '@vitrine/domain/wording';
+import type { User } from '@vitrine/domain/social/people';
+import { formatCount } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ShareButton } from '@/components/sharing/share_button';

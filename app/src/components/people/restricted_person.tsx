@@ -1,4 +1,4 @@
-import type { UserSummary } from '@vitrine/domain/accounts';
+import type { UserSummary } from '@vitrine/domain/core/accounts';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';

@@ -1,5 +1,5 @@
-import { MAX_VIDEO_SECONDS } from '@vitrine/domain/media';
-import { POST_LIMITS } from '@vitrine/domain/posts';
+import { MAX_VIDEO_SECONDS } from '@vitrine/domain/core/media';
+import { POST_LIMITS } from '@vitrine/domain/social/posts';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { VideoPlayer } from '@/components/media/video_player';

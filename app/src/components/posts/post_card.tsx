@@ -1,5 +1,5 @@
-import type { Post } from '@vitrine/domain/posts';
-import { countOf, formatCount } from '@vitrine/domain/wording';
+import type { Post } from '@vitrine/domain/social/posts';
+import { countOf, formatCount } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';

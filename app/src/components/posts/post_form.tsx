@@ -1,6 +1,6 @@
-import type { Collection } from '@vitrine/domain/collections';
-import type { Item } from '@vitrine/domain/items';
-import { POST_LIMITS, type TaggedItem } from '@vitrine/domain/posts';
+import type { Collection } from '@vitrine/domain/collections/collections';
+import type { Item } from '@vitrine/domain/collections/items';
+import { POST_LIMITS, type TaggedItem } from '@vitrine/domain/social/posts';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/button';

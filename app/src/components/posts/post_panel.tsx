@@ -1,4 +1,4 @@
-import type { Post } from '@vitrine/domain/posts';
+import type { Post } from '@vitrine/domain/social/posts';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PhotoCarousel } from '@/components/media/photo_viewer';

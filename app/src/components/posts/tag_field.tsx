@@ -1,4 +1,4 @@
-import { POST_LIMITS, type TaggedItem } from '@vitrine/domain/posts';
+import { POST_LIMITS, type TaggedItem } from '@vitrine/domain/social/posts';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CollectionSelect } from '@/components/collections/collection_select';

@@ -1,4 +1,4 @@
-import type { Point } from '@vitrine/domain/quads';
+import type { Point } from '@vitrine/domain/collections/quads';
 import { useRef, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type GestureResponderEvent, type ViewProps } from 'react-native';
 import { BORDER, colors, TOUCH_TARGET } from '@/theme/theme';

@@ -1,4 +1,4 @@
-import { countOf } from '@vitrine/domain/wording';
+import { countOf } from '@vitrine/domain/core/wording';
 import { useReducer, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';

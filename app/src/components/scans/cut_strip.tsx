@@ -1,4 +1,4 @@
-import { centreOf, scaleQuad, sizeOf, type Quad } from '@vitrine/domain/quads';
+import { centreOf, scaleQuad, sizeOf, type Quad } from '@vitrine/domain/collections/quads';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Photo } from '@/components/ui/photo';

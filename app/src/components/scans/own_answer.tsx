@@ -1,6 +1,6 @@
-import { conditionText } from '@vitrine/domain/items';
-import type { Match, Matches } from '@vitrine/domain/scans';
-import { countOf, formatCount } from '@vitrine/domain/wording';
+import { conditionText } from '@vitrine/domain/collections/items';
+import type { Match, Matches } from '@vitrine/domain/collections/scans';
+import { countOf, formatCount } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';

@@ -1,5 +1,5 @@
-import { conditionText, type Item } from '@vitrine/domain/items';
-import { formatCount } from '@vitrine/domain/wording';
+import { conditionText, type Item } from '@vitrine/domain/collections/items';
+import { formatCount } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';

@@ -7,7 +7,7 @@ import {
   scaleQuad,
   type Point,
   type Quad,
-} from '@vitrine/domain/quads';
+} from '@vitrine/domain/collections/quads';
 import { Fragment, useState, type Dispatch, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Photo } from '@/components/ui/photo';

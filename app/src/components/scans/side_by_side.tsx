@@ -1,4 +1,4 @@
-import type { Match } from '@vitrine/domain/scans';
+import type { Match } from '@vitrine/domain/collections/scans';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ItemPicture } from '@/components/collections/item_picture';

@@ -1,4 +1,4 @@
-import type { Collection } from '@vitrine/domain/collections';
+import type { Collection } from '@vitrine/domain/collections/collections';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { useMe } from '@/hooks/accounts/use_session';

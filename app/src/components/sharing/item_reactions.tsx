@@ -1,4 +1,4 @@
-import type { Item } from '@vitrine/domain/items';
+import type { Item } from '@vitrine/domain/collections/items';
 import {
   countVotes,
   RARITIES,
@@ -6,8 +6,8 @@ import {
   rarityOf,
   type Rarity,
   type RarityVotes,
-} from '@vitrine/domain/sharing';
-import { countOf, formatCount } from '@vitrine/domain/wording';
+} from '@vitrine/domain/social/sharing';
+import { countOf, formatCount } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';

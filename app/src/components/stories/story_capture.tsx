@@ -1,4 +1,4 @@
-import { STORY_VIDEO_SECONDS } from '@vitrine/domain/stories';
+import { STORY_VIDEO_SECONDS } from '@vitrine/domain/social/stories';
 import type { CameraView } from 'expo-camera';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

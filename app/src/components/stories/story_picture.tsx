@@ -1,4 +1,4 @@
-import type { Story } from '@vitrine/domain/stories';
+import type { Story } from '@vitrine/domain/social/stories';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { VideoPlayer } from '@/components/media/video_player';

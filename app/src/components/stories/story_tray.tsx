@@ -1,5 +1,5 @@
-import type { UserSummary } from '@vitrine/domain/accounts';
-import type { StoryGroup } from '@vitrine/domain/stories';
+import type { UserSummary } from '@vitrine/domain/core/accounts';
+import type { StoryGroup } from '@vitrine/domain/social/stories';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { UserSummary } from '@vitrine/domain/accounts';
-import type { Story } from '@vitrine/domain/stories';
+import type { UserSummary } from '@vitrine/domain/core/accounts';
+import type { Story } from '@vitrine/domain/social/stories';
 import { useEffect, useState, type ReactNode } from 'react';
 import { IconButton } from '@/components/ui/icon_button';
 import { Column } from '@/components/ui/layout';

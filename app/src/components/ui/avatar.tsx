@@ -1,4 +1,4 @@
-import type { UserSummary } from '@vitrine/domain/accounts';
+import type { UserSummary } from '@vitrine/domain/core/accounts';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '@/theme/theme';

@@ -1,4 +1,4 @@
-import type { PhotoSize } from '@vitrine/domain/media';
+import type { PhotoSize } from '@vitrine/domain/core/media';
 import { Image, type ImageStyle } from 'expo-image';
 import type { ReactNode } from 'react';
 import type { StyleProp } from 'react-native';

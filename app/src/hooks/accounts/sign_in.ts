@@ -1,4 +1,4 @@
-import { accountRoutes, type Contact } from '@vitrine/domain/accounts';
+import { accountRoutes, type Contact } from '@vitrine/domain/core/accounts';
 import { call } from '@/services/http';
 import { isRefusal } from '@/utils/request_error';
 import { refreshMe, setMe, setSession } from './use_session';

@@ -1,4 +1,4 @@
-import { accountChanged } from '@vitrine/domain/accounts';
+import { accountChanged } from '@vitrine/domain/core/accounts';
 import { useEffect } from 'react';
 import { useServerEvent } from '@/hooks/use_server_event';
 import { keepAppOffline } from '@/services/offline_shell';

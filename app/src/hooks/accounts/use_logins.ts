@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { accountRoutes, type Logins } from '@vitrine/domain/accounts';
+import { accountRoutes, type Logins } from '@vitrine/domain/core/accounts';
 import { announceError, announceSaved } from '@/hooks/feedback';
 import { useApiMutation, useApiQuery, type ApiMutation } from '@/hooks/use_api';
 import { confirm } from '@/hooks/use_confirm';

@@ -1,4 +1,4 @@
-import { accountRoutes, Me } from '@vitrine/domain/accounts';
+import { accountRoutes, Me } from '@vitrine/domain/core/accounts';
 import { create } from 'zustand';
 import { deviceStore } from '@/services/device_store';
 import { call, setHttpSession } from '@/services/http';

@@ -1,4 +1,4 @@
-import { accountRoutes, type Me } from '@vitrine/domain/accounts';
+import { accountRoutes, type Me } from '@vitrine/domain/core/accounts';
 import { useEffect, useEffectEvent } from 'react';
 import { confirm } from '@/hooks/use_confirm';
 import { clearAccountStore } from '@/services/account_store';

@@ -1,7 +1,7 @@
-import { activityRoutes, type ActivitySegment } from '@vitrine/domain/activity';
-import type { Listing } from '@vitrine/domain/listings';
-import { notificationRoutes, type Notification } from '@vitrine/domain/notifications';
-import type { Order } from '@vitrine/domain/orders';
+import { activityRoutes, type ActivitySegment } from '@vitrine/domain/market/activity';
+import type { Listing } from '@vitrine/domain/market/listings';
+import { notificationRoutes, type Notification } from '@vitrine/domain/core/notifications';
+import type { Order } from '@vitrine/domain/market/orders';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useApiMutation, useApiPages, type PagedQuery } from '@/hooks/use_api';

@@ -1,7 +1,7 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { bidPlaced, listingChanged, listingRoutes } from '@vitrine/domain/listings';
-import type { Notification } from '@vitrine/domain/notifications';
-import { orderChanged } from '@vitrine/domain/orders';
+import { bidPlaced, listingChanged, listingRoutes } from '@vitrine/domain/market/listings';
+import type { Notification } from '@vitrine/domain/core/notifications';
+import { orderChanged } from '@vitrine/domain/market/orders';
 import { use, useEffect, useEffectEvent } from 'react';
 import { announce } from '@/hooks/feedback';
 import { readServerClock, serverClockReached } from '@/hooks/listings/server_clock';

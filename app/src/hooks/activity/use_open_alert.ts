@@ -1,5 +1,5 @@
 import { StackActions } from '@react-navigation/native';
-import type { Notification } from '@vitrine/domain/notifications';
+import type { Notification } from '@vitrine/domain/core/notifications';
 import { useNavigate } from '@/hooks/use_navigate';
 
 const SCREENS = {

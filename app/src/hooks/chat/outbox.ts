@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { chatRoutes, sendMessage, type Message } from '@vitrine/domain/chat';
+import { chatRoutes, sendMessage, type Message } from '@vitrine/domain/social/chat';
 import { create } from 'zustand';
 import { call } from '@/services/http';
 import { randomKey } from '@/services/ids';

@@ -1,4 +1,4 @@
-import { listingRoutes } from '@vitrine/domain/listings';
+import { listingRoutes } from '@vitrine/domain/market/listings';
 import { useCollection, useItem } from '@/hooks/collections/use_collections';
 import { useApiQuery } from '@/hooks/use_api';
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { chatRoutes, type Conversation, type Message } from '@vitrine/domain/chat';
-import { peopleRoutes, type User } from '@vitrine/domain/people';
+import { chatRoutes, type Conversation, type Message } from '@vitrine/domain/social/chat';
+import { peopleRoutes, type User } from '@vitrine/domain/social/people';
 import { useEffect } from 'react';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useApiMutation, useApiPages, useApiQuery, type ApiMutation, type PagedQuery } from '@/hooks/use_api';

@@ -1,7 +1,7 @@
 import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
-import { chatRoutes, messageArrived, type Message } from '@vitrine/domain/chat';
-import type { Page } from '@vitrine/domain/common';
-import { countOf } from '@vitrine/domain/wording';
+import { chatRoutes, messageArrived, type Message } from '@vitrine/domain/social/chat';
+import type { Page } from '@vitrine/domain/core/common';
+import { countOf } from '@vitrine/domain/core/wording';
 import { useEffect, useEffectEvent } from 'react';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useClearedOnSignOut } from '@/hooks/accounts/use_sign_out';

@@ -1,4 +1,4 @@
-import { chatRoutes } from '@vitrine/domain/chat';
+import { chatRoutes } from '@vitrine/domain/social/chat';
 import { useApiQuery } from '@/hooks/use_api';
 
 export function useUnreadMessages(): number {

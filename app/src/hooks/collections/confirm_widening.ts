@@ -1,5 +1,5 @@
-import { reachesNewPeople, type Audience } from '@vitrine/domain/collections';
-import { countOf } from '@vitrine/domain/wording';
+import { reachesNewPeople, type Audience } from '@vitrine/domain/collections/collections';
+import { countOf } from '@vitrine/domain/core/wording';
 import { confirm } from '@/hooks/use_confirm';
 
 /** For items from several collections: it counts only those that new people would see. */

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { collectionRoutes, type Collection, type ViewQuery } from '@vitrine/domain/collections';
-import { MAX_PAGE_SIZE } from '@vitrine/domain/common';
-import { itemRoutes, type Item } from '@vitrine/domain/items';
+import { collectionRoutes, type Collection, type ViewQuery } from '@vitrine/domain/collections/collections';
+import { MAX_PAGE_SIZE } from '@vitrine/domain/core/common';
+import { itemRoutes, type Item } from '@vitrine/domain/collections/items';
 import { useEffect } from 'react';
 import { useApiPages, useApiQuery, type PagedQuery } from '@/hooks/use_api';
 

@@ -1,5 +1,5 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { deletionRoutes, type DeletionRequest } from '@vitrine/domain/deletion';
+import { deletionRoutes, type DeletionRequest } from '@vitrine/domain/safety/deletion';
 import { refreshMe, useMe } from '@/hooks/accounts/use_session';
 import { useApiQuery } from '@/hooks/use_api';
 import { call } from '@/services/http';

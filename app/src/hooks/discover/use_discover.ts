@@ -4,7 +4,7 @@ import {
   type SearchFilters,
   type SearchResults,
   type Shelves,
-} from '@vitrine/domain/discover';
+} from '@vitrine/domain/social/discover';
 import { useApiQuery } from '@/hooks/use_api';
 
 export function useSearch(filters: SearchFilters, limit: number): UseQueryResult<SearchResults> {

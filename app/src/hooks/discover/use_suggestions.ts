@@ -1,4 +1,4 @@
-import { suggestionRoutes, type SuggestedUser } from '@vitrine/domain/suggestions';
+import { suggestionRoutes, type SuggestedUser } from '@vitrine/domain/social/suggestions';
 import { useApiPages, type PagedQuery } from '@/hooks/use_api';
 
 export function useSuggestions(): PagedQuery<SuggestedUser> {

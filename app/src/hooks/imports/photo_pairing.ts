@@ -1,4 +1,4 @@
-import type { PairingSort } from '@vitrine/domain/imports';
+import type { PairingSort } from '@vitrine/domain/collections/imports';
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { useSession } from '@/hooks/accounts/use_session';

@@ -1,6 +1,11 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { EXPORT_TYPES, exportFileName, importRoutes, type ExportFormat } from '@vitrine/domain/imports';
-import { fillPath } from '@vitrine/domain/route';
+import {
+  EXPORT_TYPES,
+  exportFileName,
+  importRoutes,
+  type ExportFormat,
+} from '@vitrine/domain/collections/imports';
+import { fillPath } from '@vitrine/domain/core/route';
 import { announceError } from '@/hooks/feedback';
 import { saveDownload } from '@/services/downloads';
 import { printPage } from '@/services/printing';

@@ -10,8 +10,8 @@ import {
   type Import,
   type ImportChoices,
   type ImportSummary,
-} from '@vitrine/domain/imports';
-import { countOf } from '@vitrine/domain/wording';
+} from '@vitrine/domain/collections/imports';
+import { countOf } from '@vitrine/domain/core/wording';
 import { useEffect, useState } from 'react';
 import { announceError, announceSaved } from '@/hooks/feedback';
 import { queryKeyOf, useApiPages, useApiQuery, useRefresh, type PagedQuery } from '@/hooks/use_api';

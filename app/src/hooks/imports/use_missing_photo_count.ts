@@ -1,4 +1,4 @@
-import { itemSearchRoutes } from '@vitrine/domain/item_search';
+import { itemSearchRoutes } from '@vitrine/domain/collections/item_search';
 import { useApiQuery } from '@/hooks/use_api';
 
 export function useMissingPhotoCount(id: string): number | undefined {

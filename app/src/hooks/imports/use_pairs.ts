@@ -1,8 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { MAX_PAGE_SIZE } from '@vitrine/domain/common';
-import { importRoutes, MAX_PHOTO_PAIRS } from '@vitrine/domain/imports';
-import type { Item } from '@vitrine/domain/items';
-import { countOf } from '@vitrine/domain/wording';
+import { MAX_PAGE_SIZE } from '@vitrine/domain/core/common';
+import { importRoutes, MAX_PHOTO_PAIRS } from '@vitrine/domain/collections/imports';
+import type { Item } from '@vitrine/domain/collections/items';
+import { countOf } from '@vitrine/domain/core/wording';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { announceError, announceSaved } from '@/hooks/feedback';

@@ -1,5 +1,5 @@
-import { ListingTerms, ListingType, type Listing } from '@vitrine/domain/listings';
-import { amountText, parseAmount } from '@vitrine/domain/money';
+import { ListingTerms, ListingType, type Listing } from '@vitrine/domain/market/listings';
+import { amountText, parseAmount } from '@vitrine/domain/core/money';
 import { z } from 'zod';
 
 const AMOUNTS = {

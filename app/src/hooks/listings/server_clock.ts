@@ -1,4 +1,4 @@
-import { serverRoutes } from '@vitrine/domain/server_info';
+import { serverRoutes } from '@vitrine/domain/core/server_info';
 import { useEffect, useState } from 'react';
 import { create } from 'zustand';
 import { call } from '@/services/http';

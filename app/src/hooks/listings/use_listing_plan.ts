@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { listingRoutes, type ManyListed } from '@vitrine/domain/listings';
+import { listingRoutes, type ManyListed } from '@vitrine/domain/market/listings';
 import { queryKeyOf } from '@/hooks/use_api';
 import { call } from '@/services/http';
 

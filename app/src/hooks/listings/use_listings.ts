@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { listingRoutes, type Listing, type ListingQuery } from '@vitrine/domain/listings';
-import type { Route } from '@vitrine/domain/route';
+import { listingRoutes, type Listing, type ListingQuery } from '@vitrine/domain/market/listings';
+import type { Route } from '@vitrine/domain/core/route';
 import { announceError } from '@/hooks/feedback';
 import {
   queryKeyOf,

@@ -5,7 +5,7 @@ import {
   MAX_FOLLOWED_LISTINGS,
   type BidNews,
   type Listing,
-} from '@vitrine/domain/listings';
+} from '@vitrine/domain/market/listings';
 import { useEffect, useState } from 'react';
 import { useServerEvent } from '@/hooks/use_server_event';
 import { send, whenConnected } from '@/services/socket';

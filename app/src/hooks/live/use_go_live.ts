@@ -1,4 +1,4 @@
-import { liveRoutes } from '@vitrine/domain/live';
+import { liveRoutes } from '@vitrine/domain/social/live';
 import { useApiMutation, useApiQuery, type ApiMutation } from '@/hooks/use_api';
 import { useServerInfo } from '@/hooks/use_server_info';
 import { hasWebRtc } from '@/services/webrtc';

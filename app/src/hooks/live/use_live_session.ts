@@ -10,7 +10,7 @@ import {
   sendLiveComment,
   type LiveComment,
   type LiveSession,
-} from '@vitrine/domain/live';
+} from '@vitrine/domain/social/live';
 import { useEffect, useState } from 'react';
 import { queryKeyOf, useApiMutation, useApiQuery, type ApiMutation } from '@/hooks/use_api';
 import { useServerEvent } from '@/hooks/use_server_event';

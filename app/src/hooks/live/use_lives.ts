@@ -1,4 +1,4 @@
-import { liveChanged, liveRoutes, type LiveSession } from '@vitrine/domain/live';
+import { liveChanged, liveRoutes, type LiveSession } from '@vitrine/domain/social/live';
 import { useApiPages, type PagedQuery } from '@/hooks/use_api';
 import { useServerEvent } from '@/hooks/use_server_event';
 

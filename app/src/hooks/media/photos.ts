@@ -1,4 +1,4 @@
-import { mediaRoutes } from '@vitrine/domain/media';
+import { mediaRoutes } from '@vitrine/domain/core/media';
 import { announce, announceError } from '@/hooks/feedback';
 import { call, type CallOptions } from '@/services/http';
 import { choosePhotos, shrinkPhoto, type PhotoSource } from '@/services/photo_source';

@@ -1,4 +1,4 @@
-import { sizedUrl, type PhotoSize } from '@vitrine/domain/media';
+import { sizedUrl, type PhotoSize } from '@vitrine/domain/core/media';
 import { absoluteUrl } from '@/services/http';
 
 /** Cached by path, since the signature changes daily. Files on the device pass through. */

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { countOf } from '@vitrine/domain/wording';
+import { countOf } from '@vitrine/domain/core/wording';
 import { useEffect, useEffectEvent } from 'react';
 import { announce } from '@/hooks/feedback';
 import { watchDrops } from '@/services/dropped_photos';

@@ -1,4 +1,4 @@
-import type { MediaKind } from '@vitrine/domain/media';
+import type { MediaKind } from '@vitrine/domain/core/media';
 import { useState } from 'react';
 import type { LocalFile, LocalPhoto } from '@/types/local_file';
 import { uploadPhoto } from './photos';

@@ -1,4 +1,4 @@
-import { MAX_VIDEO_SECONDS, mediaRoutes, videoLengthProblem } from '@vitrine/domain/media';
+import { MAX_VIDEO_SECONDS, mediaRoutes, videoLengthProblem } from '@vitrine/domain/core/media';
 import { absoluteUrl, call, type CallOptions } from '@/services/http';
 import { chooseVideo } from '@/services/video_source';
 import type { LocalFile } from '@/types/local_file';

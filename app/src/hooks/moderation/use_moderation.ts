@@ -1,7 +1,11 @@
-import type { UserSummary } from '@vitrine/domain/accounts';
-import { moderationRoutes, type ModerationAction, type QueuedReport } from '@vitrine/domain/moderation';
-import { orderRoutes, type Order } from '@vitrine/domain/orders';
-import { AREAS } from '@vitrine/domain/route';
+import type { UserSummary } from '@vitrine/domain/core/accounts';
+import {
+  moderationRoutes,
+  type ModerationAction,
+  type QueuedReport,
+} from '@vitrine/domain/safety/moderation';
+import { orderRoutes, type Order } from '@vitrine/domain/market/orders';
+import { AREAS } from '@vitrine/domain/core/route';
 import { useApiMutation, useApiPages, type ApiMutation, type PagedQuery } from '@/hooks/use_api';
 
 /** Other moderators work on the same lists. */

@@ -1,4 +1,4 @@
-import { notificationRoutes } from '@vitrine/domain/notifications';
+import { notificationRoutes } from '@vitrine/domain/core/notifications';
 import { useApiQuery } from '@/hooks/use_api';
 
 export function useUnreadCount(): number {

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { orderRoutes, type Address, type Order } from '@vitrine/domain/orders';
+import { orderRoutes, type Address, type Order } from '@vitrine/domain/market/orders';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useActivity } from '@/hooks/activity/use_activity';
 import { MARKET_AREAS } from '@/hooks/listings/use_listings';

@@ -4,7 +4,7 @@ import {
   type OnboardingRequest,
   type PaymentSetup,
   type PayoutStatus,
-} from '@vitrine/domain/payouts';
+} from '@vitrine/domain/market/payouts';
 import { useEffect } from 'react';
 import { refreshMe, useMe } from '@/hooks/accounts/use_session';
 import { useApiQuery, useRefresh } from '@/hooks/use_api';

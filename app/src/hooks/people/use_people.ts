@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ProfileChanges, UserSummary } from '@vitrine/domain/accounts';
-import { peopleRoutes, type FollowSide, type User } from '@vitrine/domain/people';
-import { AREAS } from '@vitrine/domain/route';
+import type { ProfileChanges, UserSummary } from '@vitrine/domain/core/accounts';
+import { peopleRoutes, type FollowSide, type User } from '@vitrine/domain/social/people';
+import { AREAS } from '@vitrine/domain/core/route';
 import { setMe } from '@/hooks/accounts/use_session';
 import {
   useApiMutation,

@@ -1,6 +1,6 @@
 import { useRoute } from '@react-navigation/native';
-import { peopleRoutes } from '@vitrine/domain/people';
-import { AREAS } from '@vitrine/domain/route';
+import { peopleRoutes } from '@vitrine/domain/social/people';
+import { AREAS } from '@vitrine/domain/core/route';
 import type { MenuAction } from '@/components/ui/menu';
 import { useMe } from '@/hooks/accounts/use_session';
 import { announceError, announceSaved } from '@/hooks/feedback';

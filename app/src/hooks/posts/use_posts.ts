@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
-import type { Page } from '@vitrine/domain/common';
-import { postRoutes, type Post } from '@vitrine/domain/posts';
+import type { Page } from '@vitrine/domain/core/common';
+import { postRoutes, type Post } from '@vitrine/domain/social/posts';
 import { useCallback } from 'react';
 import { announce } from '@/hooks/feedback';
 import { useInstantChoice } from '@/hooks/people/use_instant_choice';

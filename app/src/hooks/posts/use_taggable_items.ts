@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { Page } from '@vitrine/domain/common';
-import { itemSearchRoutes } from '@vitrine/domain/item_search';
-import type { Item } from '@vitrine/domain/items';
+import type { Page } from '@vitrine/domain/core/common';
+import { itemSearchRoutes } from '@vitrine/domain/collections/item_search';
+import type { Item } from '@vitrine/domain/collections/items';
 import { useApiQuery } from '@/hooks/use_api';
 import { useDebounced } from '@/hooks/use_debounced';
 

@@ -1,5 +1,5 @@
-import { boxQuad, gridQuads, turnQuad, WHOLE_PHOTO, type Quad } from '@vitrine/domain/quads';
-import { canBeCut, SCAN_LIMITS, type Cut } from '@vitrine/domain/scans';
+import { boxQuad, gridQuads, turnQuad, WHOLE_PHOTO, type Quad } from '@vitrine/domain/collections/quads';
+import { canBeCut, SCAN_LIMITS, type Cut } from '@vitrine/domain/collections/scans';
 
 export interface DraftCut {
   corners: Quad;

@@ -1,4 +1,4 @@
-import { agreedCode, formatBarcode, parseBarcode } from '@vitrine/domain/barcodes';
+import { agreedCode, formatBarcode, parseBarcode } from '@vitrine/domain/collections/barcodes';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { Platform } from 'react-native';
 import { announce, announceError } from '@/hooks/feedback';

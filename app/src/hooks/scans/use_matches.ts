@@ -1,7 +1,7 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { Details } from '@vitrine/domain/item_fields';
-import { PHOTO_SIZES } from '@vitrine/domain/media';
-import { scanRoutes, type Match, type Matches } from '@vitrine/domain/scans';
+import type { Details } from '@vitrine/domain/collections/item_fields';
+import { PHOTO_SIZES } from '@vitrine/domain/core/media';
+import { scanRoutes, type Match, type Matches } from '@vitrine/domain/collections/scans';
 import { queryKeyOf } from '@/hooks/use_api';
 import { useDebounced } from '@/hooks/use_debounced';
 import { call } from '@/services/http';

@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { clampPoint, inReadingOrder, mapQuad, scaleQuad } from '@vitrine/domain/quads';
-import { SCAN_LIMITS, scanRoutes, writeOutlines, type Scan } from '@vitrine/domain/scans';
+import { clampPoint, inReadingOrder, mapQuad, scaleQuad } from '@vitrine/domain/collections/quads';
+import { SCAN_LIMITS, scanRoutes, writeOutlines, type Scan } from '@vitrine/domain/collections/scans';
 import { useState } from 'react';
 import { uploadPhoto } from '@/hooks/media/photos';
 import { call } from '@/services/http';

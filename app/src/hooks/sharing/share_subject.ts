@@ -1,7 +1,7 @@
-import type { UserSummary } from '@vitrine/domain/accounts';
-import { publicPath, type Collection } from '@vitrine/domain/collections';
-import type { Item } from '@vitrine/domain/items';
-import { sharePictureUrl } from '@vitrine/domain/sharing';
+import type { UserSummary } from '@vitrine/domain/core/accounts';
+import { publicPath, type Collection } from '@vitrine/domain/collections/collections';
+import type { Item } from '@vitrine/domain/collections/items';
+import { sharePictureUrl } from '@vitrine/domain/social/sharing';
 import { absoluteUrl } from '@/services/http';
 
 export type ShareTarget =

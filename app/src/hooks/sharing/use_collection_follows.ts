@@ -1,5 +1,5 @@
-import { collectionRoutes, type Collection } from '@vitrine/domain/collections';
-import { sharingRoutes, type FollowedCollection } from '@vitrine/domain/sharing';
+import { collectionRoutes, type Collection } from '@vitrine/domain/collections/collections';
+import { sharingRoutes, type FollowedCollection } from '@vitrine/domain/social/sharing';
 import { useEffect } from 'react';
 import { useInstantChoice } from '@/hooks/people/use_instant_choice';
 import { useApiMutation, useApiPages, useRefresh, type PagedQuery } from '@/hooks/use_api';

@@ -1,4 +1,4 @@
-import { sharingRoutes, type Rarity, type Reactions } from '@vitrine/domain/sharing';
+import { sharingRoutes, type Rarity, type Reactions } from '@vitrine/domain/social/sharing';
 import { useInstantChoice } from '@/hooks/people/use_instant_choice';
 import { useApiQuery, useRefresh } from '@/hooks/use_api';
 import { call } from '@/services/http';

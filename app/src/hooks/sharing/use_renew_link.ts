@@ -1,4 +1,4 @@
-import { collectionRoutes, type Collection } from '@vitrine/domain/collections';
+import { collectionRoutes, type Collection } from '@vitrine/domain/collections/collections';
 import { useMe } from '@/hooks/accounts/use_session';
 import { announceError, announceSaved } from '@/hooks/feedback';
 import { useApiMutation, useRefresh } from '@/hooks/use_api';

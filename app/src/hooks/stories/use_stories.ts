@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { storyRoutes, type StoryGroup } from '@vitrine/domain/stories';
+import { storyRoutes, type StoryGroup } from '@vitrine/domain/social/stories';
 import { useApiMutation, useApiPages, useApiQuery, type ApiMutation, type PagedQuery } from '@/hooks/use_api';
 
 /** What was cached may have expired since. */

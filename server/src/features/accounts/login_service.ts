@@ -1,4 +1,4 @@
-import type { ContactWithCode, Logins } from '@vitrine/domain/accounts';
+import type { ContactWithCode, Logins } from '@vitrine/domain/core/accounts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { conflict } from '#platform/errors.ts';

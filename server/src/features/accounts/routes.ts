@@ -1,4 +1,4 @@
-import { accountRoutes } from '@vitrine/domain/accounts';
+import { accountRoutes } from '@vitrine/domain/core/accounts';
 import { handle } from '#platform/http/handler.ts';
 import { callerOf, sendCode } from './code_service.ts';
 import { changeLogin, getLogins } from './login_service.ts';

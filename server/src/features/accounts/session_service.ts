@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import type { ContactWithCode, Me } from '@vitrine/domain/accounts';
+import type { ContactWithCode, Me } from '@vitrine/domain/core/accounts';
 import type { Context } from '#platform/context.ts';
 import { newId, randomToken } from '#platform/ids.ts';
 import { disconnect, sessionRoom } from '#platform/realtime.ts';

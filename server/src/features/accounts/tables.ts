@@ -1,4 +1,4 @@
-import type { Category } from '@vitrine/domain/categories';
+import type { Category } from '@vitrine/domain/core/categories';
 import type { Generated } from 'kysely';
 
 declare module '#platform/database/tables.ts' {

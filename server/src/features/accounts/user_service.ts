@@ -1,4 +1,4 @@
-import { accountChanged, type Me } from '@vitrine/domain/accounts';
+import { accountChanged, type Me } from '@vitrine/domain/core/accounts';
 import type { Context } from '#platform/context.ts';
 import { isUniqueViolation } from '#platform/database/connection.ts';
 import { conflict, found } from '#platform/errors.ts';

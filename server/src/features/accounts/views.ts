@@ -1,4 +1,4 @@
-import type { Me, PublicUser, UserSummary } from '@vitrine/domain/accounts';
+import type { Me, PublicUser, UserSummary } from '@vitrine/domain/core/accounts';
 import type { Context } from '#platform/context.ts';
 import { mediaUrl } from '#platform/media_urls.ts';
 import type { UserRow } from './user_repository.ts';

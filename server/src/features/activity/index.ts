@@ -1,4 +1,4 @@
-import { activityRoutes } from '@vitrine/domain/activity';
+import { activityRoutes } from '@vitrine/domain/market/activity';
 import { listingsOfInterest } from '#features/listings/browse_repository.ts';
 import { listingView } from '#features/listings/views.ts';
 import { listOrdersOf } from '#features/orders/repository.ts';

@@ -1,8 +1,8 @@
-import { CATEGORY_LABELS } from '@vitrine/domain/categories';
-import type { Card, CardKind } from '@vitrine/domain/chat';
-import { conditionText } from '@vitrine/domain/items';
-import { formatMoney } from '@vitrine/domain/money';
-import { countOf } from '@vitrine/domain/wording';
+import { CATEGORY_LABELS } from '@vitrine/domain/core/categories';
+import type { Card, CardKind } from '@vitrine/domain/social/chat';
+import { conditionText } from '@vitrine/domain/collections/items';
+import { formatMoney } from '@vitrine/domain/core/money';
+import { countOf } from '@vitrine/domain/core/wording';
 import type { Scope } from '#features/collections/scope.ts';
 import type { ListingRow } from '#features/listings/repository.ts';
 import type { Context } from '#platform/context.ts';

@@ -1,4 +1,4 @@
-import type { Conversation } from '@vitrine/domain/chat';
+import type { Conversation } from '@vitrine/domain/social/chat';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { userSummary, type UserSummaryRow } from '#features/accounts/user_sql.ts';
 import { personVisible } from '#features/people/visibility_sql.ts';

@@ -1,5 +1,5 @@
-import type { Conversation } from '@vitrine/domain/chat';
-import { Id, type Page, type PageQuery } from '@vitrine/domain/common';
+import type { Conversation } from '@vitrine/domain/social/chat';
+import { Id, type Page, type PageQuery } from '@vitrine/domain/core/common';
 import { z } from 'zod';
 import { userSummaryView } from '#features/accounts/views.ts';
 import { markReadAbout } from '#features/notifications/service.ts';

@@ -1,5 +1,5 @@
-import { CARD_KINDS, messageArrived, type Message, type NewMessage } from '@vitrine/domain/chat';
-import type { Page, PageQuery } from '@vitrine/domain/common';
+import { CARD_KINDS, messageArrived, type Message, type NewMessage } from '@vitrine/domain/social/chat';
+import type { Page, PageQuery } from '@vitrine/domain/core/common';
 import { revokeMedia } from '#features/media/repository.ts';
 import { claimPhotoId } from '#features/media/service.ts';
 import { notify } from '#features/notifications/service.ts';

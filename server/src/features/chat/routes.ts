@@ -1,4 +1,4 @@
-import { chatRoutes, sendMessage } from '@vitrine/domain/chat';
+import { chatRoutes, sendMessage } from '@vitrine/domain/social/chat';
 import { handle } from '#platform/http/handler.ts';
 import { onEvent } from '#platform/realtime.ts';
 import * as conversations from './conversation_service.ts';

@@ -1,4 +1,4 @@
-import type { CardKind } from '@vitrine/domain/chat';
+import type { CardKind } from '@vitrine/domain/social/chat';
 
 declare module '#platform/database/tables.ts' {
   interface Tables {

@@ -1,4 +1,4 @@
-import type { Card, Message } from '@vitrine/domain/chat';
+import type { Card, Message } from '@vitrine/domain/social/chat';
 import type { Context } from '#platform/context.ts';
 import { found } from '#platform/errors.ts';
 import { mediaUrl } from '#platform/media_urls.ts';

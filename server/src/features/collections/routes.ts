@@ -1,4 +1,4 @@
-import { collectionRoutes } from '@vitrine/domain/collections';
+import { collectionRoutes } from '@vitrine/domain/collections/collections';
 import { handle } from '#platform/http/handler.ts';
 import { arrangeCollections } from './arranging/order_service.ts';
 import { scopeOf } from './scope.ts';

@@ -1,4 +1,4 @@
-import type { ViewQuery } from '@vitrine/domain/collections';
+import type { ViewQuery } from '@vitrine/domain/collections/collections';
 import type { Viewer } from '#platform/viewer.ts';
 
 /** Who is looking, and how they came. */

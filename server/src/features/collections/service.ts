@@ -4,9 +4,9 @@ import type {
   Mode,
   NewCollection,
   Visibility,
-} from '@vitrine/domain/collections';
-import { Id, type Page, type PageQuery } from '@vitrine/domain/common';
-import { mediaIdOf } from '@vitrine/domain/media';
+} from '@vitrine/domain/collections/collections';
+import { Id, type Page, type PageQuery } from '@vitrine/domain/core/common';
+import { mediaIdOf } from '@vitrine/domain/core/media';
 import { z } from 'zod';
 import { claimPhotoId } from '#features/media/service.ts';
 import { requireVisiblePerson } from '#features/people/service.ts';

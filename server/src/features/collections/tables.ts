@@ -1,8 +1,8 @@
-import type { Category } from '@vitrine/domain/categories';
-import type { Mode, Visibility } from '@vitrine/domain/collections';
-import type { Condition } from '@vitrine/domain/conditions';
-import type { Details } from '@vitrine/domain/item_fields';
-import type { Grade, PrivateFacts } from '@vitrine/domain/items';
+import type { Category } from '@vitrine/domain/core/categories';
+import type { Mode, Visibility } from '@vitrine/domain/collections/collections';
+import type { Condition } from '@vitrine/domain/collections/conditions';
+import type { Details } from '@vitrine/domain/collections/item_fields';
+import type { Grade, PrivateFacts } from '@vitrine/domain/collections/items';
 import type { Generated, GeneratedAlways } from 'kysely';
 
 /** Named, so that the folders which add search and sort columns can extend it. */

@@ -1,4 +1,4 @@
-import { publicPath, type Collection } from '@vitrine/domain/collections';
+import { publicPath, type Collection } from '@vitrine/domain/collections/collections';
 import { userSummaryView } from '#features/accounts/views.ts';
 import type { Context } from '#platform/context.ts';
 import { mediaUrl } from '#platform/media_urls.ts';

@@ -1,4 +1,4 @@
-import { deletionRoutes } from '@vitrine/domain/deletion';
+import { deletionRoutes } from '@vitrine/domain/safety/deletion';
 import type { Area } from '#platform/area.ts';
 import { handle } from '#platform/http/handler.ts';
 import { getRequest, purgeDueAccounts, requestDeletion } from './service.ts';

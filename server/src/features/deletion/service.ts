@@ -1,4 +1,4 @@
-import { PURGE_DAYS, type DeletionRequest } from '@vitrine/domain/deletion';
+import { PURGE_DAYS, type DeletionRequest } from '@vitrine/domain/safety/deletion';
 import { DAY, MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';

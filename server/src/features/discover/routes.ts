@@ -1,5 +1,5 @@
-import { discoverRoutes } from '@vitrine/domain/discover';
-import { suggestionRoutes } from '@vitrine/domain/suggestions';
+import { discoverRoutes } from '@vitrine/domain/social/discover';
+import { suggestionRoutes } from '@vitrine/domain/social/suggestions';
 import { handle } from '#platform/http/handler.ts';
 import { getShelves, search } from './service.ts';
 import { suggestCollectors } from './suggestion_service.ts';

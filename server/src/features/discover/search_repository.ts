@@ -1,5 +1,5 @@
-import type { Category } from '@vitrine/domain/categories';
-import type { Mode } from '@vitrine/domain/collections';
+import type { Category } from '@vitrine/domain/core/categories';
+import type { Mode } from '@vitrine/domain/collections/collections';
 import { sql, type RawBuilder } from 'kysely';
 import { userSummary, type UserSummaryRow } from '#features/accounts/user_sql.ts';
 import { allOf } from '#features/collections/finding/text_search_sql.ts';

@@ -1,5 +1,5 @@
-import type { SearchQuery, SearchResults, Shelves } from '@vitrine/domain/discover';
-import { mayHaveTypo } from '@vitrine/domain/text_search';
+import type { SearchQuery, SearchResults, Shelves } from '@vitrine/domain/social/discover';
+import { mayHaveTypo } from '@vitrine/domain/collections/text_search';
 import { userSummaryView } from '#features/accounts/views.ts';
 import { itemView } from '#features/collections/items/views.ts';
 import { collectionView } from '#features/collections/views.ts';

@@ -1,5 +1,5 @@
-import { CATEGORIES } from '@vitrine/domain/categories';
-import { AFFINITY_POINTS, MAX_COUNTED_FOLLOWS, type Affinity } from '@vitrine/domain/suggestions';
+import { CATEGORIES } from '@vitrine/domain/core/categories';
+import { AFFINITY_POINTS, MAX_COUNTED_FOLLOWS, type Affinity } from '@vitrine/domain/social/suggestions';
 import { sql, type RawBuilder } from 'kysely';
 import { visiblePeople, type PersonRow } from '#features/people/repository.ts';
 import { personVisible } from '#features/people/visibility_sql.ts';

@@ -1,5 +1,5 @@
-import { Id, type Page, type PageQuery } from '@vitrine/domain/common';
-import { suggestionReason, type SuggestedUser } from '@vitrine/domain/suggestions';
+import { Id, type Page, type PageQuery } from '@vitrine/domain/core/common';
+import { suggestionReason, type SuggestedUser } from '@vitrine/domain/social/suggestions';
 import { z } from 'zod';
 import { personView } from '#features/people/views.ts';
 import type { Context } from '#platform/context.ts';

@@ -1,4 +1,4 @@
-import { mayHaveTypo, searchTerms } from '@vitrine/domain/text_search';
+import { mayHaveTypo, searchTerms } from '@vitrine/domain/collections/text_search';
 
 /** The twin of the database's `search_words`. */
 const WORD = /[a-z\u00c0-\u167f\u1681-\u1fff]+|[1-9][0-9]*|[\u3040-\ud7ff]/g;

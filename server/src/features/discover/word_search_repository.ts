@@ -1,4 +1,4 @@
-import { fold } from '@vitrine/domain/text_search';
+import { fold } from '@vitrine/domain/collections/text_search';
 import { sql, type RawBuilder } from 'kysely';
 import { textMatch } from '#features/collections/finding/text_search_sql.ts';
 import type { Db } from '#platform/database/connection.ts';

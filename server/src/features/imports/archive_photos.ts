@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { inflateRaw } from 'node:zlib';
-import { MAX_PHOTO_BYTES } from '@vitrine/domain/media';
+import { MAX_PHOTO_BYTES } from '@vitrine/domain/core/media';
 import { fileStore } from '#adapters/file_store.ts';
 import { storePhoto } from '#features/media/photo_service.ts';
 import type { Context } from '#platform/context.ts';

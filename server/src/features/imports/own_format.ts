@@ -1,9 +1,9 @@
-import { TARGET_LABELS, type Target } from '@vitrine/domain/imports';
-import { DETAIL_KEYS } from '@vitrine/domain/item_fields';
-import { SaleFacts } from '@vitrine/domain/sales';
+import { TARGET_LABELS, type Target } from '@vitrine/domain/collections/imports';
+import { DETAIL_KEYS } from '@vitrine/domain/collections/item_fields';
+import { SaleFacts } from '@vitrine/domain/collections/sales';
 import { z } from 'zod';
-import { Category } from '@vitrine/domain/categories';
-import { text } from '@vitrine/domain/common';
+import { Category } from '@vitrine/domain/core/categories';
+import { text } from '@vitrine/domain/core/common';
 
 /** The columns of an export, in order. Their headers are the targets' labels. */
 export const EXPORTED = [

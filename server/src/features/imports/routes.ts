@@ -1,5 +1,10 @@
 import { Readable } from 'node:stream';
-import { EXPORT_TYPES, exportFileName, importRoutes, type ExportFormat } from '@vitrine/domain/imports';
+import {
+  EXPORT_TYPES,
+  exportFileName,
+  importRoutes,
+  type ExportFormat,
+} from '@vitrine/domain/collections/imports';
 import type { FastifyReply } from 'fastify';
 import { listNeedingPhoto, pairPhotos } from '#features/collections/importing/pairing_service.ts';
 import type { Context } from '#platform/context.ts';

@@ -1,7 +1,12 @@
 import { createReadStream } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
-import type { Page, PageQuery } from '@vitrine/domain/common';
-import { IMPORT_LIMITS, type Import, type ImportChoices, type ImportSummary } from '@vitrine/domain/imports';
+import type { Page, PageQuery } from '@vitrine/domain/core/common';
+import {
+  IMPORT_LIMITS,
+  type Import,
+  type ImportChoices,
+  type ImportSummary,
+} from '@vitrine/domain/collections/imports';
 import { fileStore } from '#adapters/file_store.ts';
 import { createPrivateCollection, type CollectionSeed } from '#features/collections/importing/service.ts';
 import { DAY } from '#platform/clock.ts';

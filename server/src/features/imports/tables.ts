@@ -1,4 +1,4 @@
-import type { ImportChoices, ImportPreview, ImportSummary } from '@vitrine/domain/imports';
+import type { ImportChoices, ImportPreview, ImportSummary } from '@vitrine/domain/collections/imports';
 import type { Generated, JSONColumnType } from 'kysely';
 import type { Replacement } from '#features/collections/importing/facts.ts';
 

@@ -1,4 +1,4 @@
-import type { Import } from '@vitrine/domain/imports';
+import type { Import } from '@vitrine/domain/collections/imports';
 import { replaceFacts, trashImported } from '#features/collections/importing/service.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';

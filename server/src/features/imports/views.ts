@@ -1,4 +1,4 @@
-import type { Import, ImportSummary } from '@vitrine/domain/imports';
+import type { Import, ImportSummary } from '@vitrine/domain/collections/imports';
 import type { ImportRow, SummaryRow } from './repository.ts';
 
 export function summaryView({

@@ -1,4 +1,4 @@
-import type { ListingQuery, ListingSort } from '@vitrine/domain/listings';
+import type { ListingQuery, ListingSort } from '@vitrine/domain/market/listings';
 import { sql, type RawBuilder } from 'kysely';
 import { exactThenTypos, textMatch } from '#features/collections/finding/text_search_sql.ts';
 import type { Db } from '#platform/database/connection.ts';

@@ -1,4 +1,4 @@
-import { ENDING_SOON_MINUTES, meetsReserve } from '@vitrine/domain/market_rules';
+import { ENDING_SOON_MINUTES, meetsReserve } from '@vitrine/domain/market/market_rules';
 import { notify } from '#features/notifications/service.ts';
 import { MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';

@@ -1,4 +1,4 @@
-import { followListings } from '@vitrine/domain/listings';
+import { followListings } from '@vitrine/domain/market/listings';
 import { hideUser } from '#features/accounts/hooks.ts';
 import { userBlocked } from '#features/people/hooks.ts';
 import type { Area } from '#platform/area.ts';

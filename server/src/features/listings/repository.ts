@@ -1,4 +1,4 @@
-import type { PieceFacts } from '@vitrine/domain/listings';
+import type { PieceFacts } from '@vitrine/domain/market/listings';
 import {
   sql,
   type Insertable,

@@ -1,4 +1,4 @@
-import { listingChanged } from '@vitrine/domain/listings';
+import { listingChanged } from '@vitrine/domain/market/listings';
 import type { Socket } from 'socket.io';
 import type { Context } from '#platform/context.ts';
 import { afterCommit } from '#platform/database/transaction.ts';

@@ -1,4 +1,4 @@
-import { listingRoutes } from '@vitrine/domain/listings';
+import { listingRoutes } from '@vitrine/domain/market/listings';
 import { scopeOf } from '#features/collections/scope.ts';
 import { handle } from '#platform/http/handler.ts';
 import { placeBid } from './bidding.ts';

@@ -5,7 +5,7 @@ import {
   type ManyListed,
   type ManyListings,
   type NewListing,
-} from '@vitrine/domain/listings';
+} from '@vitrine/domain/market/listings';
 import { owned } from '#features/collections/access.ts';
 import type { ItemRow } from '#features/collections/items/repository.ts';
 import { holdItems, lockItemsForSale } from '#features/collections/stock/repository.ts';

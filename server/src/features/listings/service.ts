@@ -1,5 +1,5 @@
-import { Id, type Page } from '@vitrine/domain/common';
-import type { Listing, ListingFilters, ListingQuery, ListingSort } from '@vitrine/domain/listings';
+import { Id, type Page } from '@vitrine/domain/core/common';
+import type { Listing, ListingFilters, ListingQuery, ListingSort } from '@vitrine/domain/market/listings';
 import { z } from 'zod';
 import type { Context } from '#platform/context.ts';
 import { found } from '#platform/errors.ts';

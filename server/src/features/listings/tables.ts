@@ -1,4 +1,4 @@
-import type { ListingStatus, ListingType } from '@vitrine/domain/listings';
+import type { ListingStatus, ListingType } from '@vitrine/domain/market/listings';
 import type { Generated, GeneratedAlways } from 'kysely';
 
 export type MarkKind = 'saved' | 'watching' | 'alerted';

@@ -1,5 +1,5 @@
-import type { BidNews, Listing } from '@vitrine/domain/listings';
-import { meetsReserve, minimumBid } from '@vitrine/domain/market_rules';
+import type { BidNews, Listing } from '@vitrine/domain/market/listings';
+import { meetsReserve, minimumBid } from '@vitrine/domain/market/market_rules';
 import { userSummaryView } from '#features/accounts/views.ts';
 import type { Context } from '#platform/context.ts';
 import { mediaUrl } from '#platform/media_urls.ts';

@@ -5,7 +5,7 @@ import {
   liveViewersChanged,
   type LiveComment,
   type LiveSession,
-} from '@vitrine/domain/live';
+} from '@vitrine/domain/social/live';
 import type { Peer } from '#adapters/live_relay.ts';
 import { getPerson } from '#features/people/service.ts';
 import { spend, type Allowance } from '#platform/allowance.ts';

@@ -1,4 +1,4 @@
-import { joinLive, leaveLive, liveRoutes, sendLiveComment } from '@vitrine/domain/live';
+import { joinLive, leaveLive, liveRoutes, sendLiveComment } from '@vitrine/domain/social/live';
 import { liveRelay } from '#adapters/live_relay.ts';
 import { handle } from '#platform/http/handler.ts';
 import { onEvent } from '#platform/realtime.ts';

@@ -1,5 +1,5 @@
-import type { Page, PageQuery } from '@vitrine/domain/common';
-import { LIVE_ABSENCE_MS, liveChanged, type LiveSession, type NewLive } from '@vitrine/domain/live';
+import type { Page, PageQuery } from '@vitrine/domain/core/common';
+import { LIVE_ABSENCE_MS, liveChanged, type LiveSession, type NewLive } from '@vitrine/domain/social/live';
 import { liveRelay } from '#adapters/live_relay.ts';
 import { userSummaryView } from '#features/accounts/views.ts';
 import { lockPair } from '#features/people/repository.ts';

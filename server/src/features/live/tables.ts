@@ -1,4 +1,4 @@
-import type { LiveSession } from '@vitrine/domain/live';
+import type { LiveSession } from '@vitrine/domain/social/live';
 
 declare module '#platform/database/tables.ts' {
   interface Tables {

@@ -1,4 +1,4 @@
-import { MAX_PHOTO_PIXELS } from '@vitrine/domain/media';
+import { MAX_PHOTO_PIXELS } from '@vitrine/domain/core/media';
 import { fileTypeFromBuffer } from 'file-type';
 import { Piscina } from 'piscina';
 import sharp, { type Sharp } from 'sharp';

@@ -1,4 +1,4 @@
-import { PHOTO_SIZES, type PhotoSize } from '@vitrine/domain/media';
+import { PHOTO_SIZES, type PhotoSize } from '@vitrine/domain/core/media';
 import { fileStore } from '#adapters/file_store.ts';
 import { DAY, MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';

@@ -1,4 +1,4 @@
-import { PHOTO_SIZES } from '@vitrine/domain/media';
+import { PHOTO_SIZES } from '@vitrine/domain/core/media';
 import sharp, { type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { fitWithin } from './photo_reading.ts';

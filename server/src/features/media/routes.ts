@@ -1,4 +1,4 @@
-import { mediaRoutes, PHOTO_SIZES, type PhotoSize } from '@vitrine/domain/media';
+import { mediaRoutes, PHOTO_SIZES, type PhotoSize } from '@vitrine/domain/core/media';
 import { found, notFound } from '#platform/errors.ts';
 import { handle } from '#platform/http/handler.ts';
 import { readStoredPhoto } from './photo_service.ts';

@@ -1,4 +1,4 @@
-import { mediaIdOf } from '@vitrine/domain/media';
+import { mediaIdOf } from '@vitrine/domain/core/media';
 import { fileStore } from '#adapters/file_store.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';

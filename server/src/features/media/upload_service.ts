@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { MAX_PHOTO_BYTES } from '@vitrine/domain/media';
+import { MAX_PHOTO_BYTES } from '@vitrine/domain/core/media';
 import { fileTypeFromFile } from 'file-type';
 import type { Context } from '#platform/context.ts';
 import { invalid } from '#platform/errors.ts';

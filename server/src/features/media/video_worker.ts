@@ -1,4 +1,4 @@
-import { MAX_VIDEO_SECONDS, videoLengthProblem } from '@vitrine/domain/media';
+import { MAX_VIDEO_SECONDS, videoLengthProblem } from '@vitrine/domain/core/media';
 import {
   Conversion,
   FilePathSource,

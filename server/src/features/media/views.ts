@@ -1,4 +1,4 @@
-import type { Attachment } from '@vitrine/domain/media';
+import type { Attachment } from '@vitrine/domain/core/media';
 import type { Context } from '#platform/context.ts';
 import { mediaUrl } from '#platform/media_urls.ts';
 import type { AttachmentRow } from './attachment_sql.ts';

@@ -1,5 +1,5 @@
-import type { TargetKind } from '@vitrine/domain/moderation';
-import { countOf } from '@vitrine/domain/wording';
+import type { TargetKind } from '@vitrine/domain/safety/moderation';
+import { countOf } from '@vitrine/domain/core/wording';
 import type { Context } from '#platform/context.ts';
 import { getMessage } from '#features/chat/message_service.ts';
 import { getItem } from '#features/collections/items/service.ts';

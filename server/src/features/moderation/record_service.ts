@@ -1,5 +1,5 @@
-import type { Page, PageQuery } from '@vitrine/domain/common';
-import type { ModerationAction } from '@vitrine/domain/moderation';
+import type { Page, PageQuery } from '@vitrine/domain/core/common';
+import type { ModerationAction } from '@vitrine/domain/safety/moderation';
 import type { Context } from '#platform/context.ts';
 import { newId } from '#platform/ids.ts';
 import { pageById } from '#platform/paging.ts';

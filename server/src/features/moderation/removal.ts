@@ -1,4 +1,4 @@
-import type { TargetKind } from '@vitrine/domain/moderation';
+import type { TargetKind } from '@vitrine/domain/safety/moderation';
 import type { Context } from '#platform/context.ts';
 import { found } from '#platform/errors.ts';
 import { lockUser } from '#features/accounts/user_repository.ts';

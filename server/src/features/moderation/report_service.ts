@@ -1,6 +1,6 @@
-import type { Page, PageQuery } from '@vitrine/domain/common';
-import { mediaIdOf } from '@vitrine/domain/media';
-import type { Decision, NewReport, QueuedReport, Report } from '@vitrine/domain/moderation';
+import type { Page, PageQuery } from '@vitrine/domain/core/common';
+import { mediaIdOf } from '@vitrine/domain/core/media';
+import type { Decision, NewReport, QueuedReport, Report } from '@vitrine/domain/safety/moderation';
 import { spend, type Allowance } from '#platform/allowance.ts';
 import { HOUR } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';

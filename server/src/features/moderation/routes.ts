@@ -1,4 +1,4 @@
-import { moderationRoutes } from '@vitrine/domain/moderation';
+import { moderationRoutes } from '@vitrine/domain/safety/moderation';
 import { handle } from '#platform/http/handler.ts';
 import { readRecord } from './record_service.ts';
 import { decideReport, fileReport, listQueue } from './report_service.ts';

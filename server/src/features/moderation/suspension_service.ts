@@ -1,5 +1,5 @@
-import type { UserSummary } from '@vitrine/domain/accounts';
-import type { Page, PageQuery } from '@vitrine/domain/common';
+import type { UserSummary } from '@vitrine/domain/core/accounts';
+import type { Page, PageQuery } from '@vitrine/domain/core/common';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { conflict, found } from '#platform/errors.ts';

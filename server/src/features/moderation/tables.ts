@@ -1,4 +1,4 @@
-import type { ModerationAction, Report, TargetKind } from '@vitrine/domain/moderation';
+import type { ModerationAction, Report, TargetKind } from '@vitrine/domain/safety/moderation';
 
 declare module '#platform/database/tables.ts' {
   interface Tables {

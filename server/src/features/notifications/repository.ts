@@ -1,4 +1,4 @@
-import type { NotificationKind } from '@vitrine/domain/notifications';
+import type { NotificationKind } from '@vitrine/domain/core/notifications';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { personVisible } from '#features/people/visibility_sql.ts';
 import type { Db } from '#platform/database/connection.ts';

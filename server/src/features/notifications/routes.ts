@@ -1,4 +1,4 @@
-import { notificationRoutes } from '@vitrine/domain/notifications';
+import { notificationRoutes } from '@vitrine/domain/core/notifications';
 import { handle } from '#platform/http/handler.ts';
 import * as notifications from './service.ts';
 

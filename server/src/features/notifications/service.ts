@@ -1,10 +1,10 @@
-import type { Page, PageQuery } from '@vitrine/domain/common';
+import type { Page, PageQuery } from '@vitrine/domain/core/common';
 import {
   OPTIONAL_KINDS,
   notificationCreated,
   type Notification,
   type NotificationSettings,
-} from '@vitrine/domain/notifications';
+} from '@vitrine/domain/core/notifications';
 import type { Context } from '#platform/context.ts';
 import { newId } from '#platform/ids.ts';
 import { pageById } from '#platform/paging.ts';

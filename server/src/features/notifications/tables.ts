@@ -1,4 +1,4 @@
-import type { NotificationKind } from '@vitrine/domain/notifications';
+import type { NotificationKind } from '@vitrine/domain/core/notifications';
 import type { Generated } from 'kysely';
 
 declare module '#platform/database/tables.ts' {

@@ -1,4 +1,4 @@
-import { Id } from '@vitrine/domain/common';
+import { Id } from '@vitrine/domain/core/common';
 import type { WebhookSubject } from '#adapters/stripe_processor.ts';
 import { DAY, SECOND } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';

@@ -3,9 +3,9 @@ import {
   MAX_OPEN_CHECKOUTS,
   platformFee,
   WINNER_PAYS_HOURS,
-} from '@vitrine/domain/market_rules';
-import { formatMoney } from '@vitrine/domain/money';
-import type { NewOrder, Order } from '@vitrine/domain/orders';
+} from '@vitrine/domain/market/market_rules';
+import { formatMoney } from '@vitrine/domain/core/money';
+import type { NewOrder, Order } from '@vitrine/domain/market/orders';
 import { requireGoodStanding, requireOpenTo, setBeingPurchased } from '#features/listings/lifecycle.ts';
 import {
   lockListing,

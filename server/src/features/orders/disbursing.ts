@@ -1,6 +1,6 @@
-import { orderTotal } from '@vitrine/domain/market_rules';
-import { formatMoney } from '@vitrine/domain/money';
-import { allowsStep } from '@vitrine/domain/order_states';
+import { orderTotal } from '@vitrine/domain/market/market_rules';
+import { formatMoney } from '@vitrine/domain/core/money';
+import { allowsStep } from '@vitrine/domain/market/order_states';
 import { processor } from '#adapters/payments.ts';
 import type { Refunds } from '#adapters/stripe_processor.ts';
 import type { Context } from '#platform/context.ts';

@@ -1,4 +1,4 @@
-import type { OrderStep } from '@vitrine/domain/order_states';
+import type { OrderStep } from '@vitrine/domain/market/order_states';
 import { ProcessorRefusal } from '#adapters/payments.ts';
 import type { Context } from '#platform/context.ts';
 import type { OrderChanges, StoredOrder } from './repository.ts';

@@ -1,4 +1,4 @@
-import { formatMoney } from '@vitrine/domain/money';
+import { formatMoney } from '@vitrine/domain/core/money';
 import { processor } from '#adapters/payments.ts';
 import type { Transfers } from '#adapters/stripe_processor.ts';
 import { findAccount } from '#features/payouts/repository.ts';

@@ -1,4 +1,4 @@
-import { orderTotal } from '@vitrine/domain/market_rules';
+import { orderTotal } from '@vitrine/domain/market/market_rules';
 import { processor } from '#adapters/payments.ts';
 import type { Payment } from '#adapters/stripe_processor.ts';
 import type { Context } from '#platform/context.ts';

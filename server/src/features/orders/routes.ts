@@ -1,4 +1,4 @@
-import { orderRoutes } from '@vitrine/domain/orders';
+import { orderRoutes } from '@vitrine/domain/market/orders';
 import { PROCESSOR_CALLS } from '#features/payouts/service.ts';
 import { handle } from '#platform/http/handler.ts';
 import { checkout } from './checkout.ts';

@@ -1,4 +1,4 @@
-import { sellerProceeds } from '@vitrine/domain/market_rules';
+import { sellerProceeds } from '@vitrine/domain/market/market_rules';
 import { DAY, HOUR, MINUTE } from '#platform/clock.ts';
 import type { StoredOrder } from './repository.ts';
 

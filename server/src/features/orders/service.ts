@@ -1,7 +1,7 @@
-import type { Page, PageQuery } from '@vitrine/domain/common';
-import type { Item } from '@vitrine/domain/items';
-import { ORDER_STEPS, type OrderStep } from '@vitrine/domain/order_states';
-import type { Order, Shipment } from '@vitrine/domain/orders';
+import type { Page, PageQuery } from '@vitrine/domain/core/common';
+import type { Item } from '@vitrine/domain/collections/items';
+import { ORDER_STEPS, type OrderStep } from '@vitrine/domain/market/order_states';
+import type { Order, Shipment } from '@vitrine/domain/market/orders';
 import { addPurchase } from '#features/collections/stock/service.ts';
 import type { Context } from '#platform/context.ts';
 import { conflict, forbidden, found, notFound } from '#platform/errors.ts';

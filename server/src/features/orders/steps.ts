@@ -1,7 +1,12 @@
-import { AUTO_DELIVERY_DAYS } from '@vitrine/domain/market_rules';
-import type { Notification } from '@vitrine/domain/notifications';
-import { allowsStep, ORDER_STATUS_LABELS, ORDER_STEPS, type OrderStep } from '@vitrine/domain/order_states';
-import { orderChanged } from '@vitrine/domain/orders';
+import { AUTO_DELIVERY_DAYS } from '@vitrine/domain/market/market_rules';
+import type { Notification } from '@vitrine/domain/core/notifications';
+import {
+  allowsStep,
+  ORDER_STATUS_LABELS,
+  ORDER_STEPS,
+  type OrderStep,
+} from '@vitrine/domain/market/order_states';
+import { orderChanged } from '@vitrine/domain/market/orders';
 import { giveBackPiece } from '#features/collections/stock/repository.ts';
 import { endListing, setBeingPurchased } from '#features/listings/lifecycle.ts';
 import { lockListing, updateListing } from '#features/listings/repository.ts';

@@ -1,6 +1,6 @@
-import type { ListingType, PieceFacts } from '@vitrine/domain/listings';
-import type { OrderStatus } from '@vitrine/domain/order_states';
-import type { Address, Order } from '@vitrine/domain/orders';
+import type { ListingType, PieceFacts } from '@vitrine/domain/market/listings';
+import type { OrderStatus } from '@vitrine/domain/market/order_states';
+import type { Address, Order } from '@vitrine/domain/market/orders';
 import type { Generated } from 'kysely';
 
 declare module '#platform/database/tables.ts' {

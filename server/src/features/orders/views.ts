@@ -1,5 +1,5 @@
-import { orderTotal, sellerProceeds } from '@vitrine/domain/market_rules';
-import type { Order } from '@vitrine/domain/orders';
+import { orderTotal, sellerProceeds } from '@vitrine/domain/market/market_rules';
+import type { Order } from '@vitrine/domain/market/orders';
 import { userSummaryView } from '#features/accounts/views.ts';
 import type { Context } from '#platform/context.ts';
 import { mediaUrl } from '#platform/media_urls.ts';

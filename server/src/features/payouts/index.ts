@@ -1,4 +1,4 @@
-import { payoutRoutes } from '@vitrine/domain/payouts';
+import { payoutRoutes } from '@vitrine/domain/market/payouts';
 import { processorKind } from '#adapters/payments.ts';
 import type { Area } from '#platform/area.ts';
 import { handle } from '#platform/http/handler.ts';

@@ -1,4 +1,4 @@
-import { PALETTE } from '@vitrine/domain/palette';
+import { PALETTE } from '@vitrine/domain/core/palette';
 
 /** A page of a few lines around onboarding. Its parts are markup, so never pass it a user's text. */
 export function noticePage(title: string, body: string): string {

@@ -1,6 +1,6 @@
-import { inGoodStanding } from '@vitrine/domain/accounts';
-import type { OnboardingRequest, PaymentSetup, PayoutStatus } from '@vitrine/domain/payouts';
-import { payoutRoutes } from '@vitrine/domain/payouts';
+import { inGoodStanding } from '@vitrine/domain/core/accounts';
+import type { OnboardingRequest, PaymentSetup, PayoutStatus } from '@vitrine/domain/market/payouts';
+import { payoutRoutes } from '@vitrine/domain/market/payouts';
 import { processor, processorKind, ProcessorRefusal, requireSelling } from '#adapters/payments.ts';
 import { findUser, updateUser } from '#features/accounts/user_repository.ts';
 import type { Allowance } from '#platform/allowance.ts';

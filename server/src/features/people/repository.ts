@@ -1,4 +1,4 @@
-import type { FollowSide } from '@vitrine/domain/people';
+import type { FollowSide } from '@vitrine/domain/social/people';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { UserRow } from '#features/accounts/user_repository.ts';
 import type { UserSummaryRow } from '#features/accounts/user_sql.ts';

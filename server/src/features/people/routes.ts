@@ -1,4 +1,4 @@
-import { peopleRoutes } from '@vitrine/domain/people';
+import { peopleRoutes } from '@vitrine/domain/social/people';
 import { handle } from '#platform/http/handler.ts';
 import * as people from './service.ts';
 

@@ -1,6 +1,6 @@
-import type { Me, ProfileChanges, UserSummary } from '@vitrine/domain/accounts';
-import type { Page, PageQuery } from '@vitrine/domain/common';
-import type { FollowSide, User } from '@vitrine/domain/people';
+import type { Me, ProfileChanges, UserSummary } from '@vitrine/domain/core/accounts';
+import type { Page, PageQuery } from '@vitrine/domain/core/common';
+import type { FollowSide, User } from '@vitrine/domain/social/people';
 import { changeAccount } from '#features/accounts/user_service.ts';
 import { userSummaryView } from '#features/accounts/views.ts';
 import { claimPhotoId } from '#features/media/service.ts';

@@ -1,4 +1,4 @@
-import type { User } from '@vitrine/domain/people';
+import type { User } from '@vitrine/domain/social/people';
 import { publicUserView } from '#features/accounts/views.ts';
 import type { Context } from '#platform/context.ts';
 import type { PersonRow } from './repository.ts';

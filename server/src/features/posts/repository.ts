@@ -1,4 +1,4 @@
-import type { Post, TaggedItem } from '@vitrine/domain/posts';
+import type { Post, TaggedItem } from '@vitrine/domain/social/posts';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { userSummary, type UserSummaryRow } from '#features/accounts/user_sql.ts';
 import { collectionVisible, itemVisible } from '#features/collections/visibility_sql.ts';

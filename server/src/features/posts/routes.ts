@@ -1,4 +1,4 @@
-import { postRoutes } from '@vitrine/domain/posts';
+import { postRoutes } from '@vitrine/domain/social/posts';
 import { handle } from '#platform/http/handler.ts';
 import * as posts from './service.ts';
 

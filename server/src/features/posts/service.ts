@@ -1,6 +1,6 @@
-import type { ViewQuery } from '@vitrine/domain/collections';
-import type { Page, PageQuery } from '@vitrine/domain/common';
-import type { NewPost, Post } from '@vitrine/domain/posts';
+import type { ViewQuery } from '@vitrine/domain/collections/collections';
+import type { Page, PageQuery } from '@vitrine/domain/core/common';
+import type { NewPost, Post } from '@vitrine/domain/social/posts';
 import { owned } from '#features/collections/access.ts';
 import { findItem } from '#features/collections/items/repository.ts';
 import { findCollection } from '#features/collections/repository.ts';

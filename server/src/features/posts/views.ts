@@ -1,4 +1,4 @@
-import type { Post } from '@vitrine/domain/posts';
+import type { Post } from '@vitrine/domain/social/posts';
 import { userSummaryView } from '#features/accounts/views.ts';
 import { attachmentView } from '#features/media/views.ts';
 import type { Context } from '#platform/context.ts';

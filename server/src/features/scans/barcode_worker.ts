@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { readProductCode } from '@vitrine/domain/barcodes';
+import { readProductCode } from '@vitrine/domain/collections/barcodes';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
 // Left alone, the library fetches its WebAssembly from a CDN.

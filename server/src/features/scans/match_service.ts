@@ -1,7 +1,7 @@
-import { compareBarcodes, formatBarcode, parseBarcode } from '@vitrine/domain/barcodes';
-import { groupOf, numberOf } from '@vitrine/domain/item_fields';
-import { compareFacts } from '@vitrine/domain/same_piece';
-import { SCAN_LIMITS, type Match, type Matches, type MatchQuestion } from '@vitrine/domain/scans';
+import { compareBarcodes, formatBarcode, parseBarcode } from '@vitrine/domain/collections/barcodes';
+import { groupOf, numberOf } from '@vitrine/domain/collections/item_fields';
+import { compareFacts } from '@vitrine/domain/collections/same_piece';
+import { SCAN_LIMITS, type Match, type Matches, type MatchQuestion } from '@vitrine/domain/collections/scans';
 import { itemView } from '#features/collections/items/views.ts';
 import { damagedPhoto } from '#features/media/photo_reading.ts';
 import type { Context } from '#platform/context.ts';

@@ -1,4 +1,4 @@
-import { scanRoutes } from '@vitrine/domain/scans';
+import { scanRoutes } from '@vitrine/domain/collections/scans';
 import { found } from '#platform/errors.ts';
 import { handle } from '#platform/http/handler.ts';
 import { findMatches } from './match_service.ts';

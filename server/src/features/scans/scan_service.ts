@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { mediaIdOf, PHOTO_SIZES, type PhotoSize } from '@vitrine/domain/media';
-import type { Quad } from '@vitrine/domain/quads';
-import type { Scan } from '@vitrine/domain/scans';
+import { mediaIdOf, PHOTO_SIZES, type PhotoSize } from '@vitrine/domain/core/media';
+import type { Quad } from '@vitrine/domain/collections/quads';
+import type { Scan } from '@vitrine/domain/collections/scans';
 import { damagedPhoto, fitWithin, readPhoto, type Photo } from '#features/media/photo_reading.ts';
 import { readStoredPhoto, storePhoto } from '#features/media/photo_service.ts';
 import { claimMedia } from '#features/media/service.ts';

@@ -1,6 +1,6 @@
-import { PHOTO_SIZES } from '@vitrine/domain/media';
-import { scaleQuad, sizeOf, type Quad } from '@vitrine/domain/quads';
-import { SCAN_LIMITS } from '@vitrine/domain/scans';
+import { PHOTO_SIZES } from '@vitrine/domain/core/media';
+import { scaleQuad, sizeOf, type Quad } from '@vitrine/domain/collections/quads';
+import { SCAN_LIMITS } from '@vitrine/domain/collections/scans';
 import sharp from 'sharp';
 import { likeliest, type Likeness } from './layouts.ts';
 import { compare, type Comparison } from './vision/comparing.ts';

@@ -1,5 +1,5 @@
-import type { Page, PageQuery } from '@vitrine/domain/common';
-import type { FollowedCollection } from '@vitrine/domain/sharing';
+import type { Page, PageQuery } from '@vitrine/domain/core/common';
+import type { FollowedCollection } from '@vitrine/domain/social/sharing';
 import { requireVisibleCollection } from '#features/collections/access.ts';
 import type { StoredCollection } from '#features/collections/repository.ts';
 import { collectionView } from '#features/collections/views.ts';

@@ -1,4 +1,4 @@
-import type { Rarity, RarityVotes } from '@vitrine/domain/sharing';
+import type { Rarity, RarityVotes } from '@vitrine/domain/social/sharing';
 import { sql } from 'kysely';
 import type { Scope } from '#features/collections/scope.ts';
 import { itemVisible } from '#features/collections/visibility_sql.ts';

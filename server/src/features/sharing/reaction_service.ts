@@ -1,4 +1,4 @@
-import type { Rarity, Reactions } from '@vitrine/domain/sharing';
+import type { Rarity, Reactions } from '@vitrine/domain/social/sharing';
 import type { Scope } from '#features/collections/scope.ts';
 import type { Context } from '#platform/context.ts';
 import { conflict, forbidden, found } from '#platform/errors.ts';

@@ -1,4 +1,4 @@
-import { sharingRoutes } from '@vitrine/domain/sharing';
+import { sharingRoutes } from '@vitrine/domain/social/sharing';
 import { scopeOf } from '#features/collections/scope.ts';
 import { handle } from '#platform/http/handler.ts';
 import * as follows from './follow_service.ts';

@@ -1,4 +1,4 @@
-import type { Rarity } from '@vitrine/domain/sharing';
+import type { Rarity } from '@vitrine/domain/social/sharing';
 
 declare module '#platform/database/tables.ts' {
   interface Tables {

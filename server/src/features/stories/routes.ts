@@ -1,4 +1,4 @@
-import { storyRoutes } from '@vitrine/domain/stories';
+import { storyRoutes } from '@vitrine/domain/social/stories';
 import { handle } from '#platform/http/handler.ts';
 import * as stories from './service.ts';
 

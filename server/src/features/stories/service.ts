@@ -1,12 +1,12 @@
-import type { Page, PageQuery } from '@vitrine/domain/common';
-import { videoLengthProblem } from '@vitrine/domain/media';
+import type { Page, PageQuery } from '@vitrine/domain/core/common';
+import { videoLengthProblem } from '@vitrine/domain/core/media';
 import {
   STORY_HOURS,
   STORY_VIDEO_SECONDS,
   type NewStory,
   type Story,
   type StoryGroup,
-} from '@vitrine/domain/stories';
+} from '@vitrine/domain/social/stories';
 import { userSummaryView } from '#features/accounts/views.ts';
 import { owned } from '#features/collections/access.ts';
 import { revokeMedia } from '#features/media/repository.ts';

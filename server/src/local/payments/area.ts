@@ -1,5 +1,5 @@
-import { testPaymentRoutes } from '@vitrine/domain/payouts';
-import { defineRoutes } from '@vitrine/domain/route';
+import { testPaymentRoutes } from '@vitrine/domain/market/payouts';
+import { defineRoutes } from '@vitrine/domain/core/route';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { noticePage } from '#features/payouts/notice_page.ts';

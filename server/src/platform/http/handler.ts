@@ -1,4 +1,4 @@
-import type { Route } from '@vitrine/domain/route';
+import type { Route } from '@vitrine/domain/core/route';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import type { Allowance } from '../allowance.ts';

@@ -1,6 +1,6 @@
 import swagger from '@fastify/swagger';
-import { ErrorBody } from '@vitrine/domain/common';
-import type { Route } from '@vitrine/domain/route';
+import { ErrorBody } from '@vitrine/domain/core/common';
+import type { Route } from '@vitrine/domain/core/route';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import { z } from 'zod';
 

@@ -1,4 +1,4 @@
-import { publicPageRoutes } from '@vitrine/domain/public_pages';
+import { publicPageRoutes } from '@vitrine/domain/social/public_pages';
 import type { FastifyInstance } from 'fastify';
 import type { Config } from '../config.ts';
 

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { rm } from 'node:fs/promises';
-import type { Route } from '@vitrine/domain/route';
+import type { Route } from '@vitrine/domain/core/route';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { spend } from '../allowance.ts';

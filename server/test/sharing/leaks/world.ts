@@ -1,4 +1,4 @@
-import { mediaIdOf } from '@vitrine/domain/media';
+import { mediaIdOf } from '@vitrine/domain/core/media';
 import { becomeSeller, checkOut, payFor, TEST_ADDRESS } from '#local/market_client.ts';
 import { ok } from '#test/server.ts';
 import { photoIn, SECRET, SECRET_COLOR, secretPhoto } from './markers.ts';

@@ -1,4 +1,4 @@
-import { countOf } from '@vitrine/domain/wording';
+import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { PhotoRun } from '@/components/collections/adding/photo_run';
 import { CollectionSelect } from '@/components/collections/collection_select';

@@ -1,4 +1,4 @@
-import type { Collection } from '@vitrine/domain/collections';
+import type { Collection } from '@vitrine/domain/collections/collections';
 import { useState, type ReactNode } from 'react';
 import { ShelfArranger } from '@/components/collections/arranging/shelf_arranger';
 import { Button } from '@/components/ui/button';

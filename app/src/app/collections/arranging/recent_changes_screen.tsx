@@ -1,4 +1,4 @@
-import { UNDO_HOURS, type PastAction } from '@vitrine/domain/bulk';
+import { UNDO_HOURS, type PastAction } from '@vitrine/domain/collections/bulk';
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

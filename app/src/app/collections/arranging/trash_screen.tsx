@@ -1,6 +1,6 @@
-import { TRASH_DAYS } from '@vitrine/domain/collections';
-import type { TrashKind } from '@vitrine/domain/trash';
-import { countOf } from '@vitrine/domain/wording';
+import { TRASH_DAYS } from '@vitrine/domain/collections/collections';
+import type { TrashKind } from '@vitrine/domain/collections/trash';
+import { countOf } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionSheet } from '@/components/collections/arranging/action_sheet';

@@ -1,4 +1,4 @@
-import { CHOICE_FILTERS, ItemSort, SortOrder } from '@vitrine/domain/item_search';
+import { CHOICE_FILTERS, ItemSort, SortOrder } from '@vitrine/domain/collections/item_search';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { UnsentItems } from '@/components/collections/adding/unsent_items';

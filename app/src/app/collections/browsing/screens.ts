@@ -1,4 +1,4 @@
-import type { ChoiceFilter } from '@vitrine/domain/item_search';
+import type { ChoiceFilter } from '@vitrine/domain/collections/item_search';
 import { lazy } from 'react';
 import { screen, type AppArea } from '@/app/navigation/screen_entry';
 

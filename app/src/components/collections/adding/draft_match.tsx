@@ -1,4 +1,4 @@
-import { anotherCopyOf } from '@vitrine/domain/item_form';
+import { anotherCopyOf } from '@vitrine/domain/collections/adding/item_form';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { OwnedMatch } from '@/components/scans/owned_match';

@@ -1,4 +1,4 @@
-import { ITEM_LIMITS } from '@vitrine/domain/items';
+import { ITEM_LIMITS } from '@vitrine/domain/collections/items';
 import { lazy, Suspense, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { CameraCapture } from '@/components/media/camera_capture';

@@ -1,4 +1,4 @@
-import { countOf } from '@vitrine/domain/wording';
+import { countOf } from '@vitrine/domain/core/wording';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useClearedOnSignOut } from '@/hooks/accounts/use_sign_out';

@@ -1,4 +1,4 @@
-import { CONDITION_LABELS, suggestedCondition } from '@vitrine/domain/conditions';
+import { CONDITION_LABELS, suggestedCondition } from '@vitrine/domain/collections/conditions';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Chip, ChipRow } from '@/components/ui/chip';

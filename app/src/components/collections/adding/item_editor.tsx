@@ -1,6 +1,6 @@
-import { carriedForward } from '@vitrine/domain/item_form';
-import { ITEM_LIMITS } from '@vitrine/domain/items';
-import type { TypedItem } from '@vitrine/domain/typed_item';
+import { carriedForward } from '@vitrine/domain/collections/adding/item_form';
+import { ITEM_LIMITS } from '@vitrine/domain/collections/items';
+import type { TypedItem } from '@vitrine/domain/collections/adding/typed_item';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';

@@ -1,6 +1,6 @@
-import { CATEGORIES, CATEGORY_LABELS } from '@vitrine/domain/categories';
-import { CONDITION_LABELS } from '@vitrine/domain/conditions';
-import { DETAIL_LABELS, GROUP_DETAIL } from '@vitrine/domain/item_fields';
+import { CATEGORIES, CATEGORY_LABELS } from '@vitrine/domain/core/categories';
+import { CONDITION_LABELS } from '@vitrine/domain/collections/conditions';
+import { DETAIL_LABELS, GROUP_DETAIL } from '@vitrine/domain/collections/item_fields';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { CollectionSelect } from '@/components/collections/collection_select';

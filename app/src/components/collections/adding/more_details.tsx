@@ -1,4 +1,9 @@
-import { DETAIL_KEYS, DETAIL_LABELS, GROUP_DETAIL, KIND_DETAILS } from '@vitrine/domain/item_fields';
+import {
+  DETAIL_KEYS,
+  DETAIL_LABELS,
+  GROUP_DETAIL,
+  KIND_DETAILS,
+} from '@vitrine/domain/collections/item_fields';
 import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';

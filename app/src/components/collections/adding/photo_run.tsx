@@ -1,5 +1,5 @@
-import { MAX_BATCH_PHOTOS } from '@vitrine/domain/adding';
-import { countOf } from '@vitrine/domain/wording';
+import { MAX_BATCH_PHOTOS } from '@vitrine/domain/collections/adding/adding';
+import { countOf } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
 import { CameraCapture } from '@/components/media/camera_capture';
 import { Button } from '@/components/ui/button';

@@ -1,4 +1,4 @@
-import { ITEM_LIMITS } from '@vitrine/domain/items';
+import { ITEM_LIMITS } from '@vitrine/domain/collections/items';
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet } from 'react-native';

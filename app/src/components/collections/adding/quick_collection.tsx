@@ -1,5 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { MODE_LABELS, NewCollection, VISIBILITY_LABELS, type Collection } from '@vitrine/domain/collections';
+import {
+  MODE_LABELS,
+  NewCollection,
+  VISIBILITY_LABELS,
+  type Collection,
+} from '@vitrine/domain/collections/collections';
 import type { ReactNode } from 'react';
 import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
 import { Button } from '@/components/ui/button';

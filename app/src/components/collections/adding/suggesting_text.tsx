@@ -1,6 +1,6 @@
-import type { SuggestedField } from '@vitrine/domain/adding';
-import { withSuggestion } from '@vitrine/domain/item_suggestions';
-import type { TypedItem } from '@vitrine/domain/typed_item';
+import type { SuggestedField } from '@vitrine/domain/collections/adding/adding';
+import { withSuggestion } from '@vitrine/domain/collections/adding/item_suggestions';
+import type { TypedItem } from '@vitrine/domain/collections/adding/typed_item';
 import type { ReactNode } from 'react';
 import { useWatch, type Path } from 'react-hook-form';
 import { ScrollView } from 'react-native';

@@ -1,4 +1,4 @@
-import { countOf } from '@vitrine/domain/wording';
+import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Button } from '@/components/ui/button';

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { CATEGORY_LABELS, type Category } from '@vitrine/domain/categories';
-import { NewCollection, type Collection } from '@vitrine/domain/collections';
+import { CATEGORY_LABELS, type Category } from '@vitrine/domain/core/categories';
+import { NewCollection, type Collection } from '@vitrine/domain/collections/collections';
 import { useState, type ReactNode } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { Button } from '@/components/ui/button';

@@ -1,5 +1,5 @@
-import { BULK_FIELD_LABELS, bulkFieldsFor, type BulkField } from '@vitrine/domain/bulk_fields';
-import { countOf } from '@vitrine/domain/wording';
+import { BULK_FIELD_LABELS, bulkFieldsFor, type BulkField } from '@vitrine/domain/collections/bulk_fields';
+import { countOf } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/chip';

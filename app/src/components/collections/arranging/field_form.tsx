@@ -1,14 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { BulkChanges } from '@vitrine/domain/bulk';
+import type { BulkChanges } from '@vitrine/domain/collections/bulk';
 import {
   BULK_FIELD_LABELS,
   bulkFieldForm,
   REQUIRED_FIELDS,
   type BulkField,
-} from '@vitrine/domain/bulk_fields';
-import { CATEGORY_LABELS } from '@vitrine/domain/categories';
-import { CONDITION_LABELS } from '@vitrine/domain/conditions';
-import { countOf } from '@vitrine/domain/wording';
+} from '@vitrine/domain/collections/bulk_fields';
+import { CATEGORY_LABELS } from '@vitrine/domain/core/categories';
+import { CONDITION_LABELS } from '@vitrine/domain/collections/conditions';
+import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/button';

@@ -1,5 +1,5 @@
-import type { Collection } from '@vitrine/domain/collections';
-import { countOf } from '@vitrine/domain/wording';
+import type { Collection } from '@vitrine/domain/collections/collections';
+import { countOf } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';

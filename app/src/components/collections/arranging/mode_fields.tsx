@@ -4,7 +4,7 @@ import {
   type Collection,
   type Mode,
   type Visibility,
-} from '@vitrine/domain/collections';
+} from '@vitrine/domain/collections/collections';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Choice } from '@/components/ui/chip';

@@ -1,4 +1,4 @@
-import type { Item } from '@vitrine/domain/items';
+import type { Item } from '@vitrine/domain/collections/items';
 import type { ReactNode } from 'react';
 import { MoveSheet } from './move_sheet';
 

@@ -1,6 +1,6 @@
-import type { Move, SelectionSource } from '@vitrine/domain/bulk';
-import type { Collection } from '@vitrine/domain/collections';
-import { countOf } from '@vitrine/domain/wording';
+import type { Move, SelectionSource } from '@vitrine/domain/collections/bulk';
+import type { Collection } from '@vitrine/domain/collections/collections';
+import { countOf } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Loaded } from '@/components/ui/loaded';

@@ -1,5 +1,5 @@
-import { MODE_LABELS, VISIBILITY_LABELS, type Collection } from '@vitrine/domain/collections';
-import { movedTo, shelvesOf, type ProfileShelf } from '@vitrine/domain/shelves';
+import { MODE_LABELS, VISIBILITY_LABELS, type Collection } from '@vitrine/domain/collections/collections';
+import { movedTo, shelvesOf, type ProfileShelf } from '@vitrine/domain/collections/shelves';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon_button';

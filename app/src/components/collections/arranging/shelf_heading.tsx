@@ -1,5 +1,5 @@
-import { CATEGORY_LABELS } from '@vitrine/domain/categories';
-import type { ShelfId } from '@vitrine/domain/shelves';
+import { CATEGORY_LABELS } from '@vitrine/domain/core/categories';
+import type { ShelfId } from '@vitrine/domain/collections/shelves';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/icon';

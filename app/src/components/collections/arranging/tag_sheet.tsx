@@ -1,6 +1,6 @@
-import { splitTags } from '@vitrine/domain/item_form';
-import { Tags } from '@vitrine/domain/items';
-import { countOf, formatCount } from '@vitrine/domain/wording';
+import { splitTags } from '@vitrine/domain/collections/adding/item_form';
+import { Tags } from '@vitrine/domain/collections/items';
+import { countOf, formatCount } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/chip';

@@ -1,5 +1,5 @@
-import { TRASH_DAYS } from '@vitrine/domain/collections';
-import type { TrashEntry } from '@vitrine/domain/trash';
+import { TRASH_DAYS } from '@vitrine/domain/collections/collections';
+import type { TrashEntry } from '@vitrine/domain/collections/trash';
 import { useState, type ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/empty_state';
 import { Menu } from '@/components/ui/menu';

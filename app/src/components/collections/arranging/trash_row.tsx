@@ -1,5 +1,5 @@
-import type { TrashEntry } from '@vitrine/domain/trash';
-import { countOf } from '@vitrine/domain/wording';
+import type { TrashEntry } from '@vitrine/domain/collections/trash';
+import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/ui/icon_button';

@@ -1,4 +1,4 @@
-import { formatCount } from '@vitrine/domain/wording';
+import { formatCount } from '@vitrine/domain/core/wording';
 import type { ComponentProps } from 'react';
 import { Button } from '@/components/ui/button';
 import type { Screen } from '@/components/ui/screen';

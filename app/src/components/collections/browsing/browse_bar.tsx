@@ -1,5 +1,5 @@
-import type { Collection } from '@vitrine/domain/collections';
-import { CHOICE_FILTERS, chosenValues, FLAG_FILTERS } from '@vitrine/domain/item_search';
+import type { Collection } from '@vitrine/domain/collections/collections';
+import { CHOICE_FILTERS, chosenValues, FLAG_FILTERS } from '@vitrine/domain/collections/item_search';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { BarcodeButton } from '@/components/scans/barcode_button';

@@ -1,4 +1,4 @@
-import type { Collection } from '@vitrine/domain/collections';
+import type { Collection } from '@vitrine/domain/collections/collections';
 import type { ReactNode } from 'react';
 import { TabBar } from '@/components/navigation/tab_bar';
 import { IconButton } from '@/components/ui/icon_button';

@@ -1,5 +1,5 @@
-import type { Collection } from '@vitrine/domain/collections';
-import { chosenValues, SORTS } from '@vitrine/domain/item_search';
+import type { Collection } from '@vitrine/domain/collections/collections';
+import { chosenValues, SORTS } from '@vitrine/domain/collections/item_search';
 import { useState, type ReactNode } from 'react';
 import { ShareButton } from '@/components/sharing/share_button';
 import { MoreButton, type MenuAction } from '@/components/ui/menu';

@@ -1,5 +1,5 @@
-import { VISIBILITY_LABELS, type Collection } from '@vitrine/domain/collections';
-import { countOf } from '@vitrine/domain/wording';
+import { VISIBILITY_LABELS, type Collection } from '@vitrine/domain/collections/collections';
+import { countOf } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FollowCollectionButton } from '@/components/sharing/follow_collection_button';

@@ -1,7 +1,7 @@
-import type { Collection } from '@vitrine/domain/collections';
-import type { ItemCount } from '@vitrine/domain/item_search';
-import { formatMoney } from '@vitrine/domain/money';
-import { countOf } from '@vitrine/domain/wording';
+import type { Collection } from '@vitrine/domain/collections/collections';
+import type { ItemCount } from '@vitrine/domain/collections/item_search';
+import { formatMoney } from '@vitrine/domain/core/money';
+import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/icon';

@@ -1,6 +1,6 @@
-import { CONDITIONS, type Condition } from '@vitrine/domain/conditions';
-import { chosenValues, type ChoiceFilter, type Facets } from '@vitrine/domain/item_search';
-import { formatCount } from '@vitrine/domain/wording';
+import { CONDITIONS, type Condition } from '@vitrine/domain/collections/conditions';
+import { chosenValues, type ChoiceFilter, type Facets } from '@vitrine/domain/collections/item_search';
+import { formatCount } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/chip';

@@ -1,6 +1,6 @@
-import { CATEGORY_LABELS, type Category } from '@vitrine/domain/categories';
-import { CONDITION_LABELS, type Condition } from '@vitrine/domain/conditions';
-import type { ChoiceFilter, FlagFilter } from '@vitrine/domain/item_search';
+import { CATEGORY_LABELS, type Category } from '@vitrine/domain/core/categories';
+import { CONDITION_LABELS, type Condition } from '@vitrine/domain/collections/conditions';
+import type { ChoiceFilter, FlagFilter } from '@vitrine/domain/collections/item_search';
 
 export const CHOICE_LABELS: Record<ChoiceFilter, string> = {
   category: 'Kind',

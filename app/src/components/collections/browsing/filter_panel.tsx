@@ -1,5 +1,5 @@
-import { CHOICE_FILTERS, FLAG_FILTERS, ItemSort, SORTS } from '@vitrine/domain/item_search';
-import { countOf, formatCount } from '@vitrine/domain/wording';
+import { CHOICE_FILTERS, FLAG_FILTERS, ItemSort, SORTS } from '@vitrine/domain/collections/item_search';
+import { countOf, formatCount } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Chip, ChipChoice, ChipRow, choicesOf } from '@/components/ui/chip';

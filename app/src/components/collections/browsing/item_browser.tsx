@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import type { Collection } from '@vitrine/domain/collections';
-import type { Item } from '@vitrine/domain/items';
+import type { Collection } from '@vitrine/domain/collections/collections';
+import type { Item } from '@vitrine/domain/collections/items';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';

@@ -1,5 +1,5 @@
-import { groupOf, numberOf } from '@vitrine/domain/item_fields';
-import { conditionText, type Item } from '@vitrine/domain/items';
+import { groupOf, numberOf } from '@vitrine/domain/collections/item_fields';
+import { conditionText, type Item } from '@vitrine/domain/collections/items';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/ui/layout';

@@ -1,4 +1,4 @@
-import { countOf } from '@vitrine/domain/wording';
+import { countOf } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list_row';

@@ -1,5 +1,5 @@
-import { searchTexts } from '@vitrine/domain/text_search';
-import { countOf } from '@vitrine/domain/wording';
+import { searchTexts } from '@vitrine/domain/collections/text_search';
+import { countOf } from '@vitrine/domain/core/wording';
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,4 +1,4 @@
-import type { Item } from '@vitrine/domain/items';
+import type { Item } from '@vitrine/domain/collections/items';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { selectOnFocus } from '@/components/ui/select_on_focus';

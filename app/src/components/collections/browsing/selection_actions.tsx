@@ -1,5 +1,5 @@
-import type { Collection } from '@vitrine/domain/collections';
-import { countOf } from '@vitrine/domain/wording';
+import type { Collection } from '@vitrine/domain/collections/collections';
+import { countOf } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
 import { useBulk } from '@/hooks/collections/arranging/use_bulk';
 import type { Picked } from '@/hooks/collections/arranging/use_picks';

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import type { Item } from '@vitrine/domain/items';
+import type { Item } from '@vitrine/domain/collections/items';
 import { useRef, type ReactNode, type RefObject } from 'react';
 import { Keyboard } from 'react-native';
 import { PriceInput } from './price_input';

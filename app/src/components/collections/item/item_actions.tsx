@@ -1,5 +1,5 @@
-import type { Collection, ViewQuery } from '@vitrine/domain/collections';
-import type { Item } from '@vitrine/domain/items';
+import type { Collection, ViewQuery } from '@vitrine/domain/collections/collections';
+import type { Item } from '@vitrine/domain/collections/items';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';

@@ -1,7 +1,7 @@
-import type { ViewQuery } from '@vitrine/domain/collections';
-import { DETAIL_KEYS, DETAIL_LABELS, KIND_DETAILS } from '@vitrine/domain/item_fields';
-import { conditionText, type Item } from '@vitrine/domain/items';
-import { formatCount } from '@vitrine/domain/wording';
+import type { ViewQuery } from '@vitrine/domain/collections/collections';
+import { DETAIL_KEYS, DETAIL_LABELS, KIND_DETAILS } from '@vitrine/domain/collections/item_fields';
+import { conditionText, type Item } from '@vitrine/domain/collections/items';
+import { formatCount } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { FactRow } from '@/components/ui/fact_row';

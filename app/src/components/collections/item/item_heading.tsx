@@ -1,7 +1,7 @@
-import { CATEGORY_LABELS } from '@vitrine/domain/categories';
-import { CONDITION_LABELS } from '@vitrine/domain/conditions';
-import type { Item } from '@vitrine/domain/items';
-import { formatMoney } from '@vitrine/domain/money';
+import { CATEGORY_LABELS } from '@vitrine/domain/core/categories';
+import { CONDITION_LABELS } from '@vitrine/domain/collections/conditions';
+import type { Item } from '@vitrine/domain/collections/items';
+import { formatMoney } from '@vitrine/domain/core/money';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/ui/badge';

@@ -1,5 +1,5 @@
-import { TRASH_DAYS } from '@vitrine/domain/collections';
-import type { Item } from '@vitrine/domain/items';
+import { TRASH_DAYS } from '@vitrine/domain/collections/collections';
+import type { Item } from '@vitrine/domain/collections/items';
 import { useState, type ReactNode } from 'react';
 import { MoreButton } from '@/components/ui/menu';
 import { useTrashItem } from '@/hooks/collections/item/use_trash_item';

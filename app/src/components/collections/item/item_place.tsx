@@ -1,5 +1,5 @@
-import type { Collection, ViewQuery } from '@vitrine/domain/collections';
-import { countOf } from '@vitrine/domain/wording';
+import type { Collection, ViewQuery } from '@vitrine/domain/collections/collections';
+import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';

@@ -1,6 +1,6 @@
-import { formatDate } from '@vitrine/domain/dates';
-import type { Item, PrivateFacts } from '@vitrine/domain/items';
-import { formatMoney } from '@vitrine/domain/money';
+import { formatDate } from '@vitrine/domain/core/dates';
+import type { Item, PrivateFacts } from '@vitrine/domain/collections/items';
+import { formatMoney } from '@vitrine/domain/core/money';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { FactRow } from '@/components/ui/fact_row';

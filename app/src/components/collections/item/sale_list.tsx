@@ -1,7 +1,7 @@
-import { formatDate } from '@vitrine/domain/dates';
-import { formatMoney } from '@vitrine/domain/money';
-import { SALE_KIND_LABELS, type Sale } from '@vitrine/domain/sales';
-import { countOf } from '@vitrine/domain/wording';
+import { formatDate } from '@vitrine/domain/core/dates';
+import { formatMoney } from '@vitrine/domain/core/money';
+import { SALE_KIND_LABELS, type Sale } from '@vitrine/domain/collections/sales';
+import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';

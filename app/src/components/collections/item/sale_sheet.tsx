@@ -1,6 +1,6 @@
-import type { Item } from '@vitrine/domain/items';
-import { SALE_KIND_LABELS } from '@vitrine/domain/sales';
-import { formatCount } from '@vitrine/domain/wording';
+import type { Item } from '@vitrine/domain/collections/items';
+import { SALE_KIND_LABELS } from '@vitrine/domain/collections/sales';
+import { formatCount } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { Button } from '@/components/ui/button';

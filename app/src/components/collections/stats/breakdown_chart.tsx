@@ -1,6 +1,6 @@
-import type { Category } from '@vitrine/domain/categories';
-import { barsOf, BREAKDOWN_NOUNS, footnoteOf, type Measure } from '@vitrine/domain/stat_charts';
-import type { Breakdown, Group } from '@vitrine/domain/stats';
+import type { Category } from '@vitrine/domain/core/categories';
+import { barsOf, BREAKDOWN_NOUNS, footnoteOf, type Measure } from '@vitrine/domain/collections/stat_charts';
+import type { Breakdown, Group } from '@vitrine/domain/collections/stats';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';

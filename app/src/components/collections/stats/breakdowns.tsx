@@ -1,5 +1,5 @@
-import { measuresOf } from '@vitrine/domain/stat_charts';
-import { BREAKDOWNS, type Breakdown, type Stats } from '@vitrine/domain/stats';
+import { measuresOf } from '@vitrine/domain/collections/stat_charts';
+import { BREAKDOWNS, type Breakdown, type Stats } from '@vitrine/domain/collections/stats';
 import { useState, type ReactNode } from 'react';
 import { ChipChoice } from '@/components/ui/chip';
 import { BreakdownChart } from './breakdown_chart';

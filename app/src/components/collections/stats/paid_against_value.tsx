@@ -1,7 +1,7 @@
-import { formatMoney } from '@vitrine/domain/money';
-import { currenciesOf, currencyLabel } from '@vitrine/domain/stat_charts';
-import type { Stats } from '@vitrine/domain/stats';
-import { countOf, formatCount } from '@vitrine/domain/wording';
+import { formatMoney } from '@vitrine/domain/core/money';
+import { currenciesOf, currencyLabel } from '@vitrine/domain/collections/stat_charts';
+import type { Stats } from '@vitrine/domain/collections/stats';
+import { countOf, formatCount } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';

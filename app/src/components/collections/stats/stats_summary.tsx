@@ -1,6 +1,6 @@
-import { formatMoney } from '@vitrine/domain/money';
-import type { Stats } from '@vitrine/domain/stats';
-import { countOf, formatCount } from '@vitrine/domain/wording';
+import { formatMoney } from '@vitrine/domain/core/money';
+import type { Stats } from '@vitrine/domain/collections/stats';
+import { countOf, formatCount } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/icon';

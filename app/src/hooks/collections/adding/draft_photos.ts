@@ -1,4 +1,4 @@
-import { sizedUrl } from '@vitrine/domain/media';
+import { sizedUrl } from '@vitrine/domain/core/media';
 import { absoluteUrl } from '@/services/http';
 import { randomKey } from '@/services/ids';
 import type { DraftPhoto } from '@/types/draft';

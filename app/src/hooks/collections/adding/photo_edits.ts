@@ -1,4 +1,4 @@
-import { ITEM_LIMITS } from '@vitrine/domain/items';
+import { ITEM_LIMITS } from '@vitrine/domain/collections/items';
 import { announceError } from '@/hooks/feedback';
 import { askForPhotos } from '@/hooks/media/photos';
 import { cropPhoto, rotatePhoto, type PhotoSource } from '@/services/photo_source';

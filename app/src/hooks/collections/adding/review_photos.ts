@@ -1,4 +1,4 @@
-import { blankItem, type TypedItem } from '@vitrine/domain/typed_item';
+import { blankItem, type TypedItem } from '@vitrine/domain/collections/adding/typed_item';
 import type { LocalPhoto } from '@/types/local_file';
 import { backUpPhotos, keepPhoto, uploadedPhoto } from './draft_photos';
 import { addDraft, BATCH, changeDraft, findDraft } from './drafts';

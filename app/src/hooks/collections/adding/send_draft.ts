@@ -1,5 +1,5 @@
-import { addingRoutes } from '@vitrine/domain/adding';
-import { itemRoutes } from '@vitrine/domain/items';
+import { addingRoutes } from '@vitrine/domain/collections/adding/adding';
+import { itemRoutes } from '@vitrine/domain/collections/items';
 import { call } from '@/services/http';
 import type { Draft, DraftPhoto, DraftWrite } from '@/types/draft';
 import { isRefusal, messageOf, type RequestError } from '@/utils/request_error';

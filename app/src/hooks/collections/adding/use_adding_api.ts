@@ -1,5 +1,5 @@
-import { addingRoutes, type SuggestedField } from '@vitrine/domain/adding';
-import { collectionRoutes, type Collection } from '@vitrine/domain/collections';
+import { addingRoutes, type SuggestedField } from '@vitrine/domain/collections/adding/adding';
+import { collectionRoutes, type Collection } from '@vitrine/domain/collections/collections';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useCollectionsOf } from '@/hooks/collections/use_collections';
 import { useApiMutation, useApiQuery, type ApiMutation } from '@/hooks/use_api';

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { Category } from '@vitrine/domain/categories';
-import type { Collection } from '@vitrine/domain/collections';
-import { changedFields, itemForm, type ItemFields } from '@vitrine/domain/item_form';
-import type { TypedItem } from '@vitrine/domain/typed_item';
+import type { Category } from '@vitrine/domain/core/categories';
+import type { Collection } from '@vitrine/domain/collections/collections';
+import { changedFields, itemForm, type ItemFields } from '@vitrine/domain/collections/adding/item_form';
+import type { TypedItem } from '@vitrine/domain/collections/adding/typed_item';
 import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useMe } from '@/hooks/accounts/use_session';

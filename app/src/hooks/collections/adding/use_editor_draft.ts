@@ -1,6 +1,6 @@
-import { duplicateOf, typedItemOf } from '@vitrine/domain/item_form';
-import type { Item } from '@vitrine/domain/items';
-import { blankItem, type TypedItem } from '@vitrine/domain/typed_item';
+import { duplicateOf, typedItemOf } from '@vitrine/domain/collections/adding/item_form';
+import type { Item } from '@vitrine/domain/collections/items';
+import { blankItem, type TypedItem } from '@vitrine/domain/collections/adding/typed_item';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { announce } from '@/hooks/feedback';
 import type { Draft } from '@/types/draft';

@@ -1,5 +1,5 @@
-import { carriedForward } from '@vitrine/domain/item_form';
-import { blankItem, type TypedItem } from '@vitrine/domain/typed_item';
+import { carriedForward } from '@vitrine/domain/collections/adding/item_form';
+import { blankItem, type TypedItem } from '@vitrine/domain/collections/adding/typed_item';
 import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { Draft } from '@/types/draft';

@@ -1,5 +1,5 @@
-import type { SuggestedField } from '@vitrine/domain/adding';
-import { suggestionsFor, valuesTypedIn } from '@vitrine/domain/item_suggestions';
+import type { SuggestedField } from '@vitrine/domain/collections/adding/adding';
+import { suggestionsFor, valuesTypedIn } from '@vitrine/domain/collections/adding/item_suggestions';
 import { useId } from 'react';
 import { create } from 'zustand';
 import { allDrafts } from './drafts';

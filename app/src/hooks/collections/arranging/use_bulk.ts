@@ -6,8 +6,8 @@ import {
   type ItemSelection,
   type SelectionSummary,
   type UndoResult,
-} from '@vitrine/domain/bulk';
-import { countOf } from '@vitrine/domain/wording';
+} from '@vitrine/domain/collections/bulk';
+import { countOf } from '@vitrine/domain/core/wording';
 import { useEffect, useRef } from 'react';
 import { announce, announceError, announceSaved } from '@/hooks/feedback';
 import { useApiMutation } from '@/hooks/use_api';

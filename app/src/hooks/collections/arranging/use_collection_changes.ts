@@ -1,9 +1,9 @@
-import { bulkRoutes, type PastAction } from '@vitrine/domain/bulk';
-import { collectionRoutes, TRASH_DAYS, type Collection } from '@vitrine/domain/collections';
-import { itemSearchRoutes } from '@vitrine/domain/item_search';
-import type { Item } from '@vitrine/domain/items';
-import { trashRoutes } from '@vitrine/domain/trash';
-import { countOf } from '@vitrine/domain/wording';
+import { bulkRoutes, type PastAction } from '@vitrine/domain/collections/bulk';
+import { collectionRoutes, TRASH_DAYS, type Collection } from '@vitrine/domain/collections/collections';
+import { itemSearchRoutes } from '@vitrine/domain/collections/item_search';
+import type { Item } from '@vitrine/domain/collections/items';
+import { trashRoutes } from '@vitrine/domain/collections/trash';
+import { countOf } from '@vitrine/domain/core/wording';
 import { announceError, announceSaved } from '@/hooks/feedback';
 import { useApiMutation, useApiPages, type ApiMutation, type PagedQuery } from '@/hooks/use_api';
 import { confirm } from '@/hooks/use_confirm';

@@ -1,4 +1,4 @@
-import type { ItemSelection, Matching } from '@vitrine/domain/bulk';
+import type { ItemSelection, Matching } from '@vitrine/domain/collections/bulk';
 import { useState } from 'react';
 
 export interface Picked {

@@ -5,7 +5,7 @@ import {
   type TrashEntry,
   type TrashFilters,
   type TrashKind,
-} from '@vitrine/domain/trash';
+} from '@vitrine/domain/collections/trash';
 import { announceError, announceSaved } from '@/hooks/feedback';
 import { useApiMutation, useApiPages, useApiQuery, type PagedQuery } from '@/hooks/use_api';
 import { confirm } from '@/hooks/use_confirm';

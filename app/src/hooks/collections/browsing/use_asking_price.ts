@@ -1,7 +1,7 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
-import { itemSearchRoutes } from '@vitrine/domain/item_search';
-import { itemRoutes, type Item } from '@vitrine/domain/items';
-import { amountText, parseAmount } from '@vitrine/domain/money';
+import { itemSearchRoutes } from '@vitrine/domain/collections/item_search';
+import { itemRoutes, type Item } from '@vitrine/domain/collections/items';
+import { amountText, parseAmount } from '@vitrine/domain/core/money';
 import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
 import { announceError } from '@/hooks/feedback';

@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { ViewQuery } from '@vitrine/domain/collections';
+import type { ViewQuery } from '@vitrine/domain/collections/collections';
 import {
   CHOICE_FILTERS,
   chosenValues,
@@ -13,9 +13,9 @@ import {
   type ItemCount,
   type ItemSort,
   type SortOrder,
-} from '@vitrine/domain/item_search';
-import type { Item } from '@vitrine/domain/items';
-import type { Route, RouteInput, RouteOutput } from '@vitrine/domain/route';
+} from '@vitrine/domain/collections/item_search';
+import type { Item } from '@vitrine/domain/collections/items';
+import type { Route, RouteInput, RouteOutput } from '@vitrine/domain/core/route';
 import { useState } from 'react';
 import { queryKeyOf } from '@/hooks/use_api';
 import { useDebounced } from '@/hooks/use_debounced';

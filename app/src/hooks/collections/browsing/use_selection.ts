@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { bulkRoutes } from '@vitrine/domain/bulk';
-import { itemSearchRoutes } from '@vitrine/domain/item_search';
+import { bulkRoutes } from '@vitrine/domain/collections/bulk';
+import { itemSearchRoutes } from '@vitrine/domain/collections/item_search';
 import { announceError } from '@/hooks/feedback';
 import { call } from '@/services/http';
 import { usePicks, type Picks } from '../arranging/use_picks';

@@ -5,7 +5,7 @@ import {
   type InfiniteData,
   type QueryKey,
 } from '@tanstack/react-query';
-import type { Page } from '@vitrine/domain/common';
+import type { Page } from '@vitrine/domain/core/common';
 import { useRef } from 'react';
 import type { PagedQuery } from '@/hooks/use_api';
 import { useOnline } from '@/hooks/use_online';

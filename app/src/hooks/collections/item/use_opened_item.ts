@@ -4,10 +4,10 @@ import {
   type QueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { ViewQuery } from '@vitrine/domain/collections';
-import type { Page } from '@vitrine/domain/common';
-import { itemSearchRoutes } from '@vitrine/domain/item_search';
-import type { Item } from '@vitrine/domain/items';
+import type { ViewQuery } from '@vitrine/domain/collections/collections';
+import type { Page } from '@vitrine/domain/core/common';
+import { itemSearchRoutes } from '@vitrine/domain/collections/item_search';
+import type { Item } from '@vitrine/domain/collections/items';
 import { queryKeyOf } from '@/hooks/use_api';
 import { useItem } from '../use_collections';
 

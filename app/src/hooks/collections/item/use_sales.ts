@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { formatDate } from '@vitrine/domain/dates';
-import { SaleForm, type TypedSale } from '@vitrine/domain/sale_form';
-import { saleRoutes, type NewSale, type Sale } from '@vitrine/domain/sales';
-import { countOf } from '@vitrine/domain/wording';
+import { formatDate } from '@vitrine/domain/core/dates';
+import { SaleForm, type TypedSale } from '@vitrine/domain/collections/sale_form';
+import { saleRoutes, type NewSale, type Sale } from '@vitrine/domain/collections/sales';
+import { countOf } from '@vitrine/domain/core/wording';
 import { formatISO } from 'date-fns/formatISO';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { announceError, announceSaved } from '@/hooks/feedback';

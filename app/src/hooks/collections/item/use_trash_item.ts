@@ -1,5 +1,5 @@
-import { bulkRoutes } from '@vitrine/domain/bulk';
-import type { Item } from '@vitrine/domain/items';
+import { bulkRoutes } from '@vitrine/domain/collections/bulk';
+import type { Item } from '@vitrine/domain/collections/items';
 import { announceError } from '@/hooks/feedback';
 import { useApiMutation } from '@/hooks/use_api';
 import { useNavigate } from '@/hooks/use_navigate';

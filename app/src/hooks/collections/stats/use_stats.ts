@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { statsRoutes, type Stats } from '@vitrine/domain/stats';
+import { statsRoutes, type Stats } from '@vitrine/domain/collections/stats';
 import { useApiQuery } from '@/hooks/use_api';
 
 /** Of one collection or, without an id, of all that one owns. */

@@ -1,5 +1,5 @@
-import type { BulkChanges } from '@vitrine/domain/bulk';
-import { ITEM_LIMITS, type PrivateFacts } from '@vitrine/domain/items';
+import type { BulkChanges } from '@vitrine/domain/collections/bulk';
+import { ITEM_LIMITS, type PrivateFacts } from '@vitrine/domain/collections/items';
 import { conflict } from '#platform/errors.ts';
 import { mergeFacts, mergePrivate } from '../items/facts.ts';
 import type { Facts, ItemWith } from './facts.ts';

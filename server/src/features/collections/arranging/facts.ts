@@ -1,4 +1,4 @@
-import type { BulkChanges } from '@vitrine/domain/bulk';
+import type { BulkChanges } from '@vitrine/domain/collections/bulk';
 import type { StoredItem } from '../items/repository.ts';
 
 /** The columns that a bulk action can rewrite, as JSON holds them. */

@@ -1,6 +1,6 @@
-import { UNDO_HOURS, type BulkResult, type PastAction } from '@vitrine/domain/bulk';
-import type { Audience } from '@vitrine/domain/collections';
-import type { Page, PageQuery } from '@vitrine/domain/common';
+import { UNDO_HOURS, type BulkResult, type PastAction } from '@vitrine/domain/collections/bulk';
+import type { Audience } from '@vitrine/domain/collections/collections';
+import type { Page, PageQuery } from '@vitrine/domain/core/common';
 import { HOUR } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { deleteWhenDue } from '#platform/database/expiry_repository.ts';

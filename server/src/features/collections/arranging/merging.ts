@@ -1,4 +1,4 @@
-import type { BulkResult } from '@vitrine/domain/bulk';
+import type { BulkResult } from '@vitrine/domain/collections/bulk';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { invalidField } from '#platform/errors.ts';

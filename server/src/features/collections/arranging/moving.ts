@@ -1,5 +1,5 @@
-import type { Move } from '@vitrine/domain/bulk';
-import { countOf } from '@vitrine/domain/wording';
+import type { Move } from '@vitrine/domain/collections/bulk';
+import { countOf } from '@vitrine/domain/core/wording';
 import type { Context } from '#platform/context.ts';
 import { conflict } from '#platform/errors.ts';
 import { newId } from '#platform/ids.ts';

@@ -1,4 +1,4 @@
-import type { Arrangement } from '@vitrine/domain/collections';
+import type { Arrangement } from '@vitrine/domain/collections/collections';
 import { sql } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 

@@ -1,4 +1,4 @@
-import type { Arrangement } from '@vitrine/domain/collections';
+import type { Arrangement } from '@vitrine/domain/collections/collections';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { requireOwnCollection } from '../access.ts';

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { ITEM_LIMITS, type PrivateFacts } from '@vitrine/domain/items';
+import { ITEM_LIMITS, type PrivateFacts } from '@vitrine/domain/collections/items';
 import { AMOUNTS } from './edits.ts';
 import type { Facts } from './facts.ts';
 

@@ -1,4 +1,4 @@
-import { ITEM_LIMITS } from '@vitrine/domain/items';
+import { ITEM_LIMITS } from '@vitrine/domain/collections/items';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import { FROZEN_FACTS } from '../holds.ts';

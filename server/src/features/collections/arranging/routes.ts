@@ -1,4 +1,4 @@
-import { bulkRoutes } from '@vitrine/domain/bulk';
+import { bulkRoutes } from '@vitrine/domain/collections/bulk';
 import { handle } from '#platform/http/handler.ts';
 import { listPastActions } from './journal.ts';
 import { mergeCollection } from './merging.ts';

@@ -1,4 +1,4 @@
-import type { ItemSelection, SelectionSummary } from '@vitrine/domain/bulk';
+import type { ItemSelection, SelectionSummary } from '@vitrine/domain/collections/bulk';
 import type { Context } from '#platform/context.ts';
 import { conflict, forbidden, notFound } from '#platform/errors.ts';
 import { requireOwnCollection } from '../access.ts';

@@ -1,4 +1,4 @@
-import type { ItemSelection, Matching, SelectionSummary } from '@vitrine/domain/bulk';
+import type { ItemSelection, Matching, SelectionSummary } from '@vitrine/domain/collections/bulk';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';

@@ -1,6 +1,6 @@
-import type { BulkAction, BulkChanges, BulkResult } from '@vitrine/domain/bulk';
-import { changedFieldLabels } from '@vitrine/domain/bulk_fields';
-import { countOf } from '@vitrine/domain/wording';
+import type { BulkAction, BulkChanges, BulkResult } from '@vitrine/domain/collections/bulk';
+import { changedFieldLabels } from '@vitrine/domain/collections/bulk_fields';
+import { countOf } from '@vitrine/domain/core/wording';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { conflict } from '#platform/errors.ts';

@@ -1,4 +1,4 @@
-import type { Audience } from '@vitrine/domain/collections';
+import type { Audience } from '@vitrine/domain/collections/collections';
 import type { ColumnType, Generated } from 'kysely';
 import type { Change } from './facts.ts';
 

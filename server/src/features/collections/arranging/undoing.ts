@@ -1,5 +1,5 @@
-import { UNDO_HOURS, type UndoResult } from '@vitrine/domain/bulk';
-import { widens, type Audience } from '@vitrine/domain/collections';
+import { UNDO_HOURS, type UndoResult } from '@vitrine/domain/collections/bulk';
+import { widens, type Audience } from '@vitrine/domain/collections/collections';
 import { DAY } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';

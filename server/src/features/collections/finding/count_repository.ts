@@ -7,8 +7,8 @@ import {
   type FlagFilter,
   type ItemCount,
   type ItemFilters,
-} from '@vitrine/domain/item_search';
-import { mayHaveTypo } from '@vitrine/domain/text_search';
+} from '@vitrine/domain/collections/item_search';
+import { mayHaveTypo } from '@vitrine/domain/collections/text_search';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import {

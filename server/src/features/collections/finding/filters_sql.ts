@@ -5,9 +5,9 @@ import {
   type ChoiceFilter,
   type FlagFilter,
   type ItemFilters,
-} from '@vitrine/domain/item_search';
-import { normaliseTag } from '@vitrine/domain/items';
-import { mayHaveTypo } from '@vitrine/domain/text_search';
+} from '@vitrine/domain/collections/item_search';
+import { normaliseTag } from '@vitrine/domain/collections/items';
+import { mayHaveTypo } from '@vitrine/domain/collections/text_search';
 import { sql, type RawBuilder } from 'kysely';
 import { collectionVisible } from '../visibility_sql.ts';
 import { allOf, textMatch } from './text_search_sql.ts';

@@ -1,4 +1,4 @@
-import type { IndexShelf } from '@vitrine/domain/item_search';
+import type { IndexShelf } from '@vitrine/domain/collections/item_search';
 import { sql } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import type { Slice } from '#platform/paging.ts';

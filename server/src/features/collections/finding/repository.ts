@@ -1,4 +1,4 @@
-import type { ItemFilters, ItemSort, SortOrder } from '@vitrine/domain/item_search';
+import type { ItemFilters, ItemSort, SortOrder } from '@vitrine/domain/collections/item_search';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { batchedRead } from '#platform/database/batched_sql.ts';
 import type { Db } from '#platform/database/connection.ts';

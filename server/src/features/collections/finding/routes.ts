@@ -1,4 +1,4 @@
-import { itemSearchRoutes } from '@vitrine/domain/item_search';
+import { itemSearchRoutes } from '@vitrine/domain/collections/item_search';
 import { handle } from '#platform/http/handler.ts';
 import { scopeOf } from '../scope.ts';
 import * as finding from './service.ts';

@@ -1,5 +1,5 @@
-import { MAX_BULK_IDS } from '@vitrine/domain/bulk';
-import { Cents, Id, type Page } from '@vitrine/domain/common';
+import { MAX_BULK_IDS } from '@vitrine/domain/collections/bulk';
+import { Cents, Id, type Page } from '@vitrine/domain/core/common';
 import {
   INDEX_PART_SIZE,
   SORTS,
@@ -9,9 +9,9 @@ import {
   type ItemFilters,
   type ItemQuery,
   type ItemSort,
-} from '@vitrine/domain/item_search';
-import type { Item } from '@vitrine/domain/items';
-import { countOf } from '@vitrine/domain/wording';
+} from '@vitrine/domain/collections/item_search';
+import type { Item } from '@vitrine/domain/collections/items';
+import { countOf } from '@vitrine/domain/core/wording';
 import { z } from 'zod';
 import type { Context } from '#platform/context.ts';
 import { forbidden, found, invalid } from '#platform/errors.ts';

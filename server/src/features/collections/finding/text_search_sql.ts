@@ -1,4 +1,4 @@
-import { mayHaveTypo, searchTerms, type SearchTerm } from '@vitrine/domain/text_search';
+import { mayHaveTypo, searchTerms, type SearchTerm } from '@vitrine/domain/collections/text_search';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 
 export interface TextMatchOptions {

@@ -1,4 +1,4 @@
-import type { PairingSort } from '@vitrine/domain/imports';
+import type { PairingSort } from '@vitrine/domain/collections/imports';
 import { sql } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import type { Slice } from '#platform/paging.ts';

@@ -1,6 +1,6 @@
-import { Id, type Page, type PageQuery } from '@vitrine/domain/common';
-import type { PairingSort } from '@vitrine/domain/imports';
-import type { Item } from '@vitrine/domain/items';
+import { Id, type Page, type PageQuery } from '@vitrine/domain/core/common';
+import type { PairingSort } from '@vitrine/domain/collections/imports';
+import type { Item } from '@vitrine/domain/collections/items';
 import { z } from 'zod';
 import { claimMedia } from '#features/media/service.ts';
 import type { Context } from '#platform/context.ts';

@@ -1,4 +1,4 @@
-import type { SaleFacts } from '@vitrine/domain/sales';
+import type { SaleFacts } from '@vitrine/domain/collections/sales';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import { mediaLink, type MediaLink } from '#platform/media_links_sql.ts';

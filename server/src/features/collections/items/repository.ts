@@ -1,5 +1,5 @@
-import type { Mode } from '@vitrine/domain/collections';
-import type { Item } from '@vitrine/domain/items';
+import type { Mode } from '@vitrine/domain/collections/collections';
+import type { Item } from '@vitrine/domain/collections/items';
 import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type Updateable } from 'kysely';
 import { batchedRead } from '#platform/database/batched_sql.ts';
 import type { Db } from '#platform/database/connection.ts';

@@ -1,4 +1,4 @@
-import { itemRoutes } from '@vitrine/domain/items';
+import { itemRoutes } from '@vitrine/domain/collections/items';
 import { handle } from '#platform/http/handler.ts';
 import { scopeOf } from '../scope.ts';
 import * as items from './service.ts';

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Item, ItemChanges, NewItem } from '@vitrine/domain/items';
+import type { Item, ItemChanges, NewItem } from '@vitrine/domain/collections/items';
 import { claimMedia } from '#features/media/service.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';

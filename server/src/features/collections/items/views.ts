@@ -1,4 +1,4 @@
-import type { Item } from '@vitrine/domain/items';
+import type { Item } from '@vitrine/domain/collections/items';
 import type { Context } from '#platform/context.ts';
 import { mediaUrl } from '#platform/media_urls.ts';
 import type { ShownItem } from './repository.ts';

@@ -1,4 +1,4 @@
-import type { Sale } from '@vitrine/domain/sales';
+import type { Sale } from '@vitrine/domain/collections/sales';
 import { sql, type Selectable } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';

@@ -1,4 +1,4 @@
-import { saleRoutes } from '@vitrine/domain/sales';
+import { saleRoutes } from '@vitrine/domain/collections/sales';
 import { handle } from '#platform/http/handler.ts';
 import { getSales, recordSale, undoSale } from './service.ts';
 

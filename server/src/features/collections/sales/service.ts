@@ -1,7 +1,7 @@
-import { Id, type Page, type PageQuery } from '@vitrine/domain/common';
-import { ITEM_LIMITS } from '@vitrine/domain/items';
-import { SaleFacts, type NewSale, type Sale } from '@vitrine/domain/sales';
-import { countOf } from '@vitrine/domain/wording';
+import { Id, type Page, type PageQuery } from '@vitrine/domain/core/common';
+import { ITEM_LIMITS } from '@vitrine/domain/collections/items';
+import { SaleFacts, type NewSale, type Sale } from '@vitrine/domain/collections/sales';
+import { countOf } from '@vitrine/domain/core/wording';
 import { z } from 'zod';
 import { DAY } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';

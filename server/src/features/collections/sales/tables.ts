@@ -1,4 +1,4 @@
-import type { SaleFacts } from '@vitrine/domain/sales';
+import type { SaleFacts } from '@vitrine/domain/collections/sales';
 
 declare module '#platform/database/tables.ts' {
   interface Tables {

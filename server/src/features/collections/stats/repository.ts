@@ -1,5 +1,11 @@
-import { MAX_FACET_VALUES } from '@vitrine/domain/item_search';
-import { BREAKDOWNS, type Amounts, type Breakdown, type Group, type Stats } from '@vitrine/domain/stats';
+import { MAX_FACET_VALUES } from '@vitrine/domain/collections/item_search';
+import {
+  BREAKDOWNS,
+  type Amounts,
+  type Breakdown,
+  type Group,
+  type Stats,
+} from '@vitrine/domain/collections/stats';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import { CHOICE_VALUES, inPlace, type Place } from '../finding/filters_sql.ts';

@@ -1,4 +1,4 @@
-import { statsRoutes } from '@vitrine/domain/stats';
+import { statsRoutes } from '@vitrine/domain/collections/stats';
 import { handle } from '#platform/http/handler.ts';
 import { getStats } from './service.ts';
 

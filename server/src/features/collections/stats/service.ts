@@ -1,4 +1,4 @@
-import { BREAKDOWNS, type Stats } from '@vitrine/domain/stats';
+import { BREAKDOWNS, type Stats } from '@vitrine/domain/collections/stats';
 import type { Context } from '#platform/context.ts';
 import { requireOwnCollection } from '../access.ts';
 import { listGroups, sumSales } from './repository.ts';

@@ -1,5 +1,5 @@
-import type { Item } from '@vitrine/domain/items';
-import type { PieceFacts } from '@vitrine/domain/listings';
+import type { Item } from '@vitrine/domain/collections/items';
+import type { PieceFacts } from '@vitrine/domain/market/listings';
 import type { Context } from '#platform/context.ts';
 import { newId } from '#platform/ids.ts';
 import { requireOwnCollection } from '../access.ts';

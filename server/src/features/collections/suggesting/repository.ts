@@ -1,4 +1,4 @@
-import { MAX_EARLIER_VALUES, type SuggestedField } from '@vitrine/domain/adding';
+import { MAX_EARLIER_VALUES, type SuggestedField } from '@vitrine/domain/collections/adding/adding';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 

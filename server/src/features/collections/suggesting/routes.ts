@@ -1,4 +1,4 @@
-import { addingRoutes } from '@vitrine/domain/adding';
+import { addingRoutes } from '@vitrine/domain/collections/adding/adding';
 import { handle } from '#platform/http/handler.ts';
 import { addCopy, suggestValues } from './service.ts';
 

@@ -1,5 +1,5 @@
-import type { SuggestedField } from '@vitrine/domain/adding';
-import { ITEM_LIMITS, type Item } from '@vitrine/domain/items';
+import type { SuggestedField } from '@vitrine/domain/collections/adding/adding';
+import { ITEM_LIMITS, type Item } from '@vitrine/domain/collections/items';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { conflict } from '#platform/errors.ts';

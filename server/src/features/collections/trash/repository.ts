@@ -1,5 +1,5 @@
-import type { ItemFilters } from '@vitrine/domain/item_search';
-import type { TrashCounts, TrashEntry, TrashFilters, TrashKind } from '@vitrine/domain/trash';
+import type { ItemFilters } from '@vitrine/domain/collections/item_search';
+import type { TrashCounts, TrashEntry, TrashFilters, TrashKind } from '@vitrine/domain/collections/trash';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';

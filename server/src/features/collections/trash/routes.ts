@@ -1,4 +1,4 @@
-import { trashRoutes } from '@vitrine/domain/trash';
+import { trashRoutes } from '@vitrine/domain/collections/trash';
 import { handle } from '#platform/http/handler.ts';
 import { countTrash, eraseCollection, getTrash, restoreCollection } from './service.ts';
 

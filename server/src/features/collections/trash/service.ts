@@ -1,6 +1,6 @@
-import { TRASH_DAYS } from '@vitrine/domain/collections';
-import { Id, type Page } from '@vitrine/domain/common';
-import type { TrashCounts, TrashEntry, TrashFilters, TrashQuery } from '@vitrine/domain/trash';
+import { TRASH_DAYS } from '@vitrine/domain/collections/collections';
+import { Id, type Page } from '@vitrine/domain/core/common';
+import type { TrashCounts, TrashEntry, TrashFilters, TrashQuery } from '@vitrine/domain/collections/trash';
 import { z } from 'zod';
 import { DAY } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';

@@ -1,9 +1,9 @@
-import { formatDate } from '@vitrine/domain/dates';
-import { DETAIL_LABELS, type DetailKey } from '@vitrine/domain/item_fields';
-import { conditionText } from '@vitrine/domain/items';
-import { formatMoney } from '@vitrine/domain/money';
-import { PALETTE } from '@vitrine/domain/palette';
-import { countOf } from '@vitrine/domain/wording';
+import { formatDate } from '@vitrine/domain/core/dates';
+import { DETAIL_LABELS, type DetailKey } from '@vitrine/domain/collections/item_fields';
+import { conditionText } from '@vitrine/domain/collections/items';
+import { formatMoney } from '@vitrine/domain/core/money';
+import { PALETTE } from '@vitrine/domain/core/palette';
+import { countOf } from '@vitrine/domain/core/wording';
 import escapeHtml from 'escape-html';
 import type { OwnedItem } from '#features/collections/importing/facts.ts';
 import { pagesOfItems } from '#features/collections/importing/repository.ts';

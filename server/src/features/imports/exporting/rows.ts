@@ -1,6 +1,6 @@
-import { CATEGORY_LABELS } from '@vitrine/domain/categories';
-import { CONDITION_LABELS } from '@vitrine/domain/conditions';
-import { TARGET_LABELS } from '@vitrine/domain/imports';
+import { CATEGORY_LABELS } from '@vitrine/domain/core/categories';
+import { CONDITION_LABELS } from '@vitrine/domain/collections/conditions';
+import { TARGET_LABELS } from '@vitrine/domain/collections/imports';
 import type { OwnedItem } from '#features/collections/importing/facts.ts';
 import { listOwnFieldNames, pagesOfItems } from '#features/collections/importing/repository.ts';
 import type { StoredCollection } from '#features/collections/repository.ts';

@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import type { ExportFormat } from '@vitrine/domain/imports';
+import type { ExportFormat } from '@vitrine/domain/collections/imports';
 import { requireOwnCollection } from '#features/collections/access.ts';
 import { listOwnCollections } from '#features/collections/importing/repository.ts';
 import type { StoredCollection } from '#features/collections/repository.ts';

@@ -1,5 +1,5 @@
-import { IMPORT_LIMITS } from '@vitrine/domain/imports';
-import { formatCount } from '@vitrine/domain/wording';
+import { IMPORT_LIMITS } from '@vitrine/domain/collections/imports';
+import { formatCount } from '@vitrine/domain/core/wording';
 import { tooLarge, type ApiError } from '#platform/errors.ts';
 
 export interface Line {

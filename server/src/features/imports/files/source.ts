@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { json } from 'node:stream/consumers';
 import { Readable } from 'node:stream';
-import { IMPORT_LIMITS } from '@vitrine/domain/imports';
+import { IMPORT_LIMITS } from '@vitrine/domain/collections/imports';
 import { fileTypeFromFile } from 'file-type';
 import { z } from 'zod';
 import { invalid, tooLarge, type ApiError } from '#platform/errors.ts';

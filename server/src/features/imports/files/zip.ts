@@ -1,8 +1,8 @@
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import { IMPORT_LIMITS } from '@vitrine/domain/imports';
-import { ITEM_LIMITS } from '@vitrine/domain/items';
-import { MAX_PHOTO_BYTES } from '@vitrine/domain/media';
+import { IMPORT_LIMITS } from '@vitrine/domain/collections/imports';
+import { ITEM_LIMITS } from '@vitrine/domain/collections/items';
+import { MAX_PHOTO_BYTES } from '@vitrine/domain/core/media';
 import { openPromise, type Entry } from 'yauzl';
 import { invalid, tooLarge, type ApiError } from '#platform/errors.ts';
 

@@ -1,5 +1,5 @@
-import type { Visibility } from '@vitrine/domain/collections';
-import { IMPORT_LIMITS, type ImportChoices, type ImportPreview } from '@vitrine/domain/imports';
+import type { Visibility } from '@vitrine/domain/collections/collections';
+import { IMPORT_LIMITS, type ImportChoices, type ImportPreview } from '@vitrine/domain/collections/imports';
 import { invalidField } from '#platform/errors.ts';
 import { newId } from '#platform/ids.ts';
 import { shorten } from '../reading/cells.ts';

@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { groupOf, numberOf } from '@vitrine/domain/item_fields';
-import { ITEM_LIMITS } from '@vitrine/domain/items';
-import { NO_CURRENCY } from '@vitrine/domain/money';
+import { groupOf, numberOf } from '@vitrine/domain/collections/item_fields';
+import { ITEM_LIMITS } from '@vitrine/domain/collections/items';
+import { NO_CURRENCY } from '@vitrine/domain/core/money';
 import { ITEM_FACTS, type ItemFacts, type OwnedItem } from '#features/collections/importing/facts.ts';
 import { mergeFacts, mergePrivate } from '#features/collections/items/facts.ts';
 import type { Draft } from '../reading/draft.ts';

@@ -1,4 +1,4 @@
-import type { ImportChoices, ImportPreview } from '@vitrine/domain/imports';
+import type { ImportChoices, ImportPreview } from '@vitrine/domain/collections/imports';
 import type { OwnedItem } from '#features/collections/importing/facts.ts';
 import type { CollectionSeed } from '#features/collections/importing/service.ts';
 import { csvLines } from '../exporting/csv.ts';

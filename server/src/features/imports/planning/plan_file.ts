@@ -1,5 +1,5 @@
 import { closeSync, openSync, writeFileSync } from 'node:fs';
-import type { SaleFacts } from '@vitrine/domain/sales';
+import type { SaleFacts } from '@vitrine/domain/collections/sales';
 import type { Replacement, NewFacts } from '#features/collections/importing/facts.ts';
 import type { ZipSpan } from '../files/zip.ts';
 

@@ -1,5 +1,5 @@
 import { open } from 'node:fs/promises';
-import type { ErrorBody } from '@vitrine/domain/common';
+import type { ErrorBody } from '@vitrine/domain/core/common';
 import type { OwnedItem } from '#features/collections/importing/facts.ts';
 import { ApiError } from '#platform/errors.ts';
 import { readSource } from '../files/source.ts';

@@ -1,5 +1,5 @@
 import { rm, stat, writeFile } from 'node:fs/promises';
-import type { ImportChoices } from '@vitrine/domain/imports';
+import type { ImportChoices } from '@vitrine/domain/collections/imports';
 import { Piscina } from 'piscina';
 import { requireOwnCollection } from '#features/collections/access.ts';
 import { listOwnCollections, pagesOfItems } from '#features/collections/importing/repository.ts';

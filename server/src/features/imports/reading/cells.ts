@@ -1,7 +1,7 @@
-import { CATEGORY_LABELS, type Category } from '@vitrine/domain/categories';
-import { parseDate, type DateOrder } from '@vitrine/domain/dates';
-import { ITEM_LIMITS } from '@vitrine/domain/items';
-import { parseAmount } from '@vitrine/domain/money';
+import { CATEGORY_LABELS, type Category } from '@vitrine/domain/core/categories';
+import { parseDate, type DateOrder } from '@vitrine/domain/core/dates';
+import { ITEM_LIMITS } from '@vitrine/domain/collections/items';
+import { parseAmount } from '@vitrine/domain/core/money';
 import { KIND_LABELS, KIND_WORDS } from '../vocabulary/kinds.ts';
 import { COUNT_WORDS, CURRENCY_CODES, CURRENCY_MARKS, DOLLARS, NO, YES } from '../vocabulary/values.ts';
 import { folded, keyOf, meanings } from '../vocabulary/words.ts';

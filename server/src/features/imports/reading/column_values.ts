@@ -1,4 +1,4 @@
-import type { Target } from '@vitrine/domain/imports';
+import type { Target } from '@vitrine/domain/collections/imports';
 import { WHEN_OR_FOR_HOW_MUCH } from '../vocabulary/headers.ts';
 import { CARD_BRANDS, GAMES_AND_SPORTS, GRADERS, NOT_OWNED, OWNED } from '../vocabulary/values.ts';
 import { folded, keyOf, keys } from '../vocabulary/words.ts';

@@ -1,5 +1,5 @@
-import { conditionForGrade, type Condition } from '@vitrine/domain/conditions';
-import type { Grade } from '@vitrine/domain/items';
+import { conditionForGrade, type Condition } from '@vitrine/domain/collections/conditions';
+import type { Grade } from '@vitrine/domain/collections/items';
 import { CONDITION_NOISE, CONDITION_WORDS, GRADERS, LOW_GOOD, UNGRADED } from '../vocabulary/values.ts';
 import { keyOf } from '../vocabulary/words.ts';
 

@@ -1,5 +1,5 @@
-import { DETAIL_KEYS, type Details } from '@vitrine/domain/item_fields';
-import { ITEM_LIMITS } from '@vitrine/domain/items';
+import { DETAIL_KEYS, type Details } from '@vitrine/domain/collections/item_fields';
+import { ITEM_LIMITS } from '@vitrine/domain/collections/items';
 import { readFlag, shorten } from './cells.ts';
 import type { RowCells } from './row_cells.ts';
 import type { Column } from './table.ts';

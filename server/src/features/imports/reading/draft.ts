@@ -1,8 +1,8 @@
-import type { Category } from '@vitrine/domain/categories';
-import type { Condition } from '@vitrine/domain/conditions';
+import type { Category } from '@vitrine/domain/core/categories';
+import type { Condition } from '@vitrine/domain/collections/conditions';
 
-import type { Target } from '@vitrine/domain/imports';
-import { ITEM_LIMITS, normaliseTag, type Grade, type PrivateFacts } from '@vitrine/domain/items';
+import type { Target } from '@vitrine/domain/collections/imports';
+import { ITEM_LIMITS, normaliseTag, type Grade, type PrivateFacts } from '@vitrine/domain/collections/items';
 import type { ItemFacts } from '#features/collections/importing/facts.ts';
 import { IN_PENNIES, NOT_OWNED } from '../vocabulary/values.ts';
 import { FIRST_NAMES, LAST_NAMES, VALUE_CURRENCY } from '../vocabulary/headers.ts';

@@ -1,4 +1,4 @@
-import type { Target } from '@vitrine/domain/imports';
+import type { Target } from '@vitrine/domain/collections/imports';
 import { HEADER_FILLER, HEADER_PATTERNS, HEADERS } from '../vocabulary/headers.ts';
 import { CURRENCY_CODES, IN_PENNIES } from '../vocabulary/values.ts';
 import { folded, keyOf, keys } from '../vocabulary/words.ts';

@@ -1,4 +1,4 @@
-import type { Category } from '@vitrine/domain/categories';
+import type { Category } from '@vitrine/domain/core/categories';
 import { COMIC_PUBLISHERS, KIND_HEADERS, KIND_WORDS } from '../vocabulary/kinds.ts';
 import { CARD_BRANDS, SPORTS_HEADERS } from '../vocabulary/values.ts';
 import { anyOf, folded } from '../vocabulary/words.ts';

@@ -1,4 +1,4 @@
-import { ITEM_LIMITS } from '@vitrine/domain/items';
+import { ITEM_LIMITS } from '@vitrine/domain/collections/items';
 import { cutAt, shorten } from './cells.ts';
 
 export type OwnField = [name: string, value: string];

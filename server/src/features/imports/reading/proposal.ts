@@ -1,5 +1,5 @@
-import type { Category } from '@vitrine/domain/categories';
-import { IMPORT_LIMITS, TARGET_LABELS, type Target } from '@vitrine/domain/imports';
+import type { Category } from '@vitrine/domain/core/categories';
+import { IMPORT_LIMITS, TARGET_LABELS, type Target } from '@vitrine/domain/collections/imports';
 import { EXPORTED } from '../own_format.ts';
 import {
   FALSE_FRIENDS,

@@ -1,12 +1,12 @@
-import { formatDate } from '@vitrine/domain/dates';
-import { CONDITION_LABELS } from '@vitrine/domain/conditions';
+import { formatDate } from '@vitrine/domain/core/dates';
+import { CONDITION_LABELS } from '@vitrine/domain/collections/conditions';
 import {
   IMPORT_LIMITS,
   type ImportChoices,
   type ImportColumn,
   type ImportQuestion,
-} from '@vitrine/domain/imports';
-import { amountText } from '@vitrine/domain/money';
+} from '@vitrine/domain/collections/imports';
+import { amountText } from '@vitrine/domain/core/money';
 import { invalid, invalidField } from '#platform/errors.ts';
 import { tooManyRows, type Sheet } from '../files/sheet.ts';
 import { SHARED_TARGETS } from '../vocabulary/headers.ts';

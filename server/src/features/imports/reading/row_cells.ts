@@ -1,4 +1,4 @@
-import type { Target } from '@vitrine/domain/imports';
+import type { Target } from '@vitrine/domain/collections/imports';
 import { OWN_FIELD_PREFIX } from '../own_format.ts';
 import { shorten } from './cells.ts';
 import type { OwnField } from './own_fields.ts';

@@ -1,5 +1,5 @@
-import type { Target } from '@vitrine/domain/imports';
-import { ITEM_LIMITS } from '@vitrine/domain/items';
+import type { Target } from '@vitrine/domain/collections/imports';
+import { ITEM_LIMITS } from '@vitrine/domain/collections/items';
 import { HEADER_SEARCH_LINES, type Line, type Sheet } from '../files/sheet.ts';
 import { ID_HEADER, OWN_FIELD_PREFIX, unguardFormula } from '../own_format.ts';
 import { BLANK, DITTO, KEPT_AS_TEXT, TOTALS_ROW } from '../vocabulary/values.ts';

@@ -1,5 +1,5 @@
-import type { Category } from '@vitrine/domain/categories';
-import type { Target } from '@vitrine/domain/imports';
+import type { Category } from '@vitrine/domain/core/categories';
+import type { Target } from '@vitrine/domain/collections/imports';
 
 /** A card's copies may be counted by finish, a column for each. */
 export const PLAIN_COUNTS = `normal, regular, non foil, reg qty, regular qty, normal qty, non foil qty, normal count,

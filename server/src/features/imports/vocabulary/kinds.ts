@@ -1,4 +1,4 @@
-import type { Category } from '@vitrine/domain/categories';
+import type { Category } from '@vitrine/domain/core/categories';
 import { anyOf, meanings } from './words.ts';
 
 /** Headers that only one kind of collection has. */

@@ -1,4 +1,4 @@
-import type { Condition } from '@vitrine/domain/conditions';
+import type { Condition } from '@vitrine/domain/collections/conditions';
 import { anyOf, keys, meanings } from './words.ts';
 
 /** What people write in a cell that is empty. */

@@ -1,4 +1,4 @@
-import { areaOf, distance, isConvex, sizeOf, type Quad } from '@vitrine/domain/quads';
+import { areaOf, distance, isConvex, sizeOf, type Quad } from '@vitrine/domain/collections/quads';
 import { printedShare, snapToEdges } from './edges.ts';
 import { findOutlines } from './outlines.ts';
 import type { Picture } from './picture.ts';

@@ -1,4 +1,4 @@
-import { boxQuad, partOf, type Quad } from '@vitrine/domain/quads';
+import { boxQuad, partOf, type Quad } from '@vitrine/domain/collections/quads';
 import { compareBlocks, isFlat, type Block, type BlockSide } from './blocks.ts';
 import { medianOf } from './candidates.ts';
 import { readDetail } from './fingerprint.ts';

@@ -7,8 +7,8 @@ import {
   scaleQuad,
   sizeOf,
   type Quad,
-} from '@vitrine/domain/quads';
-import { canBeCut, SCAN_LIMITS } from '@vitrine/domain/scans';
+} from '@vitrine/domain/collections/quads';
+import { canBeCut, SCAN_LIMITS } from '@vitrine/domain/collections/scans';
 import { findCandidates, medianOf, withoutCollisions, type Candidate } from './candidates.ts';
 import { fillGaps } from './gaps.ts';
 import { cardAround } from './panels.ts';

@@ -1,4 +1,12 @@
-import { boxQuad, distance, edgesOf, mapQuad, partOf, type Point, type Quad } from '@vitrine/domain/quads';
+import {
+  boxQuad,
+  distance,
+  edgesOf,
+  mapQuad,
+  partOf,
+  type Point,
+  type Quad,
+} from '@vitrine/domain/collections/quads';
 import type { Picture } from './picture.ts';
 import { between, crossing } from './polygons.ts';
 

@@ -1,4 +1,4 @@
-import { scaleQuad, turnQuad, WHOLE_PHOTO, type Quad } from '@vitrine/domain/quads';
+import { scaleQuad, turnQuad, WHOLE_PHOTO, type Quad } from '@vitrine/domain/collections/quads';
 import sharp from 'sharp';
 import { findSubject } from './cutting.ts';
 import { LANDMARK_BYTES, landmarksOf } from './landmarks.ts';

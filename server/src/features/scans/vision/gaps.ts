@@ -7,8 +7,8 @@ import {
   sizeOf,
   type Point,
   type Quad,
-} from '@vitrine/domain/quads';
-import { SCAN_LIMITS } from '@vitrine/domain/scans';
+} from '@vitrine/domain/collections/quads';
+import { SCAN_LIMITS } from '@vitrine/domain/collections/scans';
 import { collide, examine, medianOf, type Candidate } from './candidates.ts';
 import type { Picture } from './picture.ts';
 import { sharedArea } from './polygons.ts';

@@ -1,4 +1,4 @@
-import { areaOf, boxQuad, isConvex, mapQuad, type Quad } from '@vitrine/domain/quads';
+import { areaOf, boxQuad, isConvex, mapQuad, type Quad } from '@vitrine/domain/collections/quads';
 import { cv, withMemory } from './opencv.ts';
 import { matOf, type Picture } from './picture.ts';
 

@@ -1,4 +1,4 @@
-import { boxQuad, scaleQuad, turnQuad, WHOLE_PHOTO, type Quad } from '@vitrine/domain/quads';
+import { boxQuad, scaleQuad, turnQuad, WHOLE_PHOTO, type Quad } from '@vitrine/domain/collections/quads';
 import { LAYOUT_BYTES, LAYOUT_SIDE, type Probe } from '../layouts.ts';
 import { straighten, type Picture } from './picture.ts';
 

@@ -1,4 +1,4 @@
-import { areaOf, type Point, type Quad } from '@vitrine/domain/quads';
+import { areaOf, type Point, type Quad } from '@vitrine/domain/collections/quads';
 import { cv, withMemory, type Keep, type Mat } from './opencv.ts';
 import { matOf, type Picture } from './picture.ts';
 import { enclosingQuad } from './polygons.ts';

@@ -1,4 +1,4 @@
-import { boxQuad, partOf, sizeOf } from '@vitrine/domain/quads';
+import { boxQuad, partOf, sizeOf } from '@vitrine/domain/collections/quads';
 import { examine, type Candidate } from './candidates.ts';
 import type { Picture } from './picture.ts';
 

@@ -1,4 +1,4 @@
-import { boxQuad, sizeOf, type Quad } from '@vitrine/domain/quads';
+import { boxQuad, sizeOf, type Quad } from '@vitrine/domain/collections/quads';
 import sharp, { type Sharp } from 'sharp';
 import { cv, withMemory, type Keep, type Mat } from './opencv.ts';
 

@@ -10,7 +10,7 @@ import {
   turnQuad,
   type Point,
   type Quad,
-} from '@vitrine/domain/quads';
+} from '@vitrine/domain/collections/quads';
 
 export function between(from: Point, to: Point, share: number): Point {
   return [from[0] + (to[0] - from[0]) * share, from[1] + (to[1] - from[1]) * share];

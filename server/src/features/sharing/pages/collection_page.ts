@@ -1,9 +1,9 @@
-import { groupOf, numberLabel } from '@vitrine/domain/item_fields';
-import { conditionText, type Item } from '@vitrine/domain/items';
-import { ItemSort, SortOrder, SORTS, type ItemQuery } from '@vitrine/domain/item_search';
-import { formatMoney } from '@vitrine/domain/money';
-import type { PublicPageQuery } from '@vitrine/domain/public_pages';
-import { countOf } from '@vitrine/domain/wording';
+import { groupOf, numberLabel } from '@vitrine/domain/collections/item_fields';
+import { conditionText, type Item } from '@vitrine/domain/collections/items';
+import { ItemSort, SortOrder, SORTS, type ItemQuery } from '@vitrine/domain/collections/item_search';
+import { formatMoney } from '@vitrine/domain/core/money';
+import type { PublicPageQuery } from '@vitrine/domain/social/public_pages';
+import { countOf } from '@vitrine/domain/core/wording';
 import { findInCollection } from '#features/collections/finding/service.ts';
 import { getCollection } from '#features/collections/service.ts';
 import type { Context } from '#platform/context.ts';

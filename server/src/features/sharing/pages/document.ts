@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
-import { sharePictureUrl } from '@vitrine/domain/sharing';
-import type { PublicPageQuery } from '@vitrine/domain/public_pages';
+import { sharePictureUrl } from '@vitrine/domain/social/sharing';
+import type { PublicPageQuery } from '@vitrine/domain/social/public_pages';
 import { html, Markup, type Content } from './markup.ts';
 import { pageLink, withQuery } from './parts.ts';
 import { SHARE_PICTURE } from './share_picture.ts';

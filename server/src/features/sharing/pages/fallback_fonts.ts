@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import type { FontWeight } from '@vitrine/domain/public_pages';
+import type { FontWeight } from '@vitrine/domain/social/public_pages';
 import type { Font } from 'fontkit';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '#platform/context.ts';

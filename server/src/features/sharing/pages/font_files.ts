@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import type { FontWeight } from '@vitrine/domain/public_pages';
+import type { FontWeight } from '@vitrine/domain/social/public_pages';
 import { defineResource } from '#platform/resources.ts';
 
 const ASCII = String.fromCodePoint(...Array.from({ length: 95 }, (_, index) => 32 + index));

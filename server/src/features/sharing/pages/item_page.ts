@@ -1,8 +1,8 @@
-import { DETAIL_KEYS, DETAIL_LABELS } from '@vitrine/domain/item_fields';
-import type { Item } from '@vitrine/domain/items';
-import { formatMoney } from '@vitrine/domain/money';
-import type { PublicPageQuery } from '@vitrine/domain/public_pages';
-import { RARITY_LABELS, rarityOf, type Reactions } from '@vitrine/domain/sharing';
+import { DETAIL_KEYS, DETAIL_LABELS } from '@vitrine/domain/collections/item_fields';
+import type { Item } from '@vitrine/domain/collections/items';
+import { formatMoney } from '@vitrine/domain/core/money';
+import type { PublicPageQuery } from '@vitrine/domain/social/public_pages';
+import { RARITY_LABELS, rarityOf, type Reactions } from '@vitrine/domain/social/sharing';
 import { getItem } from '#features/collections/items/service.ts';
 import { getCollection } from '#features/collections/service.ts';
 import type { Context } from '#platform/context.ts';

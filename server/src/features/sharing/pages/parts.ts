@@ -1,8 +1,8 @@
-import { CATEGORY_LABELS, type Category } from '@vitrine/domain/categories';
-import { MODE_LABELS, publicPath, type Mode } from '@vitrine/domain/collections';
-import type { PhotoSize } from '@vitrine/domain/media';
-import { publicPageRoutes, type PageKind, type PublicPageQuery } from '@vitrine/domain/public_pages';
-import { fillPath } from '@vitrine/domain/route';
+import { CATEGORY_LABELS, type Category } from '@vitrine/domain/core/categories';
+import { MODE_LABELS, publicPath, type Mode } from '@vitrine/domain/collections/collections';
+import type { PhotoSize } from '@vitrine/domain/core/media';
+import { publicPageRoutes, type PageKind, type PublicPageQuery } from '@vitrine/domain/social/public_pages';
+import { fillPath } from '@vitrine/domain/core/route';
 import { html, type Content, type Markup } from './markup.ts';
 
 /** Enough to find a public page. */

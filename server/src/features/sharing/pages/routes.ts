@@ -1,7 +1,7 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
-import { Id } from '@vitrine/domain/common';
-import { publicPageRoutes, typefaceRoutes, type PageKind } from '@vitrine/domain/public_pages';
+import { Id } from '@vitrine/domain/core/common';
+import { publicPageRoutes, typefaceRoutes, type PageKind } from '@vitrine/domain/social/public_pages';
 import type { FastifyReply } from 'fastify';
 import { getAccount } from '#features/accounts/user_service.ts';
 import { readStoredPhoto } from '#features/media/photo_service.ts';

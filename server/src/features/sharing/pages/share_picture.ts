@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
-import { MODE_LABELS } from '@vitrine/domain/collections';
-import { KIND_COLORS, PALETTE } from '@vitrine/domain/palette';
+import { MODE_LABELS } from '@vitrine/domain/collections/collections';
+import { KIND_COLORS, PALETTE } from '@vitrine/domain/core/palette';
 import { LRUCache } from 'lru-cache';
 import sharp, { type OverlayOptions } from 'sharp';
 import { readStoredPhoto } from '#features/media/photo_service.ts';

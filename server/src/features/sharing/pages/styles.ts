@@ -1,6 +1,6 @@
-import { KIND_COLORS, PALETTE } from '@vitrine/domain/palette';
-import { FONT_WEIGHTS, typefaceRoutes } from '@vitrine/domain/public_pages';
-import { fillPath } from '@vitrine/domain/route';
+import { KIND_COLORS, PALETTE } from '@vitrine/domain/core/palette';
+import { FONT_WEIGHTS, typefaceRoutes } from '@vitrine/domain/social/public_pages';
+import { fillPath } from '@vitrine/domain/core/route';
 import { BASIC_CHARACTERS } from './font_files.ts';
 
 const { paper, ink, trim, goldOnInk, goldOnPaper, field, rule, muted, mount } = PALETTE;

@@ -1,10 +1,10 @@
-import { CATEGORY_LABELS, type Category } from '@vitrine/domain/categories';
-import { MODE_LABELS, type Collection } from '@vitrine/domain/collections';
-import { conditionText, type Item } from '@vitrine/domain/items';
-import { mediaIdOf } from '@vitrine/domain/media';
-import type { User } from '@vitrine/domain/people';
-import type { PageKind } from '@vitrine/domain/public_pages';
-import { countOf } from '@vitrine/domain/wording';
+import { CATEGORY_LABELS, type Category } from '@vitrine/domain/core/categories';
+import { MODE_LABELS, type Collection } from '@vitrine/domain/collections/collections';
+import { conditionText, type Item } from '@vitrine/domain/collections/items';
+import { mediaIdOf } from '@vitrine/domain/core/media';
+import type { User } from '@vitrine/domain/social/people';
+import type { PageKind } from '@vitrine/domain/social/public_pages';
+import { countOf } from '@vitrine/domain/core/wording';
 import { getItem } from '#features/collections/items/service.ts';
 import type { Scope } from '#features/collections/scope.ts';
 import { getCollection, listCollectionsOf } from '#features/collections/service.ts';

@@ -1,4 +1,4 @@
-import type { FontWeight } from '@vitrine/domain/public_pages';
+import type { FontWeight } from '@vitrine/domain/social/public_pages';
 import type { Font } from 'fontkit';
 import type { Context } from '#platform/context.ts';
 import { defineResource } from '#platform/resources.ts';

@@ -1,6 +1,6 @@
-import type { Collection } from '@vitrine/domain/collections';
-import type { PublicPageQuery } from '@vitrine/domain/public_pages';
-import { formatCount } from '@vitrine/domain/wording';
+import type { Collection } from '@vitrine/domain/collections/collections';
+import type { PublicPageQuery } from '@vitrine/domain/social/public_pages';
+import { formatCount } from '@vitrine/domain/core/wording';
 import { listCollectionsOf } from '#features/collections/service.ts';
 import { getPerson } from '#features/people/service.ts';
 import type { Context } from '#platform/context.ts';

@@ -1,4 +1,4 @@
-import { IMPORT_LIMITS } from '@vitrine/domain/imports';
+import { IMPORT_LIMITS } from '@vitrine/domain/collections/imports';
 import { ApiError, invalid } from '#platform/errors.ts';
 import { readAmount } from '../../reading/cells.ts';
 import { Grid, type Line, type Sheet } from '../sheet.ts';

@@ -1,0 +1,186 @@
+import { z } from 'zod';
+import { Category } from '../core/categories.ts';
+import { ViewQuery } from './collections.ts';
+import { Id, IdParams, pageOf, PageQuery, text } from '../core/common.ts';
+import { Condition } from './conditions.ts';
+import { Item, ITEM_LIMITS } from './items.ts';
+import { defineRoutes } from '../core/route.ts';
+
+const MAX_CHOICES = 50;
+
+/** A query string gives one value bare, and several as a list. */
+function oneOrMore<Value extends z.ZodType>(
+  value: Value,
+): z.ZodOptional<z.ZodUnion<readonly [Value, z.ZodArray<Value>]>> {
+  return z.union([value, z.array(value).max(MAX_CHOICES)]).optional();
+}
+
+const Flag = z.union([z.boolean(), z.stringbool()]).optional();
+const Year = z.union([z.number(), z.string().transform(Number)]).pipe(z.int().min(0).max(9999));
+
+/** Reads a query string or JSON. An item passes every filter, and any one of a filter's values. */
+export const ItemFilters = z.object({
+  q: text(200).optional(),
+  category: oneOrMore(Category),
+  condition: oneOrMore(Condition),
+  year: oneOrMore(Year),
+  tag: oneOrMore(text(100)),
+  /** The set, series or line. */
+  set: oneOrMore(text(ITEM_LIMITS.detail)),
+  graded: Flag,
+  /** Two or more pieces. */
+  duplicates: Flag,
+  listed: Flag,
+  needsPhoto: Flag,
+  /** Sold-out items in place of those in stock. For the owner only. */
+  sold: Flag,
+});
+export type ItemFilters = z.output<typeof ItemFilters>;
+
+export const CHOICE_FILTERS = ['category', 'condition', 'set', 'year', 'tag'] as const;
+export type ChoiceFilter = (typeof CHOICE_FILTERS)[number];
+export const FLAG_FILTERS = ['graded', 'duplicates', 'listed', 'needsPhoto', 'sold'] as const;
+export type FlagFilter = (typeof FLAG_FILTERS)[number];
+
+export function chosenValues(filters: ItemFilters, filter: ChoiceFilter): string[] {
+  return [filters[filter] ?? []].flat().filter(Boolean).map(String);
+}
+
+export const ItemSort = z.enum(['added', 'title', 'number', 'year', 'quantity', 'paid', 'value']);
+export type ItemSort = z.infer<typeof ItemSort>;
+export const SortOrder = z.enum(['asc', 'desc']);
+export type SortOrder = z.infer<typeof SortOrder>;
+
+interface SortRule {
+  label: string;
+  usualOrder: SortOrder;
+  orderLabels: Record<SortOrder, string>;
+  ownerOnly?: true;
+}
+
+const BY_AGE = { asc: 'Oldest first', desc: 'Newest first' };
+const BY_SIZE = { asc: 'Lowest first', desc: 'Highest first' };
+
+export const SORTS: Record<ItemSort, SortRule> = {
+  added: { label: 'Added', usualOrder: 'desc', orderLabels: BY_AGE },
+  title: { label: 'Title', usualOrder: 'asc', orderLabels: { asc: 'A to Z', desc: 'Z to A' } },
+  number: { label: 'Number', usualOrder: 'asc', orderLabels: BY_SIZE },
+  year: { label: 'Year', usualOrder: 'asc', orderLabels: BY_AGE },
+  quantity: { label: 'Quantity', usualOrder: 'desc', orderLabels: BY_SIZE },
+  paid: { label: 'Paid', usualOrder: 'desc', orderLabels: BY_SIZE, ownerOnly: true },
+  value: { label: 'Value', usualOrder: 'desc', orderLabels: BY_SIZE, ownerOnly: true },
+};
+
+export const ItemQuery = ItemFilters.extend({
+  ...PageQuery.shape,
+  sort: ItemSort.optional(),
+  order: SortOrder.optional(),
+});
+export type ItemQuery = z.output<typeof ItemQuery>;
+
+export const MAX_FACET_VALUES = 500;
+
+export const ItemCount = z.object({
+  items: z.int(),
+  pieces: z.int(),
+  /** For the owner only: one line for each currency, the largest first. */
+  totals: z
+    .array(z.object({ currency: z.string(), paidCents: z.number(), valueCents: z.number() }))
+    .optional(),
+});
+export type ItemCount = z.infer<typeof ItemCount>;
+
+/** Each count is under the search and the other filters: it is what choosing that value alone would show. */
+export const Facets = z.object({
+  choices: z.record(z.enum(CHOICE_FILTERS), z.array(z.object({ value: z.string(), count: z.int() }))),
+  flags: z.partialRecord(z.enum(FLAG_FILTERS), z.int()),
+});
+export type Facets = z.infer<typeof Facets>;
+
+export const INDEX_PART_SIZE = 2000;
+
+/** Id, title, quantity, set, number, variant, barcode and place. A list, because names would double its size. */
+export const IndexRow = z.tuple([
+  z.string(),
+  z.string(),
+  z.int(),
+  z.string(),
+  z.string(),
+  z.string(),
+  z.string(),
+  z.string(),
+]);
+export type IndexRow = z.infer<typeof IndexRow>;
+
+export const IndexShelf = z.object({ collectionId: z.string(), name: z.string(), rows: z.array(IndexRow) });
+export type IndexShelf = z.infer<typeof IndexShelf>;
+
+export const IndexPart = z.object({
+  version: z.string(),
+  /** Null when the caller already has this version. */
+  shelves: z.array(IndexShelf).nullable(),
+  nextCursor: z.string().nullable(),
+});
+export type IndexPart = z.infer<typeof IndexPart>;
+
+const inCollection = { method: 'GET', access: 'anyone', params: IdParams } as const;
+const own = { method: 'GET', access: 'member' } as const;
+
+export const itemSearchRoutes = defineRoutes('collections', {
+  inCollection: {
+    ...inCollection,
+    path: '/collections/:id/items',
+    summary: "Search, filter and sort a collection's items",
+    query: ItemQuery.extend(ViewQuery.shape),
+    response: pageOf(Item),
+  },
+  countInCollection: {
+    ...inCollection,
+    path: '/collections/:id/count',
+    summary: "How many of a collection's items match",
+    query: ItemFilters.extend(ViewQuery.shape),
+    response: ItemCount,
+  },
+  facetsInCollection: {
+    ...inCollection,
+    path: '/collections/:id/facets',
+    summary: "The values of a collection's filters, with counts",
+    query: ItemFilters.extend(ViewQuery.shape),
+    response: Facets,
+  },
+  own: {
+    ...own,
+    path: '/me/items',
+    summary: 'Search, filter and sort all of your items',
+    query: ItemQuery,
+    response: pageOf(Item),
+  },
+  countOwn: {
+    ...own,
+    path: '/me/items/count',
+    summary: 'How many of your items match',
+    query: ItemFilters,
+    response: ItemCount,
+  },
+  facetsOwn: {
+    ...own,
+    path: '/me/items/facets',
+    summary: 'The values of the filters over all of your items, with counts',
+    query: ItemFilters,
+    response: Facets,
+  },
+  ids: {
+    ...own,
+    path: '/me/items/ids',
+    summary: 'The ids of all of your items that match, for a bulk action',
+    query: ItemFilters.extend({ collectionId: Id.optional() }),
+    response: z.object({ ids: z.array(Id) }),
+  },
+  index: {
+    ...own,
+    path: '/me/items/index',
+    summary: 'A part of the text index that a device keeps for searching offline',
+    query: z.object({ cursor: Id.optional(), have: z.string().max(64).optional() }),
+    response: IndexPart,
+  },
+});
