@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { MoveItemSheet } from '@/components/collections/arranging/move_item_sheet';
 // Loaded ahead, so that no wait below has to cover its compiling.
-import '@/components/ui/sheet_panel';
+import '@/components/ui/overlays/sheet_panel';
 import { answerWith, me, refuse, renderSignedIn } from './support/render';
 
 const item = { id: '01900000-0000-7000-8000-00000000000a', title: 'Reef King' };

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import MyItemsScreen from '@/app/collections/browsing/my_items_screen';
-import { readItemIndex, updateItemIndex } from '@/services/item_index';
+import { readItemIndex, updateItemIndex } from '@/services/storage/item_index';
 import { answerWith, me, renderSignedIn } from './support/render';
 
 const part = (version, title, nextCursor = null) => ({

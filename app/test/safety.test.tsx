@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import StandingScreen from '@/app/accounts/standing_screen';
 import ReportScreen from '@/app/moderation/report_screen';
 import { setSession } from '@/hooks/accounts/use_session';
-import { accountStore } from '@/services/account_store';
+import { accountStore } from '@/services/storage/account_store';
 import { answerWith, me, refuse, renderSignedIn } from './support/render';
 
 test('a refused report says why, and keeps what was typed', async () => {

@@ -1,5 +1,5 @@
 import Toast from 'react-native-toast-message';
-import { tick } from '@/services/haptics';
+import { tick } from '@/services/device/haptics';
 import { messageOf } from '@/utils/request_error';
 
 export interface ToastAction {

@@ -1,5 +1,5 @@
 import * as Linking from 'expo-linking';
-import { serverAddress } from '@/services/server_address';
+import { serverAddress } from '@/services/api/server_address';
 
 export const LINK_PREFIXES = [Linking.createURL('/'), 'vitrine://', `${serverAddress}/app`, serverAddress];
 

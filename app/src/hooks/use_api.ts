@@ -14,8 +14,8 @@ import {
 import type { Page } from '@vitrine/domain/core/common';
 import type { Route, RouteInput, RouteOutput } from '@vitrine/domain/core/route';
 import { useRef } from 'react';
-import { call } from '@/services/http';
-import { randomKey } from '@/services/ids';
+import { call } from '@/services/api/http';
+import { randomKey } from '@/services/api/ids';
 import { isRefusal } from '@/utils/request_error';
 
 /** Starts with the area, then the path, so that either can be refreshed as a whole. */

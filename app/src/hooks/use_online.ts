@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { watchConnection } from '@/services/network';
+import { watchConnection } from '@/services/device/network';
 
 onlineManager.setEventListener(watchConnection);
 focusManager.setEventListener((setFocused) => {

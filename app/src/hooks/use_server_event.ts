@@ -1,7 +1,7 @@
 import type { ServerEvent } from '@vitrine/domain/core/event';
 import { useEffect, useEffectEvent } from 'react';
 import type { z } from 'zod';
-import { listen } from '@/services/socket';
+import { listen } from '@/services/api/socket';
 
 export function useServerEvent<Event extends ServerEvent>(
   event: Event,

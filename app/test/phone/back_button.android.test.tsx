@@ -3,12 +3,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { DeviceEventEmitter } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { LayerHost } from '@/components/ui/layer';
-import { QuestionDialog } from '@/components/ui/question_dialog';
-import { Sheet } from '@/components/ui/sheet';
+import { Button } from '@/components/ui/controls/button';
+import { LayerHost } from '@/components/ui/overlays/layer';
+import { QuestionDialog } from '@/components/ui/overlays/question_dialog';
+import { Sheet } from '@/components/ui/overlays/sheet';
 // Loaded here, so that its first, slow compilation is not on a test's clock.
-import '@/components/ui/sheet_panel';
+import '@/components/ui/overlays/sheet_panel';
 import { Text } from '@/components/ui/text';
 import { confirm } from '@/hooks/use_confirm';
 import { useLeaveGuard } from '@/hooks/use_leave_guard';

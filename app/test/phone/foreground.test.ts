@@ -1,8 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { Manager } from 'socket.io-client';
-import { watchConnection } from '@/services/network';
-import { connectSocket } from '@/services/socket';
+import { watchConnection } from '@/services/device/network';
+import { connectSocket } from '@/services/api/socket';
 
 function comeToTheFront() {
   for (const [, hear] of AppState.addEventListener.mock.calls) hear('active');

@@ -1,7 +1,7 @@
 import { accountRoutes } from '@vitrine/domain/core/accounts';
 import { importRoutes } from '@vitrine/domain/collections/imports';
 import axios, { CanceledError, isCancel } from 'axios';
-import { call } from '@/services/http';
+import { call } from '@/services/api/http';
 
 const MINUTE = 60_000;
 const file = { uri: 'file:///cache/binder.zip', name: 'binder.zip', mimeType: 'application/zip' };

@@ -1,6 +1,6 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { links } from '@/app/navigation/links';
-import { serverAddress } from '@/services/server_address';
+import { serverAddress } from '@/services/api/server_address';
 
 jest.mock('expo-linking', () => {
   const listeners = new Set();

@@ -1,8 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
 import { hide } from 'expo-splash-screen';
 import { Root } from '@/app/root';
-import { deviceStore } from '@/services/device_store';
-import { saveToken } from '@/services/token_storage';
+import { deviceStore } from '@/services/storage/device_store';
+import { saveToken } from '@/services/storage/token_storage';
 import { answerWith, me } from '../support/render';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));

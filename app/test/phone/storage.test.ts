@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
-import { cappedStore } from '@/services/capped_store';
-import { CACHE_CAPACITY, deviceStore } from '@/services/device_store';
-import { loadToken, saveToken } from '@/services/token_storage';
+import { cappedStore } from '@/services/storage/capped_store';
+import { CACHE_CAPACITY, deviceStore } from '@/services/storage/device_store';
+import { loadToken, saveToken } from '@/services/storage/token_storage';
 
 test('a new install starts signed out, though the keychain outlived the old one', async () => {
   await saveToken('secret');

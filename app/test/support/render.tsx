@@ -3,9 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
-import { InputRoot } from '@/components/ui/keyboard';
-import { LayerHost } from '@/components/ui/layer';
-import { QuestionDialog } from '@/components/ui/question_dialog';
+import { InputRoot } from '@/components/ui/forms/keyboard';
+import { LayerHost } from '@/components/ui/overlays/layer';
+import { QuestionDialog } from '@/components/ui/overlays/question_dialog';
 import { setSession } from '@/hooks/accounts/use_session';
 
 export const me = {

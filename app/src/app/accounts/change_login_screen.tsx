@@ -1,8 +1,8 @@
 import type { Contact } from '@vitrine/domain/core/accounts';
 import type { ReactNode } from 'react';
 import { ContactProof } from '@/components/accounts/contact_proof';
-import { Loaded } from '@/components/ui/loaded';
-import { Screen, Scroll } from '@/components/ui/screen';
+import { Loaded } from '@/components/ui/feedback/loaded';
+import { Screen, Scroll } from '@/components/ui/layout/screen';
 import { Text } from '@/components/ui/text';
 import { useChangeLogin, useLogins } from '@/hooks/accounts/use_logins';
 import { announceSaved } from '@/hooks/feedback';

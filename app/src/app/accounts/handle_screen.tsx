@@ -2,7 +2,7 @@ import { Handle } from '@vitrine/domain/core/accounts';
 import type { ReactNode } from 'react';
 import { SingleFieldForm } from '@/components/accounts/single_field_form';
 import { Welcome } from '@/components/accounts/welcome';
-import { Button } from '@/components/ui/button';
+import { Button } from '@/components/ui/controls/button';
 import { chooseHandle } from '@/hooks/accounts/sign_in';
 import { signOut } from '@/hooks/accounts/use_sign_out';
 

@@ -4,7 +4,7 @@ import type { Category } from '@vitrine/domain/core/categories';
 import { useState, type ReactNode } from 'react';
 import { InterestPicker } from '@/components/accounts/interest_picker';
 import { Welcome } from '@/components/accounts/welcome';
-import { Button } from '@/components/ui/button';
+import { Button } from '@/components/ui/controls/button';
 import { announceError } from '@/hooks/feedback';
 import { useSaveProfile } from '@/hooks/people/use_people';
 

@@ -1,9 +1,9 @@
 import { OPTIONAL_KINDS, type NotificationSettings } from '@vitrine/domain/core/notifications';
 import type { ReactNode } from 'react';
-import { Column } from '@/components/ui/layout';
-import { Loaded } from '@/components/ui/loaded';
-import { Screen, Scroll } from '@/components/ui/screen';
-import { ToggleRow } from '@/components/ui/toggle_row';
+import { Column } from '@/components/ui/layout/layout';
+import { Loaded } from '@/components/ui/feedback/loaded';
+import { Screen, Scroll } from '@/components/ui/layout/screen';
+import { ToggleRow } from '@/components/ui/forms/toggle_row';
 import {
   useNotificationSettings,
   useNotificationToggle,

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Column } from '@/components/ui/layout';
-import { ListRow } from '@/components/ui/list_row';
-import { Screen, Scroll } from '@/components/ui/screen';
-import { SectionTitle } from '@/components/ui/section_title';
+import { Column } from '@/components/ui/layout/layout';
+import { ListRow } from '@/components/ui/layout/list_row';
+import { Screen, Scroll } from '@/components/ui/layout/screen';
+import { SectionTitle } from '@/components/ui/layout/section_title';
 import { signOutOtherDevices, useLogins } from '@/hooks/accounts/use_logins';
 import { useMe } from '@/hooks/accounts/use_session';
 import { signOut } from '@/hooks/accounts/use_sign_out';

@@ -1,9 +1,9 @@
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
-import { EmptyState } from '@/components/ui/empty_state';
-import { Column } from '@/components/ui/layout';
-import { ListRow } from '@/components/ui/list_row';
-import { Frame, Scroll } from '@/components/ui/screen';
+import { EmptyState } from '@/components/ui/feedback/empty_state';
+import { Column } from '@/components/ui/layout/layout';
+import { ListRow } from '@/components/ui/layout/list_row';
+import { Frame, Scroll } from '@/components/ui/layout/screen';
 import { useMe } from '@/hooks/accounts/use_session';
 import { signOut } from '@/hooks/accounts/use_sign_out';
 import { useDeletionRequest } from '@/hooks/deletion/use_deletion';

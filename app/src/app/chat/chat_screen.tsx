@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ChatComposer } from '@/components/chat/chat_composer';
 import { MessageList } from '@/components/chat/message_list';
-import { shownData } from '@/components/ui/loaded';
-import { MoreButton } from '@/components/ui/menu';
-import { Screen } from '@/components/ui/screen';
+import { shownData } from '@/components/ui/feedback/loaded';
+import { MoreButton } from '@/components/ui/overlays/menu';
+import { Screen } from '@/components/ui/layout/screen';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useConversation } from '@/hooks/chat/use_chat';
 import { useSafetyActions } from '@/hooks/people/use_safety_actions';

@@ -1,10 +1,10 @@
 import { PURGE_DAYS } from '@vitrine/domain/safety/deletion';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
-import { ErrorText } from '@/components/ui/field';
-import { Column } from '@/components/ui/layout';
-import { Screen, Scroll } from '@/components/ui/screen';
-import { SectionTitle } from '@/components/ui/section_title';
+import { Button } from '@/components/ui/controls/button';
+import { ErrorText } from '@/components/ui/forms/field';
+import { Column } from '@/components/ui/layout/layout';
+import { Screen, Scroll } from '@/components/ui/layout/screen';
+import { SectionTitle } from '@/components/ui/layout/section_title';
 import { Text } from '@/components/ui/text';
 import { useRequestDeletion } from '@/hooks/deletion/use_deletion';
 import { confirm } from '@/hooks/use_confirm';

@@ -6,7 +6,7 @@ import { DiscoverShelves } from '@/components/discover/discover_shelves';
 import { FilterChips } from '@/components/discover/filter_chips';
 import { SearchResultList } from '@/components/discover/search_result_list';
 import { TabPage } from '@/components/navigation/tab_page';
-import { Column } from '@/components/ui/layout';
+import { Column } from '@/components/ui/layout/layout';
 import { useRefresh } from '@/hooks/use_api';
 import { useDebounced } from '@/hooks/use_debounced';
 import { space } from '@/theme/theme';

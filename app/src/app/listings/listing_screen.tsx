@@ -11,12 +11,12 @@ import { ListingHeaderActions } from '@/components/listings/listing_header_actio
 import { ListingPrice } from '@/components/listings/listing_price';
 import { PhotoCarousel } from '@/components/media/photo_viewer';
 import { Avatar } from '@/components/ui/avatar';
-import { Button } from '@/components/ui/button';
-import { FactRow } from '@/components/ui/fact_row';
-import { Column, Row } from '@/components/ui/layout';
-import { ListRow } from '@/components/ui/list_row';
-import { Loaded, shownData } from '@/components/ui/loaded';
-import { Screen } from '@/components/ui/screen';
+import { Button } from '@/components/ui/controls/button';
+import { FactRow } from '@/components/ui/layout/fact_row';
+import { Column, Row } from '@/components/ui/layout/layout';
+import { ListRow } from '@/components/ui/layout/list_row';
+import { Loaded, shownData } from '@/components/ui/feedback/loaded';
+import { Screen } from '@/components/ui/layout/screen';
 import { Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useListing } from '@/hooks/listings/use_listings';

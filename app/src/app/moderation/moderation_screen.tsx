@@ -5,9 +5,9 @@ import {
   ReportQueue,
   SuspensionList,
 } from '@/components/moderation/moderation_lists';
-import { choicesOf } from '@/components/ui/chip';
-import { Screen } from '@/components/ui/screen';
-import { Segments } from '@/components/ui/segments';
+import { choicesOf } from '@/components/ui/controls/chip';
+import { Screen } from '@/components/ui/layout/screen';
+import { Segments } from '@/components/ui/controls/segments';
 
 const LISTS = {
   reports: ReportQueue,

@@ -1,8 +1,8 @@
 import { inGoodStanding, MIN_INTERESTS } from '@vitrine/domain/core/accounts';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty_state';
-import { Frame } from '@/components/ui/screen';
+import { Button } from '@/components/ui/controls/button';
+import { EmptyState } from '@/components/ui/feedback/empty_state';
+import { Frame } from '@/components/ui/layout/screen';
 import { restoreSession, useSession } from '@/hooks/accounts/use_session';
 import { unreachable } from '@/utils/request_error';
 import { lazyScreen } from './screen_entry';

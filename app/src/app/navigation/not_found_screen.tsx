@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty_state';
-import { Screen } from '@/components/ui/screen';
+import { Button } from '@/components/ui/controls/button';
+import { EmptyState } from '@/components/ui/feedback/empty_state';
+import { Screen } from '@/components/ui/layout/screen';
 import { useNavigate } from '@/hooks/use_navigate';
 
 export default function NotFoundScreen(): ReactNode {

@@ -1,9 +1,9 @@
 import { Suspense, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { create } from 'zustand';
-import { CrashGuard } from '@/components/ui/crash_guard';
-import { LayerHost } from '@/components/ui/layer';
-import { Frame } from '@/components/ui/screen';
-import { Skeleton } from '@/components/ui/skeleton';
+import { CrashGuard } from '@/components/ui/feedback/crash_guard';
+import { LayerHost } from '@/components/ui/overlays/layer';
+import { Frame } from '@/components/ui/layout/screen';
+import { Skeleton } from '@/components/ui/feedback/skeleton';
 import type { ScreenParams, ScreenProps } from '@/types/screen_params';
 
 export interface ScreenEntry {

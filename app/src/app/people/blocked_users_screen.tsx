@@ -1,9 +1,9 @@
 import type { UserSummary } from '@vitrine/domain/core/accounts';
 import type { ReactNode } from 'react';
 import { RestrictedPerson } from '@/components/people/restricted_person';
-import { EmptyState } from '@/components/ui/empty_state';
-import { PagedList } from '@/components/ui/paged_list';
-import { Screen } from '@/components/ui/screen';
+import { EmptyState } from '@/components/ui/feedback/empty_state';
+import { PagedList } from '@/components/ui/layout/paged_list';
+import { Screen } from '@/components/ui/layout/screen';
 import { useBlockedUsers, useUnblock } from '@/hooks/people/use_people';
 
 function BlockedRow({ person }: { person: UserSummary }): ReactNode {

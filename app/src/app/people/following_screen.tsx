@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { FollowList } from '@/components/people/follow_list';
-import { Screen } from '@/components/ui/screen';
+import { Screen } from '@/components/ui/layout/screen';
 import type { ScreenProps } from '@/types/screen_params';
 
 export default function FollowingScreen({ params }: ScreenProps<'Following'>): ReactNode {

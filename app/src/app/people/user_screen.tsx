@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ProfileView } from '@/components/people/profile_view';
-import { Screen } from '@/components/ui/screen';
+import { Screen } from '@/components/ui/layout/screen';
 import { usePerson } from '@/hooks/people/use_people';
 import type { ScreenProps } from '@/types/screen_params';
 

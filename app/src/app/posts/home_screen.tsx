@@ -4,8 +4,8 @@ import { SuggestedCollectors } from '@/components/discover/suggested_collectors'
 import { TabPage } from '@/components/navigation/tab_page';
 import { PostCard } from '@/components/posts/post_card';
 import { StoryTray } from '@/components/stories/story_tray';
-import { EmptyState } from '@/components/ui/empty_state';
-import { PagedList } from '@/components/ui/paged_list';
+import { EmptyState } from '@/components/ui/feedback/empty_state';
+import { PagedList } from '@/components/ui/layout/paged_list';
 import { useFeed } from '@/hooks/posts/use_posts';
 import { useRefresh } from '@/hooks/use_api';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { PostForm } from '@/components/posts/post_form';
-import { Loaded } from '@/components/ui/loaded';
-import { Screen } from '@/components/ui/screen';
+import { Loaded } from '@/components/ui/feedback/loaded';
+import { Screen } from '@/components/ui/layout/screen';
 import { useCollection, useItem } from '@/hooks/collections/use_collections';
 import type { ScreenProps } from '@/types/screen_params';
 

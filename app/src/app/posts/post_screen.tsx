@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { PostCard } from '@/components/posts/post_card';
-import { Loaded } from '@/components/ui/loaded';
-import { Screen, Scroll } from '@/components/ui/screen';
+import { Loaded } from '@/components/ui/feedback/loaded';
+import { Screen, Scroll } from '@/components/ui/layout/screen';
 import { usePost } from '@/hooks/posts/use_posts';
 import { useNavigate } from '@/hooks/use_navigate';
 import type { ScreenProps } from '@/types/screen_params';

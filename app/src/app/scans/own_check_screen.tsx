@@ -3,9 +3,9 @@ import { BarcodeButton } from '@/components/scans/barcode_button';
 import { OwnAnswer } from '@/components/scans/own_answer';
 import { PhotoButtons } from '@/components/scans/photo_buttons';
 import { PhotoInHand } from '@/components/scans/photo_in_hand';
-import { Loaded } from '@/components/ui/loaded';
-import { Screen, Scroll } from '@/components/ui/screen';
-import { Tips, type Tip } from '@/components/ui/tips';
+import { Loaded } from '@/components/ui/feedback/loaded';
+import { Screen, Scroll } from '@/components/ui/layout/screen';
+import { Tips, type Tip } from '@/components/ui/feedback/tips';
 import { useMatches, type Sighting } from '@/hooks/scans/use_matches';
 
 const TIPS: Tip[] = [

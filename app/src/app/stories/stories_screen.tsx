@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { StoryViewer } from '@/components/stories/story_viewer';
-import { EmptyState } from '@/components/ui/empty_state';
-import { Loaded, shownData } from '@/components/ui/loaded';
-import { Screen } from '@/components/ui/screen';
+import { EmptyState } from '@/components/ui/feedback/empty_state';
+import { Loaded, shownData } from '@/components/ui/feedback/loaded';
+import { Screen } from '@/components/ui/layout/screen';
 import { unexpired, useStoriesOf } from '@/hooks/stories/use_stories';
 import { useNavigate } from '@/hooks/use_navigate';
 import type { ScreenProps } from '@/types/screen_params';

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { StoryCapture } from '@/components/stories/story_capture';
 import { StoryPicture } from '@/components/stories/story_picture';
-import { Button } from '@/components/ui/button';
-import { ErrorText } from '@/components/ui/field';
-import { Column, Row } from '@/components/ui/layout';
-import { ProgressBar } from '@/components/ui/progress_bar';
-import { Screen } from '@/components/ui/screen';
+import { Button } from '@/components/ui/controls/button';
+import { ErrorText } from '@/components/ui/forms/field';
+import { Column, Row } from '@/components/ui/layout/layout';
+import { ProgressBar } from '@/components/ui/feedback/progress_bar';
+import { Screen } from '@/components/ui/layout/screen';
 import { announceSaved } from '@/hooks/feedback';
 import { useMediaUpload, type DraftMedia } from '@/hooks/media/use_media_upload';
 import { useCreateStory } from '@/hooks/stories/use_stories';

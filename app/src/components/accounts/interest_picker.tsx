@@ -2,8 +2,8 @@ import { CATEGORIES, CATEGORY_LABELS, type Category } from '@vitrine/domain/core
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/layout';
-import { Tappable } from '@/components/ui/tappable';
+import { Row } from '@/components/ui/layout/layout';
+import { Tappable } from '@/components/ui/controls/tappable';
 import { Text } from '@/components/ui/text';
 import { KIND_ICONS } from '@/const/kind_icons';
 import { colors, kindColors, raised, space } from '@/theme/theme';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { z } from 'zod';
-import { Button } from '@/components/ui/button';
-import { TextField, type TextFieldProps } from '@/components/ui/text_field';
+import { Button } from '@/components/ui/controls/button';
+import { TextField, type TextFieldProps } from '@/components/ui/forms/text_field';
 import { useSubmission } from '@/hooks/use_submission';
 import { isRefusal, messageOf, RequestError } from '@/utils/request_error';
 

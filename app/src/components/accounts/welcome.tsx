@@ -2,8 +2,8 @@ import logo from '@assets/generated/logo.png';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column } from '@/components/ui/layout';
-import { Frame, Scroll } from '@/components/ui/screen';
+import { Column } from '@/components/ui/layout/layout';
+import { Frame, Scroll } from '@/components/ui/layout/screen';
 import { Text } from '@/components/ui/text';
 import { space } from '@/theme/theme';
 

@@ -1,10 +1,10 @@
 import { MAX_MESSAGE_LENGTH } from '@vitrine/domain/social/chat';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/button';
+import { Button } from '@/components/ui/controls/button';
 import { Icon } from '@/components/ui/icon';
-import { IconButton } from '@/components/ui/icon_button';
-import { Column, Row } from '@/components/ui/layout';
+import { IconButton } from '@/components/ui/controls/icon_button';
+import { Column, Row } from '@/components/ui/layout/layout';
 import { Photo } from '@/components/ui/photo';
 import { Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/accounts/use_session';

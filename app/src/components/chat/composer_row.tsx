@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { fieldStyles } from '@/components/ui/field';
-import { IconButton } from '@/components/ui/icon_button';
-import { Row } from '@/components/ui/layout';
-import { Input } from '@/components/ui/text_field';
+import { fieldStyles } from '@/components/ui/forms/field';
+import { IconButton } from '@/components/ui/controls/icon_button';
+import { Row } from '@/components/ui/layout/layout';
+import { Input } from '@/components/ui/forms/text_field';
 import { announceError } from '@/hooks/feedback';
 import { useLeaveGuard } from '@/hooks/use_leave_guard';
 import { colors, raised } from '@/theme/theme';

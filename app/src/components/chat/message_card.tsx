@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ItemPicture } from '@/components/collections/item_picture';
 import { Text } from '@/components/ui/text';
-import { Tile } from '@/components/ui/tile';
+import { Tile } from '@/components/ui/layout/tile';
 import { useNavigate } from '@/hooks/use_navigate';
 import { colors, space } from '@/theme/theme';
 

@@ -1,8 +1,8 @@
 import type { Message } from '@vitrine/domain/social/chat';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { EmptyState } from '@/components/ui/empty_state';
-import { Loaded, shownData } from '@/components/ui/loaded';
+import { EmptyState } from '@/components/ui/feedback/empty_state';
+import { Loaded, shownData } from '@/components/ui/feedback/loaded';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useOutbox, type QueuedMessage } from '@/hooks/chat/outbox';
 import { useMessages } from '@/hooks/chat/use_chat';

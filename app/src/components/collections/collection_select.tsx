@@ -1,11 +1,11 @@
 import { MODE_LABELS, VISIBILITY_LABELS, type Collection } from '@vitrine/domain/collections/collections';
 import { countOf } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
-import { Field } from '@/components/ui/field';
-import { Column } from '@/components/ui/layout';
-import { SelectField } from '@/components/ui/select_field';
-import { Sheet } from '@/components/ui/sheet';
+import { Button } from '@/components/ui/controls/button';
+import { Field } from '@/components/ui/forms/field';
+import { Column } from '@/components/ui/layout/layout';
+import { SelectField } from '@/components/ui/forms/select_field';
+import { Sheet } from '@/components/ui/overlays/sheet';
 import { VISIBILITY_ICONS } from '@/const/visibility_icons';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useCollectionsOf } from '@/hooks/collections/use_collections';

@@ -3,7 +3,7 @@ import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
-import { Tile } from '@/components/ui/tile';
+import { Tile } from '@/components/ui/layout/tile';
 import { VISIBILITY_ICONS } from '@/const/visibility_icons';
 import { useNavigate } from '@/hooks/use_navigate';
 import { CollectionCover } from './collection_cover';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
+import { Button } from '@/components/ui/controls/button';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useCollectionsOf } from '@/hooks/collections/use_collections';
 import { useNavigate } from '@/hooks/use_navigate';

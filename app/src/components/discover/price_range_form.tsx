@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
-import { Button } from '@/components/ui/button';
-import { FormText } from '@/components/ui/form_text';
-import { Column, Row } from '@/components/ui/layout';
+import { Button } from '@/components/ui/controls/button';
+import { FormText } from '@/components/ui/forms/form_text';
+import { Column, Row } from '@/components/ui/layout/layout';
 
 export type PriceRange = Pick<SearchFilters, 'minCents' | 'maxCents'>;
 

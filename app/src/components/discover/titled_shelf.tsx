@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Column } from '@/components/ui/layout';
-import { SectionTitle } from '@/components/ui/section_title';
-import { Shelf } from '@/components/ui/shelf';
+import { Column } from '@/components/ui/layout/layout';
+import { SectionTitle } from '@/components/ui/layout/section_title';
+import { Shelf } from '@/components/ui/layout/shelf';
 
 interface Props<Entry> {
   title: string;

@@ -7,10 +7,10 @@ import {
 import { countOf } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/button';
-import type { Choice } from '@/components/ui/chip';
-import { Column, Row } from '@/components/ui/layout';
-import { SelectField } from '@/components/ui/select_field';
+import { Button } from '@/components/ui/controls/button';
+import type { Choice } from '@/components/ui/controls/chip';
+import { Column, Row } from '@/components/ui/layout/layout';
+import { SelectField } from '@/components/ui/forms/select_field';
 import { Text } from '@/components/ui/text';
 import { colors, space } from '@/theme/theme';
 

@@ -3,10 +3,10 @@ import type { Import, ImportChoices } from '@vitrine/domain/collections/imports'
 import { countOf, formatCount } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { CollectionSelect } from '@/components/collections/collection_select';
-import { ChipChoice, type Choice } from '@/components/ui/chip';
+import { ChipChoice, type Choice } from '@/components/ui/controls/chip';
 import { Icon } from '@/components/ui/icon';
-import { Column, Row } from '@/components/ui/layout';
-import { SectionTitle } from '@/components/ui/section_title';
+import { Column, Row } from '@/components/ui/layout/layout';
+import { SectionTitle } from '@/components/ui/layout/section_title';
 import { Text } from '@/components/ui/text';
 import { VISIBILITY_ICONS } from '@/const/visibility_icons';
 

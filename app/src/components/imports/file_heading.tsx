@@ -2,7 +2,7 @@ import type { Import } from '@vitrine/domain/collections/imports';
 import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { Icon } from '@/components/ui/icon';
-import { Column, Row } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 
 export function FileHeading({ file }: { file: Import }): ReactNode {

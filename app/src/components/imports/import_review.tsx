@@ -1,11 +1,11 @@
 import type { Import, ImportChoices, Target } from '@vitrine/domain/collections/imports';
 import { countOf } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
-import { ErrorText } from '@/components/ui/field';
-import { Column } from '@/components/ui/layout';
-import { Screen, Scroll } from '@/components/ui/screen';
-import { SectionTitle } from '@/components/ui/section_title';
+import { Button } from '@/components/ui/controls/button';
+import { ErrorText } from '@/components/ui/forms/field';
+import { Column } from '@/components/ui/layout/layout';
+import { Screen, Scroll } from '@/components/ui/layout/screen';
+import { SectionTitle } from '@/components/ui/layout/section_title';
 import { Text } from '@/components/ui/text';
 import { confirmWidening } from '@/hooks/collections/confirm_widening';
 import { useImportStep } from '@/hooks/imports/use_imports';

@@ -1,8 +1,8 @@
 import type { ImportQuestion } from '@vitrine/domain/collections/imports';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ChipChoice } from '@/components/ui/chip';
-import { Column } from '@/components/ui/layout';
+import { ChipChoice } from '@/components/ui/controls/chip';
+import { Column } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 import { BORDER, colors, space } from '@/theme/theme';
 

@@ -1,10 +1,10 @@
 import type { Import } from '@vitrine/domain/collections/imports';
 import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
-import { FactRow } from '@/components/ui/fact_row';
-import { Column } from '@/components/ui/layout';
-import { SectionTitle } from '@/components/ui/section_title';
+import { Button } from '@/components/ui/controls/button';
+import { FactRow } from '@/components/ui/layout/fact_row';
+import { Column } from '@/components/ui/layout/layout';
+import { SectionTitle } from '@/components/ui/layout/section_title';
 import { useSkippedRowsDownload } from '@/hooks/imports/use_exports';
 
 const SHOWN = 5;

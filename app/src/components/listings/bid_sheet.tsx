@@ -1,11 +1,11 @@
 import { listingRoutes, type Listing } from '@vitrine/domain/market/listings';
 import { amountText, formatMoney, parseAmount } from '@vitrine/domain/core/money';
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
-import { Column } from '@/components/ui/layout';
-import { selectOnFocus } from '@/components/ui/select_on_focus';
-import { Sheet } from '@/components/ui/sheet';
-import { TextField } from '@/components/ui/text_field';
+import { Button } from '@/components/ui/controls/button';
+import { Column } from '@/components/ui/layout/layout';
+import { selectOnFocus } from '@/components/ui/forms/select_on_focus';
+import { Sheet } from '@/components/ui/overlays/sheet';
+import { TextField } from '@/components/ui/forms/text_field';
 import { announceSaved } from '@/hooks/feedback';
 import { useMarketMutation } from '@/hooks/listings/use_listings';
 import { useRefresh } from '@/hooks/use_api';

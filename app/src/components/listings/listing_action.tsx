@@ -1,6 +1,6 @@
 import type { Listing } from '@vitrine/domain/market/listings';
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
+import { Button } from '@/components/ui/controls/button';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useSecondsLeft } from '@/hooks/listings/server_clock';
 import { useNavigate } from '@/hooks/use_navigate';

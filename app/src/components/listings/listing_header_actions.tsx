@@ -1,7 +1,7 @@
 import { listingRoutes, type Listing } from '@vitrine/domain/market/listings';
 import type { ReactNode } from 'react';
-import { IconButton } from '@/components/ui/icon_button';
-import { MoreButton } from '@/components/ui/menu';
+import { IconButton } from '@/components/ui/controls/icon_button';
+import { MoreButton } from '@/components/ui/overlays/menu';
 import { useMe } from '@/hooks/accounts/use_session';
 import { announceError, announceSaved } from '@/hooks/feedback';
 import { useListingMark, useMarketMutation } from '@/hooks/listings/use_listings';

@@ -5,7 +5,7 @@ import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { ItemPicture } from '@/components/collections/item_picture';
 import { Badge } from '@/components/ui/badge';
-import { Tile } from '@/components/ui/tile';
+import { Tile } from '@/components/ui/layout/tile';
 import { useLiveListing } from '@/hooks/listings/use_live_listing';
 import { useNavigate } from '@/hooks/use_navigate';
 import { Countdown } from './countdown';

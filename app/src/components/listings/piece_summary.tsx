@@ -1,7 +1,7 @@
 import type { Category } from '@vitrine/domain/core/categories';
 import type { ReactNode } from 'react';
 import { ItemPicture } from '@/components/collections/item_picture';
-import { Column, Row } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 
 interface Props {

@@ -1,8 +1,8 @@
 import { FEE_PERCENT, platformFee, sellerProceeds } from '@vitrine/domain/market/market_rules';
 import { formatMoney, parseAmount } from '@vitrine/domain/core/money';
 import type { ReactNode } from 'react';
-import { FactRow } from '@/components/ui/fact_row';
-import { Column } from '@/components/ui/layout';
+import { FactRow } from '@/components/ui/layout/fact_row';
+import { Column } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 import type { TypedTerms } from '@/hooks/listings/listing_form';
 

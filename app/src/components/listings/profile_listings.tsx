@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty_state';
-import { PagedList } from '@/components/ui/paged_list';
+import { Button } from '@/components/ui/controls/button';
+import { EmptyState } from '@/components/ui/feedback/empty_state';
+import { PagedList } from '@/components/ui/layout/paged_list';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useListings } from '@/hooks/listings/use_listings';
 import { useNavigate } from '@/hooks/use_navigate';

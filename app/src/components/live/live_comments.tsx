@@ -1,8 +1,8 @@
 import type { LiveComment } from '@vitrine/domain/social/live';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { Row } from '@/components/ui/layout';
-import { MoreButton } from '@/components/ui/menu';
+import { Row } from '@/components/ui/layout/layout';
+import { MoreButton } from '@/components/ui/overlays/menu';
 import { Text } from '@/components/ui/text';
 import { useLiveComments } from '@/hooks/live/use_live_session';
 import { useSafetyActions } from '@/hooks/people/use_safety_actions';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PermissionDenied } from '@/components/media/permission_denied';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty_state';
+import { Button } from '@/components/ui/controls/button';
+import { EmptyState } from '@/components/ui/feedback/empty_state';
 import { Text } from '@/components/ui/text';
 import { useLiveStream } from '@/hooks/live/use_live_stream';
 import { colors, space } from '@/theme/theme';

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ComposerRow } from '@/components/chat/composer_row';
 import { Badge } from '@/components/ui/badge';
-import { Row } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout/layout';
 import { useFallback } from '@/hooks/live/use_go_live';
 import { commentOnLive } from '@/hooks/live/use_live_session';
 import { hasWebRtc } from '@/hooks/live/use_live_stream';

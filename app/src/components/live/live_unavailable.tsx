@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { EmptyState } from '@/components/ui/empty_state';
+import { EmptyState } from '@/components/ui/feedback/empty_state';
 
 export function LiveUnavailable(): ReactNode {
   return (

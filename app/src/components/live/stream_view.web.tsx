@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
+import { Button } from '@/components/ui/controls/button';
 import type { StreamViewProps } from './stream_view';
 
 const FILL = { position: 'absolute', inset: 0, width: '100%', height: '100%' } as const;

@@ -1,9 +1,9 @@
 import type { CameraView, CameraViewProps } from 'expo-camera';
 import { lazy, Suspense, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty_state';
-import { Skeleton } from '@/components/ui/skeleton';
+import { Button } from '@/components/ui/controls/button';
+import { EmptyState } from '@/components/ui/feedback/empty_state';
+import { Skeleton } from '@/components/ui/feedback/skeleton';
 import { useCameraAccess } from '@/hooks/media/use_camera_access';
 import { useCameraDetail } from '@/hooks/media/use_camera_detail';
 import { colors, space } from '@/theme/theme';

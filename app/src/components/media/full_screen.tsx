@@ -2,9 +2,9 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '@/components/ui/icon_button';
-import { Layer } from '@/components/ui/layer';
-import { Column, Row } from '@/components/ui/layout';
+import { IconButton } from '@/components/ui/controls/icon_button';
+import { Layer } from '@/components/ui/overlays/layer';
+import { Column, Row } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 import { colors, narrow, space } from '@/theme/theme';
 

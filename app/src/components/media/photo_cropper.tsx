@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { Button } from '@/components/ui/button';
+import { Button } from '@/components/ui/controls/button';
 import { pictureSource } from '@/hooks/media/picture_source';
 import { BORDER, colors, space, TOUCH_TARGET } from '@/theme/theme';
 import { moveCorner, WHOLE_PHOTO, type Corner, type CropBox } from '@/utils/crop_box';

@@ -1,7 +1,7 @@
 import type { KeyboardEvent, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
-import { Tappable } from '@/components/ui/tappable';
+import { Tappable } from '@/components/ui/controls/tappable';
 import { BORDER, colors, TOUCH_TARGET } from '@/theme/theme';
 import type { PhotoStepsProps } from './photo_steps';
 

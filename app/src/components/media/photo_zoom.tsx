@@ -1,5 +1,5 @@
 import { lazy, Suspense, useState, type ReactNode } from 'react';
-import { IconButton } from '@/components/ui/icon_button';
+import { IconButton } from '@/components/ui/controls/icon_button';
 import { FullScreen } from './full_screen';
 
 const ZoomStage = lazy(() => import('./zoom_stage'));

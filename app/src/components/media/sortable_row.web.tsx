@@ -3,7 +3,7 @@ import { SortableContext, useSortable } from '@dnd-kit/sortable';
 import { CSS } from '@dnd-kit/utilities';
 import type { ReactNode, SyntheticEvent } from 'react';
 import { StyleSheet } from 'react-native';
-import { Row } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout/layout';
 import type { SortableRowProps } from './sortable_row';
 
 // A tap still opens an entry, and a swipe still scrolls the page.

@@ -3,7 +3,7 @@ import { lazy, Suspense, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Photo } from '@/components/ui/photo';
-import { Tappable } from '@/components/ui/tappable';
+import { Tappable } from '@/components/ui/controls/tappable';
 import { colors, space } from '@/theme/theme';
 import type { VideoProps } from './video_surface';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/button';
+import { Button } from '@/components/ui/controls/button';
 import { videoSource } from '@/hooks/media/videos';
 import { VideoElement } from './video_element';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/ui/badge';
-import { Column, Row } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 import { BORDER, colors, space } from '@/theme/theme';
 import { shortAge } from '@/utils/age';

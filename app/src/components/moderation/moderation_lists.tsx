@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { EmptyState } from '@/components/ui/empty_state';
-import { PagedList } from '@/components/ui/paged_list';
+import { EmptyState } from '@/components/ui/feedback/empty_state';
+import { PagedList } from '@/components/ui/layout/paged_list';
 import {
   useDisputes,
   useModerationRecord,

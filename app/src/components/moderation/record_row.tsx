@@ -2,7 +2,7 @@ import { targetNoun, type ModerationAction } from '@vitrine/domain/safety/modera
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column } from '@/components/ui/layout';
+import { Column } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 import { colors, space } from '@/theme/theme';
 import { handleOf } from '@/utils/handle_of';

@@ -5,8 +5,8 @@ import {
   type TargetKind,
 } from '@vitrine/domain/safety/moderation';
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
-import { Menu } from '@/components/ui/menu';
+import { Button } from '@/components/ui/controls/button';
+import { Menu } from '@/components/ui/overlays/menu';
 import { announceError, announceSaved } from '@/hooks/feedback';
 import { useDecideReport } from '@/hooks/moderation/use_moderation';
 import { confirm } from '@/hooks/use_confirm';

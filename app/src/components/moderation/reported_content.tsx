@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { PhotoCarousel } from '@/components/media/photo_viewer';
 import { VideoPlayer } from '@/components/media/video_player';
 import { Avatar } from '@/components/ui/avatar';
-import { Column, Row } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 
 export function ReportedContent({ report }: { report: QueuedReport }): ReactNode {

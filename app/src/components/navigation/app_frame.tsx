@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SampleData } from '@/components/ui/sample_banner';
+import { SampleData } from '@/components/ui/feedback/sample_banner';
 import { useServerInfo } from '@/hooks/use_server_info';
 import { BORDER, colors, PAGE_WIDTH } from '@/theme/theme';
 

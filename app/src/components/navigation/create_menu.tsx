@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Menu, type MenuAction } from '@/components/ui/menu';
+import { Menu, type MenuAction } from '@/components/ui/overlays/menu';
 import { useNavigate } from '@/hooks/use_navigate';
 
 export function CreateMenu(sheet: { open: boolean; onClose(): void }): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '@/components/ui/icon_button';
-import { Frame } from '@/components/ui/screen';
+import { IconButton } from '@/components/ui/controls/icon_button';
+import { Frame } from '@/components/ui/layout/screen';
 import { Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useUnreadMessages } from '@/hooks/chat/use_unread_messages';

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { Controller, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { CountryField } from '@/components/payouts/country_field';
-import { FormText } from '@/components/ui/form_text';
-import { Column, Row } from '@/components/ui/layout';
+import { FormText } from '@/components/ui/forms/form_text';
+import { Column, Row } from '@/components/ui/layout/layout';
 
 export const BLANK_ADDRESS: Address = {
   name: '',

@@ -4,8 +4,8 @@ import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Countdown } from '@/components/listings/countdown';
-import { FactRow } from '@/components/ui/fact_row';
-import { Column, Row } from '@/components/ui/layout';
+import { FactRow } from '@/components/ui/layout/fact_row';
+import { Column, Row } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 import { BORDER, colors } from '@/theme/theme';
 

@@ -2,8 +2,8 @@ import { sellerProceeds } from '@vitrine/domain/market/market_rules';
 import { formatMoney } from '@vitrine/domain/core/money';
 import type { Order } from '@vitrine/domain/market/orders';
 import type { ReactNode } from 'react';
-import { FactRow } from '@/components/ui/fact_row';
-import { Column } from '@/components/ui/layout';
+import { FactRow } from '@/components/ui/layout/fact_row';
+import { Column } from '@/components/ui/layout/layout';
 
 export function OrderTotals({ order, forSeller }: { order: Order; forSeller?: boolean }): ReactNode {
   const money = (cents: number): string => formatMoney(cents, order.currency);

@@ -2,10 +2,10 @@ import type { Stripe, StripeElements } from '@stripe/stripe-js';
 import { loadStripe } from '@stripe/stripe-js/pure';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
-import { ErrorText } from '@/components/ui/field';
-import { Column } from '@/components/ui/layout';
-import { Sheet } from '@/components/ui/sheet';
+import { Button } from '@/components/ui/controls/button';
+import { ErrorText } from '@/components/ui/forms/field';
+import { Column } from '@/components/ui/layout/layout';
+import { Sheet } from '@/components/ui/overlays/sheet';
 import type { SheetProps } from './payment_sheet';
 
 /** Stripe's Payment Element. Card numbers go from its frame to Stripe, and never reach our server. */

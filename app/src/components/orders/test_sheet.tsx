@@ -1,11 +1,11 @@
 import { testPaymentRoutes } from '@vitrine/domain/market/payouts';
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
-import { Column } from '@/components/ui/layout';
-import { selectOnFocus } from '@/components/ui/select_on_focus';
-import { Sheet } from '@/components/ui/sheet';
+import { Button } from '@/components/ui/controls/button';
+import { Column } from '@/components/ui/layout/layout';
+import { selectOnFocus } from '@/components/ui/forms/select_on_focus';
+import { Sheet } from '@/components/ui/overlays/sheet';
 import { Text } from '@/components/ui/text';
-import { TextField } from '@/components/ui/text_field';
+import { TextField } from '@/components/ui/forms/text_field';
 import { useApiMutation } from '@/hooks/use_api';
 import { messageOf } from '@/utils/request_error';
 import type { SheetProps } from './payment_sheet';

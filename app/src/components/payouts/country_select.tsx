@@ -1,6 +1,6 @@
 import names from 'countries-list/minimal/countries.en.min.json';
 import type { ReactNode } from 'react';
-import { SelectField } from '@/components/ui/select_field';
+import { SelectField } from '@/components/ui/forms/select_field';
 import type { CountryFieldProps } from './country_field';
 
 const COUNTRIES = Object.entries(names)

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty_state';
-import { Loaded } from '@/components/ui/loaded';
-import { Screen } from '@/components/ui/screen';
+import { Button } from '@/components/ui/controls/button';
+import { EmptyState } from '@/components/ui/feedback/empty_state';
+import { Loaded } from '@/components/ui/feedback/loaded';
+import { Screen } from '@/components/ui/layout/screen';
 import { usePaymentSetup, usePayoutStatus } from '@/hooks/payouts/use_payouts';
 import { useNavigate } from '@/hooks/use_navigate';
 import { SellingOff } from './selling_off';

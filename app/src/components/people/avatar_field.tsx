@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Avatar } from '@/components/ui/avatar';
-import { Button } from '@/components/ui/button';
-import { Column, Row } from '@/components/ui/layout';
+import { Button } from '@/components/ui/controls/button';
+import { Column, Row } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 import type { AvatarUpload } from '@/hooks/people/use_avatar_upload';
 import { messageOf } from '@/utils/request_error';

@@ -1,6 +1,6 @@
 import type { User } from '@vitrine/domain/social/people';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
+import { Button } from '@/components/ui/controls/button';
 import { useFollowing } from '@/hooks/people/use_people';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { FollowSide } from '@vitrine/domain/social/people';
 import type { ReactNode } from 'react';
-import { EmptyState } from '@/components/ui/empty_state';
-import { PagedList } from '@/components/ui/paged_list';
+import { EmptyState } from '@/components/ui/feedback/empty_state';
+import { PagedList } from '@/components/ui/layout/paged_list';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useFollowList } from '@/hooks/people/use_people';
 import { PersonRow } from './person_row';

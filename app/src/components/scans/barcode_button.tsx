@@ -1,7 +1,7 @@
 import { lazy, Suspense, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { IconButton } from '@/components/ui/icon_button';
-import { Layer } from '@/components/ui/layer';
+import { IconButton } from '@/components/ui/controls/icon_button';
+import { Layer } from '@/components/ui/overlays/layer';
 
 // The camera and the decoder are large, so they load when first asked for.
 const BarcodeScanner = lazy(() => import('./barcode_scanner'));

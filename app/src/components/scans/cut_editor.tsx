@@ -1,10 +1,10 @@
 import { countOf } from '@vitrine/domain/core/wording';
 import { useReducer, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon_button';
-import { Column } from '@/components/ui/layout';
-import { Screen } from '@/components/ui/screen';
+import { Button } from '@/components/ui/controls/button';
+import { IconButton } from '@/components/ui/controls/icon_button';
+import { Column } from '@/components/ui/layout/layout';
+import { Screen } from '@/components/ui/layout/screen';
 import { Text } from '@/components/ui/text';
 import { announceError } from '@/hooks/feedback';
 import { cutsReducer, initialCuts, type CutsState } from '@/hooks/scans/cut_editing';

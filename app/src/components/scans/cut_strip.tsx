@@ -2,7 +2,7 @@ import { centreOf, scaleQuad, sizeOf, type Quad } from '@vitrine/domain/collecti
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Photo } from '@/components/ui/photo';
-import { Tappable } from '@/components/ui/tappable';
+import { Tappable } from '@/components/ui/controls/tappable';
 import type { CutsState } from '@/hooks/scans/cut_editing';
 import { orderedCuts, type ScannedPage } from '@/hooks/scans/use_page_scan';
 import { BORDER, colors, space } from '@/theme/theme';

@@ -1,8 +1,8 @@
 import type { Dispatch, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/layout';
-import { Tappable } from '@/components/ui/tappable';
+import { Row } from '@/components/ui/layout/layout';
+import { Tappable } from '@/components/ui/controls/tappable';
 import { Text } from '@/components/ui/text';
 import type { CutsAction, CutsState } from '@/hooks/scans/cut_editing';
 import { narrow, space, TOUCH_TARGET } from '@/theme/theme';

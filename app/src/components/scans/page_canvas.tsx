@@ -11,7 +11,7 @@ import {
 import { Fragment, useState, type Dispatch, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Photo } from '@/components/ui/photo';
-import { Tappable } from '@/components/ui/tappable';
+import { Tappable } from '@/components/ui/controls/tappable';
 import { Text } from '@/components/ui/text';
 import { heldOutline, type CutsAction, type CutsState } from '@/hooks/scans/cut_editing';
 import { orderedCuts, type ScannedPage } from '@/hooks/scans/use_page_scan';

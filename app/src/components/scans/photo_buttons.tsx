@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
+import { Button } from '@/components/ui/controls/button';
 import { askForPhotos } from '@/hooks/media/photos';
 import type { LocalPhoto } from '@/types/local_file';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Column, Row } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout/layout';
 import { Photo } from '@/components/ui/photo';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/theme/theme';

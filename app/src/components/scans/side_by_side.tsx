@@ -2,7 +2,7 @@ import type { Match } from '@vitrine/domain/collections/scans';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ItemPicture } from '@/components/collections/item_picture';
-import { Column, Row } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout/layout';
 import { Photo } from '@/components/ui/photo';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/theme/theme';

@@ -1,6 +1,6 @@
 import type { Collection } from '@vitrine/domain/collections/collections';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
+import { Button } from '@/components/ui/controls/button';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useCollectionFollow, useRecordVisit } from '@/hooks/sharing/use_collection_follows';
 

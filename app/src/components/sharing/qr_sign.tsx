@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { Column } from '@/components/ui/layout';
+import { Button } from '@/components/ui/controls/button';
+import { Column } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 import { announceError } from '@/hooks/feedback';
 import { qrCodeUri, shareActions } from '@/hooks/sharing/share_actions';

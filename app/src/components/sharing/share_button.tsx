@@ -1,7 +1,7 @@
 import { lazy, Suspense, useState, type ReactNode } from 'react';
-import { IconButton } from '@/components/ui/icon_button';
-import { Sheet } from '@/components/ui/sheet';
-import { Skeleton } from '@/components/ui/skeleton';
+import { IconButton } from '@/components/ui/controls/icon_button';
+import { Sheet } from '@/components/ui/overlays/sheet';
+import { Skeleton } from '@/components/ui/feedback/skeleton';
 import type { ShareTarget } from '@/hooks/sharing/share_subject';
 import type { ColorName } from '@/theme/theme';
 

@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty_state';
-import { Column } from '@/components/ui/layout';
-import { ListRow } from '@/components/ui/list_row';
+import { Button } from '@/components/ui/controls/button';
+import { EmptyState } from '@/components/ui/feedback/empty_state';
+import { Column } from '@/components/ui/layout/layout';
+import { ListRow } from '@/components/ui/layout/list_row';
 import { Text } from '@/components/ui/text';
 import { hasShareMenu, shareActions } from '@/hooks/sharing/share_actions';
 import { pictureUrlOf, shareSubject, type ShareTarget } from '@/hooks/sharing/share_subject';

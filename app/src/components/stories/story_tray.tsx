@@ -3,7 +3,7 @@ import type { StoryGroup } from '@vitrine/domain/social/stories';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';
-import { Tappable } from '@/components/ui/tappable';
+import { Tappable } from '@/components/ui/controls/tappable';
 import { Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useFollowedLives } from '@/hooks/live/use_lives';

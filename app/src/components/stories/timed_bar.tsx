@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { ProgressBar } from '@/components/ui/progress_bar';
+import { ProgressBar } from '@/components/ui/feedback/progress_bar';
 
 const TICK_MS = 100;
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { BORDER, colors, space } from '@/theme/theme';
 import type { IconName } from '@/types/icon_name';
 import { Icon } from './icon';
-import { Row } from './layout';
+import { Row } from './layout/layout';
 import { Text } from './text';
 
 interface Props {

@@ -1,5 +1,5 @@
 import { accountRoutes, type Contact } from '@vitrine/domain/core/accounts';
-import { call } from '@/services/http';
+import { call } from '@/services/api/http';
 import { isRefusal } from '@/utils/request_error';
 import { refreshMe, setMe, setSession } from './use_session';
 

@@ -1,8 +1,8 @@
 import { accountChanged } from '@vitrine/domain/core/accounts';
 import { useEffect } from 'react';
 import { useServerEvent } from '@/hooks/use_server_event';
-import { keepAppOffline } from '@/services/offline_shell';
-import { connectSocket, whenConnected, whenSentAway } from '@/services/socket';
+import { keepAppOffline } from '@/services/storage/offline_shell';
+import { connectSocket, whenConnected, whenSentAway } from '@/services/api/socket';
 import { refreshMe, useSession } from './use_session';
 
 /** Keeps the socket open while signed in, and reads the account again each time it connects or changes. */

@@ -3,7 +3,7 @@ import { accountRoutes, type Logins } from '@vitrine/domain/core/accounts';
 import { announceError, announceSaved } from '@/hooks/feedback';
 import { useApiMutation, useApiQuery, type ApiMutation } from '@/hooks/use_api';
 import { confirm } from '@/hooks/use_confirm';
-import { call } from '@/services/http';
+import { call } from '@/services/api/http';
 
 export function useLogins(): UseQueryResult<Logins> {
   return useApiQuery(accountRoutes.logins, {});

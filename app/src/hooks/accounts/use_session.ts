@@ -1,8 +1,8 @@
 import { accountRoutes, Me } from '@vitrine/domain/core/accounts';
 import { create } from 'zustand';
-import { deviceStore } from '@/services/device_store';
-import { call, setHttpSession } from '@/services/http';
-import { loadToken, saveToken } from '@/services/token_storage';
+import { deviceStore } from '@/services/storage/device_store';
+import { call, setHttpSession } from '@/services/api/http';
+import { loadToken, saveToken } from '@/services/storage/token_storage';
 import { isRefusal } from '@/utils/request_error';
 
 interface SessionState {

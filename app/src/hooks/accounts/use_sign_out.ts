@@ -1,9 +1,9 @@
 import { accountRoutes, type Me } from '@vitrine/domain/core/accounts';
 import { useEffect, useEffectEvent } from 'react';
 import { confirm } from '@/hooks/use_confirm';
-import { clearAccountStore } from '@/services/account_store';
-import { call } from '@/services/http';
-import { clearPictureCache } from '@/services/picture_cache';
+import { clearAccountStore } from '@/services/storage/account_store';
+import { call } from '@/services/api/http';
+import { clearPictureCache } from '@/services/storage/picture_cache';
 import { setSession, useSession } from './use_session';
 
 interface DeviceWork {

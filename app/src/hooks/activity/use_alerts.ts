@@ -9,8 +9,8 @@ import { MARKET_AREAS } from '@/hooks/listings/use_listings';
 import { followShownListings } from '@/hooks/listings/use_live_listing';
 import { useRefresh } from '@/hooks/use_api';
 import { useServerEvent } from '@/hooks/use_server_event';
-import { pushService } from '@/services/push_service';
-import { whenConnected } from '@/services/socket';
+import { pushService } from '@/services/api/push_service';
+import { whenConnected } from '@/services/api/socket';
 import { useOpenAlert } from './use_open_alert';
 
 /** Announces alerts as they come, and keeps the bell, listings and orders up to date. */

@@ -1,10 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
 import { chatRoutes, sendMessage, type Message } from '@vitrine/domain/social/chat';
 import { create } from 'zustand';
-import { call } from '@/services/http';
-import { randomKey } from '@/services/ids';
-import { forgetQueued, loadQueued, saveQueued, type QueuedMessage } from '@/services/outbox_store';
-import { send, whenConnected } from '@/services/socket';
+import { call } from '@/services/api/http';
+import { randomKey } from '@/services/api/ids';
+import { forgetQueued, loadQueued, saveQueued, type QueuedMessage } from '@/services/storage/outbox_store';
+import { send, whenConnected } from '@/services/api/socket';
 import { isRefusal, messageOf, RequestError } from '@/utils/request_error';
 
 export type { QueuedMessage };

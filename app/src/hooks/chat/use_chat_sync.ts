@@ -7,7 +7,7 @@ import { useMe } from '@/hooks/accounts/use_session';
 import { useClearedOnSignOut } from '@/hooks/accounts/use_sign_out';
 import { queryKeyOf, useRefresh } from '@/hooks/use_api';
 import { useServerEvent } from '@/hooks/use_server_event';
-import { whenConnected } from '@/services/socket';
+import { whenConnected } from '@/services/api/socket';
 import { runOutbox, useOutbox } from './outbox';
 
 /** Sends what is queued and takes in what arrives, whichever screen is open. */

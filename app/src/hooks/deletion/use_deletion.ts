@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanst
 import { deletionRoutes, type DeletionRequest } from '@vitrine/domain/safety/deletion';
 import { refreshMe, useMe } from '@/hooks/accounts/use_session';
 import { useApiQuery } from '@/hooks/use_api';
-import { call } from '@/services/http';
+import { call } from '@/services/api/http';
 
 export function useDeletionRequest(): UseQueryResult<DeletionRequest> {
   return useApiQuery(deletionRoutes.get, useMe().deletionRequested ? {} : null);

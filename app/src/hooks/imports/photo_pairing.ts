@@ -3,8 +3,8 @@ import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { useSession } from '@/hooks/accounts/use_session';
 import { uploadPhoto } from '@/hooks/media/photos';
-import { accountStore } from '@/services/account_store';
-import { randomKey } from '@/services/ids';
+import { accountStore } from '@/services/storage/account_store';
+import { randomKey } from '@/services/api/ids';
 import type { LocalPhoto } from '@/types/local_file';
 import { messageOf } from '@/utils/request_error';
 

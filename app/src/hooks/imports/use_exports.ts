@@ -7,9 +7,9 @@ import {
 } from '@vitrine/domain/collections/imports';
 import { fillPath } from '@vitrine/domain/core/route';
 import { announceError } from '@/hooks/feedback';
-import { saveDownload } from '@/services/downloads';
-import { printPage } from '@/services/printing';
-import { call } from '@/services/http';
+import { saveDownload } from '@/services/device/downloads';
+import { printPage } from '@/services/device/printing';
+import { call } from '@/services/api/http';
 
 export type ExportKind = ExportFormat | 'inventory';
 

@@ -16,8 +16,8 @@ import { useEffect, useState } from 'react';
 import { announceError, announceSaved } from '@/hooks/feedback';
 import { queryKeyOf, useApiPages, useApiQuery, useRefresh, type PagedQuery } from '@/hooks/use_api';
 import { confirm } from '@/hooks/use_confirm';
-import { chooseDocument } from '@/services/document_source';
-import { call } from '@/services/http';
+import { chooseDocument } from '@/services/device/document_source';
+import { call } from '@/services/api/http';
 
 const POLL_MS = 500;
 

@@ -7,7 +7,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { announceError, announceSaved } from '@/hooks/feedback';
 import { useApiPages, useRefresh, type PagedQuery } from '@/hooks/use_api';
-import { call } from '@/services/http';
+import { call } from '@/services/api/http';
 import { dropShots, pairingStore, type Pairing, type PairingStore, type Shot } from './photo_pairing';
 import { useMissingPhotoCount } from './use_missing_photo_count';
 

@@ -1,7 +1,7 @@
 import { serverRoutes } from '@vitrine/domain/core/server_info';
 import { useEffect, useState } from 'react';
 import { create } from 'zustand';
-import { call } from '@/services/http';
+import { call } from '@/services/api/http';
 
 const REREAD_AFTER_MS = 15_000;
 

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { listingRoutes, type ManyListed } from '@vitrine/domain/market/listings';
 import { queryKeyOf } from '@/hooks/use_api';
-import { call } from '@/services/http';
+import { call } from '@/services/api/http';
 
 /** Which of these items would be listed at their asking prices, and why the others would not. */
 export function useListingPlan(itemIds: string[]): UseQueryResult<ManyListed> {

@@ -11,7 +11,7 @@ import {
   type ApiMutation,
   type PagedQuery,
 } from '@/hooks/use_api';
-import { call } from '@/services/http';
+import { call } from '@/services/api/http';
 
 /** What a change to a listing or an order outdates: items carry their listing's price and lose sold pieces. */
 export const MARKET_AREAS: Route['area'][] = ['listings', 'orders', 'activity', 'collections', 'discover'];

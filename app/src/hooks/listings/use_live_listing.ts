@@ -8,7 +8,7 @@ import {
 } from '@vitrine/domain/market/listings';
 import { useEffect, useState } from 'react';
 import { useServerEvent } from '@/hooks/use_server_event';
-import { send, whenConnected } from '@/services/socket';
+import { send, whenConnected } from '@/services/api/socket';
 
 /** One entry for each tile or screen that shows a listing. */
 const shown: string[] = [];

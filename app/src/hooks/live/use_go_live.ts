@@ -1,7 +1,7 @@
 import { liveRoutes } from '@vitrine/domain/social/live';
 import { useApiMutation, useApiQuery, type ApiMutation } from '@/hooks/use_api';
 import { useServerInfo } from '@/hooks/use_server_info';
-import { hasWebRtc } from '@/services/webrtc';
+import { hasWebRtc } from '@/services/media/webrtc';
 
 export type LiveAbility = 'camera' | 'test_clip' | 'unavailable';
 

@@ -14,7 +14,7 @@ import {
 import { useEffect, useState } from 'react';
 import { queryKeyOf, useApiMutation, useApiQuery, type ApiMutation } from '@/hooks/use_api';
 import { useServerEvent } from '@/hooks/use_server_event';
-import { send, whenConnected } from '@/services/socket';
+import { send, whenConnected } from '@/services/api/socket';
 import { isRefusal } from '@/utils/request_error';
 
 const COMMENTS_KEPT = 50;

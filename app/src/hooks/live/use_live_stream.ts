@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { publishCamera, watchStream } from '@/services/live_stream';
+import { publishCamera, watchStream } from '@/services/media/live_stream';
 
-export { hasWebRtc } from '@/services/webrtc';
+export { hasWebRtc } from '@/services/media/webrtc';
 
 interface LiveStream {
   stream?: MediaStream;

@@ -1,7 +1,7 @@
 import { mediaRoutes } from '@vitrine/domain/core/media';
 import { announce, announceError } from '@/hooks/feedback';
-import { call, type CallOptions } from '@/services/http';
-import { choosePhotos, shrinkPhoto, type PhotoSource } from '@/services/photo_source';
+import { call, type CallOptions } from '@/services/api/http';
+import { choosePhotos, shrinkPhoto, type PhotoSource } from '@/services/media/photo_source';
 import type { LocalPhoto } from '@/types/local_file';
 import { explainDenied } from './permissions';
 

@@ -1,7 +1,7 @@
 import { useRef, type ComponentRef, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { announceError } from '@/hooks/feedback';
-import { raiseCameraDetail } from '@/services/camera_detail';
+import { raiseCameraDetail } from '@/services/media/camera_detail';
 
 /** A ref for the view around a camera, and what to call once that camera runs. It never rejects. */
 export function useCameraDetail(

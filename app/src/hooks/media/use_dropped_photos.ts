@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { countOf } from '@vitrine/domain/core/wording';
 import { useEffect, useEffectEvent } from 'react';
 import { announce } from '@/hooks/feedback';
-import { watchDrops } from '@/services/dropped_photos';
+import { watchDrops } from '@/services/media/dropped_photos';
 import type { LocalPhoto } from '@/types/local_file';
 import { withinLimit } from './photos';
 

@@ -1,11 +1,11 @@
 import { MAX_VIDEO_SECONDS, mediaRoutes, videoLengthProblem } from '@vitrine/domain/core/media';
-import { absoluteUrl, call, type CallOptions } from '@/services/http';
-import { chooseVideo } from '@/services/video_source';
+import { absoluteUrl, call, type CallOptions } from '@/services/api/http';
+import { chooseVideo } from '@/services/media/video_source';
 import type { LocalFile } from '@/types/local_file';
 import type { LocalVideo } from '@/types/local_video';
 import { explainDenied } from './permissions';
 
-export { recordVideo } from '@/services/video_recorder';
+export { recordVideo } from '@/services/media/video_recorder';
 
 /** Null if the person backed out or was told why it cannot be done. Rejects a video that is too long. */
 export async function askForVideo(): Promise<LocalVideo | null> {

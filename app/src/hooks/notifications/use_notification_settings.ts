@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { notificationRoutes, type NotificationSettings } from '@vitrine/domain/core/notifications';
 import { useInstantChoice } from '@/hooks/people/use_instant_choice';
 import { useApiQuery, useRefresh } from '@/hooks/use_api';
-import { call } from '@/services/http';
+import { call } from '@/services/api/http';
 
 export function useNotificationSettings(): UseQueryResult<NotificationSettings> {
   return useApiQuery(notificationRoutes.settings, {});

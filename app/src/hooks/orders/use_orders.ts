@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useActivity } from '@/hooks/activity/use_activity';
 import { MARKET_AREAS } from '@/hooks/listings/use_listings';
 import { useApiQuery, useRefresh } from '@/hooks/use_api';
-import { call } from '@/services/http';
+import { call } from '@/services/api/http';
 
 export function useOrder(id: string | undefined): UseQueryResult<Order> {
   return useApiQuery(orderRoutes.get, id ? { params: { id } } : null, { staleTime: 0 });

@@ -8,8 +8,8 @@ import {
 import { useEffect } from 'react';
 import { refreshMe, useMe } from '@/hooks/accounts/use_session';
 import { useApiQuery, useRefresh } from '@/hooks/use_api';
-import { call } from '@/services/http';
-import { ONBOARDING_RETURNS_TO, openOnboarding } from '@/services/onboarding_page';
+import { call } from '@/services/api/http';
+import { ONBOARDING_RETURNS_TO, openOnboarding } from '@/services/device/onboarding_page';
 
 export function usePaymentSetup(): UseQueryResult<PaymentSetup> {
   return useApiQuery(payoutRoutes.setup, {}, { staleTime: 10 * 60_000 });

@@ -11,7 +11,7 @@ import {
   type ApiMutation,
   type PagedQuery,
 } from '@/hooks/use_api';
-import { call } from '@/services/http';
+import { call } from '@/services/api/http';
 import { useInstantChoice } from './use_instant_choice';
 
 export function usePerson(id: string): UseQueryResult<User> {

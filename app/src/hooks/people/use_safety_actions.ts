@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { peopleRoutes } from '@vitrine/domain/social/people';
 import { AREAS } from '@vitrine/domain/core/route';
-import type { MenuAction } from '@/components/ui/menu';
+import type { MenuAction } from '@/components/ui/overlays/menu';
 import { useMe } from '@/hooks/accounts/use_session';
 import { announceError, announceSaved } from '@/hooks/feedback';
 import { useApiMutation } from '@/hooks/use_api';

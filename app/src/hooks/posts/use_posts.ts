@@ -7,7 +7,7 @@ import { announce } from '@/hooks/feedback';
 import { useInstantChoice } from '@/hooks/people/use_instant_choice';
 import { useApiMutation, useApiPages, useApiQuery, type ApiMutation, type PagedQuery } from '@/hooks/use_api';
 import { confirm } from '@/hooks/use_confirm';
-import { call } from '@/services/http';
+import { call } from '@/services/api/http';
 
 const query = { limit: 20 };
 

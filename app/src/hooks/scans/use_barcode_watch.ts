@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { Platform } from 'react-native';
 import { announce, announceError } from '@/hooks/feedback';
 import { askForPhotos } from '@/hooks/media/photos';
-import { readBarcode } from '@/services/barcode_reader';
-import { tick } from '@/services/haptics';
+import { readBarcode } from '@/services/media/barcode_reader';
+import { tick } from '@/services/device/haptics';
 import type { LocalPhoto } from '@/types/local_file';
 
 const FRAME_PAUSE_MS = 120;

@@ -4,8 +4,8 @@ import { PHOTO_SIZES } from '@vitrine/domain/core/media';
 import { scanRoutes, type Match, type Matches } from '@vitrine/domain/collections/scans';
 import { queryKeyOf } from '@/hooks/use_api';
 import { useDebounced } from '@/hooks/use_debounced';
-import { call } from '@/services/http';
-import { shrinkPhoto } from '@/services/photo_source';
+import { call } from '@/services/api/http';
+import { shrinkPhoto } from '@/services/media/photo_source';
 import type { LocalPhoto } from '@/types/local_file';
 
 /** A photo on the device is sent to be compared, and is not stored. */

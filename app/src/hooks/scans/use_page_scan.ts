@@ -3,8 +3,8 @@ import { clampPoint, inReadingOrder, mapQuad, scaleQuad } from '@vitrine/domain/
 import { SCAN_LIMITS, scanRoutes, writeOutlines, type Scan } from '@vitrine/domain/collections/scans';
 import { useState } from 'react';
 import { uploadPhoto } from '@/hooks/media/photos';
-import { call } from '@/services/http';
-import { shrinkPhoto } from '@/services/photo_source';
+import { call } from '@/services/api/http';
+import { shrinkPhoto } from '@/services/media/photo_source';
 import type { LocalPhoto } from '@/types/local_file';
 import type { DraftCut } from './cut_editing';
 

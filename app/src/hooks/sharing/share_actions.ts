@@ -1,8 +1,8 @@
 import escapeHtml from 'escape-html';
 import { toString as drawQrCode } from 'qrcode';
 import { announceError, announceSaved } from '@/hooks/feedback';
-import { printPage } from '@/services/printing';
-import { copyText, hasShareMenu, openShareMenu, savePicture } from '@/services/share_outlets';
+import { printPage } from '@/services/device/printing';
+import { copyText, hasShareMenu, openShareMenu, savePicture } from '@/services/device/share_outlets';
 import { pictureUrlOf, type ShareSubject } from './share_subject';
 
 export { hasShareMenu };

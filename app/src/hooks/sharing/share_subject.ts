@@ -2,7 +2,7 @@ import type { UserSummary } from '@vitrine/domain/core/accounts';
 import { publicPath, type Collection } from '@vitrine/domain/collections/collections';
 import type { Item } from '@vitrine/domain/collections/items';
 import { sharePictureUrl } from '@vitrine/domain/social/sharing';
-import { absoluteUrl } from '@/services/http';
+import { absoluteUrl } from '@/services/api/http';
 
 export type ShareTarget =
   | {

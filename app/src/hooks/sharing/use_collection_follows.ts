@@ -3,7 +3,7 @@ import { sharingRoutes, type FollowedCollection } from '@vitrine/domain/social/s
 import { useEffect } from 'react';
 import { useInstantChoice } from '@/hooks/people/use_instant_choice';
 import { useApiMutation, useApiPages, useRefresh, type PagedQuery } from '@/hooks/use_api';
-import { call } from '@/services/http';
+import { call } from '@/services/api/http';
 
 /** A hidden collection that was opened by its follow alone still brings its key in its link. */
 const keyIn = ({ shareUrl }: Collection): string | undefined => shareUrl?.split('?key=')[1];

@@ -1,7 +1,7 @@
 import { sharingRoutes, type Rarity, type Reactions } from '@vitrine/domain/social/sharing';
 import { useInstantChoice } from '@/hooks/people/use_instant_choice';
 import { useApiQuery, useRefresh } from '@/hooks/use_api';
-import { call } from '@/services/http';
+import { call } from '@/services/api/http';
 
 interface ReactionControls {
   reactions: Reactions | undefined;

@@ -2,9 +2,9 @@ import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { PhotoRun } from '@/components/collections/adding/photo_run';
 import { CollectionSelect } from '@/components/collections/collection_select';
-import { EmptyState } from '@/components/ui/empty_state';
-import { Screen, Scroll } from '@/components/ui/screen';
-import { Skeleton } from '@/components/ui/skeleton';
+import { EmptyState } from '@/components/ui/feedback/empty_state';
+import { Screen, Scroll } from '@/components/ui/layout/screen';
+import { Skeleton } from '@/components/ui/feedback/skeleton';
 import { useRunCollection } from '@/hooks/collections/adding/use_run_collection';
 import type { ScreenProps } from '@/types/screen_params';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { ItemEditor } from '@/components/collections/adding/item_editor';
 import { discardQuestion } from '@/components/collections/adding/unsent_row';
-import { EmptyState } from '@/components/ui/empty_state';
-import { Loaded, shownData } from '@/components/ui/loaded';
-import { Screen } from '@/components/ui/screen';
-import { Skeleton } from '@/components/ui/skeleton';
+import { EmptyState } from '@/components/ui/feedback/empty_state';
+import { Loaded, shownData } from '@/components/ui/feedback/loaded';
+import { Screen } from '@/components/ui/layout/screen';
+import { Skeleton } from '@/components/ui/feedback/skeleton';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useEditorDraft } from '@/hooks/collections/adding/use_editor_draft';
 import { useCollectionsOf, useItem } from '@/hooks/collections/use_collections';

@@ -1,10 +1,10 @@
 import type { Collection } from '@vitrine/domain/collections/collections';
 import { useState, type ReactNode } from 'react';
 import { ShelfArranger } from '@/components/collections/arranging/shelf_arranger';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty_state';
-import { Loaded } from '@/components/ui/loaded';
-import { Screen, Scroll } from '@/components/ui/screen';
+import { Button } from '@/components/ui/controls/button';
+import { EmptyState } from '@/components/ui/feedback/empty_state';
+import { Loaded } from '@/components/ui/feedback/loaded';
+import { Screen, Scroll } from '@/components/ui/layout/screen';
 import { Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useArrangeCollections } from '@/hooks/collections/arranging/use_collection_changes';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { CollectionForm } from '@/components/collections/arranging/collection_form';
-import { Loaded, shownData } from '@/components/ui/loaded';
-import { Screen } from '@/components/ui/screen';
+import { Loaded, shownData } from '@/components/ui/feedback/loaded';
+import { Screen } from '@/components/ui/layout/screen';
 import { useCollection } from '@/hooks/collections/use_collections';
 import type { ScreenProps } from '@/types/screen_params';
 

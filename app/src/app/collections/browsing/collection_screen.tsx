@@ -8,10 +8,10 @@ import { CollectionActions } from '@/components/collections/browsing/collection_
 import { CollectionCard } from '@/components/collections/browsing/collection_card';
 import { ItemBrowser } from '@/components/collections/browsing/item_browser';
 import { MissingPhotos } from '@/components/collections/browsing/missing_photos';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty_state';
-import { Column } from '@/components/ui/layout';
-import { Loaded, shownData } from '@/components/ui/loaded';
+import { Button } from '@/components/ui/controls/button';
+import { EmptyState } from '@/components/ui/feedback/empty_state';
+import { Column } from '@/components/ui/layout/layout';
+import { Loaded, shownData } from '@/components/ui/feedback/loaded';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useBrowse } from '@/hooks/collections/browsing/use_browse';
 import { useSelection } from '@/hooks/collections/browsing/use_selection';

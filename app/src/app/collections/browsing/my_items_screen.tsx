@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { BrowseScreen } from '@/components/collections/browsing/browse_screen';
 import { ItemBrowser } from '@/components/collections/browsing/item_browser';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty_state';
-import { IconButton } from '@/components/ui/icon_button';
+import { Button } from '@/components/ui/controls/button';
+import { EmptyState } from '@/components/ui/feedback/empty_state';
+import { IconButton } from '@/components/ui/controls/icon_button';
 import { useBrowse } from '@/hooks/collections/browsing/use_browse';
 import { useSelection } from '@/hooks/collections/browsing/use_selection';
 import { useNavigate } from '@/hooks/use_navigate';

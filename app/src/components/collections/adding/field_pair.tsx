@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Row } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout/layout';
 
 /** Fields side by side. An error under one leaves the other where it is. */
 export function FieldPair({ children }: { children: ReactNode }): ReactNode {

@@ -1,9 +1,9 @@
 import { CONDITION_LABELS, suggestedCondition } from '@vitrine/domain/collections/conditions';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { Chip, ChipRow } from '@/components/ui/chip';
-import { Column } from '@/components/ui/layout';
-import { TextField } from '@/components/ui/text_field';
+import { Chip, ChipRow } from '@/components/ui/controls/chip';
+import { Column } from '@/components/ui/layout/layout';
+import { TextField } from '@/components/ui/forms/text_field';
 import type { ItemForm } from '@/hooks/collections/adding/use_draft_form';
 import { FieldPair, share } from './field_pair';
 import { SuggestingText } from './suggesting_text';

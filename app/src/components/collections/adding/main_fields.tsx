@@ -4,9 +4,9 @@ import { DETAIL_LABELS, GROUP_DETAIL } from '@vitrine/domain/collections/item_fi
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { CollectionSelect } from '@/components/collections/collection_select';
-import { ChipChoice, choicesOf } from '@/components/ui/chip';
-import { FormText } from '@/components/ui/form_text';
-import { SelectField } from '@/components/ui/select_field';
+import { ChipChoice, choicesOf } from '@/components/ui/controls/chip';
+import { FormText } from '@/components/ui/forms/form_text';
+import { SelectField } from '@/components/ui/forms/select_field';
 import { KIND_ICONS } from '@/const/kind_icons';
 import { useOwnCollection } from '@/hooks/collections/adding/use_adding_api';
 import { kindOf, type ItemForm } from '@/hooks/collections/adding/use_draft_form';

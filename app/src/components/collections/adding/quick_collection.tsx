@@ -7,10 +7,10 @@ import {
 } from '@vitrine/domain/collections/collections';
 import type { ReactNode } from 'react';
 import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
-import { Button } from '@/components/ui/button';
-import { ChipChoice, choicesOf } from '@/components/ui/chip';
-import { ErrorText } from '@/components/ui/field';
-import { FormText } from '@/components/ui/form_text';
+import { Button } from '@/components/ui/controls/button';
+import { ChipChoice, choicesOf } from '@/components/ui/controls/chip';
+import { ErrorText } from '@/components/ui/forms/field';
+import { FormText } from '@/components/ui/forms/form_text';
 import { useCreateCollection } from '@/hooks/collections/adding/use_adding_api';
 import { useSheetGuard } from '@/hooks/use_sheet_guard';
 import { showOnForm } from '@/utils/form_errors';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { FormText } from '@/components/ui/form_text';
-import { IconButton } from '@/components/ui/icon_button';
-import { Column, Row } from '@/components/ui/layout';
-import { Screen, Scroll } from '@/components/ui/screen';
+import { Button } from '@/components/ui/controls/button';
+import { FormText } from '@/components/ui/forms/form_text';
+import { IconButton } from '@/components/ui/controls/icon_button';
+import { Column, Row } from '@/components/ui/layout/layout';
+import { Screen, Scroll } from '@/components/ui/layout/screen';
 import { Text } from '@/components/ui/text';
 import { useDraftForm } from '@/hooks/collections/adding/use_draft_form';
 import type { Review } from '@/hooks/collections/adding/use_review';

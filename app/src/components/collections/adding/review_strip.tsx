@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Photo } from '@/components/ui/photo';
-import { Tappable } from '@/components/ui/tappable';
+import { Tappable } from '@/components/ui/controls/tappable';
 import { usePhotoUrls } from '@/hooks/collections/adding/draft_photos';
 import { holdUpOf, useQueue } from '@/hooks/collections/adding/queue';
 import type { Review } from '@/hooks/collections/adding/use_review';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { get, useFormState, type FieldErrors } from 'react-hook-form';
-import { ErrorText } from '@/components/ui/field';
+import { ErrorText } from '@/components/ui/forms/field';
 import type { ItemForm } from '@/hooks/collections/adding/use_draft_form';
 
 function firstMessage(errors: FieldErrors | undefined): string | undefined {

@@ -4,10 +4,10 @@ import type { TypedItem } from '@vitrine/domain/collections/adding/typed_item';
 import type { ReactNode } from 'react';
 import { useWatch, type Path } from 'react-hook-form';
 import { ScrollView } from 'react-native';
-import { Chip } from '@/components/ui/chip';
-import { FormText } from '@/components/ui/form_text';
-import { Column, Row } from '@/components/ui/layout';
-import type { TextFieldProps } from '@/components/ui/text_field';
+import { Chip } from '@/components/ui/controls/chip';
+import { FormText } from '@/components/ui/forms/form_text';
+import { Column, Row } from '@/components/ui/layout/layout';
+import type { TextFieldProps } from '@/components/ui/forms/text_field';
 import type { ItemForm } from '@/hooks/collections/adding/use_draft_form';
 import { useSuggestions } from '@/hooks/collections/adding/use_suggestions';
 

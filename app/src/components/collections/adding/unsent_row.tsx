@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ItemPicture } from '@/components/collections/item_picture';
-import { IconButton } from '@/components/ui/icon_button';
-import { Row } from '@/components/ui/layout';
-import { ListRow } from '@/components/ui/list_row';
+import { IconButton } from '@/components/ui/controls/icon_button';
+import { Row } from '@/components/ui/layout/layout';
+import { ListRow } from '@/components/ui/layout/list_row';
 import { usePhotoUrls } from '@/hooks/collections/adding/draft_photos';
 import { changeDraft, findDraft, removeDraft } from '@/hooks/collections/adding/drafts';
 import { confirm, type Question } from '@/hooks/use_confirm';

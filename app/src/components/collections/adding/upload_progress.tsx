@@ -1,9 +1,9 @@
 import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { Column, Row } from '@/components/ui/layout';
-import { ProgressBar } from '@/components/ui/progress_bar';
+import { Button } from '@/components/ui/controls/button';
+import { Column, Row } from '@/components/ui/layout/layout';
+import { ProgressBar } from '@/components/ui/feedback/progress_bar';
 import { Text } from '@/components/ui/text';
 import { holdUpOf, retryNow, useQueue } from '@/hooks/collections/adding/queue';
 import { photosToSend } from '@/hooks/collections/adding/send_draft';

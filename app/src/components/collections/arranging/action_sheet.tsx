@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { Column } from '@/components/ui/layout';
-import { Sheet, type SheetProps } from '@/components/ui/sheet';
+import { Button } from '@/components/ui/controls/button';
+import { Column } from '@/components/ui/layout/layout';
+import { Sheet, type SheetProps } from '@/components/ui/overlays/sheet';
 import { Text } from '@/components/ui/text';
 import type { Picked } from '@/hooks/collections/arranging/use_picks';
 import { useNavigate } from '@/hooks/use_navigate';

@@ -3,12 +3,12 @@ import { CATEGORY_LABELS, type Category } from '@vitrine/domain/core/categories'
 import { NewCollection, type Collection } from '@vitrine/domain/collections/collections';
 import { useState, type ReactNode } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
-import { Button } from '@/components/ui/button';
-import { choicesOf, type Choice } from '@/components/ui/chip';
-import { FormText } from '@/components/ui/form_text';
-import { Screen, Scroll } from '@/components/ui/screen';
-import { SelectField } from '@/components/ui/select_field';
-import { ToggleRow } from '@/components/ui/toggle_row';
+import { Button } from '@/components/ui/controls/button';
+import { choicesOf, type Choice } from '@/components/ui/controls/chip';
+import { FormText } from '@/components/ui/forms/form_text';
+import { Screen, Scroll } from '@/components/ui/layout/screen';
+import { SelectField } from '@/components/ui/forms/select_field';
+import { ToggleRow } from '@/components/ui/forms/toggle_row';
 import { useCreateCollection } from '@/hooks/collections/adding/use_adding_api';
 import { useEditCollection } from '@/hooks/collections/arranging/use_collection_changes';
 import { confirmWidening } from '@/hooks/collections/confirm_widening';

@@ -1,10 +1,10 @@
 import type { Collection } from '@vitrine/domain/collections/collections';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { Field } from '@/components/ui/field';
-import { Column, Row } from '@/components/ui/layout';
-import { Sheet } from '@/components/ui/sheet';
+import { Button } from '@/components/ui/controls/button';
+import { Field } from '@/components/ui/forms/field';
+import { Column, Row } from '@/components/ui/layout/layout';
+import { Sheet } from '@/components/ui/overlays/sheet';
 import { askForPhotos, uploadPhoto } from '@/hooks/media/photos';
 import { BORDER, colors } from '@/theme/theme';
 import { messageOf } from '@/utils/request_error';

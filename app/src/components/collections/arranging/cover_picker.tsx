@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty_state';
-import { Row } from '@/components/ui/layout';
-import { Loaded } from '@/components/ui/loaded';
-import { SearchBox } from '@/components/ui/search_box';
-import { Tappable } from '@/components/ui/tappable';
+import { Button } from '@/components/ui/controls/button';
+import { EmptyState } from '@/components/ui/feedback/empty_state';
+import { Row } from '@/components/ui/layout/layout';
+import { Loaded } from '@/components/ui/feedback/loaded';
+import { SearchBox } from '@/components/ui/forms/search_box';
+import { Tappable } from '@/components/ui/controls/tappable';
 import { useItemsWithPhotos } from '@/hooks/collections/arranging/use_collection_changes';
 import { useDebounced } from '@/hooks/use_debounced';
 import { BORDER, space } from '@/theme/theme';

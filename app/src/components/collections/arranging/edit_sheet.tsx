@@ -1,10 +1,10 @@
 import { BULK_FIELD_LABELS, bulkFieldsFor, type BulkField } from '@vitrine/domain/collections/bulk_fields';
 import { countOf } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
-import { Chip, ChipRow } from '@/components/ui/chip';
-import { Field } from '@/components/ui/field';
-import { Loaded } from '@/components/ui/loaded';
+import { Button } from '@/components/ui/controls/button';
+import { Chip, ChipRow } from '@/components/ui/controls/chip';
+import { Field } from '@/components/ui/forms/field';
+import { Loaded } from '@/components/ui/feedback/loaded';
 import { useBulk, useSelectionSummary } from '@/hooks/collections/arranging/use_bulk';
 import { ActionSheet, type BulkSheetProps } from './action_sheet';
 import { FieldForm } from './field_form';

@@ -11,10 +11,10 @@ import { CONDITION_LABELS } from '@vitrine/domain/collections/conditions';
 import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { Button } from '@/components/ui/button';
-import { ChipChoice, choicesOf, type Choice } from '@/components/ui/chip';
-import { FormText } from '@/components/ui/form_text';
-import type { TextFieldProps } from '@/components/ui/text_field';
+import { Button } from '@/components/ui/controls/button';
+import { ChipChoice, choicesOf, type Choice } from '@/components/ui/controls/chip';
+import { FormText } from '@/components/ui/forms/form_text';
+import type { TextFieldProps } from '@/components/ui/forms/text_field';
 import { useCurrency } from '@/hooks/use_server_info';
 import { useSheetGuard } from '@/hooks/use_sheet_guard';
 

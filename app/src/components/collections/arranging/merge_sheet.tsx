@@ -1,7 +1,7 @@
 import type { Collection } from '@vitrine/domain/collections/collections';
 import { countOf } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
+import { Button } from '@/components/ui/controls/button';
 import { Text } from '@/components/ui/text';
 import { useAnnounceOutcome } from '@/hooks/collections/arranging/use_bulk';
 import { useMergeCollection } from '@/hooks/collections/arranging/use_collection_changes';

@@ -7,10 +7,10 @@ import {
 } from '@vitrine/domain/collections/collections';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Choice } from '@/components/ui/chip';
+import type { Choice } from '@/components/ui/controls/chip';
 import { Icon } from '@/components/ui/icon';
-import { Column, Row } from '@/components/ui/layout';
-import { RadioList } from '@/components/ui/radio_list';
+import { Column, Row } from '@/components/ui/layout/layout';
+import { RadioList } from '@/components/ui/forms/radio_list';
 import { Text } from '@/components/ui/text';
 import { VISIBILITY_ICONS } from '@/const/visibility_icons';
 import { colors, space } from '@/theme/theme';

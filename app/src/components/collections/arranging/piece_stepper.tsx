@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { Field, fieldStyles } from '@/components/ui/field';
-import { IconButton } from '@/components/ui/icon_button';
-import { Row } from '@/components/ui/layout';
-import { Input } from '@/components/ui/text_field';
+import { Button } from '@/components/ui/controls/button';
+import { Field, fieldStyles } from '@/components/ui/forms/field';
+import { IconButton } from '@/components/ui/controls/icon_button';
+import { Row } from '@/components/ui/layout/layout';
+import { Input } from '@/components/ui/forms/text_field';
 import { colors, raised } from '@/theme/theme';
 
 interface Props {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
-import { Button } from '@/components/ui/button';
-import { ErrorText } from '@/components/ui/field';
+import { Button } from '@/components/ui/controls/button';
+import { ErrorText } from '@/components/ui/forms/field';
 import { Icon } from '@/components/ui/icon';
-import { Column } from '@/components/ui/layout';
-import { ListRow } from '@/components/ui/list_row';
+import { Column } from '@/components/ui/layout/layout';
+import { ListRow } from '@/components/ui/layout/list_row';
 import { BORDER, colors, space } from '@/theme/theme';
 import { messageOf, RequestError } from '@/utils/request_error';
 

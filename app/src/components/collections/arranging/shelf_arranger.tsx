@@ -2,8 +2,8 @@ import { MODE_LABELS, VISIBILITY_LABELS, type Collection } from '@vitrine/domain
 import { movedTo, shelvesOf, type ProfileShelf } from '@vitrine/domain/collections/shelves';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '@/components/ui/icon_button';
-import { Column, Row } from '@/components/ui/layout';
+import { IconButton } from '@/components/ui/controls/icon_button';
+import { Column, Row } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 import { colors, space, TOUCH_TARGET } from '@/theme/theme';
 import { CollectionCover } from '../collection_cover';

@@ -3,7 +3,7 @@ import type { ShelfId } from '@vitrine/domain/collections/shelves';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 import { KIND_ICONS } from '@/const/kind_icons';
 import { BORDER, colors, space } from '@/theme/theme';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/icon';
-import { Tappable } from '@/components/ui/tappable';
+import { Tappable } from '@/components/ui/controls/tappable';
 import { Text } from '@/components/ui/text';
 import { useOnline } from '@/hooks/use_online';
 import { colors, TOUCH_TARGET } from '@/theme/theme';

@@ -1,9 +1,9 @@
 import { TRASH_DAYS } from '@vitrine/domain/collections/collections';
 import type { TrashEntry } from '@vitrine/domain/collections/trash';
 import { useState, type ReactNode } from 'react';
-import { EmptyState } from '@/components/ui/empty_state';
-import { Menu } from '@/components/ui/menu';
-import { PagedList } from '@/components/ui/paged_list';
+import { EmptyState } from '@/components/ui/feedback/empty_state';
+import { Menu } from '@/components/ui/overlays/menu';
+import { PagedList } from '@/components/ui/layout/paged_list';
 import type { Bulk } from '@/hooks/collections/arranging/use_bulk';
 import type { Picks } from '@/hooks/collections/arranging/use_picks';
 import { confirmErasing, useTrashedCollections } from '@/hooks/collections/arranging/use_trash';

@@ -1,7 +1,7 @@
 import { formatCount } from '@vitrine/domain/core/wording';
 import type { ComponentProps } from 'react';
-import { Button } from '@/components/ui/button';
-import type { Screen } from '@/components/ui/screen';
+import { Button } from '@/components/ui/controls/button';
+import type { Screen } from '@/components/ui/layout/screen';
 import type { Selection } from '@/hooks/collections/browsing/use_selection';
 import { useBackButton } from '@/hooks/use_back_button';
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Menu } from '@/components/ui/menu';
+import { Menu } from '@/components/ui/overlays/menu';
 import { useNavigate } from '@/hooks/use_navigate';
 
 interface Props {

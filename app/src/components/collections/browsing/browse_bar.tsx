@@ -3,10 +3,10 @@ import { CHOICE_FILTERS, chosenValues, FLAG_FILTERS } from '@vitrine/domain/coll
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { BarcodeButton } from '@/components/scans/barcode_button';
-import { Chip } from '@/components/ui/chip';
-import { IconButton } from '@/components/ui/icon_button';
-import { Column, Row } from '@/components/ui/layout';
-import { SearchBox } from '@/components/ui/search_box';
+import { Chip } from '@/components/ui/controls/chip';
+import { IconButton } from '@/components/ui/controls/icon_button';
+import { Column, Row } from '@/components/ui/layout/layout';
+import { SearchBox } from '@/components/ui/forms/search_box';
 import type { Browse } from '@/hooks/collections/browsing/use_browse';
 import { NEXT_LAYOUT, useLayout } from '@/hooks/collections/browsing/use_layout';
 import { colors, space } from '@/theme/theme';

@@ -1,8 +1,8 @@
 import type { Collection } from '@vitrine/domain/collections/collections';
 import type { ReactNode } from 'react';
 import { TabBar } from '@/components/navigation/tab_bar';
-import { IconButton } from '@/components/ui/icon_button';
-import { Screen } from '@/components/ui/screen';
+import { IconButton } from '@/components/ui/controls/icon_button';
+import { Screen } from '@/components/ui/layout/screen';
 import type { Selection } from '@/hooks/collections/browsing/use_selection';
 import { useSelectionFrame } from '../arranging/use_selection_frame';
 import { SelectionActions } from './selection_actions';

@@ -2,7 +2,7 @@ import type { Collection } from '@vitrine/domain/collections/collections';
 import { chosenValues, SORTS } from '@vitrine/domain/collections/item_search';
 import { useState, type ReactNode } from 'react';
 import { ShareButton } from '@/components/sharing/share_button';
-import { MoreButton, type MenuAction } from '@/components/ui/menu';
+import { MoreButton, type MenuAction } from '@/components/ui/overlays/menu';
 import { useTogglePin, useTrashCollection } from '@/hooks/collections/arranging/use_collection_changes';
 import type { Browse } from '@/hooks/collections/browsing/use_browse';
 import { useLayout } from '@/hooks/collections/browsing/use_layout';

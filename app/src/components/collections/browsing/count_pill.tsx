@@ -5,7 +5,7 @@ import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 import { useMatchCount, type Browse } from '@/hooks/collections/browsing/use_browse';
 import { colors, space } from '@/theme/theme';

@@ -2,9 +2,9 @@ import { CONDITIONS, type Condition } from '@vitrine/domain/collections/conditio
 import { chosenValues, type ChoiceFilter, type Facets } from '@vitrine/domain/collections/item_search';
 import { formatCount } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
-import { Chip, ChipRow } from '@/components/ui/chip';
-import { Field } from '@/components/ui/field';
+import { Button } from '@/components/ui/controls/button';
+import { Chip, ChipRow } from '@/components/ui/controls/chip';
+import { Field } from '@/components/ui/forms/field';
 import type { Browse } from '@/hooks/collections/browsing/use_browse';
 import { CHOICE_LABELS, valueLabel } from './filter_labels';
 

@@ -1,10 +1,10 @@
 import { CHOICE_FILTERS, FLAG_FILTERS, ItemSort, SORTS } from '@vitrine/domain/collections/item_search';
 import { countOf, formatCount } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
-import { Chip, ChipChoice, ChipRow, choicesOf } from '@/components/ui/chip';
-import { Field } from '@/components/ui/field';
-import { Loaded } from '@/components/ui/loaded';
+import { Button } from '@/components/ui/controls/button';
+import { Chip, ChipChoice, ChipRow, choicesOf } from '@/components/ui/controls/chip';
+import { Field } from '@/components/ui/forms/field';
+import { Loaded } from '@/components/ui/feedback/loaded';
 import { useFacets, useMatchCount, type Browse } from '@/hooks/collections/browsing/use_browse';
 import { FacetGroup } from './facet_group';
 import { FLAG_LABELS } from './filter_labels';

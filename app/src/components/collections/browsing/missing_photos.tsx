@@ -1,7 +1,7 @@
 import { countOf } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
 import { Icon } from '@/components/ui/icon';
-import { ListRow } from '@/components/ui/list_row';
+import { ListRow } from '@/components/ui/layout/list_row';
 import type { Browse } from '@/hooks/collections/browsing/use_browse';
 import { PAGE_SIZE } from '@/hooks/collections/browsing/use_windowed_pages';
 import { useMissingPhotoCount } from '@/hooks/imports/use_missing_photo_count';

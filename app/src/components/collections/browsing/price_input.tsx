@@ -1,8 +1,8 @@
 import type { Item } from '@vitrine/domain/collections/items';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { selectOnFocus } from '@/components/ui/select_on_focus';
-import { TextField, type InputProps } from '@/components/ui/text_field';
+import { selectOnFocus } from '@/components/ui/forms/select_on_focus';
+import { TextField, type InputProps } from '@/components/ui/forms/text_field';
 import { useAskingPrice } from '@/hooks/collections/browsing/use_asking_price';
 import { useOnline } from '@/hooks/use_online';
 

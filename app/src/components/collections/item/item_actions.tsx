@@ -2,8 +2,8 @@ import type { Collection, ViewQuery } from '@vitrine/domain/collections/collecti
 import type { Item } from '@vitrine/domain/collections/items';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { Row } from '@/components/ui/layout';
+import { Button } from '@/components/ui/controls/button';
+import { Row } from '@/components/ui/layout/layout';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useNavigate } from '@/hooks/use_navigate';
 import { space } from '@/theme/theme';

@@ -3,9 +3,9 @@ import { DETAIL_KEYS, DETAIL_LABELS, KIND_DETAILS } from '@vitrine/domain/collec
 import { conditionText, type Item } from '@vitrine/domain/collections/items';
 import { formatCount } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
-import { Chip, ChipRow } from '@/components/ui/chip';
-import { FactRow } from '@/components/ui/fact_row';
-import { Column } from '@/components/ui/layout';
+import { Chip, ChipRow } from '@/components/ui/controls/chip';
+import { FactRow } from '@/components/ui/layout/fact_row';
+import { Column } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 import { useNavigate } from '@/hooks/use_navigate';
 import { kindColors } from '@/theme/theme';

@@ -5,7 +5,7 @@ import { formatMoney } from '@vitrine/domain/core/money';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/ui/badge';
-import { Column, Row } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 import { useCurrency } from '@/hooks/use_server_info';
 import { space } from '@/theme/theme';

@@ -1,7 +1,7 @@
 import { TRASH_DAYS } from '@vitrine/domain/collections/collections';
 import type { Item } from '@vitrine/domain/collections/items';
 import { useState, type ReactNode } from 'react';
-import { MoreButton } from '@/components/ui/menu';
+import { MoreButton } from '@/components/ui/overlays/menu';
 import { useTrashItem } from '@/hooks/collections/item/use_trash_item';
 import { useSafetyActions } from '@/hooks/people/use_safety_actions';
 import { useNavigate } from '@/hooks/use_navigate';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';
 import { Icon } from '@/components/ui/icon';
-import { ListRow } from '@/components/ui/list_row';
+import { ListRow } from '@/components/ui/layout/list_row';
 import { useNavigate } from '@/hooks/use_navigate';
 import { CollectionCover } from '../collection_cover';
 import { ModeBadge } from '../mode_badge';

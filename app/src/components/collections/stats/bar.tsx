@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
-import { Column, Row } from '@/components/ui/layout';
-import { Tappable } from '@/components/ui/tappable';
+import { Column, Row } from '@/components/ui/layout/layout';
+import { Tappable } from '@/components/ui/controls/tappable';
 import { Text } from '@/components/ui/text';
 import { BORDER, colors, space, TOUCH_TARGET } from '@/theme/theme';
 

@@ -3,9 +3,9 @@ import { barsOf, BREAKDOWN_NOUNS, footnoteOf, type Measure } from '@vitrine/doma
 import type { Breakdown, Group } from '@vitrine/domain/collections/stats';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { Column } from '@/components/ui/layout';
-import { SectionTitle } from '@/components/ui/section_title';
+import { Button } from '@/components/ui/controls/button';
+import { Column } from '@/components/ui/layout/layout';
+import { SectionTitle } from '@/components/ui/layout/section_title';
 import { Text } from '@/components/ui/text';
 import { colors, kindColors } from '@/theme/theme';
 import { Bar, StandingBar } from './bar';

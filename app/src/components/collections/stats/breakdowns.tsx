@@ -1,7 +1,7 @@
 import { measuresOf } from '@vitrine/domain/collections/stat_charts';
 import { BREAKDOWNS, type Breakdown, type Stats } from '@vitrine/domain/collections/stats';
 import { useState, type ReactNode } from 'react';
-import { ChipChoice } from '@/components/ui/chip';
+import { ChipChoice } from '@/components/ui/controls/chip';
 import { BreakdownChart } from './breakdown_chart';
 
 interface Props {

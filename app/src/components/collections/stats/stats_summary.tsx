@@ -4,7 +4,7 @@ import { countOf, formatCount } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/icon';
-import { Column, Row } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 import { colors, raised } from '@/theme/theme';
 

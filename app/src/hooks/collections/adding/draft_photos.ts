@@ -1,6 +1,6 @@
 import { sizedUrl } from '@vitrine/domain/core/media';
-import { absoluteUrl } from '@/services/http';
-import { randomKey } from '@/services/ids';
+import { absoluteUrl } from '@/services/api/http';
+import { randomKey } from '@/services/api/ids';
 import type { DraftPhoto } from '@/types/draft';
 import type { LocalPhoto } from '@/types/local_file';
 import { changeDraft, changePhoto, dropCopies, findDraft, keepCopy, setPhotoUri, useDrafts } from './drafts';

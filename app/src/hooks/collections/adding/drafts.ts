@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 import { announceError } from '@/hooks/feedback';
-import { draftStorage, type DraftStorage } from '@/services/draft_storage';
-import { randomKey } from '@/services/ids';
-import { photoCopies, type PhotoCopies } from '@/services/photo_copies';
+import { draftStorage, type DraftStorage } from '@/services/storage/draft_storage';
+import { randomKey } from '@/services/api/ids';
+import { photoCopies, type PhotoCopies } from '@/services/storage/photo_copies';
 import type { Draft, DraftPhoto } from '@/types/draft';
 
 /** The slot of the drafts that wait to be reviewed one by one. */

@@ -1,7 +1,7 @@
 import { ITEM_LIMITS } from '@vitrine/domain/collections/items';
 import { announceError } from '@/hooks/feedback';
 import { askForPhotos } from '@/hooks/media/photos';
-import { cropPhoto, rotatePhoto, type PhotoSource } from '@/services/photo_source';
+import { cropPhoto, rotatePhoto, type PhotoSource } from '@/services/media/photo_source';
 import type { DraftPhoto } from '@/types/draft';
 import type { LocalPhoto } from '@/types/local_file';
 import type { CropBox } from '@/utils/crop_box';

@@ -1,6 +1,6 @@
 import { addingRoutes } from '@vitrine/domain/collections/adding/adding';
 import { itemRoutes } from '@vitrine/domain/collections/items';
-import { call } from '@/services/http';
+import { call } from '@/services/api/http';
 import type { Draft, DraftPhoto, DraftWrite } from '@/types/draft';
 import { isRefusal, messageOf, type RequestError } from '@/utils/request_error';
 import { changeDraft, removeDraft, useDrafts } from './drafts';

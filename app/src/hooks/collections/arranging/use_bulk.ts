@@ -11,7 +11,7 @@ import { countOf } from '@vitrine/domain/core/wording';
 import { useEffect, useRef } from 'react';
 import { announce, announceError, announceSaved } from '@/hooks/feedback';
 import { useApiMutation } from '@/hooks/use_api';
-import { call } from '@/services/http';
+import { call } from '@/services/api/http';
 
 function undoneText({ count, kept }: UndoResult): string {
   if (kept === 0) return 'Undone';

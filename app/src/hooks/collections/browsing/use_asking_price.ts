@@ -6,7 +6,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
 import { announceError } from '@/hooks/feedback';
 import { queryKeyOf } from '@/hooks/use_api';
-import { call } from '@/services/http';
+import { call } from '@/services/api/http';
 import { messageOf } from '@/utils/request_error';
 import type { WindowedData } from './use_windowed_pages';
 

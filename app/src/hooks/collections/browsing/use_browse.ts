@@ -20,7 +20,7 @@ import { useState } from 'react';
 import { queryKeyOf } from '@/hooks/use_api';
 import { useDebounced } from '@/hooks/use_debounced';
 import { useOnline } from '@/hooks/use_online';
-import { call } from '@/services/http';
+import { call } from '@/services/api/http';
 import { PAGE_SIZE, useWindowedPages, type WindowedPages } from './use_windowed_pages';
 
 /** One collection or, without `collectionId`, all of one's own. */

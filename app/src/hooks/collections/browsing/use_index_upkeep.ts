@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useMe } from '@/hooks/accounts/use_session';
-import { updateItemIndex } from '@/services/item_index';
+import { updateItemIndex } from '@/services/storage/item_index';
 
 const QUIET_MS = 3000;
 const RECHECK_MS = 10 * 60_000;

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { deviceStore } from '@/services/device_store';
+import { deviceStore } from '@/services/storage/device_store';
 
 /** A list is one column. */
 export type Columns = 1 | 2 | 3;

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { bulkRoutes } from '@vitrine/domain/collections/bulk';
 import { itemSearchRoutes } from '@vitrine/domain/collections/item_search';
 import { announceError } from '@/hooks/feedback';
-import { call } from '@/services/http';
+import { call } from '@/services/api/http';
 import { usePicks, type Picks } from '../arranging/use_picks';
 import type { Browse } from './use_browse';
 

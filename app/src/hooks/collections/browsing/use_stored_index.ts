@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { fold } from '@vitrine/domain/collections/text_search';
 import { useMe } from '@/hooks/accounts/use_session';
-import { readItemIndex } from '@/services/item_index';
+import { readItemIndex } from '@/services/storage/item_index';
 import { STORED_INDEX_KEY } from './use_index_upkeep';
 
 export interface IndexEntry {
