@@ -4,7 +4,7 @@ import path from 'node:path';
 import pg from 'pg';
 import { startServerProcess, type ServerProcess } from '../scripts/server_process.ts';
 import { clusterDir, startOwnPostgres } from '../server/src/platform/database/own_postgres.ts';
-import { freePort } from '../server/src/platform/free_port.ts';
+import { freePort } from '../server/src/platform/startup/free_port.ts';
 import { mountSmallDisk, type SmallDisk } from './small_disk.ts';
 
 const STOP_WITHIN_MS = 30_000;

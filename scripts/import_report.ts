@@ -5,7 +5,7 @@ import type { ImportPreview } from '@vitrine/domain/collections/imports';
 import type { NewFacts } from '../server/src/features/collections/importing/facts.ts';
 import { readSource } from '../server/src/features/imports/files/source.ts';
 import { planImport } from '../server/src/features/imports/planning/plan.ts';
-import { ApiError } from '../server/src/platform/errors.ts';
+import { ApiError } from '../server/src/platform/http/errors.ts';
 
 const USAGE = `Usage: npm run import-report -- <folder or file> [--items]
 

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { chmod, mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { runningSocketDir, socketUrl } from '../server/src/platform/database/own_postgres.ts';
-import { freePort } from '../server/src/platform/free_port.ts';
+import { freePort } from '../server/src/platform/startup/free_port.ts';
 
 const MAIN = path.resolve(import.meta.dirname, '../server/src/main.ts');
 

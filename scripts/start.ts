@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
-import { freePort } from '../server/src/platform/free_port.ts';
+import { freePort } from '../server/src/platform/startup/free_port.ts';
 
 const root = path.resolve(import.meta.dirname, '..');
 const [lan, dev] = ['--lan', '--dev'].map((flag) => process.argv.includes(flag));

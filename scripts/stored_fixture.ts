@@ -6,7 +6,7 @@ import { Collector, ok } from '../server/src/local/api_client.ts';
 import { drawArtwork } from '../server/src/local/artwork.ts';
 import { becomeSeller, buy, listNewItem } from '../server/src/local/market_client.ts';
 import { backUp } from '../server/src/operating/backup.ts';
-import { readConfig } from '../server/src/platform/config.ts';
+import { readConfig } from '../server/src/platform/startup/config.ts';
 import { ROOT } from './launcher/steps.mjs';
 import { startServerProcess } from './server_process.ts';
 

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { areaOf, scaleQuad, type Quad } from '@vitrine/domain/collections/quads';
 import sharp from 'sharp';
-import { rounded, type Figure } from '../../bench/support/measure.ts';
+import { rounded, type Figure } from '../measure.ts';
 import { overlap } from '../../server/src/features/scans/vision/polygons.ts';
 import { cutPage } from '../../server/src/features/scans/vision_worker.ts';
 import { percent, type LabelledPhoto } from './labels.ts';

@@ -1,6 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { percentile, rounded, type Figure } from '../../bench/support/measure.ts';
+import { percentile, rounded, type Figure } from '../measure.ts';
 import { cutPage } from '../../server/src/features/scans/vision_worker.ts';
 import { percent } from './labels.ts';
 import { drawPiece, FRAMES, PIECE_KINDS } from './pieces.ts';

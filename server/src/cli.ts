@@ -1,4 +1,4 @@
-import { readStorageConfig, type Config } from '#platform/config.ts';
+import { readStorageConfig, type Config } from '#platform/startup/config.ts';
 import type { Manifest } from './operating/archive.ts';
 
 // The commands of `vitrine`. scripts/vitrine.mjs has checked their arguments.

@@ -1,5 +1,5 @@
-import { readConfig, type StartOptions } from '#platform/config.ts';
-import { exitWithReason } from '#platform/startup_error.ts';
+import { readConfig, type StartOptions } from '#platform/startup/config.ts';
+import { exitWithReason } from '#platform/startup/startup_error.ts';
 import { startServer, type RunningServer } from './server.ts';
 
 const ORPHAN_CHECK_MS = 250;

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
-import { readConfig } from '#platform/config.ts';
+import { readConfig } from '#platform/startup/config.ts';
 import { ok, serverForFile, startTestServer } from '#test/server.ts';
 
 const server = await serverForFile();

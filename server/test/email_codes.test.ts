@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { expect, onTestFinished, test } from 'vitest';
-import { freePort } from '#platform/free_port.ts';
+import { freePort } from '#platform/startup/free_port.ts';
 import { ok, startTestServer } from '#test/server.ts';
 import { lacks } from '#test/programs.ts';
 

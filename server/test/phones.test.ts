@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { readConfig } from '#platform/config.ts';
+import { readConfig } from '#platform/startup/config.ts';
 import { serverForFile } from './support/server.ts';
 
 const FINGERPRINTS = ['AB', '0C'].map((pair) => Array(32).fill(pair).join(':'));

@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { expect, test } from 'vitest';
-import { createSweeper } from '#platform/sweeper.ts';
+import { createSweeper } from '#platform/work/sweeper.ts';
 import { serverForFile } from '#test/server.ts';
 
 const { ctx } = await serverForFile();

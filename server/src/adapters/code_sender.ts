@@ -1,5 +1,5 @@
 import { createTransport } from 'nodemailer';
-import type { Config } from '#platform/config.ts';
+import type { Config } from '#platform/startup/config.ts';
 import { defineResource } from '#platform/resources.ts';
 
 export interface Login {

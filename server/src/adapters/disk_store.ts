@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { mkdir, open, opendir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { scratchDir } from '#platform/data_dir.ts';
+import { scratchDir } from '#platform/startup/data_dir.ts';
 import { newId } from '#platform/ids.ts';
 import type { FileStore } from './file_store.ts';
 

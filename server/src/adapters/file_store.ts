@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream';
-import type { Config } from '#platform/config.ts';
+import type { Config } from '#platform/startup/config.ts';
 import type { Context } from '#platform/context.ts';
 import * as backups from '#platform/database/backup_repository.ts';
 import { transaction } from '#platform/database/transaction.ts';

@@ -1,5 +1,5 @@
 import type { Context } from '#platform/context.ts';
-import { conflict, invalidField, unavailable } from '#platform/errors.ts';
+import { conflict, invalidField, unavailable } from '#platform/http/errors.ts';
 import { defineResource } from '#platform/resources.ts';
 import { startMediaMtx, type MediaMtx } from './mediamtx.ts';
 import { isOnPath } from './programs.ts';

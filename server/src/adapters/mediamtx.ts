@@ -4,7 +4,7 @@ import { rm, writeFile } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
-import { freePort } from '#platform/free_port.ts';
+import { freePort } from '#platform/startup/free_port.ts';
 import { scratchPath } from '#platform/http/upload.ts';
 import { randomToken } from '#platform/ids.ts';
 

@@ -1,9 +1,9 @@
 import type { PaymentSetup } from '@vitrine/domain/market/payouts';
-import type { Config } from '#platform/config.ts';
+import type { Config } from '#platform/startup/config.ts';
 import type { Context } from '#platform/context.ts';
-import { conflict } from '#platform/errors.ts';
+import { conflict } from '#platform/http/errors.ts';
 import { defineResource } from '#platform/resources.ts';
-import { StartupError } from '#platform/startup_error.ts';
+import { StartupError } from '#platform/startup/startup_error.ts';
 import type { StripeAccess, StripeProcessor } from './stripe_processor.ts';
 
 /** The processor said no, and nothing happened. After any other error, the outcome is unknown. */

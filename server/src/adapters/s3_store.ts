@@ -3,8 +3,8 @@ import { buffer } from 'node:stream/consumers';
 import { paginateListObjectsV2, S3, S3ServiceException } from '@aws-sdk/client-s3';
 import { Upload } from '@aws-sdk/lib-storage';
 import { MINUTE, SECOND } from '#platform/clock.ts';
-import type { Config } from '#platform/config.ts';
-import { StartupError } from '#platform/startup_error.ts';
+import type { Config } from '#platform/startup/config.ts';
+import { StartupError } from '#platform/startup/startup_error.ts';
 import type { FileStore } from './file_store.ts';
 
 function unlessMissing(error: unknown): undefined {

@@ -1,5 +1,5 @@
 import type { Area } from '#platform/area.ts';
-import type { Sweeper } from '#platform/sweeper.ts';
+import type { Sweeper } from '#platform/work/sweeper.ts';
 import { testPaymentsArea } from './payments/area.ts';
 import { testClockArea } from './test_clock.ts';
 

@@ -3,10 +3,10 @@ import { defineRoutes } from '@vitrine/domain/core/route';
 import { z } from 'zod';
 import type { Area } from '#platform/area.ts';
 import { advanceClockOffset } from '#platform/database/installation_repository.ts';
-import { notFound } from '#platform/errors.ts';
+import { notFound } from '#platform/http/errors.ts';
 import { handle } from '#platform/http/handler.ts';
 import { isFromThisMachine } from '#platform/http/loopback.ts';
-import type { Sweeper } from '#platform/sweeper.ts';
+import type { Sweeper } from '#platform/work/sweeper.ts';
 
 const TEN_YEARS_IN_SECONDS = 10 * 366 * 24 * 3600;
 

@@ -5,7 +5,7 @@ import { json, text } from 'node:stream/consumers';
 import { finished, pipeline } from 'node:stream/promises';
 import tar from 'tar-stream';
 import { z } from 'zod';
-import { StartupError } from '#platform/startup_error.ts';
+import { StartupError } from '#platform/startup/startup_error.ts';
 
 export const FORMAT_VERSION = 1;
 export const MANIFEST = 'vitrine-backup.json';

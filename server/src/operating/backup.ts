@@ -5,10 +5,10 @@ import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { openFileStore, type FileStore } from '#adapters/file_store.ts';
 import { mediaFolder } from '#features/media/file_keys.ts';
-import type { Config } from '#platform/config.ts';
+import type { Config } from '#platform/startup/config.ts';
 import { holdFiles } from '#platform/database/backup_repository.ts';
 import { readInstallation } from '#platform/database/installation_repository.ts';
-import { StartupError } from '#platform/startup_error.ts';
+import { StartupError } from '#platform/startup/startup_error.ts';
 import {
   entryOf,
   FILES,

@@ -1,10 +1,10 @@
 import { existsSync } from 'node:fs';
 import pg from 'pg';
-import type { Config } from '#platform/config.ts';
-import { openDataDir } from '#platform/data_dir.ts';
+import type { Config } from '#platform/startup/config.ts';
+import { openDataDir } from '#platform/startup/data_dir.ts';
 import { createDb, type Db } from '#platform/database/connection.ts';
 import { clusterDir, pidFile, runningSocketDir, socketUrl } from '#platform/database/own_postgres.ts';
-import { StartupError } from '#platform/startup_error.ts';
+import { StartupError } from '#platform/startup/startup_error.ts';
 import { isInstalled } from './dump_repository.ts';
 
 /** One connection under two names, so that COPY joins Kysely's transaction. */

@@ -4,7 +4,7 @@ import type { Area } from '#platform/area.ts';
 import type { Context } from '#platform/context.ts';
 import { hasAny, takeRestoredJobs } from '#platform/database/backup_repository.ts';
 import { transaction } from '#platform/database/transaction.ts';
-import { enqueue } from '#platform/jobs.ts';
+import { enqueue } from '#platform/work/jobs.ts';
 
 async function queueRestoredJobs(ctx: Context): Promise<number> {
   if (!(await hasAny(ctx.db, 'restoredJobs'))) return 0;

@@ -2,9 +2,9 @@ import type { FastifyInstance } from 'fastify';
 import type { Context } from './context.ts';
 import type { Listener } from './hooks.ts';
 import type { RouteHandler } from './http/handler.ts';
-import type { JobWorker } from './jobs.ts';
-import type { EventHandler } from './realtime.ts';
-import type { Sweep } from './sweeper.ts';
+import type { JobWorker } from './work/jobs.ts';
+import type { EventHandler } from './realtime/realtime.ts';
+import type { Sweep } from './work/sweeper.ts';
 
 /** All that one area adds to the server. Each area's `index.ts` exports one. */
 export interface Area {

@@ -2,7 +2,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { PgBoss } from 'pg-boss';
 import type { Server } from 'socket.io';
 import type { Clock } from './clock.ts';
-import type { Config } from './config.ts';
+import type { Config } from './startup/config.ts';
 import type { Db } from './database/connection.ts';
 import type { Listener } from './hooks.ts';
 import type { Resources } from './resources.ts';

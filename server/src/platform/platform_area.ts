@@ -1,6 +1,6 @@
 import { serverRoutes } from '@vitrine/domain/core/server_info';
 import type { Area } from './area.ts';
-import type { Config } from './config.ts';
+import type { Config } from './startup/config.ts';
 import type { Context } from './context.ts';
 import { deleteWhenDue } from './database/expiry_repository.ts';
 import { readInstallation } from './database/installation_repository.ts';

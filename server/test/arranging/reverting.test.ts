@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { edited } from '#features/collections/arranging/edits.ts';
-import { reverted } from '#features/collections/arranging/reverting.ts';
+import { edited } from '#features/collections/bulk/edits.ts';
+import { reverted } from '#features/collections/undo/reverting.ts';
 
 const RUNS = { seed: 8, numRuns: 1000 };
 const some = (fields) => fc.record(fields, { requiredKeys: [], noNullPrototype: true });

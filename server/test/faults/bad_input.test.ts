@@ -4,7 +4,7 @@ import { connect } from 'node:net';
 import { expect, test, vi } from 'vitest';
 import { drawArtwork } from '#local/artwork.ts';
 import { DAY } from '#platform/clock.ts';
-import { scratchDir } from '#platform/data_dir.ts';
+import { scratchDir } from '#platform/startup/data_dir.ts';
 import { serverForFile } from '#test/server.ts';
 import { zipOf } from '../imports/support.ts';
 import { badCalls } from './bad_calls.ts';

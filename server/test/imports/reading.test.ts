@@ -4,7 +4,7 @@ import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import { csvLines } from '#features/imports/exporting/csv.ts';
 import { readCondition } from '#features/imports/reading/conditions.ts';
-import { ApiError } from '#platform/errors.ts';
+import { ApiError } from '#platform/http/errors.ts';
 import { read } from './support.ts';
 
 const CLEAN = `Card Name,Set,Card Number,Qty,Condition,Price paid,Date bought

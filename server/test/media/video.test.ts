@@ -3,7 +3,7 @@ import { request } from 'node:http';
 import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
 import { describe, expect, test, vi } from 'vitest';
 import { fileStore } from '#adapters/file_store.ts';
-import { scratchDir } from '#platform/data_dir.ts';
+import { scratchDir } from '#platform/startup/data_dir.ts';
 import { ok, serverForFile, startTestServer } from '#test/server.ts';
 import { lacks } from '#test/programs.ts';
 import { makeVideo } from '#test/video.ts';

@@ -11,7 +11,7 @@ import { videoCompression } from '#features/media/video_service.ts';
 import { Collector } from '#local/api_client.ts';
 import { drawArtwork } from '#local/artwork.ts';
 import { addSampleCommunity } from '#local/sample_community.ts';
-import { enqueue } from '#platform/jobs.ts';
+import { enqueue } from '#platform/work/jobs.ts';
 import { backUpTo, emptyTarget, everythingIn, restoreInto } from '#test/operating.ts';
 import { newDataDir, ok, startTestServer } from '#test/server.ts';
 import { entryOf, MANIFEST, readArchive, tableEntry, writeArchive } from '../../src/operating/archive.ts';

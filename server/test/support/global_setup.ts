@@ -1,6 +1,6 @@
 import { chmod, mkdtemp, rm } from 'node:fs/promises';
 import pg from 'pg';
-import { readConfig } from '#platform/config.ts';
+import { readConfig } from '#platform/startup/config.ts';
 import { startOwnPostgres } from '#platform/database/own_postgres.ts';
 import { startServer } from '../../src/server.ts';
 

@@ -3,7 +3,7 @@ import { hash } from 'node:crypto';
 import path from 'node:path';
 import pg from 'pg';
 import { openFileStore } from '#adapters/file_store.ts';
-import { readStorageConfig } from '#platform/config.ts';
+import { readStorageConfig } from '#platform/startup/config.ts';
 import { backUp } from '../../src/operating/backup.ts';
 import { restore } from '../../src/operating/restore.ts';
 import { createDatabase, newDataDir } from './server.ts';

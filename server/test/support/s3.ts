@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { S3 } from '@aws-sdk/client-s3';
-import { freePort } from '#platform/free_port.ts';
+import { freePort } from '#platform/startup/free_port.ts';
 import { newDataDir } from './server.ts';
 
 const [accessKey, secretKey] = ['test-key', 'test-secret'];

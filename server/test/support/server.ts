@@ -4,7 +4,7 @@ import pg from 'pg';
 import { io } from 'socket.io-client';
 import { afterAll, inject } from 'vitest';
 import { ApiClient, Collector, ok } from '#local/api_client.ts';
-import { readConfig } from '#platform/config.ts';
+import { readConfig } from '#platform/startup/config.ts';
 import { startServer } from '../../src/server.ts';
 
 export { ok };

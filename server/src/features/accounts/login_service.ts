@@ -1,7 +1,7 @@
 import type { ContactWithCode, Logins } from '@vitrine/domain/core/accounts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
-import { conflict } from '#platform/errors.ts';
+import { conflict } from '#platform/http/errors.ts';
 import { forgetAddress, redeemCode, type Caller } from './code_service.ts';
 import { deleteLogins, ensureLogin, listLogins } from './login_repository.ts';
 import { endSessions } from './session_service.ts';

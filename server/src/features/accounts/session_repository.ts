@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { batchedRead } from '#platform/database/batched_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
-import type { Session } from '#platform/viewer.ts';
+import type { Session } from '#platform/http/viewer.ts';
 
 export async function insertSession(db: Db, session: Tables['sessions']): Promise<void> {
   await db.insertInto('sessions').values(session).execute();

@@ -1,7 +1,7 @@
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
-import { mediaLink, type MediaLink } from '#platform/media_links_sql.ts';
+import { mediaLink, type MediaLink } from '#platform/database/media_links_sql.ts';
 
 export type UserRow = Selectable<Tables['users']> & { avatar: MediaLink | null };
 export type UserChanges = Updateable<Tables['users']>;

@@ -1,10 +1,10 @@
 import { accountChanged, type Me } from '@vitrine/domain/core/accounts';
 import type { Context } from '#platform/context.ts';
 import { isUniqueViolation } from '#platform/database/connection.ts';
-import { conflict, found } from '#platform/errors.ts';
+import { conflict, found } from '#platform/http/errors.ts';
 import { newId } from '#platform/ids.ts';
-import { emit, userRoom } from '#platform/realtime.ts';
-import type { Session } from '#platform/viewer.ts';
+import { emit, userRoom } from '#platform/realtime/realtime.ts';
+import type { Session } from '#platform/http/viewer.ts';
 import { findUser, insertUser, updateUser, type UserChanges } from './user_repository.ts';
 import { meView } from './views.ts';
 

@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import { mediaLink, type MediaLink } from '#platform/media_links_sql.ts';
+import { mediaLink, type MediaLink } from '#platform/database/media_links_sql.ts';
 
 export interface UserSummaryRow {
   id: string;

@@ -1,6 +1,6 @@
 import type { Me, PublicUser, UserSummary } from '@vitrine/domain/core/accounts';
 import type { Context } from '#platform/context.ts';
-import { mediaUrl } from '#platform/media_urls.ts';
+import { mediaUrl } from '#platform/http/media_urls.ts';
 import type { UserRow } from './user_repository.ts';
 import type { UserSummaryRow } from './user_sql.ts';
 

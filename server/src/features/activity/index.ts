@@ -5,7 +5,7 @@ import { listOrdersOf } from '#features/orders/repository.ts';
 import { orderView } from '#features/orders/views.ts';
 import type { Area } from '#platform/area.ts';
 import { handle } from '#platform/http/handler.ts';
-import { pageById } from '#platform/paging.ts';
+import { pageById } from '#platform/http/paging.ts';
 
 export const activityArea: Area = {
   routes: [

@@ -6,8 +6,8 @@ import { countOf } from '@vitrine/domain/core/wording';
 import type { Scope } from '#features/collections/scope.ts';
 import type { ListingRow } from '#features/listings/repository.ts';
 import type { Context } from '#platform/context.ts';
-import type { MediaLink } from '#platform/media_links_sql.ts';
-import { mediaUrl } from '#platform/media_urls.ts';
+import type { MediaLink } from '#platform/database/media_links_sql.ts';
+import { mediaUrl } from '#platform/http/media_urls.ts';
 import { findCollections, findItems, findListings } from './card_repository.ts';
 
 function listingCaption(row: ListingRow): string {

@@ -4,7 +4,7 @@ import { userSummary, type UserSummaryRow } from '#features/accounts/user_sql.ts
 import { personVisible } from '#features/people/visibility_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
-import type { Slice } from '#platform/paging.ts';
+import type { Slice } from '#platform/http/paging.ts';
 
 export type ConversationRow = Tables['conversations'] &
   Pick<Conversation, 'lastMessage' | 'unreadCount'> & { other: UserSummaryRow };

@@ -5,9 +5,9 @@ import { userSummaryView } from '#features/accounts/views.ts';
 import { markReadAbout } from '#features/notifications/service.ts';
 import { requireVisiblePerson } from '#features/people/service.ts';
 import type { Context } from '#platform/context.ts';
-import { found, invalid } from '#platform/errors.ts';
+import { found, invalid } from '#platform/http/errors.ts';
 import { newId } from '#platform/ids.ts';
-import { pageByKey } from '#platform/paging.ts';
+import { pageByKey } from '#platform/http/paging.ts';
 import * as conversations from './conversation_repository.ts';
 import * as messages from './message_repository.ts';
 

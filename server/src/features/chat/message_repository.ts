@@ -2,8 +2,8 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { personVisible } from '#features/people/visibility_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
-import { mediaLink, type MediaLink } from '#platform/media_links_sql.ts';
-import type { Slice } from '#platform/paging.ts';
+import { mediaLink, type MediaLink } from '#platform/database/media_links_sql.ts';
+import type { Slice } from '#platform/http/paging.ts';
 
 type StoredMessage = Tables['messages'];
 export type MessageRow = StoredMessage & { image: MediaLink | null };

@@ -1,6 +1,6 @@
 import { chatRoutes, sendMessage } from '@vitrine/domain/social/chat';
 import { handle } from '#platform/http/handler.ts';
-import { onEvent } from '#platform/realtime.ts';
+import { onEvent } from '#platform/realtime/realtime.ts';
 import * as conversations from './conversation_service.ts';
 import { listMessages, postMessage } from './message_service.ts';
 

@@ -1,7 +1,7 @@
 import type { Card, Message } from '@vitrine/domain/social/chat';
 import type { Context } from '#platform/context.ts';
-import { found } from '#platform/errors.ts';
-import { mediaUrl } from '#platform/media_urls.ts';
+import { found } from '#platform/http/errors.ts';
+import { mediaUrl } from '#platform/http/media_urls.ts';
 import { readCards } from './cards.ts';
 import type { MessageRow } from './message_repository.ts';
 

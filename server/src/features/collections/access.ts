@@ -1,5 +1,5 @@
 import type { Context } from '#platform/context.ts';
-import { forbidden, found } from '#platform/errors.ts';
+import { forbidden, found } from '#platform/http/errors.ts';
 import { findStoredCollection, type StoredCollection } from './repository.ts';
 import type { Scope } from './scope.ts';
 

@@ -1,4 +1,4 @@
-import { conflict } from '#platform/errors.ts';
+import { conflict } from '#platform/http/errors.ts';
 
 /** What a buyer relies on, and so cannot change while a listing holds the item. */
 export const FROZEN_FACTS = [

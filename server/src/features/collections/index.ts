@@ -1,6 +1,6 @@
 import type { Area } from '#platform/area.ts';
-import { forgetOldActions } from './arranging/journal.ts';
-import { routes as arrangingRoutes } from './arranging/routes.ts';
+import { forgetOldActions } from './undo/journal.ts';
+import { routes as arrangingRoutes } from './bulk/routes.ts';
 import { routes as findingRoutes } from './finding/routes.ts';
 import { routes as itemRoutes } from './items/routes.ts';
 import { routes } from './routes.ts';

@@ -4,8 +4,8 @@ import { personVisible } from '#features/people/visibility_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
 import { prepared } from '#platform/database/prepared_sql.ts';
 import type { Tables } from '#platform/database/tables.ts';
-import { mediaLink, mediaLinks, type MediaLink } from '#platform/media_links_sql.ts';
-import type { Slice } from '#platform/paging.ts';
+import { mediaLink, mediaLinks, type MediaLink } from '#platform/database/media_links_sql.ts';
+import type { Slice } from '#platform/http/paging.ts';
 import type { Scope } from './scope.ts';
 import { collectionVisible, itemInStock } from './visibility_sql.ts';
 

@@ -1,6 +1,6 @@
 import { collectionRoutes } from '@vitrine/domain/collections/collections';
 import { handle } from '#platform/http/handler.ts';
-import { arrangeCollections } from './arranging/order_service.ts';
+import { arrangeCollections } from './shelves/service.ts';
 import { scopeOf } from './scope.ts';
 import * as collections from './service.ts';
 

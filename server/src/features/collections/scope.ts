@@ -1,5 +1,5 @@
 import type { ViewQuery } from '@vitrine/domain/collections/collections';
-import type { Viewer } from '#platform/viewer.ts';
+import type { Viewer } from '#platform/http/viewer.ts';
 
 /** Who is looking, and how they came. */
 export interface Scope {

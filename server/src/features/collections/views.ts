@@ -1,7 +1,7 @@
 import { publicPath, type Collection } from '@vitrine/domain/collections/collections';
 import { userSummaryView } from '#features/accounts/views.ts';
 import type { Context } from '#platform/context.ts';
-import { mediaUrl } from '#platform/media_urls.ts';
+import { mediaUrl } from '#platform/http/media_urls.ts';
 import type { CollectionRow } from './repository.ts';
 
 function shareUrl(ctx: Context, { id, visibility, linkKey }: CollectionRow): string | null {

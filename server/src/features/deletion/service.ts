@@ -2,7 +2,7 @@ import { PURGE_DAYS, type DeletionRequest } from '@vitrine/domain/safety/deletio
 import { DAY, MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
-import { conflict, found } from '#platform/errors.ts';
+import { conflict, found } from '#platform/http/errors.ts';
 import { runHook } from '#platform/hooks.ts';
 import { hideUser, purgeUser } from '#features/accounts/hooks.ts';
 import { lockUser } from '#features/accounts/user_repository.ts';

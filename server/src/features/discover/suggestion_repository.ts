@@ -4,7 +4,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { visiblePeople, type PersonRow } from '#features/people/repository.ts';
 import { personVisible } from '#features/people/visibility_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
-import type { Slice } from '#platform/paging.ts';
+import type { Slice } from '#platform/http/paging.ts';
 import { inOrder, isDiscoverable } from './discoverable_sql.ts';
 
 /** How many candidates each kind of lead may bring. Only they are ranked, however many people there are. */

@@ -3,7 +3,7 @@ import { suggestionReason, type SuggestedUser } from '@vitrine/domain/social/sug
 import { z } from 'zod';
 import { personView } from '#features/people/views.ts';
 import type { Context } from '#platform/context.ts';
-import { pageByKey } from '#platform/paging.ts';
+import { pageByKey } from '#platform/http/paging.ts';
 import { listSuggestions, type SuggestionKey } from './suggestion_repository.ts';
 
 export function suggestCollectors(

@@ -5,7 +5,7 @@ import { MAX_PHOTO_BYTES } from '@vitrine/domain/core/media';
 import { fileStore } from '#adapters/file_store.ts';
 import { storePhoto } from '#features/media/photo_service.ts';
 import type { Context } from '#platform/context.ts';
-import { ApiError } from '#platform/errors.ts';
+import { ApiError } from '#platform/http/errors.ts';
 import { uploadKey } from './file_keys.ts';
 import type { ZipSpan } from './files/zip.ts';
 

@@ -12,11 +12,11 @@ import { createPrivateCollection, type CollectionSeed } from '#features/collecti
 import { DAY } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { afterCommit, transaction } from '#platform/database/transaction.ts';
-import { conflict, found } from '#platform/errors.ts';
+import { conflict, found } from '#platform/http/errors.ts';
 import type { Upload } from '#platform/http/upload.ts';
 import { newId } from '#platform/ids.ts';
-import { pageById } from '#platform/paging.ts';
-import { wakeSweep } from '#platform/sweeper.ts';
+import { pageById } from '#platform/http/paging.ts';
+import { wakeSweep } from '#platform/work/sweeper.ts';
 import { storeArchivedPhoto } from './archive_photos.ts';
 import { importFolder, planKey, skippedKey, uploadKey } from './file_keys.ts';
 import type { FinishedPlan } from './planning/plan_worker.ts';

@@ -2,7 +2,7 @@ import type { Import } from '@vitrine/domain/collections/imports';
 import { replaceFacts, trashImported } from '#features/collections/importing/service.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
-import { conflict } from '#platform/errors.ts';
+import { conflict } from '#platform/http/errors.ts';
 import { countUndoable, deleteBatches, listBatches, updateImport } from './repository.ts';
 import { endRun } from './run_service.ts';
 import { getImport, requireImport } from './service.ts';

@@ -2,7 +2,7 @@ import type { ListingQuery, ListingSort } from '@vitrine/domain/market/listings'
 import { sql, type RawBuilder } from 'kysely';
 import { exactThenTypos, textMatch } from '#features/collections/finding/text_search_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
-import type { Slice } from '#platform/paging.ts';
+import type { Slice } from '#platform/http/paging.ts';
 import { visibleListings, type ListingRow } from './repository.ts';
 
 /** Buy Now never ends, so it follows every auction. */

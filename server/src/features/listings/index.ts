@@ -3,7 +3,7 @@ import { hideUser } from '#features/accounts/hooks.ts';
 import { userBlocked } from '#features/people/hooks.ts';
 import type { Area } from '#platform/area.ts';
 import { on } from '#platform/hooks.ts';
-import { onEvent } from '#platform/realtime.ts';
+import { onEvent } from '#platform/realtime/realtime.ts';
 import { voidBidsOf } from './bidding.ts';
 import { closeEndedAuctions, sendEndingAlerts } from './closing.ts';
 import { withdrawListingsOf } from './lifecycle.ts';

@@ -2,7 +2,7 @@ import { requireSelling } from '#adapters/payments.ts';
 import { endHold } from '#features/collections/stock/repository.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
-import { conflict, forbidden } from '#platform/errors.ts';
+import { conflict, forbidden } from '#platform/http/errors.ts';
 import { runHook } from '#platform/hooks.ts';
 import { listingWithdrawn } from './hooks.ts';
 import {

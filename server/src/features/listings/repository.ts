@@ -12,7 +12,7 @@ import { collectionVisible } from '#features/collections/visibility_sql.ts';
 import { personVisible } from '#features/people/visibility_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
-import { mediaLinks, type MediaLink } from '#platform/media_links_sql.ts';
+import { mediaLinks, type MediaLink } from '#platform/database/media_links_sql.ts';
 import type { MarkKind } from './tables.ts';
 
 export type StoredListing = Selectable<Tables['listings']>;

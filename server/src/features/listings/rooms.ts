@@ -2,7 +2,7 @@ import { listingChanged } from '@vitrine/domain/market/listings';
 import type { Socket } from 'socket.io';
 import type { Context } from '#platform/context.ts';
 import { afterCommit } from '#platform/database/transaction.ts';
-import { emit, userRoom } from '#platform/realtime.ts';
+import { emit, userRoom } from '#platform/realtime/realtime.ts';
 import { openListingIds, visibleIds } from './repository.ts';
 
 const PREFIX = 'listing:';

@@ -13,7 +13,7 @@ import { requirePayouts } from '#features/payouts/service.ts';
 import { DAY } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
-import { conflict, forbidden, found, invalidInput, notFound, type ApiError } from '#platform/errors.ts';
+import { conflict, forbidden, found, invalidInput, notFound, type ApiError } from '#platform/http/errors.ts';
 import { newId } from '#platform/ids.ts';
 import { endListing, requireGoodStanding } from './lifecycle.ts';
 import {

@@ -2,7 +2,7 @@ import type { BidNews, Listing } from '@vitrine/domain/market/listings';
 import { meetsReserve, minimumBid } from '@vitrine/domain/market/market_rules';
 import { userSummaryView } from '#features/accounts/views.ts';
 import type { Context } from '#platform/context.ts';
-import { mediaUrl } from '#platform/media_urls.ts';
+import { mediaUrl } from '#platform/http/media_urls.ts';
 import type { ListingRow, StoredListing } from './repository.ts';
 
 export function bidding(row: StoredListing): Omit<BidNews, 'listingId' | 'placedAt'> {

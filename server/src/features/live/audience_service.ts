@@ -8,12 +8,12 @@ import {
 } from '@vitrine/domain/social/live';
 import type { Peer } from '#adapters/live_relay.ts';
 import { getPerson } from '#features/people/service.ts';
-import { spend, type Allowance } from '#platform/allowance.ts';
+import { spend, type Allowance } from '#platform/http/rate_limit.ts';
 import { MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { newId } from '#platform/ids.ts';
-import { emit, userRoom } from '#platform/realtime.ts';
+import { emit, userRoom } from '#platform/realtime/realtime.ts';
 import * as audience from './audience_repository.ts';
 import { lockLive, runningLiveOf, updateLive } from './repository.ts';
 import { getLive, getRunningLive } from './service.ts';

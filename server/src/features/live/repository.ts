@@ -4,7 +4,7 @@ import { personVisible } from '#features/people/visibility_sql.ts';
 import { followedBy } from '#features/posts/following_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
-import type { Slice } from '#platform/paging.ts';
+import type { Slice } from '#platform/http/paging.ts';
 
 export type LiveRow = Tables['lives'] & { host: UserSummaryRow; viewerCount: number };
 

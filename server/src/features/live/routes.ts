@@ -1,7 +1,7 @@
 import { joinLive, leaveLive, liveRoutes, sendLiveComment } from '@vitrine/domain/social/live';
 import { liveRelay } from '#adapters/live_relay.ts';
 import { handle } from '#platform/http/handler.ts';
-import { onEvent } from '#platform/realtime.ts';
+import { onEvent } from '#platform/realtime/realtime.ts';
 import { comment, join, leave } from './audience_service.ts';
 import * as lives from './service.ts';
 import { connectStream } from './stream_service.ts';

@@ -3,14 +3,14 @@ import { LIVE_ABSENCE_MS, liveChanged, type LiveSession, type NewLive } from '@v
 import { liveRelay } from '#adapters/live_relay.ts';
 import { userSummaryView } from '#features/accounts/views.ts';
 import { lockPair } from '#features/people/repository.ts';
-import { spend, type Allowance } from '#platform/allowance.ts';
+import { spend, type Allowance } from '#platform/http/rate_limit.ts';
 import { HOUR } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
-import { conflict, forbidden, found, unavailable } from '#platform/errors.ts';
+import { conflict, forbidden, found, unavailable } from '#platform/http/errors.ts';
 import { newId } from '#platform/ids.ts';
-import { pageById } from '#platform/paging.ts';
-import { emit, userRoom } from '#platform/realtime.ts';
+import { pageById } from '#platform/http/paging.ts';
+import { emit, userRoom } from '#platform/realtime/realtime.ts';
 import { deleteViewers } from './audience_repository.ts';
 import * as lives from './repository.ts';
 

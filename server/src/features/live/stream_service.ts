@@ -1,8 +1,8 @@
 import { liveRelay, type Peer } from '#adapters/live_relay.ts';
-import { spend, type Allowance } from '#platform/allowance.ts';
+import { spend, type Allowance } from '#platform/http/rate_limit.ts';
 import { MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
-import { conflict } from '#platform/errors.ts';
+import { conflict } from '#platform/http/errors.ts';
 import { listAudience } from './audience_repository.ts';
 import { join } from './audience_service.ts';
 import { getRunningLive, requireHost } from './service.ts';

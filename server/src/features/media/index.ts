@@ -1,7 +1,7 @@
 import { purgeUser } from '#features/accounts/hooks.ts';
 import type { Area } from '#platform/area.ts';
 import { on } from '#platform/hooks.ts';
-import { work } from '#platform/jobs.ts';
+import { work } from '#platform/work/jobs.ts';
 import { finishDuePhotos } from './photo_service.ts';
 import { discardUnattached } from './repository.ts';
 import { routes } from './routes.ts';

@@ -3,7 +3,7 @@ import { fileTypeFromBuffer } from 'file-type';
 import { Piscina } from 'piscina';
 import sharp, { type Sharp } from 'sharp';
 import type { Context } from '#platform/context.ts';
-import { invalid, tooLarge, type ApiError } from '#platform/errors.ts';
+import { invalid, tooLarge, type ApiError } from '#platform/http/errors.ts';
 import { defineResource } from '#platform/resources.ts';
 import type { Pixels } from './heic_worker.ts';
 

@@ -1,5 +1,5 @@
 import { mediaRoutes, PHOTO_SIZES, type PhotoSize } from '@vitrine/domain/core/media';
-import { found, notFound } from '#platform/errors.ts';
+import { found, notFound } from '#platform/http/errors.ts';
 import { handle } from '#platform/http/handler.ts';
 import { readStoredPhoto } from './photo_service.ts';
 import { findSignedMedia } from './service.ts';

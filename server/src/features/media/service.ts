@@ -2,8 +2,8 @@ import { mediaIdOf } from '@vitrine/domain/core/media';
 import { fileStore } from '#adapters/file_store.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
-import { found, invalid } from '#platform/errors.ts';
-import { isCurrentSignature } from '#platform/media_urls.ts';
+import { found, invalid } from '#platform/http/errors.ts';
+import { isCurrentSignature } from '#platform/http/media_urls.ts';
 import { mediaFolder } from './file_keys.ts';
 import { deleteDiscarded, findMedia, type MediaRow } from './repository.ts';
 

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { MAX_PHOTO_BYTES } from '@vitrine/domain/core/media';
 import { fileTypeFromFile } from 'file-type';
 import type { Context } from '#platform/context.ts';
-import { invalid } from '#platform/errors.ts';
+import { invalid } from '#platform/http/errors.ts';
 import { overLimit, type Upload } from '#platform/http/upload.ts';
 import { storePhoto } from './photo_service.ts';
 import type { MediaRow } from './repository.ts';

@@ -3,7 +3,7 @@ import type { FastifyReply } from 'fastify';
 import parseRange from 'range-parser';
 import { fileStore } from '#adapters/file_store.ts';
 import type { Context } from '#platform/context.ts';
-import { ApiError, found } from '#platform/errors.ts';
+import { ApiError, found } from '#platform/http/errors.ts';
 import { mediaKey } from './file_keys.ts';
 import type { MediaRow } from './repository.ts';
 import { VIDEO_FILES } from './video_service.ts';

@@ -1,6 +1,6 @@
 import type { Attachment } from '@vitrine/domain/core/media';
 import type { Context } from '#platform/context.ts';
-import { mediaUrl } from '#platform/media_urls.ts';
+import { mediaUrl } from '#platform/http/media_urls.ts';
 import type { AttachmentRow } from './attachment_sql.ts';
 import { VIDEO_FILES } from './video_service.ts';
 

@@ -2,7 +2,7 @@ import type { Page, PageQuery } from '@vitrine/domain/core/common';
 import type { ModerationAction } from '@vitrine/domain/safety/moderation';
 import type { Context } from '#platform/context.ts';
 import { newId } from '#platform/ids.ts';
-import { pageById } from '#platform/paging.ts';
+import { pageById } from '#platform/http/paging.ts';
 import { userSummaryView } from '#features/accounts/views.ts';
 import { insertAction, listActions, type StoredAction } from './record_repository.ts';
 

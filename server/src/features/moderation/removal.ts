@@ -1,6 +1,6 @@
 import type { TargetKind } from '@vitrine/domain/safety/moderation';
 import type { Context } from '#platform/context.ts';
-import { found } from '#platform/errors.ts';
+import { found } from '#platform/http/errors.ts';
 import { lockUser } from '#features/accounts/user_repository.ts';
 import { changeAccount } from '#features/accounts/user_service.ts';
 import { removeMessage } from '#features/chat/message_service.ts';

@@ -1,13 +1,13 @@
 import type { Page, PageQuery } from '@vitrine/domain/core/common';
 import { mediaIdOf } from '@vitrine/domain/core/media';
 import type { Decision, NewReport, QueuedReport, Report } from '@vitrine/domain/safety/moderation';
-import { spend, type Allowance } from '#platform/allowance.ts';
+import { spend, type Allowance } from '#platform/http/rate_limit.ts';
 import { HOUR } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
-import { conflict, found, invalid } from '#platform/errors.ts';
+import { conflict, found, invalid } from '#platform/http/errors.ts';
 import { newId } from '#platform/ids.ts';
-import { pageById } from '#platform/paging.ts';
+import { pageById } from '#platform/http/paging.ts';
 import { userSummaryView } from '#features/accounts/views.ts';
 import { attachmentView } from '#features/media/views.ts';
 import { notify } from '#features/notifications/service.ts';

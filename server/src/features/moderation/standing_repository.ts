@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
-import type { Slice } from '#platform/paging.ts';
+import type { Slice } from '#platform/http/paging.ts';
 import { userSummary, type UserSummaryRow } from '#features/accounts/user_sql.ts';
 
 /** Gives the role, or with `role` set to `user` takes it away. False when nobody has that handle. */

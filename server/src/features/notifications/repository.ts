@@ -3,7 +3,7 @@ import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { personVisible } from '#features/people/visibility_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
-import type { Slice } from '#platform/paging.ts';
+import type { Slice } from '#platform/http/paging.ts';
 
 export type NotificationRow = Selectable<Tables['notifications']>;
 

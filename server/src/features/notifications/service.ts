@@ -7,8 +7,8 @@ import {
 } from '@vitrine/domain/core/notifications';
 import type { Context } from '#platform/context.ts';
 import { newId } from '#platform/ids.ts';
-import { pageById } from '#platform/paging.ts';
-import { emit, userRoom } from '#platform/realtime.ts';
+import { pageById } from '#platform/http/paging.ts';
+import { emit, userRoom } from '#platform/realtime/realtime.ts';
 import * as notifications from './repository.ts';
 
 type Alert = Pick<Notification, 'userId' | 'kind' | 'refId' | 'text'> & {

@@ -17,7 +17,7 @@ import { explainProcessorError } from '#features/payouts/service.ts';
 import { HOUR, MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
-import { conflict, found } from '#platform/errors.ts';
+import { conflict, found } from '#platform/http/errors.ts';
 import { newId } from '#platform/ids.ts';
 import { tryCheckOrder } from './checking.ts';
 import { openPayment } from './payment.ts';

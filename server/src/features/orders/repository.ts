@@ -2,8 +2,8 @@ import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type Up
 import { userSummary, type UserSummaryRow } from '#features/accounts/user_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
-import { mediaLinks, type MediaLink } from '#platform/media_links_sql.ts';
-import type { Slice } from '#platform/paging.ts';
+import { mediaLinks, type MediaLink } from '#platform/database/media_links_sql.ts';
+import type { Slice } from '#platform/http/paging.ts';
 
 export type StoredOrder = Selectable<Tables['orders']>;
 export type OrderChanges = Updateable<Tables['orders']>;

@@ -4,9 +4,9 @@ import { ORDER_STEPS, type OrderStep } from '@vitrine/domain/market/order_states
 import type { Order, Shipment } from '@vitrine/domain/market/orders';
 import { addPurchase } from '#features/collections/stock/service.ts';
 import type { Context } from '#platform/context.ts';
-import { conflict, forbidden, found, notFound } from '#platform/errors.ts';
+import { conflict, forbidden, found, notFound } from '#platform/http/errors.ts';
 import { runHook } from '#platform/hooks.ts';
-import { pageById } from '#platform/paging.ts';
+import { pageById } from '#platform/http/paging.ts';
 import { tryCheckOrder } from './checking.ts';
 import { disputeSettled } from './hooks.ts';
 import {

@@ -14,8 +14,8 @@ import { notify } from '#features/notifications/service.ts';
 import { DAY } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
-import { conflict, found } from '#platform/errors.ts';
-import { emit, userRoom } from '#platform/realtime.ts';
+import { conflict, found } from '#platform/http/errors.ts';
+import { emit, userRoom } from '#platform/realtime/realtime.ts';
 import { lockOrder, updateOrder, type OrderChanges, type StoredOrder } from './repository.ts';
 
 export function withOrder<Result>(

@@ -2,7 +2,7 @@ import { orderTotal, sellerProceeds } from '@vitrine/domain/market/market_rules'
 import type { Order } from '@vitrine/domain/market/orders';
 import { userSummaryView } from '#features/accounts/views.ts';
 import type { Context } from '#platform/context.ts';
-import { mediaUrl } from '#platform/media_urls.ts';
+import { mediaUrl } from '#platform/http/media_urls.ts';
 import type { OrderRow } from './repository.ts';
 
 /** The one place where an address or a client secret can leave. The response schema drops the other columns. */

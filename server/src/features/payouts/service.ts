@@ -3,10 +3,10 @@ import type { OnboardingRequest, PaymentSetup, PayoutStatus } from '@vitrine/dom
 import { payoutRoutes } from '@vitrine/domain/market/payouts';
 import { processor, processorKind, ProcessorRefusal, requireSelling } from '#adapters/payments.ts';
 import { findUser, updateUser } from '#features/accounts/user_repository.ts';
-import type { Allowance } from '#platform/allowance.ts';
+import type { Allowance } from '#platform/http/rate_limit.ts';
 import { MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
-import { forbidden, found, invalid, unavailable, ApiError } from '#platform/errors.ts';
+import { forbidden, found, invalid, unavailable, ApiError } from '#platform/http/errors.ts';
 import { runHook } from '#platform/hooks.ts';
 import { sign } from '#platform/signing.ts';
 import { sellerPayable } from './hooks.ts';

@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { processor } from '#adapters/payments.ts';
 import type { WebhookKind, WebhookSubject } from '#adapters/stripe_processor.ts';
 import type { Context } from '#platform/context.ts';
-import { ApiError } from '#platform/errors.ts';
+import { ApiError } from '#platform/http/errors.ts';
 import { explainProcessorError } from './service.ts';
 
 export const webhookPath = (kind: WebhookKind): string => `/webhooks/stripe/${kind}`;

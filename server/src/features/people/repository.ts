@@ -4,8 +4,8 @@ import type { UserRow } from '#features/accounts/user_repository.ts';
 import type { UserSummaryRow } from '#features/accounts/user_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
-import { mediaLink } from '#platform/media_links_sql.ts';
-import type { Slice } from '#platform/paging.ts';
+import { mediaLink } from '#platform/database/media_links_sql.ts';
+import type { Slice } from '#platform/http/paging.ts';
 import { personVisible } from './visibility_sql.ts';
 
 export type PersonRow = UserRow & { followerCount: number; followingCount: number; followedByMe: boolean };

@@ -6,8 +6,8 @@ import { attachments, type AttachmentRow } from '#features/media/attachment_sql.
 import { personVisible } from '#features/people/visibility_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
-import { mediaLinks, type MediaLink } from '#platform/media_links_sql.ts';
-import type { Slice } from '#platform/paging.ts';
+import { mediaLinks, type MediaLink } from '#platform/database/media_links_sql.ts';
+import type { Slice } from '#platform/http/paging.ts';
 import { followedBy } from './following_sql.ts';
 
 export interface PostRow extends Pick<Tables['posts'], 'id' | 'authorId' | 'caption' | 'createdAt'> {

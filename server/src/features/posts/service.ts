@@ -7,13 +7,13 @@ import { findCollection } from '#features/collections/repository.ts';
 import { revokeMedia } from '#features/media/repository.ts';
 import { claimMedia } from '#features/media/service.ts';
 import { requireVisiblePerson } from '#features/people/service.ts';
-import { spend, type Allowance } from '#platform/allowance.ts';
+import { spend, type Allowance } from '#platform/http/rate_limit.ts';
 import { HOUR } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
-import { found } from '#platform/errors.ts';
+import { found } from '#platform/http/errors.ts';
 import { newId } from '#platform/ids.ts';
-import { pageById } from '#platform/paging.ts';
+import { pageById } from '#platform/http/paging.ts';
 import * as posts from './repository.ts';
 import { postView } from './views.ts';
 

@@ -2,7 +2,7 @@ import type { Post } from '@vitrine/domain/social/posts';
 import { userSummaryView } from '#features/accounts/views.ts';
 import { attachmentView } from '#features/media/views.ts';
 import type { Context } from '#platform/context.ts';
-import { mediaUrl } from '#platform/media_urls.ts';
+import { mediaUrl } from '#platform/http/media_urls.ts';
 import type { PostRow } from './repository.ts';
 
 export function postView(ctx: Context, { items, collection, ...post }: PostRow): Post {

@@ -1,7 +1,7 @@
 import { readStoredPhoto } from '#features/media/photo_service.ts';
 import { MINUTE, SECOND } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
-import { ApiError } from '#platform/errors.ts';
+import { ApiError } from '#platform/http/errors.ts';
 import { defineResource } from '#platform/resources.ts';
 import { leaseUnread, newestUnread, saveFingerprint, type OwnedPhoto } from './fingerprint_repository.ts';
 import { idleVision, vision, VISION_THREADS, type VisionWorkers } from './workers.ts';

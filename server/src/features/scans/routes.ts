@@ -1,5 +1,5 @@
 import { scanRoutes } from '@vitrine/domain/collections/scans';
-import { found } from '#platform/errors.ts';
+import { found } from '#platform/http/errors.ts';
 import { handle } from '#platform/http/handler.ts';
 import { findMatches } from './match_service.ts';
 import { namedPhoto, readBarcode, scanPage, sentPhoto } from './scan_service.ts';

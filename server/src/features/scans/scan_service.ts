@@ -6,9 +6,9 @@ import { damagedPhoto, fitWithin, readPhoto, type Photo } from '#features/media/
 import { readStoredPhoto, storePhoto } from '#features/media/photo_service.ts';
 import { claimMedia } from '#features/media/service.ts';
 import type { Context } from '#platform/context.ts';
-import { found } from '#platform/errors.ts';
+import { found } from '#platform/http/errors.ts';
 import type { Upload } from '#platform/http/upload.ts';
-import { mediaUrl } from '#platform/media_urls.ts';
+import { mediaUrl } from '#platform/http/media_urls.ts';
 import { isPhotoOfOwner } from './fingerprint_repository.ts';
 import { barcodeWorkers, vision } from './workers.ts';
 

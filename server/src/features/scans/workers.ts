@@ -2,7 +2,7 @@ import { availableParallelism } from 'node:os';
 import { Piscina } from 'piscina';
 import { MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
-import { ApiError } from '#platform/errors.ts';
+import { ApiError } from '#platform/http/errors.ts';
 import { defineResource } from '#platform/resources.ts';
 import type * as BarcodeTasks from './barcode_worker.ts';
 import type * as VisionTasks from './vision_worker.ts';

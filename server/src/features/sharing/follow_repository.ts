@@ -3,7 +3,7 @@ import { visibleCollections, type CollectionRow } from '#features/collections/re
 import { itemInStock } from '#features/collections/visibility_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
-import type { Slice } from '#platform/paging.ts';
+import type { Slice } from '#platform/http/paging.ts';
 
 type Follow = Tables['collectionFollows'];
 

@@ -6,8 +6,8 @@ import { collectionView } from '#features/collections/views.ts';
 import { lockPair } from '#features/people/repository.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
-import { invalid } from '#platform/errors.ts';
-import { pageById } from '#platform/paging.ts';
+import { invalid } from '#platform/http/errors.ts';
+import { pageById } from '#platform/http/paging.ts';
 import * as follows from './follow_repository.ts';
 
 /** Following a public collection earns no key, so making it link-only shuts its followers out too. */

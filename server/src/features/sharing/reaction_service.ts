@@ -1,7 +1,7 @@
 import type { Rarity, Reactions } from '@vitrine/domain/social/sharing';
 import type { Scope } from '#features/collections/scope.ts';
 import type { Context } from '#platform/context.ts';
-import { conflict, forbidden, found } from '#platform/errors.ts';
+import { conflict, forbidden, found } from '#platform/http/errors.ts';
 import * as reactions from './reaction_repository.ts';
 
 export async function getReactions(ctx: Context, scope: Scope, itemId: string): Promise<Reactions> {

@@ -5,7 +5,7 @@ import { personVisible } from '#features/people/visibility_sql.ts';
 import { followedBy } from '#features/posts/following_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
-import type { Slice } from '#platform/paging.ts';
+import type { Slice } from '#platform/http/paging.ts';
 
 export type StoryRow = Tables['stories'] & { media: AttachmentRow; seenByMe: boolean };
 

@@ -13,13 +13,13 @@ import { revokeMedia } from '#features/media/repository.ts';
 import { claimMedia } from '#features/media/service.ts';
 import { attachmentView } from '#features/media/views.ts';
 import { getPerson } from '#features/people/service.ts';
-import { spend, type Allowance } from '#platform/allowance.ts';
+import { spend, type Allowance } from '#platform/http/rate_limit.ts';
 import { DAY, HOUR } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
-import { found, invalid } from '#platform/errors.ts';
+import { found, invalid } from '#platform/http/errors.ts';
 import { newId } from '#platform/ids.ts';
-import { pageById } from '#platform/paging.ts';
+import { pageById } from '#platform/http/paging.ts';
 import * as stories from './repository.ts';
 
 const SHARING: Allowance = {

@@ -6,7 +6,7 @@ import { noticePage } from '#features/payouts/notice_page.ts';
 import { ensureAccount, explainProcessorError, payoutStatus } from '#features/payouts/service.ts';
 import type { Area } from '#platform/area.ts';
 import type { Context } from '#platform/context.ts';
-import { notFound, unauthenticated } from '#platform/errors.ts';
+import { notFound, unauthenticated } from '#platform/http/errors.ts';
 import { handle } from '#platform/http/handler.ts';
 import { isFromThisMachine } from '#platform/http/loopback.ts';
 import { payWithTestCard } from './cards.ts';

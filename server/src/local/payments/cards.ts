@@ -1,5 +1,5 @@
 import type { Context } from '#platform/context.ts';
-import { ApiError, conflict, notFound } from '#platform/errors.ts';
+import { ApiError, conflict, notFound } from '#platform/http/errors.ts';
 import { alone, keep, newObjectId, read, type Kept } from './ledger.ts';
 import { sendPaymentEvent } from './stand_in.ts';
 

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Sweep } from '../sweeper.ts';
+import type { Sweep } from '../work/sweeper.ts';
 import { isDue } from './due_sql.ts';
 import type { Tables } from './tables.ts';
 

@@ -2,8 +2,8 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { sql, type Kysely } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
-import { MIGRATIONS_DIR } from '../package_files.ts';
-import { StartupError } from '../startup_error.ts';
+import { MIGRATIONS_DIR } from '../startup/package_files.ts';
+import { StartupError } from '../startup/startup_error.ts';
 import type { Db } from './connection.ts';
 
 export async function migrationNames(): Promise<string[]> {

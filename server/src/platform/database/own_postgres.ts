@@ -6,8 +6,8 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import pg from 'pg';
-import { isRoot } from '../config.ts';
-import { StartupError } from '../startup_error.ts';
+import { isRoot } from '../startup/config.ts';
+import { StartupError } from '../startup/startup_error.ts';
 
 export interface OwnPostgres {
   /** The connection string of one of its databases. */

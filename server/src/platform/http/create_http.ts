@@ -6,8 +6,8 @@ import Fastify, {
   type FastifyInstance,
   type FastifyReply,
 } from 'fastify';
-import type { Config } from '../config.ts';
-import { invalid, notFound } from '../errors.ts';
+import type { Config } from '../startup/config.ts';
+import { invalid, notFound } from './errors.ts';
 import { refuseUnreadable, toApiError } from './error_reply.ts';
 import { isLoopbackUrl } from './loopback.ts';
 import { serveOpenApi } from './openapi.ts';

@@ -1,7 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import type { FastifyBaseLogger } from 'fastify';
-import { ApiError, conflict, invalid, tooLarge, unavailable } from '../errors.ts';
+import { ApiError, conflict, invalid, tooLarge, unavailable } from './errors.ts';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 /** PostgreSQL's classes for a value out of range or of the wrong form, and for one too large to index. */

@@ -1,9 +1,9 @@
 import type { Route } from '@vitrine/domain/core/route';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
-import type { Allowance } from '../allowance.ts';
+import type { Allowance } from './rate_limit.ts';
 import type { Context } from '../context.ts';
-import type { Session, Viewer } from '../viewer.ts';
+import type { Session, Viewer } from './viewer.ts';
 import type { Upload } from './upload.ts';
 
 type Parsed<R, Part extends string> = R extends Record<Part, z.ZodType> ? z.output<R[Part]> : undefined;

@@ -10,7 +10,7 @@ import {
   type KeyOwner,
 } from '../database/idempotency_repository.ts';
 import { transaction } from '../database/transaction.ts';
-import { conflict, invalid } from '../errors.ts';
+import { conflict, invalid } from './errors.ts';
 
 /** Long enough for a phone that was put away with work queued. */
 const KEPT_FOR = 90 * DAY;

@@ -1,6 +1,6 @@
 import { publicPageRoutes } from '@vitrine/domain/social/public_pages';
 import type { FastifyInstance } from 'fastify';
-import type { Config } from '../config.ts';
+import type { Config } from '../startup/config.ts';
 
 /** Exactly one id, so that a page's pictures still open in the browser. */
 const PAGES = Object.values(publicPageRoutes).map(({ page }) => ({

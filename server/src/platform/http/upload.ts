@@ -5,8 +5,8 @@ import { unescape } from 'node:querystring';
 import { pipeline } from 'node:stream/promises';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context.ts';
-import { scratchDir } from '../data_dir.ts';
-import { ApiError, invalidField, tooLarge } from '../errors.ts';
+import { scratchDir } from '../startup/data_dir.ts';
+import { ApiError, invalidField, tooLarge } from './errors.ts';
 import { newId } from '../ids.ts';
 
 /** React Native percent-encodes the whole name. A name with any other character came as it was. */

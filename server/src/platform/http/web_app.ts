@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import type { Config } from '../config.ts';
-import { notFound, unavailable } from '../errors.ts';
-import { WEB_APP_DIR } from '../package_files.ts';
+import type { Config } from '../startup/config.ts';
+import { notFound, unavailable } from './errors.ts';
+import { WEB_APP_DIR } from '../startup/package_files.ts';
 
 /** The session token is in localStorage on the web, so no script but ours, and Stripe's, may run. */
 function contentSecurityPolicy(config: Config): string {

@@ -1,7 +1,7 @@
 import type { IndexShelf } from '@vitrine/domain/collections/item_search';
 import { sql } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
-import type { Slice } from '#platform/paging.ts';
+import type { Slice } from '#platform/http/paging.ts';
 import { itemInStock } from '../visibility_sql.ts';
 import { CHOICE_VALUES, inPlace } from './filters_sql.ts';
 

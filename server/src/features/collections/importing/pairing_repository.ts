@@ -1,7 +1,7 @@
 import type { PairingSort } from '@vitrine/domain/collections/imports';
 import { sql } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
-import type { Slice } from '#platform/paging.ts';
+import type { Slice } from '#platform/http/paging.ts';
 import { itemRows, type ItemRow } from '../items/repository.ts';
 import { itemInStock } from '../visibility_sql.ts';
 

@@ -1,7 +1,7 @@
 import type { SaleFacts } from '@vitrine/domain/collections/sales';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
-import { mediaLink, type MediaLink } from '#platform/media_links_sql.ts';
+import { mediaLink, type MediaLink } from '#platform/database/media_links_sql.ts';
 import type { StoredCollection } from '../repository.ts';
 import { ITEM_FACTS, type IdentifiedFacts, type NewFacts, type OwnedItem } from './facts.ts';
 

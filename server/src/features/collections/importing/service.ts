@@ -1,5 +1,5 @@
 import type { Context } from '#platform/context.ts';
-import { conflict } from '#platform/errors.ts';
+import { conflict } from '#platform/http/errors.ts';
 import { randomToken } from '#platform/ids.ts';
 import { isUniqueViolation } from '#platform/database/connection.ts';
 import { refuseIfHeld } from '../holds.ts';

@@ -5,7 +5,7 @@ import { batchedRead } from '#platform/database/batched_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
 import { prepared } from '#platform/database/prepared_sql.ts';
 import type { Tables } from '#platform/database/tables.ts';
-import { mediaLinks, type MediaLink } from '#platform/media_links_sql.ts';
+import { mediaLinks, type MediaLink } from '#platform/database/media_links_sql.ts';
 import type { Scope } from '../scope.ts';
 import { itemVisible } from '../visibility_sql.ts';
 

@@ -3,7 +3,7 @@ import type { Item, ItemChanges, NewItem } from '@vitrine/domain/collections/ite
 import { claimMedia } from '#features/media/service.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
-import { found } from '#platform/errors.ts';
+import { found } from '#platform/http/errors.ts';
 import { newId } from '#platform/ids.ts';
 import { owned, requireOwnCollection } from '../access.ts';
 import { FROZEN_FACTS, refuseIfHeld } from '../holds.ts';

@@ -1,6 +1,6 @@
 import type { Item } from '@vitrine/domain/collections/items';
 import type { Context } from '#platform/context.ts';
-import { mediaUrl } from '#platform/media_urls.ts';
+import { mediaUrl } from '#platform/http/media_urls.ts';
 import type { ShownItem } from './repository.ts';
 
 /** The one place where an item's private facts can leave, and only for its owner. */

@@ -2,7 +2,7 @@ import type { Sale } from '@vitrine/domain/collections/sales';
 import { sql, type Selectable } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
-import type { Slice } from '#platform/paging.ts';
+import type { Slice } from '#platform/http/paging.ts';
 import type { StoredItem } from '../items/repository.ts';
 
 export type StoredSale = Selectable<Tables['itemSales']>;

@@ -2,7 +2,7 @@ import type { SuggestedField } from '@vitrine/domain/collections/adding/adding';
 import { ITEM_LIMITS, type Item } from '@vitrine/domain/collections/items';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
-import { conflict } from '#platform/errors.ts';
+import { conflict } from '#platform/http/errors.ts';
 import { updateItem } from '../items/repository.ts';
 import { getItem, lockOwnItem } from '../items/service.ts';
 import { earlierValues } from './repository.ts';

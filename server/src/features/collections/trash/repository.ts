@@ -3,8 +3,8 @@ import type { TrashCounts, TrashEntry, TrashFilters, TrashKind } from '@vitrine/
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
-import { mediaLink, type MediaLink } from '#platform/media_links_sql.ts';
-import type { Slice } from '#platform/paging.ts';
+import { mediaLink, type MediaLink } from '#platform/database/media_links_sql.ts';
+import type { Slice } from '#platform/http/paging.ts';
 import { hasWords, passesFilters } from '../finding/filters_sql.ts';
 import { allOf, textMatch } from '../finding/text_search_sql.ts';
 

@@ -7,9 +7,9 @@ import type { Context } from '#platform/context.ts';
 import { isUniqueViolation } from '#platform/database/connection.ts';
 import { deleteWhenDue } from '#platform/database/expiry_repository.ts';
 import { transaction } from '#platform/database/transaction.ts';
-import { conflict, found } from '#platform/errors.ts';
-import { mediaUrl } from '#platform/media_urls.ts';
-import { pageByKey } from '#platform/paging.ts';
+import { conflict, found } from '#platform/http/errors.ts';
+import { mediaUrl } from '#platform/http/media_urls.ts';
+import { pageByKey } from '#platform/http/paging.ts';
 import { updateCollection } from '../repository.ts';
 import * as trash from './repository.ts';
 

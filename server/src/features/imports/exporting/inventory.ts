@@ -8,7 +8,7 @@ import escapeHtml from 'escape-html';
 import type { OwnedItem } from '#features/collections/importing/facts.ts';
 import { pagesOfItems } from '#features/collections/importing/repository.ts';
 import type { Context } from '#platform/context.ts';
-import { mediaUrl } from '#platform/media_urls.ts';
+import { mediaUrl } from '#platform/http/media_urls.ts';
 import type { Exported } from './service.ts';
 
 export const INVENTORY_POLICY = "default-src 'none'; img-src 'self'; style-src 'unsafe-inline'";

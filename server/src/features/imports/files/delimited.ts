@@ -3,7 +3,7 @@ import { analyse } from 'chardet';
 import { CsvError, parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
-import { invalid, type ApiError } from '#platform/errors.ts';
+import { invalid, type ApiError } from '#platform/http/errors.ts';
 import { isCountedList } from '../reading/counted_list.ts';
 import { Grid, type Line } from './sheet.ts';
 

@@ -1,6 +1,6 @@
 import { IMPORT_LIMITS } from '@vitrine/domain/collections/imports';
 import { formatCount } from '@vitrine/domain/core/wording';
-import { tooLarge, type ApiError } from '#platform/errors.ts';
+import { tooLarge, type ApiError } from '#platform/http/errors.ts';
 
 export interface Line {
   /** As a spreadsheet numbers it. */

@@ -4,7 +4,7 @@ import { Readable } from 'node:stream';
 import { IMPORT_LIMITS } from '@vitrine/domain/collections/imports';
 import { fileTypeFromFile } from 'file-type';
 import { z } from 'zod';
-import { invalid, tooLarge, type ApiError } from '#platform/errors.ts';
+import { invalid, tooLarge, type ApiError } from '#platform/http/errors.ts';
 import { rejectUnstorableText } from '#platform/http/storable_text.ts';
 import { ARCHIVE, ArchivedCollection, ArchivedSale } from '../own_format.ts';
 import { notASheet, readDelimited } from './delimited.ts';

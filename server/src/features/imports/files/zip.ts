@@ -4,7 +4,7 @@ import { IMPORT_LIMITS } from '@vitrine/domain/collections/imports';
 import { ITEM_LIMITS } from '@vitrine/domain/collections/items';
 import { MAX_PHOTO_BYTES } from '@vitrine/domain/core/media';
 import { openPromise, type Entry } from 'yauzl';
-import { invalid, tooLarge, type ApiError } from '#platform/errors.ts';
+import { invalid, tooLarge, type ApiError } from '#platform/http/errors.ts';
 
 /** Where a file's bytes lie in an archive, so that it can be read later without opening the whole. */
 export interface ZipSpan {

@@ -1,6 +1,6 @@
 import type { Visibility } from '@vitrine/domain/collections/collections';
 import { IMPORT_LIMITS, type ImportChoices, type ImportPreview } from '@vitrine/domain/collections/imports';
-import { invalidField } from '#platform/errors.ts';
+import { invalidField } from '#platform/http/errors.ts';
 import { newId } from '#platform/ids.ts';
 import { shorten } from '../reading/cells.ts';
 

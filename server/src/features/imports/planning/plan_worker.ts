@@ -1,7 +1,7 @@
 import { open } from 'node:fs/promises';
 import type { ErrorBody } from '@vitrine/domain/core/common';
 import type { OwnedItem } from '#features/collections/importing/facts.ts';
-import { ApiError } from '#platform/errors.ts';
+import { ApiError } from '#platform/http/errors.ts';
 import { readSource } from '../files/source.ts';
 import { planImport, type Plan, type PlanRequest } from './plan.ts';
 import { PlanFile } from './plan_file.ts';

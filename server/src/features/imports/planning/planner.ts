@@ -5,7 +5,7 @@ import { requireOwnCollection } from '#features/collections/access.ts';
 import { listOwnCollections, pagesOfItems } from '#features/collections/importing/repository.ts';
 import { MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
-import { ApiError, tooLarge } from '#platform/errors.ts';
+import { ApiError, tooLarge } from '#platform/http/errors.ts';
 import { scratchPath } from '#platform/http/upload.ts';
 import { defineResource } from '#platform/resources.ts';
 import type { FinishedPlan, PlanOutcome, PlanTask } from './plan_worker.ts';

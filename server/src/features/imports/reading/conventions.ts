@@ -2,7 +2,7 @@ import { CATEGORY_LABELS, type Category } from '@vitrine/domain/core/categories'
 import { dateOrderShownBy, formatDate, parseDate, type DateOrder } from '@vitrine/domain/core/dates';
 import type { ImportQuestion, Target } from '@vitrine/domain/collections/imports';
 import { NO_CURRENCY } from '@vitrine/domain/core/money';
-import { invalidField } from '#platform/errors.ts';
+import { invalidField } from '#platform/http/errors.ts';
 import { COMMON_CURRENCIES, CURRENCY_CODES } from '../vocabulary/values.ts';
 import {
   decimalMarkShownBy,

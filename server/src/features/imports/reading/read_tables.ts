@@ -7,7 +7,7 @@ import {
   type ImportQuestion,
 } from '@vitrine/domain/collections/imports';
 import { amountText } from '@vitrine/domain/core/money';
-import { invalid, invalidField } from '#platform/errors.ts';
+import { invalid, invalidField } from '#platform/http/errors.ts';
 import { tooManyRows, type Sheet } from '../files/sheet.ts';
 import { SHARED_TARGETS } from '../vocabulary/headers.ts';
 import { NOT_OWNED } from '../vocabulary/values.ts';

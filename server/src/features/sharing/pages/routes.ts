@@ -6,7 +6,7 @@ import type { FastifyReply } from 'fastify';
 import { getAccount } from '#features/accounts/user_service.ts';
 import { readStoredPhoto } from '#features/media/photo_service.ts';
 import { requireVisiblePerson } from '#features/people/service.ts';
-import { ApiError, found, notFound } from '#platform/errors.ts';
+import { ApiError, found, notFound } from '#platform/http/errors.ts';
 import { handle, type Call, type RouteHandler } from '#platform/http/handler.ts';
 import { collectionPage } from './collection_page.ts';
 import { CONTENT_SECURITY_POLICY, MISSING_PAGE, renderPage } from './document.ts';

@@ -1,5 +1,5 @@
 import { IMPORT_LIMITS } from '@vitrine/domain/collections/imports';
-import { ApiError, invalid } from '#platform/errors.ts';
+import { ApiError, invalid } from '#platform/http/errors.ts';
 import { readAmount } from '../../reading/cells.ts';
 import { Grid, type Line, type Sheet } from '../sheet.ts';
 import type { Zip } from '../zip.ts';

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { ITEM_LIMITS, type PrivateFacts } from '@vitrine/domain/collections/items';
-import { AMOUNTS } from './edits.ts';
-import type { Facts } from './facts.ts';
+import { AMOUNTS } from '../bulk/edits.ts';
+import type { Facts } from '../bulk/facts.ts';
 
 /** A value before an action, after it, and now. */
 type History<Value> = readonly [before: Value, after: Value, now: Value];

@@ -1,10 +1,10 @@
 import { bulkRoutes } from '@vitrine/domain/collections/bulk';
 import { handle } from '#platform/http/handler.ts';
-import { listPastActions } from './journal.ts';
-import { mergeCollection } from './merging.ts';
+import { listPastActions } from '../undo/journal.ts';
+import { mergeCollection } from '../merge/service.ts';
 import { summarise } from './selection.ts';
 import { applyBulk } from './service.ts';
-import { undoAction } from './undoing.ts';
+import { undoAction } from '../undo/service.ts';
 
 export const routes = [
   handle(bulkRoutes.apply, ({ ctx, viewer, body }) => applyBulk(ctx, viewer.id, body)),

@@ -1,7 +1,7 @@
-import type { Context } from './context.ts';
-import { countUse, deleteUses } from './database/allowance_repository.ts';
+import type { Context } from '../context.ts';
+import { countUse, deleteUses } from '../database/rate_limit_repository.ts';
 import { ApiError } from './errors.ts';
-import { sign } from './signing.ts';
+import { sign } from '../signing.ts';
 
 export interface Allowance {
   name: string;

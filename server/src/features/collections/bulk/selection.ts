@@ -1,6 +1,6 @@
 import type { ItemSelection, SelectionSummary } from '@vitrine/domain/collections/bulk';
 import type { Context } from '#platform/context.ts';
-import { conflict, forbidden, notFound } from '#platform/errors.ts';
+import { conflict, forbidden, notFound } from '#platform/http/errors.ts';
 import { requireOwnCollection } from '../access.ts';
 import type { StoredCollection } from '../repository.ts';
 import { oldestInTrash } from '../trash/service.ts';

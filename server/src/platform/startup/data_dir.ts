@@ -4,7 +4,7 @@ import { chmod, mkdir, realpath, rm, stat } from 'node:fs/promises';
 import { connect, createServer, type Server } from 'node:net';
 import path from 'node:path';
 import { isRoot, type Config } from './config.ts';
-import { startOwnPostgres } from './database/own_postgres.ts';
+import { startOwnPostgres } from '../database/own_postgres.ts';
 import { StartupError } from './startup_error.ts';
 
 /** Uploads and other working files. Emptied at each start. */

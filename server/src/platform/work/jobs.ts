@@ -1,8 +1,8 @@
 import type { Pool } from 'pg';
 import { fromKysely, PgBoss } from 'pg-boss';
-import type { Context } from './context.ts';
-import { afterCommit } from './database/transaction.ts';
-import { defineResource } from './resources.ts';
+import type { Context } from '../context.ts';
+import { afterCommit } from '../database/transaction.ts';
+import { defineResource } from '../resources.ts';
 
 /** Work that is due now and needs retries. What is due later is a deadline column and a sweep. */
 export interface Job<Payload extends object> {

@@ -1,7 +1,7 @@
-import { DAY } from './clock.ts';
-import type { Context } from './context.ts';
-import type { MediaLink } from './media_links_sql.ts';
-import { isSigned, sign } from './signing.ts';
+import { DAY } from '../clock.ts';
+import type { Context } from '../context.ts';
+import type { MediaLink } from '../database/media_links_sql.ts';
+import { isSigned, sign } from '../signing.ts';
 
 type Signable = Pick<MediaLink, 'id' | 'epoch'>;
 

@@ -1,7 +1,7 @@
 import { setImmediate as tick } from 'node:timers/promises';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { inTurn } from '#platform/turns.ts';
+import { inTurn } from '#platform/work/queue.ts';
 
 test('every turn gets its own outcome, and no more run at once than allowed', async () => {
   const job = fc.record({ arrives: fc.nat(3), takes: fc.nat(5), fails: fc.boolean() });

@@ -5,10 +5,10 @@ import { HOUR } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { deleteWhenDue } from '#platform/database/expiry_repository.ts';
 import { newId } from '#platform/ids.ts';
-import { pageById } from '#platform/paging.ts';
-import type { Change } from './facts.ts';
+import { pageById } from '#platform/http/paging.ts';
+import type { Change } from '../bulk/facts.ts';
 import { insertAction, listActions } from './journal_repository.ts';
-import { inBatches } from './rewriting.ts';
+import { inBatches } from '../bulk/rewriting.ts';
 import type { MergeRecord } from './tables.ts';
 
 const UNDO_MS = UNDO_HOURS * HOUR;

@@ -1,11 +1,11 @@
 import type { Move } from '@vitrine/domain/collections/bulk';
 import { countOf } from '@vitrine/domain/core/wording';
 import type { Context } from '#platform/context.ts';
-import { conflict } from '#platform/errors.ts';
+import { conflict } from '#platform/http/errors.ts';
 import { newId } from '#platform/ids.ts';
 import { requireOwnCollection } from '../access.ts';
 import type { Change, ItemWith } from './facts.ts';
-import type { Done } from './journal.ts';
+import type { Done } from '../undo/journal.ts';
 import { splitItems } from './rewrite_repository.ts';
 import { inBatches, rewriteItems } from './rewriting.ts';
 import { lockLiveItems } from './selection.ts';

@@ -1,5 +1,5 @@
 import type { Access } from '@vitrine/domain/core/route';
-import type { Context } from './context.ts';
+import type { Context } from '../context.ts';
 import { ApiError, forbidden, unauthenticated } from './errors.ts';
 
 export interface Viewer {

@@ -1,8 +1,8 @@
 import type { Insertable, Selectable } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
-import type { Slice } from '#platform/paging.ts';
-import type { Change } from './facts.ts';
+import type { Slice } from '#platform/http/paging.ts';
+import type { Change } from '../bulk/facts.ts';
 
 export type StoredAction = Selectable<Tables['bulkActions']>;
 

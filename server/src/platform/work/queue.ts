@@ -1,5 +1,5 @@
-import type { Context } from './context.ts';
-import { defineResource } from './resources.ts';
+import type { Context } from '../context.ts';
+import { defineResource } from '../resources.ts';
 
 /** For each key, the ends of its latest turns. */
 const lines = defineResource(() => new Map<string, Promise<unknown>[]>());

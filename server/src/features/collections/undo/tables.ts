@@ -1,6 +1,6 @@
 import type { Audience } from '@vitrine/domain/collections/collections';
 import type { ColumnType, Generated } from 'kysely';
-import type { Change } from './facts.ts';
+import type { Change } from '../bulk/facts.ts';
 
 export interface MergeRecord {
   sourceId: string;

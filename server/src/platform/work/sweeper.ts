@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { SECOND } from './clock.ts';
-import type { Context } from './context.ts';
-import { defineResource } from './resources.ts';
+import { SECOND } from '../clock.ts';
+import type { Context } from '../context.ts';
+import { defineResource } from '../resources.ts';
 
 /**
  * Handles a batch of rows whose deadline has passed, claiming them with `FOR UPDATE SKIP LOCKED`.

@@ -1,6 +1,6 @@
 import type { BulkChanges } from '@vitrine/domain/collections/bulk';
 import { ITEM_LIMITS, type PrivateFacts } from '@vitrine/domain/collections/items';
-import { conflict } from '#platform/errors.ts';
+import { conflict } from '#platform/http/errors.ts';
 import { mergeFacts, mergePrivate } from '../items/facts.ts';
 import type { Facts, ItemWith } from './facts.ts';
 

@@ -2,8 +2,8 @@ import type { Arrangement } from '@vitrine/domain/collections/collections';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { requireOwnCollection } from '../access.ts';
-import { listOwnCollectionIds, saveOrder } from './order_repository.ts';
-import { lockCollections, waitForTurn } from './selection_repository.ts';
+import { listOwnCollectionIds, saveOrder } from './repository.ts';
+import { lockCollections, waitForTurn } from '../bulk/selection_repository.ts';
 
 export function arrangeCollections(ctx: Context, ownerId: string, arrangement: Arrangement): Promise<void> {
   return transaction(ctx, async (ctx) => {

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import type { StoredCollection } from '../repository.ts';
-import type { MergeRecord } from './tables.ts';
+import type { MergeRecord } from '../undo/tables.ts';
 
 /** Those who follow the source, and can still open it, follow the target too. Resolves to the new followers. */
 export async function carryFollows(db: Db, source: StoredCollection, targetId: string): Promise<string[]> {

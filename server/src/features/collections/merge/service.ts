@@ -1,13 +1,13 @@
 import type { BulkResult } from '@vitrine/domain/collections/bulk';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
-import { invalidField } from '#platform/errors.ts';
+import { invalidField } from '#platform/http/errors.ts';
 import { requireOwnCollection } from '../access.ts';
 import { updateCollection } from '../repository.ts';
-import { record } from './journal.ts';
-import { carryFollows } from './merge_repository.ts';
-import { rewriteItems } from './rewriting.ts';
-import { allItemsIn, lockCollections, lockItems, waitForTurn } from './selection_repository.ts';
+import { record } from '../undo/journal.ts';
+import { carryFollows } from './repository.ts';
+import { rewriteItems } from '../bulk/rewriting.ts';
+import { allItemsIn, lockCollections, lockItems, waitForTurn } from '../bulk/selection_repository.ts';
 
 /** Sold and trashed items go too, so that the emptied collection can expire without taking any along. */
 export function mergeCollection(

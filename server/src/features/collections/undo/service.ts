@@ -3,17 +3,17 @@ import { widens, type Audience } from '@vitrine/domain/collections/collections';
 import { DAY } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
-import { ApiError, conflict } from '#platform/errors.ts';
+import { ApiError, conflict } from '#platform/http/errors.ts';
 import type { StoredCollection } from '../repository.ts';
 import { oldestInTrash, restoreCollection } from '../trash/service.ts';
-import type { Change, Fact, Facts } from './facts.ts';
+import type { Change, Fact, Facts } from '../bulk/facts.ts';
 import { oldestUndoable } from './journal.ts';
 import { lockAction, takeChanges } from './journal_repository.ts';
-import { dropCarriedFollows } from './merge_repository.ts';
+import { dropCarriedFollows } from '../merge/repository.ts';
 import { reverted } from './reverting.ts';
-import { rejoinItems } from './rewrite_repository.ts';
-import { factsOf, inBatches, rewriteItems } from './rewriting.ts';
-import { lockCollections, lockItems, selected, waitForTurn } from './selection_repository.ts';
+import { rejoinItems } from '../bulk/rewrite_repository.ts';
+import { factsOf, inBatches, rewriteItems } from '../bulk/rewriting.ts';
+import { lockCollections, lockItems, selected, waitForTurn } from '../bulk/selection_repository.ts';
 
 /** Items go back only to a collection that is still there, and that shows them to nobody new. */
 function requireWayBack(then: Audience, now: StoredCollection | undefined): void {

@@ -2,7 +2,7 @@ import type { Page, PageQuery } from '@vitrine/domain/core/common';
 import { Id } from '@vitrine/domain/core/common';
 import type { z } from 'zod';
 import { invalidField } from './errors.ts';
-import { rejectUnstorableText } from './http/storable_text.ts';
+import { rejectUnstorableText } from './storable_text.ts';
 
 /** What a repository needs to read one page: the key to continue after, and how many rows to fetch. */
 export interface Slice<Key> {
