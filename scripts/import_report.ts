@@ -2,7 +2,7 @@ import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import type { ImportPreview } from '@vitrine/domain/collections/imports';
-import type { NewFacts } from '../server/src/features/collections/importing/facts.ts';
+import type { NewFacts } from '@vitrine/domain/collections/item_facts';
 import { readSource } from '../server/src/features/imports/files/source.ts';
 import { planImport } from '../server/src/features/imports/planning/plan.ts';
 import { ApiError } from '../server/src/platform/http/errors.ts';

@@ -3,7 +3,7 @@ import { mkdir, open, opendir, readFile, rename, rm, stat, writeFile } from 'nod
 import path from 'node:path';
 import { scratchDir } from '#platform/startup/data_dir.ts';
 import { newId } from '#platform/ids.ts';
-import type { FileStore } from './file_store.ts';
+import type { FileStore } from './store_contract.ts';
 
 function unlessMissing(error: NodeJS.ErrnoException): undefined {
   if (error.code !== 'ENOENT') throw error;

@@ -1,4 +1,3 @@
-import type { Readable } from 'node:stream';
 import type { Config } from '#platform/startup/config.ts';
 import type { Context } from '#platform/context.ts';
 import * as backups from '#platform/database/backup_repository.ts';
@@ -6,24 +5,7 @@ import { transaction } from '#platform/database/transaction.ts';
 import { newId } from '#platform/ids.ts';
 import { defineResource } from '#platform/resources.ts';
 import { diskStore } from './disk_store.ts';
-
-/** Both ends are included. */
-export interface ByteRange {
-  start: number;
-  end: number;
-}
-
-/** Keys look like `<folder>/<name>`. A file is durable once `put` resolves, and is never seen half written. */
-export interface FileStore {
-  put(key: string, content: Buffer | Readable): Promise<void>;
-  /** Undefined when there is no such file, as for `size`. */
-  read(key: string): Promise<Buffer | undefined>;
-  size(key: string): Promise<number | undefined>;
-  stream(key: string, range?: ByteRange): Promise<Readable>;
-  remove(key: string): Promise<void>;
-  removeFolder(folder: string): Promise<void>;
-  keys(): AsyncIterable<string>;
-}
+import type { FileStore } from './store_contract.ts';
 
 /** The S3 client is large, so it loads only where a bucket is set. */
 export async function openFileStore(config: Config): Promise<FileStore> {

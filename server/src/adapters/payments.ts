@@ -6,9 +6,6 @@ import { defineResource } from '#platform/resources.ts';
 import { StartupError } from '#platform/startup/startup_error.ts';
 import type { StripeAccess, StripeProcessor } from './stripe_processor.ts';
 
-/** The processor said no, and nothing happened. After any other error, the outcome is unknown. */
-export class ProcessorRefusal extends Error {}
-
 function configuredAccess(config: Config): StripeAccess | undefined {
   const { STRIPE_SECRET_KEY, STRIPE_WEBHOOK_SECRET, STRIPE_ACCOUNT_WEBHOOK_SECRET } = config;
   if (config.mode !== 'deployment' || !STRIPE_SECRET_KEY) return undefined;

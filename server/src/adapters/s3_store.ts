@@ -5,7 +5,7 @@ import { Upload } from '@aws-sdk/lib-storage';
 import { MINUTE, SECOND } from '#platform/clock.ts';
 import type { Config } from '#platform/startup/config.ts';
 import { StartupError } from '#platform/startup/startup_error.ts';
-import type { FileStore } from './file_store.ts';
+import type { FileStore } from './store_contract.ts';
 
 function unlessMissing(error: unknown): undefined {
   if (error instanceof S3ServiceException && ['NoSuchKey', 'NotFound'].includes(error.name)) return undefined;

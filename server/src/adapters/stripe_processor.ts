@@ -1,6 +1,6 @@
 import type { Order } from '@vitrine/domain/market/orders';
 import Stripe from 'stripe';
-import { ProcessorRefusal } from './payments.ts';
+import { ProcessorRefusal } from './processor_refusal.ts';
 
 export type WebhookKind = 'payments' | 'accounts';
 

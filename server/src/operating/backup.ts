@@ -3,7 +3,8 @@ import { mkdtemp, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
-import { openFileStore, type FileStore } from '#adapters/file_store.ts';
+import { openFileStore } from '#adapters/file_store.ts';
+import type { FileStore } from '#adapters/store_contract.ts';
 import { mediaFolder } from '#features/media/file_keys.ts';
 import type { Config } from '#platform/startup/config.ts';
 import { holdFiles } from '#platform/database/backup_repository.ts';
@@ -19,7 +20,8 @@ import {
   type Entry,
   type Manifest,
 } from './archive.ts';
-import { connectToExisting, type Connection } from './connection.ts';
+import { connectToExisting } from './connection.ts';
+import type { Connection } from './dump_repository.ts';
 import * as dump from './dump_repository.ts';
 
 export interface BackupReport {

@@ -2,16 +2,10 @@ import { existsSync } from 'node:fs';
 import pg from 'pg';
 import type { Config } from '#platform/startup/config.ts';
 import { openDataDir } from '#platform/startup/data_dir.ts';
-import { createDb, type Db } from '#platform/database/connection.ts';
+import { createDb } from '#platform/database/connection.ts';
 import { clusterDir, pidFile, runningSocketDir, socketUrl } from '#platform/database/own_postgres.ts';
 import { StartupError } from '#platform/startup/startup_error.ts';
-import { isInstalled } from './dump_repository.ts';
-
-/** One connection under two names, so that COPY joins Kysely's transaction. */
-export interface Connection {
-  db: Db;
-  client: pg.PoolClient;
-}
+import { isInstalled, type Connection } from './dump_repository.ts';
 
 /** It has no time limits, and writes values in the forms that any PostgreSQL reads back. */
 const SESSION = [

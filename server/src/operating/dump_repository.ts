@@ -1,4 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
+import type pg from 'pg';
 import {
   from as copyFrom,
   to as copyTo,
@@ -7,7 +8,12 @@ import {
 } from 'pg-copy-streams';
 import type { Db } from '#platform/database/connection.ts';
 import type { Manifest } from './archive.ts';
-import type { Connection } from './connection.ts';
+
+/** One connection under two names, so that COPY joins Kysely's transaction. */
+export interface Connection {
+  db: Db;
+  client: pg.PoolClient;
+}
 
 type Table = Manifest['tables'][number];
 

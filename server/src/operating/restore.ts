@@ -3,13 +3,15 @@ import path from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
-import { openFileStore, type FileStore } from '#adapters/file_store.ts';
+import { openFileStore } from '#adapters/file_store.ts';
+import type { FileStore } from '#adapters/store_contract.ts';
 import type { Config } from '#platform/startup/config.ts';
 import { openDataDir } from '#platform/startup/data_dir.ts';
 import { migrate, migrationNames } from '#platform/database/migrate.ts';
 import { StartupError } from '#platform/startup/startup_error.ts';
 import { checkArchive, FILES, readArchive, tableEntry, type Manifest } from './archive.ts';
-import { connect, type Connection } from './connection.ts';
+import { connect } from './connection.ts';
+import type { Connection } from './dump_repository.ts';
 import * as dump from './dump_repository.ts';
 
 export interface RestoreReport {

@@ -1,6 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import type { Context } from './context.ts';
-import type { Listener } from './hooks.ts';
+import type { Context, Listener } from './context.ts';
 import type { RouteHandler } from './http/handler.ts';
 import type { JobWorker } from './work/jobs.ts';
 import type { EventHandler } from './realtime/realtime.ts';

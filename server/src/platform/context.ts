@@ -4,8 +4,14 @@ import type { Server } from 'socket.io';
 import type { Clock } from './clock.ts';
 import type { Config } from './startup/config.ts';
 import type { Db } from './database/connection.ts';
-import type { Listener } from './hooks.ts';
-import type { Resources } from './resources.ts';
+
+/** Something that each running server has one of: an adapter, a worker pool, a cache. */
+export type Resources = Map<object, { value: unknown; close(): unknown }>;
+
+export interface Listener {
+  hook: object;
+  run(ctx: Context, payload: unknown): Promise<unknown> | void;
+}
 
 /** The first argument of every service. Inside `transaction`, `db` is that transaction. */
 export interface Context {

@@ -1,15 +1,10 @@
-import type { Context } from './context.ts';
+import type { Context, Listener } from './context.ts';
 
 /** An effect upwards: a lower area declares and runs it, and higher ones listen, in the same transaction. */
 export interface Hook<Payload> {
   name: string;
   /** Never set; it carries the payload's type. */
   payload?: Payload;
-}
-
-export interface Listener {
-  hook: Hook<unknown>;
-  run(ctx: Context, payload: unknown): Promise<unknown> | void;
 }
 
 export function defineHook<Payload>(name: string): Hook<Payload> {

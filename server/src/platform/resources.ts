@@ -1,7 +1,4 @@
-import type { Context } from './context.ts';
-
-/** Something that each running server has one of: an adapter, a worker pool, a cache. */
-export type Resources = Map<object, { value: unknown; close(): unknown }>;
+import type { Context, Resources } from './context.ts';
 
 /** Returns a getter that makes the resource on first use. It is closed when the server stops. */
 export function defineResource<Value>(

@@ -10,7 +10,7 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { useSecondsLeft } from '@/hooks/listings/server_clock';
 import { messageOf } from '@/utils/request_error';
-import type { SheetProps } from './payment_sheet';
+import type { SheetProps } from './payment_props';
 
 const urlScheme = [Constants.expoConfig?.scheme].flat()[0];
 const merchantIdentifier: string | undefined = Constants.expoConfig?.plugins?.find(

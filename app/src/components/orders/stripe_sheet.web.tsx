@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/controls/button';
 import { ErrorText } from '@/components/ui/forms/field';
 import { Column } from '@/components/ui/layout/layout';
 import { Sheet } from '@/components/ui/overlays/sheet';
-import type { SheetProps } from './payment_sheet';
+import type { SheetProps } from './payment_props';
 
 /** Stripe's Payment Element. Card numbers go from its frame to Stripe, and never reach our server. */
 export default function StripeSheet({

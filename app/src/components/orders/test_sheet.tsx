@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/forms/text_field';
 import { useApiMutation } from '@/hooks/use_api';
 import { messageOf } from '@/utils/request_error';
-import type { SheetProps } from './payment_sheet';
+import type { SheetProps } from './payment_props';
 
 /** Stands in for Stripe's sheet on a local server. */
 export function TestSheet({ clientSecret, payLabel, onClose }: SheetProps): ReactNode {

@@ -1,6 +1,6 @@
 import type { ImportChoices, ImportPreview, ImportSummary } from '@vitrine/domain/collections/imports';
 import type { Generated, JSONColumnType } from 'kysely';
-import type { Replacement } from '#features/collections/importing/facts.ts';
+import type { Replacement } from '@vitrine/domain/collections/item_facts';
 
 export interface StoredPlan {
   /** The byte at which each batch ends. */

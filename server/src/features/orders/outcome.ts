@@ -1,5 +1,5 @@
 import type { OrderStep } from '@vitrine/domain/market/order_states';
-import { ProcessorRefusal } from '#adapters/payments.ts';
+import { ProcessorRefusal } from '#adapters/processor_refusal.ts';
 import type { Context } from '#platform/context.ts';
 import type { OrderChanges, StoredOrder } from './repository.ts';
 import { alert, changeOrder, takeStep, withOrder } from './steps.ts';

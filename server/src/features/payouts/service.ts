@@ -1,7 +1,8 @@
 import { inGoodStanding } from '@vitrine/domain/core/accounts';
 import type { OnboardingRequest, PaymentSetup, PayoutStatus } from '@vitrine/domain/market/payouts';
 import { payoutRoutes } from '@vitrine/domain/market/payouts';
-import { processor, processorKind, ProcessorRefusal, requireSelling } from '#adapters/payments.ts';
+import { processor, processorKind, requireSelling } from '#adapters/payments.ts';
+import { ProcessorRefusal } from '#adapters/processor_refusal.ts';
 import { findUser, updateUser } from '#features/accounts/user_repository.ts';
 import type { Allowance } from '#platform/http/rate_limit.ts';
 import { MINUTE } from '#platform/clock.ts';

@@ -1,7 +1,7 @@
 import type { BulkChanges } from '@vitrine/domain/collections/bulk';
 import { ITEM_LIMITS, type PrivateFacts } from '@vitrine/domain/collections/items';
 import { conflict } from '#platform/http/errors.ts';
-import { mergeFacts, mergePrivate } from '../items/facts.ts';
+import { mergeFacts, mergePrivate } from '@vitrine/domain/collections/fact_merging';
 import type { Facts, ItemWith } from './facts.ts';
 
 export const AMOUNTS = ['pricePaidCents', 'valueCents'] as const;

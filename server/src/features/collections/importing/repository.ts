@@ -3,7 +3,12 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import { mediaLink, type MediaLink } from '#platform/database/media_links_sql.ts';
 import type { StoredCollection } from '../repository.ts';
-import { ITEM_FACTS, type IdentifiedFacts, type NewFacts, type OwnedItem } from './facts.ts';
+import {
+  ITEM_FACTS,
+  type IdentifiedFacts,
+  type NewFacts,
+  type OwnedItem,
+} from '@vitrine/domain/collections/item_facts';
 
 const PAGE = 250;
 const FACT_COLUMNS = sql.join(ITEM_FACTS.map((fact) => sql.ref(fact)));

@@ -5,7 +5,7 @@ import { isUniqueViolation } from '#platform/database/connection.ts';
 import { refuseIfHeld } from '../holds.ts';
 import { insertCollection, type StoredCollection } from '../repository.ts';
 import { trashCollection } from '../service.ts';
-import type { Replacement } from './facts.ts';
+import type { Replacement } from '@vitrine/domain/collections/item_facts';
 import * as items from './repository.ts';
 
 export type CollectionSeed = Pick<

@@ -8,7 +8,7 @@ import { newId } from '#platform/ids.ts';
 import { owned, requireOwnCollection } from '../access.ts';
 import { FROZEN_FACTS, refuseIfHeld } from '../holds.ts';
 import type { Scope } from '../scope.ts';
-import { mergeFacts, mergePrivate } from './facts.ts';
+import { mergeFacts, mergePrivate } from '@vitrine/domain/collections/fact_merging';
 import { findItem, insertItem, updateItem, type ItemRow } from './repository.ts';
 import { itemView } from './views.ts';
 

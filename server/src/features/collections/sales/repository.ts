@@ -18,15 +18,6 @@ export async function insertSales(db: Db, sales: readonly StoredSale[]): Promise
     )`.execute(db);
 }
 
-export function salesOfItems(db: Db, itemIds: readonly string[]): Promise<StoredSale[]> {
-  return db
-    .selectFrom('itemSales')
-    .selectAll()
-    .where(sql<boolean>`item_id = any(${itemIds}::uuid[])`)
-    .orderBy('id')
-    .execute();
-}
-
 /** With the orders that took a piece: those paid, unless they were refunded before shipping. */
 export async function listSales(
   db: Db,

@@ -5,7 +5,7 @@ import { formatMoney } from '@vitrine/domain/core/money';
 import { PALETTE } from '@vitrine/domain/core/palette';
 import { countOf } from '@vitrine/domain/core/wording';
 import escapeHtml from 'escape-html';
-import type { OwnedItem } from '#features/collections/importing/facts.ts';
+import type { OwnedItem } from '@vitrine/domain/collections/item_facts';
 import { pagesOfItems } from '#features/collections/importing/repository.ts';
 import type { Context } from '#platform/context.ts';
 import { mediaUrl } from '#platform/http/media_urls.ts';

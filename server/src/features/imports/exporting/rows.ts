@@ -1,7 +1,7 @@
 import { CATEGORY_LABELS } from '@vitrine/domain/core/categories';
 import { CONDITION_LABELS } from '@vitrine/domain/collections/conditions';
 import { TARGET_LABELS } from '@vitrine/domain/collections/imports';
-import type { OwnedItem } from '#features/collections/importing/facts.ts';
+import type { OwnedItem } from '@vitrine/domain/collections/item_facts';
 import { listOwnFieldNames, pagesOfItems } from '#features/collections/importing/repository.ts';
 import type { StoredCollection } from '#features/collections/repository.ts';
 import type { Context } from '#platform/context.ts';

@@ -3,8 +3,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { groupOf, numberOf } from '@vitrine/domain/collections/item_fields';
 import { ITEM_LIMITS } from '@vitrine/domain/collections/items';
 import { NO_CURRENCY } from '@vitrine/domain/core/money';
-import { ITEM_FACTS, type ItemFacts, type OwnedItem } from '#features/collections/importing/facts.ts';
-import { mergeFacts, mergePrivate } from '#features/collections/items/facts.ts';
+import { ITEM_FACTS, type ItemFacts, type OwnedItem } from '@vitrine/domain/collections/item_facts';
+import { mergeFacts, mergePrivate } from '@vitrine/domain/collections/fact_merging';
 import type { Draft } from '../reading/draft.ts';
 
 const BLANK_FACTS: ItemFacts = {

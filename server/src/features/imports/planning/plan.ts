@@ -1,5 +1,5 @@
 import type { ImportChoices, ImportPreview } from '@vitrine/domain/collections/imports';
-import type { OwnedItem } from '#features/collections/importing/facts.ts';
+import type { OwnedItem } from '@vitrine/domain/collections/item_facts';
 import type { CollectionSeed } from '#features/collections/importing/service.ts';
 import { csvLines } from '../exporting/csv.ts';
 import type { Source } from '../files/source.ts';
@@ -7,7 +7,8 @@ import type { ZipSpan } from '../files/zip.ts';
 import { BOM } from '../own_format.ts';
 import { draftOf, outlineRow, type Draft } from '../reading/draft.ts';
 import { readTables } from '../reading/read_tables.ts';
-import type { Row, Table } from '../reading/table.ts';
+import type { Row } from '../reading/row.ts';
+import type { Table } from '../reading/table.ts';
 import { Destinations, nameFromFile, type Destination, type KnownCollection } from './destinations.ts';
 import { factsAfter, isSame, matchDrafts } from './matching.ts';
 import type { PlanFile } from './plan_file.ts';

@@ -1,6 +1,6 @@
 import { closeSync, openSync, writeFileSync } from 'node:fs';
 import type { SaleFacts } from '@vitrine/domain/collections/sales';
-import type { Replacement, NewFacts } from '#features/collections/importing/facts.ts';
+import type { Replacement, NewFacts } from '@vitrine/domain/collections/item_facts';
 import type { ZipSpan } from '../files/zip.ts';
 
 /** What one transaction writes. */

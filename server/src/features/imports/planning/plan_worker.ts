@@ -1,6 +1,6 @@
 import { open } from 'node:fs/promises';
 import type { ErrorBody } from '@vitrine/domain/core/common';
-import type { OwnedItem } from '#features/collections/importing/facts.ts';
+import type { OwnedItem } from '@vitrine/domain/collections/item_facts';
 import { ApiError } from '#platform/http/errors.ts';
 import { readSource } from '../files/source.ts';
 import { planImport, type Plan, type PlanRequest } from './plan.ts';

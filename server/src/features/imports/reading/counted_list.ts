@@ -1,6 +1,6 @@
 import type { Line } from '../files/sheet.ts';
 import { DECK_SECTION } from '../vocabulary/values.ts';
-import type { Row } from './table.ts';
+import type { Row } from './row.ts';
 
 /** At most two digits, so that "1952 Topps" and "100 Bullets" are never counts. */
 const COUNTED = /^([1-9]\d?)( ?[x×])?[ \u00a0]+(\S.*)$/;

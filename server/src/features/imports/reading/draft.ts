@@ -3,7 +3,7 @@ import type { Condition } from '@vitrine/domain/collections/conditions';
 
 import type { Target } from '@vitrine/domain/collections/imports';
 import { ITEM_LIMITS, normaliseTag, type Grade, type PrivateFacts } from '@vitrine/domain/collections/items';
-import type { ItemFacts } from '#features/collections/importing/facts.ts';
+import type { ItemFacts } from '@vitrine/domain/collections/item_facts';
 import { IN_PENNIES, NOT_OWNED } from '../vocabulary/values.ts';
 import { FIRST_NAMES, LAST_NAMES, VALUE_CURRENCY } from '../vocabulary/headers.ts';
 import { keyOf, keys } from '../vocabulary/words.ts';
@@ -14,7 +14,8 @@ import { readDetails } from './details.ts';
 import { readCopies } from './copies.ts';
 import { mayOverflow, packOwnFields } from './own_fields.ts';
 import { RowCells } from './row_cells.ts';
-import type { Column, Row, Table } from './table.ts';
+import type { Row } from './row.ts';
+import type { Column, Table } from './table.ts';
 
 export interface Reading extends Conventions {
   table: Table;

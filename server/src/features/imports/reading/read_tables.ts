@@ -18,7 +18,8 @@ import { amountIn, draftOf, outlineRow, type Reading } from './draft.ts';
 import { finishCounts, isCountOfOwned } from './copies.ts';
 import { evidentKind, isAboutSports } from './kind.ts';
 import { hasNames, proposeTargets } from './proposal.ts';
-import { columnFor, share, toTable, type Column, type Row, type Table } from './table.ts';
+import type { Row } from './row.ts';
+import { columnFor, share, toTable, type Column, type Table } from './table.ts';
 
 interface Setting {
   fileName: string;

@@ -2,7 +2,8 @@ import type { Target } from '@vitrine/domain/collections/imports';
 import { OWN_FIELD_PREFIX } from '../own_format.ts';
 import { shorten } from './cells.ts';
 import type { OwnField } from './own_fields.ts';
-import type { Column, Row, Table } from './table.ts';
+import type { Row } from './row.ts';
+import type { Column, Table } from './table.ts';
 
 const IDENTIFIERS = new Set<Target>(['number', 'issue', 'boxNumber', 'certificate', 'barcode', 'year']);
 

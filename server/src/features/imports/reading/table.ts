@@ -7,6 +7,7 @@ import { keyOf } from '../vocabulary/words.ts';
 import { shorten } from './cells.ts';
 import { withCountsApart } from './counted_list.ts';
 import { headerKey, isKnownHeader } from './headers.ts';
+import type { Row } from './row.ts';
 
 export interface Column {
   index: number;
@@ -17,11 +18,6 @@ export interface Column {
   /** Filled cells from all over the table. */
   sample: string[];
   target: Target;
-}
-
-export interface Row extends Line {
-  /** Why it is no item, where the layout alone shows that. */
-  notAnItem?: string;
 }
 
 export interface Table extends Omit<Sheet, 'lines'> {

@@ -1,4 +1,4 @@
-import type { ItemChanges, PrivateFacts } from '@vitrine/domain/collections/items';
+import type { ItemChanges, PrivateFacts } from './items.ts';
 
 /** Key by key; null or an empty text clears a key. */
 export function mergeFacts<Facts extends object>(

@@ -1,4 +1,4 @@
-import type { StoredItem } from '../items/repository.ts';
+import type { Item } from './items.ts';
 
 /** What a file can say about an item. Photos travel apart. */
 export const ITEM_FACTS = [
@@ -16,7 +16,7 @@ export const ITEM_FACTS = [
   'private',
 ] as const;
 
-export type ItemFacts = Pick<StoredItem, (typeof ITEM_FACTS)[number]>;
+export type ItemFacts = Pick<Required<Item>, (typeof ITEM_FACTS)[number]>;
 
 export interface IdentifiedFacts extends ItemFacts {
   id: string;

@@ -1,0 +1,6 @@
+import type { Line } from '../files/sheet.ts';
+
+export interface Row extends Line {
+  /** Why it is no item, where the layout alone shows that. */
+  notAnItem?: string;
+}
