@@ -1,9 +1,9 @@
 import { setImmediate as tick } from 'node:timers/promises';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { inTurn } from '#platform/work/queue.ts';
+import { runQueued } from '#platform/work/queue.ts';
 
-test('every turn gets its own outcome, and no more run at once than allowed', async () => {
+test('every write gets its own outcome, and no more run at once than allowed', async () => {
   const job = fc.record({ arrives: fc.nat(3), takes: fc.nat(5), fails: fc.boolean() });
   const wait = async (ticks) => {
     while (ticks-- > 0) await tick();
@@ -18,14 +18,14 @@ test('every turn gets its own outcome, and no more run at once than allowed', as
         const outcomes = [];
         for (const [index, { arrives, takes, fails }] of jobs.entries()) {
           await wait(arrives);
-          const turn = inTurn(ctx, 'row', atOnce, async () => {
+          const write = runQueued(ctx, 'row', atOnce, async () => {
             most = Math.max(most, ++running);
             await wait(takes);
             running--;
             if (fails) throw new Error(`failed ${index}`);
             return `done ${index}`;
           });
-          outcomes.push(turn.catch((error) => error.message));
+          outcomes.push(write.catch((error) => error.message));
         }
         expect(await Promise.all(outcomes)).toEqual(
           jobs.map(({ fails }, index) => `${fails ? 'failed' : 'done'} ${index}`),

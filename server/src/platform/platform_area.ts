@@ -36,7 +36,7 @@ export const platformArea: Area = {
   ],
   sweeps: [
     followTestClock,
-    deleteWhenDue('allowances', 'resetsAt'),
+    deleteWhenDue('rateLimits', 'resetsAt'),
     deleteWhenDue('idempotencyKeys', 'expiresAt'),
   ],
 };

@@ -146,7 +146,7 @@ test('a flood is refused until the minute is over', async () => {
   const { ann, say } = await pair();
   await ok(say(ann, { text: 'First' }));
   // The window is held open, so that a slow machine cannot outlast it.
-  await server.sql("update allowances set resets_at = resets_at + interval '1 hour'");
+  await server.sql("update rate_limits set resets_at = resets_at + interval '1 hour'");
   for (let sent = 1; sent < 120; sent++) await ok(say(ann, { text: 'Again' }));
   expect(await say(ann, { text: 'Again' })).toMatchObject({
     status: 429,

@@ -118,7 +118,7 @@ test('after the purge, no table or file holds anything of the user but order and
     soldPhotoId,
   ]);
   await server.ctx.boss.send('compress-video', left, { startAfter: DAY });
-  const addressTraces = 'select key from allowances union all select address_hash from sign_in_codes';
+  const addressTraces = 'select key from rate_limits union all select address_hash from sign_in_codes';
   expect(await server.sql(addressTraces)).toHaveLength(2);
   await server.advance(300);
 

@@ -7,7 +7,7 @@ const server = await serverForFile();
 test('one account cannot use up the calls that the processor allows everyone', async () => {
   const { seller, ann, listing } = await stall(server);
   const order = await ok(ann.post('/orders', { listingId: listing.id }));
-  await server.sql('update allowances set uses = 599, resets_at = resets_at + $1', ['1 hour']);
+  await server.sql('update rate_limits set uses = 599, resets_at = resets_at + $1', ['1 hour']);
   await ok(ann.post(`/orders/${order.id}/refresh`));
 
   const refused = await Promise.all([

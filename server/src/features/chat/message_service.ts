@@ -5,7 +5,7 @@ import { claimPhotoId } from '#features/media/service.ts';
 import { notify } from '#features/notifications/service.ts';
 import { lockPair } from '#features/people/repository.ts';
 import { requireVisiblePerson } from '#features/people/service.ts';
-import { spend, type Allowance } from '#platform/http/rate_limit.ts';
+import { enforceRateLimit, type RateLimit } from '#platform/http/rate_limit.ts';
 import { MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
@@ -19,7 +19,7 @@ import { getConversation } from './conversation_service.ts';
 import * as messages from './message_repository.ts';
 import { messageView, messageViews } from './views.ts';
 
-const MESSAGING: Allowance = {
+const MESSAGING: RateLimit = {
   name: 'messages',
   limit: 120,
   windowMs: MINUTE,
@@ -63,7 +63,7 @@ export function postMessage(
     const earlier = await messages.findMessage(ctx.db, identity);
     if (earlier?.conversationId === conversationId) return messageView(ctx, sender.id, earlier);
 
-    await spend(ctx, MESSAGING, sender.id);
+    await enforceRateLimit(ctx, MESSAGING, sender.id);
     const cardKind = CARD_KINDS.find((kind) => sent[`${kind}Id`]) ?? null;
     const row = await messages.insertMessage(ctx.db, {
       ...identity,

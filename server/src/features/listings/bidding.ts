@@ -8,7 +8,7 @@ import { transaction } from '#platform/database/transaction.ts';
 import { ApiError, conflict, found, invalid, invalidField } from '#platform/http/errors.ts';
 import { idFrom, newId } from '#platform/ids.ts';
 import { emit, userRoom } from '#platform/realtime/realtime.ts';
-import { inTurn } from '#platform/work/queue.ts';
+import { runQueued } from '#platform/work/queue.ts';
 import { findBid, insertBid, seesSeller, voidBids } from './auction_repository.ts';
 import { requireGoodStanding, requireOpenTo } from './lifecycle.ts';
 import { lockVisibleListing, updateListing, type LockedListing } from './repository.ts';
@@ -78,7 +78,7 @@ export function placeBid(
 ): Promise<Bid> {
   const id = retryKey ? idFrom([bidderId, listingId, amountCents, retryKey].join()) : newId();
   const offer = { id, listingId, bidderId, amountCents };
-  return inTurn(ctx, listingId, 1, () => transaction(ctx, (ctx) => acceptBid(ctx, offer))).catch(
+  return runQueued(ctx, listingId, 1, () => transaction(ctx, (ctx) => acceptBid(ctx, offer))).catch(
     async (error: unknown) => {
       const placed = retryKey && error instanceof ApiError && (await findBid(ctx.db, id));
       if (!placed) throw error;

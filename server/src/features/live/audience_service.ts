@@ -8,7 +8,7 @@ import {
 } from '@vitrine/domain/social/live';
 import type { Peer } from '#adapters/live_relay.ts';
 import { getPerson } from '#features/people/service.ts';
-import { spend, type Allowance } from '#platform/http/rate_limit.ts';
+import { enforceRateLimit, type RateLimit } from '#platform/http/rate_limit.ts';
 import { MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
@@ -18,7 +18,7 @@ import * as audience from './audience_repository.ts';
 import { lockLive, runningLiveOf, updateLive } from './repository.ts';
 import { getLive, getRunningLive } from './service.ts';
 
-const COMMENTING: Allowance = {
+const COMMENTING: RateLimit = {
   name: 'live-chat',
   limit: 30,
   windowMs: MINUTE,
@@ -72,7 +72,7 @@ export async function dropAbsentViewers(ctx: Context): Promise<number> {
 /** Comments are passed on and never stored. */
 export async function comment(ctx: Context, { liveId, userId }: Peer, text: string): Promise<LiveComment> {
   await getRunningLive(ctx, userId, liveId);
-  await spend(ctx, COMMENTING, userId);
+  await enforceRateLimit(ctx, COMMENTING, userId);
   const said = { id: newId(), liveId, text, author: await getPerson(ctx, userId, userId) };
   await emit(ctx, (await audience.listAudience(ctx.db, liveId, userId)).map(userRoom), liveCommented, said);
   return said;

@@ -3,7 +3,7 @@ import { LIVE_ABSENCE_MS, liveChanged, type LiveSession, type NewLive } from '@v
 import { liveRelay } from '#adapters/live_relay.ts';
 import { userSummaryView } from '#features/accounts/views.ts';
 import { lockPair } from '#features/people/repository.ts';
-import { spend, type Allowance } from '#platform/http/rate_limit.ts';
+import { enforceRateLimit, type RateLimit } from '#platform/http/rate_limit.ts';
 import { HOUR } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
@@ -14,7 +14,7 @@ import { emit, userRoom } from '#platform/realtime/realtime.ts';
 import { deleteViewers } from './audience_repository.ts';
 import * as lives from './repository.ts';
 
-const STARTING: Allowance = {
+const STARTING: RateLimit = {
   name: 'lives',
   limit: 30,
   windowMs: HOUR,
@@ -67,7 +67,7 @@ export function startLive(ctx: Context, hostId: string, { title, canStream }: Ne
     throw unavailable('live_unavailable', 'Live video is unavailable here.');
   return transaction(ctx, async (ctx) => {
     await lockPair(ctx.db, hostId, hostId);
-    await spend(ctx, STARTING, hostId);
+    await enforceRateLimit(ctx, STARTING, hostId);
     await endLiveOf(ctx, hostId);
     const id = newId();
     await lives.insertLive(ctx.db, {

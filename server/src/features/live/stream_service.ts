@@ -1,5 +1,5 @@
 import { liveRelay, type Peer } from '#adapters/live_relay.ts';
-import { spend, type Allowance } from '#platform/http/rate_limit.ts';
+import { enforceRateLimit, type RateLimit } from '#platform/http/rate_limit.ts';
 import { MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { conflict } from '#platform/http/errors.ts';
@@ -8,7 +8,7 @@ import { join } from './audience_service.ts';
 import { getRunningLive, requireHost } from './service.ts';
 import { listRunningIds } from './repository.ts';
 
-const CONNECTING: Allowance = {
+const CONNECTING: RateLimit = {
   name: 'live-connect',
   limit: 90,
   windowMs: MINUTE,
@@ -25,7 +25,7 @@ export async function connectStream(
   if (role === 'publish') requireHost(live, peer.userId);
   if (live.source !== 'camera')
     throw conflict('test_clip', 'This live shows the test clip, and has no stream.');
-  await spend(ctx, CONNECTING, peer.userId);
+  await enforceRateLimit(ctx, CONNECTING, peer.userId);
   await join(ctx, peer);
   return { sdp: await liveRelay(ctx).connect(role, peer, offer) };
 }

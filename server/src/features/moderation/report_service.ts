@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from '@vitrine/domain/core/common';
 import { mediaIdOf } from '@vitrine/domain/core/media';
 import type { Decision, NewReport, QueuedReport, Report } from '@vitrine/domain/safety/moderation';
-import { spend, type Allowance } from '#platform/http/rate_limit.ts';
+import { enforceRateLimit, type RateLimit } from '#platform/http/rate_limit.ts';
 import { HOUR } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
@@ -17,7 +17,7 @@ import { REMOVE } from './removal.ts';
 import * as reports from './report_repository.ts';
 import { suspend } from './suspension_service.ts';
 
-const REPORTING: Allowance = {
+const REPORTING: RateLimit = {
   name: 'reports',
   limit: 60,
   windowMs: HOUR,
@@ -40,7 +40,7 @@ export async function fileReport(
   );
   const { authorId, title = '', lines = [], urls = [] } = evidence;
   if (authorId === reporterId) throw invalid('own_content', 'You cannot report what is your own.');
-  await spend(ctx, REPORTING, reporterId);
+  await enforceRateLimit(ctx, REPORTING, reporterId);
   const stored = await reports.upsertReport(ctx.db, {
     ...report,
     id: newId(),

@@ -4,7 +4,7 @@ import { handle } from '#platform/http/handler.ts';
 import { checkout } from './checkout.ts';
 import * as orders from './service.ts';
 
-const limited = { allowance: PROCESSOR_CALLS };
+const limited = { rateLimit: PROCESSOR_CALLS };
 
 export const routes = [
   handle(orderRoutes.checkout, ({ ctx, viewer, body }) => checkout(ctx, viewer.id, body), limited),

@@ -19,13 +19,13 @@ export const payoutsArea: Area = {
       payoutRoutes.status,
       ({ ctx, viewer }) =>
         payoutStatus(ctx, { userId: viewer.id }).catch((error) => explainProcessorError(ctx, error)),
-      { allowance: PROCESSOR_CALLS },
+      { rateLimit: PROCESSOR_CALLS },
     ),
     handle(
       payoutRoutes.link,
       ({ ctx, viewer, body }) =>
         onboardingLink(ctx, viewer.id, body).catch((error) => explainProcessorError(ctx, error)),
-      { allowance: PROCESSOR_CALLS },
+      { rateLimit: PROCESSOR_CALLS },
     ),
     handle(payoutRoutes.returned, () =>
       noticePage('Back to Vitrine', '<p>Close this page to see how your payouts stand.</p>'),

@@ -4,7 +4,7 @@ import { payoutRoutes } from '@vitrine/domain/market/payouts';
 import { processor, processorKind, requireSelling } from '#adapters/payments.ts';
 import { ProcessorRefusal } from '#adapters/processor_refusal.ts';
 import { findUser, updateUser } from '#features/accounts/user_repository.ts';
-import type { Allowance } from '#platform/http/rate_limit.ts';
+import type { RateLimit } from '#platform/http/rate_limit.ts';
 import { MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { forbidden, found, invalid, unavailable, ApiError } from '#platform/http/errors.ts';
@@ -15,7 +15,7 @@ import { findAccount, findSignInEmail, storeAccount } from './repository.ts';
 import type { PayoutAccount } from './tables.ts';
 
 /** Stripe limits the whole platform's calls, so one account must not be able to use them up. */
-export const PROCESSOR_CALLS: Allowance = {
+export const PROCESSOR_CALLS: RateLimit = {
   name: 'processor',
   limit: 600,
   windowMs: MINUTE,

@@ -7,7 +7,7 @@ import { findCollection } from '#features/collections/repository.ts';
 import { revokeMedia } from '#features/media/repository.ts';
 import { claimMedia } from '#features/media/service.ts';
 import { requireVisiblePerson } from '#features/people/service.ts';
-import { spend, type Allowance } from '#platform/http/rate_limit.ts';
+import { enforceRateLimit, type RateLimit } from '#platform/http/rate_limit.ts';
 import { HOUR } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
@@ -17,7 +17,7 @@ import { pageById } from '#platform/http/paging.ts';
 import * as posts from './repository.ts';
 import { postView } from './views.ts';
 
-const POSTING: Allowance = {
+const POSTING: RateLimit = {
   name: 'posts',
   limit: 300,
   windowMs: HOUR,
@@ -41,7 +41,7 @@ async function photosOfTagged(ctx: Context, viewerId: string, post: NewPost): Pr
 
 export function createPost(ctx: Context, authorId: string, post: NewPost): Promise<Post> {
   return transaction(ctx, async (ctx) => {
-    await spend(ctx, POSTING, authorId);
+    await enforceRateLimit(ctx, POSTING, authorId);
     const media = await claimMedia(
       ctx,
       authorId,

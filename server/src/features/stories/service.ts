@@ -13,7 +13,7 @@ import { revokeMedia } from '#features/media/repository.ts';
 import { claimMedia } from '#features/media/service.ts';
 import { attachmentView } from '#features/media/views.ts';
 import { getPerson } from '#features/people/service.ts';
-import { spend, type Allowance } from '#platform/http/rate_limit.ts';
+import { enforceRateLimit, type RateLimit } from '#platform/http/rate_limit.ts';
 import { DAY, HOUR } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
@@ -22,7 +22,7 @@ import { newId } from '#platform/ids.ts';
 import { pageById } from '#platform/http/paging.ts';
 import * as stories from './repository.ts';
 
-const SHARING: Allowance = {
+const SHARING: RateLimit = {
   name: 'stories',
   limit: 100,
   windowMs: DAY,
@@ -56,7 +56,7 @@ export async function getStory(ctx: Context, viewerId: string, id: string): Prom
 
 export function createStory(ctx: Context, authorId: string, { mediaUrl, kind }: NewStory): Promise<Story> {
   return transaction(ctx, async (ctx) => {
-    await spend(ctx, SHARING, authorId);
+    await enforceRateLimit(ctx, SHARING, authorId);
     const media = found((await claimMedia(ctx, authorId, [mediaUrl], { kinds: [kind] }))[0], 'file');
     const tooLong = videoLengthProblem(media.durationS ?? 0, STORY_VIDEO_SECONDS);
     if (tooLong) throw invalid('video_too_long', tooLong);

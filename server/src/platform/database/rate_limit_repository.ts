@@ -7,14 +7,14 @@ export function countUse(
   now: Date,
   resetsAt: Date,
 ): Promise<{ uses: number; resetsAt: Date }> {
-  const lapsed = sql`allowances.resets_at <= ${now}`;
+  const lapsed = sql`rate_limits.resets_at <= ${now}`;
   return db
-    .insertInto('allowances')
+    .insertInto('rateLimits')
     .values({ key, uses: 1, resetsAt })
     .onConflict((conflict) =>
       conflict.column('key').doUpdateSet({
-        uses: sql`case when ${lapsed} then 1 else allowances.uses + 1 end`,
-        resetsAt: sql`case when ${lapsed} then excluded.resets_at else allowances.resets_at end`,
+        uses: sql`case when ${lapsed} then 1 else rate_limits.uses + 1 end`,
+        resetsAt: sql`case when ${lapsed} then excluded.resets_at else rate_limits.resets_at end`,
       }),
     )
     .returning(['uses', 'resetsAt'])
@@ -22,5 +22,5 @@ export function countUse(
 }
 
 export async function deleteUses(db: Db, key: string): Promise<void> {
-  await db.deleteFrom('allowances').where('key', '=', key).execute();
+  await db.deleteFrom('rateLimits').where('key', '=', key).execute();
 }

@@ -1,7 +1,7 @@
 /** Every table, by its camelCase name. Each area adds its own in its `tables.ts`. */
 export interface Tables {
   installation: { deployment: boolean; secret: Buffer; clockOffsetMs: number };
-  allowances: { key: string; uses: number; resetsAt: Date };
+  rateLimits: { key: string; uses: number; resetsAt: Date };
   idempotencyKeys: {
     authId: string;
     key: string;

@@ -1,7 +1,7 @@
 import type { Route } from '@vitrine/domain/core/route';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
-import type { Allowance } from './rate_limit.ts';
+import type { RateLimit } from './rate_limit.ts';
 import type { Context } from '../context.ts';
 import type { Session, Viewer } from './viewer.ts';
 import type { Upload } from './upload.ts';
@@ -35,18 +35,18 @@ type Result<R> = R extends { response: z.ZodType }
 export interface RouteHandler {
   route: Route;
   run(call: never): unknown;
-  contendsFor?(call: never): string;
-  allowance?: Allowance;
+  queueKey?(call: never): string;
+  rateLimit?: RateLimit;
 }
 
 /**
- * `contendsFor` names a row that a rush of these writes would all lock, so that they take turns.
- * `allowance` limits how often one account may call.
+ * `queueKey` names a row that a rush of these writes would all lock, so that they queue.
+ * `rateLimit` limits how often one account may call.
  */
 export function handle<R extends Route>(
   route: R,
   run: (call: Call<R>) => Result<R> | Promise<Result<R>>,
-  options: { contendsFor?(call: Call<R>): string; allowance?: Allowance } = {},
+  options: { queueKey?(call: Call<R>): string; rateLimit?: RateLimit } = {},
 ): RouteHandler {
   return { route, run, ...options };
 }

@@ -3,7 +3,7 @@ import { countUse, deleteUses } from '../database/rate_limit_repository.ts';
 import { ApiError } from './errors.ts';
 import { sign } from '../signing.ts';
 
-export interface Allowance {
+export interface RateLimit {
   name: string;
   limit: number;
   windowMs: number;
@@ -11,20 +11,20 @@ export interface Allowance {
 }
 
 /** Subjects are addresses and ids; only their signature is stored. */
-const keyOf = (ctx: Context, { name }: Allowance, subject: string): string =>
-  sign(ctx, `allowance:${name}:${subject}`);
+const keyOf = (ctx: Context, { name }: RateLimit, subject: string): string =>
+  sign(ctx, `rate_limit:${name}:${subject}`);
 
 /** Counts one use by `subject`, across all servers, and answers 429 past the limit. */
-export async function spend(ctx: Context, allowance: Allowance, subject: string): Promise<void> {
+export async function enforceRateLimit(ctx: Context, rateLimit: RateLimit, subject: string): Promise<void> {
   const now = ctx.clock.now();
-  const key = keyOf(ctx, allowance, subject);
-  const { uses, resetsAt } = await countUse(ctx.db, key, now, ctx.clock.after(allowance.windowMs));
-  if (uses > allowance.limit) {
+  const key = keyOf(ctx, rateLimit, subject);
+  const { uses, resetsAt } = await countUse(ctx.db, key, now, ctx.clock.after(rateLimit.windowMs));
+  if (uses > rateLimit.limit) {
     const retryAfterSeconds = Math.ceil((resetsAt.getTime() - now.getTime()) / 1000);
-    throw new ApiError(429, 'too_often', allowance.message, { retryAfterSeconds });
+    throw new ApiError(429, 'too_often', rateLimit.message, { retryAfterSeconds });
   }
 }
 
-export function forgetUses(ctx: Context, allowance: Allowance, subject: string): Promise<void> {
-  return deleteUses(ctx.db, keyOf(ctx, allowance, subject));
+export function resetRateLimit(ctx: Context, rateLimit: RateLimit, subject: string): Promise<void> {
+  return deleteUses(ctx.db, keyOf(ctx, rateLimit, subject));
 }

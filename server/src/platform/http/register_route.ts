@@ -3,10 +3,10 @@ import { rm } from 'node:fs/promises';
 import type { Route } from '@vitrine/domain/core/route';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { spend } from './rate_limit.ts';
+import { enforceRateLimit } from './rate_limit.ts';
 import type { Context } from '../context.ts';
 import { invalid, invalidInput, unauthenticated } from './errors.ts';
-import { inTurn } from '../work/queue.ts';
+import { runQueued } from '../work/queue.ts';
 import { checkAccess, type Authenticate, type Session } from './viewer.ts';
 import type { RouteHandler } from './handler.ts';
 import { writeOnce } from './idempotency.ts';
@@ -16,7 +16,7 @@ import { underWay } from './under_way.ts';
 import { receiveUpload } from './upload.ts';
 
 /** Enough that one can do its checks while another holds the lock. */
-const CONTENDERS_AT_ONCE = 6;
+const QUEUED_WRITES_AT_ONCE = 6;
 
 function parse(schema: z.ZodType | undefined, sent: unknown): unknown {
   if (!schema) return undefined;
@@ -62,7 +62,7 @@ export function registerRoute(
       body: takesFile ? undefined : parse(route.body, request.body),
     };
     const key = idempotencyKey(route, request);
-    if (handler.allowance && session) await spend(ctx, handler.allowance, session.authId);
+    if (handler.rateLimit && session) await enforceRateLimit(ctx, handler.rateLimit, session.authId);
     const file =
       takesFile && route.upload ? await receiveUpload(ctx, request, route.upload.maxBytes) : undefined;
     const call = { ctx, session, viewer: session?.user ?? null, ...input, file, request, reply };
@@ -87,8 +87,8 @@ export function registerRoute(
         reply.type(route.produces);
         return await run(ctx);
       }
-      const row = handler.contendsFor?.(call as never);
-      const json = await (row ? inTurn(ctx, row, CONTENDERS_AT_ONCE, answer) : answer());
+      const row = handler.queueKey?.(call as never);
+      const json = await (row ? runQueued(ctx, row, QUEUED_WRITES_AT_ONCE, answer) : answer());
       reply.header('cache-control', 'no-store');
       if (!route.response) return reply.code(204).send();
       return reply

@@ -1,26 +1,26 @@
 import type { Context } from '../context.ts';
 import { defineResource } from '../resources.ts';
 
-/** For each key, the ends of its latest turns. */
-const lines = defineResource(() => new Map<string, Promise<unknown>[]>());
+/** For each key, its latest writes. */
+const queues = defineResource(() => new Map<string, Promise<unknown>[]>());
 
 /**
  * Runs writes to one busy row in the order that they came, `atOnce` at a time. Waiting on its lock instead, they would
  * be served in no order and hold every connection of the pool. So call it outside any transaction.
  */
-export function inTurn<Result>(
+export function runQueued<Result>(
   ctx: Context,
   key: string,
   atOnce: number,
   work: () => Promise<Result>,
 ): Promise<Result> {
-  const line = lines(ctx).get(key) ?? [];
-  lines(ctx).set(key, line);
-  const ahead = line.length < atOnce ? undefined : line.shift();
-  const turn: Promise<Result> = (ahead ?? Promise.resolve()).then(work, work).finally(() => {
-    if (line.includes(turn)) void line.splice(line.indexOf(turn), 1);
-    if (line.length === 0) lines(ctx).delete(key);
+  const queue = queues(ctx).get(key) ?? [];
+  queues(ctx).set(key, queue);
+  const ahead = queue.length < atOnce ? undefined : queue.shift();
+  const write: Promise<Result> = (ahead ?? Promise.resolve()).then(work, work).finally(() => {
+    if (queue.includes(write)) void queue.splice(queue.indexOf(write), 1);
+    if (queue.length === 0) queues(ctx).delete(key);
   });
-  line.push(turn);
-  return turn;
+  queue.push(write);
+  return write;
 }

@@ -81,7 +81,7 @@ export function nothingAsTyped(place: Place, { q, sold }: ItemFilters): RawBuild
   return sql`not exists (with hits as materialized (select from items where ${asTyped}) select from hits)`;
 }
 
-/** The search with its allowance for typos, as one condition. */
+/** The search with its tolerance of typos, as one condition. */
 export function matchesSearch(place: Place, filters: ItemFilters): RawBuilder<boolean> {
   const asTyped = hasWords(place, filters.q);
   if (!mayHaveTypo(filters.q ?? '')) return asTyped;

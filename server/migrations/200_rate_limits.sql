@@ -1,0 +1,1 @@
+alter table allowances rename to rate_limits;
