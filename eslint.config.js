@@ -32,6 +32,10 @@ const appLayers = (...layers) =>
     true,
   );
 const noLocal = ban('^#local/|/local/', 'Stand-ins are loaded in local mode only.');
+const onlyPublic = ban(
+  `(^#features|/features)/\\w+/(?!public\\.ts$)|^(\\.\\./)+(${AREAS.join('|')})/`,
+  'Import another area as #features/<area>/public.ts.',
+);
 
 const SQL_FILES = ['**/*repository.ts', '**/*_sql.ts'];
 const noSql = [
@@ -68,7 +72,7 @@ export default defineConfig(
   {
     files: ['server/src/**/*.ts'],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
-    rules: { ...imports(notTheApp), '@typescript-eslint/no-floating-promises': 'error' },
+    rules: { ...imports(notTheApp, onlyPublic), '@typescript-eslint/no-floating-promises': 'error' },
   },
   {
     files: ['server/src/{platform,adapters}/**'],
@@ -79,6 +83,7 @@ export default defineConfig(
     rules: imports(
       notTheApp,
       noLocal,
+      onlyPublic,
       ban(
         `(^#features|\\.\\.)/(${[...AREAS.slice(index + 1), '$'].join('|')})/`,
         'An area calls only lower areas. Use a hook.',

@@ -12,7 +12,7 @@ function contents({ formatVersion, tables, jobs }: Manifest, files: number): str
 function setRole(role: 'moderator' | 'user'): Command {
   return async (config, handle, cleanup) => {
     const { connectToExisting } = await import('./operating/connection.ts');
-    const { makeModerator } = await import('#features/moderation/standing_repository.ts');
+    const { makeModerator } = await import('#features/moderation/public.ts');
     const { db } = await connectToExisting(config, cleanup);
     if (!(await makeModerator(db, handle, role)))
       throw new Error(`Nobody has the handle ${handle}. They must sign up first.`);

@@ -2,7 +2,7 @@ import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { DestinationStream } from 'pino';
 import { attachFileStore, openFileStore } from '#adapters/file_store.ts';
-import { authenticate } from '#features/accounts/session_service.ts';
+import { authenticate } from '#features/accounts/public.ts';
 import type { Area } from '#platform/area.ts';
 import { Clock } from '#platform/clock.ts';
 import type { Config } from '#platform/startup/config.ts';

@@ -5,7 +5,7 @@ import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { openFileStore } from '#adapters/file_store.ts';
 import type { FileStore } from '#adapters/store_contract.ts';
-import { mediaFolder } from '#features/media/file_keys.ts';
+import { mediaFolder } from '#features/media/public.ts';
 import type { Config } from '#platform/startup/config.ts';
 import { holdFiles } from '#platform/database/backup_repository.ts';
 import { readInstallation } from '#platform/database/installation_repository.ts';

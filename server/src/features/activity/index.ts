@@ -1,8 +1,6 @@
 import { activityRoutes } from '@vitrine/domain/market/activity';
-import { listingsOfInterest } from '#features/listings/browse_repository.ts';
-import { listingView } from '#features/listings/views.ts';
-import { listOrdersOf } from '#features/orders/repository.ts';
-import { orderView } from '#features/orders/views.ts';
+import { listingsOfInterest, listingView } from '#features/listings/public.ts';
+import { listOrdersOf, orderView } from '#features/orders/public.ts';
 import type { Area } from '#platform/area.ts';
 import { handle } from '#platform/http/handler.ts';
 import { pageById } from '#platform/http/paging.ts';

@@ -1,7 +1,11 @@
-import { visibleItems, type ItemRow } from '#features/collections/items/repository.ts';
-import { visibleCollections, type CollectionRow } from '#features/collections/repository.ts';
-import type { Scope } from '#features/collections/scope.ts';
-import { visibleListings, type ListingRow } from '#features/listings/repository.ts';
+import {
+  visibleCollections,
+  visibleItems,
+  type CollectionRow,
+  type ItemRow,
+  type Scope,
+} from '#features/collections/public.ts';
+import { visibleListings, type ListingRow } from '#features/listings/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 
 export function findListings(db: Db, scope: Scope, ids: string[]): Promise<ListingRow[]> {

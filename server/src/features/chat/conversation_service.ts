@@ -1,9 +1,9 @@
 import type { Conversation } from '@vitrine/domain/social/chat';
 import { Id, type Page, type PageQuery } from '@vitrine/domain/core/common';
 import { z } from 'zod';
-import { userSummaryView } from '#features/accounts/views.ts';
-import { markReadAbout } from '#features/notifications/service.ts';
-import { requireVisiblePerson } from '#features/people/service.ts';
+import { userSummaryView } from '#features/accounts/public.ts';
+import { markReadAbout } from '#features/notifications/public.ts';
+import { requireVisiblePerson } from '#features/people/public.ts';
 import type { Context } from '#platform/context.ts';
 import { found, invalid } from '#platform/http/errors.ts';
 import { newId } from '#platform/ids.ts';

@@ -1,10 +1,8 @@
 import { CARD_KINDS, messageArrived, type Message, type NewMessage } from '@vitrine/domain/social/chat';
 import type { Page, PageQuery } from '@vitrine/domain/core/common';
-import { revokeMedia } from '#features/media/repository.ts';
-import { claimPhotoId } from '#features/media/service.ts';
-import { notify } from '#features/notifications/service.ts';
-import { lockPair } from '#features/people/repository.ts';
-import { requireVisiblePerson } from '#features/people/service.ts';
+import { claimPhotoId, revokeMedia } from '#features/media/public.ts';
+import { notify } from '#features/notifications/public.ts';
+import { lockPair, requireVisiblePerson } from '#features/people/public.ts';
 import { enforceRateLimit, type RateLimit } from '#platform/http/rate_limit.ts';
 import { MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';

@@ -1,6 +1,6 @@
 import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type Updateable } from 'kysely';
-import { userSummary, type UserSummaryRow } from '#features/accounts/user_sql.ts';
-import { personVisible } from '#features/people/visibility_sql.ts';
+import { userSummary, type UserSummaryRow } from '#features/accounts/public.ts';
+import { personVisible } from '#features/people/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import { prepared } from '#platform/database/prepared_sql.ts';
 import type { Tables } from '#platform/database/tables.ts';

@@ -8,8 +8,8 @@ import type {
 import { Id, type Page, type PageQuery } from '@vitrine/domain/core/common';
 import { mediaIdOf } from '@vitrine/domain/core/media';
 import { z } from 'zod';
-import { claimPhotoId } from '#features/media/service.ts';
-import { requireVisiblePerson } from '#features/people/service.ts';
+import { claimPhotoId } from '#features/media/public.ts';
+import { requireVisiblePerson } from '#features/people/public.ts';
 import type { Context } from '#platform/context.ts';
 import { isUniqueViolation } from '#platform/database/connection.ts';
 import { transaction } from '#platform/database/transaction.ts';

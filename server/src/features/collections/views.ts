@@ -1,5 +1,5 @@
 import { publicPath, type Collection } from '@vitrine/domain/collections/collections';
-import { userSummaryView } from '#features/accounts/views.ts';
+import { userSummaryView } from '#features/accounts/public.ts';
 import type { Context } from '#platform/context.ts';
 import { mediaUrl } from '#platform/http/media_urls.ts';
 import type { CollectionRow } from './repository.ts';

@@ -1,5 +1,5 @@
 import { sql, type Expression, type RawBuilder } from 'kysely';
-import { personVisible } from '#features/people/visibility_sql.ts';
+import { personVisible } from '#features/people/public.ts';
 import type { Scope } from './scope.ts';
 
 /** A scope that the statement itself supplies. Its viewer and key may be null. */

@@ -4,10 +4,8 @@ import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { conflict, found } from '#platform/http/errors.ts';
 import { runHook } from '#platform/hooks.ts';
-import { hideUser, purgeUser } from '#features/accounts/hooks.ts';
-import { lockUser } from '#features/accounts/user_repository.ts';
-import { changeStanding } from '#features/accounts/user_service.ts';
-import { hasUnshippedSale } from '#features/orders/service.ts';
+import { changeStanding, hideUser, lockUser, purgeUser } from '#features/accounts/public.ts';
+import { hasUnshippedSale } from '#features/orders/public.ts';
 import * as deletions from './repository.ts';
 
 const RETRY_AFTER = 10 * MINUTE;

@@ -1,5 +1,5 @@
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import { collectionVisible } from '#features/collections/visibility_sql.ts';
+import { collectionVisible } from '#features/collections/public.ts';
 import type { Tables } from '#platform/database/tables.ts';
 
 /** Discover shows only Public collections, even to the owner of others. */

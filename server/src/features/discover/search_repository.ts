@@ -1,13 +1,16 @@
 import type { Category } from '@vitrine/domain/core/categories';
 import type { Mode } from '@vitrine/domain/collections/collections';
 import { sql, type RawBuilder } from 'kysely';
-import { userSummary, type UserSummaryRow } from '#features/accounts/user_sql.ts';
-import { allOf } from '#features/collections/finding/text_search_sql.ts';
-import { visibleItems, type ItemRow } from '#features/collections/items/repository.ts';
-import { visibleCollections, type CollectionRow } from '#features/collections/repository.ts';
-import { itemInStock } from '#features/collections/visibility_sql.ts';
-import { visiblePeople, type PersonRow } from '#features/people/repository.ts';
-import { personVisible } from '#features/people/visibility_sql.ts';
+import { userSummary, type UserSummaryRow } from '#features/accounts/public.ts';
+import {
+  allOf,
+  itemInStock,
+  visibleCollections,
+  visibleItems,
+  type CollectionRow,
+  type ItemRow,
+} from '#features/collections/public.ts';
+import { personVisible, visiblePeople, type PersonRow } from '#features/people/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import { inOrder, isDiscoverable } from './discoverable_sql.ts';
 import { searchIds, type WordSearch } from './word_search_repository.ts';

@@ -1,10 +1,9 @@
 import type { SearchQuery, SearchResults, Shelves } from '@vitrine/domain/social/discover';
 import { mayHaveTypo } from '@vitrine/domain/collections/text_search';
-import { userSummaryView } from '#features/accounts/views.ts';
-import { itemView } from '#features/collections/items/views.ts';
-import { collectionView } from '#features/collections/views.ts';
-import { searchListings } from '#features/listings/service.ts';
-import { personView } from '#features/people/views.ts';
+import { userSummaryView } from '#features/accounts/public.ts';
+import { collectionView, itemView } from '#features/collections/public.ts';
+import { searchListings } from '#features/listings/public.ts';
+import { personView } from '#features/people/public.ts';
 import type { Context } from '#platform/context.ts';
 import { findCollections, findItems, findPeople, type Search } from './search_repository.ts';
 import { listFresh, listPopular } from './shelf_repository.ts';

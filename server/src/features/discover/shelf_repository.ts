@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import { visibleCollections, type CollectionRow } from '#features/collections/repository.ts';
+import { visibleCollections, type CollectionRow } from '#features/collections/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import { inOrder, isDiscoverable } from './discoverable_sql.ts';
 

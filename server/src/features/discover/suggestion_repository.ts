@@ -1,8 +1,7 @@
 import { CATEGORIES } from '@vitrine/domain/core/categories';
 import { AFFINITY_POINTS, MAX_COUNTED_FOLLOWS, type Affinity } from '@vitrine/domain/social/suggestions';
 import { sql, type RawBuilder } from 'kysely';
-import { visiblePeople, type PersonRow } from '#features/people/repository.ts';
-import { personVisible } from '#features/people/visibility_sql.ts';
+import { personVisible, visiblePeople, type PersonRow } from '#features/people/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Slice } from '#platform/http/paging.ts';
 import { inOrder, isDiscoverable } from './discoverable_sql.ts';

@@ -1,7 +1,7 @@
 import { Id, type Page, type PageQuery } from '@vitrine/domain/core/common';
 import { suggestionReason, type SuggestedUser } from '@vitrine/domain/social/suggestions';
 import { z } from 'zod';
-import { personView } from '#features/people/views.ts';
+import { personView } from '#features/people/public.ts';
 import type { Context } from '#platform/context.ts';
 import { pageByKey } from '#platform/http/paging.ts';
 import { listSuggestions, type SuggestionKey } from './suggestion_repository.ts';

@@ -1,6 +1,6 @@
 import { fold } from '@vitrine/domain/collections/text_search';
 import { sql, type RawBuilder } from 'kysely';
-import { textMatch } from '#features/collections/finding/text_search_sql.ts';
+import { textMatch } from '#features/collections/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import { wordQuery } from './word_query.ts';
 

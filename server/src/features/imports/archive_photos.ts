@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 import { inflateRaw } from 'node:zlib';
 import { MAX_PHOTO_BYTES } from '@vitrine/domain/core/media';
 import { fileStore } from '#adapters/file_store.ts';
-import { storePhoto } from '#features/media/photo_service.ts';
+import { storePhoto } from '#features/media/public.ts';
 import type { Context } from '#platform/context.ts';
 import { ApiError } from '#platform/http/errors.ts';
 import { uploadKey } from './file_keys.ts';

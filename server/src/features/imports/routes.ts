@@ -6,7 +6,7 @@ import {
   type ExportFormat,
 } from '@vitrine/domain/collections/imports';
 import type { FastifyReply } from 'fastify';
-import { listNeedingPhoto, pairPhotos } from '#features/collections/importing/pairing_service.ts';
+import { listNeedingPhoto, pairPhotos } from '#features/collections/public.ts';
 import type { Context } from '#platform/context.ts';
 import { handle } from '#platform/http/handler.ts';
 import { INVENTORY_POLICY, inventoryPage } from './exporting/inventory.ts';

@@ -2,11 +2,11 @@ import { json } from 'node:stream/consumers';
 import { fileStore } from '#adapters/file_store.ts';
 import {
   insertItems,
+  insertSales,
   listOwnCollections,
   refreshItemStatistics,
-} from '#features/collections/importing/repository.ts';
-import { replaceFacts } from '#features/collections/importing/service.ts';
-import { insertSales } from '#features/collections/sales/repository.ts';
+  replaceFacts,
+} from '#features/collections/public.ts';
 import { SECOND } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { afterCommit, transaction } from '#platform/database/transaction.ts';

@@ -8,7 +8,7 @@ import {
   type ImportSummary,
 } from '@vitrine/domain/collections/imports';
 import { fileStore } from '#adapters/file_store.ts';
-import { createPrivateCollection, type CollectionSeed } from '#features/collections/importing/service.ts';
+import { createPrivateCollection, type CollectionSeed } from '#features/collections/public.ts';
 import { DAY } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { afterCommit, transaction } from '#platform/database/transaction.ts';

@@ -1,5 +1,5 @@
 import type { Import } from '@vitrine/domain/collections/imports';
-import { replaceFacts, trashImported } from '#features/collections/importing/service.ts';
+import { replaceFacts, trashImported } from '#features/collections/public.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { conflict } from '#platform/http/errors.ts';

@@ -1,7 +1,7 @@
 import { bidPlaced, outbid, type Bid } from '@vitrine/domain/market/listings';
 import { MAX_TOTAL_CENTS, minimumBid, SOFT_CLOSE_MINUTES } from '@vitrine/domain/market/market_rules';
 import { formatMoney } from '@vitrine/domain/core/money';
-import { notify } from '#features/notifications/service.ts';
+import { notify } from '#features/notifications/public.ts';
 import { MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';

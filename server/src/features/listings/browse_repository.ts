@@ -1,6 +1,6 @@
 import type { ListingQuery, ListingSort } from '@vitrine/domain/market/listings';
 import { sql, type RawBuilder } from 'kysely';
-import { exactThenTypos, textMatch } from '#features/collections/finding/text_search_sql.ts';
+import { exactThenTypos, textMatch } from '#features/collections/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Slice } from '#platform/http/paging.ts';
 import { visibleListings, type ListingRow } from './repository.ts';

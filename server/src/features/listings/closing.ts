@@ -1,5 +1,5 @@
 import { ENDING_SOON_MINUTES, meetsReserve } from '@vitrine/domain/market/market_rules';
-import { notify } from '#features/notifications/service.ts';
+import { notify } from '#features/notifications/public.ts';
 import { MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';

@@ -1,6 +1,6 @@
 import { followListings } from '@vitrine/domain/market/listings';
-import { hideUser } from '#features/accounts/hooks.ts';
-import { userBlocked } from '#features/people/hooks.ts';
+import { hideUser } from '#features/accounts/public.ts';
+import { userBlocked } from '#features/people/public.ts';
 import type { Area } from '#platform/area.ts';
 import { on } from '#platform/hooks.ts';
 import { onEvent } from '#platform/realtime/realtime.ts';

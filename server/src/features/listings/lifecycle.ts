@@ -1,5 +1,5 @@
 import { requireSelling } from '#adapters/payments.ts';
-import { endHold } from '#features/collections/stock/repository.ts';
+import { endHold } from '#features/collections/public.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { conflict, forbidden } from '#platform/http/errors.ts';

@@ -7,9 +7,9 @@ import {
   type SelectQueryBuilder,
   type Updateable,
 } from 'kysely';
-import { userSummary, type UserSummaryRow } from '#features/accounts/user_sql.ts';
-import { collectionVisible } from '#features/collections/visibility_sql.ts';
-import { personVisible } from '#features/people/visibility_sql.ts';
+import { userSummary, type UserSummaryRow } from '#features/accounts/public.ts';
+import { collectionVisible } from '#features/collections/public.ts';
+import { personVisible } from '#features/people/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import { mediaLinks, type MediaLink } from '#platform/database/media_links_sql.ts';

@@ -1,5 +1,5 @@
 import { listingRoutes } from '@vitrine/domain/market/listings';
-import { scopeOf } from '#features/collections/scope.ts';
+import { scopeOf } from '#features/collections/public.ts';
 import { handle } from '#platform/http/handler.ts';
 import { placeBid } from './bidding.ts';
 import { cancelListing, createListing, editListing, listAtAskingPrices } from './selling.ts';

@@ -6,10 +6,8 @@ import {
   type ManyListings,
   type NewListing,
 } from '@vitrine/domain/market/listings';
-import { owned } from '#features/collections/access.ts';
-import type { ItemRow } from '#features/collections/items/repository.ts';
-import { holdItems, lockItemsForSale } from '#features/collections/stock/repository.ts';
-import { requirePayouts } from '#features/payouts/service.ts';
+import { holdItems, lockItemsForSale, owned, type ItemRow } from '#features/collections/public.ts';
+import { requirePayouts } from '#features/payouts/public.ts';
 import { DAY } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';

@@ -1,6 +1,6 @@
 import type { BidNews, Listing } from '@vitrine/domain/market/listings';
 import { meetsReserve, minimumBid } from '@vitrine/domain/market/market_rules';
-import { userSummaryView } from '#features/accounts/views.ts';
+import { userSummaryView } from '#features/accounts/public.ts';
 import type { Context } from '#platform/context.ts';
 import { mediaUrl } from '#platform/http/media_urls.ts';
 import type { ListingRow, StoredListing } from './repository.ts';

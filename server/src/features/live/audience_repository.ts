@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Peer } from '#adapters/live_relay.ts';
-import { personVisible } from '#features/people/visibility_sql.ts';
+import { personVisible } from '#features/people/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import { viewerCount } from './repository.ts';

@@ -7,7 +7,7 @@ import {
   type LiveSession,
 } from '@vitrine/domain/social/live';
 import type { Peer } from '#adapters/live_relay.ts';
-import { getPerson } from '#features/people/service.ts';
+import { getPerson } from '#features/people/public.ts';
 import { enforceRateLimit, type RateLimit } from '#platform/http/rate_limit.ts';
 import { MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';

@@ -1,5 +1,5 @@
-import { hideUser, purgeUser } from '#features/accounts/hooks.ts';
-import { userBlocked } from '#features/people/hooks.ts';
+import { hideUser, purgeUser } from '#features/accounts/public.ts';
+import { userBlocked } from '#features/people/public.ts';
 import type { Area } from '#platform/area.ts';
 import type { Context } from '#platform/context.ts';
 import { on } from '#platform/hooks.ts';

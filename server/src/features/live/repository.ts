@@ -1,7 +1,7 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { userSummary, type UserSummaryRow } from '#features/accounts/user_sql.ts';
-import { personVisible } from '#features/people/visibility_sql.ts';
-import { followedBy } from '#features/posts/following_sql.ts';
+import { userSummary, type UserSummaryRow } from '#features/accounts/public.ts';
+import { personVisible } from '#features/people/public.ts';
+import { followedBy } from '#features/posts/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import type { Slice } from '#platform/http/paging.ts';

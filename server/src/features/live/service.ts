@@ -1,8 +1,8 @@
 import type { Page, PageQuery } from '@vitrine/domain/core/common';
 import { LIVE_ABSENCE_MS, liveChanged, type LiveSession, type NewLive } from '@vitrine/domain/social/live';
 import { liveRelay } from '#adapters/live_relay.ts';
-import { userSummaryView } from '#features/accounts/views.ts';
-import { lockPair } from '#features/people/repository.ts';
+import { userSummaryView } from '#features/accounts/public.ts';
+import { lockPair } from '#features/people/public.ts';
 import { enforceRateLimit, type RateLimit } from '#platform/http/rate_limit.ts';
 import { HOUR } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';

@@ -1,4 +1,4 @@
-import { purgeUser } from '#features/accounts/hooks.ts';
+import { purgeUser } from '#features/accounts/public.ts';
 import type { Area } from '#platform/area.ts';
 import { on } from '#platform/hooks.ts';
 import { work } from '#platform/work/jobs.ts';

@@ -1,14 +1,13 @@
 import type { TargetKind } from '@vitrine/domain/safety/moderation';
 import { countOf } from '@vitrine/domain/core/wording';
 import type { Context } from '#platform/context.ts';
-import { getMessage } from '#features/chat/message_service.ts';
-import { getItem } from '#features/collections/items/service.ts';
-import { getCollection } from '#features/collections/service.ts';
-import { getListing } from '#features/listings/service.ts';
-import { getLive } from '#features/live/service.ts';
-import { getPerson } from '#features/people/service.ts';
-import { getPost } from '#features/posts/service.ts';
-import { getStory } from '#features/stories/service.ts';
+import { getMessage } from '#features/chat/public.ts';
+import { getCollection, getItem } from '#features/collections/public.ts';
+import { getListing } from '#features/listings/public.ts';
+import { getLive } from '#features/live/public.ts';
+import { getPerson } from '#features/people/public.ts';
+import { getPost } from '#features/posts/public.ts';
+import { getStory } from '#features/stories/public.ts';
 
 interface Evidence {
   authorId: string;

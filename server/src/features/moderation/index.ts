@@ -1,6 +1,6 @@
 import type { Area } from '#platform/area.ts';
 import { on } from '#platform/hooks.ts';
-import { disputeSettled } from '#features/orders/hooks.ts';
+import { disputeSettled } from '#features/orders/public.ts';
 import { recordAction } from './record_service.ts';
 import { routes } from './routes.ts';
 

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import type { Slice } from '#platform/http/paging.ts';
-import { userSummary, type UserSummaryRow } from '#features/accounts/user_sql.ts';
+import { userSummary, type UserSummaryRow } from '#features/accounts/public.ts';
 
 export type StoredAction = Tables['moderationActions'];
 

@@ -3,7 +3,7 @@ import type { ModerationAction } from '@vitrine/domain/safety/moderation';
 import type { Context } from '#platform/context.ts';
 import { newId } from '#platform/ids.ts';
 import { pageById } from '#platform/http/paging.ts';
-import { userSummaryView } from '#features/accounts/views.ts';
+import { userSummaryView } from '#features/accounts/public.ts';
 import { insertAction, listActions, type StoredAction } from './record_repository.ts';
 
 type Entry = Pick<StoredAction, 'moderatorId' | 'subjectId' | 'action' | 'targetKind'> & {

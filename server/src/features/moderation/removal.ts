@@ -1,14 +1,13 @@
 import type { TargetKind } from '@vitrine/domain/safety/moderation';
 import type { Context } from '#platform/context.ts';
 import { found } from '#platform/http/errors.ts';
-import { lockUser } from '#features/accounts/user_repository.ts';
-import { changeAccount } from '#features/accounts/user_service.ts';
-import { removeMessage } from '#features/chat/message_service.ts';
-import { takeDownListing } from '#features/listings/lifecycle.ts';
-import { removeLive } from '#features/live/service.ts';
-import { revokeMedia } from '#features/media/repository.ts';
-import { removePost } from '#features/posts/service.ts';
-import { removeStory } from '#features/stories/service.ts';
+import { changeAccount, lockUser } from '#features/accounts/public.ts';
+import { removeMessage } from '#features/chat/public.ts';
+import { takeDownListing } from '#features/listings/public.ts';
+import { removeLive } from '#features/live/public.ts';
+import { revokeMedia } from '#features/media/public.ts';
+import { removePost } from '#features/posts/public.ts';
+import { removeStory } from '#features/stories/public.ts';
 import {
   deleteCollection,
   deleteItems,

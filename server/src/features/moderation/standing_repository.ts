@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import type { Slice } from '#platform/http/paging.ts';
-import { userSummary, type UserSummaryRow } from '#features/accounts/user_sql.ts';
+import { userSummary, type UserSummaryRow } from '#features/accounts/public.ts';
 
 /** Gives the role, or with `role` set to `user` takes it away. False when nobody has that handle. */
 export async function makeModerator(

@@ -5,10 +5,7 @@ import { transaction } from '#platform/database/transaction.ts';
 import { conflict, found } from '#platform/http/errors.ts';
 import { runHook } from '#platform/hooks.ts';
 import { pageById } from '#platform/http/paging.ts';
-import { hideUser } from '#features/accounts/hooks.ts';
-import { lockUser } from '#features/accounts/user_repository.ts';
-import { changeStanding } from '#features/accounts/user_service.ts';
-import { userSummaryView } from '#features/accounts/views.ts';
+import { changeStanding, hideUser, lockUser, userSummaryView } from '#features/accounts/public.ts';
 import { recordAction } from './record_service.ts';
 import { listSuspended } from './standing_repository.ts';
 

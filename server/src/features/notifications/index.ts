@@ -1,4 +1,4 @@
-import { userFollowed } from '#features/people/hooks.ts';
+import { userFollowed } from '#features/people/public.ts';
 import type { Area } from '#platform/area.ts';
 import { on } from '#platform/hooks.ts';
 import { routes } from './routes.ts';

@@ -1,6 +1,6 @@
 import type { NotificationKind } from '@vitrine/domain/core/notifications';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
-import { personVisible } from '#features/people/visibility_sql.ts';
+import { personVisible } from '#features/people/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import type { Slice } from '#platform/http/paging.ts';

@@ -6,14 +6,16 @@ import {
 } from '@vitrine/domain/market/market_rules';
 import { formatMoney } from '@vitrine/domain/core/money';
 import type { NewOrder, Order } from '@vitrine/domain/market/orders';
-import { requireGoodStanding, requireOpenTo, setBeingPurchased } from '#features/listings/lifecycle.ts';
 import {
   lockListing,
   lockVisibleListing,
   readPiece,
+  requireGoodStanding,
+  requireOpenTo,
+  setBeingPurchased,
   type StoredListing,
-} from '#features/listings/repository.ts';
-import { explainProcessorError } from '#features/payouts/service.ts';
+} from '#features/listings/public.ts';
+import { explainProcessorError } from '#features/payouts/public.ts';
 import { HOUR, MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';

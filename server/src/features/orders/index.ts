@@ -1,7 +1,6 @@
-import { hideUser, purgeUser } from '#features/accounts/hooks.ts';
-import { auctionWon, listingWithdrawn } from '#features/listings/hooks.ts';
-import { sellerPayable } from '#features/payouts/hooks.ts';
-import { serveWebhook } from '#features/payouts/webhook.ts';
+import { hideUser, purgeUser } from '#features/accounts/public.ts';
+import { auctionWon, listingWithdrawn } from '#features/listings/public.ts';
+import { sellerPayable, serveWebhook } from '#features/payouts/public.ts';
 import type { Area } from '#platform/area.ts';
 import { on } from '#platform/hooks.ts';
 import { checkOtherOrders, checkUnpaidOrders, checkWebhookSubject } from './checking.ts';

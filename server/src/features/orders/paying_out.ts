@@ -1,8 +1,7 @@
 import { formatMoney } from '@vitrine/domain/core/money';
 import { processor } from '#adapters/payments.ts';
 import type { Transfers } from '#adapters/stripe_processor.ts';
-import { findAccount } from '#features/payouts/repository.ts';
-import { rereadAccount } from '#features/payouts/service.ts';
+import { findAccount, rereadAccount } from '#features/payouts/public.ts';
 import type { Context } from '#platform/context.ts';
 import { afterRefusal, type Outcome } from './outcome.ts';
 import { idempotencyKey } from './payment.ts';

@@ -1,5 +1,5 @@
 import { orderRoutes } from '@vitrine/domain/market/orders';
-import { PROCESSOR_CALLS } from '#features/payouts/service.ts';
+import { PROCESSOR_CALLS } from '#features/payouts/public.ts';
 import { handle } from '#platform/http/handler.ts';
 import { checkout } from './checkout.ts';
 import * as orders from './service.ts';

@@ -2,7 +2,7 @@ import type { Page, PageQuery } from '@vitrine/domain/core/common';
 import type { Item } from '@vitrine/domain/collections/items';
 import { ORDER_STEPS, type OrderStep } from '@vitrine/domain/market/order_states';
 import type { Order, Shipment } from '@vitrine/domain/market/orders';
-import { addPurchase } from '#features/collections/stock/service.ts';
+import { addPurchase } from '#features/collections/public.ts';
 import type { Context } from '#platform/context.ts';
 import { conflict, forbidden, found, notFound } from '#platform/http/errors.ts';
 import { runHook } from '#platform/hooks.ts';

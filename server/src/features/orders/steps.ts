@@ -7,10 +7,9 @@ import {
   type OrderStep,
 } from '@vitrine/domain/market/order_states';
 import { orderChanged } from '@vitrine/domain/market/orders';
-import { giveBackPiece } from '#features/collections/stock/repository.ts';
-import { endListing, setBeingPurchased } from '#features/listings/lifecycle.ts';
-import { lockListing, updateListing } from '#features/listings/repository.ts';
-import { notify } from '#features/notifications/service.ts';
+import { giveBackPiece } from '#features/collections/public.ts';
+import { endListing, lockListing, setBeingPurchased, updateListing } from '#features/listings/public.ts';
+import { notify } from '#features/notifications/public.ts';
 import { DAY } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';

@@ -1,6 +1,6 @@
 import { orderTotal, sellerProceeds } from '@vitrine/domain/market/market_rules';
 import type { Order } from '@vitrine/domain/market/orders';
-import { userSummaryView } from '#features/accounts/views.ts';
+import { userSummaryView } from '#features/accounts/public.ts';
 import type { Context } from '#platform/context.ts';
 import { mediaUrl } from '#platform/http/media_urls.ts';
 import type { OrderRow } from './repository.ts';

@@ -3,7 +3,7 @@ import type { OnboardingRequest, PaymentSetup, PayoutStatus } from '@vitrine/dom
 import { payoutRoutes } from '@vitrine/domain/market/payouts';
 import { processor, processorKind, requireSelling } from '#adapters/payments.ts';
 import { ProcessorRefusal } from '#adapters/processor_refusal.ts';
-import { findUser, updateUser } from '#features/accounts/user_repository.ts';
+import { findUser, updateUser } from '#features/accounts/public.ts';
 import type { RateLimit } from '#platform/http/rate_limit.ts';
 import { MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';

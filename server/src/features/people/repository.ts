@@ -1,7 +1,6 @@
 import type { FollowSide } from '@vitrine/domain/social/people';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import type { UserRow } from '#features/accounts/user_repository.ts';
-import type { UserSummaryRow } from '#features/accounts/user_sql.ts';
+import type { UserRow, UserSummaryRow } from '#features/accounts/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import { mediaLink } from '#platform/database/media_links_sql.ts';

@@ -1,9 +1,8 @@
 import type { Me, ProfileChanges, UserSummary } from '@vitrine/domain/core/accounts';
 import type { Page, PageQuery } from '@vitrine/domain/core/common';
 import type { FollowSide, User } from '@vitrine/domain/social/people';
-import { changeAccount } from '#features/accounts/user_service.ts';
-import { userSummaryView } from '#features/accounts/views.ts';
-import { claimPhotoId } from '#features/media/service.ts';
+import { changeAccount, userSummaryView } from '#features/accounts/public.ts';
+import { claimPhotoId } from '#features/media/public.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { found, invalid, notFound } from '#platform/http/errors.ts';

@@ -1,5 +1,5 @@
 import type { User } from '@vitrine/domain/social/people';
-import { publicUserView } from '#features/accounts/views.ts';
+import { publicUserView } from '#features/accounts/public.ts';
 import type { Context } from '#platform/context.ts';
 import type { PersonRow } from './repository.ts';
 

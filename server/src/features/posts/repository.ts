@@ -1,9 +1,9 @@
 import type { Post, TaggedItem } from '@vitrine/domain/social/posts';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { userSummary, type UserSummaryRow } from '#features/accounts/user_sql.ts';
-import { collectionVisible, itemVisible } from '#features/collections/visibility_sql.ts';
-import { attachments, type AttachmentRow } from '#features/media/attachment_sql.ts';
-import { personVisible } from '#features/people/visibility_sql.ts';
+import { userSummary, type UserSummaryRow } from '#features/accounts/public.ts';
+import { collectionVisible, itemVisible } from '#features/collections/public.ts';
+import { attachments, type AttachmentRow } from '#features/media/public.ts';
+import { personVisible } from '#features/people/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import { mediaLinks, type MediaLink } from '#platform/database/media_links_sql.ts';

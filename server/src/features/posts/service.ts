@@ -1,12 +1,9 @@
 import type { ViewQuery } from '@vitrine/domain/collections/collections';
 import type { Page, PageQuery } from '@vitrine/domain/core/common';
 import type { NewPost, Post } from '@vitrine/domain/social/posts';
-import { owned } from '#features/collections/access.ts';
-import { findItem } from '#features/collections/items/repository.ts';
-import { findCollection } from '#features/collections/repository.ts';
-import { revokeMedia } from '#features/media/repository.ts';
-import { claimMedia } from '#features/media/service.ts';
-import { requireVisiblePerson } from '#features/people/service.ts';
+import { findCollection, findItem, owned } from '#features/collections/public.ts';
+import { claimMedia, revokeMedia } from '#features/media/public.ts';
+import { requireVisiblePerson } from '#features/people/public.ts';
 import { enforceRateLimit, type RateLimit } from '#platform/http/rate_limit.ts';
 import { HOUR } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';

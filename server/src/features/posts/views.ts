@@ -1,6 +1,6 @@
 import type { Post } from '@vitrine/domain/social/posts';
-import { userSummaryView } from '#features/accounts/views.ts';
-import { attachmentView } from '#features/media/views.ts';
+import { userSummaryView } from '#features/accounts/public.ts';
+import { attachmentView } from '#features/media/public.ts';
 import type { Context } from '#platform/context.ts';
 import { mediaUrl } from '#platform/http/media_urls.ts';
 import type { PostRow } from './repository.ts';

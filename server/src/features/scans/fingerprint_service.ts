@@ -1,4 +1,4 @@
-import { readStoredPhoto } from '#features/media/photo_service.ts';
+import { readStoredPhoto } from '#features/media/public.ts';
 import { MINUTE, SECOND } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { ApiError } from '#platform/http/errors.ts';

@@ -1,6 +1,5 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { itemRows, type ItemRow } from '#features/collections/items/repository.ts';
-import { itemInStock } from '#features/collections/visibility_sql.ts';
+import { itemInStock, itemRows, type ItemRow } from '#features/collections/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
 

@@ -2,8 +2,8 @@ import { compareBarcodes, formatBarcode, parseBarcode } from '@vitrine/domain/co
 import { groupOf, numberOf } from '@vitrine/domain/collections/item_fields';
 import { compareFacts } from '@vitrine/domain/collections/same_piece';
 import { SCAN_LIMITS, type Match, type Matches, type MatchQuestion } from '@vitrine/domain/collections/scans';
-import { itemView } from '#features/collections/items/views.ts';
-import { damagedPhoto } from '#features/media/photo_reading.ts';
+import { itemView } from '#features/collections/public.ts';
+import { damagedPhoto } from '#features/media/public.ts';
 import type { Context } from '#platform/context.ts';
 import { detailsOf, tallyFingerprints } from './fingerprint_repository.ts';
 import { catchUp } from './fingerprint_service.ts';

@@ -2,9 +2,15 @@ import { readFile } from 'node:fs/promises';
 import { mediaIdOf, PHOTO_SIZES, type PhotoSize } from '@vitrine/domain/core/media';
 import type { Quad } from '@vitrine/domain/collections/quads';
 import type { Scan } from '@vitrine/domain/collections/scans';
-import { damagedPhoto, fitWithin, readPhoto, type Photo } from '#features/media/photo_reading.ts';
-import { readStoredPhoto, storePhoto } from '#features/media/photo_service.ts';
-import { claimMedia } from '#features/media/service.ts';
+import {
+  claimMedia,
+  damagedPhoto,
+  fitWithin,
+  readPhoto,
+  readStoredPhoto,
+  storePhoto,
+  type Photo,
+} from '#features/media/public.ts';
 import type { Context } from '#platform/context.ts';
 import { found } from '#platform/http/errors.ts';
 import type { Upload } from '#platform/http/upload.ts';

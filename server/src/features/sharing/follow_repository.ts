@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
-import { visibleCollections, type CollectionRow } from '#features/collections/repository.ts';
-import { itemInStock } from '#features/collections/visibility_sql.ts';
+import { itemInStock, visibleCollections, type CollectionRow } from '#features/collections/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import type { Slice } from '#platform/http/paging.ts';

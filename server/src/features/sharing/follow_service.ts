@@ -1,9 +1,11 @@
 import type { Page, PageQuery } from '@vitrine/domain/core/common';
 import type { FollowedCollection } from '@vitrine/domain/social/sharing';
-import { requireVisibleCollection } from '#features/collections/access.ts';
-import type { StoredCollection } from '#features/collections/repository.ts';
-import { collectionView } from '#features/collections/views.ts';
-import { lockPair } from '#features/people/repository.ts';
+import {
+  collectionView,
+  requireVisibleCollection,
+  type StoredCollection,
+} from '#features/collections/public.ts';
+import { lockPair } from '#features/people/public.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { invalid } from '#platform/http/errors.ts';

@@ -1,4 +1,4 @@
-import { userBlocked } from '#features/people/hooks.ts';
+import { userBlocked } from '#features/people/public.ts';
 import type { Area } from '#platform/area.ts';
 import { on } from '#platform/hooks.ts';
 import { deleteFollowsOfOwner } from './follow_repository.ts';

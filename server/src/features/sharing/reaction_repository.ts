@@ -1,8 +1,7 @@
 import type { Rarity, RarityVotes } from '@vitrine/domain/social/sharing';
 import { sql } from 'kysely';
-import type { Scope } from '#features/collections/scope.ts';
-import { itemVisible } from '#features/collections/visibility_sql.ts';
-import { personVisible } from '#features/people/visibility_sql.ts';
+import { itemVisible, type Scope } from '#features/collections/public.ts';
+import { personVisible } from '#features/people/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
 

@@ -1,5 +1,5 @@
 import type { Rarity, Reactions } from '@vitrine/domain/social/sharing';
-import type { Scope } from '#features/collections/scope.ts';
+import type { Scope } from '#features/collections/public.ts';
 import type { Context } from '#platform/context.ts';
 import { conflict, forbidden, found } from '#platform/http/errors.ts';
 import * as reactions from './reaction_repository.ts';

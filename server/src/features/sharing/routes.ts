@@ -1,5 +1,5 @@
 import { sharingRoutes } from '@vitrine/domain/social/sharing';
-import { scopeOf } from '#features/collections/scope.ts';
+import { scopeOf } from '#features/collections/public.ts';
 import { handle } from '#platform/http/handler.ts';
 import * as follows from './follow_service.ts';
 import * as reactions from './reaction_service.ts';

@@ -7,12 +7,10 @@ import {
   type Story,
   type StoryGroup,
 } from '@vitrine/domain/social/stories';
-import { userSummaryView } from '#features/accounts/views.ts';
-import { owned } from '#features/collections/access.ts';
-import { revokeMedia } from '#features/media/repository.ts';
-import { claimMedia } from '#features/media/service.ts';
-import { attachmentView } from '#features/media/views.ts';
-import { getPerson } from '#features/people/service.ts';
+import { userSummaryView } from '#features/accounts/public.ts';
+import { owned } from '#features/collections/public.ts';
+import { attachmentView, claimMedia, revokeMedia } from '#features/media/public.ts';
+import { getPerson } from '#features/people/public.ts';
 import { enforceRateLimit, type RateLimit } from '#platform/http/rate_limit.ts';
 import { DAY, HOUR } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';

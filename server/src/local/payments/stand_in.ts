@@ -2,7 +2,7 @@ import type { AddressInfo } from 'node:net';
 import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import { connectPayments } from '#adapters/payments.ts';
 import type { WebhookKind } from '#adapters/stripe_processor.ts';
-import { webhookPath } from '#features/payouts/webhook.ts';
+import { webhookPath } from '#features/payouts/public.ts';
 import { DAY } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { defineResource } from '#platform/resources.ts';

@@ -2,7 +2,7 @@ import { Id, type Page, type PageQuery } from '@vitrine/domain/core/common';
 import type { PairingSort } from '@vitrine/domain/collections/imports';
 import type { Item } from '@vitrine/domain/collections/items';
 import { z } from 'zod';
-import { claimMedia } from '#features/media/service.ts';
+import { claimMedia } from '#features/media/public.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { conflict } from '#platform/http/errors.ts';

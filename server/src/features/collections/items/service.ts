@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Item, ItemChanges, NewItem } from '@vitrine/domain/collections/items';
-import { claimMedia } from '#features/media/service.ts';
+import { claimMedia } from '#features/media/public.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { found } from '#platform/http/errors.ts';

@@ -1,9 +1,8 @@
 import { once } from 'node:events';
 import { Readable } from 'node:stream';
 import { ZipFile } from 'yazl';
-import { listSalesIn } from '#features/collections/importing/repository.ts';
-import type { StoredCollection } from '#features/collections/repository.ts';
-import { readStoredPhoto } from '#features/media/photo_service.ts';
+import { listSalesIn, type StoredCollection } from '#features/collections/public.ts';
+import { readStoredPhoto } from '#features/media/public.ts';
 import type { Context } from '#platform/context.ts';
 import { ARCHIVE, type ArchivedCollection } from '../own_format.ts';
 import { csvChunks } from './csv.ts';

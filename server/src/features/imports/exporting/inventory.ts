@@ -6,7 +6,7 @@ import { PALETTE } from '@vitrine/domain/core/palette';
 import { countOf } from '@vitrine/domain/core/wording';
 import escapeHtml from 'escape-html';
 import type { OwnedItem } from '@vitrine/domain/collections/item_facts';
-import { pagesOfItems } from '#features/collections/importing/repository.ts';
+import { pagesOfItems } from '#features/collections/public.ts';
 import type { Context } from '#platform/context.ts';
 import { mediaUrl } from '#platform/http/media_urls.ts';
 import type { Exported } from './service.ts';

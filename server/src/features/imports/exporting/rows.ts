@@ -2,8 +2,7 @@ import { CATEGORY_LABELS } from '@vitrine/domain/core/categories';
 import { CONDITION_LABELS } from '@vitrine/domain/collections/conditions';
 import { TARGET_LABELS } from '@vitrine/domain/collections/imports';
 import type { OwnedItem } from '@vitrine/domain/collections/item_facts';
-import { listOwnFieldNames, pagesOfItems } from '#features/collections/importing/repository.ts';
-import type { StoredCollection } from '#features/collections/repository.ts';
+import { listOwnFieldNames, pagesOfItems, type StoredCollection } from '#features/collections/public.ts';
 import type { Context } from '#platform/context.ts';
 import { EXPORTED, OWN_FIELD_PREFIX } from '../own_format.ts';
 

@@ -1,8 +1,10 @@
 import { Readable } from 'node:stream';
 import type { ExportFormat } from '@vitrine/domain/collections/imports';
-import { requireOwnCollection } from '#features/collections/access.ts';
-import { listOwnCollections } from '#features/collections/importing/repository.ts';
-import type { StoredCollection } from '#features/collections/repository.ts';
+import {
+  listOwnCollections,
+  requireOwnCollection,
+  type StoredCollection,
+} from '#features/collections/public.ts';
 import type { Context } from '#platform/context.ts';
 import { csvChunks } from './csv.ts';
 import { pagesOfRows } from './rows.ts';

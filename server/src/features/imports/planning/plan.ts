@@ -1,6 +1,6 @@
 import type { ImportChoices, ImportPreview } from '@vitrine/domain/collections/imports';
 import type { OwnedItem } from '@vitrine/domain/collections/item_facts';
-import type { CollectionSeed } from '#features/collections/importing/service.ts';
+import type { CollectionSeed } from '#features/collections/public.ts';
 import { csvLines } from '../exporting/csv.ts';
 import type { Source } from '../files/source.ts';
 import type { ZipSpan } from '../files/zip.ts';

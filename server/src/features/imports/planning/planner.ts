@@ -1,8 +1,7 @@
 import { rm, stat, writeFile } from 'node:fs/promises';
 import type { ImportChoices } from '@vitrine/domain/collections/imports';
 import { Piscina } from 'piscina';
-import { requireOwnCollection } from '#features/collections/access.ts';
-import { listOwnCollections, pagesOfItems } from '#features/collections/importing/repository.ts';
+import { listOwnCollections, pagesOfItems, requireOwnCollection } from '#features/collections/public.ts';
 import { MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { ApiError, tooLarge } from '#platform/http/errors.ts';

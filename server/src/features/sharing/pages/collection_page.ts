@@ -4,8 +4,7 @@ import { ItemSort, SortOrder, SORTS, type ItemQuery } from '@vitrine/domain/coll
 import { formatMoney } from '@vitrine/domain/core/money';
 import type { PublicPageQuery } from '@vitrine/domain/social/public_pages';
 import { countOf } from '@vitrine/domain/core/wording';
-import { findInCollection } from '#features/collections/finding/service.ts';
-import { getCollection } from '#features/collections/service.ts';
+import { findInCollection, getCollection } from '#features/collections/public.ts';
 import type { Context } from '#platform/context.ts';
 import type { PublicPage } from './document.ts';
 import { html, type Markup } from './markup.ts';

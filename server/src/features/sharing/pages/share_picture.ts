@@ -3,7 +3,7 @@ import { MODE_LABELS } from '@vitrine/domain/collections/collections';
 import { KIND_COLORS, PALETTE } from '@vitrine/domain/core/palette';
 import { LRUCache } from 'lru-cache';
 import sharp, { type OverlayOptions } from 'sharp';
-import { readStoredPhoto } from '#features/media/photo_service.ts';
+import { readStoredPhoto } from '#features/media/public.ts';
 import type { Context } from '#platform/context.ts';
 import { defineResource } from '#platform/resources.ts';
 import { directionOf } from './runs.ts';

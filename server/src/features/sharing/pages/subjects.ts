@@ -5,10 +5,8 @@ import { mediaIdOf } from '@vitrine/domain/core/media';
 import type { User } from '@vitrine/domain/social/people';
 import type { PageKind } from '@vitrine/domain/social/public_pages';
 import { countOf } from '@vitrine/domain/core/wording';
-import { getItem } from '#features/collections/items/service.ts';
-import type { Scope } from '#features/collections/scope.ts';
-import { getCollection, listCollectionsOf } from '#features/collections/service.ts';
-import { getPerson } from '#features/people/service.ts';
+import { getCollection, getItem, listCollectionsOf, type Scope } from '#features/collections/public.ts';
+import { getPerson } from '#features/people/public.ts';
 import type { Context } from '#platform/context.ts';
 
 /** What a public page is about, as its link preview and its share picture tell it. */

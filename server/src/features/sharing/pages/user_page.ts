@@ -1,8 +1,8 @@
 import type { Collection } from '@vitrine/domain/collections/collections';
 import type { PublicPageQuery } from '@vitrine/domain/social/public_pages';
 import { formatCount } from '@vitrine/domain/core/wording';
-import { listCollectionsOf } from '#features/collections/service.ts';
-import { getPerson } from '#features/people/service.ts';
+import { listCollectionsOf } from '#features/collections/public.ts';
+import { getPerson } from '#features/people/public.ts';
 import type { Context } from '#platform/context.ts';
 import type { PublicPage } from './document.ts';
 import { html } from './markup.ts';

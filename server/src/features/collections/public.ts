@@ -1,0 +1,35 @@
+export { collectionsArea } from './index.ts';
+export { owned, requireOwnCollection, requireVisibleCollection } from './access.ts';
+export { findInCollection } from './finding/service.ts';
+export { allOf, exactThenTypos, textMatch } from './finding/text_search_sql.ts';
+export { listNeedingPhoto, pairPhotos } from './importing/pairing_service.ts';
+export {
+  insertItems,
+  listOwnCollections,
+  listOwnFieldNames,
+  listSalesIn,
+  pagesOfItems,
+  refreshItemStatistics,
+} from './importing/repository.ts';
+export {
+  createPrivateCollection,
+  replaceFacts,
+  trashImported,
+  type CollectionSeed,
+} from './importing/service.ts';
+export { findItem, itemRows, visibleItems, type ItemRow } from './items/repository.ts';
+export { getItem } from './items/service.ts';
+export { itemView } from './items/views.ts';
+export {
+  findCollection,
+  visibleCollections,
+  type CollectionRow,
+  type StoredCollection,
+} from './repository.ts';
+export { insertSales } from './sales/repository.ts';
+export { scopeOf, type Scope } from './scope.ts';
+export { getCollection, listCollectionsOf } from './service.ts';
+export { endHold, giveBackPiece, holdItems, lockItemsForSale } from './stock/repository.ts';
+export { addPurchase } from './stock/service.ts';
+export { collectionView } from './views.ts';
+export { collectionVisible, itemInStock, itemVisible } from './visibility_sql.ts';

@@ -1,0 +1,1 @@
+export { deletionArea } from './index.ts';

@@ -1,0 +1,1 @@
+export { discoverArea } from './index.ts';

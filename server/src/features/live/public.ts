@@ -1,0 +1,2 @@
+export { liveArea } from './index.ts';
+export { getLive, removeLive } from './service.ts';

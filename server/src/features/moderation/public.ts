@@ -1,0 +1,2 @@
+export { moderationArea } from './index.ts';
+export { makeModerator } from './standing_repository.ts';

@@ -1,0 +1,2 @@
+export { notificationsArea } from './index.ts';
+export { markReadAbout, notify } from './service.ts';

@@ -1,0 +1,13 @@
+export { payoutsArea } from './index.ts';
+export { sellerPayable } from './hooks.ts';
+export { noticePage } from './notice_page.ts';
+export { findAccount } from './repository.ts';
+export {
+  ensureAccount,
+  explainProcessorError,
+  payoutStatus,
+  PROCESSOR_CALLS,
+  requirePayouts,
+  rereadAccount,
+} from './service.ts';
+export { serveWebhook, webhookPath } from './webhook.ts';

@@ -1,0 +1,3 @@
+export { postsArea } from './index.ts';
+export { followedBy } from './following_sql.ts';
+export { getPost, removePost } from './service.ts';

@@ -1,0 +1,1 @@
+export { scansArea } from './index.ts';

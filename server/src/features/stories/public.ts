@@ -1,0 +1,2 @@
+export { storiesArea } from './index.ts';
+export { getStory, removeStory } from './service.ts';
