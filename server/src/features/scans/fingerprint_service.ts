@@ -3,6 +3,7 @@ import { MINUTE, SECOND } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { ApiError } from '#platform/http/errors.ts';
 import { defineResource } from '#platform/resources.ts';
+import { runQueued } from '#platform/work/queue.ts';
 import { leaseUnread, newestUnread, saveFingerprint, type OwnedPhoto } from './fingerprint_repository.ts';
 import { idleVision, vision, VISION_THREADS, type VisionWorkers } from './workers.ts';
 
@@ -55,14 +56,8 @@ async function readUnread(ctx: Context, ownerId: string, deadline: number): Prom
   }
 }
 
-const catchUps = defineResource(() => new Map<string, Promise<void>>());
-
-/** Reads the owner's photos that the background has not reached, newest first. Their searches take turns at it. */
-export async function catchUp(ctx: Context, ownerId: string): Promise<void> {
+/** Reads the owner's photos that the background has not reached, newest first. Their searches queue for it. */
+export function catchUp(ctx: Context, ownerId: string): Promise<void> {
   const deadline = performance.now() + LONGEST_CATCH_UP;
-  const turns = catchUps(ctx);
-  const read = (): Promise<void> => readUnread(ctx, ownerId, deadline);
-  const turn = turns.get(ownerId)?.then(read, read) ?? read();
-  turns.set(ownerId, turn);
-  await turn.finally(() => turns.get(ownerId) === turn && turns.delete(ownerId));
+  return runQueued(ctx, `fingerprints ${ownerId}`, 1, () => readUnread(ctx, ownerId, deadline));
 }
