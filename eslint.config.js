@@ -1,4 +1,6 @@
 import js from '@eslint/js';
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import { importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
@@ -62,10 +64,23 @@ export default defineConfig(
   },
   {
     files: ['{app,domain,server}/src/**/*.{ts,tsx}', 'scripts/**/*.ts', '{bench,drill}/**/*.ts'],
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/ignore': ['node_modules'],
+      'import-x/resolver-next': [
+        createTypeScriptImportResolver({ project: `${import.meta.dirname}/app/tsconfig.json` }),
+      ],
+    },
     rules: {
+      'import-x/no-cycle': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       'max-lines': ['error', 300],
     },
+  },
+  {
+    files: ['scripts/**'],
+    rules: imports(ban('/(bench|drill)/', 'Benchmarks and the drill build on scripts, never the reverse.')),
   },
   { files: ['domain/src/**'], rules: imports(ban('^(?!zod$|\\.\\.?/)', 'The domain imports only zod.')) },
 
