@@ -2,7 +2,7 @@ import { copyFile, glob, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
-import { WEB_APP_DIR } from '../server/src/platform/startup/package_files.ts';
+import { WEB_APP_DIR } from '../server/src/platform/package_files.ts';
 
 const appDir = path.resolve(import.meta.dirname, '../app');
 const built = (pattern: string): Promise<string[]> => Array.fromAsync(glob(pattern, { cwd: WEB_APP_DIR }));

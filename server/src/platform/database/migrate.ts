@@ -2,7 +2,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { sql, type Kysely } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
-import { MIGRATIONS_DIR } from '../startup/package_files.ts';
+import { MIGRATIONS_DIR } from '../package_files.ts';
 import { StartupError } from '../startup/startup_error.ts';
 import type { Db } from './connection.ts';
 

@@ -3,7 +3,7 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import type { Config } from '../startup/config.ts';
 import { notFound, unavailable } from './errors.ts';
-import { WEB_APP_DIR } from '../startup/package_files.ts';
+import { WEB_APP_DIR } from '../package_files.ts';
 
 /** The session token is in localStorage on the web, so no script but ours, and Stripe's, may run. */
 function contentSecurityPolicy(config: Config): string {
