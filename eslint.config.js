@@ -127,6 +127,10 @@ export default defineConfig(
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
           message: 'Colours come from the theme.',
         },
+        {
+          selector: 'ImportSpecifier[imported.name=/^(PALETTES|KIND_COLORS)$/]',
+          message: 'Colours follow the scheme. Take them from useTheme or createStyles.',
+        },
       ],
     },
   },

@@ -6,15 +6,25 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
-    <meta name="theme-color" content="#fefdf0" />
+    <meta name="theme-color" content="#fefdf0" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#101a2b" media="(prefers-color-scheme: dark)" />
     <title>Vitrine</title>
     <style>
+      html {
+        color-scheme: light dark;
+        background: light-dark(#fefdf0, #101a2b);
+      }
+      html[data-appearance='light'] {
+        color-scheme: light;
+      }
+      html[data-appearance='dark'] {
+        color-scheme: dark;
+      }
       html,
       body,
       #root {
         height: 100%;
         margin: 0;
-        background: #fefdf0;
       }
       body {
         overflow: hidden;
@@ -23,7 +33,7 @@
         display: flex;
       }
       #root:empty {
-        background: #fefdf0 url('/app/logo.svg') center / 120px no-repeat;
+        background: url('/app/logo.svg') center / 120px no-repeat;
       }
       /* This blue shows on both paper and ink. Inside the edge, no list or bar can clip it. */
       :focus-visible,

@@ -1,9 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppFrame } from '@/components/navigation/app_frame';
+import { Themed } from '@/components/navigation/themed';
 import { CrashGuard } from '@/components/ui/feedback/crash_guard';
 import { Glyph } from '@/components/ui/icon';
 import { InputRoot } from '@/components/ui/forms/keyboard';
@@ -11,6 +11,7 @@ import { LayerHost } from '@/components/ui/overlays/layer';
 import { QuestionDialog } from '@/components/ui/overlays/question_dialog';
 import { Toasts } from '@/components/ui/feedback/toasts';
 import { restoreSession, useSession } from '@/hooks/accounts/use_session';
+import { restoreAppearance, useAppearance } from '@/hooks/use_appearance';
 import { createQueryClient } from '@/services/api/query_cache';
 import { hideSplash } from '@/services/device/splash';
 import { fontFiles } from '@/theme/font_files';
@@ -36,25 +37,28 @@ export function Root(): ReactNode {
   const restoring = useSession((session) => session.status === 'restoring');
   const userId = useSession((session) => session.user?.id);
   useEffect(() => void restoreSession(), []);
-  const ready = !restoring && (fontsLoaded || fontsFailed !== null);
+  useEffect(() => void restoreAppearance(), []);
+  const appearance = useAppearance();
+  const ready = !restoring && appearance !== undefined && (fontsLoaded || fontsFailed !== null);
   useEffect(() => (ready ? hideSplash() : undefined), [ready]);
   if (!ready) return null;
   return (
     <SafeAreaProvider>
-      <InputRoot>
-        <AccountCache key={userId} userId={userId}>
-          <LayerHost>
-            <StatusBar style="dark" />
-            <AppFrame>
-              <CrashGuard>
-                <Gate />
-              </CrashGuard>
-            </AppFrame>
-            <QuestionDialog />
-          </LayerHost>
-        </AccountCache>
-        <Toasts />
-      </InputRoot>
+      <Themed>
+        <InputRoot>
+          <AccountCache key={userId} userId={userId}>
+            <LayerHost>
+              <AppFrame>
+                <CrashGuard>
+                  <Gate />
+                </CrashGuard>
+              </AppFrame>
+              <QuestionDialog />
+            </LayerHost>
+          </AccountCache>
+          <Toasts />
+        </InputRoot>
+      </Themed>
     </SafeAreaProvider>
   );
 }

@@ -1,17 +1,4 @@
-import { KIND_COLORS, PALETTE } from '@vitrine/domain/core/palette';
-
-export const colors = {
-  ...PALETTE,
-  scrim: 'rgba(25, 40, 63, 0.55)',
-  black: '#000000',
-  clear: 'transparent',
-  heartOnInk: '#ef6f67',
-  blueOnPaper: '#1d5fa8',
-  blueOnInk: '#6db6ff',
-} as const;
-export type ColorName = keyof typeof colors;
-
-export const kindColors = KIND_COLORS;
+export type { ColorRole } from '@vitrine/domain/core/palette';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 

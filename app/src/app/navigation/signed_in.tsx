@@ -4,7 +4,7 @@ import { inGoodStanding, type Me } from '@vitrine/domain/core/accounts';
 import { Suspense, type ReactNode } from 'react';
 import { useConnection } from '@/hooks/accounts/use_connection';
 import { useMe } from '@/hooks/accounts/use_session';
-import { colors } from '@/theme/theme';
+import { useTheme } from '@/theme/use_theme';
 import type { StackParams } from '@/types/screen_params';
 import { appAreas } from './areas';
 import { links } from './links';
@@ -12,8 +12,6 @@ import { lazyScreen } from './screen_entry';
 import { Tabs } from './tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
-
-const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.paper } };
 
 const StandingScreen = lazyScreen(() => import('@/app/accounts/standing_screen'));
 
@@ -28,6 +26,12 @@ function mayOpen(me: Me, name: keyof StackParams): boolean {
 export function SignedIn(): ReactNode {
   useConnection();
   const me = useMe();
+  const { scheme, colors } = useTheme();
+  const theme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
   return (
     <NavigationContainer linking={links} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -6,7 +6,8 @@ import { Row } from '@/components/ui/layout/layout';
 import { Tappable } from '@/components/ui/controls/tappable';
 import { Text } from '@/components/ui/text';
 import { KIND_ICONS } from '@/const/kind_icons';
-import { colors, kindColors, raised, space } from '@/theme/theme';
+import { raised, space } from '@/theme/theme';
+import { useTheme } from '@/theme/use_theme';
 
 export function InterestPicker({
   value,
@@ -15,6 +16,7 @@ export function InterestPicker({
   value: Category[];
   onChange(value: Category[]): void;
 }): ReactNode {
+  const { colors, kindColors } = useTheme();
   return (
     <Row wrap gap="md" style={styles.kinds}>
       {CATEGORIES.map((category) => {
@@ -29,7 +31,7 @@ export function InterestPicker({
             onPress={() =>
               onChange(picked ? value.filter((other) => other !== category) : [...value, category])
             }
-            style={[styles.kind, raised(edge), { backgroundColor: picked ? fill : colors.paper }]}
+            style={[styles.kind, raised(edge), { backgroundColor: picked ? fill : colors.background }]}
           >
             <Row spread>
               <Icon name={KIND_ICONS[category]} size={28} />

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { fieldStyles } from '@/components/ui/forms/field';
+import { useFieldStyles } from '@/components/ui/forms/field';
 import { IconButton } from '@/components/ui/controls/icon_button';
 import { Row } from '@/components/ui/layout/layout';
 import { Input } from '@/components/ui/forms/text_field';
 import { announceError } from '@/hooks/feedback';
 import { useLeaveGuard } from '@/hooks/use_leave_guard';
-import { colors, raised } from '@/theme/theme';
+import { raised } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 
 interface Props {
   label: string;
@@ -30,6 +30,8 @@ export function ComposerRow({
   leading,
   onSend,
 }: Props): ReactNode {
+  const fieldStyles = useFieldStyles();
+  const styles = useStyles();
   const [typed, setTyped] = useState('');
   // An attachment stays until its message is queued, and a second tap must not send it again.
   const [sending, setSending] = useState(false);
@@ -67,7 +69,7 @@ export function ComposerRow({
       <IconButton
         icon="send"
         label="Send"
-        color="goldOnInk"
+        color="onPrimary"
         disabled={!canSend}
         onPress={send}
         style={styles.send}
@@ -76,8 +78,8 @@ export function ComposerRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   row: { width: '100%' },
   input: { flex: 1 },
-  send: { ...raised(colors.trim), backgroundColor: colors.ink },
-});
+  send: { ...raised(colors.trim), backgroundColor: colors.primary },
+}));

@@ -1,6 +1,5 @@
 import type { Message } from '@vitrine/domain/social/chat';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { PhotoZoom } from '@/components/media/photo_zoom';
 import { Button } from '@/components/ui/controls/button';
 import { ErrorText } from '@/components/ui/forms/field';
@@ -12,7 +11,8 @@ import { Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/accounts/use_session';
 import { discardMessage, retryMessage, type QueuedMessage } from '@/hooks/chat/outbox';
 import { useSafetyActions } from '@/hooks/people/use_safety_actions';
-import { colors, space } from '@/theme/theme';
+import { space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { shortAge } from '@/utils/age';
 import { MessageCard } from './message_card';
 
@@ -25,6 +25,7 @@ interface BubbleProps {
 }
 
 function Bubble({ mine, text, imageUrl, card, status }: BubbleProps): ReactNode {
+  const styles = useStyles();
   const [zoomed, setZoomed] = useState(false);
   return (
     <Column gap="xs" style={[styles.bubble, mine && styles.mine]}>
@@ -35,7 +36,7 @@ function Bubble({ mine, text, imageUrl, card, status }: BubbleProps): ReactNode 
         </Tappable>
       ) : null}
       {text ? (
-        <Text selectable color={mine ? 'paper' : 'ink'} style={[styles.words, mine && styles.myWords]}>
+        <Text selectable color={mine ? 'background' : 'text'} style={[styles.words, mine && styles.myWords]}>
           {text}
         </Text>
       ) : null}
@@ -48,6 +49,7 @@ function Bubble({ mine, text, imageUrl, card, status }: BubbleProps): ReactNode 
 }
 
 export function SentMessage({ message }: { message: Message }): ReactNode {
+  const styles = useStyles();
   const { id, senderId, text, imageUrl, cardKind, card, sentAt } = message;
   const mine = useMe().id === senderId;
   const safety = useSafetyActions({ targetKind: 'message', targetId: id, userId: senderId });
@@ -64,6 +66,7 @@ export function SentMessage({ message }: { message: Message }): ReactNode {
 }
 
 export function UnsentMessage({ queued }: { queued: QueuedMessage }): ReactNode {
+  const styles = useStyles();
   const userId = useMe().id;
   const { text, imageUrl, listingId, itemId, collectionId } = queued.message;
   const withCard = (listingId ?? itemId ?? collectionId) ? ', with a card' : '';
@@ -86,7 +89,7 @@ export function UnsentMessage({ queued }: { queued: QueuedMessage }): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   line: { alignItems: 'flex-start' },
   myLine: { justifyContent: 'flex-end' },
   bubble: { maxWidth: '82%', alignItems: 'flex-start' },
@@ -99,6 +102,6 @@ const styles = StyleSheet.create({
     borderRadius: space.md,
     backgroundColor: colors.field,
   },
-  myWords: { backgroundColor: colors.ink },
+  myWords: { backgroundColor: colors.text },
   photo: { width: 220, height: 220, backgroundColor: colors.mount },
-});
+}));

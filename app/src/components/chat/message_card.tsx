@@ -1,13 +1,14 @@
 import type { Card, CardKind } from '@vitrine/domain/social/chat';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { ItemPicture } from '@/components/collections/item_picture';
 import { Text } from '@/components/ui/text';
 import { Tile } from '@/components/ui/layout/tile';
 import { useNavigate } from '@/hooks/use_navigate';
-import { colors, space } from '@/theme/theme';
+import { space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 
 export function MessageCard({ kind, card }: { kind: CardKind; card: Card | null }): ReactNode {
+  const styles = useStyles();
   const { navigate } = useNavigate();
   if (!card) {
     return (
@@ -28,7 +29,7 @@ export function MessageCard({ kind, card }: { kind: CardKind; card: Card | null 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   tile: { width: 180 },
   missing: { padding: space.sm, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.muted },
-});
+}));

@@ -1,8 +1,8 @@
 import type { Collection } from '@vitrine/domain/collections/collections';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Photo } from '@/components/ui/photo';
-import { colors } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { ItemPicture } from './item_picture';
 
 /** Fills its parent with the cover, or else a mosaic of the first items. */
@@ -14,6 +14,7 @@ export function CollectionCover({
   /** The parent's size, where it is too small for the usual icon. */
   edge?: number;
 }): ReactNode {
+  const styles = useStyles();
   const { category, coverUrl, mosaicUrls } = collection;
   if (coverUrl || mosaicUrls.length < 2)
     return <ItemPicture item={{ category, photoUrls: coverUrl ? [coverUrl] : mosaicUrls }} edge={edge} />;
@@ -26,7 +27,7 @@ export function CollectionCover({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   mosaic: {
     width: '100%',
     height: '100%',
@@ -37,4 +38,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.mount,
   },
   quarter: { width: '50%', height: '50%' },
-});
+}));

@@ -1,11 +1,11 @@
 import type { Category } from '@vitrine/domain/core/categories';
 import type { PhotoSize } from '@vitrine/domain/core/media';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Photo } from '@/components/ui/photo';
 import { KIND_ICONS } from '@/const/kind_icons';
-import { colors, kindColors } from '@/theme/theme';
+import { createStyles, useTheme } from '@/theme/use_theme';
 
 interface Props {
   item: { category: Category; photoUrls: readonly string[]; placeholders?: readonly string[] };
@@ -18,6 +18,8 @@ interface Props {
 
 /** An item's first photo, whole, or else its kind's icon. */
 export function ItemPicture({ item, size, edge, children }: Props): ReactNode {
+  const { kindColors } = useTheme();
+  const styles = useStyles();
   const [url] = item.photoUrls;
   const frame = edge ? { width: edge, height: edge } : styles.fill;
   if (url)
@@ -27,15 +29,15 @@ export function ItemPicture({ item, size, edge, children }: Props): ReactNode {
       <Icon
         name={KIND_ICONS[item.category]}
         size={children ? 32 : Math.min(48, (edge ?? 96) / 2)}
-        color="field"
+        color="onCard"
       />
       {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   fill: { width: '100%', height: '100%' },
   mount: { backgroundColor: colors.mount },
   centre: { alignItems: 'center', justifyContent: 'center' },
-});
+}));

@@ -2,14 +2,15 @@ import { groupOf, numberLabel } from '@vitrine/domain/collections/item_fields';
 import { conditionText, type Item } from '@vitrine/domain/collections/items';
 import { formatMoney } from '@vitrine/domain/core/money';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import type { TappableProps } from '@/components/ui/controls/tappable';
 import { Text } from '@/components/ui/text';
 import { Tile } from '@/components/ui/layout/tile';
 import { useCurrency } from '@/hooks/use_server_info';
-import { colors, space } from '@/theme/theme';
+import { space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { ItemPicture } from './item_picture';
 
 export function PriceBadge({ item }: { item: Item }): ReactNode {
@@ -33,6 +34,7 @@ export function selectableProps(selected: boolean | undefined): Pick<TappablePro
 }
 
 export function SelectionMark({ selected }: { selected: boolean }): ReactNode {
+  const styles = useStyles();
   return (
     <View style={styles.mark}>
       <Icon name={selected ? 'checkbox-marked' : 'checkbox-blank-outline'} />
@@ -45,14 +47,14 @@ function placard({ details }: Item): ReactNode {
   const [number, group] = [numberLabel(details), groupOf(details)];
   if (!number && !group) return null;
   return (
-    <View style={styles.placard}>
+    <View style={{ alignSelf: 'stretch', paddingHorizontal: space.xs }}>
       {number ? (
-        <Text size="small" weight="bold" color="field" centered numberOfLines={1}>
+        <Text size="small" weight="bold" color="onCard" centered numberOfLines={1}>
           {number}
         </Text>
       ) : null}
       {group ? (
-        <Text size="caption" color="field" centered numberOfLines={1}>
+        <Text size="caption" color="onCard" centered numberOfLines={1}>
           {group}
         </Text>
       ) : null}
@@ -61,6 +63,7 @@ function placard({ details }: Item): ReactNode {
 }
 
 export function ItemTile({ item, selected, ...press }: ItemPress & { item: Item }): ReactNode {
+  const styles = useStyles();
   return (
     <Tile
       testID="item-tile"
@@ -89,9 +92,8 @@ export function ItemTile({ item, selected, ...press }: ItemPress & { item: Item 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   selected: { boxShadow: `0 0 0 ${space.xs}px ${colors.trim}` },
   corner: { position: 'absolute', right: space.xs, bottom: space.xs },
-  placard: { alignSelf: 'stretch', paddingHorizontal: space.xs },
-  mark: { backgroundColor: colors.paper },
-});
+  mark: { backgroundColor: colors.background },
+}));

@@ -1,8 +1,8 @@
-import { StyleSheet } from 'react-native';
-import { BORDER, colors, space } from '@/theme/theme';
+import { BORDER, space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 
 /** Work that is left to do, above a collection's items. */
-export const reminderStyles = StyleSheet.create({
+export const useReminderStyles = createStyles((colors) => ({
   card: {
     paddingHorizontal: space.md,
     borderWidth: BORDER,
@@ -10,4 +10,4 @@ export const reminderStyles = StyleSheet.create({
     borderColor: colors.trim,
     backgroundColor: colors.field,
   },
-});
+}));

@@ -1,20 +1,23 @@
 import type { Category } from '@vitrine/domain/core/categories';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout/layout';
 import { SearchBox } from '@/components/ui/forms/search_box';
 import { Text } from '@/components/ui/text';
 import { KIND_ICONS } from '@/const/kind_icons';
 import { useMe } from '@/hooks/accounts/use_session';
-import { BORDER, colors, kindColors, raised, space } from '@/theme/theme';
+import { BORDER, raised, space } from '@/theme/theme';
+import { createStyles, useTheme } from '@/theme/use_theme';
 
 function KindCard({ category }: { category: Category }): ReactNode {
+  const { kindColors } = useTheme();
+  const styles = useStyles();
   const { fill, edge } = kindColors[category];
   return (
     <View style={[styles.card, { backgroundColor: fill }]}>
       <View style={[styles.art, { backgroundColor: edge }]}>
-        <Icon name={KIND_ICONS[category]} size={28} color="field" />
+        <Icon name={KIND_ICONS[category]} size={28} color="onCard" />
       </View>
       <View style={[styles.line, { backgroundColor: edge }]} />
       <View style={[styles.line, styles.shortLine, { backgroundColor: edge }]} />
@@ -29,6 +32,8 @@ export function DiscoverBanner({
   value: string;
   onChange(text: string): void;
 }): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const { interests } = useMe();
   return (
     <Column padded style={styles.banner}>
@@ -37,9 +42,9 @@ export function DiscoverBanner({
           <KindCard key={category} category={category} />
         ))}
       </Row>
-      <Text size="display" weight="bold" color="paper">
+      <Text size="display" weight="bold" color="onCard">
         {'See what\n'}
-        <Text size="display" weight="bold" color="goldOnInk">
+        <Text size="display" weight="bold" color="gold">
           collectors
         </Text>{' '}
         keep
@@ -54,11 +59,11 @@ export function DiscoverBanner({
   );
 }
 
-const styles = StyleSheet.create({
-  banner: { backgroundColor: colors.ink, overflow: 'hidden' },
+const useStyles = createStyles((colors) => ({
+  banner: { backgroundColor: colors.card, overflow: 'hidden' },
   cards: { position: 'absolute', top: 2, right: -space.md, transform: [{ rotate: '10deg' }] },
   card: { width: 60, height: 84, gap: space.xs, padding: 6, borderWidth: BORDER, borderColor: colors.trim },
   art: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   line: { height: 3 },
   shortLine: { width: '60%' },
-});
+}));

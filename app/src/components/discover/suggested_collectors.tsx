@@ -1,6 +1,5 @@
 import type { SuggestedUser } from '@vitrine/domain/social/suggestions';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { FollowButton } from '@/components/people/follow_button';
 import { Avatar } from '@/components/ui/avatar';
 import { Column } from '@/components/ui/layout/layout';
@@ -11,9 +10,11 @@ import { Tappable } from '@/components/ui/controls/tappable';
 import { Text } from '@/components/ui/text';
 import { useSuggestions } from '@/hooks/discover/use_suggestions';
 import { useNavigate } from '@/hooks/use_navigate';
-import { BORDER, colors, space } from '@/theme/theme';
+import { BORDER, space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 
 function CollectorCard({ person }: { person: SuggestedUser }): ReactNode {
+  const styles = useStyles();
   const navigation = useNavigate();
   return (
     <Column gap="sm" style={styles.card}>
@@ -54,7 +55,7 @@ export function SuggestedCollectors(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { flexGrow: 1, padding: space.sm, borderWidth: BORDER, borderColor: colors.ink },
+const useStyles = createStyles((colors) => ({
+  card: { flexGrow: 1, padding: space.sm, borderWidth: BORDER, borderColor: colors.line },
   person: { flexGrow: 1, alignItems: 'center', gap: space.xs },
-});
+}));

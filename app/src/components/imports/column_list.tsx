@@ -6,13 +6,13 @@ import {
 } from '@vitrine/domain/collections/imports';
 import { countOf } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/controls/button';
 import type { Choice } from '@/components/ui/controls/chip';
 import { Column, Row } from '@/components/ui/layout/layout';
 import { SelectField } from '@/components/ui/forms/select_field';
 import { Text } from '@/components/ui/text';
-import { colors, space } from '@/theme/theme';
+import { space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 
 const TARGETS = Target.options.map((value): Choice<Target> => ({
   value,
@@ -30,6 +30,7 @@ interface Props {
 
 /** A wide file starts with the columns that were recognised, and keeps the rest a press away. */
 export function ColumnList({ columns, mapping, onChange }: Props): ReactNode {
+  const styles = useStyles();
   const [firstIds] = useState(
     () => new Set(columns.filter(({ target, example }) => target !== 'field' && example).map(({ id }) => id)),
   );
@@ -70,7 +71,7 @@ export function ColumnList({ columns, mapping, onChange }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   row: { paddingVertical: space.sm, borderBottomWidth: 1, borderBottomColor: colors.field },
   picker: { width: '48%', minWidth: 168 },
-});
+}));

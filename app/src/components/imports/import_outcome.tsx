@@ -2,7 +2,6 @@ import { VISIBILITY_LABELS } from '@vitrine/domain/collections/collections';
 import type { Import } from '@vitrine/domain/collections/imports';
 import { countOf, formatCount } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/controls/button';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout/layout';
@@ -11,7 +10,8 @@ import { Screen, Scroll } from '@/components/ui/layout/screen';
 import { Text } from '@/components/ui/text';
 import { useUndoImport } from '@/hooks/imports/use_imports';
 import { useNavigate } from '@/hooks/use_navigate';
-import { BORDER, colors, space } from '@/theme/theme';
+import { BORDER, space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { changeSummary } from './destination_picker';
 import { FileHeading } from './file_heading';
 import { SkippedRows } from './skipped_rows';
@@ -37,6 +37,7 @@ function wordsFor(file: Import): [title: string, message: string] {
 }
 
 export function ImportOutcome({ file }: { file: Import }): ReactNode {
+  const styles = useStyles();
   const navigation = useNavigate();
   const undo = useUndoImport(file.id);
   const [title, message] = wordsFor(file);
@@ -113,7 +114,7 @@ export function ImportOutcome({ file }: { file: Import }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   title: { flexShrink: 1 },
-  collection: { borderWidth: BORDER, borderColor: colors.ink, padding: space.md },
-});
+  collection: { borderWidth: BORDER, borderColor: colors.line, padding: space.md },
+}));

@@ -1,7 +1,6 @@
 import { groupOf, numberLabel } from '@vitrine/domain/collections/item_fields';
 import type { Item } from '@vitrine/domain/collections/items';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { ItemPicture } from '@/components/collections/item_picture';
 import { Button } from '@/components/ui/controls/button';
 import { IconButton } from '@/components/ui/controls/icon_button';
@@ -10,7 +9,8 @@ import { Text } from '@/components/ui/text';
 import { dropShots, swapWithNext, uploadShot } from '@/hooks/imports/photo_pairing';
 import type { Pairs } from '@/hooks/imports/use_pairs';
 import { askForPhotos } from '@/hooks/media/photos';
-import { colors, space } from '@/theme/theme';
+import { space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 
 /** What tells an item from others of the same title: "Tides · #7 · Holo". */
 export function placeOf({ details }: Item): string {
@@ -26,6 +26,7 @@ export function PairRow({
   index: number;
   pairs: Pairs;
 }): ReactNode {
+  const styles = useStyles();
   const shot = batch[index];
   const picture = shot?.url ?? shot?.local?.uri;
   const place = placeOf(item);
@@ -84,6 +85,6 @@ export function PairRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   row: { paddingVertical: space.sm, borderBottomWidth: 1, borderBottomColor: colors.field },
-});
+}));

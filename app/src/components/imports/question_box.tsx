@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 import { ChipChoice } from '@/components/ui/controls/chip';
 import { Column } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
-import { BORDER, colors, space } from '@/theme/theme';
+import { BORDER, space } from '@/theme/theme';
+import { useTheme } from '@/theme/use_theme';
 
 interface Props {
   questions: ImportQuestion[];
@@ -13,6 +14,7 @@ interface Props {
 }
 
 export function QuestionBox({ questions, answers, onAnswer }: Props): ReactNode {
+  const { colors } = useTheme();
   if (questions.length === 0) return null;
   const color = questions.every(({ id }) => answers[id]) ? 'success' : 'danger';
   return (

@@ -16,7 +16,7 @@ function timeLeft(seconds: number): string {
 export function Countdown({ until, ...look }: { until: string } & TextProps): ReactNode {
   const seconds = useSecondsLeft(until);
   return (
-    <Text weight="bold" color={seconds < HOUR ? 'danger' : 'ink'} {...look}>
+    <Text weight="bold" color={seconds < HOUR ? 'danger' : 'text'} {...look}>
       {seconds > 0 ? `${timeLeft(seconds)} left` : 'Ended'}
     </Text>
   );

@@ -49,7 +49,7 @@ export function ListingHeaderActions({ listing }: { listing: Listing }): ReactNo
           />
           <IconButton
             icon={saved ? 'heart' : 'heart-outline'}
-            color={saved ? 'danger' : 'ink'}
+            color={saved ? 'danger' : 'text'}
             label={saved ? 'Remove from saved' : 'Save'}
             disabled={offline}
             onPress={toggleSaved}

@@ -26,7 +26,7 @@ export function ListingTile({ listing: loaded }: { listing: Listing }): ReactNod
       category={listing.category}
       title={listing.title}
       caption={listingCaption(listing)}
-      mark={isActive && listing.endsAt && <Countdown until={listing.endsAt} size="caption" color="ink" />}
+      mark={isActive && listing.endsAt && <Countdown until={listing.endsAt} size="caption" color="text" />}
       badges={
         <Badge
           strong={isActive}

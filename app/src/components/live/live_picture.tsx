@@ -5,7 +5,8 @@ import { Button } from '@/components/ui/controls/button';
 import { EmptyState } from '@/components/ui/feedback/empty_state';
 import { Text } from '@/components/ui/text';
 import { useLiveStream } from '@/hooks/live/use_live_stream';
-import { colors, space } from '@/theme/theme';
+import { space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { messageOf } from '@/utils/request_error';
 import { StreamView } from './stream_view';
 
@@ -16,6 +17,7 @@ interface Props {
 }
 
 export function LivePicture({ liveId, isHost, onRetry }: Props): ReactNode {
+  const styles = useStyles();
   const { stream, connected, error } = useLiveStream(liveId, isHost);
   if (error && /NotAllowed|Security/.test((error as Error).name))
     return <PermissionDenied permission="camera" onRetry={onRetry} />;
@@ -30,7 +32,7 @@ export function LivePicture({ liveId, isHost, onRetry }: Props): ReactNode {
     <View style={[StyleSheet.absoluteFill, styles.stage]}>
       {stream && <StreamView stream={stream} muted={isHost} />}
       {!connected && (
-        <Text role="status" weight="semibold" color="paper" style={styles.status}>
+        <Text role="status" weight="semibold" color="onCard" style={styles.status}>
           Connecting…
         </Text>
       )}
@@ -38,7 +40,7 @@ export function LivePicture({ liveId, isHost, onRetry }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   stage: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.black },
-  status: { padding: space.sm, backgroundColor: colors.ink },
-});
+  status: { padding: space.sm, backgroundColor: colors.card },
+}));

@@ -6,10 +6,13 @@ import { Icon } from '@/components/ui/icon';
 import { Column } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 import { KIND_ICONS } from '@/const/kind_icons';
-import { colors, kindColors, space } from '@/theme/theme';
+import { space } from '@/theme/theme';
+import { createStyles, useTheme } from '@/theme/use_theme';
 
 /** Drawn colour bars with a running count, which stand in for a camera that cannot be relayed. */
 export function TestClip(): ReactNode {
+  const { kindColors } = useTheme();
+  const styles = useStyles();
   const [seconds, setSeconds] = useState(0);
   useEffect(() => {
     const timer = setInterval(() => setSeconds((count) => count + 1), 1000);
@@ -26,12 +29,8 @@ export function TestClip(): ReactNode {
         <View>
           <Badge strong label="Test clip" />
         </View>
-        <Icon
-          name={KIND_ICONS[CATEGORIES[seconds % CATEGORIES.length] ?? 'other']}
-          size={64}
-          color="goldOnInk"
-        />
-        <Text size="small" color="paper" centered>
+        <Icon name={KIND_ICONS[CATEGORIES[seconds % CATEGORIES.length] ?? 'other']} size={64} color="gold" />
+        <Text size="small" color="onCard" centered>
           This is not the camera. {seconds} s
         </Text>
       </Column>
@@ -39,9 +38,9 @@ export function TestClip(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   centre: { alignItems: 'center', justifyContent: 'center' },
   bars: { flexDirection: 'row' },
   bar: { flex: 1 },
-  plate: { width: 240, padding: space.lg, backgroundColor: colors.ink },
-});
+  plate: { width: 240, padding: space.lg, backgroundColor: colors.card },
+}));

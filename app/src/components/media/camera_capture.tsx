@@ -1,13 +1,13 @@
 import { PHOTO_SIZES } from '@vitrine/domain/core/media';
 import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/controls/button';
 import { Column } from '@/components/ui/layout/layout';
 import { Tappable } from '@/components/ui/controls/tappable';
 import { Text } from '@/components/ui/text';
 import { usePhotoCamera } from '@/hooks/media/use_photo_camera';
-import { colors } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import type { LocalPhoto } from '@/types/local_file';
 import { CameraStage } from './camera_stage';
 import { FullScreen } from './full_screen';
@@ -23,11 +23,12 @@ interface Props {
 
 /** A full-screen camera that stays open between shots. */
 export function CameraCapture({ onPhoto, onDone, count, title = 'Camera' }: Props): ReactNode {
+  const styles = useStyles();
   const { camera, ready, problem, onCameraReady, shoot } = usePhotoCamera(onPhoto);
   const controls = (
     <>
       <Column grow>
-        <Text role="status" size="small" weight="semibold" color="paper">
+        <Text role="status" size="small" weight="semibold" color="onCard">
           {problem ?? (count ? countOf(count, 'photo') : '')}
         </Text>
       </Column>
@@ -44,14 +45,14 @@ export function CameraCapture({ onPhoto, onDone, count, title = 'Camera' }: Prop
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { flex: 1, justifyContent: 'center', backgroundColor: colors.paper },
+const useStyles = createStyles((colors) => ({
+  frame: { flex: 1, justifyContent: 'center', backgroundColor: colors.background },
   shutter: {
     width: 72,
     height: 72,
     borderRadius: 36,
     borderWidth: 6,
     borderColor: colors.trim,
-    backgroundColor: colors.paper,
+    backgroundColor: colors.onCard,
   },
-});
+}));

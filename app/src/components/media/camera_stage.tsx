@@ -6,7 +6,8 @@ import { EmptyState } from '@/components/ui/feedback/empty_state';
 import { Skeleton } from '@/components/ui/feedback/skeleton';
 import { useCameraAccess } from '@/hooks/media/use_camera_access';
 import { useCameraDetail } from '@/hooks/media/use_camera_detail';
-import { colors, space } from '@/theme/theme';
+import { space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { PermissionDenied } from './permission_denied';
 
 const Viewfinder = lazy(async () => ({ default: (await import('expo-camera')).CameraView }));
@@ -19,6 +20,7 @@ interface Props extends CameraViewProps {
 
 /** The camera's picture with `children` over it, or why there is none. */
 export function CameraStage({ longEdge = 1280, onCameraReady, children, ...camera }: Props): ReactNode {
+  const styles = useStyles();
   const [frame, raiseDetail] = useCameraDetail(longEdge);
   const [access, askAgain] = useCameraAccess();
   const [failed, setFailed] = useState(false);
@@ -47,7 +49,7 @@ export function CameraStage({ longEdge = 1280, onCameraReady, children, ...camer
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   frame: {
     flex: 1,
     alignItems: 'center',
@@ -55,4 +57,4 @@ const styles = StyleSheet.create({
     gap: space.lg,
     backgroundColor: colors.black,
   },
-});
+}));

@@ -1,12 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/controls/icon_button';
 import { Layer } from '@/components/ui/overlays/layer';
 import { Column, Row } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
-import { colors, narrow, space } from '@/theme/theme';
+import { narrow, space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 
 interface Props {
   title: string;
@@ -17,6 +17,7 @@ interface Props {
 
 /** A dark stage over the whole screen, for the camera and for looking at a photo. */
 export function FullScreen({ title, onClose, controls, children }: Props): ReactNode {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <Layer label={title} onClose={onClose}>
@@ -27,8 +28,8 @@ export function FullScreen({ title, onClose, controls, children }: Props): React
         style={[styles.stage, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
         <Row gap="xs" style={styles.header}>
-          <IconButton icon="close" label="Close" color="paper" onPress={onClose} />
-          <Text role="heading" size="title" weight="bold" color="paper" numberOfLines={1}>
+          <IconButton icon="close" label="Close" color="onCard" onPress={onClose} />
+          <Text role="heading" size="title" weight="bold" color="onCard" numberOfLines={1}>
             {title}
           </Text>
         </Row>
@@ -45,8 +46,8 @@ export function FullScreen({ title, onClose, controls, children }: Props): React
   );
 }
 
-const styles = StyleSheet.create({
-  stage: { backgroundColor: colors.ink },
+const useStyles = createStyles((colors) => ({
+  stage: { backgroundColor: colors.card },
   header: { minHeight: 54, paddingHorizontal: space.xs },
   content: { overflow: 'hidden', backgroundColor: colors.black },
-});
+}));

@@ -3,7 +3,8 @@ import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Button } from '@/components/ui/controls/button';
 import { pictureSource } from '@/hooks/media/picture_source';
-import { BORDER, colors, space, TOUCH_TARGET } from '@/theme/theme';
+import { BORDER, space, TOUCH_TARGET } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { moveCorner, WHOLE_PHOTO, type Corner, type CropBox } from '@/utils/crop_box';
 import { FullScreen } from './full_screen';
 
@@ -28,6 +29,7 @@ interface Props {
 }
 
 export function PhotoCropper({ url, onCrop, onClose }: Props): ReactNode {
+  const styles = useStyles();
   const [box, setBox] = useState(WHOLE_PHOTO);
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const [aspect, setAspect] = useState(1);
@@ -107,10 +109,10 @@ export function PhotoCropper({ url, onCrop, onClose }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   room: { flex: 1, margin: space.xxl, alignItems: 'center', justifyContent: 'center', userSelect: 'none' },
   shade: { borderColor: colors.scrim },
-  frame: { position: 'absolute', borderWidth: BORDER, borderColor: colors.paper },
+  frame: { position: 'absolute', borderWidth: BORDER, borderColor: colors.onCard },
   handle: {
     position: 'absolute',
     width: TOUCH_TARGET,
@@ -118,5 +120,5 @@ const styles = StyleSheet.create({
     margin: -TOUCH_TARGET / 2,
     padding: space.md,
   },
-  knob: { flex: 1, borderWidth: BORDER, borderColor: colors.ink, backgroundColor: colors.goldOnInk },
-});
+  knob: { flex: 1, borderWidth: BORDER, borderColor: colors.line, backgroundColor: colors.gold },
+}));

@@ -1,8 +1,9 @@
 import type { KeyboardEvent, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Tappable } from '@/components/ui/controls/tappable';
-import { BORDER, colors, TOUCH_TARGET } from '@/theme/theme';
+import { BORDER, TOUCH_TARGET } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import type { PhotoStepsProps } from './photo_steps';
 
 const KEYS: Partial<Record<string, 1 | -1>> = { ArrowLeft: -1, ArrowRight: 1 };
@@ -14,6 +15,7 @@ const frame = { position: 'relative' } as const;
 
 /** Arrows over the photos, and the arrow keys, for those who cannot swipe. */
 export function PhotoSteps({ onStep, children }: PhotoStepsProps): ReactNode {
+  const styles = useStyles();
   function stepByKey(event: KeyboardEvent): void {
     const by = KEYS[event.key];
     // With Alt or Command, an arrow goes through the browser's history.
@@ -37,7 +39,7 @@ export function PhotoSteps({ onStep, children }: PhotoStepsProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   target: {
     position: 'absolute',
     top: '50%',
@@ -47,5 +49,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  arrow: { borderWidth: BORDER, borderColor: colors.ink, backgroundColor: colors.paper },
-});
+  arrow: { borderWidth: BORDER, borderColor: colors.line, backgroundColor: colors.background },
+}));

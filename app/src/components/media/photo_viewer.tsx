@@ -6,7 +6,8 @@ import { Row } from '@/components/ui/layout/layout';
 import { Photo } from '@/components/ui/photo';
 import { Tappable } from '@/components/ui/controls/tappable';
 import { usePageWidth } from '@/hooks/use_page_width';
-import { BORDER, colors, kindColors, space } from '@/theme/theme';
+import { BORDER, space } from '@/theme/theme';
+import { createStyles, useTheme } from '@/theme/use_theme';
 import { PhotoSteps } from './photo_steps';
 import { PhotoZoom } from './photo_zoom';
 
@@ -22,6 +23,8 @@ interface Props {
 
 /** An item's photos on its kind's colour: swipe between them, and tap one to zoom. */
 export function PhotoCarousel({ urls, placeholders, category, fromTile }: Props): ReactNode {
+  const { kindColors } = useTheme();
+  const styles = useStyles();
   const [width, setWidth] = useState(usePageWidth());
   const [shown, setShown] = useState(0);
   const [zoomed, setZoomed] = useState<number | null>(null);
@@ -93,12 +96,12 @@ export function PhotoCarousel({ urls, placeholders, category, fromTile }: Props)
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   panel: { paddingTop: space.lg, borderBottomWidth: BORDER },
   missing: { alignItems: 'center' },
   page: { paddingHorizontal: space.lg },
   photo: { height: HEIGHT },
   dots: { height: space.xl, justifyContent: 'center' },
-  dot: { width: 8, height: 8, borderRadius: 4, borderWidth: 1, borderColor: colors.ink },
-  current: { backgroundColor: colors.ink },
-});
+  dot: { width: 8, height: 8, borderRadius: 4, borderWidth: 1, borderColor: colors.text },
+  current: { backgroundColor: colors.text },
+}));

@@ -4,7 +4,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Photo } from '@/components/ui/photo';
 import { Tappable } from '@/components/ui/controls/tappable';
-import { colors, space } from '@/theme/theme';
+import { space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import type { VideoProps } from './video_surface';
 
 const VideoSurface = lazy(() => import('./video_surface'));
@@ -17,6 +18,7 @@ interface Props extends VideoProps {
 
 /** A poster until it is tapped. It stops when another screen covers it. */
 export function VideoPlayer({ posterUrl, autoPlay = false, style, ...video }: Props): ReactNode {
+  const styles = useStyles();
   const [playing, setPlaying] = useState(autoPlay);
   const inFront = useIsFocused();
   if (playing && !inFront && !autoPlay) setPlaying(false);
@@ -30,7 +32,7 @@ export function VideoPlayer({ posterUrl, autoPlay = false, style, ...video }: Pr
         <Tappable label="Play video" onPress={() => setPlaying(true)} style={styles.poster}>
           {posterUrl ? <Photo url={posterUrl} size="medium" style={StyleSheet.absoluteFill} /> : null}
           <View style={styles.play}>
-            <Icon name="play" size={40} color="goldOnInk" />
+            <Icon name="play" size={40} color="gold" />
           </View>
         </Tappable>
       )}
@@ -38,8 +40,8 @@ export function VideoPlayer({ posterUrl, autoPlay = false, style, ...video }: Pr
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   stage: { backgroundColor: colors.mount },
   poster: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  play: { padding: space.md, borderRadius: 999, backgroundColor: colors.ink },
-});
+  play: { padding: space.md, borderRadius: 999, backgroundColor: colors.card },
+}));

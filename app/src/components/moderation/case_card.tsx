@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Column, Row } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
-import { BORDER, colors, space } from '@/theme/theme';
+import { BORDER, space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { shortAge } from '@/utils/age';
 
 interface Props {
@@ -19,6 +19,7 @@ interface Props {
 
 /** One thing for a moderator to decide. */
 export function CaseCard({ kind, since, complainant, complaint, children, actions }: Props): ReactNode {
+  const styles = useStyles();
   return (
     <Column role="article" style={styles.card}>
       <Row spread>
@@ -39,7 +40,7 @@ export function CaseCard({ kind, since, complainant, complaint, children, action
   );
 }
 
-const styles = StyleSheet.create({
-  card: { marginTop: space.md, padding: space.md, borderWidth: BORDER, borderColor: colors.ink },
+const useStyles = createStyles((colors) => ({
+  card: { marginTop: space.md, padding: space.md, borderWidth: BORDER, borderColor: colors.line },
   complaint: { padding: space.md, backgroundColor: colors.field },
-});
+}));

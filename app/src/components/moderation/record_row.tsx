@@ -1,10 +1,10 @@
 import { targetNoun, type ModerationAction } from '@vitrine/domain/safety/moderation';
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Column } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
-import { colors, space } from '@/theme/theme';
+import { space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { handleOf } from '@/utils/handle_of';
 
 function describe({ action, targetKind, subject }: ModerationAction): string {
@@ -21,6 +21,7 @@ function describe({ action, targetKind, subject }: ModerationAction): string {
 }
 
 export function RecordRow({ entry }: { entry: ModerationAction }): ReactNode {
+  const styles = useStyles();
   return (
     <Column gap="none" style={styles.row}>
       <Text weight="semibold">{describe(entry)}</Text>
@@ -32,6 +33,6 @@ export function RecordRow({ entry }: { entry: ModerationAction }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   row: { paddingVertical: space.md, borderBottomWidth: 1, borderColor: colors.field },
-});
+}));

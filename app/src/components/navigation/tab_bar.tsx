@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout/layout';
@@ -7,7 +7,8 @@ import { Tappable } from '@/components/ui/controls/tappable';
 import { Text } from '@/components/ui/text';
 import { useNavigate } from '@/hooks/use_navigate';
 import { usePageWidth } from '@/hooks/use_page_width';
-import { BORDER, colors, space } from '@/theme/theme';
+import { BORDER, space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import type { IconName } from '@/types/icon_name';
 import type { TabParams } from '@/types/screen_params';
 import { CreateMenu } from './create_menu';
@@ -26,6 +27,7 @@ const TAB_ICONS: Record<TabName, IconName> = {
 
 /** Also stands under a screen that is pushed over the tabs, such as a collection. */
 export function TabBar({ active }: { active?: string }): ReactNode {
+  const styles = useStyles();
   const navigation = useNavigate();
   const [creating, setCreating] = useState(false);
   const { bottom } = useSafeAreaInsets();
@@ -39,11 +41,11 @@ export function TabBar({ active }: { active?: string }): ReactNode {
       onPress={() => navigation.navigate('Tabs', { screen: name }, { pop: true })}
       style={[styles.tab, wide && styles.wideTab, name === 'Marketplace' && styles.longTab]}
     >
-      <Icon name={TAB_ICONS[name]} size={26} color={name === active ? 'trim' : 'ink'} />
+      <Icon name={TAB_ICONS[name]} size={26} color={name === active ? 'trim' : 'text'} />
       <Text
         size={wide ? 'body' : 'caption'}
         weight={name === active ? 'bold' : 'regular'}
-        color={name === active ? 'goldOnPaper' : 'ink'}
+        color={name === active ? 'accent' : 'text'}
         numberOfLines={1}
         maxFontSizeMultiplier={1.2}
       >
@@ -60,7 +62,7 @@ export function TabBar({ active }: { active?: string }): ReactNode {
           {tab('Discover')}
         </Row>
         <Tappable label="Create" onPress={() => setCreating(true)} style={styles.create}>
-          <Icon name="plus" size={28} color="goldOnInk" />
+          <Icon name="plus" size={28} color="gold" />
         </Tappable>
         <Row grow gap="none">
           {tab('Marketplace')}
@@ -72,8 +74,8 @@ export function TabBar({ active }: { active?: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { borderTopWidth: BORDER, borderColor: colors.ink, backgroundColor: colors.paper },
+const useStyles = createStyles((colors) => ({
+  bar: { borderTopWidth: BORDER, borderColor: colors.line, backgroundColor: colors.background },
   tab: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center' },
   tabs: { width: '100%', maxWidth: WIDE_BAR, alignSelf: 'center' },
   wideTab: { flexDirection: 'row', gap: space.sm },
@@ -87,6 +89,6 @@ const styles = StyleSheet.create({
     borderRadius: space.md,
     borderWidth: BORDER,
     borderColor: colors.trim,
-    backgroundColor: colors.ink,
+    backgroundColor: colors.card,
   },
-});
+}));

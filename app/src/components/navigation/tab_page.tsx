@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/ui/controls/icon_button';
 import { Frame } from '@/components/ui/layout/screen';
 import { Text } from '@/components/ui/text';
@@ -9,13 +9,15 @@ import { useUnreadCount } from '@/hooks/notifications/use_unread_count';
 import { useNavigate } from '@/hooks/use_navigate';
 import { usePageTitle } from '@/hooks/use_page_title';
 import { usePageWidth } from '@/hooks/use_page_width';
-import { colors, space } from '@/theme/theme';
+import { space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 
 const TITLE_LETTER_WIDTH = 10.5;
 const ROOM_FOR_BUTTONS = 152;
 
 /** A tab's page: the greeting, with the tab's name on a thick underline. */
 export function TabPage({ name, children }: { name: string; children: ReactNode }): ReactNode {
+  const styles = useStyles();
   const navigation = useNavigate();
   const greeting = `Hello ${useMe().handle}!`;
   const fits = greeting.length * TITLE_LETTER_WIDTH < usePageWidth() - ROOM_FOR_BUTTONS;
@@ -52,7 +54,7 @@ export function TabPage({ name, children }: { name: string; children: ReactNode 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   greeting: { flex: 1, alignSelf: 'flex-end', paddingTop: space.sm, paddingLeft: space.md },
-  name: { alignSelf: 'flex-start', marginLeft: space.md, borderBottomWidth: 6, borderColor: colors.ink },
-});
+  name: { alignSelf: 'flex-start', marginLeft: space.md, borderBottomWidth: 6, borderColor: colors.line },
+}));

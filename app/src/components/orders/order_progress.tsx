@@ -2,12 +2,12 @@ import { ORDER_STATUS_LABELS, type OrderStatus } from '@vitrine/domain/market/or
 import type { Order } from '@vitrine/domain/market/orders';
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Countdown } from '@/components/listings/countdown';
 import { FactRow } from '@/components/ui/layout/fact_row';
 import { Column, Row } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
-import { BORDER, colors } from '@/theme/theme';
+import { BORDER } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 
 const WHAT_NEXT: Record<OrderStatus, [buyer: string, seller: string]> = {
   awaiting_payment: ['Pay in time, or the order is cancelled.', 'Wait for the payment before you ship.'],
@@ -45,6 +45,7 @@ function whatNext({ status, chargeback, payoutStatus, addedItemId }: Order, isSe
 }
 
 export function OrderProgress({ order, isSeller }: { order: Order; isSeller: boolean }): ReactNode {
+  const styles = useStyles();
   const { status, payoutStatus, refundStatus, chargeback, deliverAt } = order;
   return (
     <Column gap="none">
@@ -68,6 +69,6 @@ export function OrderProgress({ order, isSeller }: { order: Order; isSeller: boo
   );
 }
 
-const styles = StyleSheet.create({
-  status: { backgroundColor: colors.field, borderWidth: BORDER, borderColor: colors.ink },
-});
+const useStyles = createStyles((colors) => ({
+  status: { backgroundColor: colors.field, borderWidth: BORDER, borderColor: colors.line },
+}));

@@ -1,7 +1,7 @@
 import { MAX_VIDEO_SECONDS } from '@vitrine/domain/core/media';
 import { POST_LIMITS } from '@vitrine/domain/social/posts';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { VideoPlayer } from '@/components/media/video_player';
 import { Button } from '@/components/ui/controls/button';
 import { Field } from '@/components/ui/forms/field';
@@ -11,7 +11,8 @@ import { Photo } from '@/components/ui/photo';
 import { askForPhotos } from '@/hooks/media/photos';
 import type { DraftMedia } from '@/hooks/media/use_media_upload';
 import { askForVideo } from '@/hooks/media/videos';
-import { BORDER, colors, space } from '@/theme/theme';
+import { BORDER, space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { messageOf } from '@/utils/request_error';
 
 export function MediaField({
@@ -21,6 +22,7 @@ export function MediaField({
   value: DraftMedia[];
   onChange(media: DraftMedia[]): void;
 }): ReactNode {
+  const styles = useStyles();
   const [error, setError] = useState<string>();
   const room = value[0]?.kind === 'video' ? 0 : POST_LIMITS.photos - value.length;
 
@@ -55,7 +57,7 @@ export function MediaField({
             )}
             <IconButton
               icon="close"
-              color="paper"
+              color="onCard"
               label={`Remove ${draft.kind} ${index + 1}`}
               onPress={() => change(value.filter((other) => other !== draft))}
               style={styles.remove}
@@ -87,10 +89,10 @@ export function MediaField({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   frame: {
     borderWidth: BORDER,
-    borderColor: colors.ink,
+    borderColor: colors.line,
     backgroundColor: colors.mount,
     marginBottom: space.xs,
   },
@@ -98,4 +100,4 @@ const styles = StyleSheet.create({
   video: { width: '100%', height: 240 },
   fill: { flex: 1 },
   remove: { position: 'absolute', top: 0, right: 0, backgroundColor: colors.scrim },
-});
+}));

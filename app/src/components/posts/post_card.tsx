@@ -1,7 +1,7 @@
 import type { Post } from '@vitrine/domain/social/posts';
 import { countOf, formatCount } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout/layout';
@@ -14,11 +14,13 @@ import { useSafetyActions } from '@/hooks/people/use_safety_actions';
 import { useDeletePost, useLike, withLike } from '@/hooks/posts/use_posts';
 import { useNavigate } from '@/hooks/use_navigate';
 import { useOnline } from '@/hooks/use_online';
-import { CARD_RADIUS, colors, space, TOUCH_TARGET } from '@/theme/theme';
+import { CARD_RADIUS, space, TOUCH_TARGET } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { shortAge } from '@/utils/age';
 import { PostPanel } from './post_panel';
 
 function LikeButton({ post }: { post: Post }): ReactNode {
+  const styles = useStyles();
   const [liked, setLiked] = useLike(post);
   const { likeCount } = withLike(post, liked);
   return (
@@ -28,13 +30,14 @@ function LikeButton({ post }: { post: Post }): ReactNode {
       onPress={() => setLiked(!liked)}
       style={styles.target}
     >
-      <Icon name={liked ? 'heart' : 'heart-outline'} color="heartOnInk" />
-      <Text color="paper">{formatCount(likeCount)}</Text>
+      <Icon name={liked ? 'heart' : 'heart-outline'} color="heart" />
+      <Text color="onCard">{formatCount(likeCount)}</Text>
     </Tappable>
   );
 }
 
 export function PostCard({ post, onDeleted }: { post: Post; onDeleted?(): void }): ReactNode {
+  const styles = useStyles();
   const { id, author, caption, taggedCollection: collection } = post;
   const { navigate } = useNavigate();
   const deletePost = useDeletePost(id);
@@ -49,17 +52,17 @@ export function PostCard({ post, onDeleted }: { post: Post; onDeleted?(): void }
           style={[styles.target, styles.shrinks]}
         >
           <Avatar user={author} size={36} />
-          <Text weight="bold" color="goldOnInk" numberOfLines={1} style={styles.shrinks}>
+          <Text weight="bold" color="gold" numberOfLines={1} style={styles.shrinks}>
             {author.handle}
           </Text>
         </Tappable>
-        <Text size="small" color="paper" style={styles.age}>
+        <Text size="small" color="onCard" style={styles.age}>
           {shortAge(post.createdAt)}
         </Text>
         <MoreButton
           label="Post options"
           title="Post"
-          color="paper"
+          color="onCard"
           actions={[
             isMine && {
               label: 'Delete post',
@@ -73,7 +76,7 @@ export function PostCard({ post, onDeleted }: { post: Post; onDeleted?(): void }
         />
       </Row>
       {caption ? (
-        <Text selectable color="paper" style={styles.caption}>
+        <Text selectable color="onCard" style={styles.caption}>
           {caption}
         </Text>
       ) : null}
@@ -87,10 +90,10 @@ export function PostCard({ post, onDeleted }: { post: Post; onDeleted?(): void }
             onPress={() => navigate('Collection', { id: collection.id })}
             style={[styles.target, styles.collection]}
           >
-            <Text size="small" weight="italic" color="paper" numberOfLines={1} style={styles.collection}>
+            <Text size="small" weight="italic" color="onCard" numberOfLines={1} style={styles.collection}>
               {collection.name}
             </Text>
-            <Icon name="chevron-right" size={20} color="goldOnInk" />
+            <Icon name="chevron-right" size={20} color="gold" />
           </Tappable>
         )}
       </Row>
@@ -98,8 +101,8 @@ export function PostCard({ post, onDeleted }: { post: Post; onDeleted?(): void }
   );
 }
 
-const styles = StyleSheet.create({
-  card: { marginBottom: space.md, borderRadius: CARD_RADIUS, backgroundColor: colors.ink },
+const useStyles = createStyles((colors) => ({
+  card: { marginBottom: space.md, borderRadius: CARD_RADIUS, backgroundColor: colors.card },
   header: { paddingLeft: space.md, paddingVertical: space.xs },
   target: {
     minHeight: TOUCH_TARGET,
@@ -113,4 +116,4 @@ const styles = StyleSheet.create({
   collection: { flexShrink: 1 },
   caption: { paddingHorizontal: space.md, paddingBottom: space.md },
   footer: { paddingHorizontal: space.md },
-});
+}));

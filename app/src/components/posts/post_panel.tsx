@@ -1,16 +1,19 @@
 import type { Post } from '@vitrine/domain/social/posts';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { PhotoCarousel } from '@/components/media/photo_viewer';
 import { VideoPlayer } from '@/components/media/video_player';
 import { Chip, ChipRow } from '@/components/ui/controls/chip';
 import { Tappable } from '@/components/ui/controls/tappable';
 import { Text } from '@/components/ui/text';
 import { useNavigate } from '@/hooks/use_navigate';
-import { BORDER, CARD_RADIUS, colors, kindColors, space, TOUCH_TARGET } from '@/theme/theme';
+import { BORDER, CARD_RADIUS, space, TOUCH_TARGET } from '@/theme/theme';
+import { createStyles, useTheme } from '@/theme/use_theme';
 
 /** A post's media and tagged items, on the colour of their kind. */
 export function PostPanel({ post }: { post: Post }): ReactNode {
+  const { kindColors } = useTheme();
+  const styles = useStyles();
   const { navigate } = useNavigate();
   const { media, taggedItems, taggedCollection } = post;
   const [first] = media;
@@ -59,7 +62,7 @@ export function PostPanel({ post }: { post: Post }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   panel: { overflow: 'hidden', borderWidth: BORDER, borderColor: colors.trim, borderRadius: CARD_RADIUS },
   // Tucks the carousel's rule out of sight.
   photos: { marginBottom: -BORDER },
@@ -67,4 +70,4 @@ const styles = StyleSheet.create({
   tags: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   apart: { paddingTop: space.sm },
   featured: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
-});
+}));

@@ -1,12 +1,13 @@
 import type { CameraView } from 'expo-camera';
 import { useRef, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { CameraStage } from '@/components/media/camera_stage';
 import { Button } from '@/components/ui/controls/button';
 import { Screen } from '@/components/ui/layout/screen';
 import { Text } from '@/components/ui/text';
 import { askForBarcodePhoto, useBarcodeWatch } from '@/hooks/scans/use_barcode_watch';
-import { BORDER, colors, space } from '@/theme/theme';
+import { BORDER, space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import type { LocalPhoto } from '@/types/local_file';
 
 interface Props {
@@ -15,6 +16,7 @@ interface Props {
 }
 
 export default function BarcodeScanner({ onCode, onClose }: Props): ReactNode {
+  const styles = useStyles();
   const camera = useRef<CameraView>(null);
   const [ready, setReady] = useState(false);
 
@@ -48,7 +50,7 @@ export default function BarcodeScanner({ onCode, onClose }: Props): ReactNode {
         onCameraReady={() => setReady(true)}
       >
         <View style={styles.sight} />
-        <Text size="small" color="paper" centered style={styles.hint}>
+        <Text size="small" color="onCard" centered style={styles.hint}>
           Fill the frame with the bars. On a comic, include the short code on the right.
         </Text>
       </CameraStage>
@@ -56,13 +58,13 @@ export default function BarcodeScanner({ onCode, onClose }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   sight: {
     width: '84%',
     maxWidth: 480,
     aspectRatio: 2.2,
     borderWidth: BORDER,
-    borderColor: colors.goldOnInk,
+    borderColor: colors.gold,
   },
-  hint: { maxWidth: '84%', padding: space.sm, backgroundColor: colors.ink },
-});
+  hint: { maxWidth: '84%', padding: space.sm, backgroundColor: colors.card },
+}));

@@ -1,7 +1,8 @@
 import type { Point } from '@vitrine/domain/collections/quads';
 import { useRef, type ReactNode } from 'react';
-import { Platform, StyleSheet, View, type GestureResponderEvent, type ViewProps } from 'react-native';
-import { BORDER, colors, TOUCH_TARGET } from '@/theme/theme';
+import { Platform, View, type GestureResponderEvent, type ViewProps } from 'react-native';
+import { BORDER, TOUCH_TARGET } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 
 const NUDGE = 4;
 const NUDGES: Record<string, Point> = {
@@ -21,6 +22,7 @@ interface Props {
 
 /** Moves by dragging, by the arrow keys, or by a screen reader's actions. */
 export function CornerHandle({ label, at: [x, y], onGrab, onMove }: Props): ReactNode {
+  const styles = useStyles();
   const grip = useRef<Point>([0, 0]);
   function grab({ nativeEvent }: GestureResponderEvent): void {
     grip.current = [x - nativeEvent.pageX, y - nativeEvent.pageY];
@@ -61,7 +63,7 @@ export function CornerHandle({ label, at: [x, y], onGrab, onMove }: Props): Reac
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   target: {
     position: 'absolute',
     width: TOUCH_TARGET,
@@ -75,7 +77,7 @@ const styles = StyleSheet.create({
     height: 24,
     borderRadius: 12,
     borderWidth: BORDER + 1,
-    borderColor: colors.paper,
+    borderColor: colors.onCard,
     backgroundColor: colors.scrim,
   },
-});
+}));

@@ -1,16 +1,18 @@
 import { centreOf, scaleQuad, sizeOf, type Quad } from '@vitrine/domain/collections/quads';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Photo } from '@/components/ui/photo';
 import { Tappable } from '@/components/ui/controls/tappable';
 import type { CutsState } from '@/hooks/scans/cut_editing';
 import { orderedCuts, type ScannedPage } from '@/hooks/scans/use_page_scan';
-import { BORDER, colors, space } from '@/theme/theme';
+import { BORDER, space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 
 const EDGE = 60;
 
 /** Until the server cuts it: the page, moved and turned behind a window. Perspective is left as it is. */
 function Preview({ page, corners }: { page: ScannedPage; corners: Quad }): ReactNode {
+  const styles = useStyles();
   const quad = scaleQuad(corners, page.width, page.height);
   const size = sizeOf(quad);
   const scale = EDGE / Math.max(size.width, size.height);
@@ -38,6 +40,7 @@ interface Props {
 }
 
 export function CutStrip({ page, state, onSelect }: Props): ReactNode {
+  const styles = useStyles();
   return (
     <ScrollView
       horizontal
@@ -70,7 +73,7 @@ export function CutStrip({ page, state, onSelect }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   strip: { flexGrow: 0, flexShrink: 0 },
   cuts: { gap: space.xs, paddingHorizontal: space.lg },
   cut: {
@@ -79,7 +82,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2 * BORDER,
-    borderColor: colors.paper,
+    borderColor: colors.background,
     backgroundColor: colors.mount,
   },
   selected: { borderColor: colors.trim },
@@ -87,4 +90,4 @@ const styles = StyleSheet.create({
   window: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
   pivot: { width: 1, height: 1 },
   page: { position: 'absolute' },
-});
+}));

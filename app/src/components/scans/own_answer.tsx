@@ -10,11 +10,13 @@ import { Column, Row } from '@/components/ui/layout/layout';
 import { SectionTitle } from '@/components/ui/layout/section_title';
 import { Text } from '@/components/ui/text';
 import { useNavigate } from '@/hooks/use_navigate';
-import { BORDER, kindColors, space } from '@/theme/theme';
+import { BORDER, space } from '@/theme/theme';
+import { useTheme } from '@/theme/use_theme';
 import { PhotoInHand } from './photo_in_hand';
 import { SideBySide } from './side_by_side';
 
 function MatchCard({ match, photoUrl }: { match: Match; photoUrl?: string }): ReactNode {
+  const { kindColors } = useTheme();
   const { navigate } = useNavigate();
   const { item } = match;
   const { fill, edge } = kindColors[item.category];

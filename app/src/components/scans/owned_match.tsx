@@ -7,7 +7,8 @@ import { IconButton } from '@/components/ui/controls/icon_button';
 import { Column, Row } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 import { useOwnedMatches, type PieceInHand } from '@/hooks/scans/use_matches';
-import { BORDER, kindColors, space } from '@/theme/theme';
+import { BORDER, space } from '@/theme/theme';
+import { useTheme } from '@/theme/use_theme';
 import { SideBySide } from './side_by_side';
 
 interface Props extends PieceInHand {
@@ -19,6 +20,7 @@ interface Props extends PieceInHand {
 
 /** Shows nothing until a match is found, and never writes. Give it a `key` for each piece. */
 export function OwnedMatch({ onIdentical, onDifferentCopy, busy, ...piece }: Props): ReactNode {
+  const { kindColors } = useTheme();
   const [answered, setAnswered] = useState<string[]>([]);
   const [turn, setTurn] = useState(0);
   const matches = useOwnedMatches(piece).filter(({ item }) => !answered.includes(item.id));

@@ -9,18 +9,20 @@ import {
   type Quad,
 } from '@vitrine/domain/collections/quads';
 import { Fragment, useState, type Dispatch, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Photo } from '@/components/ui/photo';
 import { Tappable } from '@/components/ui/controls/tappable';
 import { Text } from '@/components/ui/text';
 import { heldOutline, type CutsAction, type CutsState } from '@/hooks/scans/cut_editing';
 import { orderedCuts, type ScannedPage } from '@/hooks/scans/use_page_scan';
-import { BORDER, colors, TOUCH_TARGET } from '@/theme/theme';
+import { BORDER, TOUCH_TARGET } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { CornerHandle } from './corner_handle';
 
 const CORNER_NAMES = ['Top left', 'Top right', 'Bottom right', 'Bottom left'];
 
 function Outline({ quad, selected }: { quad: Quad; selected: boolean }): ReactNode {
+  const styles = useStyles();
   return edgesOf(quad).map(([from, to], index) => {
     const length = distance(from, to);
     const place = {
@@ -41,6 +43,7 @@ interface Props {
 
 /** The page with each cut's outline and number, and handles on the one being changed. */
 export function PageCanvas({ page, state, dispatch }: Props): ReactNode {
+  const styles = useStyles();
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const scale = Math.max(
     0,
@@ -79,7 +82,7 @@ export function PageCanvas({ page, state, dispatch }: Props): ReactNode {
                 size="small"
                 weight="bold"
                 centered
-                color={selected ? 'ink' : 'goldOnInk'}
+                color={selected ? 'onGold' : 'gold'}
                 maxFontSizeMultiplier={1.2}
                 style={[styles.number, selected && styles.selectedLine]}
               >
@@ -108,17 +111,17 @@ export function PageCanvas({ page, state, dispatch }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   stage: { flex: 1, minHeight: 160, backgroundColor: colors.mount },
   page: { position: 'absolute', pointerEvents: 'none' },
   line: {
     position: 'absolute',
     height: BORDER,
-    backgroundColor: colors.goldOnInk,
+    backgroundColor: colors.gold,
     boxShadow: `0 0 0 1px ${colors.scrim}`,
     pointerEvents: 'none',
   },
-  selectedLine: { backgroundColor: colors.paper },
+  selectedLine: { backgroundColor: colors.onCard },
   marker: {
     position: 'absolute',
     width: TOUCH_TARGET,
@@ -127,5 +130,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  number: { minWidth: 26, borderWidth: BORDER, borderColor: colors.trim, backgroundColor: colors.ink },
-});
+  number: { minWidth: 26, borderWidth: BORDER, borderColor: colors.trim, backgroundColor: colors.card },
+}));

@@ -1,13 +1,14 @@
 import type { Match } from '@vitrine/domain/collections/scans';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ItemPicture } from '@/components/collections/item_picture';
 import { Column, Row } from '@/components/ui/layout/layout';
 import { Photo } from '@/components/ui/photo';
 import { Text } from '@/components/ui/text';
-import { colors } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 
 function Captioned({ caption, children }: { caption: string; children: ReactNode }): ReactNode {
+  const styles = useStyles();
   return (
     <Column gap="xs" grow>
       <View style={styles.mount}>{children}</View>
@@ -20,6 +21,7 @@ function Captioned({ caption, children }: { caption: string; children: ReactNode
 
 /** The piece in hand beside the one already owned, for the collector's own eye. */
 export function SideBySide({ photoUrl, match }: { photoUrl?: string; match: Match }): ReactNode {
+  const styles = useStyles();
   return (
     <Row>
       {photoUrl && (
@@ -37,7 +39,7 @@ export function SideBySide({ photoUrl, match }: { photoUrl?: string; match: Matc
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   mount: { height: 148, backgroundColor: colors.mount },
   photo: { flex: 1 },
-});
+}));

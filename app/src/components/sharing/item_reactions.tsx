@@ -21,12 +21,12 @@ import { Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useReactions } from '@/hooks/sharing/use_reactions';
 import { useOnline } from '@/hooks/use_online';
-import { space, TOUCH_TARGET, type ColorName } from '@/theme/theme';
+import { space, TOUCH_TARGET, type ColorRole } from '@/theme/theme';
 
-const RARITY_COLORS: Record<Rarity, ColorName> = {
+const RARITY_COLORS: Record<Rarity, ColorRole> = {
   common: 'muted',
   uncommon: 'success',
-  rare: 'blueOnPaper',
+  rare: 'info',
   grail: 'danger',
 };
 

@@ -1,15 +1,16 @@
 import { Image } from 'expo-image';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/controls/button';
 import { Column } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 import { announceError } from '@/hooks/feedback';
 import { qrCodeUri, shareActions } from '@/hooks/sharing/share_actions';
 import type { ShareSubject } from '@/hooks/sharing/share_subject';
-import { BORDER, colors } from '@/theme/theme';
+import { BORDER } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 
 export function QrSign({ subject }: { subject: ShareSubject }): ReactNode {
+  const styles = useStyles();
   const { url, title } = subject;
   const [uri, setUri] = useState<string>();
   useEffect(() => void qrCodeUri({ url }).then(setUri, announceError), [url]);
@@ -27,13 +28,13 @@ export function QrSign({ subject }: { subject: ShareSubject }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   code: {
     alignSelf: 'center',
     width: '100%',
     maxWidth: 320,
     aspectRatio: 1,
     borderWidth: BORDER,
-    borderColor: colors.ink,
+    borderColor: colors.line,
   },
-});
+}));

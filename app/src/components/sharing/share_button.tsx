@@ -3,11 +3,11 @@ import { IconButton } from '@/components/ui/controls/icon_button';
 import { Sheet } from '@/components/ui/overlays/sheet';
 import { Skeleton } from '@/components/ui/feedback/skeleton';
 import type { ShareTarget } from '@/hooks/sharing/share_subject';
-import type { ColorName } from '@/theme/theme';
+import type { ColorRole } from '@/theme/theme';
 
 const ShareOptions = lazy(() => import('./share_options'));
 
-export function ShareButton({ target, color }: { target: ShareTarget; color?: ColorName }): ReactNode {
+export function ShareButton({ target, color }: { target: ShareTarget; color?: ColorRole }): ReactNode {
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
   return (

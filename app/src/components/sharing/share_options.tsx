@@ -1,6 +1,5 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/controls/button';
 import { EmptyState } from '@/components/ui/feedback/empty_state';
 import { Column } from '@/components/ui/layout/layout';
@@ -11,10 +10,12 @@ import { pictureUrlOf, shareSubject, type ShareTarget } from '@/hooks/sharing/sh
 import { useRenewLink } from '@/hooks/sharing/use_renew_link';
 import { useNavigate } from '@/hooks/use_navigate';
 import { useOnline } from '@/hooks/use_online';
-import { BORDER, colors } from '@/theme/theme';
+import { BORDER } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { QrSign } from './qr_sign';
 
 export default function ShareOptions({ target, onDone }: { target: ShareTarget; onDone(): void }): ReactNode {
+  const styles = useStyles();
   const navigation = useNavigate();
   const online = useOnline();
   const [showsCode, setShowsCode] = useState(false);
@@ -97,12 +98,12 @@ export default function ShareOptions({ target, onDone }: { target: ShareTarget; 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   picture: {
     width: '100%',
     aspectRatio: 1200 / 630,
     backgroundColor: colors.field,
     borderWidth: BORDER,
-    borderColor: colors.ink,
+    borderColor: colors.line,
   },
-});
+}));

@@ -10,18 +10,20 @@ import { useFollowedLives } from '@/hooks/live/use_lives';
 import { unexpired, useStoryTray } from '@/hooks/stories/use_stories';
 import { useNavigate } from '@/hooks/use_navigate';
 import { useOnline } from '@/hooks/use_online';
-import { BORDER, colors, space } from '@/theme/theme';
+import { BORDER, space } from '@/theme/theme';
+import { useTheme } from '@/theme/use_theme';
 
 interface Bubble {
   label: string;
   caption: string;
   user: Pick<UserSummary, 'handle' | 'avatarUrl'>;
-  ring: 'ink' | 'rule' | 'danger';
+  ring: 'text' | 'rule' | 'danger';
   disabled?: boolean;
   onPress(): void;
 }
 
 function TrayBubble({ caption, user, ring, ...button }: Bubble): ReactNode {
+  const { colors } = useTheme();
   const isLive = ring === 'danger';
   return (
     <Tappable {...button} style={styles.bubble}>
@@ -31,7 +33,7 @@ function TrayBubble({ caption, user, ring, ...button }: Bubble): ReactNode {
       <Text
         size="caption"
         weight={isLive ? 'bold' : 'regular'}
-        color={isLive ? 'danger' : 'ink'}
+        color={isLive ? 'danger' : 'text'}
         numberOfLines={1}
       >
         {caption}
@@ -52,7 +54,7 @@ export function StoryTray(): ReactNode {
     label: author.id === myId ? 'Your story' : `Story by ${author.handle}`,
     caption: author.id === myId ? 'Your story' : author.handle,
     user: author,
-    ring: stories.every((story) => story.seenByMe) ? 'rule' : 'ink',
+    ring: stories.every((story) => story.seenByMe) ? 'rule' : 'text',
     onPress: () => navigate('Stories', { userId: author.id }),
   });
 

@@ -1,7 +1,7 @@
 import type { UserSummary } from '@vitrine/domain/core/accounts';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { Photo } from './photo';
 import { Text } from './text';
 
@@ -12,6 +12,7 @@ export function Avatar({
   user: Pick<UserSummary, 'handle' | 'avatarUrl'>;
   size?: number;
 }): ReactNode {
+  const styles = useStyles();
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, borderRadius: size / 2 }]}>
       {user.avatarUrl ? (
@@ -19,6 +20,7 @@ export function Avatar({
       ) : (
         <Text
           weight="bold"
+          color="onGold"
           size={size >= 64 ? 'display' : size >= 44 ? 'title' : 'small'}
           allowFontScaling={false}
         >
@@ -29,11 +31,11 @@ export function Avatar({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   circle: {
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     backgroundColor: colors.trim,
   },
-});
+}));

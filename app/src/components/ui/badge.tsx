@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { BORDER, colors, space } from '@/theme/theme';
+import { BORDER, space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import type { IconName } from '@/types/icon_name';
 import { Icon } from './icon';
 import { Row } from './layout/layout';
@@ -14,7 +14,8 @@ interface Props {
 }
 
 export function Badge({ label, icon, strong }: Props): ReactNode {
-  const color = strong ? 'goldOnInk' : 'ink';
+  const styles = useStyles();
+  const color = strong ? 'gold' : 'text';
   return (
     <Row gap="xs" style={[styles.badge, strong && styles.strong]}>
       {icon && <Icon name={icon} size={12} color={color} />}
@@ -25,14 +26,14 @@ export function Badge({ label, icon, strong }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   badge: {
     alignSelf: 'flex-start',
     paddingHorizontal: space.xs + BORDER,
     paddingVertical: 1,
     borderWidth: BORDER,
-    borderColor: colors.ink,
-    backgroundColor: colors.paper,
+    borderColor: colors.line,
+    backgroundColor: colors.background,
   },
-  strong: { borderColor: colors.trim, backgroundColor: colors.ink },
-});
+  strong: { borderColor: colors.trim, backgroundColor: colors.card },
+}));

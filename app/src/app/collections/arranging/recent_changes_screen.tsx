@@ -1,7 +1,6 @@
 import { UNDO_HOURS, type PastAction } from '@vitrine/domain/collections/bulk';
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/controls/button';
 import { EmptyState } from '@/components/ui/feedback/empty_state';
 import { Column, Row } from '@/components/ui/layout/layout';
@@ -10,17 +9,19 @@ import { Screen } from '@/components/ui/layout/screen';
 import { Text } from '@/components/ui/text';
 import { useUndo } from '@/hooks/collections/arranging/use_bulk';
 import { usePastActions } from '@/hooks/collections/arranging/use_collection_changes';
-import { colors, space } from '@/theme/theme';
+import { space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 
 const PROMISE = `Moves, merges and changes to many items can be undone for ${UNDO_HOURS} hours. Whatever you edited since is kept.`;
 
 export default function RecentChangesScreen(): ReactNode {
+  const styles = useStyles();
   const query = usePastActions();
   const { undo, pendingId } = useUndo();
   const render = ({ id, description, undone, createdAt }: PastAction): ReactNode => (
     <Row gap="md" testID="past-action" style={styles.row}>
       <Column gap="none" grow>
-        <Text weight="semibold" color={undone ? 'muted' : 'ink'} numberOfLines={3}>
+        <Text weight="semibold" color={undone ? 'muted' : 'text'} numberOfLines={3}>
           {description}
         </Text>
         <Text size="small" color="muted">
@@ -59,7 +60,7 @@ export default function RecentChangesScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   header: { paddingTop: space.lg, paddingBottom: space.xs },
   row: { paddingVertical: space.md, borderBottomWidth: 1, borderColor: colors.rule },
-});
+}));

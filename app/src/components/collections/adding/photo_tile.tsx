@@ -12,7 +12,8 @@ import { Tappable } from '@/components/ui/controls/tappable';
 import { usePhotoUrls } from '@/hooks/collections/adding/draft_photos';
 import { photoEdits } from '@/hooks/collections/adding/photo_edits';
 import { retryNow, useQueue } from '@/hooks/collections/adding/queue';
-import { BORDER, colors, space } from '@/theme/theme';
+import { BORDER, space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import type { Draft, DraftPhoto } from '@/types/draft';
 
 interface Props {
@@ -23,6 +24,7 @@ interface Props {
 
 /** One of a draft's photos, with its upload and its menu of edits. */
 export function PhotoTile({ draft, photo, edge }: Props): ReactNode {
+  const styles = useStyles();
   const [open, setOpen] = useState<'menu' | 'zoom' | 'crop' | null>(null);
   const progress = useQueue((queue) => queue.progress[photo.id]);
   const failure = useQueue((queue) => queue.failures[photo.id]);
@@ -93,10 +95,10 @@ export function PhotoTile({ draft, photo, edge }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  tile: { borderWidth: BORDER, borderColor: colors.ink, backgroundColor: colors.mount },
+const useStyles = createStyles((colors) => ({
+  tile: { borderWidth: BORDER, borderColor: colors.line, backgroundColor: colors.mount },
   failed: { borderColor: colors.danger },
   first: { position: 'absolute', top: space.xs, left: space.xs, pointerEvents: 'none' },
-  pencil: { alignSelf: 'flex-end', margin: BORDER, padding: space.xs, backgroundColor: colors.paper },
+  pencil: { alignSelf: 'flex-end', margin: BORDER, padding: space.xs, backgroundColor: colors.background },
   upload: { position: 'absolute', left: space.xs, right: space.xs, bottom: space.xs },
-});
+}));

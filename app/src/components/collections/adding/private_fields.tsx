@@ -1,7 +1,6 @@
 import { ITEM_LIMITS } from '@vitrine/domain/collections/items';
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/controls/button';
 import { FormText } from '@/components/ui/forms/form_text';
 import { Icon } from '@/components/ui/icon';
@@ -10,11 +9,13 @@ import { Column, Row } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 import type { ItemForm } from '@/hooks/collections/adding/use_draft_form';
 import { useCurrency } from '@/hooks/use_server_info';
-import { BORDER, colors, space } from '@/theme/theme';
+import { BORDER, space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { FieldPair, share } from './field_pair';
 import { SuggestingText } from './suggesting_text';
 
 export function PrivateFields({ form }: { form: ItemForm }): ReactNode {
+  const styles = useStyles();
   const { control } = form;
   const currency = useCurrency();
   const own = useFieldArray({ control, name: 'private.fields' });
@@ -98,7 +99,7 @@ export function PrivateFields({ form }: { form: ItemForm }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  panel: { padding: space.md, borderWidth: BORDER, borderStyle: 'dashed', borderColor: colors.ink },
+const useStyles = createStyles((colors) => ({
+  panel: { padding: space.md, borderWidth: BORDER, borderStyle: 'dashed', borderColor: colors.line },
   remove: { marginTop: space.xl, marginHorizontal: -space.sm },
-});
+}));

@@ -1,16 +1,18 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList } from 'react-native';
 import { Photo } from '@/components/ui/photo';
 import { Tappable } from '@/components/ui/controls/tappable';
 import { usePhotoUrls } from '@/hooks/collections/adding/draft_photos';
 import { holdUpOf, useQueue } from '@/hooks/collections/adding/queue';
 import type { Review } from '@/hooks/collections/adding/use_review';
-import { colors, space, TOUCH_TARGET } from '@/theme/theme';
+import { space, TOUCH_TARGET } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import type { Draft } from '@/types/draft';
 
 const PITCH = TOUCH_TARGET + space.xs;
 
 function Thumbnail({ review, draft, index }: { review: Review; draft: Draft; index: number }): ReactNode {
+  const styles = useStyles();
   const [url = ''] = usePhotoUrls(draft.photos);
   const failed = useQueue(({ failures }) => Boolean(holdUpOf(draft, failures)));
   const added = review.added.includes(draft);
@@ -30,6 +32,7 @@ function Thumbnail({ review, draft, index }: { review: Review; draft: Draft; ind
 
 /** Every item of the run, with the one under review kept in view. */
 export function ReviewStrip({ review }: { review: Review }): ReactNode {
+  const styles = useStyles();
   const list = useRef<FlatList<Draft>>(null);
   const position = review.all.findIndex((draft) => draft === review.current);
   const firstShown = Math.max(0, position - 2);
@@ -54,7 +57,7 @@ export function ReviewStrip({ review }: { review: Review }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   strip: { flexGrow: 0, flexShrink: 0 },
   thumbnail: {
     width: TOUCH_TARGET,
@@ -66,4 +69,4 @@ const styles = StyleSheet.create({
   photo: { flex: 1, backgroundColor: colors.mount },
   current: { borderColor: colors.trim },
   failed: { borderColor: colors.danger },
-});
+}));

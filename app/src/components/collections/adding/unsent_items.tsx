@@ -10,7 +10,7 @@ import { awaitsReview, holdsWork, useDrafts } from '@/hooks/collections/adding/d
 import { useNavigate } from '@/hooks/use_navigate';
 import { space } from '@/theme/theme';
 import type { Draft } from '@/types/draft';
-import { reminderStyles } from '../reminder_styles';
+import { useReminderStyles } from '../reminder_styles';
 import { UnsentRow } from './unsent_row';
 import { UploadProgress } from './upload_progress';
 
@@ -23,6 +23,7 @@ interface Props {
 
 /** What is on this device and not yet on the server, with its uploads. Nothing, when all is sent. */
 export function UnsentItems({ collectionId, except }: Props): ReactNode {
+  const reminderStyles = useReminderStyles();
   const { navigate } = useNavigate();
   const [listed, setListed] = useState(false);
   const drafts = useDrafts(

@@ -1,12 +1,13 @@
 import type { Collection } from '@vitrine/domain/collections/collections';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/controls/button';
 import { Field } from '@/components/ui/forms/field';
 import { Column, Row } from '@/components/ui/layout/layout';
 import { Sheet } from '@/components/ui/overlays/sheet';
 import { askForPhotos, uploadPhoto } from '@/hooks/media/photos';
-import { BORDER, colors } from '@/theme/theme';
+import { BORDER } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { messageOf } from '@/utils/request_error';
 import { CollectionCover } from '../collection_cover';
 import { CoverPicker } from './cover_picker';
@@ -20,6 +21,7 @@ interface Props {
 }
 
 export function CoverField({ collection, shown, busy, onChange, onBusy }: Props): ReactNode {
+  const styles = useStyles();
   const [picking, setPicking] = useState(false);
   const [error, setError] = useState<string>();
   const mosaicUrls = collection?.mosaicUrls ?? [];
@@ -65,7 +67,7 @@ export function CoverField({ collection, shown, busy, onChange, onBusy }: Props)
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   row: { alignItems: 'flex-start' },
-  cover: { width: 112, height: 112, borderWidth: BORDER, borderColor: colors.ink },
-});
+  cover: { width: 112, height: 112, borderWidth: BORDER, borderColor: colors.line },
+}));

@@ -6,14 +6,14 @@ import {
   type Visibility,
 } from '@vitrine/domain/collections/collections';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import type { Choice } from '@/components/ui/controls/chip';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout/layout';
 import { RadioList } from '@/components/ui/forms/radio_list';
 import { Text } from '@/components/ui/text';
 import { VISIBILITY_ICONS } from '@/const/visibility_icons';
-import { colors, space } from '@/theme/theme';
+import { space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 
 const MODES: Choice<Mode>[] = [
   {
@@ -59,6 +59,7 @@ function audienceConsequence(saved: Collection, visibility: Visibility): string 
 }
 
 function Consequence({ text }: { text: string | undefined }): ReactNode {
+  const styles = useStyles();
   if (!text) return null;
   return (
     <Row role="status" style={styles.note}>
@@ -97,7 +98,7 @@ export function ModeFields({ saved, mode, visibility, onMode, onVisibility }: Pr
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   note: { alignItems: 'flex-start', padding: space.md, backgroundColor: colors.field },
   text: { flex: 1 },
-});
+}));

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/controls/button';
-import { Field, fieldStyles } from '@/components/ui/forms/field';
+import { Field, useFieldStyles } from '@/components/ui/forms/field';
 import { IconButton } from '@/components/ui/controls/icon_button';
 import { Row } from '@/components/ui/layout/layout';
 import { Input } from '@/components/ui/forms/text_field';
-import { colors, raised } from '@/theme/theme';
+import { raised } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 
 interface Props {
   text: string;
@@ -16,6 +16,8 @@ interface Props {
 }
 
 export function PieceStepper({ text, pieces, most, onChange }: Props): ReactNode {
+  const fieldStyles = useFieldStyles();
+  const styles = useStyles();
   const staying = most - (pieces ?? 0);
   const step = (by: number): void => onChange(String(pieces ? pieces + by : 1));
   return (
@@ -57,4 +59,7 @@ export function PieceStepper({ text, pieces, most, onChange }: Props): ReactNode
   );
 }
 
-const styles = StyleSheet.create({ step: raised(colors.ink), count: { flex: 1, textAlign: 'center' } });
+const useStyles = createStyles((colors) => ({
+  step: raised(colors.line),
+  count: { flex: 1, textAlign: 'center' },
+}));

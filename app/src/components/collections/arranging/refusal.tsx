@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { Button } from '@/components/ui/controls/button';
 import { ErrorText } from '@/components/ui/forms/field';
 import { Icon } from '@/components/ui/icon';
 import { Column } from '@/components/ui/layout/layout';
 import { ListRow } from '@/components/ui/layout/list_row';
-import { BORDER, colors, space } from '@/theme/theme';
+import { BORDER, space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { messageOf, RequestError } from '@/utils/request_error';
 
 const LISTINGS_SHOWN = 5;
@@ -20,6 +20,7 @@ interface Props {
 
 /** Why nothing was changed, with the way to each listing that is in the way. */
 export function Refusal({ error, onOpenListing, onSkipListed }: Props): ReactNode {
+  const styles = useStyles();
   if (!error) return null;
   const listings = Held.safeParse(error instanceof RequestError && error.body).data?.listings ?? [];
   return (
@@ -46,6 +47,6 @@ export function Refusal({ error, onOpenListing, onSkipListed }: Props): ReactNod
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   box: { padding: space.md, borderWidth: BORDER, borderColor: colors.danger },
-});
+}));

@@ -1,11 +1,12 @@
 import { MODE_LABELS, VISIBILITY_LABELS, type Collection } from '@vitrine/domain/collections/collections';
 import { movedTo, shelvesOf, type ProfileShelf } from '@vitrine/domain/collections/shelves';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/ui/controls/icon_button';
 import { Column, Row } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
-import { colors, space, TOUCH_TARGET } from '@/theme/theme';
+import { space, TOUCH_TARGET } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { CollectionCover } from '../collection_cover';
 import { ShelfHeading, shelfName } from './shelf_heading';
 
@@ -48,6 +49,7 @@ function CollectionRow({
   onPin(): void;
   children: ReactNode;
 }): ReactNode {
+  const styles = useStyles();
   const { name, pinned, mode, visibility } = collection;
   return (
     <Row gap="none" style={styles.row}>
@@ -64,7 +66,7 @@ function CollectionRow({
       </Column>
       <IconButton
         icon={pinned ? 'pin' : 'pin-outline'}
-        color={pinned ? 'goldOnPaper' : 'ink'}
+        color={pinned ? 'accent' : 'text'}
         label={`${pinned ? 'Unpin' : 'Pin'} ${name}`}
         onPress={onPin}
       />
@@ -129,7 +131,7 @@ export function ShelfArranger({
   ));
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   row: { paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.rule },
   cover: { width: TOUCH_TARGET, height: TOUCH_TARGET, marginRight: space.md },
-});
+}));

@@ -1,16 +1,17 @@
 import { CATEGORY_LABELS } from '@vitrine/domain/core/categories';
 import type { ShelfId } from '@vitrine/domain/collections/shelves';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 import { KIND_ICONS } from '@/const/kind_icons';
-import { BORDER, colors, space } from '@/theme/theme';
+import { BORDER, space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 
 export const shelfName = (id: ShelfId): string => (id === 'pinned' ? 'Pinned' : CATEGORY_LABELS[id]);
 
 export function ShelfHeading({ id, children }: { id: ShelfId; children?: ReactNode }): ReactNode {
+  const styles = useStyles();
   return (
     <Row style={styles.heading}>
       <Icon name={id === 'pinned' ? 'pin' : KIND_ICONS[id]} size={20} />
@@ -22,7 +23,7 @@ export function ShelfHeading({ id, children }: { id: ShelfId; children?: ReactNo
   );
 }
 
-const styles = StyleSheet.create({
-  heading: { paddingBottom: space.xs, borderBottomWidth: BORDER, borderColor: colors.ink },
+const useStyles = createStyles((colors) => ({
+  heading: { paddingBottom: space.xs, borderBottomWidth: BORDER, borderColor: colors.line },
   name: { flex: 1, minWidth: 0 },
-});
+}));

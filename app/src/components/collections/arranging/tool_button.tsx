@@ -4,7 +4,8 @@ import { Icon } from '@/components/ui/icon';
 import { Tappable } from '@/components/ui/controls/tappable';
 import { Text } from '@/components/ui/text';
 import { useOnline } from '@/hooks/use_online';
-import { colors, TOUCH_TARGET } from '@/theme/theme';
+import { TOUCH_TARGET } from '@/theme/theme';
+import { useTheme } from '@/theme/use_theme';
 import type { IconName } from '@/types/icon_name';
 
 interface Props {
@@ -18,8 +19,9 @@ interface Props {
 
 /** An icon above its name, so that five fit across a small phone. */
 export function ToolButton({ label, icon, danger, busy, disabled, onPress }: Props): ReactNode {
+  const { colors } = useTheme();
   const online = useOnline();
-  const color = danger ? 'danger' : 'ink';
+  const color = danger ? 'danger' : 'text';
   return (
     <Tappable
       label={label}

@@ -1,13 +1,13 @@
 import type { TrashEntry } from '@vitrine/domain/collections/trash';
 import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/ui/controls/icon_button';
 import { Column, Row } from '@/components/ui/layout/layout';
 import { Tappable } from '@/components/ui/controls/tappable';
 import { Text } from '@/components/ui/text';
 import { useOnline } from '@/hooks/use_online';
-import { colors, space } from '@/theme/theme';
+import { space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { ItemPicture } from '../item_picture';
 import { selectableProps, SelectionMark, type ItemPress } from '../item_tile';
 
@@ -19,6 +19,7 @@ export function TrashRow({
   onRestore,
   ...press
 }: ItemPress & { entry: TrashEntry; onRestore(): void }): ReactNode {
+  const styles = useStyles();
   const online = useOnline();
   const { name, kind, category, photoUrl, size, home, daysLeft } = entry;
   const origin =
@@ -44,7 +45,7 @@ export function TrashRow({
       {selected === undefined && (
         <IconButton
           icon="restore"
-          color="goldOnPaper"
+          color="accent"
           label={`Restore ${name}`}
           disabled={!online}
           onPress={onRestore}
@@ -54,7 +55,7 @@ export function TrashRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   row: { paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.rule },
   target: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
-});
+}));

@@ -1,7 +1,7 @@
 import type { Collection } from '@vitrine/domain/collections/collections';
 import { CHOICE_FILTERS, chosenValues, FLAG_FILTERS } from '@vitrine/domain/collections/item_search';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { BarcodeButton } from '@/components/scans/barcode_button';
 import { Chip } from '@/components/ui/controls/chip';
 import { IconButton } from '@/components/ui/controls/icon_button';
@@ -9,7 +9,8 @@ import { Column, Row } from '@/components/ui/layout/layout';
 import { SearchBox } from '@/components/ui/forms/search_box';
 import type { Browse } from '@/hooks/collections/browsing/use_browse';
 import { NEXT_LAYOUT, useLayout } from '@/hooks/collections/browsing/use_layout';
-import { colors, space } from '@/theme/theme';
+import { space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { CountPill } from './count_pill';
 import { FLAG_LABELS, valueLabel } from './filter_labels';
 
@@ -20,6 +21,7 @@ const LAYOUTS = {
 } as const;
 
 function ActiveFilters({ browse }: { browse: Browse }): ReactNode {
+  const styles = useStyles();
   const choices = CHOICE_FILTERS.flatMap((filter) =>
     chosenValues(browse.filters, filter).map((value) => ({
       label: valueLabel(filter, value),
@@ -46,6 +48,7 @@ interface Props {
 }
 
 export function BrowseBar({ browse, collection, onFilter }: Props): ReactNode {
+  const styles = useStyles();
   const { columns, next } = useLayout();
   const layout = LAYOUTS[NEXT_LAYOUT[columns]];
   return (
@@ -74,10 +77,10 @@ export function BrowseBar({ browse, collection, onFilter }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   // It reaches into the margins, to cover the tiles that pass under it.
-  bar: { marginHorizontal: -space.sm, padding: space.sm, backgroundColor: colors.paper },
+  bar: { marginHorizontal: -space.sm, padding: space.sm, backgroundColor: colors.background },
   tools: { marginRight: -space.sm },
   search: { flex: 1, marginRight: space.xs },
   chips: { gap: space.sm },
-});
+}));

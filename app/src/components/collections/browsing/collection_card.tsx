@@ -1,7 +1,7 @@
 import { VISIBILITY_LABELS, type Collection } from '@vitrine/domain/collections/collections';
 import { countOf } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { FollowCollectionButton } from '@/components/sharing/follow_collection_button';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/controls/button';
@@ -12,7 +12,8 @@ import { Tappable } from '@/components/ui/controls/tappable';
 import { Text } from '@/components/ui/text';
 import { VISIBILITY_ICONS } from '@/const/visibility_icons';
 import { useNavigate } from '@/hooks/use_navigate';
-import { BORDER, CARD_RADIUS, colors, narrow, space, TOUCH_TARGET } from '@/theme/theme';
+import { BORDER, CARD_RADIUS, narrow, space, TOUCH_TARGET } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { CollectionCover } from '../collection_cover';
 import { ModeBadge } from '../mode_badge';
 
@@ -34,7 +35,7 @@ function Description({ text }: { text: string }): ReactNode {
       <Text size="small" numberOfLines={open ? undefined : 2}>
         {text}
       </Text>
-      <Text size="small" weight="bold" color="goldOnPaper">
+      <Text size="small" weight="bold" color="accent">
         {open ? 'Less' : 'Read more'}
       </Text>
     </Tappable>
@@ -42,6 +43,7 @@ function Description({ text }: { text: string }): ReactNode {
 }
 
 export function CollectionCard({ collection, isOwner, linkKey, onAdd }: Props): ReactNode {
+  const styles = useStyles();
   const navigation = useNavigate();
   const { id, owner, visibility } = collection;
   return (
@@ -110,16 +112,16 @@ export function CollectionCard({ collection, isOwner, linkKey, onAdd }: Props): 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   card: {
     borderWidth: BORDER + 1,
-    borderColor: colors.ink,
+    borderColor: colors.line,
     borderTopLeftRadius: CARD_RADIUS,
     borderTopRightRadius: CARD_RADIUS,
   },
   summary: { alignItems: 'flex-start', padding: space.md },
   cover: { width: '34%', maxWidth: 128, aspectRatio: 1 },
-  actions: { alignItems: 'stretch', borderTopWidth: BORDER, borderColor: colors.ink },
+  actions: { alignItems: 'stretch', borderTopWidth: BORDER, borderColor: colors.line },
   flat: { boxShadow: 'none' },
   edit: { paddingHorizontal: space.lg, borderTopWidth: 0, borderBottomWidth: 0 },
   visitorActions: { padding: space.sm },
@@ -131,4 +133,4 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   handle: { flexShrink: 1 },
-});
+}));

@@ -3,12 +3,12 @@ import type { ItemCount } from '@vitrine/domain/collections/item_search';
 import { formatMoney } from '@vitrine/domain/core/money';
 import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 import { useMatchCount, type Browse } from '@/hooks/collections/browsing/use_browse';
-import { colors, space } from '@/theme/theme';
+import { space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 
 /** The value where any is recorded, else what was paid. Currencies stand side by side. */
 function totalText({ totals = [] }: ItemCount): string {
@@ -21,6 +21,7 @@ function totalText({ totals = [] }: ItemCount): string {
 }
 
 export function CountPill({ browse, collection }: { browse: Browse; collection?: Collection }): ReactNode {
+  const styles = useStyles();
   const counted = useMatchCount(browse).data;
   const whole = collection && { items: collection.itemCount, pieces: collection.pieceCount };
   const matches = browse.narrowed ? counted : undefined;
@@ -29,13 +30,13 @@ export function CountPill({ browse, collection }: { browse: Browse; collection?:
   const found = count && (matches ? countOf(count.items, 'match', 'matches') : countOf(count.items, 'item'));
   return (
     <Row spread style={styles.pill}>
-      <Text role="status" size="small" color="goldOnInk" numberOfLines={1}>
+      <Text role="status" size="small" color="gold" numberOfLines={1}>
         {count ? `${found} · ${countOf(count.pieces, 'piece')}` : 'Items'}
       </Text>
       {total ? (
         <Row gap="xs" style={styles.total}>
-          <Icon name="lock" size={14} color="goldOnInk" label="Only you see this" />
-          <Text size="small" color="goldOnInk" numberOfLines={1} style={styles.amount}>
+          <Icon name="lock" size={14} color="gold" label="Only you see this" />
+          <Text size="small" color="gold" numberOfLines={1} style={styles.amount}>
             {total}
           </Text>
         </Row>
@@ -44,13 +45,13 @@ export function CountPill({ browse, collection }: { browse: Browse; collection?:
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   pill: {
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: 999,
-    backgroundColor: colors.ink,
+    backgroundColor: colors.card,
   },
   total: { flex: 1, justifyContent: 'flex-end' },
   amount: { flexShrink: 1 },
-});
+}));

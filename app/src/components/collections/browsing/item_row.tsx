@@ -1,11 +1,11 @@
 import { groupOf, numberOf } from '@vitrine/domain/collections/item_fields';
 import { conditionText, type Item } from '@vitrine/domain/collections/items';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/ui/layout/layout';
 import { Tappable } from '@/components/ui/controls/tappable';
 import { Text } from '@/components/ui/text';
-import { colors, space } from '@/theme/theme';
+import { space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { ItemPicture } from '../item_picture';
 import { PriceBadge, selectableProps, SelectionMark, type ItemPress } from '../item_tile';
 
@@ -16,6 +16,7 @@ interface Props extends ItemPress {
 }
 
 export function ItemRow({ item, selected, priceInput, ...press }: Props): ReactNode {
+  const styles = useStyles();
   const facts = [groupOf(item.details), numberOf(item.details), conditionText(item), item.year];
   return (
     <Row testID="item-row" style={styles.row}>
@@ -46,7 +47,7 @@ export function ItemRow({ item, selected, priceInput, ...press }: Props): ReactN
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   row: { paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.rule },
   target: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
-});
+}));

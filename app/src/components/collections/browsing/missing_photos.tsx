@@ -6,9 +6,10 @@ import type { Browse } from '@/hooks/collections/browsing/use_browse';
 import { PAGE_SIZE } from '@/hooks/collections/browsing/use_windowed_pages';
 import { useMissingPhotoCount } from '@/hooks/imports/use_missing_photo_count';
 import { useNavigate } from '@/hooks/use_navigate';
-import { reminderStyles } from '../reminder_styles';
+import { useReminderStyles } from '../reminder_styles';
 
 function Reminder({ collectionId }: { collectionId: string }): ReactNode {
+  const reminderStyles = useReminderStyles();
   const { navigate } = useNavigate();
   const count = useMissingPhotoCount(collectionId);
   if (!count) return null;

@@ -2,7 +2,6 @@ import { searchTexts } from '@vitrine/domain/collections/text_search';
 import { countOf } from '@vitrine/domain/core/wording';
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/ui/feedback/empty_state';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout/layout';
@@ -12,11 +11,13 @@ import { Text } from '@/components/ui/text';
 import type { Browse } from '@/hooks/collections/browsing/use_browse';
 import { useStoredIndex, type StoredIndex } from '@/hooks/collections/browsing/use_stored_index';
 import { useNavigate } from '@/hooks/use_navigate';
-import { colors, narrow, space } from '@/theme/theme';
+import { narrow, space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 
 const MOST_SHOWN = 30;
 
 function Matches({ index, browse }: { index: StoredIndex; browse: Browse }): ReactNode {
+  const styles = useStyles();
   const navigation = useNavigate();
   const { collectionId } = browse.source;
   const entries = collectionId
@@ -83,8 +84,8 @@ export function OfflineResults({ browse }: { browse: Browse }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   results: { paddingHorizontal: space.md / 2 },
   notice: { padding: space.md, backgroundColor: colors.field },
   more: { padding: space.lg },
-});
+}));

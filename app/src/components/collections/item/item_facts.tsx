@@ -8,10 +8,11 @@ import { FactRow } from '@/components/ui/layout/fact_row';
 import { Column } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 import { useNavigate } from '@/hooks/use_navigate';
-import { kindColors } from '@/theme/theme';
+import { useTheme } from '@/theme/use_theme';
 
 /** The public facts, notes and tags. */
 export function ItemFacts({ item, view }: { item: Item; view: ViewQuery }): ReactNode {
+  const { kindColors } = useTheme();
   const navigation = useNavigate();
   const { category, quantity, tags } = item;
   const ownKindFirst = [...new Set([...KIND_DETAILS[category], ...DETAIL_KEYS])];

@@ -2,16 +2,17 @@ import { formatDate } from '@vitrine/domain/core/dates';
 import type { Item, PrivateFacts } from '@vitrine/domain/collections/items';
 import { formatMoney } from '@vitrine/domain/core/money';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { FactRow } from '@/components/ui/layout/fact_row';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 import { useCurrency } from '@/hooks/use_server_info';
-import { BORDER, colors, space } from '@/theme/theme';
+import { BORDER, space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { SaleList } from './sale_list';
 
 export function PrivatePanel({ item, facts }: { item: Item; facts: PrivateFacts }): ReactNode {
+  const styles = useStyles();
   const { currency = '', fields = {}, ...rest } = facts;
   const usualCurrency = useCurrency();
   const each = item.quantity === 1 ? '' : ' each';
@@ -47,13 +48,13 @@ export function PrivatePanel({ item, facts }: { item: Item; facts: PrivateFacts 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   panel: {
     padding: space.md,
     borderWidth: BORDER,
     borderStyle: 'dashed',
-    borderColor: colors.ink,
+    borderColor: colors.line,
     backgroundColor: colors.field,
   },
   note: { paddingTop: space.sm },
-});
+}));

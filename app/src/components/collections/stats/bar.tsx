@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout/layout';
 import { Tappable } from '@/components/ui/controls/tappable';
 import { Text } from '@/components/ui/text';
-import { BORDER, colors, space, TOUCH_TARGET } from '@/theme/theme';
+import { BORDER, space, TOUCH_TARGET } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 
 const COLUMN_HEIGHT = 120;
 
@@ -29,6 +30,7 @@ function Target({
 
 /** A lying bar under its label and figure. */
 export function Bar({ share, fill, ...bar }: BarProps): ReactNode {
+  const styles = useStyles();
   return (
     <Target {...bar} style={styles.row}>
       <Column gap="xs" grow>
@@ -53,6 +55,7 @@ export function Bar({ share, fill, ...bar }: BarProps): ReactNode {
 
 /** A standing bar, for what runs along time. */
 export function StandingBar({ share, fill, ...bar }: BarProps): ReactNode {
+  const styles = useStyles();
   return (
     <Target {...bar} style={styles.column}>
       <Text size="caption" weight="bold" centered style={styles.figure}>
@@ -70,11 +73,11 @@ export function StandingBar({ share, fill, ...bar }: BarProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   row: { minHeight: TOUCH_TARGET + space.xs, flexDirection: 'row', alignItems: 'center', gap: space.xs },
   label: { flexShrink: 1, minWidth: 0 },
   track: { height: 14, backgroundColor: colors.field },
-  bar: { borderWidth: BORDER, borderColor: colors.ink },
+  bar: { borderWidth: BORDER, borderColor: colors.line },
   lying: { height: '100%' },
   column: {
     flexGrow: 1,
@@ -84,5 +87,5 @@ const styles = StyleSheet.create({
   },
   figure: { paddingHorizontal: space.xs, paddingBottom: BORDER },
   standing: { alignSelf: 'center', width: 28, minHeight: 2 * BORDER, borderBottomWidth: 0 },
-  axis: { paddingTop: space.xs, borderTopWidth: BORDER, borderColor: colors.ink },
-});
+  axis: { paddingTop: space.xs, borderTopWidth: BORDER, borderColor: colors.line },
+}));

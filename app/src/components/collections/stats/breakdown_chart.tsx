@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/controls/button';
 import { Column } from '@/components/ui/layout/layout';
 import { SectionTitle } from '@/components/ui/layout/section_title';
 import { Text } from '@/components/ui/text';
-import { colors, kindColors } from '@/theme/theme';
+import { useTheme } from '@/theme/use_theme';
 import { Bar, StandingBar } from './bar';
 
 const FIRST_BARS = 8;
@@ -21,6 +21,7 @@ interface Props {
 }
 
 export function BreakdownChart({ breakdown, groups, measure, onOpen }: Props): ReactNode {
+  const { colors, kindColors } = useTheme();
   const [limit, setLimit] = useState(FIRST_BARS);
   const standing = breakdown === 'year';
   const Shape = standing ? StandingBar : Bar;
@@ -28,7 +29,7 @@ export function BreakdownChart({ breakdown, groups, measure, onOpen }: Props): R
     <Shape
       key={value}
       {...bar}
-      fill={breakdown === 'category' ? kindColors[value as Category].fill : colors.goldOnInk}
+      fill={breakdown === 'category' ? kindColors[value as Category].fill : colors.gold}
       onPress={() => onOpen(value)}
     />
   ));

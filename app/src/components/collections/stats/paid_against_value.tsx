@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout/layout';
 import { SectionTitle } from '@/components/ui/layout/section_title';
 import { Text } from '@/components/ui/text';
-import { colors } from '@/theme/theme';
+import { useTheme } from '@/theme/use_theme';
 import { Bar } from './bar';
 
 function Gain({ cents, currency }: { cents: number; currency: string }): ReactNode {
@@ -30,6 +30,7 @@ function coverage({ items, itemsWith: { paid, value, both } }: Stats): string {
 }
 
 export function PaidAgainstValue({ stats }: { stats: Stats }): ReactNode {
+  const { colors } = useTheme();
   const currencies = currenciesOf(stats);
   return (
     <Column role="group" aria-label="Paid against value" gap="sm">
@@ -48,8 +49,8 @@ export function PaidAgainstValue({ stats }: { stats: Stats }): ReactNode {
         );
         return (
           <Column key={currency} gap="none">
-            {bar('Paid', paid, colors.ink)}
-            {bar('Value', value, colors.goldOnInk)}
+            {bar('Paid', paid, colors.text)}
+            {bar('Value', value, colors.gold)}
             {gain ? <Gain cents={gain} currency={currency} /> : null}
           </Column>
         );

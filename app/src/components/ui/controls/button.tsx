@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { useOnline } from '@/hooks/use_online';
-import { BORDER, colors, NARROW_WIDTH, raised, space, TOUCH_TARGET } from '@/theme/theme';
+import { BORDER, NARROW_WIDTH, raised, space, TOUCH_TARGET } from '@/theme/theme';
+import { createStyles, useTheme } from '@/theme/use_theme';
 import type { IconName } from '@/types/icon_name';
 import { Icon } from '@/components/ui/icon';
 import { Tappable, type TappableProps } from './tappable';
 import { Text } from '@/components/ui/text';
 
 const TEXT_COLORS = {
-  primary: 'goldOnInk',
-  secondary: 'ink',
+  primary: 'onPrimary',
+  secondary: 'text',
   danger: 'danger',
-  quiet: 'goldOnPaper',
+  quiet: 'accent',
 } as const;
 
 interface Props extends Omit<TappableProps, 'children'> {
@@ -38,6 +39,8 @@ export function Button({
   style,
   ...rest
 }: Props): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const online = useOnline();
   const color = TEXT_COLORS[variant];
   return (
@@ -68,7 +71,7 @@ export function Button({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   button: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
@@ -82,8 +85,8 @@ const styles = StyleSheet.create({
   grow: { flex: 1, maxWidth: NARROW_WIDTH, paddingHorizontal: space.sm },
   sunk: { opacity: 0.85, boxShadow: 'none', transform: [{ translateX: BORDER }, { translateY: BORDER }] },
   compact: { paddingHorizontal: space.sm, gap: space.xs },
-  primary: { ...raised(colors.trim), backgroundColor: colors.ink },
-  secondary: { ...raised(colors.ink), backgroundColor: colors.paper },
-  danger: { ...raised(colors.danger), backgroundColor: colors.paper },
+  primary: { ...raised(colors.trim), backgroundColor: colors.primary },
+  secondary: { ...raised(colors.line), backgroundColor: colors.background },
+  danger: { ...raised(colors.danger), backgroundColor: colors.background },
   quiet: { paddingHorizontal: space.sm },
-});
+}));

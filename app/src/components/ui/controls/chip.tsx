@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { BORDER, colors, space, TOUCH_TARGET } from '@/theme/theme';
+import { BORDER, space, TOUCH_TARGET } from '@/theme/theme';
+import { createStyles, useTheme } from '@/theme/use_theme';
 import type { IconName } from '@/types/icon_name';
 import { Field, type FieldProps } from '@/components/ui/forms/field';
 import { Icon } from '@/components/ui/icon';
@@ -28,9 +28,11 @@ export function Chip({
   selected = false,
   role = 'button',
   icon,
-  fill = colors.paper,
+  fill,
 }: ChipProps): ReactNode {
-  const color = selected ? 'goldOnInk' : 'ink';
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const color = selected ? 'onPrimary' : 'text';
   return (
     <Tappable
       label={spoken}
@@ -39,7 +41,10 @@ export function Chip({
       onPress={onPress}
       style={styles.target}
     >
-      <Row gap="xs" style={[styles.pill, { backgroundColor: selected ? colors.ink : fill }]}>
+      <Row
+        gap="xs"
+        style={[styles.pill, { backgroundColor: selected ? colors.primary : (fill ?? colors.background) }]}
+      >
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text size="small" weight="semibold" color={color} numberOfLines={1}>
           {label}
@@ -50,6 +55,7 @@ export function Chip({
 }
 
 export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
   return (
     <Row wrap gap="none" style={styles.row}>
       {children}
@@ -76,6 +82,7 @@ export interface ChoiceProps<Value> extends FieldProps {
 }
 
 export function ChipChoice<Value>({ choices, value, onChange, ...field }: ChoiceProps<Value>): ReactNode {
+  const styles = useStyles();
   return (
     <Field {...field}>
       <Row wrap gap="none" role="radiogroup" aria-label={field.label} style={styles.row}>
@@ -95,7 +102,7 @@ export function ChipChoice<Value>({ choices, value, onChange, ...field }: Choice
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   row: { columnGap: space.sm },
   target: {
     minHeight: TOUCH_TARGET,
@@ -107,9 +114,9 @@ const styles = StyleSheet.create({
   pill: {
     justifyContent: 'center',
     borderWidth: BORDER,
-    borderColor: colors.ink,
+    borderColor: colors.line,
     borderRadius: 999,
     paddingHorizontal: 10,
     paddingVertical: space.xs,
   },
-});
+}));

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, space, TOUCH_TARGET, type ColorName } from '@/theme/theme';
+import { View } from 'react-native';
+import { space, TOUCH_TARGET, type ColorRole } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import type { IconName } from '@/types/icon_name';
 import { Icon } from '@/components/ui/icon';
 import { Tappable, type TappableProps } from './tappable';
@@ -9,18 +10,19 @@ import { Text } from '@/components/ui/text';
 interface Props extends Omit<TappableProps, 'children'> {
   label: string;
   icon: IconName;
-  color?: ColorName;
+  color?: ColorRole;
   /** A number in its corner, when above 0. */
   count?: number;
 }
 
 export function IconButton({ icon, color, count = 0, label, style, ...rest }: Props): ReactNode {
+  const styles = useStyles();
   return (
     <Tappable label={count > 0 ? `${label}, ${count}` : label} style={[styles.button, style]} {...rest}>
       <Icon name={icon} color={color} />
       {count > 0 && (
         <View style={styles.count}>
-          <Text size="caption" weight="bold" color="paper" centered maxFontSizeMultiplier={1.2}>
+          <Text size="caption" weight="bold" color="onDanger" centered maxFontSizeMultiplier={1.2}>
             {count > 99 ? '99+' : count}
           </Text>
         </View>
@@ -29,7 +31,7 @@ export function IconButton({ icon, color, count = 0, label, style, ...rest }: Pr
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   button: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   count: {
     position: 'absolute',
@@ -40,4 +42,4 @@ const styles = StyleSheet.create({
     borderRadius: 8,
     backgroundColor: colors.danger,
   },
-});
+}));

@@ -1,6 +1,7 @@
 import { useRef, type ComponentRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, type LayoutRectangle } from 'react-native';
-import { colors, space, TOUCH_TARGET } from '@/theme/theme';
+import { ScrollView, useWindowDimensions, type LayoutRectangle } from 'react-native';
+import { space, TOUCH_TARGET } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import type { Choice } from './chip';
 import { Tappable } from './tappable';
 import { Text } from '@/components/ui/text';
@@ -13,6 +14,7 @@ interface Props<Value> {
 
 /** Tabs within a screen. They scroll when they do not fit. */
 export function Segments<Value>({ choices, value, onChange }: Props<Value>): ReactNode {
+  const styles = useStyles();
   const bar = useRef<ComponentRef<typeof ScrollView>>(null);
   const windowWidth = useWindowDimensions().width;
   // A screen can open on a tab that is past the edge.
@@ -39,7 +41,7 @@ export function Segments<Value>({ choices, value, onChange }: Props<Value>): Rea
             onLayout={({ nativeEvent }) => selected && reveal(nativeEvent.layout)}
             style={[styles.tab, selected && styles.selected]}
           >
-            <Text weight={selected ? 'bold' : 'semibold'} color={selected ? 'ink' : 'muted'}>
+            <Text weight={selected ? 'bold' : 'semibold'} color={selected ? 'text' : 'muted'}>
               {choice.label}
             </Text>
           </Tappable>
@@ -49,7 +51,7 @@ export function Segments<Value>({ choices, value, onChange }: Props<Value>): Rea
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   bar: { flexGrow: 0, flexShrink: 0 },
   tabs: { flexGrow: 1 },
   tab: {
@@ -62,4 +64,4 @@ const styles = StyleSheet.create({
     borderColor: colors.rule,
   },
   selected: { borderColor: colors.trim },
-});
+}));

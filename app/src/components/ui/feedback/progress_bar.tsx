@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { BORDER, colors } from '@/theme/theme';
+import { View } from 'react-native';
+import { BORDER } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 
 /** `done` runs from 0 to 1. */
 export function ProgressBar({ label, done }: { label: string; done: number }): ReactNode {
+  const styles = useStyles();
   const percent = Math.round(Math.min(1, Math.max(0, done)) * 100);
   return (
     <View
@@ -19,7 +21,7 @@ export function ProgressBar({ label, done }: { label: string; done: number }): R
   );
 }
 
-const styles = StyleSheet.create({
-  track: { height: 10, borderWidth: BORDER, borderColor: colors.ink, backgroundColor: colors.paper },
+const useStyles = createStyles((colors) => ({
+  track: { height: 10, borderWidth: BORDER, borderColor: colors.line, backgroundColor: colors.background },
   fill: { flex: 1, backgroundColor: colors.trim },
-});
+}));

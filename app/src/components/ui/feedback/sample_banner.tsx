@@ -1,12 +1,13 @@
 import { createContext, use, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { colors, space } from '@/theme/theme';
+import { space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { Text } from '@/components/ui/text';
 
 /** Whether the server holds the demo's made-up community. */
 export const SampleData = createContext(false);
 
 export function SampleBanner(): ReactNode {
+  const styles = useStyles();
   if (!use(SampleData)) return null;
   return (
     <Text size="caption" weight="semibold" centered maxFontSizeMultiplier={1.2} style={styles.banner}>
@@ -15,6 +16,6 @@ export function SampleBanner(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  banner: { paddingVertical: 2, paddingHorizontal: space.xs, backgroundColor: colors.goldOnInk },
-});
+const useStyles = createStyles((colors) => ({
+  banner: { paddingVertical: 2, paddingHorizontal: space.xs, backgroundColor: colors.gold },
+}));

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, space, TOUCH_TARGET } from '@/theme/theme';
+import { View } from 'react-native';
+import { space, TOUCH_TARGET } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import type { IconName } from '@/types/icon_name';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout/layout';
@@ -14,6 +15,7 @@ export interface Tip {
 
 /** Opens a task that has nothing to show yet: what it does, in a few lines. */
 export function Tips({ title, tips }: { title: string; tips: readonly Tip[] }): ReactNode {
+  const styles = useStyles();
   return (
     <Column gap="lg">
       <Text role="heading" aria-level={2} size="display" weight="bold" style={styles.title}>
@@ -22,7 +24,7 @@ export function Tips({ title, tips }: { title: string; tips: readonly Tip[] }): 
       {tips.map(({ icon, title, text }) => (
         <Row key={title} gap="lg" style={styles.tip}>
           <View style={styles.plate}>
-            <Icon name={icon} color="goldOnInk" />
+            <Icon name={icon} color="gold" />
           </View>
           <Column gap="none" grow>
             <Text weight="bold">{title}</Text>
@@ -36,7 +38,7 @@ export function Tips({ title, tips }: { title: string; tips: readonly Tip[] }): 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   title: { marginTop: space.sm },
   tip: { alignItems: 'flex-start' },
   plate: {
@@ -45,6 +47,6 @@ const styles = StyleSheet.create({
     height: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.ink,
+    backgroundColor: colors.card,
   },
-});
+}));

@@ -1,26 +1,28 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import type { ToastAction } from '@/hooks/feedback';
 import { useHeaderEdge } from '@/hooks/use_header_edge';
-import { colors, NARROW_WIDTH, raised, space, TOUCH_TARGET } from '@/theme/theme';
+import { NARROW_WIDTH, raised, space, TOUCH_TARGET } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { OverLayers } from '@/components/ui/overlays/layer';
 import { Row } from '@/components/ui/layout/layout';
 import { Tappable } from '@/components/ui/controls/tappable';
 import { Text } from '@/components/ui/text';
 
-function note({
+function Note({
   text1,
   isVisible,
   hide,
   props,
 }: ToastConfigParams<{ action?: ToastAction; failed?: boolean }>): ReactNode {
+  const styles = useStyles();
   const { action, failed } = props;
   if (!isVisible) return null;
   return (
     <Row role="alert" style={[styles.note, failed && styles.failed]}>
-      <Text size="small" weight="semibold" color="paper" style={styles.message}>
+      <Text size="small" weight="semibold" color={failed ? 'onDanger' : 'onCard'} style={styles.message}>
         {text1}
       </Text>
       {action && (
@@ -32,7 +34,7 @@ function note({
             action.onPress();
           }}
         >
-          <Text weight="bold" color="goldOnInk">
+          <Text weight="bold" color={failed ? 'onDanger' : 'gold'}>
             {action.label}
           </Text>
         </Tappable>
@@ -43,17 +45,18 @@ function note({
 
 /** Shows what `announce` says. It slides out from under the header, so it never covers it. */
 export function Toasts(): ReactNode {
+  const styles = useStyles();
   const top = useSafeAreaInsets().top + useHeaderEdge();
   return (
     <OverLayers>
       <View style={[styles.belowHeader, { top }]}>
-        <Toast type="note" config={{ note }} topOffset={space.sm} />
+        <Toast type="note" config={{ note: (params) => <Note {...params} /> }} topOffset={space.sm} />
       </View>
     </OverLayers>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   belowHeader: {
     position: 'absolute',
     left: 0,
@@ -68,9 +71,9 @@ const styles = StyleSheet.create({
     maxWidth: NARROW_WIDTH,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space.md,
-    backgroundColor: colors.ink,
+    backgroundColor: colors.card,
   },
-  failed: { ...raised(colors.ink), backgroundColor: colors.danger },
+  failed: { ...raised(colors.line), backgroundColor: colors.danger },
   message: { flex: 1, minWidth: 0, paddingVertical: space.sm },
   action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
-});
+}));

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, raised, space, TOUCH_TARGET } from '@/theme/theme';
+import { type StyleProp, type ViewStyle } from 'react-native';
+import { raised, space, TOUCH_TARGET } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
@@ -55,12 +56,12 @@ export function Field({
   );
 }
 
-export const fieldStyles = StyleSheet.create({
+export const useFieldStyles = createStyles((colors) => ({
   box: {
-    ...raised(colors.ink),
+    ...raised(colors.line),
     minHeight: TOUCH_TARGET,
     backgroundColor: colors.field,
     paddingHorizontal: space.md,
   },
   invalid: raised(colors.danger),
-});
+}));

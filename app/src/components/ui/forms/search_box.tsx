@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET } from '@/theme/theme';
-import { fieldStyles } from './field';
+import { useFieldStyles } from './field';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/controls/icon_button';
 import { Row } from '@/components/ui/layout/layout';
@@ -17,6 +17,7 @@ interface Props {
 }
 
 export function SearchBox({ label, value, onChange, autoFocus, style }: Props): ReactNode {
+  const fieldStyles = useFieldStyles();
   return (
     <Row style={[fieldStyles.box, styles.box, style]}>
       <Icon name="magnify" size={20} color="muted" />

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/theme/theme';
 import type { ChoiceProps } from '@/components/ui/controls/chip';
-import { Field, fieldStyles } from './field';
+import { Field, useFieldStyles } from './field';
 import { Icon } from '@/components/ui/icon';
 import { RadioList } from './radio_list';
 import { Sheet } from '@/components/ui/overlays/sheet';
@@ -17,6 +17,7 @@ export function SelectField<Value>({
   placeholder = 'Choose',
   ...field
 }: ChoiceProps<Value> & { placeholder?: string }): ReactNode {
+  const fieldStyles = useFieldStyles();
   const [open, setOpen] = useState(false);
   const chosen = choices.find((choice) => choice.value === value);
   const choose = (next: Value): void => {
@@ -31,7 +32,7 @@ export function SelectField<Value>({
         style={[fieldStyles.box, styles.box, field.error ? fieldStyles.invalid : null]}
       >
         {chosen?.icon && <Icon name={chosen.icon} size={18} />}
-        <Text color={chosen ? 'ink' : 'muted'} numberOfLines={1} style={styles.value}>
+        <Text color={chosen ? 'text' : 'muted'} numberOfLines={1} style={styles.value}>
           {chosen?.label ?? placeholder}
         </Text>
         <Icon name="chevron-down" />

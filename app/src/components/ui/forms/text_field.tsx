@@ -7,10 +7,11 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import { fontFamily } from '@/theme/font_family';
-import { colors, fonts, MAX_TEXT_SCALE, space, textSizes } from '@/theme/theme';
-import { Field, fieldStyles, type FieldProps } from './field';
+import { fonts, MAX_TEXT_SCALE, space, textSizes } from '@/theme/theme';
+import { createStyles, useTheme } from '@/theme/use_theme';
+import { Field, useFieldStyles, type FieldProps } from './field';
 
 export type InputProps = TextInputProps & { ref?: Ref<ComponentRef<typeof TextInput>> };
 
@@ -19,6 +20,8 @@ export const InputKind = createContext<ComponentType<InputProps>>(TextInput);
 
 /** The bare input, in our typeface. */
 export function Input({ style, ...rest }: InputProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
   return createElement(use(InputKind), {
     maxFontSizeMultiplier: MAX_TEXT_SCALE,
     placeholderTextColor: colors.muted,
@@ -43,6 +46,8 @@ export function TextField({
   style,
   ...input
 }: TextFieldProps): ReactNode {
+  const fieldStyles = useFieldStyles();
+  const styles = useStyles();
   return (
     <Field {...{ label, hint, error, locked, labelHidden, style }}>
       <Input
@@ -59,13 +64,13 @@ export function TextField({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   input: {
     fontFamily: fontFamily(fonts.regular),
     fontSize: textSizes.body.fontSize,
-    color: colors.ink,
+    color: colors.text,
     minWidth: 0,
   },
   large: { fontFamily: fontFamily(fonts.bold), fontSize: textSizes.title.fontSize, minHeight: 52 },
   multiline: { minHeight: 88, paddingVertical: space.sm, textAlignVertical: 'top' },
-});
+}));

@@ -21,7 +21,7 @@ export function ToggleRow({ value, onChange, ...row }: Props): ReactNode {
         <Icon
           name={value ? 'toggle-switch' : 'toggle-switch-off-outline'}
           size={44}
-          color={value ? 'ink' : 'muted'}
+          color={value ? 'text' : 'muted'}
         />
       }
     />

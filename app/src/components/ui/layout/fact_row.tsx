@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { colors, space } from '@/theme/theme';
+import { space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { Row } from './layout';
 import { Text } from '@/components/ui/text';
 
@@ -14,6 +14,7 @@ export function FactRow({
   value: string | number | null | undefined;
   strong?: boolean;
 }): ReactNode {
+  const styles = useStyles();
   if (value == null || value === '') return null;
   return (
     <Row gap="lg" style={styles.row}>
@@ -27,7 +28,7 @@ export function FactRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   row: {
     alignItems: 'flex-start',
     paddingVertical: space.sm,
@@ -36,4 +37,4 @@ const styles = StyleSheet.create({
   },
   label: { maxWidth: '50%' },
   value: { flex: 1, minWidth: 0, textAlign: 'right' },
-});
+}));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { colors, space, type ColorName } from '@/theme/theme';
+import { space, type ColorRole } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import type { IconName } from '@/types/icon_name';
 import { Icon } from '@/components/ui/icon';
 import { Column } from './layout';
@@ -12,7 +12,7 @@ interface Props extends Omit<TappableProps, 'children'> {
   /** Cuts a long label short. */
   labelLines?: number;
   hint?: string;
-  hintColor?: ColorName;
+  hintColor?: ColorRole;
   icon?: IconName;
   /** In place of the icon. */
   leading?: ReactNode;
@@ -33,7 +33,8 @@ export function ListRow({
   style,
   ...rest
 }: Props): ReactNode {
-  const color = danger ? 'danger' : 'ink';
+  const styles = useStyles();
+  const color = danger ? 'danger' : 'text';
   return (
     <Tappable label={null} style={[styles.row, style]} {...rest}>
       {leading ?? (icon && <Icon name={icon} color={color} />)}
@@ -52,7 +53,7 @@ export function ListRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   row: {
     minHeight: 52,
     flexDirection: 'row',
@@ -62,4 +63,4 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
-});
+}));

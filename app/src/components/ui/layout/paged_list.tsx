@@ -4,7 +4,8 @@ import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '@/hooks/use_api';
 import { useDebounced } from '@/hooks/use_debounced';
 import { usePageWidth } from '@/hooks/use_page_width';
-import { colors, NARROW_WIDTH, space } from '@/theme/theme';
+import { NARROW_WIDTH, space } from '@/theme/theme';
+import { useTheme } from '@/theme/use_theme';
 import { Button } from '@/components/ui/controls/button';
 import { Loaded, shownData } from '@/components/ui/feedback/loaded';
 
@@ -32,6 +33,7 @@ export function PagedList<Entry extends { id: string }>({
   empty,
   ...list
 }: Props<Entry>): ReactNode {
+  const { colors } = useTheme();
   const width = usePageWidth();
   const [pulled, setPulled] = useState(false);
   const entries = shownData(query) ?? [];

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHeaderEdge } from '@/hooks/use_header_edge';
 import { useNavigate } from '@/hooks/use_navigate';
 import { usePageTitle } from '@/hooks/use_page_title';
-import { BORDER, colors, narrow, space } from '@/theme/theme';
+import { BORDER, narrow, space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { IconButton } from '@/components/ui/controls/icon_button';
 import { AboveKeyboard, FieldScroll } from '@/components/ui/forms/keyboard';
 import { Column, Row } from './layout';
@@ -28,6 +29,7 @@ function noteHeaderEdge({ nativeEvent: { layout } }: LayoutChangeEvent): void {
 
 /** A page's skeleton: header, Offline banner, content and footer, clear of the system's bars. */
 export function Frame({ header, footer, bottom, children }: FrameProps): ReactNode {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.page, { paddingTop: insets.top }]}>
@@ -70,6 +72,7 @@ interface ScreenProps extends Omit<FrameProps, 'header'> {
 }
 
 export function Screen({ title, pageTitle, editor, actions, onBack, ...frame }: ScreenProps): ReactNode {
+  const styles = useStyles();
   usePageTitle(pageTitle ?? title);
   const navigation = useNavigate();
   const leave = (): void => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs'));
@@ -98,6 +101,7 @@ export function Screen({ title, pageTitle, editor, actions, onBack, ...frame }: 
 
 /** A scrolling column with the page's margins, narrow in a wide window. */
 export function Scroll({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
   return (
     <FieldScroll keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scroll}>
       <Column padded gap="lg" style={[narrow, styles.scroll]}>
@@ -107,9 +111,9 @@ export function Scroll({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: colors.paper },
-  header: { minHeight: 54, paddingHorizontal: space.xs, borderBottomWidth: BORDER, borderColor: colors.ink },
+const useStyles = createStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.background },
+  header: { minHeight: 54, paddingHorizontal: space.xs, borderBottomWidth: BORDER, borderColor: colors.line },
   title: { flex: 1, marginLeft: space.xs },
   content: { flex: 1 },
   scroll: { flexGrow: 1 },
@@ -118,8 +122,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     borderWidth: BORDER,
     borderBottomWidth: 0,
-    borderColor: colors.ink,
+    borderColor: colors.line,
     borderTopLeftRadius: space.md,
     borderTopRightRadius: space.md,
   },
-});
+}));

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { colors, space } from '@/theme/theme';
+import { space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { Text } from '@/components/ui/text';
 
 export function SectionTitle({ children }: { children: string }): ReactNode {
+  const styles = useStyles();
   return (
     <Text role="heading" aria-level={2} weight="bold" style={styles.title}>
       {children}
@@ -11,6 +12,6 @@ export function SectionTitle({ children }: { children: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   title: { paddingLeft: space.sm, borderLeftWidth: 4, borderColor: colors.trim },
-});
+}));

@@ -1,7 +1,8 @@
 import type { Category } from '@vitrine/domain/core/categories';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BORDER, kindColors, space } from '@/theme/theme';
+import { BORDER, space } from '@/theme/theme';
+import { useTheme } from '@/theme/use_theme';
 import { Row } from './layout';
 import { Tappable, type TappableProps } from '@/components/ui/controls/tappable';
 import { Text } from '@/components/ui/text';
@@ -20,6 +21,7 @@ interface Props extends Omit<TappableProps, 'children' | 'label'> {
 
 /** The frame of a collection, an item or a listing, in its kind's colours. */
 export function Tile({ category, title, caption, mark, badges, style, children, ...rest }: Props): ReactNode {
+  const { kindColors } = useTheme();
   const { fill, edge } = kindColors[category];
   return (
     <Tappable

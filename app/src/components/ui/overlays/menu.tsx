@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useOnline } from '@/hooks/use_online';
-import type { ColorName } from '@/theme/theme';
+import type { ColorRole } from '@/theme/theme';
 import type { IconName } from '@/types/icon_name';
 import { IconButton } from '@/components/ui/controls/icon_button';
 import { ListRow } from '@/components/ui/layout/list_row';
@@ -55,7 +55,7 @@ export function MoreButton({
   label = 'More',
   color,
   ...menu
-}: MenuProps & { label?: string; color?: ColorName }): ReactNode {
+}: MenuProps & { label?: string; color?: ColorRole }): ReactNode {
   const [open, setOpen] = useState(false);
   return (
     <>

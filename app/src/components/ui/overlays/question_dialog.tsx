@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { usePendingQuestion } from '@/hooks/use_confirm';
-import { colors, raised, space } from '@/theme/theme';
+import { raised, space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { Button } from '@/components/ui/controls/button';
 import { Layer } from './layer';
 import { Column, Row } from '@/components/ui/layout/layout';
@@ -9,6 +10,7 @@ import { Text } from '@/components/ui/text';
 
 /** Shows what `confirm` asks. */
 export function QuestionDialog(): ReactNode {
+  const styles = useStyles();
   const question = usePendingQuestion();
   if (!question) return null;
   const { title, message, action, cancel = 'Cancel', danger, answer } = question;
@@ -32,7 +34,7 @@ export function QuestionDialog(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   scrim: {
     flex: 1,
     alignItems: 'center',
@@ -41,12 +43,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.scrim,
   },
   dialog: {
-    ...raised(colors.ink),
+    ...raised(colors.line),
     width: '100%',
     maxWidth: 400,
     maxHeight: '90%',
-    backgroundColor: colors.paper,
+    backgroundColor: colors.background,
   },
   message: { flexGrow: 0 },
   buttons: { justifyContent: 'flex-end', marginTop: space.xs },
-});
+}));

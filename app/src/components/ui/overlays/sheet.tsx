@@ -1,8 +1,8 @@
 import { lazy, Suspense, useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable } from 'react-native';
 import { confirmDiscard } from '@/hooks/use_confirm';
 import { SheetGuard } from '@/hooks/use_sheet_guard';
-import { colors } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { Layer } from './layer';
 
 // The animation libraries behind a sheet are large, so the first screen does not wait for them.
@@ -17,6 +17,7 @@ export interface SheetProps {
 }
 
 function OpenSheet({ onClose, ...panel }: SheetProps): ReactNode {
+  const styles = useStyles();
   const [unsaved, setUnsaved] = useState(false);
   const close = async (): Promise<void> => {
     if (!unsaved || (await confirmDiscard())) onClose();
@@ -39,4 +40,4 @@ export function Sheet({ open, ...sheet }: SheetProps & { open: boolean }): React
   return open && <OpenSheet {...sheet} />;
 }
 
-const styles = StyleSheet.create({ scrim: { flex: 1, backgroundColor: colors.scrim } });
+const useStyles = createStyles((colors) => ({ scrim: { flex: 1, backgroundColor: colors.scrim } }));

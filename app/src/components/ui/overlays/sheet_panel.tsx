@@ -3,7 +3,8 @@ import type { ComponentType, ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BORDER, CARD_RADIUS, colors, narrow, space } from '@/theme/theme';
+import { BORDER, CARD_RADIUS, narrow, space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { IconButton } from '@/components/ui/controls/icon_button';
 import { Column, Row } from '@/components/ui/layout/layout';
 import type { SheetProps } from './sheet';
@@ -21,6 +22,7 @@ export default function SheetPanel({
   footer,
   children,
 }: SheetProps & { swipeable: boolean }): ReactNode {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <GestureHandlerRootView style={styles.scrim}>
@@ -63,6 +65,7 @@ export default function SheetPanel({
 }
 
 function Grip(): ReactNode {
+  const styles = useStyles();
   return (
     <Column style={styles.gripArea}>
       <Column style={styles.grip} />
@@ -70,26 +73,26 @@ function Grip(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   column: { ...narrow, flex: 1, pointerEvents: 'box-none' },
   panel: {
-    backgroundColor: colors.paper,
+    backgroundColor: colors.background,
     borderTopLeftRadius: CARD_RADIUS,
     borderTopRightRadius: CARD_RADIUS,
-    boxShadow: `0 0 0 ${BORDER}px ${colors.ink}`,
+    boxShadow: `0 0 0 ${BORDER}px ${colors.line}`,
   },
   footer: {
     ...narrow,
     paddingHorizontal: space.lg,
     paddingTop: space.md,
     borderTopWidth: BORDER,
-    borderColor: colors.ink,
-    backgroundColor: colors.paper,
+    borderColor: colors.line,
+    backgroundColor: colors.background,
   },
   gripArea: { alignItems: 'center', paddingTop: space.md, paddingBottom: space.xs },
-  grip: { width: 44, height: 4, backgroundColor: colors.ink },
+  grip: { width: 44, height: 4, backgroundColor: colors.line },
   content: { paddingHorizontal: space.lg },
   title: { flex: 1, minWidth: 0 },
   close: { marginRight: -space.sm },
-});
+}));

@@ -2,7 +2,7 @@ import { formatDate } from '@vitrine/domain/core/dates';
 import { DETAIL_LABELS, type DetailKey } from '@vitrine/domain/collections/item_fields';
 import { conditionText } from '@vitrine/domain/collections/items';
 import { formatMoney } from '@vitrine/domain/core/money';
-import { PALETTE } from '@vitrine/domain/core/palette';
+import { PALETTES } from '@vitrine/domain/core/palette';
 import { countOf } from '@vitrine/domain/core/wording';
 import escapeHtml from 'escape-html';
 import type { OwnedItem } from '@vitrine/domain/collections/item_facts';
@@ -14,8 +14,8 @@ import type { Exported } from './service.ts';
 export const INVENTORY_POLICY = "default-src 'none'; img-src 'self'; style-src 'unsafe-inline'";
 
 const STYLE = `
-  body { font: 10pt/1.35 system-ui, sans-serif; color: ${PALETTE.ink}; margin: 16px }
-  h2 { border-left: 4px solid ${PALETTE.trim}; padding-left: 8px; margin-top: 24px; break-after: avoid }
+  body { font: 10pt/1.35 system-ui, sans-serif; color: ${PALETTES.light.text}; margin: 16px }
+  h2 { border-left: 4px solid ${PALETTES.light.trim}; padding-left: 8px; margin-top: 24px; break-after: avoid }
   table { width: 100%; border-collapse: collapse; table-layout: fixed }
   tr { break-inside: avoid }
   th, td { padding: 4px 6px; border-bottom: 1px solid #ccc; text-align: left; vertical-align: top; overflow-wrap: anywhere }
@@ -23,7 +23,7 @@ const STYLE = `
   th:nth-child(1) { width: 64px } th:nth-child(2) { width: 36% }
   tr > :nth-child(n + 4) { text-align: right }
   img { width: 64px; height: 64px; object-fit: contain }
-  small { display: block; color: ${PALETTE.muted} }`;
+  small { display: block; color: ${PALETTES.light.muted} }`;
 
 const HEADINGS = ['Picture', 'Item', 'Condition', 'Quantity', 'Paid each', 'Value each'];
 

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { MODE_LABELS } from '@vitrine/domain/collections/collections';
-import { KIND_COLORS, PALETTE } from '@vitrine/domain/core/palette';
+import { KIND_COLORS, PALETTES } from '@vitrine/domain/core/palette';
 import { LRUCache } from 'lru-cache';
 import sharp, { type OverlayOptions } from 'sharp';
 import { readStoredPhoto } from '#features/media/public.ts';
@@ -66,8 +66,14 @@ function drawBadge(face: Typeface, label: string, top: number): string {
   const forSale = label === MODE_LABELS.for_sale;
   const lettering = face.letter(label, 28);
   return (
-    box(TEXT.left + 2, top, lettering.width + 36, 52, forSale ? PALETTE.ink : PALETTE.paper, PALETTE.trim) +
-    write(lettering, TEXT.left + 20, top + 36, forSale ? PALETTE.goldOnInk : PALETTE.ink)
+    box(
+      TEXT.left + 2,
+      top,
+      lettering.width + 36,
+      52,
+      forSale ? PALETTES.light.card : PALETTES.light.onCard,
+      PALETTES.light.trim,
+    ) + write(lettering, TEXT.left + 20, top + 36, forSale ? PALETTES.light.gold : PALETTES.light.card)
   );
 }
 
@@ -80,17 +86,17 @@ async function drawGround(
   const below = TEXT.top + lines.length * size * LINE_HEIGHT;
   const brand = bold.letter('Vitrine', 36);
   const shapes = [
-    box(0, 0, SHARE_PICTURE.width, SHARE_PICTURE.height, PALETTE.ink),
-    box(MARGIN + 10, MARGIN + 10, FRAME, FRAME, PALETTE.trim),
-    box(MARGIN, MARGIN, FRAME, FRAME, KIND_COLORS[category].fill),
-    write(brand, TEXT.left, MARGIN + 30, PALETTE.goldOnInk),
-    box(TEXT.left, MARGIN + 42, brand.width, 6, PALETTE.trim),
+    box(0, 0, SHARE_PICTURE.width, SHARE_PICTURE.height, PALETTES.light.card),
+    box(MARGIN + 10, MARGIN + 10, FRAME, FRAME, PALETTES.light.trim),
+    box(MARGIN, MARGIN, FRAME, FRAME, KIND_COLORS.light[category].fill),
+    write(brand, TEXT.left, MARGIN + 30, PALETTES.light.gold),
+    box(TEXT.left, MARGIN + 42, brand.width, 6, PALETTES.light.trim),
     ...lines.map((line, index) =>
-      write(line, TEXT.left, TEXT.top + size * (0.9 + index * LINE_HEIGHT), PALETTE.paper),
+      write(line, TEXT.left, TEXT.top + size * (0.9 + index * LINE_HEIGHT), PALETTES.light.onCard),
     ),
-    write(oneLine(regular, facts, 34), TEXT.left, below + 46, PALETTE.field),
+    write(oneLine(regular, facts, 34), TEXT.left, below + 46, PALETTES.light.field),
     badge ? drawBadge(bold, badge, below + 72) : '',
-    write(oneLine(bold, `@${owner.handle}`, 34), TEXT.left, MARGIN + FRAME + 4, PALETTE.goldOnInk),
+    write(oneLine(bold, `@${owner.handle}`, 34), TEXT.left, MARGIN + FRAME + 4, PALETTES.light.gold),
   ];
   return Buffer.from(
     `<svg xmlns="http://www.w3.org/2000/svg" width="${SHARE_PICTURE.width}" height="${SHARE_PICTURE.height}">${shapes.join('')}</svg>`,
@@ -110,7 +116,7 @@ async function placePhoto(
     halved ? (FRAME - 3 * GAP) / 2 : FRAME - 2 * GAP,
   ) as [number, number];
   const input = await sharp(stored)
-    .resize(width, height, { fit: 'contain', background: PALETTE.mount })
+    .resize(width, height, { fit: 'contain', background: PALETTES.light.mount })
     .png({ compressionLevel: 0 })
     .toBuffer();
   return [

@@ -1,9 +1,19 @@
-import { KIND_COLORS, PALETTE } from '@vitrine/domain/core/palette';
+import { KIND_COLORS, PALETTES } from '@vitrine/domain/core/palette';
 import { FONT_WEIGHTS, typefaceRoutes } from '@vitrine/domain/social/public_pages';
 import { fillPath } from '@vitrine/domain/core/route';
 import { BASIC_CHARACTERS } from './font_files.ts';
 
-const { paper, ink, trim, goldOnInk, goldOnPaper, field, rule, muted, mount } = PALETTE;
+const {
+  background: paper,
+  text: ink,
+  trim,
+  gold: goldOnInk,
+  accent: goldOnPaper,
+  field,
+  rule,
+  muted,
+  mount,
+} = PALETTES.light;
 
 /** A browser fetches only the subsets that a page's text needs. Where ranges overlap, the last one wins. */
 const SUBSET_RANGES = {
@@ -22,7 +32,7 @@ const faces = FONT_WEIGHTS.flatMap((weight) =>
       `@font-face{font-family:Vend;font-weight:${weight};font-display:swap;unicode-range:${range};src:url(${fillPath(typefaceRoutes.font.path, { subset, weight })})}`,
   ),
 );
-const kinds = Object.entries(KIND_COLORS).map(
+const kinds = Object.entries(KIND_COLORS.light).map(
   ([kind, { fill, edge }]) => `.${kind}{--fill:${fill};--edge:${edge}}`,
 );
 
