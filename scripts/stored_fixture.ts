@@ -9,6 +9,7 @@ import { backUp } from '../server/src/operating/backup.ts';
 import { readConfig } from '../server/src/platform/startup/config.ts';
 import { ROOT } from './launcher/steps.mjs';
 import { startServerProcess } from './server_process.ts';
+import { migrationDigests } from './migration_digests.ts';
 
 // Stores a little of everything, and keeps it as this release's backup with what the API then answered.
 
@@ -87,6 +88,7 @@ try {
   mkdirSync(folder, { recursive: true });
   const seen = { handle: owner.handle, replies };
   writeFileSync(path.join(folder, 'replies.json'), JSON.stringify(seen, null, 1));
+  writeFileSync(path.join(folder, 'migrations.json'), JSON.stringify(migrationDigests(), null, 1));
   await using cleanup = new AsyncDisposableStack();
   await backUp(readConfig({ DATA_DIR: server.dataDir }), path.join(folder, 'backup.tar'), cleanup);
   console.log(`Wrote ${folder}.`);

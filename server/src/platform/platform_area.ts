@@ -4,6 +4,7 @@ import type { Config } from './startup/config.ts';
 import type { Context } from './context.ts';
 import { deleteWhenDue } from './database/expiry_repository.ts';
 import { readInstallation } from './database/installation_repository.ts';
+import { NO_USER_DATA } from './database/policies.ts';
 import { handle } from './http/handler.ts';
 
 export function codeChannels(config: Config): ('email' | 'phone')[] {
@@ -21,6 +22,19 @@ async function followTestClock({ config, clock, db }: Context): Promise<number> 
 }
 
 export const platformArea: Area = {
+  policies: {
+    installation: NO_USER_DATA,
+    rateLimits: NO_USER_DATA,
+    postponedRemovals: NO_USER_DATA,
+    restoredJobs: NO_USER_DATA,
+    idempotencyKeys: {
+      onItemDeletion: { removedBy: 'erase_replies_with' },
+      onAccountDeletion: { removedBy: 'deleteKeysOf and erase_replies_with' },
+      onBlock: 'unrelated',
+      inExport: { leftOut: 'Copies of replies, kept for retries.' },
+      looseIds: { authId: ['users'], shownIds: ['varies'] },
+    },
+  },
   routes: [
     handle(serverRoutes.health, async ({ ctx }) => {
       await readInstallation(ctx.db);

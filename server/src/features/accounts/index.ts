@@ -4,8 +4,10 @@ import { on } from '#platform/hooks.ts';
 import { purgeUser } from './hooks.ts';
 import { forgetSignIn } from './login_service.ts';
 import { routes } from './routes.ts';
+import { policies } from './policies.ts';
 
 export const accountsArea: Area = {
+  policies,
   routes,
   sweeps: [deleteWhenDue('signInCodes', 'expiresAt')],
   listeners: [on(purgeUser, (ctx, { authId }) => forgetSignIn(ctx, authId))],

@@ -1,4 +1,5 @@
 import type { Area } from '#platform/area.ts';
 import { events, routes } from './routes.ts';
+import { policies } from './policies.ts';
 
-export const chatArea: Area = { routes, events };
+export const chatArea: Area = { policies, routes, events };

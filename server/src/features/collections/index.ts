@@ -9,8 +9,10 @@ import { routes as statsRoutes } from './stats/routes.ts';
 import { routes as suggestingRoutes } from './suggesting/routes.ts';
 import { routes as trashRoutes } from './trash/routes.ts';
 import { trashSweeps } from './trash/service.ts';
+import { policies } from './policies.ts';
 
 export const collectionsArea: Area = {
+  policies,
   routes: [
     ...routes,
     ...itemRoutes,

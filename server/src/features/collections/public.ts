@@ -27,7 +27,7 @@ export {
   type StoredCollection,
 } from './repository.ts';
 export { insertSales } from './sales/repository.ts';
-export { scopeOf, type Scope } from './scope.ts';
+export { scopeOf, type DirectScope, type Scope } from './scope.ts';
 export { getCollection, listCollectionsOf } from './service.ts';
 export { endHold, giveBackPiece, holdItems, lockItemsForSale } from './stock/repository.ts';
 export { addPurchase } from './stock/service.ts';

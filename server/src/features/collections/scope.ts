@@ -10,6 +10,9 @@ export interface Scope {
   listed?: boolean;
 }
 
-export function scopeOf(viewer: Viewer | null, query: ViewQuery = {}): Scope {
+/** For a collection that is opened by its id, by a read that does not know `listed`. */
+export type DirectScope = Pick<Scope, 'viewerId' | 'key'> & { listed?: undefined };
+
+export function scopeOf(viewer: Viewer | null, query: ViewQuery = {}): DirectScope {
   return { viewerId: query.as === 'visitor' ? null : (viewer?.id ?? null), key: query.key };
 }

@@ -24,17 +24,6 @@ export async function leaseDueRequest(db: Db, now: Date, retryAt: Date): Promise
   return leased?.userId;
 }
 
-/** The user's stored replies, and other people's that show them or a chat card of something of theirs. */
-export async function deleteStoredReplies(db: Db, userId: string, authId: string): Promise<void> {
-  await sql`
-    delete from idempotency_keys where auth_id = ${authId} or strpos(reply, ${userId}) > 0
-    or case when strpos(reply, '"card":{') > 0 then reply::json #>> '{card,id}' end in (
-      select id::text from items where owner_id = ${userId}
-      union all select id::text from collections where owner_id = ${userId}
-      union all select id::text from listings where seller_id = ${userId}
-    )`.execute(db);
-}
-
 /** Those that name the user or one of their uploads. */
 export async function deleteJobs(db: Db, userId: string): Promise<void> {
   await sql`

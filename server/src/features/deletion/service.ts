@@ -1,6 +1,7 @@
 import { PURGE_DAYS, type DeletionRequest } from '@vitrine/domain/safety/deletion';
 import { DAY, MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
+import { deleteKeysOf } from '#platform/database/idempotency_repository.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { conflict, found } from '#platform/http/errors.ts';
 import { runHook } from '#platform/hooks.ts';
@@ -42,7 +43,7 @@ export async function purgeDueAccounts(ctx: Context): Promise<number> {
     const user = await lockUser(ctx.db, userId);
     if (!user) return;
     await runHook(ctx, purgeUser, { userId, authId: user.authId });
-    await deletions.deleteStoredReplies(ctx.db, userId, user.authId);
+    await deleteKeysOf(ctx.db, user.authId);
     await deletions.deleteJobs(ctx.db, userId);
     await deletions.deleteUser(ctx.db, userId);
   });

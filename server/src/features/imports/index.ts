@@ -4,8 +4,10 @@ import { on } from '#platform/hooks.ts';
 import { routes } from './routes.ts';
 import { advanceImports } from './run_service.ts';
 import { discardOldImports, removeImports } from './service.ts';
+import { policies } from './policies.ts';
 
 export const importsArea: Area = {
+  policies,
   routes,
   sweeps: [advanceImports, discardOldImports],
   listeners: [on(purgeUser, (ctx, { userId }) => removeImports(ctx, { ownerId: userId }))],

@@ -9,8 +9,10 @@ import { closeEndedAuctions, sendEndingAlerts } from './closing.ts';
 import { withdrawListingsOf } from './lifecycle.ts';
 import { followOnly, stopFollowingSeller } from './rooms.ts';
 import { routes } from './routes.ts';
+import { policies } from './policies.ts';
 
 export const listingsArea: Area = {
+  policies,
   routes,
   events: [
     onEvent(followListings, ({ ctx, viewer, socket, payload }) =>

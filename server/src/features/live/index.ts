@@ -7,6 +7,7 @@ import { dropAbsentViewers, leave, turnAway } from './audience_service.ts';
 import { events, routes } from './routes.ts';
 import { endAbandonedLives, endLiveOf } from './service.ts';
 import { cutOffStrangers } from './stream_service.ts';
+import { policies } from './policies.ts';
 
 async function takeOffAir(ctx: Context, { userId }: { userId: string }): Promise<void> {
   await endLiveOf(ctx, userId);
@@ -14,6 +15,7 @@ async function takeOffAir(ctx: Context, { userId }: { userId: string }): Promise
 }
 
 export const liveArea: Area = {
+  policies,
   routes,
   events,
   sweeps: [endAbandonedLives, dropAbsentViewers, cutOffStrangers],

@@ -7,8 +7,10 @@ import { discardUnattached } from './repository.ts';
 import { routes } from './routes.ts';
 import { discardDueMedia } from './service.ts';
 import { compressVideo, dropDueOriginals, videoCompression } from './video_service.ts';
+import { policies } from './policies.ts';
 
 export const mediaArea: Area = {
+  policies,
   routes,
   sweeps: [finishDuePhotos, discardDueMedia, dropDueOriginals],
   jobs: [work(videoCompression, compressVideo)],

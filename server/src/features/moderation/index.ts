@@ -3,8 +3,10 @@ import { on } from '#platform/hooks.ts';
 import { disputeSettled } from '#features/orders/public.ts';
 import { recordAction } from './record_service.ts';
 import { routes } from './routes.ts';
+import { policies } from './policies.ts';
 
 export const moderationArea: Area = {
+  policies,
   routes,
   listeners: [
     on(disputeSettled, (ctx, { moderatorId, orderId, sellerId, outcome }) =>

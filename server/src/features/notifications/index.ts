@@ -3,8 +3,10 @@ import type { Area } from '#platform/area.ts';
 import { on } from '#platform/hooks.ts';
 import { routes } from './routes.ts';
 import { notify } from './service.ts';
+import { policies } from './policies.ts';
 
 export const notificationsArea: Area = {
+  policies,
   routes,
   listeners: [
     on(userFollowed, (ctx, { follower, followeeId }) =>

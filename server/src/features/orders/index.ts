@@ -8,8 +8,10 @@ import { orderForWinner } from './checkout.ts';
 import { dropUnpaidOrderFor, dropUnpaidOrdersOf, handOverOrdersOf } from './departures.ts';
 import { retryFailedPayouts } from './repository.ts';
 import { routes } from './routes.ts';
+import { policies } from './policies.ts';
 
 export const ordersArea: Area = {
+  policies,
   routes,
   sweeps: [checkUnpaidOrders, checkOtherOrders],
   listeners: [

@@ -11,8 +11,10 @@ import {
   PROCESSOR_CALLS,
 } from './service.ts';
 import { serveWebhook } from './webhook.ts';
+import { policies } from './policies.ts';
 
 export const payoutsArea: Area = {
+  policies,
   routes: [
     handle(payoutRoutes.setup, ({ ctx }) => paymentSetup(ctx)),
     handle(

@@ -1,4 +1,5 @@
 import type { Area } from '#platform/area.ts';
 import { routes } from './routes.ts';
+import { policies } from './policies.ts';
 
-export const peopleArea: Area = { routes };
+export const peopleArea: Area = { policies, routes };

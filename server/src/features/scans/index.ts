@@ -1,5 +1,6 @@
 import type { Area } from '#platform/area.ts';
 import { startDueFingerprints } from './fingerprint_service.ts';
 import { routes } from './routes.ts';
+import { policies } from './policies.ts';
 
-export const scansArea: Area = { routes, sweeps: [startDueFingerprints] };
+export const scansArea: Area = { policies, routes, sweeps: [startDueFingerprints] };

@@ -5,8 +5,10 @@ import { deleteFollowsOfOwner } from './follow_repository.ts';
 import { pageRoutes } from './pages/routes.ts';
 import { deleteReactionsToOwner } from './reaction_repository.ts';
 import { routes } from './routes.ts';
+import { policies } from './policies.ts';
 
 export const sharingArea: Area = {
+  policies,
   routes: [...routes, ...pageRoutes],
   listeners: [
     on(userBlocked, async (ctx, { blockerId, blockedId }) => {

@@ -4,6 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { ensureAccount, explainProcessorError, noticePage, payoutStatus } from '#features/payouts/public.ts';
 import type { Area } from '#platform/area.ts';
+import { NO_USER_DATA } from '#platform/database/policies.ts';
 import type { Context } from '#platform/context.ts';
 import { notFound, unauthenticated } from '#platform/http/errors.ts';
 import { handle } from '#platform/http/handler.ts';
@@ -38,6 +39,7 @@ function requireNearby(ctx: Context, request: FastifyRequest): void {
 }
 
 export const testPaymentsArea: Area = {
+  policies: { testProcessorObjects: NO_USER_DATA },
   plugin: (app, ctx) => startStandIn(ctx, app),
   routes: [
     handle(testPaymentRoutes.confirm, ({ ctx, request, session, body }) => {

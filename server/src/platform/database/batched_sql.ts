@@ -23,6 +23,8 @@ export function batchedRead<Asked extends Question, Row>(
 
   function createLoader(db: Db): DataLoader<Asked, Row | undefined> {
     const compiled = all.compile(db);
+    if (compiled.parameters.length > 0)
+      throw new Error('A batched read takes every value through `asked`, or as `sql.lit`.');
     const loader = new DataLoader<Asked, Row | undefined>(
       async (questions) => {
         const parameters = [JSON.stringify(questions)];

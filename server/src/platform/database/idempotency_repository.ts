@@ -1,16 +1,22 @@
+import { sql, type Selectable } from 'kysely';
 import type { Db } from './connection.ts';
+import { prepared } from './prepared_sql.ts';
 import type { Tables } from './tables.ts';
 
-type Stored = Tables['idempotencyKeys'];
+type Stored = Selectable<Tables['idempotencyKeys']>;
 export type KeyOwner = Pick<Stored, 'authId' | 'key'>;
 
 /** Waits for a transaction that holds the same key. False when the key is taken. */
-export async function claimKey(db: Db, claim: Omit<Stored, 'reply'>): Promise<boolean> {
+export async function claimKey(
+  db: Db,
+  claim: KeyOwner & Pick<Stored, 'fingerprint' | 'expiresAt'>,
+): Promise<boolean> {
   const inserted = await db
     .insertInto('idempotencyKeys')
     .values(claim)
     .onConflict((conflict) => conflict.doNothing())
     .returning('key')
+    .modifyEnd(prepared)
     .executeTakeFirst();
   return inserted !== undefined;
 }
@@ -26,7 +32,7 @@ export function findKey(db: Db, owner: KeyOwner): Promise<Stored | undefined> {
 export async function storeReply(db: Db, owner: KeyOwner, reply: string, expiresAt: Date): Promise<void> {
   await db
     .updateTable('idempotencyKeys')
-    .set({ reply, expiresAt })
+    .set({ reply, expiresAt, shownIds: sql`ids_in(${reply})` })
     .where((eb) => eb.and(owner))
     .execute();
 }
@@ -46,4 +52,13 @@ export async function releaseKey(db: Db, owner: KeyOwner): Promise<void> {
     .where((eb) => eb.and(owner))
     .where('reply', 'is', null)
     .execute();
+}
+
+/** Deleting a row does this by itself, where its table has `erase_replies_with`. */
+export async function eraseRepliesShowing(db: Db, ids: readonly string[]): Promise<void> {
+  await sql`select erase_replies_showing(${ids})`.execute(db);
+}
+
+export async function deleteKeysOf(db: Db, authId: string): Promise<void> {
+  await db.deleteFrom('idempotencyKeys').where('authId', '=', authId).execute();
 }

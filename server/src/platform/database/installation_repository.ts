@@ -1,9 +1,13 @@
 import { randomBytes } from 'node:crypto';
+import type { Selectable } from 'kysely';
 import type { Db } from './connection.ts';
 import type { Tables } from './tables.ts';
 
 /** The first start records the mode and makes the secret; later ones read them. */
-export async function claimInstallation(db: Db, deployment: boolean): Promise<Tables['installation']> {
+export async function claimInstallation(
+  db: Db,
+  deployment: boolean,
+): Promise<Selectable<Tables['installation']>> {
   await db
     .insertInto('installation')
     .values({ deployment, secret: randomBytes(32), clockOffsetMs: 0 })
@@ -12,7 +16,7 @@ export async function claimInstallation(db: Db, deployment: boolean): Promise<Ta
   return readInstallation(db);
 }
 
-export function readInstallation(db: Db): Promise<Tables['installation']> {
+export function readInstallation(db: Db): Promise<Selectable<Tables['installation']>> {
   return db.selectFrom('installation').selectAll().executeTakeFirstOrThrow();
 }
 

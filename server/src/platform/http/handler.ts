@@ -32,21 +32,25 @@ type Result<R> = R extends { response: z.ZodType }
     ? unknown
     : void;
 
-export interface RouteHandler {
-  route: Route;
-  run(call: never): unknown;
-  queueKey?(call: never): string;
+interface Options<Called> {
+  /** Names a row that a rush of these writes would all lock, so that they queue. */
+  queueKey?(call: Called): string;
+  /** Limits how often one account may call. */
   rateLimit?: RateLimit;
+  /** Its only write is its last statement, which is all or nothing without a transaction. */
+  writesLast?: true;
 }
 
-/**
- * `queueKey` names a row that a rush of these writes would all lock, so that they queue.
- * `rateLimit` limits how often one account may call.
- */
+export interface RouteHandler extends Options<never> {
+  route: Route;
+  run(call: never): unknown;
+}
+
+/** A write runs in one transaction, unless its route is `slow`. */
 export function handle<R extends Route>(
   route: R,
   run: (call: Call<R>) => Result<R> | Promise<Result<R>>,
-  options: { queueKey?(call: Call<R>): string; rateLimit?: RateLimit } = {},
+  options: Options<Call<R>> = {},
 ): RouteHandler {
   return { route, run, ...options };
 }

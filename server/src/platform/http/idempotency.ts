@@ -10,7 +10,7 @@ import {
   type KeyOwner,
 } from '../database/idempotency_repository.ts';
 import { transaction } from '../database/transaction.ts';
-import { conflict, invalid } from './errors.ts';
+import { ApiError, conflict, invalid } from './errors.ts';
 
 /** Long enough for a phone that was put away with work queued. */
 const KEPT_FOR = 90 * DAY;
@@ -35,6 +35,12 @@ async function attempt(ctx: Context, write: KeyedWrite): Promise<string | null> 
         'This Idempotency-Key was already used for a different request.',
       );
     }
+    if (first?.erased)
+      throw new ApiError(
+        404,
+        'since_deleted',
+        'This was already done, and what it concerned has since been deleted.',
+      );
     return first?.reply ?? null;
   }
   const renew = (): unknown => renewLease(ctx.db, owner, ctx.clock.after(LEASE)).catch(() => null);

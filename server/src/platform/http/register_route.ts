@@ -5,6 +5,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { enforceRateLimit } from './rate_limit.ts';
 import type { Context } from '../context.ts';
+import { transaction } from '../database/transaction.ts';
 import { invalid, invalidInput, unauthenticated } from './errors.ts';
 import { runQueued } from '../work/queue.ts';
 import { checkAccess, type Authenticate, type Session } from './viewer.ts';
@@ -41,6 +42,9 @@ export function registerRoute(
   handler: RouteHandler,
 ): void {
   const { route } = handler;
+  // As it is under an Idempotency-Key, so that sending one never changes what a write does.
+  const needsTransaction =
+    route.method !== 'GET' && route.access !== 'anyone' && !route.slow && !handler.writesLast;
   // Compiled at its first use, to keep start-up short.
   let shapeReply: z.ZodType | undefined;
 
@@ -73,7 +77,8 @@ export function registerRoute(
       return shapeReply ? JSON.stringify(shapeReply.parse(result)) : '';
     };
     const answer = (): Promise<string> => {
-      if (!key || !session || route.access === 'anyone') return runToJson(ctx);
+      if (!key || !session || route.access === 'anyone')
+        return needsTransaction ? transaction(ctx, runToJson) : runToJson(ctx);
       const fingerprint = hash('sha256', JSON.stringify([route.method, route.path, input, file?.bytes]));
       return writeOnce(
         ctx,

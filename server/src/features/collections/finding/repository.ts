@@ -5,7 +5,7 @@ import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import type { Slice } from '#platform/http/paging.ts';
 import { shownItems, type ShownItem } from '../items/repository.ts';
-import type { Scope } from '../scope.ts';
+import type { DirectScope } from '../scope.ts';
 import { collectionVisible } from '../visibility_sql.ts';
 import {
   hasWords,
@@ -61,10 +61,7 @@ function pageKeys(
 }
 
 /** The owner of a collection that the viewer may open. */
-export const findVisibleOwner = batchedRead<
-  Pick<Scope, 'viewerId' | 'key'> & { collectionId: string },
-  { ownerId: string }
->(
+export const findVisibleOwner = batchedRead<DirectScope & { collectionId: string }, { ownerId: string }>(
   (asked) => sql`
     select owner_id as "ownerId" from collections where id = ${asked('collectionId')}::uuid
     and ${collectionVisible({ viewerId: sql`${asked('viewerId')}::uuid`, key: asked('key') })}`,

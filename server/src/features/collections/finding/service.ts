@@ -18,7 +18,7 @@ import { forbidden, found, invalid } from '#platform/http/errors.ts';
 import { pageByKey } from '#platform/http/paging.ts';
 import { requireOwnCollection } from '../access.ts';
 import { itemView } from '../items/views.ts';
-import type { Scope } from '../scope.ts';
+import type { DirectScope } from '../scope.ts';
 import { countFacets, countItems } from './count_repository.ts';
 import type { Place } from './filters_sql.ts';
 import { readIndexPart } from './index_repository.ts';
@@ -48,7 +48,7 @@ const ownPlace = (ownerId: string): Place => ({ ownerId, asOwner: true });
 /** The access check of every search in a collection. */
 async function collectionPlace(
   ctx: Context,
-  scope: Scope,
+  scope: DirectScope,
   id: string,
   { sold, sort }: ItemFilters & { sort?: ItemSort },
 ): Promise<Place> {
@@ -73,7 +73,7 @@ async function findItems(ctx: Context, place: Place, query: ItemQuery): Promise<
 
 export async function findInCollection(
   ctx: Context,
-  scope: Scope,
+  scope: DirectScope,
   collectionId: string,
   query: ItemQuery,
 ): Promise<Page<Item>> {
@@ -82,7 +82,7 @@ export async function findInCollection(
 
 export async function countInCollection(
   ctx: Context,
-  scope: Scope,
+  scope: DirectScope,
   id: string,
   filters: ItemFilters,
 ): Promise<ItemCount> {
@@ -91,7 +91,7 @@ export async function countInCollection(
 
 export async function facetsInCollection(
   ctx: Context,
-  scope: Scope,
+  scope: DirectScope,
   id: string,
   filters: ItemFilters,
 ): Promise<Facets> {

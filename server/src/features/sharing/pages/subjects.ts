@@ -5,7 +5,7 @@ import { mediaIdOf } from '@vitrine/domain/core/media';
 import type { User } from '@vitrine/domain/social/people';
 import type { PageKind } from '@vitrine/domain/social/public_pages';
 import { countOf } from '@vitrine/domain/core/wording';
-import { getCollection, getItem, listCollectionsOf, type Scope } from '#features/collections/public.ts';
+import { getCollection, getItem, listCollectionsOf, type DirectScope } from '#features/collections/public.ts';
 import { getPerson } from '#features/people/public.ts';
 import type { Context } from '#platform/context.ts';
 
@@ -27,7 +27,7 @@ export interface Subject {
 }
 
 /** Public pages are read as by nobody, whoever asks: a private fact is never even loaded into a view. */
-export const outsider = (key?: string): Scope => ({ viewerId: null, key });
+export const outsider = (key?: string): DirectScope => ({ viewerId: null, key });
 
 export const photoIdsIn = (urls: readonly (string | null)[]): string[] =>
   urls.flatMap((url) => (url && mediaIdOf(url)) || []);

@@ -1,0 +1,1 @@
+alter table listings alter item_id set not null;

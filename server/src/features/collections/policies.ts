@@ -1,0 +1,41 @@
+import type { Policies } from '#platform/database/policies.ts';
+
+export const policies: Policies = {
+  collections: {
+    onItemDeletion: 'unrelated',
+    onAccountDeletion: 'cascade',
+    onBlock: 'hidden',
+    inExport: 'archive',
+  },
+  collectionFollows: {
+    onItemDeletion: 'unrelated',
+    onAccountDeletion: 'cascade',
+    onBlock: 'removed',
+    inExport: { by: ['userId'], omit: ['linkKey'] },
+  },
+  items: {
+    onItemDeletion: 'cascade',
+    onAccountDeletion: 'cascade',
+    onBlock: 'hidden',
+    inExport: 'archive',
+    looseIds: { listingId: ['listings'] },
+  },
+  itemSales: {
+    onItemDeletion: 'cascade',
+    onAccountDeletion: 'cascade',
+    onBlock: 'unrelated',
+    inExport: 'archive',
+  },
+  bulkActions: {
+    onItemDeletion: 'unrelated',
+    onAccountDeletion: 'cascade',
+    onBlock: 'unrelated',
+    inExport: { leftOut: 'It serves Undo, for a day.' },
+  },
+  bulkBatches: {
+    onItemDeletion: { removedBy: 'the journal, when items are erased' },
+    onAccountDeletion: 'cascade',
+    onBlock: 'unrelated',
+    inExport: { leftOut: 'It serves Undo, for a day.' },
+  },
+};

@@ -1,0 +1,22 @@
+import type { Policies } from '#platform/database/policies.ts';
+
+export const policies: Policies = {
+  listings: {
+    onItemDeletion: 'cascade',
+    onAccountDeletion: 'cascade',
+    onBlock: 'hidden',
+    inExport: { by: ['sellerId'], omit: ['leaderId'] },
+  },
+  bids: {
+    onItemDeletion: 'cascade',
+    onAccountDeletion: 'cascade',
+    onBlock: { kept: 'A placed bid is binding.' },
+    inExport: { by: ['bidderId'] },
+  },
+  listingMarks: {
+    onItemDeletion: 'cascade',
+    onAccountDeletion: 'cascade',
+    onBlock: 'hidden',
+    inExport: { by: ['userId'] },
+  },
+};

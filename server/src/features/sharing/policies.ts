@@ -1,0 +1,16 @@
+import type { Policies } from '#platform/database/policies.ts';
+
+export const policies: Policies = {
+  itemLikes: {
+    onItemDeletion: 'cascade',
+    onAccountDeletion: 'cascade',
+    onBlock: 'removed',
+    inExport: { by: ['userId'] },
+  },
+  itemRarityVotes: {
+    onItemDeletion: 'cascade',
+    onAccountDeletion: 'cascade',
+    onBlock: 'removed',
+    inExport: { by: ['userId'] },
+  },
+};
