@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { Category } from '../core/categories.ts';
 import { Visibility } from './collections.ts';
 import { Id, IdParams, pageOf, PageQuery, Timestamp } from '../core/common.ts';
+import { pick } from '../core/records.ts';
+import { BULK_FACTS } from './item_facts.ts';
 import { ItemFilters } from './item_search.ts';
 import { ItemChanges, NewItem, Tags } from './items.ts';
 import { defineRoutes } from '../core/route.ts';
@@ -32,7 +34,7 @@ export type ItemSelection = z.output<typeof ItemSelection>;
 
 /** As in an edit of one item, except that the collector's own fields also merge one by one. */
 export const BulkChanges = z
-  .strictObject(ItemChanges.omit({ collectionId: true, title: true, photoUrls: true }).shape)
+  .strictObject(pick(ItemChanges.shape, BULK_FACTS))
   .refine((changes) => Object.keys(changes).length > 0, 'Choose a field to change.')
   .refine(
     (changes) => JSON.stringify(changes).length <= MAX_CHANGES_LENGTH,

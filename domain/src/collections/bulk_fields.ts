@@ -2,6 +2,9 @@ import { z } from 'zod';
 import type { BulkChanges } from './bulk.ts';
 import type { Category } from '../core/categories.ts';
 import { requiredText } from '../core/common.ts';
+import { pluck } from '../core/records.ts';
+import { factsThatAre } from './fact_table.ts';
+import { BULK_FACTS, FACTS, PRIVATE_FACTS } from './item_facts.ts';
 import { DETAIL_KEYS, DETAIL_LABELS, KIND_DETAILS, type DetailKey } from './item_fields.ts';
 import { itemForm } from './adding/item_form.ts';
 import { ITEM_LIMITS, type PrivateFacts } from './items.ts';
@@ -12,36 +15,15 @@ type PlainField = Exclude<keyof BulkChanges, 'details' | 'private'>;
 /** A field's path in an item. */
 export type BulkField = PlainField | `details.${DetailKey}` | `private.${keyof PrivateFacts}`;
 
-const PLAIN_LABELS: Record<PlainField, string> = {
-  condition: 'Condition',
-  category: 'Kind',
-  year: 'Year',
-  grade: 'Grade',
-  quantity: 'Quantity',
-  askingPriceCents: 'Asking price',
-  barcode: 'Barcode',
-  notes: 'Public notes',
-  tags: 'Tags',
-};
-
-const PRIVATE_LABELS: Record<keyof PrivateFacts, string> = {
-  location: 'Kept in',
-  pricePaidCents: 'Price paid',
-  valueCents: 'Value',
-  currency: 'Currency',
-  acquiredOn: 'Date acquired',
-  certificate: 'Certificate number',
-  note: 'Private note',
-  fields: 'A field of your own',
-};
+const PLAIN_FIELDS = BULK_FACTS.filter((fact) => fact !== 'details' && fact !== 'private');
 
 const under = (group: string, labels: Record<string, string>): [string, string][] =>
   Object.entries(labels).map(([key, label]) => [`${group}.${key}`, label]);
 
 export const BULK_FIELD_LABELS = Object.fromEntries([
-  ...Object.entries(PLAIN_LABELS),
+  ...PLAIN_FIELDS.map((field) => [field, FACTS[field].label]),
   ...under('details', DETAIL_LABELS),
-  ...under('private', PRIVATE_LABELS),
+  ...under('private', pluck(PRIVATE_FACTS, 'label')),
 ]) as Record<BulkField, string>;
 
 /** The fields that can be given a value but not emptied. */
@@ -54,14 +36,12 @@ export const REQUIRED_FIELDS: readonly BulkField[] = [
 
 /** What to offer for items of these kinds. Tags have an action of their own. */
 export function bulkFieldsFor(categories: readonly Category[], forSale: boolean): BulkField[] {
-  const plain = (Object.keys(PLAIN_LABELS) as PlainField[]).filter(
-    (field) => field !== 'tags' && (forSale || field !== 'askingPriceCents'),
-  );
+  const plain = PLAIN_FIELDS.filter((field) => field !== 'tags' && (forSale || field !== 'askingPriceCents'));
   const details = DETAIL_KEYS.filter((key) => categories.some((kind) => KIND_DETAILS[kind].includes(key)));
   return [
     ...plain,
     ...details.map((key) => `details.${key}` as const),
-    ...(Object.keys(PRIVATE_LABELS) as (keyof PrivateFacts)[]).map((key) => `private.${key}` as const),
+    ...factsThatAre('bulkEditable', PRIVATE_FACTS).map((key) => `private.${key}` as const),
   ];
 }
 

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { Visibility } from './collections.ts';
 import { Id, IdParams, pageOf, PageQuery, Timestamp } from '../core/common.ts';
-import { DETAIL_LABELS } from './item_fields.ts';
+import { keysOf, pick } from '../core/records.ts';
+import { FACT_HEADERS, FACTS } from './item_facts.ts';
 import { Item } from './items.ts';
 import { MediaUrl } from '../core/media.ts';
 import { defineRoutes } from '../core/route.ts';
@@ -19,29 +20,14 @@ export const IMPORT_LIMITS = {
   undoDays: 30,
 } as const;
 
-/** What a column can become, in the order that the picker offers. */
+/** What a column can become, in the order that the picker offers: the likeliest come first. */
 export const TARGET_LABELS = {
-  title: 'Title',
+  ...pick(FACT_HEADERS, ['title']),
   field: 'Own field',
-  quantity: 'Quantity',
-  condition: 'Condition',
-  year: 'Year',
-  paid: 'Paid',
-  value: 'Value',
-  currency: 'Currency',
-  acquiredOn: 'Acquired',
-  location: 'Kept in',
-  note: 'Private note',
-  certificate: 'Certificate',
+  ...pick(FACT_HEADERS, ['quantity', 'condition', 'year']),
+  ...FACTS.private.columns,
   collection: 'Collection',
-  category: 'Kind',
-  grader: 'Grader',
-  grade: 'Grade',
-  ...DETAIL_LABELS,
-  barcode: 'Barcode',
-  tags: 'Tags',
-  notes: 'Public notes',
-  askingPrice: 'Asking price',
+  ...FACT_HEADERS,
   status: 'Status',
   owned: 'Owned?',
   wanted: 'Wish list?',
@@ -53,13 +39,7 @@ export const Target = z.enum(Object.keys(TARGET_LABELS) as [Target, ...Target[]]
 
 export const PRIVATE_TARGETS: readonly Target[] = [
   'field',
-  'paid',
-  'value',
-  'currency',
-  'acquiredOn',
-  'location',
-  'note',
-  'certificate',
+  ...keysOf(FACTS.private.columns),
   'status',
   'owned',
   'wanted',

@@ -4,7 +4,7 @@ import { Category } from '../core/categories.ts';
 import { ViewQuery } from '../collections/collections.ts';
 import { Cents, Id, IdParams, MAX_CENTS, pageOf, PageQuery, text, Timestamp } from '../core/common.ts';
 import type { ClientEvent, ServerEvent } from '../core/event.ts';
-import { Item } from '../collections/items.ts';
+import { PieceFacts } from '../collections/item_facts.ts';
 import { AUCTION_DAYS, MAX_TOTAL_CENTS, MIN_PRICE_CENTS } from './market_rules.ts';
 import { defineRoutes } from '../core/route.ts';
 
@@ -23,19 +23,7 @@ export const LISTING_STATUS_LABELS: Record<ListingStatus, string> = {
   cancelled: 'Cancelled',
 };
 
-/** What a buyer is told about the piece. Nothing in it is private. */
-export const PieceFacts = Item.pick({
-  title: true,
-  category: true,
-  condition: true,
-  year: true,
-  notes: true,
-  tags: true,
-  details: true,
-  grade: true,
-  barcode: true,
-});
-export type PieceFacts = z.infer<typeof PieceFacts>;
+export { PieceFacts };
 
 export const Listing = PieceFacts.extend({
   id: Id,

@@ -1,19 +1,5 @@
 import { conflict } from '#platform/http/errors.ts';
 
-/** What a buyer relies on, and so cannot change while a listing holds the item. */
-export const FROZEN_FACTS = [
-  'title',
-  'category',
-  'condition',
-  'year',
-  'notes',
-  'photoIds',
-  'tags',
-  'details',
-  'grade',
-  'barcode',
-] as const;
-
 const MAX_NAMED = 100;
 
 /** Refuses a change to items that listings hold, and names the listings in the way. */

@@ -1,28 +1,19 @@
 import type { Category } from '@vitrine/domain/core/categories';
 import type { Mode, Visibility } from '@vitrine/domain/collections/collections';
-import type { Condition } from '@vitrine/domain/collections/conditions';
-import type { Details } from '@vitrine/domain/collections/item_fields';
-import type { Grade, PrivateFacts } from '@vitrine/domain/collections/items';
+import type { ItemFacts } from '@vitrine/domain/collections/item_facts';
 import type { Generated, GeneratedAlways } from 'kysely';
 
+/** An insert may leave out any fact but the title and the kind. */
+type FactColumns = {
+  [Name in keyof ItemFacts]: Name extends 'title' | 'category' ? ItemFacts[Name] : Generated<ItemFacts[Name]>;
+};
+
 /** Named, so that the folders which add search and sort columns can extend it. */
-export interface ItemsTable {
+export interface ItemsTable extends FactColumns {
   id: string;
   ownerId: string;
   collectionId: string;
-  title: string;
-  category: Category;
-  condition: Condition | null;
-  year: number | null;
-  notes: Generated<string>;
   photoIds: Generated<string[]>;
-  quantity: Generated<number>;
-  tags: Generated<string[]>;
-  details: Generated<Details>;
-  grade: Grade | null;
-  barcode: string | null;
-  askingPriceCents: number | null;
-  private: Generated<PrivateFacts>;
   listingId: string | null;
   trashedAt: Date | null;
   createdAt: Date;

@@ -1,5 +1,6 @@
 import { TARGET_LABELS, type Target } from '@vitrine/domain/collections/imports';
-import { DETAIL_KEYS } from '@vitrine/domain/collections/item_fields';
+import { FACT_HEADERS } from '@vitrine/domain/collections/item_facts';
+import { keysOf } from '@vitrine/domain/core/records';
 import { SaleFacts } from '@vitrine/domain/collections/sales';
 import { z } from 'zod';
 import { Category } from '@vitrine/domain/core/categories';
@@ -9,24 +10,7 @@ import { text } from '@vitrine/domain/core/common';
 export const EXPORTED = [
   'title',
   'collection',
-  'category',
-  'condition',
-  'quantity',
-  'year',
-  'grader',
-  'grade',
-  ...DETAIL_KEYS,
-  'barcode',
-  'tags',
-  'notes',
-  'askingPrice',
-  'paid',
-  'value',
-  'currency',
-  'acquiredOn',
-  'location',
-  'note',
-  'certificate',
+  ...keysOf(FACT_HEADERS).filter((target) => target !== 'title'),
   'id',
 ] as const satisfies Target[];
 

@@ -1,4 +1,4 @@
-import type { PieceFacts } from '@vitrine/domain/market/listings';
+import { PIECE_FACTS, type PieceFacts } from '@vitrine/domain/collections/item_facts';
 import {
   sql,
   type Insertable,
@@ -30,9 +30,9 @@ export interface ListingRow extends StoredListing {
 
 export type ListingsQuery = SelectQueryBuilder<Tables, 'listings' | 'items', ListingRow>;
 
-const pieceFacts = sql<PieceFacts>`json_build_object(
-  'title', items.title, 'category', items.category, 'condition', items.condition, 'year', items.year, 'notes', items.notes,
-  'tags', items.tags, 'details', items.details, 'grade', items.grade, 'barcode', items.barcode)`;
+const pieceFacts = sql<PieceFacts>`json_build_object(${sql.join(
+  PIECE_FACTS.flatMap((fact) => [sql.lit(fact), sql.ref(`items.${fact}`)]),
+)})`;
 
 /** Who may see a row of `listings`, joined with its item. Once it has ended, it is as visible as that item's collection. */
 function listingVisible(viewerId: string | null): RawBuilder<boolean> {

@@ -1,3 +1,4 @@
+import { pieceFactsOf } from '@vitrine/domain/collections/item_facts';
 import type { BidNews, Listing } from '@vitrine/domain/market/listings';
 import { meetsReserve, minimumBid } from '@vitrine/domain/market/market_rules';
 import { userSummaryView } from '#features/accounts/public.ts';
@@ -19,7 +20,7 @@ export function bidding(row: StoredListing): Omit<BidNews, 'listingId' | 'placed
 /** The one place where a reserve can leave, and only for its seller. */
 export function listingView(ctx: Context, viewerId: string | null, row: ListingRow): Listing {
   return {
-    ...row.facts,
+    ...pieceFactsOf(row.facts),
     ...bidding(row),
     id: row.id,
     itemId: row.itemId,

@@ -1,28 +1,18 @@
+import { FACT_SQL_TYPES, ITEM_FACTS } from '@vitrine/domain/collections/item_facts';
 import { ITEM_LIMITS } from '@vitrine/domain/collections/items';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
-import { FROZEN_FACTS } from '../holds.ts';
 import type { Change, Fact, ItemWith } from './facts.ts';
 import { among } from './selection_repository.ts';
 
 const FACT_TYPES: Record<Fact, string> = {
   collectionId: 'uuid',
-  category: 'text',
-  condition: 'text',
-  year: 'integer',
-  notes: 'text',
-  quantity: 'integer',
-  tags: 'text[]',
-  details: 'jsonb',
-  grade: 'jsonb',
-  barcode: 'text',
-  askingPriceCents: 'bigint',
-  private: 'jsonb',
+  ...FACT_SQL_TYPES,
   trashedAt: 'timestamptz',
 };
 
 /** What both halves of a split item have. */
-const SHARED_COLUMNS = ['ownerId', ...FROZEN_FACTS, 'askingPriceCents', 'private'];
+const SHARED_COLUMNS = ['ownerId', 'photoIds', ...ITEM_FACTS.filter((fact) => fact !== 'quantity')];
 const sharedColumns = (table = ''): RawBuilder<unknown> =>
   sql.join(SHARED_COLUMNS.map((column) => sql.ref(table + column)));
 

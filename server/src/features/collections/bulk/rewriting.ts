@@ -1,6 +1,7 @@
+import { FROZEN_FACTS } from '@vitrine/domain/collections/item_facts';
 import { isDeepStrictEqual } from 'node:util';
 import type { Context } from '#platform/context.ts';
-import { FROZEN_FACTS, refuseIfHeld } from '../holds.ts';
+import { refuseIfHeld } from '../holds.ts';
 import type { StoredCollection } from '../repository.ts';
 import type { Change, Fact, Facts, ItemWith } from './facts.ts';
 import { readFacts, writeFacts } from './rewrite_repository.ts';

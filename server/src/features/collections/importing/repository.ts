@@ -4,6 +4,7 @@ import type { Db } from '#platform/database/connection.ts';
 import { mediaLink, type MediaLink } from '#platform/database/media_links_sql.ts';
 import type { StoredCollection } from '../repository.ts';
 import {
+  FACT_SQL_TYPES,
   ITEM_FACTS,
   type IdentifiedFacts,
   type NewFacts,
@@ -12,12 +13,12 @@ import {
 
 const PAGE = 250;
 const FACT_COLUMNS = sql.join(ITEM_FACTS.map((fact) => sql.ref(fact)));
-const GIVEN_FACTS = sql`title, category, condition, year, notes, quantity, tags, details, grade, barcode, "askingPriceCents", private`;
+const GIVEN_FACTS = sql.raw(ITEM_FACTS.map((fact) => `given."${fact}"`).join());
+const GIVEN_TYPES = sql.raw(ITEM_FACTS.map((fact) => `"${fact}" ${FACT_SQL_TYPES[fact]}`).join());
 
 function given(items: readonly IdentifiedFacts[]): RawBuilder<unknown> {
   return sql`json_to_recordset(${JSON.stringify(items)}) as given (
-    id uuid, "collectionId" uuid, "photoIds" uuid[], title text, category text, condition text, year integer, notes text,
-    quantity integer, tags text[], details jsonb, grade jsonb, barcode text, "askingPriceCents" bigint, private jsonb
+    id uuid, "collectionId" uuid, "photoIds" uuid[], ${GIVEN_TYPES}
   )`;
 }
 
@@ -116,7 +117,7 @@ export function lockUnedited(
 }
 
 export async function updateFacts(db: Db, items: readonly IdentifiedFacts[], now: Date): Promise<void> {
-  await sql`update items set (updated_at, ${FACT_COLUMNS}) = (${now}::timestamptz, ${sql.join(ITEM_FACTS.map((fact) => sql.raw(`given."${fact}"`)))})
+  await sql`update items set (updated_at, ${FACT_COLUMNS}) = (${now}::timestamptz, ${GIVEN_FACTS})
     from ${given(items)} where items.id = given.id`.execute(db);
 }
 

@@ -1,4 +1,5 @@
 import type { Mode } from '@vitrine/domain/collections/collections';
+import { ITEM_FACTS } from '@vitrine/domain/collections/item_facts';
 import type { Item } from '@vitrine/domain/collections/items';
 import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type Updateable } from 'kysely';
 import { batchedRead } from '#platform/database/batched_sql.ts';
@@ -14,19 +15,8 @@ const STORED_COLUMNS = [
   'id',
   'ownerId',
   'collectionId',
-  'title',
-  'category',
-  'condition',
-  'year',
-  'notes',
+  ...ITEM_FACTS,
   'photoIds',
-  'quantity',
-  'tags',
-  'details',
-  'grade',
-  'barcode',
-  'askingPriceCents',
-  'private',
   'listingId',
   'trashedAt',
   'createdAt',

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { FROZEN_FACTS } from '@vitrine/domain/collections/item_facts';
 import type { Item, ItemChanges, NewItem } from '@vitrine/domain/collections/items';
 import { claimMedia } from '#features/media/public.ts';
 import type { Context } from '#platform/context.ts';
@@ -6,7 +7,7 @@ import { transaction } from '#platform/database/transaction.ts';
 import { found } from '#platform/http/errors.ts';
 import { newId } from '#platform/ids.ts';
 import { owned, requireOwnCollection } from '../access.ts';
-import { FROZEN_FACTS, refuseIfHeld } from '../holds.ts';
+import { refuseIfHeld } from '../holds.ts';
 import type { Scope } from '../scope.ts';
 import { mergeFacts, mergePrivate } from '@vitrine/domain/collections/fact_merging';
 import { findItem, insertItem, updateItem, type ItemRow } from './repository.ts';

@@ -14,26 +14,18 @@ const units = (cents?: number | null): Cell => (cents == null ? null : cents / 1
 
 function cellsOf(item: OwnedItem, collection: StoredCollection): Cell[] {
   const cells: Partial<Record<(typeof EXPORTED)[number], Cell>> = {
+    ...item,
     ...item.details,
-    ...item.grade,
-    id: item.id,
-    title: item.title,
+    ...item.private,
     collection: collection.name,
     category: CATEGORY_LABELS[item.category],
     condition: item.condition && CONDITION_LABELS[item.condition],
-    quantity: item.quantity,
-    year: item.year,
-    barcode: item.barcode,
+    grader: item.grade?.grader,
+    grade: item.grade?.grade,
     tags: item.tags.join(' '),
-    notes: item.notes,
     askingPrice: units(item.askingPriceCents),
     paid: units(item.private.pricePaidCents),
     value: units(item.private.valueCents),
-    currency: item.private.currency,
-    acquiredOn: item.private.acquiredOn,
-    location: item.private.location,
-    note: item.private.note,
-    certificate: item.private.certificate,
   };
   return EXPORTED.map((target) => cells[target]);
 }

@@ -3,24 +3,14 @@ import { isDeepStrictEqual } from 'node:util';
 import { groupOf, numberOf } from '@vitrine/domain/collections/item_fields';
 import { ITEM_LIMITS } from '@vitrine/domain/collections/items';
 import { NO_CURRENCY } from '@vitrine/domain/core/money';
-import { ITEM_FACTS, type ItemFacts, type OwnedItem } from '@vitrine/domain/collections/item_facts';
+import {
+  BLANK_FACTS,
+  ITEM_FACTS,
+  type ItemFacts,
+  type OwnedItem,
+} from '@vitrine/domain/collections/item_facts';
 import { mergeFacts, mergePrivate } from '@vitrine/domain/collections/fact_merging';
 import type { Draft } from '../reading/draft.ts';
-
-const BLANK_FACTS: ItemFacts = {
-  title: '',
-  category: 'other',
-  condition: null,
-  year: null,
-  notes: '',
-  quantity: 1,
-  tags: [],
-  details: {},
-  grade: null,
-  barcode: null,
-  askingPriceCents: null,
-  private: {},
-};
 
 function factsOf(item: ItemFacts, stated: Partial<ItemFacts> = {}): ItemFacts {
   const facts: Record<string, unknown> = {};

@@ -13,6 +13,7 @@ import type { Conventions } from './conventions.ts';
 import { readDetails } from './details.ts';
 import { readCopies } from './copies.ts';
 import { mayOverflow, packOwnFields } from './own_fields.ts';
+import { readPlainFacts } from './plain_facts.ts';
 import { RowCells } from './row_cells.ts';
 import type { Row } from './row.ts';
 import type { Column, Table } from './table.ts';
@@ -224,6 +225,7 @@ export function draftOf({ cells, title, exportedId, quantity, finish }: Outline,
     details: { ...(finish && { variant: shorten(finish, SHORT_TEXT) }), ...readDetails(cells, own) },
     private: privateFacts,
   };
+  readPlainFacts(cells, facts);
   const photos =
     cells.take('photos', (cell) => (own ? cell.split(/\s+/, ITEM_LIMITS.photos) : undefined)) ?? [];
 
