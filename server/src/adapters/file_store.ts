@@ -4,6 +4,7 @@ import * as backups from '#platform/database/backup_repository.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { newId } from '#platform/ids.ts';
 import { defineResource } from '#platform/resources.ts';
+import { sweepRows } from '#platform/work/due_rows.ts';
 import { diskStore } from './disk_store.ts';
 import type { FileStore } from './store_contract.ts';
 
@@ -28,14 +29,16 @@ function removeNow(ctx: Context, { path, isFolder }: backups.Removal): Promise<v
   return isFolder ? attachedStore(ctx).removeFolder(path) : attachedStore(ctx).remove(path);
 }
 
-/** A backup copies files after it has read the rows, so those that its rows refer to must outlast it. */
+/**
+ * A backup copies files after it has read the rows, so those that its rows refer to must outlast it. A removal that
+ * fails is postponed too, so that one stuck file holds up nothing else.
+ */
 function removals(ctx: Context): Pick<FileStore, 'remove' | 'removeFolder'> {
   const remove = (removal: backups.Removal): Promise<void> =>
-    transaction(ctx, async (ctx) =>
-      (await backups.mayRemoveFiles(ctx.db))
-        ? removeNow(ctx, removal)
-        : backups.postponeRemoval(ctx.db, { ...removal, id: newId() }),
-    );
+    transaction(ctx, async (ctx) => {
+      const postpone = (): Promise<void> => backups.postponeRemoval(ctx.db, { ...removal, id: newId() });
+      return (await backups.mayRemoveFiles(ctx.db)) ? removeNow(ctx, removal).catch(postpone) : postpone();
+    });
   return {
     remove: (path) => remove({ path, isFolder: false }),
     removeFolder: (path) => remove({ path, isFolder: true }),
@@ -48,12 +51,12 @@ export function fileStore(ctx: Context): FileStore {
   return ctx.pending ? { ...outsideTransactions(ctx), ...removals(ctx) } : outsideTransactions(ctx);
 }
 
+const removePostponed = sweepRows<backups.Removal & { id: string }>(
+  'finishPostponedRemovals',
+  async ({ db }, setAside) => ((await backups.mayRemoveFiles(db)) ? backups.takePostponedRemovals(db, setAside) : []),
+  removeNow,
+);
+
 export async function finishPostponedRemovals(ctx: Context): Promise<number> {
-  if (!(await backups.hasAny(ctx.db, 'postponedRemovals'))) return 0;
-  return transaction(ctx, async (ctx) => {
-    if (!(await backups.mayRemoveFiles(ctx.db))) return 0;
-    const due = await backups.takePostponedRemovals(ctx.db);
-    for (const removal of due) await removeNow(ctx, removal);
-    return due.length;
-  });
+  return (await backups.hasAny(ctx.db, 'postponedRemovals')) ? removePostponed(ctx) : 0;
 }

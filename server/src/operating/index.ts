@@ -3,16 +3,17 @@ import { shareRelayWithOtherServers } from '#adapters/live_relay.ts';
 import type { Area } from '#platform/area.ts';
 import type { Context } from '#platform/context.ts';
 import { hasAny, takeRestoredJobs } from '#platform/database/backup_repository.ts';
-import { transaction } from '#platform/database/transaction.ts';
+import { sweepRows } from '#platform/work/due_rows.ts';
 import { enqueue } from '#platform/work/jobs.ts';
 
+const requeue = sweepRows(
+  'queueRestoredJobs',
+  (ctx, setAside) => takeRestoredJobs(ctx.db, setAside),
+  (ctx, { name, payload }) => enqueue<object>(ctx, { name }, payload),
+);
+
 async function queueRestoredJobs(ctx: Context): Promise<number> {
-  if (!(await hasAny(ctx.db, 'restoredJobs'))) return 0;
-  return transaction(ctx, async (ctx) => {
-    const jobs = await takeRestoredJobs(ctx.db);
-    for (const { name, payload } of jobs) await enqueue<object>(ctx, { name }, payload);
-    return jobs.length;
-  });
+  return (await hasAny(ctx.db, 'restoredJobs')) ? requeue(ctx) : 0;
 }
 
 /** A running server's part in backups, and in working beside other servers. */

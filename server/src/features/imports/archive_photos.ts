@@ -25,7 +25,7 @@ export async function storeArchivedPhoto(
   try {
     return bytes && (await storePhoto(ctx, ownerId, bytes)).id;
   } catch (error) {
-    if (error instanceof ApiError) return undefined;
+    if (error instanceof ApiError && error.body.code !== 'account_storage_full') return undefined;
     throw error;
   }
 }

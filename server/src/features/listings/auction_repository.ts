@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { personVisible } from '#features/people/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
+import { notSetAside } from '#platform/database/due_sql.ts';
 import type { StoredListing } from './repository.ts';
 
 export async function insertBid(db: Db, bid: Tables['bids']): Promise<void> {
@@ -22,12 +23,13 @@ export async function seesSeller(db: Db, viewerId: string, listingId: string): P
   return row !== undefined;
 }
 
-export function claimEndedAuctions(db: Db, now: Date): Promise<StoredListing[]> {
+export function claimEndedAuctions(db: Db, now: Date, setAside: string[]): Promise<StoredListing[]> {
   return db
     .selectFrom('listings')
     .selectAll()
     .where(sql<boolean>`status = 'active'`)
     .where('endsAt', '<=', now)
+    .where(notSetAside('id', setAside))
     .orderBy('endsAt')
     .limit(20)
     .forUpdate()

@@ -4,25 +4,24 @@ import { MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { runHook } from '#platform/hooks.ts';
+import { sweepRows } from '#platform/work/due_rows.ts';
 import { claimEndedAuctions, claimEndingAlerts, seesSeller } from './auction_repository.ts';
 import { auctionWon } from './hooks.ts';
 import { endListing } from './lifecycle.ts';
 import { updateListing } from './repository.ts';
 import { announceChange } from './rooms.ts';
 
-export function closeEndedAuctions(ctx: Context): Promise<number> {
-  return transaction(ctx, async (ctx) => {
-    const auctions = await claimEndedAuctions(ctx.db, ctx.clock.now());
-    for (const auction of auctions) {
-      if (auction.leaderId && meetsReserve(auction)) {
-        const listing = await updateListing(ctx.db, auction.id, { status: 'ended_sold' });
-        await runHook(ctx, auctionWon, { listing, winnerId: auction.leaderId });
-        await announceChange(ctx, auction.id);
-      } else await endListing(ctx, auction, 'ended_unsold');
-    }
-    return auctions.length;
-  });
-}
+export const closeEndedAuctions = sweepRows(
+  'closeEndedAuctions',
+  (ctx, setAside) => claimEndedAuctions(ctx.db, ctx.clock.now(), setAside),
+  async (ctx, auction) => {
+    if (auction.leaderId && meetsReserve(auction)) {
+      const listing = await updateListing(ctx.db, auction.id, { status: 'ended_sold' });
+      await runHook(ctx, auctionWon, { listing, winnerId: auction.leaderId });
+      await announceChange(ctx, auction.id);
+    } else await endListing(ctx, auction, 'ended_unsold');
+  },
+);
 
 export function sendEndingAlerts(ctx: Context): Promise<number> {
   return transaction(ctx, async (ctx) => {

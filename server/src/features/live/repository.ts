@@ -5,6 +5,7 @@ import { followedBy } from '#features/posts/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import type { Slice } from '#platform/http/paging.ts';
+import { notSetAside } from '#platform/database/due_sql.ts';
 
 export type LiveRow = Tables['lives'] & { host: UserSummaryRow; viewerCount: number };
 
@@ -53,12 +54,13 @@ export async function runningLiveOf(db: Db, hostId: string): Promise<string | un
   )?.id;
 }
 
-export function lockAbandoned(db: Db, now: Date): Promise<{ id: string }[]> {
+export function lockAbandoned(db: Db, now: Date, setAside: string[]): Promise<{ id: string }[]> {
   return db
     .selectFrom('lives')
     .select('id')
     .where('status', '=', 'live')
     .where('absentAt', '<=', now)
+    .where(notSetAside('id', setAside))
     .limit(100)
     .forUpdate()
     .skipLocked()

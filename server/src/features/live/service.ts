@@ -11,6 +11,7 @@ import { conflict, forbidden, found, unavailable } from '#platform/http/errors.t
 import { newId } from '#platform/ids.ts';
 import { pageById } from '#platform/http/paging.ts';
 import { emit, userRoom } from '#platform/realtime/realtime.ts';
+import { sweepRows } from '#platform/work/due_rows.ts';
 import { deleteViewers } from './audience_repository.ts';
 import * as lives from './repository.ts';
 
@@ -119,10 +120,8 @@ export function removeLive(ctx: Context, id: string): Promise<void> {
   });
 }
 
-export function endAbandonedLives(ctx: Context): Promise<number> {
-  return transaction(ctx, async (ctx) => {
-    const abandoned = await lives.lockAbandoned(ctx.db, ctx.clock.now());
-    for (const { id } of abandoned) await endLive(ctx, id);
-    return abandoned.length;
-  });
-}
+export const endAbandonedLives = sweepRows(
+  'endAbandonedLives',
+  (ctx, setAside) => lives.lockAbandoned(ctx.db, ctx.clock.now(), setAside),
+  (ctx, { id }) => endLive(ctx, id),
+);

@@ -8,6 +8,7 @@ import { mediaFolder, mediaKey } from './file_keys.ts';
 import { damagedPhoto, readPhoto } from './photo_reading.ts';
 import { renderLargerSizes, renderThumb } from './photo_sizes.ts';
 import { finishFrom, insertMedia, leaseUnfinished, markFinished, type MediaRow } from './repository.ts';
+import { requireStorageRoom } from './storage_limit.ts';
 
 export const UNATTACHED_LIFETIME = 7 * DAY;
 
@@ -23,6 +24,7 @@ export function storePhoto(ctx: Context, uploaderId: string, upload: Buffer): Pr
 }
 
 async function storeSourceAndThumb(ctx: Context, uploaderId: string, upload: Buffer): Promise<MediaRow> {
+  await requireStorageRoom(ctx, uploaderId);
   const { bytes, width, height } = await readPhoto(ctx, upload);
   const { thumb, placeholder } = await renderThumb(bytes).catch(() => Promise.reject(damagedPhoto()));
   const id = newId();
@@ -36,6 +38,7 @@ async function storeSourceAndThumb(ctx: Context, uploaderId: string, upload: Buf
     width: Math.max(1, Math.round(width * scale)),
     height: Math.max(1, Math.round(height * scale)),
     placeholder,
+    bytes: bytes.length + thumb.length,
     finishAt: ctx.clock.after(MINUTE),
     discardAt: ctx.clock.after(UNATTACHED_LIFETIME),
     createdAt: ctx.clock.now(),
@@ -53,12 +56,14 @@ async function storeSourceAndThumb(ctx: Context, uploaderId: string, upload: Buf
 async function storeLargerSizes(ctx: Context, id: string): Promise<void> {
   const files = fileStore(ctx);
   const source = await files.read(mediaKey(id, SOURCE));
+  let growth = 0;
   if (source) {
     const sizes = Object.entries(await renderLargerSizes(source));
     await Promise.all(sizes.map(([size, bytes]) => files.put(mediaKey(id, size), bytes)));
     await files.remove(mediaKey(id, SOURCE));
+    growth = sizes.reduce((sum, [, bytes]) => sum + bytes.length, -source.length);
   }
-  if (!(await markFinished(ctx.db, id))) await files.removeFolder(mediaFolder(id));
+  if (!(await markFinished(ctx.db, id, growth))) await files.removeFolder(mediaFolder(id));
 }
 
 const finisher = defineResource((ctx) => {
@@ -74,7 +79,8 @@ const finisher = defineResource((ctx) => {
 export async function finishDuePhotos(ctx: Context): Promise<number> {
   const dueBy = ctx.clock.after(arrivals(ctx).underWay > 0 ? -MINUTE : 0);
   const ids = await leaseUnfinished(ctx.db, dueBy, ctx.clock.after(MINUTE), 4);
-  for (const id of ids) await finisher(ctx)(id);
+  for (const id of ids)
+    await finisher(ctx)(id).catch((err: unknown) => ctx.log.error({ err, id }, 'a photo could not be finished'));
   return ids.length;
 }
 

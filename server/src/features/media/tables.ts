@@ -9,6 +9,7 @@ declare module '#platform/database/tables.ts' {
       width: number;
       height: number;
       placeholder: string;
+      bytes: number;
       finishAt: Date | null;
       durationS: number | null;
       videoType: string | null;

@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { rm, writeFile } from 'node:fs/promises';
+import { rm, stat, writeFile } from 'node:fs/promises';
 import { Piscina } from 'piscina';
 import { COMPRESSION_TIMEOUT, ffmpeg } from '#adapters/ffmpeg.ts';
 import { fileStore } from '#adapters/file_store.ts';
@@ -16,6 +16,7 @@ import { UNATTACHED_LIFETIME } from './photo_service.ts';
 import { renderLargerSizes, renderThumb } from './photo_sizes.ts';
 import { findMedia, insertMedia, markCompressed, takeDueOriginals, type MediaRow } from './repository.ts';
 import type { Inspection } from './video_worker.ts';
+import { requireStorageRoom } from './storage_limit.ts';
 
 /** Two names, so that the bytes behind a URL never change under a player that is seeking. */
 export const VIDEO_FILES = { original: 'video', compressed: 'compressed' } as const;
@@ -58,6 +59,7 @@ async function renderPoster(
 
 /** The video can be played at once. Compression follows as a job. */
 export async function storeVideo(ctx: Context, uploaderId: string, source: string): Promise<MediaRow> {
+  await requireStorageRoom(ctx, uploaderId);
   await using stripped = scratchFile(ctx);
   const facts = await videoWorkers(ctx)
     .run({ source, target: stripped.path }, { signal: AbortSignal.timeout(2 * MINUTE) })
@@ -72,6 +74,7 @@ export async function storeVideo(ctx: Context, uploaderId: string, source: strin
     id,
     uploaderId,
     kind: 'video',
+    bytes: (await stat(stripped.path)).size,
     placeholder,
     discardAt: ctx.clock.after(UNATTACHED_LIFETIME),
     createdAt: ctx.clock.now(),

@@ -1,5 +1,6 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Db } from './connection.ts';
+import { notSetAside } from './due_sql.ts';
 import type { Tables } from './tables.ts';
 
 declare module './tables.ts' {
@@ -35,12 +36,20 @@ export async function hasAny(db: Db, table: 'postponedRemovals' | 'restoredJobs'
   return (await db.selectFrom(table).select('id').limit(1).execute()).length > 0;
 }
 
-export function takePostponedRemovals(db: Db): Promise<Removal[]> {
-  const batch = db.selectFrom('postponedRemovals').select('id').limit(BATCH).forUpdate().skipLocked();
-  return db.deleteFrom('postponedRemovals').where('id', 'in', batch).returningAll().execute();
+function batchOf(
+  db: Db,
+  table: 'postponedRemovals' | 'restoredJobs',
+  setAside: string[],
+): Expression<{ id: string }> {
+  return db.selectFrom(table).select('id').where(notSetAside('id', setAside)).limit(BATCH).forUpdate().skipLocked();
 }
 
-export function takeRestoredJobs(db: Db): Promise<Tables['restoredJobs'][]> {
-  const batch = db.selectFrom('restoredJobs').select('id').limit(BATCH).forUpdate().skipLocked();
-  return db.deleteFrom('restoredJobs').where('id', 'in', batch).returningAll().execute();
+export function takePostponedRemovals(db: Db, setAside: string[]): Promise<Tables['postponedRemovals'][]> {
+  const batch = batchOf(db, 'postponedRemovals', setAside);
+  return db.deleteFrom('postponedRemovals').where(sql<boolean>`id in ${batch}`).returningAll().execute();
+}
+
+export function takeRestoredJobs(db: Db, setAside: string[]): Promise<Tables['restoredJobs'][]> {
+  const batch = batchOf(db, 'restoredJobs', setAside);
+  return db.deleteFrom('restoredJobs').where(sql<boolean>`id in ${batch}`).returningAll().execute();
 }

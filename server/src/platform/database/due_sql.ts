@@ -13,3 +13,8 @@ export function isDue<Table extends keyof Tables>(
     select ${sql.ref(key)} from ${sql.table(table)} where ${sql.ref(deadline)} <= ${now}
     order by ${sql.ref(deadline)} limit ${limit} for update skip locked))`;
 }
+
+/** For the `claim` of `sweepRows`. */
+export function notSetAside(idColumn: string, setAside: string[]): RawBuilder<boolean> {
+  return sql`${sql.ref(idColumn)}::text <> all(${setAside}::text[])`;
+}

@@ -16,6 +16,7 @@ const Settings = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(16),
+  ACCOUNT_STORAGE_GB: z.coerce.number('must be a number').positive().default(1000),
   PUBLIC_URL: webUrl
     .transform((url) => new URL(url))
     .refine((url) => url.pathname === '/', 'must have no path')
