@@ -14,7 +14,7 @@ export const OPTIONAL_KINDS = [
   'order_update',
 ] as const;
 const OptionalKind = z.enum(OPTIONAL_KINDS);
-export const NotificationKind = z.enum([...OPTIONAL_KINDS, 'removed']);
+export const NotificationKind = z.enum([...OPTIONAL_KINDS, 'removed', 'standing']);
 export type NotificationKind = z.infer<typeof NotificationKind>;
 
 export const Notification = z.object({

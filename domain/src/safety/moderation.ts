@@ -1,23 +1,29 @@
 import { z } from 'zod';
 import { UserSummary } from '../core/accounts.ts';
-import { Id, IdParams, pageOf, PageQuery, requiredText, Timestamp } from '../core/common.ts';
+import { Id, IdParams, pageOf, PageQuery, requiredText, text, Timestamp } from '../core/common.ts';
 import { Attachment } from '../core/media.ts';
 import { defineRoutes } from '../core/route.ts';
 
-export const TargetKind = z.enum([
-  'user',
-  'collection',
-  'item',
-  'listing',
-  'post',
-  'story',
-  'live',
-  'message',
-]);
-export type TargetKind = z.infer<typeof TargetKind>;
+/** What can be reported: what people call it, and what a moderator is told that removing it does. */
+export const TARGETS = {
+  user: { noun: 'profile', removal: 'Their display name, bio and picture are cleared.' },
+  collection: {
+    noun: 'collection',
+    removal: 'It is deleted with every item in it, and their listings are cancelled.',
+  },
+  item: { noun: 'item', removal: 'It is deleted, and its listing is cancelled.' },
+  listing: { noun: 'listing', removal: 'It is cancelled and hidden. A paid order carries on.' },
+  post: { noun: 'post', removal: 'It is deleted.' },
+  story: { noun: 'story', removal: 'It is deleted.' },
+  live: { noun: 'live', removal: 'It ends for everyone.' },
+  message: { noun: 'message', removal: 'It is deleted.' },
+} as const;
+
+export type TargetKind = keyof typeof TARGETS;
+export const TargetKind = z.enum(Object.keys(TARGETS) as [TargetKind, ...TargetKind[]]);
 
 export function targetNoun(kind: TargetKind): string {
-  return kind === 'user' ? 'profile' : kind;
+  return TARGETS[kind].noun;
 }
 
 export const NewReport = z.object({
@@ -44,15 +50,35 @@ export const QueuedReport = Report.extend({
   reporter: UserSummary,
   author: UserSummary,
   authorSuspended: z.boolean(),
-  /** As the reporter saw it. A file drops out once it is deleted. */
+  /** As the reporter saw it, whatever has become of it since. */
   content: z.object({ title: z.string(), text: z.string(), media: z.array(Attachment) }),
 });
 export type QueuedReport = z.infer<typeof QueuedReport>;
 
 export const Decision = z.object({
   action: z.enum(['dismiss', 'remove', 'suspend', 'remove_and_suspend']),
+  /** What the author is told. The reporter's own words could give them away, and are never passed on. */
+  reason: text(300).optional(),
 });
 export type Decision = z.output<typeof Decision>;
+
+/** Reasons that a moderator can give with one tap. */
+export const COMMON_REASONS = {
+  Fake: 'Fakes and copies may not be shown or sold as genuine.',
+  Scam: 'It misleads other collectors, or tries to cheat them.',
+  Spam: 'It is spam.',
+  Harassment: 'It harasses or threatens someone.',
+  'Stolen photo': "It uses someone else's photo.",
+  Offensive: 'It is hateful, violent or sexual.',
+} as const;
+
+export const SuspensionNotice = z.object({
+  /** The thing that was reported, such as: post “Mail day”. */
+  about: z.string(),
+  reason: z.string(),
+  createdAt: Timestamp,
+});
+export type SuspensionNotice = z.infer<typeof SuspensionNotice>;
 
 export const ModerationAction = z.object({
   id: Id,
@@ -64,6 +90,9 @@ export const ModerationAction = z.object({
   targetKind: z.enum([...TargetKind.options, 'order']),
   /** The reason of the report or the dispute that led to it. */
   reason: z.string().nullable(),
+  reportId: Id.nullable(),
+  /** A removal whose report can still be decided with `suspend`. */
+  canSuspend: z.boolean(),
   createdAt: Timestamp,
 });
 export type ModerationAction = z.infer<typeof ModerationAction>;
@@ -89,7 +118,7 @@ export const moderationRoutes = defineRoutes('moderation', {
   decide: {
     method: 'POST',
     path: '/moderation/reports/:id/decision',
-    summary: 'Dismiss a report, remove its content, or suspend its author',
+    summary: 'Dismiss a report, remove its content, or suspend its author, which can also follow a removal',
     access: 'moderator',
     params: IdParams,
     body: Decision,
@@ -107,6 +136,13 @@ export const moderationRoutes = defineRoutes('moderation', {
     summary: "Lift a user's suspension",
     access: 'moderator',
     params: IdParams,
+  },
+  notice: {
+    method: 'GET',
+    path: '/me/suspension',
+    summary: 'Why the caller is suspended',
+    access: 'account',
+    response: SuspensionNotice,
   },
   record: {
     ...list,

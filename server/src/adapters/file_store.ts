@@ -53,7 +53,8 @@ export function fileStore(ctx: Context): FileStore {
 
 const removePostponed = sweepRows<backups.Removal & { id: string }>(
   'finishPostponedRemovals',
-  async ({ db }, setAside) => ((await backups.mayRemoveFiles(db)) ? backups.takePostponedRemovals(db, setAside) : []),
+  async ({ db }, setAside) =>
+    (await backups.mayRemoveFiles(db)) ? backups.takePostponedRemovals(db, setAside) : [],
   removeNow,
 );
 

@@ -12,7 +12,9 @@ test('auctions that cannot close hold up no other, though they fill a batch, and
   const stuck = [];
   while (stuck.length < 21) stuck.push(await listNewItem(seller, { startBidCents: 666 }, { photoUrls }));
   const sound = await listNewItem(seller, { startBidCents: 500 }, { photoUrls });
-  await server.sql(`alter table listings add constraint stuck check (start_bid_cents <> 666 or status = 'active')`);
+  await server.sql(
+    `alter table listings add constraint stuck check (start_bid_cents <> 666 or status = 'active')`,
+  );
 
   await server.advance(8 * DAY);
   expect((await readListing(seller, sound)).status).toBe('ended_unsold');

@@ -4,8 +4,8 @@ import { ok } from '#test/server.ts';
 export const report = (who, targetKind, targetId, more = {}) =>
   who.post('/reports', { targetKind, targetId, reason: 'This is a fake.', ...more });
 
-export const decide = (moderator, { id }, action) =>
-  moderator.post(`/moderation/reports/${id}/decision`, { action });
+export const decide = (moderator, { id }, action, reason) =>
+  moderator.post(`/moderation/reports/${id}/decision`, { action, reason });
 
 /** One of everything that can be reported, each with `word` in it, and a message to `reader`. */
 export async function publishEverything(author, reader, word) {

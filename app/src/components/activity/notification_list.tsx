@@ -18,6 +18,7 @@ const ICONS: Record<NotificationKind, IconName> = {
   new_follower: 'account-plus-outline',
   message: 'message-outline',
   removed: 'shield-alert-outline',
+  standing: 'account-lock-outline',
 };
 
 export function NotificationList(): ReactNode {

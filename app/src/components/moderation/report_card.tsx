@@ -1,9 +1,4 @@
-import {
-  targetNoun,
-  type Decision,
-  type QueuedReport,
-  type TargetKind,
-} from '@vitrine/domain/safety/moderation';
+import { targetNoun, type Decision, type QueuedReport, TARGETS } from '@vitrine/domain/safety/moderation';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/controls/button';
 import { Menu } from '@/components/ui/overlays/menu';
@@ -13,14 +8,6 @@ import { confirm } from '@/hooks/use_confirm';
 import { useNavigate } from '@/hooks/use_navigate';
 import { CaseCard } from './case_card';
 import { ReportedContent } from './reported_content';
-
-const REMOVAL_EFFECTS: Partial<Record<TargetKind, string>> = {
-  user: 'Their display name, bio and picture are cleared.',
-  collection: 'It is deleted with every item in it, and their listings are cancelled.',
-  item: 'It is deleted, and its listing is cancelled.',
-  listing: 'It is cancelled and hidden. A paid order carries on.',
-  live: 'It ends for everyone.',
-};
 
 const DONE: Record<Decision['action'], string> = {
   dismiss: 'Dismissed.',
@@ -39,7 +26,7 @@ export function ReportCard({ report }: { report: QueuedReport }): ReactNode {
   async function decide(action: Decision['action']): Promise<void> {
     const warning = {
       title: `Remove this ${noun}?`,
-      message: `${REMOVAL_EFFECTS[targetKind] ?? 'It is deleted.'} Nobody can undo this.`,
+      message: `${TARGETS[targetKind].removal} Nobody can undo this.`,
       action: 'Remove for good',
       danger: true,
     };

@@ -16,7 +16,7 @@ const SCREENS = {
 export function useOpenAlert(): (alert: Notification) => void {
   const navigation = useNavigate();
   return ({ kind, refId }) =>
-    kind === 'removed'
+    kind === 'removed' || kind === 'standing'
       ? navigation.navigate('Activity', {})
       : navigation.dispatch(StackActions.push(SCREENS[kind], { id: refId }));
 }

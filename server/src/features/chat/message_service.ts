@@ -1,8 +1,9 @@
 import { CARD_KINDS, messageArrived, type Message, type NewMessage } from '@vitrine/domain/social/chat';
 import type { Page, PageQuery } from '@vitrine/domain/core/common';
-import { claimPhotoId, revokeMedia } from '#features/media/public.ts';
+import { claimPhotoId } from '#features/media/public.ts';
 import { notify } from '#features/notifications/public.ts';
 import { lockPair, requireVisiblePerson } from '#features/people/public.ts';
+import { withdrawMedia } from '#features/posts/public.ts';
 import { enforceRateLimit, type RateLimit } from '#platform/http/rate_limit.ts';
 import { MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
@@ -98,7 +99,7 @@ export function postMessage(
 export function removeMessage(ctx: Context, id: string): Promise<void> {
   return transaction(ctx, async (ctx) => {
     const message = await messages.deleteMessage(ctx.db, id);
-    if (message?.imageId) await revokeMedia(ctx.db, [message.imageId]);
+    if (message?.imageId) await withdrawMedia(ctx.db, message.senderId, [message.imageId]);
     if (message) await updateLastMessage(ctx.db, message.conversationId);
   });
 }

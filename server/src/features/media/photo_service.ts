@@ -80,7 +80,9 @@ export async function finishDuePhotos(ctx: Context): Promise<number> {
   const dueBy = ctx.clock.after(arrivals(ctx).underWay > 0 ? -MINUTE : 0);
   const ids = await leaseUnfinished(ctx.db, dueBy, ctx.clock.after(MINUTE), 4);
   for (const id of ids)
-    await finisher(ctx)(id).catch((err: unknown) => ctx.log.error({ err, id }, 'a photo could not be finished'));
+    await finisher(ctx)(id).catch((err: unknown) =>
+      ctx.log.error({ err, id }, 'a photo could not be finished'),
+    );
   return ids.length;
 }
 

@@ -7,4 +7,10 @@ export const policies: Policies = {
     onBlock: 'hidden',
     inExport: { leftOut: 'Files travel with the rows that show them.' },
   },
+  storageUse: {
+    onItemDeletion: 'unrelated',
+    onAccountDeletion: 'cascade',
+    onBlock: 'unrelated',
+    inExport: { leftOut: 'It is computed from the files.' },
+  },
 };

@@ -35,7 +35,10 @@ export async function leaseUnfinished(db: Db, now: Date, until: Date, limit: num
 export async function markFinished(db: Db, id: string, grownByBytes: number): Promise<boolean> {
   const { numUpdatedRows } = await db
     .updateTable('media')
-    .set({ finishAt: null, bytes: sql`bytes + case when finish_at is null then 0 else ${grownByBytes}::bigint end` })
+    .set({
+      finishAt: null,
+      bytes: sql`bytes + case when finish_at is null then 0 else ${grownByBytes}::bigint end`,
+    })
     .where('id', '=', id)
     .executeTakeFirst();
   return numUpdatedRows > 0n;

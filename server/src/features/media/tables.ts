@@ -2,6 +2,7 @@ import type { Generated } from 'kysely';
 
 declare module '#platform/database/tables.ts' {
   interface Tables {
+    storageUse: { userId: string; bytes: number };
     media: {
       id: string;
       uploaderId: string | null;
@@ -9,7 +10,7 @@ declare module '#platform/database/tables.ts' {
       width: number;
       height: number;
       placeholder: string;
-      bytes: number;
+      bytes: Generated<number>;
       finishAt: Date | null;
       durationS: number | null;
       videoType: string | null;

@@ -6,7 +6,13 @@ export const policies: Policies = {
     onAccountDeletion: 'cascade',
     onBlock: 'unrelated',
     inExport: { by: ['reporterId'], omit: ['authorId', 'title', 'text', 'mediaIds'] },
-    looseIds: { targetId: ['varies'], mediaIds: ['varies'] },
+    looseIds: { targetId: ['varies'] },
+  },
+  suspensionNotices: {
+    onItemDeletion: 'unrelated',
+    onAccountDeletion: 'cascade',
+    onBlock: 'unrelated',
+    inExport: { by: ['userId'] },
   },
   moderationActions: {
     onItemDeletion: 'unrelated',

@@ -10,6 +10,7 @@ export interface ActionRow extends StoredAction {
   moderator: UserSummaryRow | null;
   subject: UserSummaryRow | null;
   reason: string | null;
+  canSuspend: boolean;
 }
 
 export async function insertAction(db: Db, { subjectId, ...action }: StoredAction): Promise<void> {
@@ -33,6 +34,9 @@ export function listActions(db: Db, viewerId: string, { after, take }: Slice<str
         (select reason from reports where reports.id = report_id and author_id <> ${viewerId}),
         (select dispute_reason from orders where orders.id = order_id)
       )`.as('reason'),
+      sql<boolean>`action = 'remove' and report_id is not null and exists (
+        select from users where users.id = subject_id and role = 'user' and not suspended
+      )`.as('canSuspend'),
     ])
     .orderBy('id', 'desc')
     .limit(take);

@@ -14,19 +14,19 @@ export interface QueuedRow extends StoredReport {
   media: (AttachmentRow | null)[];
 }
 
-/** A person has one open report of a thing. Reporting it again changes the reason, and keeps the first evidence. */
-export function upsertReport(db: Db, report: StoredReport): Promise<StoredReport> {
+/** The same person's open report that says and shows the same. */
+export function findRepeated(db: Db, report: StoredReport): Promise<StoredReport | undefined> {
+  const { id, createdAt, mediaIds, ...alike } = report;
   return db
-    .insertInto('reports')
-    .values(report)
-    .onConflict((conflict) =>
-      conflict
-        .columns(['targetId', 'targetKind', 'reporterId'])
-        .where('status', '=', sql.lit('open' as const))
-        .doUpdateSet({ reason: report.reason }),
-    )
-    .returningAll()
-    .executeTakeFirstOrThrow();
+    .selectFrom('reports')
+    .selectAll()
+    .where((eb) => eb.and(alike))
+    .where(sql<boolean>`media_ids = ${mediaIds}::uuid[]`)
+    .executeTakeFirst();
+}
+
+export function insertReport(db: Db, report: StoredReport): Promise<StoredReport> {
+  return db.insertInto('reports').values(report).returningAll().executeTakeFirstOrThrow();
 }
 
 export function listOpenReports(
@@ -61,14 +61,16 @@ export function lockReport(db: Db, moderatorId: string, id: string): Promise<Sto
     .executeTakeFirst();
 }
 
-export async function closeReports(
+/** They let go of their files. */
+export function closeReports(
   db: Db,
   which: Pick<StoredReport, 'id'> | Pick<StoredReport, 'targetKind' | 'targetId'>,
   status: StoredReport['status'],
-): Promise<void> {
-  await db
+): Promise<{ id: string }[]> {
+  return db
     .updateTable('reports')
-    .set({ status })
+    .set({ status, mediaIds: [] })
     .where((eb) => eb.and({ ...which, status: 'open' as const }))
+    .returning('id')
     .execute();
 }

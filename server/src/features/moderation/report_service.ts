@@ -8,12 +8,11 @@ import { transaction } from '#platform/database/transaction.ts';
 import { conflict, found, invalid } from '#platform/http/errors.ts';
 import { newId } from '#platform/ids.ts';
 import { pageById } from '#platform/http/paging.ts';
-import { userSummaryView } from '#features/accounts/public.ts';
+import { findReportable, userSummaryView } from '#features/accounts/public.ts';
 import { attachmentView } from '#features/media/public.ts';
 import { notify } from '#features/notifications/public.ts';
-import { READ_EVIDENCE } from './evidence.ts';
+import { describeTarget, UNSTATED_REASON } from './notices.ts';
 import { recordAction } from './record_service.ts';
-import { REMOVE } from './removal.ts';
 import * as reports from './report_repository.ts';
 import { suspend } from './suspension_service.ts';
 
@@ -33,15 +32,12 @@ export async function fileReport(
   reporterId: string,
   { key, ...report }: NewReport,
 ): Promise<Report> {
-  const evidence = await READ_EVIDENCE[report.targetKind](
-    ctx,
-    { viewerId: reporterId, key },
-    report.targetId,
-  );
+  const target = await findReportable(ctx, report.targetKind);
+  const evidence = await target.read(ctx, { viewerId: reporterId, key }, report.targetId);
   const { authorId, title = '', lines = [], urls = [] } = evidence;
   if (authorId === reporterId) throw invalid('own_content', 'You cannot report what is your own.');
   await enforceRateLimit(ctx, REPORTING, reporterId);
-  const stored = await reports.upsertReport(ctx.db, {
+  const filed: reports.StoredReport = {
     ...report,
     id: newId(),
     reporterId,
@@ -51,8 +47,10 @@ export async function fileReport(
     mediaIds: [...new Set(urls.flatMap((url) => (url && mediaIdOf(url)) || []))],
     status: 'open',
     createdAt: ctx.clock.now(),
-  });
-  return reportView(stored);
+  };
+  return reportView(
+    (await reports.findRepeated(ctx.db, filed)) ?? (await reports.insertReport(ctx.db, filed)),
+  );
 }
 
 export function listQueue(ctx: Context, moderatorId: string, query: PageQuery): Promise<Page<QueuedReport>> {
@@ -73,17 +71,19 @@ export function listQueue(ctx: Context, moderatorId: string, query: PageQuery): 
   );
 }
 
-/** Removing a thing answers every report of it. */
-async function remove(ctx: Context, report: reports.StoredReport): Promise<void> {
-  const { targetKind, targetId, title } = report;
-  await REMOVE[targetKind](ctx, targetId);
-  await reports.closeReports(ctx.db, { targetKind, targetId }, 'actioned');
-  const what = targetKind === 'user' ? 'name, bio and picture' : targetKind + (title && ` “${title}”`);
+/** A profile and a live are reported for what was said there, which differs from one report to the next. */
+const isJudgedAlone = ({ targetKind }: reports.StoredReport): boolean =>
+  targetKind === 'user' || targetKind === 'live';
+
+async function remove(ctx: Context, report: reports.StoredReport, reason: string): Promise<void> {
+  const { targetKind, targetId } = report;
+  await (await findReportable(ctx, targetKind)).remove(ctx, targetId);
+  const what = targetKind === 'user' ? 'name, bio and picture' : describeTarget(report);
   await notify(ctx, {
     userId: report.authorId,
     kind: 'removed',
     refId: targetId,
-    text: `A moderator removed your ${what}.`,
+    text: `A moderator removed your ${what}. ${reason}`,
   });
 }
 
@@ -93,19 +93,28 @@ export function decideReport(
   id: string,
   decision: Decision,
 ): Promise<Report> {
+  const { action } = decision;
+  const reason = decision.reason || UNSTATED_REASON;
   return transaction(ctx, async (ctx) => {
     const report = found(await reports.lockReport(ctx.db, moderatorId, id), 'report');
-    if (report.status !== 'open') throw conflict('report_closed', 'This report has been dealt with already.');
-    const { authorId, targetKind } = report;
-    const actions =
-      decision.action === 'remove_and_suspend' ? (['remove', 'suspend'] as const) : [decision.action];
-    for (const action of actions) {
-      if (action === 'remove') await remove(ctx, report);
-      if (action === 'suspend') await suspend(ctx, authorId);
-      await recordAction(ctx, { moderatorId, subjectId: authorId, action, targetKind, reportId: id });
+    const followsRemoval = report.status === 'actioned' && action === 'suspend';
+    if (report.status !== 'open' && !followsRemoval)
+      throw conflict('report_closed', 'This report has been dealt with already.');
+    const { authorId, targetKind, targetId } = report;
+    const entry = { moderatorId, subjectId: authorId, targetKind, reportId: id };
+    const status = action === 'dismiss' ? 'dismissed' : 'actioned';
+    const removes = action === 'remove' || action === 'remove_and_suspend';
+    const answered = removes && !isJudgedAlone(report) ? { targetKind, targetId } : { id };
+    const closed = await reports.closeReports(ctx.db, answered, status);
+
+    if (action === 'dismiss') await recordAction(ctx, { ...entry, action });
+    if (removes) {
+      await remove(ctx, report, reason);
+      for (const { id } of closed) await recordAction(ctx, { ...entry, action: 'remove', reportId: id });
     }
-    const status = decision.action === 'dismiss' ? 'dismissed' : 'actioned';
-    await reports.closeReports(ctx.db, { id }, status);
+    const suspends = action === 'suspend' || action === 'remove_and_suspend';
+    if (suspends && (await suspend(ctx, authorId, { about: describeTarget(report), reason })))
+      await recordAction(ctx, { ...entry, action: 'suspend' });
     return reportView({ ...report, status });
   });
 }

@@ -15,6 +15,7 @@ declare module '#platform/database/tables.ts' {
       status: Report['status'];
       createdAt: Date;
     };
+    suspensionNotices: { userId: string; about: string; reason: string; createdAt: Date };
     moderationActions: {
       id: string;
       moderatorId: string | null;

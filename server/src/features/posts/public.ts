@@ -1,3 +1,4 @@
 export { postsArea } from './index.ts';
 export { followedBy } from './following_sql.ts';
 export { getPost, removePost } from './service.ts';
+export { withdrawMedia } from './withdrawal_repository.ts';

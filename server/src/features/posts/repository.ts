@@ -75,8 +75,11 @@ export async function insertPost(db: Db, post: Tables['posts']): Promise<void> {
   await db.insertInto('posts').values(post).execute();
 }
 
-export function deletePost(db: Db, id: string): Promise<{ mediaIds: string[] } | undefined> {
-  return db.deleteFrom('posts').where('id', '=', id).returning('mediaIds').executeTakeFirst();
+export function deletePost(
+  db: Db,
+  id: string,
+): Promise<{ authorId: string; mediaIds: string[] } | undefined> {
+  return db.deleteFrom('posts').where('id', '=', id).returning(['authorId', 'mediaIds']).executeTakeFirst();
 }
 
 /** Does nothing for a post that was deleted meanwhile. */

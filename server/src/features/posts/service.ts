@@ -2,7 +2,7 @@ import type { ViewQuery } from '@vitrine/domain/collections/collections';
 import type { Page, PageQuery } from '@vitrine/domain/core/common';
 import type { NewPost, Post } from '@vitrine/domain/social/posts';
 import { findCollection, findItem, owned } from '#features/collections/public.ts';
-import { claimMedia, revokeMedia } from '#features/media/public.ts';
+import { claimMedia } from '#features/media/public.ts';
 import { requireVisiblePerson } from '#features/people/public.ts';
 import { enforceRateLimit, type RateLimit } from '#platform/http/rate_limit.ts';
 import { HOUR } from '#platform/clock.ts';
@@ -13,6 +13,7 @@ import { newId } from '#platform/ids.ts';
 import { pageById } from '#platform/http/paging.ts';
 import * as posts from './repository.ts';
 import { postView } from './views.ts';
+import { withdrawMedia } from './withdrawal_repository.ts';
 
 const POSTING: RateLimit = {
   name: 'posts',
@@ -79,9 +80,10 @@ export async function listPosts(
 
 /** It checks no access. */
 export function removePost(ctx: Context, id: string): Promise<void> {
-  return transaction(ctx, async (ctx) =>
-    revokeMedia(ctx.db, (await posts.deletePost(ctx.db, id))?.mediaIds ?? []),
-  );
+  return transaction(ctx, async (ctx) => {
+    const post = await posts.deletePost(ctx.db, id);
+    if (post) await withdrawMedia(ctx.db, post.authorId, post.mediaIds);
+  });
 }
 
 export async function deleteOwnPost(ctx: Context, userId: string, id: string): Promise<void> {

@@ -6,6 +6,7 @@ import { followedBy } from '#features/posts/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import type { Slice } from '#platform/http/paging.ts';
+import { notSetAside } from '#platform/database/due_sql.ts';
 
 export type StoryRow = Tables['stories'] & { media: AttachmentRow; seenByMe: boolean };
 
@@ -73,17 +74,18 @@ export async function insertView(db: Db, { storyId, userId }: Tables['storyViews
     select id, ${userId} from stories where id = ${storyId} for key share on conflict do nothing`.execute(db);
 }
 
-export function lockExpired(db: Db, now: Date): Promise<{ id: string }[]> {
+export function lockExpired(db: Db, now: Date, setAside: string[]): Promise<{ id: string }[]> {
   return db
     .selectFrom('stories')
     .select('id')
     .where('expiresAt', '<=', now)
+    .where(notSetAside('id', setAside))
     .limit(100)
     .forUpdate()
     .skipLocked()
     .execute();
 }
 
-export function deleteStories(db: Db, ids: string[]): Promise<{ mediaId: string }[]> {
-  return db.deleteFrom('stories').where('id', 'in', ids).returning('mediaId').execute();
+export function deleteStory(db: Db, id: string): Promise<Tables['stories'] | undefined> {
+  return db.deleteFrom('stories').where('id', '=', id).returningAll().executeTakeFirst();
 }

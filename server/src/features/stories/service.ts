@@ -9,8 +9,9 @@ import {
 } from '@vitrine/domain/social/stories';
 import { userSummaryView } from '#features/accounts/public.ts';
 import { owned } from '#features/collections/public.ts';
-import { attachmentView, claimMedia, revokeMedia } from '#features/media/public.ts';
+import { attachmentView, claimMedia } from '#features/media/public.ts';
 import { getPerson } from '#features/people/public.ts';
+import { withdrawMedia } from '#features/posts/public.ts';
 import { enforceRateLimit, type RateLimit } from '#platform/http/rate_limit.ts';
 import { DAY, HOUR } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
@@ -18,6 +19,7 @@ import { transaction } from '#platform/database/transaction.ts';
 import { found, invalid } from '#platform/http/errors.ts';
 import { newId } from '#platform/ids.ts';
 import { pageById } from '#platform/http/paging.ts';
+import { sweepRows } from '#platform/work/due_rows.ts';
 import * as stories from './repository.ts';
 
 const SHARING: RateLimit = {
@@ -95,13 +97,10 @@ export async function markSeen(ctx: Context, userId: string, storyId: string): P
 }
 
 /** It checks no access. The files go with their last reference. */
-export function removeStory(ctx: Context, ...ids: string[]): Promise<void> {
+export function removeStory(ctx: Context, id: string): Promise<void> {
   return transaction(ctx, async (ctx) => {
-    const removed = await stories.deleteStories(ctx.db, ids);
-    await revokeMedia(
-      ctx.db,
-      removed.map((story) => story.mediaId),
-    );
+    const story = await stories.deleteStory(ctx.db, id);
+    if (story) await withdrawMedia(ctx.db, story.authorId, [story.mediaId]);
   });
 }
 
@@ -110,10 +109,8 @@ export async function deleteOwnStory(ctx: Context, userId: string, id: string): 
   await removeStory(ctx, id);
 }
 
-export function removeExpiredStories(ctx: Context): Promise<number> {
-  return transaction(ctx, async (ctx) => {
-    const expired = await stories.lockExpired(ctx.db, ctx.clock.now());
-    if (expired.length > 0) await removeStory(ctx, ...expired.map((story) => story.id));
-    return expired.length;
-  });
-}
+export const removeExpiredStories = sweepRows(
+  'removeExpiredStories',
+  (ctx, setAside) => stories.lockExpired(ctx.db, ctx.clock.now(), setAside),
+  (ctx, { id }) => removeStory(ctx, id),
+);

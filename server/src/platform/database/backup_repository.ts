@@ -41,15 +41,29 @@ function batchOf(
   table: 'postponedRemovals' | 'restoredJobs',
   setAside: string[],
 ): Expression<{ id: string }> {
-  return db.selectFrom(table).select('id').where(notSetAside('id', setAside)).limit(BATCH).forUpdate().skipLocked();
+  return db
+    .selectFrom(table)
+    .select('id')
+    .where(notSetAside('id', setAside))
+    .limit(BATCH)
+    .forUpdate()
+    .skipLocked();
 }
 
 export function takePostponedRemovals(db: Db, setAside: string[]): Promise<Tables['postponedRemovals'][]> {
   const batch = batchOf(db, 'postponedRemovals', setAside);
-  return db.deleteFrom('postponedRemovals').where(sql<boolean>`id in ${batch}`).returningAll().execute();
+  return db
+    .deleteFrom('postponedRemovals')
+    .where(sql<boolean>`id in ${batch}`)
+    .returningAll()
+    .execute();
 }
 
 export function takeRestoredJobs(db: Db, setAside: string[]): Promise<Tables['restoredJobs'][]> {
   const batch = batchOf(db, 'restoredJobs', setAside);
-  return db.deleteFrom('restoredJobs').where(sql<boolean>`id in ${batch}`).returningAll().execute();
+  return db
+    .deleteFrom('restoredJobs')
+    .where(sql<boolean>`id in ${batch}`)
+    .returningAll()
+    .execute();
 }
