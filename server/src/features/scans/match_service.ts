@@ -1,6 +1,6 @@
 import { compareBarcodes, formatBarcode, parseBarcode } from '@vitrine/domain/collections/barcodes';
 import { groupOf, numberOf } from '@vitrine/domain/collections/item_fields';
-import { compareFacts } from '@vitrine/domain/collections/same_piece';
+import { comparePieces } from '@vitrine/domain/collections/identity';
 import { SCAN_LIMITS, type Match, type Matches, type MatchQuestion } from '@vitrine/domain/collections/scans';
 import { itemView } from '#features/collections/public.ts';
 import { damagedPhoto } from '#features/media/public.ts';
@@ -72,7 +72,7 @@ async function byPicture(
 async function byTitle(ctx: Context, asker: Asker, { title, details = {} }: MatchQuestion): Promise<Found[]> {
   if (!title) return [];
   const rows = await itemsWithTitle(ctx.db, asker, title, [groupOf(details) ?? '', numberOf(details) ?? '']);
-  const judged = rows.map((row) => ({ row, facts: compareFacts(details, row.details) }));
+  const judged = rows.map((row) => ({ row, facts: comparePieces({ title, details }, row) }));
   return (['same', 'compatible', 'different'] as const).flatMap((wanted) =>
     judged
       .filter(({ facts }) => facts === wanted)

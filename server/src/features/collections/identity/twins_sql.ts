@@ -1,0 +1,41 @@
+import { CONDITIONS } from '@vitrine/domain/collections/conditions';
+import { sql, type RawBuilder } from 'kysely';
+
+/** What the conditions below read of `items`, for a query that stands in for the table. */
+export const TWIN_COLUMNS = sql`id, owner_id, title, piece_set, piece_number, piece_name`;
+
+/** Whether the owner has another item, `twin`, that is the same piece as the row of `items`. */
+export function hasTwin(
+  ownerId: RawBuilder<unknown> | string,
+  also: RawBuilder<unknown> = sql`true`,
+): RawBuilder<boolean> {
+  const found = (byIndex: RawBuilder<unknown>): RawBuilder<boolean> => sql`exists (
+    select from public.items twin
+    where ${byIndex} and twin.owner_id = ${ownerId} and twin.trashed_at is null and twin.quantity > 0
+      and twin.id <> items.id and twin.piece_number = items.piece_number and twin.category = items.category
+      and same_printing(items.category, (twin.piece_set, twin.title, twin.year, twin.details), (items.piece_set, items.title, items.year, items.details))
+      and (select trashed_at is null from collections home where home.id = twin.collection_id) and ${also} offset 0)`;
+  const bare = sql`split_part(items.piece_set, '@', 1)`;
+  return sql`(case when items.piece_set <> '' and items.piece_number <> ''
+    then ${found(sql`twin.piece_set = any(array[items.piece_set, ${bare}, ${bare} || '@' || items.year]) and twin.piece_set <> ''
+      and (names_agree(twin.piece_name, items.piece_name)
+        or title_repeats_set(twin.title, twin.piece_set) or title_repeats_set(items.title, items.piece_set))`)}
+    else ${found(sql`twin.piece_name = items.piece_name and twin.piece_set = items.piece_set`)} end)`;
+}
+
+export const isDuplicate = sql<boolean>`(items.quantity > 1 or ${hasTwin(sql`items.owner_id`)})`;
+
+const merit = (row: 'items' | 'twin'): RawBuilder<unknown> => sql`(
+  ${sql.ref(`${row}.grade`)} is null,
+  coalesce(array_position(${[...CONDITIONS]}::text[], ${sql.ref(`${row}.condition`)}), 9),
+  ${sql.ref(`${row}.id`)})`;
+
+/**
+ * Whether all of an item is spare, because its collection has a better copy, or an older one as good.
+ * Never a graded piece, nor one without a number that differs in any detail, such as its edition.
+ */
+export const isWhollySpare = sql<boolean>`(items.grade is null and ${hasTwin(
+  sql`items.owner_id`,
+  sql`twin.collection_id = items.collection_id and ${merit('twin')} < ${merit('items')}
+    and (items.piece_number <> '' or twin.details = items.details)`,
+)})`;
