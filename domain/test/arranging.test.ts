@@ -31,7 +31,7 @@ test("a grade and a field of one's own come with a name", () => {
 test.each([
   ['year', 'soon', 'Enter a year, such as 1999.'],
   ['quantity', '', 'This field cannot be left empty.'],
-  ['askingPriceCents', '5 €', 'Asking prices are in USD.'],
+  ['askingPriceCents', '5 €', 'That is in EUR. Enter the amount in USD.'],
 ])('%s typed as "%s" is refused beside the field', (field, value, message) => {
   expect(read(field, value).error.issues).toMatchObject([{ path: ['value'], message }]);
 });

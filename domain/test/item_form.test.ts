@@ -39,6 +39,9 @@ test.each([
   ['askingPriceCents', typed({ askingPriceCents: '5 €' })],
   ['tags', typed({ tags: 'x'.repeat(41) })],
   ['private.valueCents', typed({}, { pricePaidCents: '€5', valueCents: '£5' })],
+  ['private.valueCents', typed({}, { currency: 'EUR', valueCents: '$30' })],
+  ['private.valueCents', typed({}, { valueCents: '50 ish' })],
+  ['private.currency', typed({}, { currency: 'ish' })],
   ['private.acquiredOn', typed({}, { acquiredOn: '03/04/2021' })],
   [
     'private.fields.1.name',

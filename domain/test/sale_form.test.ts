@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { SaleForm } from '../src/collections/sale_form.ts';
+import { saleForm } from '../src/collections/sale_form.ts';
 
 const read = (typed) =>
-  SaleForm.safeParse({
+  saleForm('EUR', 'USD').safeParse({
     kind: 'sold',
     quantity: '1',
     soldOn: '12 Mar 2024',
@@ -18,6 +18,7 @@ test('a sale is read as people type it', () => {
     priceCents: 450,
     currency: 'EUR',
   });
+  expect(read({ priceCents: '$30' }).data).toMatchObject({ priceCents: 3000, currency: 'USD' });
   expect(read({}).data.priceCents).toBeUndefined();
 });
 

@@ -1,21 +1,28 @@
 import { z } from 'zod';
-import { SaleFacts, type NewSale } from './sales.ts';
-import { readDate, typedAmount, wholeNumber } from '../core/typed_fields.ts';
+import { parseMoney } from '../core/money.ts';
+import { optional, readDate, refuse, wholeNumber } from '../core/typed_fields.ts';
+import { SaleFacts, type NewSale, type SaleKind } from './sales.ts';
 
 const { kind, quantity, note } = SaleFacts.shape;
 
+export type TypedSale = { kind: SaleKind } & Record<'quantity' | 'soldOn' | 'priceCents' | 'note', string>;
+
 /** Reads the text of "Sold or traded elsewhere". A sign typed with the price names its currency. */
-export const SaleForm = z
-  .object({
-    kind,
-    quantity: z.string().trim().transform(wholeNumber).pipe(quantity),
-    soldOn: z.string().transform(readDate),
-    priceCents: typedAmount,
-    note,
-  })
-  .transform(({ priceCents: price, ...sale }): NewSale => ({
-    ...sale,
-    priceCents: price?.cents,
-    currency: price?.currency,
-  }));
-export type TypedSale = z.input<typeof SaleForm>;
+export function saleForm(itemCurrency: string, marketCurrency: string): z.ZodType<NewSale, TypedSale> {
+  return z
+    .object({
+      kind,
+      quantity: z.string().trim().transform(wholeNumber).pipe(quantity),
+      soldOn: z.string().transform(readDate),
+      priceCents: optional((typed, ctx) => {
+        const price = parseMoney(typed, itemCurrency, marketCurrency);
+        return 'cents' in price ? price : refuse(ctx, price.problem);
+      }),
+      note,
+    })
+    .transform(({ priceCents: price, ...sale }) => ({
+      ...sale,
+      priceCents: price?.cents,
+      currency: price?.currency,
+    }));
+}

@@ -1,13 +1,14 @@
 import { MAX_CENTS } from './common.ts';
+import { currencyOfMark, partsThousands } from './currencies.ts';
 
 export type ParsedAmount = { cents: number } | { problem: string };
 
 const NOT_AN_AMOUNT = { problem: 'Enter an amount, such as 4.50.' };
-const CURRENCY_MARK = /^(?:[A-Za-z]{0,3}[$€£¥₹₩]|[A-Za-z]{3})|(?:[$€£¥₹₩]|[A-Za-z]{3}|kr\.?|zł)$/g;
+const CURRENCY_MARK = /^(?:[A-Za-z]{0,3}[$€£¥₹₩]|[A-Za-z]{3}|kr\.?)|(?:[$€£¥₹₩]|[A-Za-z]{3}|kr\.?|zł)$/gi;
 const AMOUNT = /^(\d*|[1-9]\d{0,2}([.,])(?:\d{2,3}\2)*\d{3})(?:([.,])(\d{0,2}))?$/;
 
-/** Reads a price as people type it: "4,50", "$1,200", "1.234,50 €". Three digits after a mark are thousands. */
-export function parseAmount(typed: string): ParsedAmount {
+/** The number alone, for a caller that has settled the currency and the marks. Three digits after a mark are thousands. */
+export function parseFigure(typed: string): ParsedAmount {
   const bare = typed.normalize('NFKC').trim().replace(CURRENCY_MARK, '').trim();
   // A space or an apostrophe can only part thousands: "4 50" is not 450.
   const digits = bare.replace(/[\s'’](?=\d{3}(?!\d))/g, '');
@@ -19,27 +20,44 @@ export function parseAmount(typed: string): ParsedAmount {
   return cents > MAX_CENTS ? { problem: 'That amount is too large.' } : { cents };
 }
 
-const SIGNS: Record<string, string> = {
-  '€': 'EUR',
-  '£': 'GBP',
-  '₹': 'INR',
-  '₩': 'KRW',
-  ZŁ: 'PLN',
-  US$: 'USD',
-  C$: 'CAD',
-  CA$: 'CAD',
-  A$: 'AUD',
-  AU$: 'AUD',
-  NZ$: 'NZD',
-  R$: 'BRL',
-  '¥': 'JPY',
-  'CN¥': 'CNY',
-};
+/** `currency` is there only where the text names one. */
+export type ParsedMoney = { cents: number; currency?: string } | { problem: string };
 
-/** The currency that a typed price names. A bare $ or kr names none, since many share them. */
-export function currencyNamedIn(typed: string): string | undefined {
-  const mark = typed.normalize('NFKC').trim().match(CURRENCY_MARK)?.[0].toUpperCase() ?? '';
-  return SIGNS[mark] ?? /^[A-Z]{3}/.exec(mark)?.[0];
+const LONE_SEPARATOR = /^\D*(\d{1,3})([.,])(\d{3})[^\d.,]*$/;
+
+/**
+ * Reads a price as people type it: "4,50", "$1,200", "1.234,50 €". `usual` is the currency of a bare number.
+ * It, and then `nearby`, settles a sign that several share.
+ */
+export function parseMoney(typed: string, usual: string, nearby = usual): ParsedMoney {
+  const figure = parseFigure(typed);
+  if ('problem' in figure) return figure;
+  const text = typed.normalize('NFKC').trim();
+  let currency: string | undefined;
+  // The last mark goes first, as the code in "$5 CAD" settles its sign.
+  for (const mark of [...(text.match(CURRENCY_MARK) ?? [])].reverse()) {
+    const named = currencyOfMark(mark, [currency ?? usual, nearby]);
+    if (!named)
+      return { problem: `Which currency is “${mark}”? Leave it out, or use a code such as ${nearby}.` };
+    if (currency && named !== currency)
+      return { problem: `Is that in ${named} or ${currency}? Name only one.` };
+    currency = named;
+  }
+  const [, whole, separator, rest = ''] = LONE_SEPARATOR.exec(text) ?? [];
+  if (separator && !partsThousands(separator, currency ?? usual))
+    return {
+      problem: `Is that ${whole}${rest} or ${whole}${separator}${rest.slice(0, 2)}? Type one of the two.`,
+    };
+  return currency ? { ...figure, currency } : figure;
+}
+
+/** Reads a price that can be in only one currency, and refuses any other. */
+export function parseAmount(typed: string, currency: string): ParsedAmount {
+  const money = parseMoney(typed, currency);
+  if ('problem' in money) return money;
+  return money.currency && money.currency !== currency
+    ? { problem: `That is in ${money.currency}. Enter the amount in ${currency}.` }
+    : { cents: money.cents };
 }
 
 /** ISO 4217's code for no currency: that of an imported price whose currency nobody has said. */

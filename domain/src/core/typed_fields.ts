@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { parseDate } from './dates.ts';
-import { currencyNamedIn, parseAmount } from './money.ts';
+import { parseAmount } from './money.ts';
 
 export function refuse(ctx: z.RefinementCtx, message: string, path: (string | number)[] = []): never {
   ctx.addIssue({ code: 'custom', message, path });
@@ -22,12 +22,13 @@ export const wholeNumber = (typed: string): number => {
   return /^\d+$/.test(digits) ? Number(digits) : NaN;
 };
 
-export const typedAmount = optional((typed, ctx) => {
-  const read = parseAmount(typed);
-  return 'cents' in read
-    ? { cents: read.cents, currency: currencyNamedIn(typed) }
-    : refuse(ctx, read.problem);
-});
+/** Cents in this currency, or null when it is left empty. */
+export function typedAmount(currency: string): z.ZodType<number | null, string> {
+  return optional((typed, ctx) => {
+    const read = parseAmount(typed, currency);
+    return 'cents' in read ? read.cents : refuse(ctx, read.problem);
+  });
+}
 
 export function readDate(typed: string, ctx: z.RefinementCtx): string {
   const read = parseDate(typed);

@@ -33,7 +33,7 @@ function ListSelected({ params }: ScreenProps<'ListSelected'>): ReactNode {
   const itemIds = plan.data?.listed.map(({ itemId }) => itemId) ?? [];
 
   function submit(): void {
-    const amount = parseAmount(shipping);
+    const amount = parseAmount(shipping, currency);
     if ('problem' in amount) return setProblem(amount.problem);
     setProblem(undefined);
     list.mutate(

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { SearchFilters } from '@vitrine/domain/social/discover';
-import { amountText, parseAmount } from '@vitrine/domain/core/money';
+import { amountText } from '@vitrine/domain/core/money';
+import { typedAmount } from '@vitrine/domain/core/typed_fields';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -8,23 +9,19 @@ import { z } from 'zod';
 import { Button } from '@/components/ui/controls/button';
 import { FormText } from '@/components/ui/forms/form_text';
 import { Column, Row } from '@/components/ui/layout/layout';
+import { useCurrency } from '@/hooks/use_server_info';
 
 export type PriceRange = Pick<SearchFilters, 'minCents' | 'maxCents'>;
 
-const Bound = z.string().transform((typed, context) => {
-  if (typed.trim() === '') return undefined;
-  const parsed = parseAmount(typed);
-  if ('cents' in parsed) return parsed.cents;
-  context.addIssue(parsed.problem);
-  return z.NEVER;
-});
-
-const TypedRange = z
-  .object({ minCents: Bound, maxCents: Bound })
-  .refine(({ minCents = 0, maxCents = Infinity }) => minCents <= maxCents, {
-    path: ['maxCents'],
-    message: 'This is below the lowest price.',
-  });
+function typedRange(currency: string): z.ZodType<PriceRange, Record<keyof PriceRange, string>> {
+  const bound = typedAmount(currency).transform((cents) => cents ?? undefined);
+  return z
+    .object({ minCents: bound, maxCents: bound })
+    .refine(({ minCents = 0, maxCents = Infinity }) => minCents <= maxCents, {
+      path: ['maxCents'],
+      message: 'This is below the lowest price.',
+    });
+}
 
 export function PriceRangeForm({
   range,
@@ -34,7 +31,7 @@ export function PriceRangeForm({
   onApply(range: PriceRange): void;
 }): ReactNode {
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(TypedRange),
+    resolver: zodResolver(typedRange(useCurrency())),
     defaultValues: { minCents: amountText(range.minCents), maxCents: amountText(range.maxCents) },
   });
   const apply = handleSubmit((typed) => onApply(typed));

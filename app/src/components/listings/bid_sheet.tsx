@@ -19,7 +19,7 @@ export function BidSheet({ listing, onClose }: { listing: Listing; onClose(): vo
   const [problem, setProblem] = useState<string>();
   const bid = useMarketMutation(listingRoutes.bid);
   const refresh = useRefresh();
-  const amount = parseAmount(typed);
+  const amount = parseAmount(typed, currency);
   const money = (cents: number): string => formatMoney(cents, currency);
   const total =
     'cents' in amount ? ` With shipping you would pay ${money(amount.cents + shippingCents)}.` : '';

@@ -6,13 +6,12 @@ import { Column } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 import type { TypedTerms } from '@/hooks/listings/listing_form';
 
-function centsOf(typed = ''): number {
-  const amount = parseAmount(typed);
-  return 'cents' in amount ? amount.cents : 0;
-}
-
 /** What the seller would be paid on the terms as they are typed. An auction's is the least that can win. */
 export function Proceeds({ typed, currency }: { typed: Partial<TypedTerms>; currency: string }): ReactNode {
+  function centsOf(text = ''): number {
+    const amount = parseAmount(text, currency);
+    return 'cents' in amount ? amount.cents : 0;
+  }
   const isAuction = typed.type === 'auction';
   const itemCents = isAuction
     ? Math.max(centsOf(typed.startBidCents), centsOf(typed.reserveCents))

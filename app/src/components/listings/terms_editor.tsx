@@ -12,7 +12,7 @@ import { FormText } from '@/components/ui/forms/form_text';
 import { Screen, Scroll } from '@/components/ui/layout/screen';
 import { selectOnFocus } from '@/components/ui/forms/select_on_focus';
 import { announceSaved } from '@/hooks/feedback';
-import { ListingForm, typedTerms } from '@/hooks/listings/listing_form';
+import { listingForm, typedTerms } from '@/hooks/listings/listing_form';
 import { useMarketMutation } from '@/hooks/listings/use_listings';
 import { useLeaveGuard } from '@/hooks/use_leave_guard';
 import { useNavigate } from '@/hooks/use_navigate';
@@ -37,7 +37,7 @@ export function TermsEditor({
   const create = useMarketMutation(listingRoutes.create);
   const edit = useMarketMutation(listingRoutes.edit);
   const form = useForm({
-    resolver: zodResolver(ListingForm),
+    resolver: zodResolver(listingForm(currency)),
     defaultValues: typedTerms(listing, item.askingPriceCents),
   });
   const { control } = form;

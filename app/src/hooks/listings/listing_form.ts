@@ -18,16 +18,17 @@ const Typed = z.object({
 export type TypedTerms = z.infer<typeof Typed>;
 
 /** Reads the amounts as they were typed, and leaves the rules to `ListingTerms`. */
-export const ListingForm = Typed.transform((typed, check): unknown => {
-  const amounts = AMOUNTS[typed.type].map((name) => {
-    if (name === 'reserveCents' && typed[name].trim() === '') return [name, null];
-    const amount = parseAmount(typed[name]);
-    if ('cents' in amount) return [name, amount.cents];
-    check.addIssue({ code: 'custom', path: [name], message: amount.problem });
-    return [name, null];
-  });
-  return { ...typed, ...Object.fromEntries(amounts) };
-}).pipe(z.preprocess((terms) => terms, ListingTerms));
+export const listingForm = (currency: string): z.ZodType<z.output<typeof ListingTerms>, TypedTerms> =>
+  Typed.transform((typed, check): unknown => {
+    const amounts = AMOUNTS[typed.type].map((name) => {
+      if (name === 'reserveCents' && typed[name].trim() === '') return [name, null];
+      const amount = parseAmount(typed[name], currency);
+      if ('cents' in amount) return [name, amount.cents];
+      check.addIssue({ code: 'custom', path: [name], message: amount.problem });
+      return [name, null];
+    });
+    return { ...typed, ...Object.fromEntries(amounts) };
+  }).pipe(z.preprocess((terms) => terms, ListingTerms));
 
 export function typedTerms(listing: Listing | undefined, askingPriceCents: number | null): TypedTerms {
   return {

@@ -4,9 +4,10 @@ import { text } from '../../core/common.ts';
 import { Condition } from '../conditions.ts';
 import { formatDate } from '../../core/dates.ts';
 import { DETAIL_KEYS, GROUP_DETAIL } from '../item_fields.ts';
-import { ITEM_LIMITS, NewItem, PrivateChanges, Tags, type Item, type ItemChanges } from '../items.ts';
-import { amountText, currencyNamedIn } from '../../core/money.ts';
-import { optional, readDate, refuse, typedAmount, wholeNumber } from '../../core/typed_fields.ts';
+import { ITEM_LIMITS, NewItem, Tags, type Item, type ItemChanges } from '../items.ts';
+import { amountText } from '../../core/money.ts';
+import { optional, refuse, typedAmount, wholeNumber } from '../../core/typed_fields.ts';
+import { privateForm } from './private_form.ts';
 import { blankItem, type TypedItem } from './typed_item.ts';
 
 export type ItemFields = Omit<NewItem, 'photoUrls'>;
@@ -15,42 +16,6 @@ export type ItemFields = Omit<NewItem, 'photoUrls'>;
 export function splitTags(typed: string): string[] {
   return typed.split(/[,;、，\n]|\s#/).filter((tag) => tag.trim());
 }
-
-const ownFields = z
-  .array(z.object({ name: text(ITEM_LIMITS.ownFieldName), value: text(ITEM_LIMITS.ownFieldValue) }))
-  .transform((rows, ctx) => {
-    const fields = new Map<string, string>();
-    for (const [index, { name, value }] of rows.entries()) {
-      if (!value) continue;
-      if (!name || fields.has(name))
-        refuse(ctx, name ? 'Another field has this name.' : 'Name the field.', [index, 'name']);
-      fields.set(name, value);
-    }
-    return fields.size > 0 ? Object.fromEntries(fields) : null;
-  });
-
-const privatePanel = z
-  .object({
-    ...PrivateChanges.shape,
-    pricePaidCents: typedAmount,
-    valueCents: typedAmount,
-    currency: optional((typed) => currencyNamedIn(typed) ?? typed).pipe(
-      PrivateChanges.shape.currency.unwrap(),
-    ),
-    acquiredOn: optional(readDate),
-    fields: ownFields,
-  })
-  .transform(({ pricePaidCents: paid, valueCents: value, ...facts }, ctx) => {
-    const currency = facts.currency ?? paid?.currency ?? value?.currency ?? null;
-    for (const [name, price] of [
-      ['pricePaidCents', paid],
-      ['valueCents', value],
-    ] as const) {
-      if (price?.currency && price.currency !== currency)
-        refuse(ctx, `This is in ${price.currency}, but the item’s currency is ${currency}.`, [name]);
-    }
-    return { ...facts, currency, pricePaidCents: paid?.cents ?? null, valueCents: value?.cents ?? null };
-  });
 
 /**
  * Reads the editor's text. An existing item may keep what a new one cannot have: the missing condition
@@ -79,12 +44,8 @@ export function itemForm(marketCurrency: string, original?: TypedItem): z.ZodTyp
       .unwrap()
       .transform((grade) => (grade.grader || grade.grade ? grade : null)),
     barcode: optional(String).pipe(shape.barcode.unwrap()),
-    askingPriceCents: typedAmount.transform((price, ctx) =>
-      price?.currency && price.currency !== marketCurrency
-        ? refuse(ctx, `Asking prices are in ${marketCurrency}.`)
-        : (price?.cents ?? null),
-    ),
-    private: privatePanel,
+    askingPriceCents: typedAmount(marketCurrency),
+    private: privateForm(marketCurrency, original?.private),
   });
   return form as unknown as z.ZodType<ItemFields, TypedItem>;
 }

@@ -24,7 +24,7 @@ interface Props {
 
 /** The form outlives the sheet, so a stray tap outside it loses nothing. */
 export function SaleSheet({ item, open, onClose }: Props): ReactNode {
-  const { form, saving, save } = useSaleForm(item.id, onClose);
+  const { form, saving, save } = useSaleForm(item, onClose);
   const { control } = form;
   const { field: kind } = useController({ control, name: 'kind' });
   const { errors } = useFormState({ control });

@@ -6,6 +6,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
 import { announceError } from '@/hooks/feedback';
 import { queryKeyOf } from '@/hooks/use_api';
+import { useCurrency } from '@/hooks/use_server_info';
 import { call } from '@/services/api/http';
 import { messageOf } from '@/utils/request_error';
 import type { WindowedData } from './use_windowed_pages';
@@ -37,11 +38,11 @@ function showPrice(client: QueryClient, { id, askingPriceCents }: Item): void {
     void client.invalidateQueries({ queryKey: queryKeyOf(route) });
 }
 
-async function savePrice(client: QueryClient, item: Item): Promise<void> {
+async function savePrice(client: QueryClient, item: Item, currency: string): Promise<void> {
   const typed = typedFor(item.id);
   if (!typed || typed.saving) return;
   const { text } = typed;
-  const amount = text.trim() === '' ? { cents: null } : parseAmount(text);
+  const amount = text.trim() === '' ? { cents: null } : parseAmount(text, currency);
   if ('problem' in amount) return setTyped(item.id, { text, error: amount.problem });
   const sent = { text, saving: true };
   setTyped(item.id, sent);
@@ -67,7 +68,8 @@ export interface AskingPrice extends Typed {
 export function useAskingPrice(item: Item): AskingPrice {
   const client = useQueryClient();
   const typed = useTypedPrices((prices) => prices[item.id]);
-  const save = (): void => void savePrice(client, item);
+  const currency = useCurrency();
+  const save = (): void => void savePrice(client, item, currency);
   const saveOnLeaving = useEffectEvent(() => !typedFor(item.id)?.error && save());
   useEffect(() => () => void saveOnLeaving(), []);
   return {

@@ -1,12 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { Item } from '@vitrine/domain/collections/items';
 import { formatDate } from '@vitrine/domain/core/dates';
-import { SaleForm, type TypedSale } from '@vitrine/domain/collections/sale_form';
+import { saleForm, type TypedSale } from '@vitrine/domain/collections/sale_form';
 import { saleRoutes, type NewSale, type Sale } from '@vitrine/domain/collections/sales';
 import { countOf } from '@vitrine/domain/core/wording';
 import { formatISO } from 'date-fns/formatISO';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { announceError, announceSaved } from '@/hooks/feedback';
 import { useApiMutation, useApiPages, type PagedQuery } from '@/hooks/use_api';
+import { useCurrency } from '@/hooks/use_server_info';
 import { showOnForm } from '@/utils/form_errors';
 
 export function useSales(id: string): PagedQuery<Sale> {
@@ -29,9 +31,10 @@ interface SaleFormControls {
   save(): void;
 }
 
-export function useSaleForm(itemId: string, onSaved: () => void): SaleFormControls {
+export function useSaleForm(item: Item, onSaved: () => void): SaleFormControls {
+  const currency = useCurrency();
   const form = useForm<TypedSale, unknown, NewSale>({
-    resolver: zodResolver(SaleForm),
+    resolver: zodResolver(saleForm(item.private?.currency ?? currency, currency)),
     defaultValues: blankSale(),
   });
   const record = useApiMutation(saleRoutes.record);
@@ -47,7 +50,7 @@ export function useSaleForm(itemId: string, onSaved: () => void): SaleFormContro
   }
 
   const submit = form.handleSubmit((body) =>
-    record.mutateAsync({ params: { id: itemId }, body }).then(finish, (error) => showOnForm(form, error)),
+    record.mutateAsync({ params: { id: item.id }, body }).then(finish, (error) => showOnForm(form, error)),
   );
   return { form, saving: record.isPending, save: () => void submit() };
 }

@@ -1,7 +1,7 @@
 import { CATEGORY_LABELS, type Category } from '@vitrine/domain/core/categories';
 import { parseDate, type DateOrder } from '@vitrine/domain/core/dates';
 import { ITEM_LIMITS } from '@vitrine/domain/collections/items';
-import { parseAmount } from '@vitrine/domain/core/money';
+import { parseFigure } from '@vitrine/domain/core/money';
 import { KIND_LABELS, KIND_WORDS } from '../vocabulary/kinds.ts';
 import { COUNT_WORDS, CURRENCY_CODES, CURRENCY_MARKS, DOLLARS, NO, YES } from '../vocabulary/values.ts';
 import { folded, keyOf, meanings } from '../vocabulary/words.ts';
@@ -104,6 +104,6 @@ export function readAmount(cell: string, decimalMark?: DecimalMark): number | un
             .replace('.', mark)
         : all;
     });
-  const amount = parseAmount(plain);
+  const amount = parseFigure(plain);
   return 'cents' in amount ? amount.cents : undefined;
 }
