@@ -28,7 +28,9 @@ async function saveIcons(): Promise<void> {
     String(await readPackaged(`${ICONS}/glyphmaps/MaterialCommunityIcons.json`)),
   ) as Record<string, number>;
   const quoted = new Set<string>();
-  for await (const file of glob('src/**/*.{ts,tsx}', { cwd: appDir })) {
+  for await (const file of glob(['src/**/*.{ts,tsx}', '../domain/src/core/notification_kinds.ts'], {
+    cwd: appDir,
+  })) {
     const source = await readFile(path.join(appDir, file), 'utf8');
     for (const [name] of source.matchAll(/(?<=['"])[a-z0-9-]+(?=['"])/g)) quoted.add(name);
   }

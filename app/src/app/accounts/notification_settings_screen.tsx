@@ -1,5 +1,11 @@
-import { OPTIONAL_KINDS, type NotificationSettings } from '@vitrine/domain/core/notifications';
+import {
+  OPTIONAL_KINDS,
+  NOTIFICATION_KINDS,
+  type OptionalKind,
+} from '@vitrine/domain/core/notification_kinds';
 import type { ReactNode } from 'react';
+import { MailSwitches } from '@/components/notifications/mail_switches';
+import { SectionTitle } from '@/components/ui/layout/section_title';
 import { Column } from '@/components/ui/layout/layout';
 import { Loaded } from '@/components/ui/feedback/loaded';
 import { Screen, Scroll } from '@/components/ui/layout/screen';
@@ -10,21 +16,10 @@ import {
 } from '@/hooks/notifications/use_notification_settings';
 import { useOnline } from '@/hooks/use_online';
 
-type Kind = keyof NotificationSettings;
-
-const WORDING: Record<Kind, { label: string; hint: string }> = {
-  outbid: { label: 'Outbid', hint: 'Someone beats your bid' },
-  ending_soon: { label: 'Ending soon', hint: 'An auction that you watch or bid on has 15 minutes left' },
-  won: { label: 'Auction won', hint: 'You have 48 hours to pay' },
-  sold: { label: 'Sold', hint: 'A piece of yours is bought' },
-  order_update: { label: 'Order updates', hint: 'Shipping, problems, refunds and payouts' },
-  new_follower: { label: 'New followers', hint: 'Someone follows you' },
-  message: { label: 'Messages', hint: 'They still reach your Inbox when this is off' },
-};
-
-function KindToggle({ kind, saved }: { kind: Kind; saved: boolean }): ReactNode {
+function KindToggle({ kind, saved }: { kind: OptionalKind; saved: boolean }): ReactNode {
   const [on, turn] = useNotificationToggle(kind, saved);
-  return <ToggleRow {...WORDING[kind]} value={on} onChange={turn} disabled={!useOnline()} />;
+  const [label, hint] = NOTIFICATION_KINDS[kind].switch;
+  return <ToggleRow label={label} hint={hint} value={on} onChange={turn} disabled={!useOnline()} />;
 }
 
 export default function NotificationSettingsScreen(): ReactNode {
@@ -33,7 +28,9 @@ export default function NotificationSettingsScreen(): ReactNode {
       <Loaded query={useNotificationSettings()} skeleton="rows">
         {(settings) => (
           <Scroll>
+            <MailSwitches />
             <Column gap="none">
+              <SectionTitle>Alerts</SectionTitle>
               {OPTIONAL_KINDS.map((kind) => (
                 <KindToggle key={kind} kind={kind} saved={settings[kind]} />
               ))}

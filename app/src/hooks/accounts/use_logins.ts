@@ -10,7 +10,7 @@ export function useLogins(): UseQueryResult<Logins> {
 }
 
 export function useChangeLogin(): ApiMutation<typeof accountRoutes.changeLogin> {
-  return useApiMutation(accountRoutes.changeLogin);
+  return useApiMutation(accountRoutes.changeLogin, ['accounts', 'notifications']);
 }
 
 export async function signOutOtherDevices(): Promise<void> {

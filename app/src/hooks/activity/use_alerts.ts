@@ -1,5 +1,6 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { bidPlaced, listingChanged, listingRoutes } from '@vitrine/domain/market/listings';
+import { NOTIFICATION_KINDS } from '@vitrine/domain/core/notification_kinds';
 import type { Notification } from '@vitrine/domain/core/notifications';
 import { orderChanged } from '@vitrine/domain/market/orders';
 import { use, useEffect, useEffectEvent } from 'react';
@@ -12,15 +13,19 @@ import { useServerEvent } from '@/hooks/use_server_event';
 import { pushService } from '@/services/api/push_service';
 import { whenConnected } from '@/services/api/socket';
 import { useOpenAlert } from './use_open_alert';
+import { reportSeen, useSeenAlerts } from './use_seen_alerts';
 
 /** Announces alerts as they come, and keeps the bell, listings and orders up to date. */
 export function useAlerts(): void {
   const refresh = useRefresh();
   const open = useOpenAlert();
   const navigator = use(NavigationContainerRefContext);
+  useSeenAlerts();
 
   const receive = useEffectEvent((alert: Notification) => {
     void refresh('notifications', 'activity');
+    // A passing note is enough for what is urgent. The rest is mailed unless it is opened.
+    if (NOTIFICATION_KINDS[alert.kind].mail === 'at_once') reportSeen(alert.refId);
     const inFront = navigator?.getCurrentRoute() as { name: string; params?: { id?: string } } | undefined;
     // Checkout turns into the paid order, or says that it has ended.
     if (inFront?.name === 'Checkout' && alert.kind === 'order_update') return;

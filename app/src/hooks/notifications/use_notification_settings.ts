@@ -1,5 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { notificationRoutes, type NotificationSettings } from '@vitrine/domain/core/notifications';
+import {
+  notificationRoutes,
+  type MailList,
+  type MailSettings,
+  type NotificationSettings,
+} from '@vitrine/domain/core/notifications';
 import { useInstantChoice } from '@/hooks/people/use_instant_choice';
 import { useApiQuery, useRefresh } from '@/hooks/use_api';
 import { call } from '@/services/api/http';
@@ -16,5 +21,17 @@ export function useNotificationToggle(
   return useInstantChoice(`notify ${kind}`, saved, async (on) => {
     await call(notificationRoutes.changeSettings, { body: { [kind]: on } });
     await refresh(notificationRoutes.settings);
+  });
+}
+
+export function useMailSettings(): UseQueryResult<MailSettings> {
+  return useApiQuery(notificationRoutes.mailSettings, {});
+}
+
+export function useMailToggle(list: MailList, saved: boolean): [on: boolean, turn: (on: boolean) => void] {
+  const refresh = useRefresh();
+  return useInstantChoice(`mail ${list}`, saved, async (on) => {
+    await call(notificationRoutes.changeMailSettings, { body: { [list]: on } });
+    await refresh(notificationRoutes.mailSettings);
   });
 }

@@ -5,3 +5,5 @@ export function onForeground(run: () => void): () => void {
   const subscription = AppState.addEventListener('change', (state) => state === 'active' && run());
   return () => subscription.remove();
 }
+
+export const isInForeground = (): boolean => AppState.currentState === 'active';

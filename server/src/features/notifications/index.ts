@@ -1,6 +1,8 @@
 import { userFollowed } from '#features/people/public.ts';
 import type { Area } from '#platform/area.ts';
 import { on } from '#platform/hooks.ts';
+import { mailDueAlerts } from './mail/alert_service.ts';
+import { serveUnsubscribe } from './mail/unsubscribe.ts';
 import { routes } from './routes.ts';
 import { notify } from './service.ts';
 import { policies } from './policies.ts';
@@ -8,6 +10,8 @@ import { policies } from './policies.ts';
 export const notificationsArea: Area = {
   policies,
   routes,
+  plugin: serveUnsubscribe,
+  sweeps: [mailDueAlerts],
   listeners: [
     on(userFollowed, (ctx, { follower, followeeId }) =>
       notify(ctx, {

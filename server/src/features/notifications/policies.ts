@@ -1,4 +1,11 @@
-import type { Policies } from '#platform/database/policies.ts';
+import type { Policies, TablePolicy } from '#platform/database/policies.ts';
+
+const OWN_SETTING: TablePolicy<'userId'> = {
+  onItemDeletion: 'unrelated',
+  onAccountDeletion: 'cascade',
+  onBlock: 'unrelated',
+  inExport: { by: ['userId'] },
+};
 
 export const policies: Policies = {
   notifications: {
@@ -8,10 +15,6 @@ export const policies: Policies = {
     inExport: { by: ['userId'] },
     looseIds: { refId: ['varies'] },
   },
-  mutedNotifications: {
-    onItemDeletion: 'unrelated',
-    onAccountDeletion: 'cascade',
-    onBlock: 'unrelated',
-    inExport: { by: ['userId'] },
-  },
+  mutedNotifications: OWN_SETTING,
+  mailSettings: OWN_SETTING,
 };

@@ -1,5 +1,5 @@
-import type { NotificationKind } from '@vitrine/domain/core/notifications';
-import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import type { NotificationKind } from '@vitrine/domain/core/notification_kinds';
+import { sql, type Expression, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { personVisible } from '#features/people/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
@@ -7,28 +7,35 @@ import type { Slice } from '#platform/http/paging.ts';
 
 export type NotificationRow = Selectable<Tables['notifications']>;
 
-/** Stores nothing for a muted kind or a user who is gone. An unread twin is replaced, so that a burst is one line. */
+export function actorVisible(userId: Expression<string> | string): RawBuilder<boolean> {
+  return sql`(notifications.actor_id is null or ${personVisible(userId, 'notifications.actorId')})`;
+}
+
+/**
+ * Stores nothing for a muted kind or a user who is gone. An unread twin is replaced, so that a burst is one line,
+ * and one of the last day hands over its place in the mail, so that a burst is one mail.
+ */
 export async function insertUnlessMuted(
   db: Db,
-  row: Omit<NotificationRow, 'read'>,
+  row: Omit<NotificationRow, 'read' | 'mailTries'>,
 ): Promise<NotificationRow | undefined> {
   const { rows } = await sql<NotificationRow>`
     with twin as (
       delete from notifications
       where user_id = ${row.userId} and kind = ${row.kind} and ref_id = ${row.refId} and text = ${row.text} and not read
+      returning mail_at, created_at > ${row.createdAt}::timestamptz - interval '1 day' as is_recent
     )
-    insert into notifications (id, user_id, actor_id, kind, ref_id, text, created_at)
-    select ${row.id}, id, ${row.actorId}, ${row.kind}, ${row.refId}, ${row.text}, ${row.createdAt} from users
+    insert into notifications (id, user_id, actor_id, kind, ref_id, text, created_at, mail_at)
+    select ${row.id}, id, ${row.actorId}, ${row.kind}, ${row.refId}, ${row.text}, ${row.createdAt},
+      (select case when count(*) = 0 then ${row.mailAt} else min(mail_at) end from twin where is_recent)
+    from users
     where id = ${row.userId} and not exists (select from muted_notifications where user_id = users.id and kind = ${row.kind})
     returning *`.execute(db);
   return rows[0];
 }
 
 function notificationsOf(db: Db, userId: string): SelectQueryBuilder<Tables, 'notifications', object> {
-  return db
-    .selectFrom('notifications')
-    .where('userId', '=', userId)
-    .where(sql<boolean>`(actor_id is null or ${personVisible(userId, 'actorId')})`);
+  return db.selectFrom('notifications').where('userId', '=', userId).where(actorVisible(userId));
 }
 
 export function listNotifications(
@@ -50,7 +57,7 @@ export function countUnread(db: Db, userId: string): Promise<{ count: number }> 
 export async function markRead(db: Db, userId: string, upToId: string): Promise<void> {
   await db
     .updateTable('notifications')
-    .set({ read: true })
+    .set({ read: true, mailAt: null })
     .where((eb) => eb.and({ userId, read: false }))
     .where('id', '<=', upToId)
     .execute();
@@ -62,7 +69,7 @@ export async function markReadAbout(
 ): Promise<void> {
   await db
     .updateTable('notifications')
-    .set({ read: true })
+    .set({ read: true, mailAt: null })
     .where((eb) => eb.and({ ...about, read: false }))
     .execute();
 }

@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@vitrine/domain/core/common';
+import { linkOf, OPTIONAL_KINDS } from '@vitrine/domain/core/notification_kinds';
 import {
-  OPTIONAL_KINDS,
   notificationCreated,
   type Notification,
   type NotificationSettings,
@@ -9,6 +9,7 @@ import type { Context } from '#platform/context.ts';
 import { newId } from '#platform/ids.ts';
 import { pageById } from '#platform/http/paging.ts';
 import { emit, userRoom } from '#platform/realtime/realtime.ts';
+import { mailTime } from './mail/alert_service.ts';
 import * as notifications from './repository.ts';
 
 type Alert = Pick<Notification, 'userId' | 'kind' | 'refId' | 'text'> & {
@@ -17,7 +18,7 @@ type Alert = Pick<Notification, 'userId' | 'kind' | 'refId' | 'text'> & {
 };
 
 function notificationView(row: notifications.NotificationRow): Notification {
-  return { ...row, createdAt: row.createdAt.toISOString() };
+  return { ...row, link: linkOf(row), createdAt: row.createdAt.toISOString() };
 }
 
 /** Stored in the caller's transaction and pushed after its commit. False when the user has turned the kind off. */
@@ -27,6 +28,7 @@ export async function notify(ctx: Context, { actorId, ...alert }: Alert): Promis
     id: newId(),
     actorId: actorId ?? null,
     createdAt: ctx.clock.now(),
+    mailAt: await mailTime(ctx, alert.userId, alert.kind),
   });
   if (row) await emit(ctx, userRoom(row.userId), notificationCreated, notificationView(row));
   return row !== undefined;

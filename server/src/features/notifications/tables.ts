@@ -1,4 +1,4 @@
-import type { NotificationKind } from '@vitrine/domain/core/notifications';
+import type { NotificationKind } from '@vitrine/domain/core/notification_kinds';
 import type { Generated } from 'kysely';
 
 declare module '#platform/database/tables.ts' {
@@ -11,8 +11,11 @@ declare module '#platform/database/tables.ts' {
       refId: string;
       text: string;
       read: Generated<boolean>;
+      mailAt: Date | null;
+      mailTries: Generated<number>;
       createdAt: Date;
     };
+    mailSettings: { userId: string; alerts: Generated<boolean>; digestAt: Date | null };
     mutedNotifications: { userId: string; kind: NotificationKind };
   }
 }

@@ -2,7 +2,7 @@ import { payoutRoutes } from '@vitrine/domain/market/payouts';
 import { processorKind } from '#adapters/payments.ts';
 import type { Area } from '#platform/area.ts';
 import { handle } from '#platform/http/handler.ts';
-import { noticePage } from './notice_page.ts';
+import { noticePage } from '#platform/http/notice_page.ts';
 import {
   explainProcessorError,
   onboardingLink,

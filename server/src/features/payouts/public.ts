@@ -1,6 +1,5 @@
 export { payoutsArea } from './index.ts';
 export { sellerPayable } from './hooks.ts';
-export { noticePage } from './notice_page.ts';
 export { findAccount } from './repository.ts';
 export {
   ensureAccount,

@@ -1,0 +1,46 @@
+import { keysOf } from './records.ts';
+
+/** How an alert that was not seen in the app is mailed: at once, with others after a wait, or in the weekly digest. */
+export type MailRule = 'at_once' | 'gathered' | 'digest';
+
+interface KindRules {
+  /** The app's path that it opens. `:id` is its `refId`, and `:subject` the item, collection or post of a reaction. */
+  link: string;
+  mail: MailRule;
+  icon: string;
+  /** Without one, it cannot be turned off. */
+  switch?: readonly [label: string, hint: string];
+}
+
+// prettier-ignore
+export const NOTIFICATION_KINDS = {
+  outbid: { link: '/listings/:id', mail: 'at_once', icon: 'gavel', switch: ['Outbid', 'Someone beats your bid'] },
+  ending_soon: { link: '/listings/:id', mail: 'at_once', icon: 'timer-sand', switch: ['Ending soon', 'An auction that you watch or bid on has 15 minutes left'] },
+  won: { link: '/orders/:id', mail: 'gathered', icon: 'trophy-outline', switch: ['Auction won', 'You have 48 hours to pay'] },
+  sold: { link: '/orders/:id', mail: 'gathered', icon: 'tag-outline', switch: ['Sold', 'A piece of yours is bought'] },
+  order_update: { link: '/orders/:id', mail: 'gathered', icon: 'package-variant-closed', switch: ['Order updates', 'Shipping, problems, refunds and payouts'] },
+  message: { link: '/chats/:id', mail: 'gathered', icon: 'message-outline', switch: ['Messages', 'They still reach your Inbox when this is off'] },
+  new_follower: { link: '/users/:id', mail: 'digest', icon: 'account-plus-outline', switch: ['New followers', 'Someone follows you'] },
+  payout_failed: { link: '/payouts', mail: 'gathered', icon: 'bank-remove' },
+  removed: { link: '/activity', mail: 'gathered', icon: 'shield-alert-outline' },
+  standing: { link: '/activity', mail: 'gathered', icon: 'shield-account-outline' },
+} as const satisfies Record<string, KindRules>;
+
+type Kinds = typeof NOTIFICATION_KINDS;
+export type NotificationKind = keyof Kinds;
+type KindsWith<Rules> = {
+  [Kind in NotificationKind]: Kinds[Kind] extends Rules ? Kind : never;
+}[NotificationKind];
+export type OptionalKind = KindsWith<{ switch: unknown }>;
+
+export const OPTIONAL_KINDS = keysOf(NOTIFICATION_KINDS).filter(
+  (kind): kind is OptionalKind => 'switch' in NOTIFICATION_KINDS[kind],
+);
+
+export function kindsMailed(rule: MailRule): NotificationKind[] {
+  return keysOf(NOTIFICATION_KINDS).filter((kind) => NOTIFICATION_KINDS[kind].mail === rule);
+}
+
+export function linkOf({ kind, refId }: { kind: NotificationKind; refId: string }): string {
+  return NOTIFICATION_KINDS[kind].link.replace(':id', refId);
+}
