@@ -226,5 +226,5 @@ export interface NewFacts extends IdentifiedFacts {
 export interface OwnedItem extends IdentifiedFacts {
   collectionId: string;
   photoIds: string[];
-  listingId: string | null;
+  heldPieces: number;
 }

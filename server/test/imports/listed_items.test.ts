@@ -30,7 +30,9 @@ test('a row that would change a listed item is skipped, and adds no duplicate', 
 test('an item that is listed after the run was planned, or before an undo, stays as it is', async () => {
   const { seller, listing, readItem, collectionId } = await listedItem();
   const hold = (listingId) =>
-    server.sql('update items set listing_id = $1 where id = $2', [listingId, listing.itemId]);
+    listingId
+      ? server.sql(`insert into holds values ($1, $2, 'listing', 1)`, [listingId, listing.itemId])
+      : server.sql('delete from holds where item_id = $1', [listing.itemId]);
   await hold(null);
   const done = await importFile(server, seller, FILE, { collectionId });
   await hold(listing.id);

@@ -18,7 +18,13 @@ export const policies: Policies = {
     onAccountDeletion: 'cascade',
     onBlock: 'hidden',
     inExport: 'archive',
-    looseIds: { listingId: ['listings'] },
+  },
+  holds: {
+    onItemDeletion: 'cascade',
+    onAccountDeletion: 'cascade',
+    onBlock: { kept: 'An open order must be able to finish.' },
+    inExport: { leftOut: 'It follows from the listings and offers.' },
+    looseIds: { holderId: ['varies'] },
   },
   itemSales: {
     onItemDeletion: 'cascade',

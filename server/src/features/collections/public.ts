@@ -29,7 +29,15 @@ export {
 export { insertSales } from './sales/repository.ts';
 export { scopeOf, type DirectScope, type Scope } from './scope.ts';
 export { getCollection, listCollectionsOf } from './service.ts';
-export { endHold, giveBackPiece, holdItems, lockItemsForSale } from './stock/repository.ts';
+export {
+  giveBackPieces,
+  holdsOn,
+  placeHolds,
+  releaseHolds,
+  takeHeldPieces,
+} from './stock/hold_repository.ts';
+export { lockItemsForSale } from './stock/repository.ts';
 export { addPurchase } from './stock/service.ts';
+export type { Hold } from './stock/tables.ts';
 export { collectionView } from './views.ts';
 export { collectionVisible, itemInStock, itemVisible } from './visibility_sql.ts';

@@ -96,12 +96,12 @@ export async function updateCollection(
 export function listHeldItems(
   db: Db,
   collectionId: string,
-): Promise<{ title: string; listingId: string | null }[]> {
+): Promise<{ id: string; title: string; heldPieces: number }[]> {
   return db
     .selectFrom('items')
-    .select(['title', 'listingId'])
+    .select(['id', 'title', 'heldPieces'])
     .where('collectionId', '=', collectionId)
-    .where('listingId', 'is not', null)
+    .where('heldPieces', '>', 0)
     .orderBy('id')
     .execute();
 }

@@ -103,7 +103,7 @@ export function editCollection(
     const current = await lockOwnCollection(ctx, ownerId, id);
     requirePublicForSale(changes.mode ?? current.mode, changes.visibility ?? current.visibility);
     if (changes.mode === 'display_only')
-      refuseIfHeld(await collections.listHeldItems(ctx.db, id), 'switch to Display Only');
+      await refuseIfHeld(ctx.db, await collections.listHeldItems(ctx.db, id), 'switch to Display Only');
     const coverId = await claimCover(ctx, current, coverUrl);
     // Whoever had the link does not come back in when the collection is next shared by link.
     const linkKey = changes.visibility === 'private' ? newLinkKey() : undefined;
@@ -125,7 +125,7 @@ export function renewLink(ctx: Context, ownerId: string, id: string): Promise<Co
 export function trashCollection(ctx: Context, ownerId: string, id: string): Promise<void> {
   return transaction(ctx, async (ctx) => {
     await lockOwnCollection(ctx, ownerId, id);
-    refuseIfHeld(await collections.listHeldItems(ctx.db, id), 'delete this collection');
+    await refuseIfHeld(ctx.db, await collections.listHeldItems(ctx.db, id), 'delete this collection');
     await collections.updateCollection(ctx.db, id, { trashedAt: ctx.clock.now() });
   });
 }

@@ -14,7 +14,7 @@ export interface ItemsTable extends FactColumns {
   ownerId: string;
   collectionId: string;
   photoIds: Generated<string[]>;
-  listingId: string | null;
+  heldPieces: GeneratedAlways<number>;
   trashedAt: Date | null;
   createdAt: Date;
   updatedAt: Date;

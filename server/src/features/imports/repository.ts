@@ -115,7 +115,7 @@ export async function countUndoable(
     select count(*) as added, count(*) filter (where items.updated_at > applied_at) as edited, (
       select count(*) from batches, json_array_elements(replaced) as was
       join items on items.id = (was ->> 'id')::uuid
-      where items.updated_at <= applied_at and listing_id is null and quantity = (was ->> 'whileQuantity')::integer
+      where items.updated_at <= applied_at and held_pieces = 0 and quantity = (was ->> 'whileQuantity')::integer
     ) as changed
     from batches, unnest(added_ids) as added (id) join items using (id) where items.trashed_at is null`.execute(
     db,

@@ -1,5 +1,5 @@
 import { requireSelling } from '#adapters/payments.ts';
-import { endHold } from '#features/collections/public.ts';
+import { releaseHolds, takeHeldPieces } from '#features/collections/public.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { conflict, forbidden } from '#platform/http/errors.ts';
@@ -42,11 +42,11 @@ export async function setBeingPurchased(ctx: Context, id: string, beingPurchased
 /** Lets go of the item, taking one piece from it if the listing is sold. */
 export async function endListing(
   ctx: Context,
-  { id, itemId }: StoredListing,
+  { id }: StoredListing,
   status: 'sold' | 'ended_unsold' | 'cancelled',
 ): Promise<void> {
   await updateListing(ctx.db, id, { status, beingPurchased: false });
-  await endHold(ctx.db, { itemId, listingId: id }, status === 'sold' ? 1 : 0);
+  await (status === 'sold' ? takeHeldPieces : releaseHolds)(ctx.db, [id]);
   await announceChange(ctx, id);
 }
 

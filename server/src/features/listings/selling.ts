@@ -6,7 +6,13 @@ import {
   type ManyListings,
   type NewListing,
 } from '@vitrine/domain/market/listings';
-import { holdItems, lockItemsForSale, owned, type ItemRow } from '#features/collections/public.ts';
+import {
+  placeHolds,
+  lockItemsForSale,
+  owned,
+  type Hold,
+  type ItemRow,
+} from '#features/collections/public.ts';
 import { requirePayouts } from '#features/payouts/public.ts';
 import { DAY } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
@@ -29,8 +35,10 @@ import { getListing } from './service.ts';
 function obstacle(item: ItemRow): ApiError | undefined {
   if (item.mode !== 'for_sale')
     return conflict('not_for_sale', 'Only items in a For Sale collection can be listed.');
-  if (item.listingId) return conflict('already_listed', 'This item is already listed.');
+  if (item.listing) return conflict('already_listed', 'This item is already listed.');
   if (item.quantity === 0) return conflict('sold_out', 'This item is sold out.');
+  if (item.quantity === item.heldPieces)
+    return conflict('promised', 'This item is promised in an accepted offer.');
   const lacks = [item.photoIds.length === 0 && 'a photo', !item.condition && 'a condition'].filter(Boolean);
   return lacks.length > 0
     ? conflict('incomplete_item', `This item needs ${lacks.join(' and ')}.`)
@@ -95,13 +103,17 @@ function newRow(
   };
 }
 
+const holdOf = ({ id, itemId }: Pick<StoredListing, 'id' | 'itemId'>): Hold => ({
+  holderKind: 'listing',
+  holderId: id,
+  itemId,
+  pieces: 1,
+});
+
 async function store(ctx: Context, rows: NewListingRow[]): Promise<void> {
   await insertListings(ctx.db, rows);
   const active = rows.filter((row) => row.status === 'active');
-  await holdItems(
-    ctx.db,
-    active.map(({ id, itemId }) => ({ itemId, listingId: id })),
-  );
+  await placeHolds(ctx.db, active.map(holdOf));
 }
 
 export function createListing(ctx: Context, sellerId: string, input: NewListing): Promise<Listing> {
@@ -168,7 +180,7 @@ export function editListing(
     if (wasDraft && !draft) {
       await requireSeller(ctx, sellerId);
       await requireListable(ctx, sellerId, current.itemId, false);
-      await holdItems(ctx.db, [{ itemId: current.itemId, listingId: id }]);
+      await placeHolds(ctx.db, [holdOf(current)]);
     }
     // A new type or duration starts the listing afresh; new prices leave its end where it is.
     const restarts =

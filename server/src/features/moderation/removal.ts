@@ -1,6 +1,7 @@
 import type { Context } from '#platform/context.ts';
 import { found } from '#platform/http/errors.ts';
 import { changeAccount, lockUser } from '#features/accounts/public.ts';
+import { holdsOn } from '#features/collections/public.ts';
 import { takeDownListing } from '#features/listings/public.ts';
 import { revokeMedia } from '#features/media/public.ts';
 import {
@@ -20,7 +21,12 @@ export async function clearProfile(ctx: Context, id: string): Promise<void> {
 /** They are deleted, never trashed, so that their owner cannot restore them. */
 export async function removeItems(ctx: Context, which: ItemsOf): Promise<void> {
   const items = await lockDoomedItems(ctx.db, which);
-  for (const { listingId } of items) if (listingId) await takeDownListing(ctx, listingId);
+  const holds = await holdsOn(
+    ctx.db,
+    items.map((item) => item.id),
+  );
+  for (const { holderKind, holderId } of holds)
+    if (holderKind === 'listing') await takeDownListing(ctx, holderId);
   await revokeMedia(
     ctx.db,
     items.flatMap((item) => item.photoIds),

@@ -3,13 +3,10 @@ import type { Db } from '#platform/database/connection.ts';
 export type ItemsOf = { id: string } | { collectionId: string };
 
 /** Trashed ones too. Nothing can list them until the caller's transaction ends. */
-export function lockDoomedItems(
-  db: Db,
-  which: ItemsOf,
-): Promise<{ listingId: string | null; photoIds: string[] }[]> {
+export function lockDoomedItems(db: Db, which: ItemsOf): Promise<{ id: string; photoIds: string[] }[]> {
   return db
     .selectFrom('items')
-    .select(['listingId', 'photoIds'])
+    .select(['id', 'photoIds'])
     .where((eb) => eb.and(which))
     .orderBy('id')
     .forUpdate()

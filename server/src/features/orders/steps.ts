@@ -7,7 +7,7 @@ import {
   type OrderStep,
 } from '@vitrine/domain/market/order_states';
 import { orderChanged } from '@vitrine/domain/market/orders';
-import { giveBackPiece } from '#features/collections/public.ts';
+import { giveBackPieces } from '#features/collections/public.ts';
 import { endListing, lockListing, setBeingPurchased, updateListing } from '#features/listings/public.ts';
 import { notify } from '#features/notifications/public.ts';
 import { DAY } from '#platform/clock.ts';
@@ -62,7 +62,7 @@ type Effect = (ctx: Context, order: StoredOrder) => Promise<unknown>;
 
 const restock: Effect = async (ctx, order) => {
   if (order.tracking !== null) return;
-  await giveBackPiece(ctx.db, order.itemId);
+  await giveBackPieces(ctx.db, [{ itemId: order.itemId, pieces: 1 }]);
   if (await lockListing(ctx.db, order.listingId))
     await updateListing(ctx.db, order.listingId, { status: 'cancelled' });
 };

@@ -7,7 +7,7 @@ export interface Facts extends Pick<StoredItem, keyof BulkChanges | 'collectionI
 }
 export type Fact = keyof Facts;
 
-export type ItemWith<Name extends Fact> = Pick<StoredItem, 'id' | 'title' | 'listingId'> & Pick<Facts, Name>;
+export type ItemWith<Name extends Fact> = Pick<StoredItem, 'id' | 'title' | 'heldPieces'> & Pick<Facts, Name>;
 
 export interface Change {
   id: string;

@@ -4,6 +4,7 @@ import type { Context } from '#platform/context.ts';
 import { conflict } from '#platform/http/errors.ts';
 import { newId } from '#platform/ids.ts';
 import { requireOwnCollection } from '../access.ts';
+import { refuseIfHeld, type Holdable } from '../holds.ts';
 import type { Change, ItemWith } from './facts.ts';
 import type { Done } from '../undo/journal.ts';
 import { splitItems } from './rewrite_repository.ts';
@@ -24,6 +25,7 @@ export async function moveItems(ctx: Context, ownerId: string, move: Move): Prom
   const { ids, homes } = await lockLiveItems(ctx, ownerId, move, collectionId);
   const target = await requireOwnCollection(ctx, ownerId, collectionId);
   const splits: Change[] = [];
+  const held: Holdable[] = [];
   const whole = await rewriteItems(ctx, ids, {
     reads: ['collectionId', 'quantity'],
     doing: 'move items out of For Sale',
@@ -32,14 +34,16 @@ export async function moveItems(ctx: Context, ownerId: string, move: Move): Prom
     next(item) {
       const pieces = piecesToMove(item, move);
       if (pieces === item.quantity) return { collectionId };
-      // A listing holds one piece, which stays, so the spares of a listed item are free to go.
-      if (pieces > 0 && item.collectionId !== collectionId) {
+      if (pieces <= 0 || item.collectionId === collectionId) return null;
+      if (item.quantity - pieces < item.heldPieces) held.push(item);
+      else {
         const before = { collectionId: item.collectionId };
         splits.push({ id: newId(), before, after: { collectionId }, split: { originalId: item.id, pieces } });
       }
       return null;
     },
   });
+  if (!move.skipListed) await refuseIfHeld(ctx.db, held, 'move so many pieces');
   for (const batch of inBatches(splits)) await splitItems(ctx.db, batch, ctx.clock.now());
 
   const pieces = splits.reduce((sum, { split }) => sum + (split?.pieces ?? 0), 0);

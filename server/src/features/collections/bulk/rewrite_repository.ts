@@ -23,7 +23,7 @@ export async function readFacts<Name extends Fact>(
 ): Promise<ItemWith<Name>[]> {
   const rows = await db
     .selectFrom('items')
-    .select(['id', 'title', 'listingId', ...(facts as readonly Fact[])])
+    .select(['id', 'title', 'heldPieces', ...(facts as readonly Fact[])])
     .where(among(ids))
     .orderBy('id')
     .execute();

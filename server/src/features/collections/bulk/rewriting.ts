@@ -50,11 +50,11 @@ export async function planRewrite<Name extends Fact>(
       const after = rewrite.next(item);
       const change = after && { id: item.id, before: factsOf(item as Partial<Facts>, after), after };
       if (!change || isDeepStrictEqual(change.before, after)) continue;
-      if (item.listingId && breaksHold(change, rewrite.destinations)) held.push(item);
+      if (item.heldPieces > 0 && breaksHold(change, rewrite.destinations)) held.push(item);
       else changes.push(change);
     }
   }
-  if (!rewrite.skipListed) refuseIfHeld(held, rewrite.doing);
+  if (!rewrite.skipListed) await refuseIfHeld(ctx.db, held, rewrite.doing);
   return changes;
 }
 

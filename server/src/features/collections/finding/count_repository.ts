@@ -69,7 +69,7 @@ export async function countFacets(db: Db, place: Place, filters: ItemFilters): P
   // The search runs once. Its result takes the table's name, so that the filters read it unchanged.
   const { rows } = await sql<Facets>`
     with items as materialized (
-      select category, condition, year, tags, details, grade, quantity, listing_id, photo_ids
+      select id, category, condition, year, tags, details, grade, quantity, held_pieces, photo_ids
       from items where ${await searched(db, place, filters)}
     )
     select

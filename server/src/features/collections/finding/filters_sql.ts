@@ -31,7 +31,7 @@ export const CHOICE_VALUES: Record<ChoiceFilter, RawBuilder<unknown>> = {
 export const FLAG_TESTS: Record<FlagFilter, RawBuilder<boolean>> = {
   graded: sql`items.grade is not null`,
   duplicates: sql`items.quantity > 1`,
-  listed: sql`items.listing_id is not null`,
+  listed: sql`(items.held_pieces > 0 and exists (select from holds where item_id = items.id and holder_kind = 'listing'))`,
   needsPhoto: sql`items.photo_ids = '{}'`,
   sold: sql`items.quantity = 0`,
 };

@@ -40,7 +40,7 @@ export async function* pagesOfItems(
 ): AsyncGenerator<(OwnedItem & { photo: MediaLink | null })[]> {
   const query = db
     .selectFrom('items')
-    .select([...ITEM_FACTS, 'id', 'collectionId', 'photoIds', 'listingId'])
+    .select([...ITEM_FACTS, 'id', 'collectionId', 'photoIds', 'heldPieces'])
     .select(mediaLink('firstPhotoId').as('photo'))
     .crossJoinLateral(sql`(select photo_ids[1] as first_photo_id)`.as('first'))
     .where('collectionId', '=', collectionId)
@@ -97,7 +97,7 @@ export async function refreshItemStatistics(db: Db): Promise<void> {
   )`.execute(db);
 }
 
-/** Locks those of the items that no listing holds and that were last edited by `editedBy`. */
+/** Locks those of the items that nothing holds and that were last edited by `editedBy`. */
 export function lockUnedited(
   db: Db,
   ownerId: string,
@@ -109,7 +109,7 @@ export function lockUnedited(
     .select([...ITEM_FACTS, 'id'])
     .where(sql<boolean>`id = any(${ids})`)
     .where('ownerId', '=', ownerId)
-    .where('listingId', 'is', null)
+    .where('heldPieces', '=', 0)
     .where('updatedAt', '<=', editedBy)
     .orderBy('id')
     .forUpdate()
@@ -125,10 +125,10 @@ export function lockLiveItems(
   db: Db,
   ownerId: string,
   ids: string[],
-): Promise<{ id: string; collectionId: string; title: string; listingId: string | null }[]> {
+): Promise<{ id: string; collectionId: string; title: string; heldPieces: number }[]> {
   return db
     .selectFrom('items')
-    .select(['id', 'collectionId', 'title', 'listingId'])
+    .select(['id', 'collectionId', 'title', 'heldPieces'])
     .where(sql<boolean>`id = any(${ids})`)
     .where('ownerId', '=', ownerId)
     .where('trashedAt', 'is', null)

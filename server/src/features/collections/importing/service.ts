@@ -66,7 +66,7 @@ export async function trashImported(
   createdIds: string[],
 ): Promise<void> {
   const live = await items.lockLiveItems(ctx.db, ownerId, itemIds);
-  refuseIfHeld(live, 'undo this import');
+  await refuseIfHeld(ctx.db, live, 'undo this import');
   const byCollection = Map.groupBy(live, ({ collectionId }) => collectionId);
   for (const { id } of await items.listOwnCollections(ctx.db, ownerId)) {
     const imported = byCollection.get(id) ?? [];

@@ -17,7 +17,7 @@ const STORED_COLUMNS = [
   'collectionId',
   ...ITEM_FACTS,
   'photoIds',
-  'listingId',
+  'heldPieces',
   'trashedAt',
   'createdAt',
 ] as const;
@@ -33,9 +33,9 @@ export interface ItemRow extends StoredItem {
   listing: Item['listing'];
 }
 
-const holdingListing = sql<Item['listing']>`case when items.listing_id is not null then (
+const holdingListing = sql<Item['listing']>`case when items.held_pieces > 0 then (
   select json_build_object('id', id, 'type', type, 'priceCents', coalesce(current_bid_cents, start_bid_cents, price_cents))
-  from listings where listings.id = items.listing_id
+  from holds join listings on listings.id = holds.holder_id where holds.item_id = items.id and holds.holder_kind = 'listing'
 ) end`;
 
 /** Items with what `itemView` needs, and no access check: add one, or use `visibleItems`. */
@@ -47,10 +47,10 @@ export function itemRows(db: Db): SelectQueryBuilder<Tables, 'items' | 'collecti
     .select(['collections.mode', mediaLinks('items.photoIds').as('photos'), holdingListing.as('listing')]);
 }
 
-export type ShownItem = Omit<ItemRow, 'photoIds' | 'listingId' | 'trashedAt'>;
+export type ShownItem = Omit<ItemRow, 'photoIds' | 'heldPieces' | 'trashedAt'>;
 
 const shownColumns = STORED_COLUMNS.filter(
-  (column) => !['photoIds', 'listingId', 'trashedAt'].includes(column),
+  (column) => !['photoIds', 'heldPieces', 'trashedAt'].includes(column),
 ).map((column) => sql`${sql.ref(`items.${column}`)} as "${sql.raw(column)}"`);
 
 /** A page arrives as one JSON value, which parses several times faster than its thousand fields would. */

@@ -7,7 +7,7 @@ import { transaction } from '#platform/database/transaction.ts';
 import { found } from '#platform/http/errors.ts';
 import { newId } from '#platform/ids.ts';
 import { owned, requireOwnCollection } from '../access.ts';
-import { refuseIfHeld } from '../holds.ts';
+import { refuseIfHeld, requireHeldToStay } from '../holds.ts';
 import type { Scope } from '../scope.ts';
 import { mergeFacts, mergePrivate } from '@vitrine/domain/collections/fact_merging';
 import { findItem, insertItem, updateItem, type ItemRow } from './repository.ts';
@@ -53,7 +53,7 @@ export function editItem(
     const current = await lockOwnItem(ctx, ownerId, id);
     if (input.collectionId) {
       const target = await requireOwnCollection(ctx, ownerId, input.collectionId);
-      if (target.mode !== 'for_sale') refuseIfHeld([current], 'move it out of For Sale');
+      if (target.mode !== 'for_sale') await refuseIfHeld(ctx.db, [current], 'move it out of For Sale');
     }
     const photos =
       photoUrls && (await claimMedia(ctx, ownerId, photoUrls, { alreadyHeld: current.photoIds }));
@@ -68,8 +68,9 @@ export function editItem(
         (fact) => changes[fact] !== undefined && !isDeepStrictEqual(changes[fact], current[fact]),
       )
     ) {
-      refuseIfHeld([current], 'change what buyers see');
+      await refuseIfHeld(ctx.db, [current], 'change what buyers see');
     }
+    await requireHeldToStay(ctx.db, current, input.quantity ?? current.quantity);
     await updateItem(ctx.db, id, { ...changes, updatedAt: ctx.clock.now() });
     return getItem(ctx, { viewerId: ownerId }, id);
   });
@@ -77,7 +78,7 @@ export function editItem(
 
 export function trashItem(ctx: Context, ownerId: string, id: string): Promise<void> {
   return transaction(ctx, async (ctx) => {
-    refuseIfHeld([await lockOwnItem(ctx, ownerId, id)], 'delete it');
+    await refuseIfHeld(ctx.db, [await lockOwnItem(ctx, ownerId, id)], 'delete it');
     await updateItem(ctx.db, id, { trashedAt: ctx.clock.now() });
   });
 }

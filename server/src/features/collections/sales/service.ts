@@ -10,16 +10,14 @@ import { conflict, found, invalidField } from '#platform/http/errors.ts';
 import { newId } from '#platform/ids.ts';
 import { pageByKey } from '#platform/http/paging.ts';
 import { owned } from '../access.ts';
-import { refuseIfHeld } from '../holds.ts';
+import { requireHeldToStay } from '../holds.ts';
 import { findItem, updateItem, type ItemRow } from '../items/repository.ts';
 import { lockOwnItem } from '../items/service.ts';
 import { deleteSale, findOwnSale, insertSales, listSales, type SaleKey } from './repository.ts';
 
 const dayOf = (time: number): string => new Date(time).toISOString().slice(0, 10);
 
-/** A listing holds one piece, so its spares can still go. */
 function requirePieces(item: ItemRow, quantity: number): void {
-  if (quantity === item.quantity) refuseIfHeld([item], 'part with the last piece');
   if (quantity <= item.quantity) return;
   const message =
     item.quantity === 0 ? 'This item is sold out.' : `You have only ${countOf(item.quantity, 'piece')}.`;
@@ -40,6 +38,7 @@ export function recordSale(ctx: Context, ownerId: string, itemId: string, input:
     // East of Greenwich, today may be the server's tomorrow.
     if (soldOn > dayOf(now.getTime() + DAY)) throw invalidField('soldOn', 'That date is still to come.');
     requirePieces(item, quantity);
+    await requireHeldToStay(ctx.db, item, item.quantity - quantity);
     const currency =
       priceCents === null ? null : (input.currency ?? item.private.currency ?? ctx.config.CURRENCY);
     const sale = { id: newId(), itemId, kind, quantity, soldOn, priceCents, currency, note };

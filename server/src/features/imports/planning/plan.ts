@@ -115,7 +115,7 @@ export function planImport(
       const after = item && factsAfter(draft, request.marketCurrency, item);
       if (!item || !after) add(draft, destination);
       else if (isSame(after, item)) counts.same++;
-      else if (item.listingId)
+      else if (item.heldPieces > 0)
         skips.push({ ...origin, reason: 'Listed in the marketplace, so it cannot change' });
       else {
         counts.changed++;
