@@ -4,6 +4,8 @@ import { Category } from '../core/categories.ts';
 import { Id, IdParams, pageOf, PageQuery, requiredText, text, Timestamp } from '../core/common.ts';
 import { MediaUrl } from '../core/media.ts';
 import { defineRoutes } from '../core/route.ts';
+import { POCKETS_PER_PAGE } from './pocket_rules.ts';
+import { ItemSort, SortOrder, SORTS } from './sorts.ts';
 
 export const TRASH_DAYS = 30;
 
@@ -34,6 +36,21 @@ export function reachesNewPeople(from: Audience, to: Audience): boolean {
   return anotherLink || widens(from.visibility, to.visibility);
 }
 
+export const CollectionView = z.enum(['binder', 'grid', 'list']);
+export type CollectionView = z.infer<typeof CollectionView>;
+
+/** The view and order that visitors get first, and the size of the binder's pages. */
+export const Presentation = z.object({
+  view: CollectionView,
+  sort: ItemSort.refine(
+    (sort) => !SORTS[sort].ownerOnly,
+    'Visitors cannot see a collection by cost or value.',
+  ),
+  sortOrder: SortOrder,
+  pocketsPerPage: z.literal(POCKETS_PER_PAGE),
+});
+export type Presentation = z.infer<typeof Presentation>;
+
 export const Collection = z.object({
   id: Id,
   ownerId: Id,
@@ -50,6 +67,9 @@ export const Collection = z.object({
   chosenCategory: Category.nullable(),
   itemCount: z.int(),
   pieceCount: z.int(),
+  /** Up to the last filled one, gaps included. */
+  pocketCount: z.int(),
+  ...Presentation.shape,
   followerCount: z.int(),
   followedByMe: z.boolean(),
   pinned: z.boolean(),
@@ -72,7 +92,10 @@ export const NewCollection = z.object({
 });
 export type NewCollection = z.output<typeof NewCollection>;
 
-export const CollectionChanges = NewCollection.extend({ pinned: z.boolean() }).partial();
+export const CollectionChanges = NewCollection.extend({
+  pinned: z.boolean(),
+  ...Presentation.shape,
+}).partial();
 export type CollectionChanges = z.output<typeof CollectionChanges>;
 
 const CollectionIds = z.array(Id).max(10_000);

@@ -5,6 +5,9 @@ import { Id, IdParams, pageOf, PageQuery, text } from '../core/common.ts';
 import { Condition } from './conditions.ts';
 import { Item, ITEM_LIMITS } from './items.ts';
 import { defineRoutes } from '../core/route.ts';
+import { ItemSort, SortOrder } from './sorts.ts';
+
+export { ItemSort, SortOrder, SORTS } from './sorts.ts';
 
 const MAX_CHOICES = 50;
 
@@ -45,31 +48,6 @@ export type FlagFilter = (typeof FLAG_FILTERS)[number];
 export function chosenValues(filters: ItemFilters, filter: ChoiceFilter): string[] {
   return [filters[filter] ?? []].flat().filter(Boolean).map(String);
 }
-
-export const ItemSort = z.enum(['added', 'title', 'number', 'year', 'quantity', 'paid', 'value']);
-export type ItemSort = z.infer<typeof ItemSort>;
-export const SortOrder = z.enum(['asc', 'desc']);
-export type SortOrder = z.infer<typeof SortOrder>;
-
-interface SortRule {
-  label: string;
-  usualOrder: SortOrder;
-  orderLabels: Record<SortOrder, string>;
-  ownerOnly?: true;
-}
-
-const BY_AGE = { asc: 'Oldest first', desc: 'Newest first' };
-const BY_SIZE = { asc: 'Lowest first', desc: 'Highest first' };
-
-export const SORTS: Record<ItemSort, SortRule> = {
-  added: { label: 'Added', usualOrder: 'desc', orderLabels: BY_AGE },
-  title: { label: 'Title', usualOrder: 'asc', orderLabels: { asc: 'A to Z', desc: 'Z to A' } },
-  number: { label: 'Number', usualOrder: 'asc', orderLabels: BY_SIZE },
-  year: { label: 'Year', usualOrder: 'asc', orderLabels: BY_AGE },
-  quantity: { label: 'Quantity', usualOrder: 'desc', orderLabels: BY_SIZE },
-  paid: { label: 'Paid', usualOrder: 'desc', orderLabels: BY_SIZE, ownerOnly: true },
-  value: { label: 'Value', usualOrder: 'desc', orderLabels: BY_SIZE, ownerOnly: true },
-};
 
 export const ItemQuery = ItemFilters.extend({
   ...PageQuery.shape,

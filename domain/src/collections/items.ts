@@ -6,6 +6,7 @@ import { GivenFacts, ShownFacts } from './item_facts.ts';
 import { ITEM_LIMITS } from './item_values.ts';
 import { MediaUrl } from '../core/media.ts';
 import { defineRoutes } from '../core/route.ts';
+import { MAX_POCKET } from './pocket_rules.ts';
 
 export { PrivateChanges, PrivateFacts } from './item_facts.ts';
 export { Grade, ITEM_LIMITS, normaliseTag, Tags } from './item_values.ts';
@@ -20,6 +21,8 @@ export const Item = z.object({
   placeholders: z.array(z.string()),
   /** The listing that holds the item, with its present price. */
   listing: z.object({ id: Id, type: z.enum(['auction', 'buy_now']), priceCents: z.int() }).nullable(),
+  /** Its place in the collection's binder, from 0. Null once it is sold out. */
+  pocket: z.int().nullable(),
   createdAt: Timestamp,
 });
 export type Item = z.infer<typeof Item>;
@@ -44,13 +47,19 @@ export type NewItem = z.output<typeof NewItem>;
 export const ItemChanges = NewItem.partial();
 export type ItemChanges = z.output<typeof ItemChanges>;
 
+export const Pocket = z.int().min(0).max(MAX_POCKET);
+
+/** Without a pocket, or if that one is taken, the item goes after the last. */
+export const NewItemInPocket = NewItem.extend({ pocket: Pocket.nullish() });
+export type NewItemInPocket = z.output<typeof NewItemInPocket>;
+
 export const itemRoutes = defineRoutes('collections', {
   create: {
     method: 'POST',
     path: '/items',
     summary: 'Add an item',
     access: 'member',
-    body: NewItem,
+    body: NewItemInPocket,
     response: Item,
     status: 201,
   },

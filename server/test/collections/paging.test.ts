@@ -13,6 +13,7 @@ await fillCollection(server.settings.DATABASE_URL, collection, COUNT, photoUrls)
 await server.sql("update items set title = 'Same', details = '{}' where details ->> 'number' like '%7'");
 
 const NUMERIC_VALUES = {
+  pocket: (item) => item.pocket,
   year: (item) => item.year,
   quantity: (item) => item.quantity,
   paid: (item) => item.private.pricePaidCents,

@@ -10,6 +10,7 @@ import { routes as suggestingRoutes } from './suggesting/routes.ts';
 import { routes as trashRoutes } from './trash/routes.ts';
 import { trashSweeps } from './trash/service.ts';
 import { policies } from './policies.ts';
+import { routes as pocketRoutes } from './pockets/routes.ts';
 
 export const collectionsArea: Area = {
   policies,
@@ -19,6 +20,7 @@ export const collectionsArea: Area = {
     ...findingRoutes,
     ...suggestingRoutes,
     ...arrangingRoutes,
+    ...pocketRoutes,
     ...trashRoutes,
     ...saleRoutes,
     ...statsRoutes,

@@ -26,6 +26,13 @@ export const policies: Policies = {
     inExport: { leftOut: 'It follows from the listings and offers.' },
     looseIds: { holderId: ['varies'] },
   },
+  pockets: {
+    onItemDeletion: 'cascade',
+    onAccountDeletion: 'cascade',
+    onBlock: 'hidden',
+    inExport: 'archive',
+    looseIds: { collectionId: ['collections'], formerCollectionId: ['collections'] },
+  },
   itemSales: {
     onItemDeletion: 'cascade',
     onAccountDeletion: 'cascade',

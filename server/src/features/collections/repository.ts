@@ -8,6 +8,7 @@ import { mediaLink, mediaLinks, type MediaLink } from '#platform/database/media_
 import type { Slice } from '#platform/http/paging.ts';
 import type { Scope } from './scope.ts';
 import { collectionVisible, itemInStock } from './visibility_sql.ts';
+import { pocketCount } from './pockets/pockets_sql.ts';
 
 export type StoredCollection = Selectable<Tables['collections']>;
 
@@ -15,6 +16,7 @@ export interface CollectionRow extends StoredCollection {
   owner: UserSummaryRow;
   cover: MediaLink | null;
   mosaic: MediaLink[];
+  pocketCount: number;
   followerCount: number;
   followedByMe: boolean;
 }
@@ -36,6 +38,7 @@ export function visibleCollections(
       userSummary('collections.ownerId').as('owner'),
       mediaLink('collections.coverId').as('cover'),
       mediaLinks(firstPhotos).as('mosaic'),
+      pocketCount.as('pocketCount'),
       sql<number>`(select count(*) ${follows} and ${personVisible(null, 'userId')})`.as('followerCount'),
       sql<boolean>`exists (select ${follows} and user_id = ${scope.viewerId})`.as('followedByMe'),
     ])

@@ -1,5 +1,5 @@
 import type { Category } from '@vitrine/domain/core/categories';
-import type { Mode, Visibility } from '@vitrine/domain/collections/collections';
+import type { Mode, Presentation, Visibility } from '@vitrine/domain/collections/collections';
 import type { ItemFacts } from '@vitrine/domain/collections/item_facts';
 import type { Generated, GeneratedAlways } from 'kysely';
 
@@ -39,6 +39,10 @@ declare module '#platform/database/tables.ts' {
       pieceCount: GeneratedAlways<number>;
       pinned: Generated<boolean>;
       position: Generated<number>;
+      view: Generated<Presentation['view']>;
+      sort: Generated<Presentation['sort']>;
+      sortOrder: Generated<Presentation['sortOrder']>;
+      pocketsPerPage: Generated<Presentation['pocketsPerPage']>;
       rarityVotes: Generated<boolean>;
       trashedAt: Date | null;
       merged: Generated<boolean>;

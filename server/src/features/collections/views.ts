@@ -1,8 +1,9 @@
-import { publicPath, type Collection } from '@vitrine/domain/collections/collections';
+import { Presentation, publicPath, type Collection } from '@vitrine/domain/collections/collections';
 import { userSummaryView } from '#features/accounts/public.ts';
 import type { Context } from '#platform/context.ts';
 import { mediaUrl } from '#platform/http/media_urls.ts';
 import type { CollectionRow } from './repository.ts';
+import { keysOf, pick } from '@vitrine/domain/core/records';
 
 function shareUrl(ctx: Context, { id, visibility, linkKey }: CollectionRow): string | null {
   if (visibility === 'private') return null;
@@ -26,6 +27,8 @@ export function collectionView(ctx: Context, row: CollectionRow): Collection {
     rarityVotes,
     itemCount,
     pieceCount,
+    pocketCount: row.pocketCount,
+    ...pick(row, keysOf(Presentation.shape)),
     followerCount,
     followedByMe,
     owner: userSummaryView(ctx, row.owner),

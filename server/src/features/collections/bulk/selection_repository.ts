@@ -45,6 +45,7 @@ export async function waitForTurn(db: Db, ownerId: string): Promise<void> {
 }
 
 export interface LockedItems {
+  /** In the order of their pockets, which a move in batches then keeps. */
   ids: string[];
   collectionIds: string[];
   trashed: number;
@@ -56,7 +57,11 @@ export function lockItems(db: Db, items: Chosen): Promise<LockedItems> {
   return db
     .selectFrom(locked.as('locked'))
     .select([
-      sql<string[]>`coalesce(json_agg(id), '[]')`.as('ids'),
+      sql<
+        string[]
+      >`coalesce(json_agg(id order by collection_id, (select pocket from pockets where item_id = id), id), '[]')`.as(
+        'ids',
+      ),
       sql<string[]>`coalesce(json_agg(distinct collection_id), '[]')`.as('collectionIds'),
       sql<number>`count(trashed_at)`.as('trashed'),
     ])

@@ -26,6 +26,7 @@ export interface Ordering {
 }
 
 const SORT_COLUMNS: Record<ItemSort, { column: string; mayBeMissing?: true }> = {
+  pocket: { column: 'pockets.pocket', mayBeMissing: true },
   added: { column: 'items.id' },
   title: { column: 'items.titleKey' },
   quantity: { column: 'items.quantity' },
@@ -34,6 +35,15 @@ const SORT_COLUMNS: Record<ItemSort, { column: string; mayBeMissing?: true }> = 
   paid: { column: 'items.paidKey', mayBeMissing: true },
   value: { column: 'items.valueKey', mayBeMissing: true },
 };
+
+/** The tables that a sort reads, and the id that its index can give. */
+function sortedRows(sort: ItemSort): Record<'source' | 'id', RawBuilder<unknown>> {
+  if (sort !== 'pocket') return { source: sql`items`, id: sql`items.id` };
+  return {
+    source: sql`items join pockets on (pockets.item_id, pockets.collection_id) = (items.id, items.collection_id)`,
+    id: sql`pockets.item_id`,
+  };
+}
 
 /**
  * The keys of one page. Items without a value come last in both orders, which no one index scan gives, so
@@ -46,18 +56,31 @@ function pageKeys(
 ): RawBuilder<unknown> {
   const { column, mayBeMissing } = SORT_COLUMNS[sort];
   const [value, direction, beyond] = [sql.ref(column), sql.raw(order), sql.raw(order === 'asc' ? '>' : '<')];
+  const { source, id } = sortedRows(sort);
   const run = (range: RawBuilder<unknown>): RawBuilder<unknown> => sql`(
-    select ${value} as value, items.id from items where ${matches} and ${range}
-    order by ${value} ${direction}, items.id ${direction} limit ${take})`;
+    select ${value} as value, items.id from ${source} where ${matches} and ${range}
+    order by ${value} ${direction}, ${id} ${direction} limit ${take})`;
   const pastId = after && sql`items.id ${beyond} ${after[1]}`;
 
   if (sort === 'added') return run(pastId ?? sql`true`);
   if (after?.[0] === null) return run(sql`${value} is null and ${pastId}`);
   const present = run(
-    after ? sql`(${value}, items.id) ${beyond} (${sql.join(after)})` : sql`${value} is not null`,
+    after ? sql`(${value}, ${id}) ${beyond} (${sql.join(after)})` : sql`${value} is not null`,
   );
   if (!mayBeMissing) return present;
   return sql`(${present} union all ${run(sql`${value} is null`)} limit ${take})`;
+}
+
+/** All that is in stock in a collection. Those that tie keep the order of their pockets. */
+export async function allIdsInOrder(
+  db: Db,
+  collectionId: string,
+  { sort, order }: Ordering,
+): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select items.id from ${sortedRows('pocket').source} where items.collection_id = ${collectionId} and pocket is not null
+    order by ${sql.ref(SORT_COLUMNS[sort].column)} ${sql.raw(order)} nulls last, pocket`.execute(db);
+  return rows.map(({ id }) => id);
 }
 
 /** The owner of a collection that the viewer may open. */

@@ -34,6 +34,7 @@ import {
 const cursorOf = (value: z.ZodType<SortValue>): z.ZodType<SortKey> => z.tuple([value, Id]);
 
 const CURSORS: Record<ItemSort, z.ZodType<SortKey>> = {
+  pocket: cursorOf(z.int32().nullable()),
   added: cursorOf(Id),
   title: cursorOf(z.string()),
   number: cursorOf(z.string().nullable()),

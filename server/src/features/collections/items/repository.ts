@@ -9,6 +9,7 @@ import type { Tables } from '#platform/database/tables.ts';
 import { mediaLinks, type MediaLink } from '#platform/database/media_links_sql.ts';
 import type { Scope } from '../scope.ts';
 import { itemVisible } from '../visibility_sql.ts';
+import { itemPocket, takePocket } from '../pockets/pockets_sql.ts';
 
 /** Leaves out the columns that exist only to be searched or sorted. */
 const STORED_COLUMNS = [
@@ -29,6 +30,7 @@ export type ItemRowChanges = Updateable<Tables['items']>;
 
 export interface ItemRow extends StoredItem {
   mode: Mode;
+  pocket: number | null;
   photos: MediaLink[];
   listing: Item['listing'];
 }
@@ -44,6 +46,7 @@ export function itemRows(db: Db): SelectQueryBuilder<Tables, 'items' | 'collecti
     .selectFrom('items')
     .innerJoin('collections', 'collections.id', 'items.collectionId')
     .select(storedColumns)
+    .select(itemPocket.as('pocket'))
     .select(['collections.mode', mediaLinks('items.photoIds').as('photos'), holdingListing.as('listing')]);
 }
 
@@ -60,7 +63,8 @@ const shownItemsOf = batchedRead<
 >(
   (asked) => sql`
     select json_agg(shown) as items from (
-      select ${sql.join(shownColumns)}, collections.mode, ${mediaLinks('items.photoIds')} as photos, ${holdingListing} as listing
+      select ${sql.join(shownColumns)}, collections.mode, ${itemPocket} as pocket,
+        ${mediaLinks('items.photoIds')} as photos, ${holdingListing} as listing
       from items join collections on collections.id = items.collection_id
       where items.id = any(string_to_array(${asked('ids')}, ',')::uuid[])
     ) as shown`,
@@ -84,11 +88,16 @@ export function findItem(db: Db, scope: Scope, id: string, lock = false): Promis
   return (lock ? query.forUpdate('items') : query).modifyEnd(prepared).executeTakeFirst();
 }
 
-export function insertItem(db: Db, item: NewItemRow): Promise<StoredItem> {
+export function insertItem(
+  db: Db,
+  item: NewItemRow,
+  pocket: number | null = null,
+): Promise<StoredItem & { pocket: number }> {
   return db
     .insertInto('items')
     .values(item)
     .returning(storedColumns)
+    .returning(takePocket(pocket).as('pocket'))
     .modifyEnd(prepared)
     .executeTakeFirstOrThrow();
 }

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { FROZEN_FACTS } from '@vitrine/domain/collections/item_facts';
-import type { Item, ItemChanges, NewItem } from '@vitrine/domain/collections/items';
+import type { Item, ItemChanges, NewItemInPocket } from '@vitrine/domain/collections/items';
 import { claimMedia } from '#features/media/public.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
@@ -25,12 +25,12 @@ export async function lockOwnItem(ctx: Context, ownerId: string, id: string): Pr
 export async function createItem(
   ctx: Context,
   ownerId: string,
-  { photoUrls, ...input }: NewItem,
+  { photoUrls, pocket, ...input }: NewItemInPocket,
 ): Promise<Item> {
   const { mode } = await requireOwnCollection(ctx, ownerId, input.collectionId);
   const photos = await claimMedia(ctx, ownerId, photoUrls);
   const now = ctx.clock.now();
-  const stored = await insertItem(ctx.db, {
+  const item = {
     ...input,
     id: newId(),
     ownerId,
@@ -39,7 +39,8 @@ export async function createItem(
     private: mergePrivate({}, input.private, ctx.config.CURRENCY),
     createdAt: now,
     updatedAt: now,
-  });
+  };
+  const stored = await insertItem(ctx.db, item, pocket);
   return itemView(ctx, ownerId, { ...stored, mode, photos, listing: null });
 }
 

@@ -16,6 +16,7 @@ export function itemView(ctx: Context, viewerId: string | null, row: ShownItem):
     photoUrls: row.photos.map((photo) => mediaUrl(ctx, photo)),
     placeholders: row.photos.map((photo) => photo.placeholder),
     askingPriceCents: row.mode === 'for_sale' ? row.askingPriceCents : null,
+    pocket: row.pocket,
     createdAt: row.createdAt.toISOString(),
   });
 }

@@ -10,6 +10,7 @@ import type { Change } from '../bulk/facts.ts';
 import { insertAction, listActions } from './journal_repository.ts';
 import { inBatches } from '../bulk/rewriting.ts';
 import type { MergeRecord } from './tables.ts';
+import type { PocketRecord } from '../pockets/tables.ts';
 
 const UNDO_MS = UNDO_HOURS * HOUR;
 
@@ -23,26 +24,28 @@ export interface Done {
   /** The collections that items left. */
   sources?: readonly Audience[];
   merge?: MergeRecord;
+  pockets?: PocketRecord;
 }
 
 /** Keeps what an action changed, for its Undo. */
 export async function record(
   ctx: Context,
   ownerId: string,
-  { description, changes, sources = [], merge }: Done,
+  { description, changes, sources = [], merge, pockets }: Done,
 ): Promise<BulkResult> {
-  if (changes.length === 0 && !merge)
-    return { count: 0, description: 'Nothing needed changing', undoId: null };
+  const count = (pockets?.changes ?? changes).length;
+  if (count === 0 && !merge) return { count: 0, description: 'Nothing needed changing', undoId: null };
   const action = {
     id: newId(),
     ownerId,
     description,
     sources: JSON.stringify(sources.map(({ id, visibility }) => ({ id, visibility }))),
     merge: JSON.stringify(merge ?? null),
+    pockets: pockets && JSON.stringify(pockets),
     createdAt: ctx.clock.now(),
   };
   await insertAction(ctx.db, action, inBatches(changes));
-  return { count: changes.length, description, undoId: action.id };
+  return { count, description, undoId: action.id };
 }
 
 export function listPastActions(ctx: Context, ownerId: string, query: PageQuery): Promise<Page<PastAction>> {

@@ -14,6 +14,7 @@ import { reverted } from './reverting.ts';
 import { rejoinItems } from '../bulk/rewrite_repository.ts';
 import { factsOf, inBatches, rewriteItems } from '../bulk/rewriting.ts';
 import { lockCollections, lockItems, selected, waitForTurn } from '../bulk/selection_repository.ts';
+import { revertPockets } from '../pockets/placing.ts';
 
 /** Items go back only to a collection that is still there, and that shows them to nobody new. */
 function requireWayBack(then: Audience, now: StoredCollection | undefined): void {
@@ -67,6 +68,7 @@ export function undoAction(ctx: Context, ownerId: string, id: string): Promise<U
       );
     if (action.undone) throw conflict('already_undone', 'This has been undone already.');
     const changes = await takeChanges(ctx.db, id);
+    if (action.pockets) return revertPockets(ctx, ownerId, action.pockets);
     const itemIds = changes.flatMap(({ id, split }) => (split ? [id, split.originalId] : id));
     const { collectionIds } = await lockItems(ctx.db, selected(ctx.db, ownerId, { ids: itemIds }));
     const involved = [...collectionIds, ...action.sources.map((source) => source.id)];

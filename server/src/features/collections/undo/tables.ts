@@ -1,6 +1,7 @@
 import type { Audience } from '@vitrine/domain/collections/collections';
 import type { ColumnType, Generated } from 'kysely';
 import type { Change } from '../bulk/facts.ts';
+import type { PocketRecord } from '../pockets/tables.ts';
 
 export interface MergeRecord {
   sourceId: string;
@@ -19,6 +20,7 @@ declare module '#platform/database/tables.ts' {
       description: string;
       sources: Json<Audience[]>;
       merge: Json<MergeRecord | null>;
+      pockets: ColumnType<PocketRecord | null, string | undefined, never>;
       undone: Generated<boolean>;
       createdAt: Date;
     };

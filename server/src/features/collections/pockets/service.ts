@@ -1,0 +1,52 @@
+import type { BulkResult } from '@vitrine/domain/collections/bulk';
+import type { Item } from '@vitrine/domain/collections/items';
+import { firstPocketOf } from '@vitrine/domain/collections/pocket_rules';
+import type { Context } from '#platform/context.ts';
+import { transaction } from '#platform/database/transaction.ts';
+import { lockOwnCollection, requireVisibleCollection } from '../access.ts';
+import { shownItems } from '../items/repository.ts';
+import { itemView } from '../items/views.ts';
+import type { StoredCollection } from '../repository.ts';
+import type { Scope } from '../scope.ts';
+import { record } from '../undo/journal.ts';
+import { replacePlacements } from './placing.ts';
+import type { PocketPlan } from './plans.ts';
+import { placedBetween } from './repository.ts';
+
+/** The items on `pages` pages from `page` on, in the order of their pockets. */
+export async function getBinderPages(
+  ctx: Context,
+  scope: Scope,
+  id: string,
+  page: number,
+  pages = 1,
+): Promise<Item[]> {
+  const { pocketsPerPage } = await requireVisibleCollection(ctx, scope, id);
+  const first = firstPocketOf(page, pocketsPerPage);
+  const placed = await placedBetween(ctx.db, id, first, first + pages * pocketsPerPage - 1);
+  const rows = await shownItems(
+    ctx.db,
+    placed.map(({ itemId }) => itemId),
+  );
+  return rows
+    .filter((row) => row.collectionId === id && row.pocket !== null)
+    .sort((one, other) => Number(one.pocket) - Number(other.pocket))
+    .map((row) => itemView(ctx, scope.viewerId, row));
+}
+
+/** Carries out a plan, which is made while the collection is locked, and keeps its Undo. */
+export function rearrangePockets(
+  ctx: Context,
+  ownerId: string,
+  collectionId: string,
+  plan: (ctx: Context, collection: StoredCollection) => Promise<PocketPlan>,
+): Promise<BulkResult> {
+  return transaction(ctx, async (ctx) => {
+    const { description, before, after } = await plan(
+      ctx,
+      await lockOwnCollection(ctx, ownerId, collectionId),
+    );
+    const changes = await replacePlacements(ctx, before, after);
+    return record(ctx, ownerId, { description, changes: [], pockets: { collectionId, changes } });
+  });
+}
