@@ -9,7 +9,7 @@ import { ApiError } from '../server/src/platform/http/errors.ts';
 
 const USAGE = `Usage: npm run import-report -- <folder or file> [--items]
 
-Prints what importing each CSV, TSV, XLSX or ZIP file would do, with no question answered. It stores nothing.
+Prints what importing each CSV, TSV, XLSX, ODS or ZIP file would do, with no question answered. It stores nothing.
   --items  print the items instead, as one JSON object a line`;
 
 function tally(words: string[]): string {
@@ -28,6 +28,7 @@ function summary(preview: ImportPreview, items: NewFacts[]): string[] {
     ...[...Map.groupBy(preview.skipped, ({ reason }) => reason)].map(
       ([reason, rows]) => `skipped, ${reason}: row ${rows.map(({ row }) => row).join(', ')}`,
     ),
+    ...preview.remarks,
     ...preview.questions.map(({ text }) => `question: ${text}`),
   ];
 }
@@ -66,7 +67,9 @@ if (!found) {
   process.exit(1);
 }
 if (found.isDirectory()) {
-  for (const name of (await readdir(target)).filter((name) => /\.(csv|tsv|txt|xlsx|zip)$/i.test(name)).sort())
+  for (const name of (await readdir(target))
+    .filter((name) => /\.(csv|tsv|txt|xlsx|ods|zip)$/i.test(name))
+    .sort())
     console.log([name, ...(await report(path.join(target, name), values.items === true))].join('\n  '));
 } else {
   console.log((await report(target, values.items === true)).join('\n'));

@@ -52,7 +52,7 @@ export const ImportChoices = z.object({
   updateSameNamed: z.boolean().optional(),
   /** By column id. Columns that are left out keep the proposal. */
   mapping: z.record(z.string().max(500), Target).optional(),
-  answers: z.record(z.string().max(500), z.string().max(50)).optional(),
+  answers: z.record(z.string().max(500), z.string().max(200)).optional(),
 });
 export type ImportChoices = z.output<typeof ImportChoices>;
 
@@ -60,7 +60,9 @@ export const ImportQuestion = z.object({
   id: z.string(),
   text: z.string(),
   options: z.array(z.object({ id: z.string(), label: z.string() })),
-  /** What a run does without an answer. It never picks an option for you. */
+  /** Any text is an answer too. */
+  takesText: z.boolean().optional(),
+  /** What a run does without an answer. */
   ifUnanswered: z.string(),
 });
 export type ImportQuestion = z.infer<typeof ImportQuestion>;
@@ -86,6 +88,8 @@ export const ImportPreview = z.object({
   skipped: z.array(z.object({ row: z.int(), reason: z.string(), sheet: z.string().optional() })),
   columns: z.array(ImportColumn),
   questions: z.array(ImportQuestion),
+  /** What was left out, combined or found spoiled. */
+  remarks: z.array(z.string()),
   destinations: z.array(
     z.object({ id: Id, name: z.string(), isNew: z.boolean(), visibility: Visibility, added: z.int() }),
   ),
@@ -139,7 +143,7 @@ export const importRoutes = defineRoutes('imports', {
   upload: {
     method: 'POST',
     path: '/imports',
-    summary: 'Upload a CSV, TSV, XLSX or Vitrine archive, and get the proposal',
+    summary: 'Upload a CSV, TSV, XLSX, ODS or Vitrine archive, and get the proposal',
     access: 'member',
     upload: { maxBytes: IMPORT_LIMITS.archiveBytes },
     slow: true,

@@ -75,7 +75,7 @@ test('binders and sheets become collections', async () => {
       [],
       ['Series', 'Issue', 'Bought on', 'Paid ($)'],
       ['Lune', 3, new Date('2021-03-04'), 1.234],
-      [null, 4],
+      [null, null, null, 4],
     ]);
   workbook.addWorksheet('Funko').addRows([
     ['Name', 'Number'],

@@ -168,9 +168,9 @@ test.each([
   ],
 ])('reads %s', (_layout, file, expected) => expect(read(file).items[0]).toMatchObject(expected));
 
-test('cards without their names are refused, and not named after their set', () => {
-  const rows = Array.from({ length: 12 }, (_, number) => `binder,Tides,${number},Near Mint`);
-  expect(() => read(['Binder Type,Set name,Collector number,Condition', ...rows].join('\n'))).toThrow(
-    /names of the items/,
-  );
+test('cards without their names go by set and number', () => {
+  const rows = Array.from({ length: 12 }, (_, number) => `binder,Tides,${number + 1},Near Mint`);
+  const { items, questions } = read(['Binder Type,Set name,Collector number,Condition', ...rows].join('\n'));
+  expect(items[1].title).toBe('Tides #2');
+  expect(questions).toEqual([]);
 });

@@ -8,7 +8,7 @@ import { ok } from '#test/server.ts';
 /** What a file would give, with no server. */
 export function read(content, choices = {}) {
   const items = [];
-  const source = { sheets: [{ name: '', lines: readDelimited(Buffer.from(content)) }] };
+  const source = { sheets: [readDelimited(Buffer.from(content), choices.answers)] };
   const request = { fileName: 'list.csv', marketCurrency: 'USD', choices, collections: [] };
   const add = ({ id, collectionId, photos, sales, ...facts }) => items.push(facts);
   return { ...planImport(source, request, [], { add }).preview, items };

@@ -130,3 +130,41 @@ test.each([
 ])('a workbook with %s is refused', async (_fault, rows, cause) => {
   await expect(sheetsOf(await handMade(rows))).rejects.toThrow(cause);
 });
+
+const openDocument = (rows) =>
+  zipOf({
+    'content.xml': `<office:spreadsheet><table:table table:name="Cards">${rows}</table:table></office:spreadsheet>`,
+  });
+const odsCell = (text, attributes = '') =>
+  `<table:table-cell ${attributes}><text:p>${text}</text:p></table:table-cell>`;
+
+test('an ODS sheet keeps its dates, zeros, currencies, repeats and merged names', async () => {
+  const file = await openDocument(`
+    <table:table-row>
+      <table:table-cell table:number-rows-spanned="2">
+        <office:annotation><text:p>A comment</text:p></office:annotation>
+        <text:p>Reef<text:s/><text:span>King</text:span> II</text:p>
+      </table:table-cell>
+      ${odsCell('007', 'office:value-type="float" office:value="7"')}
+      <table:table-cell table:number-columns-repeated="2"/>
+      ${odsCell('1.235 €', 'office:value-type="currency" office:currency="EUR" office:value="1234.5"')}
+      ${odsCell('04.03.21', 'office:value-type="date" office:date-value="2021-03-04"')}
+      <table:table-cell table:number-columns-repeated="16000"/>
+    </table:table-row>
+    <table:table-row><table:covered-table-cell/>${odsCell('x', 'table:number-columns-repeated="2"')}</table:table-row>
+    <table:table-row table:number-rows-repeated="1048000"><table:table-cell/></table:table-row>`);
+  expect(await cellsOf(file)).toEqual([
+    ['Reef King II', '007', '', '', '1234.5 EUR', '2021-03-04'],
+    ['Reef King II', 'x', 'x'],
+  ]);
+});
+
+test.each([
+  ['rows', `<table:table-row table:number-rows-repeated="999999999">${odsCell('x')}</table:table-row>`],
+  [
+    'columns',
+    `<table:table-row>${odsCell('x', 'table:number-columns-repeated="999999999"')}</table:table-row>`,
+  ],
+])('an ODS sheet that repeats past the limit of %s is refused', async (limit, rows) => {
+  await expect(sheetsOf(await openDocument(rows))).rejects.toThrow(limit);
+});

@@ -18,7 +18,7 @@ const STEPS: Tip[] = [
   {
     icon: 'file-table-outline',
     title: 'Start from what you have',
-    text: 'A CSV, TSV or XLSX from another app or your own sheet, or a Vitrine archive.',
+    text: 'A CSV, TSV, XLSX or ODS from another app or your own sheet, or a Vitrine archive.',
   },
   {
     icon: 'table-check',

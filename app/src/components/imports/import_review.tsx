@@ -14,6 +14,7 @@ import { ColumnList } from './column_list';
 import { DestinationPicker, type Landing } from './destination_picker';
 import { FileHeading } from './file_heading';
 import { QuestionBox } from './question_box';
+import { Remarks } from './remarks';
 import { SkippedRows } from './skipped_rows';
 
 function landingOf({ collectionId, updateSameNamed }: ImportChoices): Landing {
@@ -91,8 +92,12 @@ export function ImportReview({ file }: { file: Import }): ReactNode {
         <QuestionBox
           questions={file.questions}
           answers={answers}
-          onAnswer={(id, answer) => choose({ answers: { ...answers, [id]: answer } })}
+          onAnswer={(id, answer) =>
+            // Another reading spells the columns' names differently.
+            choose({ answers: { ...answers, [id]: answer }, ...(id === 'encoding' && { mapping: {} }) })
+          }
         />
+        <Remarks remarks={file.remarks} />
         <Column gap="xs">
           <SectionTitle>Check the columns</SectionTitle>
           <ColumnList columns={file.columns} mapping={mapping} onChange={map} />

@@ -17,6 +17,7 @@ export function importView(row: ImportRow): Import {
   const { preview, choices, plan, photosLost } = row;
   return {
     ...preview,
+    remarks: preview.remarks ?? [],
     ...summaryView(row),
     choices,
     photosLost,

@@ -1,32 +1,19 @@
-import { isUtf8 } from 'node:buffer';
-import { analyse } from 'chardet';
 import { CsvError, parse } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { invalid, type ApiError } from '#platform/http/errors.ts';
 import { isCountedList } from '../reading/counted_list.ts';
-import { Grid, type Line } from './sheet.ts';
+import { codePagesFor, decode } from './encodings.ts';
+import { Grid, type ReadOptions, type Sheet } from './sheet.ts';
 
-const ENCODINGS = /^(UTF-16|windows-125[12]|ISO-8859-1$|Shift_JIS)/;
 const SEPARATORS = ['\t', ';', ',', '|', '*'];
-/** A byte order mark and a `sep=` line, where there are any. */
-const PREAMBLE = /^\ufeff?(?:"?sep=(.)"?[,;\t]*(?=[\r\n]))?/i;
-const SAMPLE = { bytes: 256 * 1024, lines: 40 };
+/** A `sep=` line, where there is one. */
+const PREAMBLE = /^(?:"?sep=(.)"?[,;\t]*(?=[\r\n]))?/i;
+const SAMPLE = { characters: 256 * 1024, lines: 40 };
 
 export function notASheet(): ApiError {
   return invalid(
     'not_a_sheet',
-    'This is not a CSV, TSV or XLSX file, or a Vitrine archive. Save it as CSV or XLSX.',
-  );
-}
-
-/** Stays in bytes, since each copy of a large file as text costs as much memory again. */
-function toUtf8(bytes: Buffer): Buffer {
-  if (isUtf8(bytes)) return bytes;
-  const likeliest = analyse(bytes.subarray(0, SAMPLE.bytes)).find(({ name }) => ENCODINGS.test(name))?.name;
-  // Spreadsheets mean Windows-1252 by Latin-1, and keep the euro sign there.
-  return Buffer.from(
-    iconv.decode(bytes, !likeliest || likeliest === 'ISO-8859-1' ? 'windows-1252' : likeliest),
+    'This is not a CSV, TSV, XLSX or ODS file, or a Vitrine archive. Save it as CSV or XLSX.',
   );
 }
 
@@ -45,15 +32,16 @@ function separatorOf(text: string): string {
   return [...votes].toSorted((a, b) => b[1] - a[1])[0]?.[0] ?? ',';
 }
 
-export function readDelimited(bytes: Buffer): Line[] {
-  const utf8 = toUtf8(bytes);
-  if (utf8.includes(0)) throw notASheet();
-  const start = utf8.toString('utf8', 0, SAMPLE.bytes);
+export function readDelimited(bytes: Buffer, { encoding, maxRows }: ReadOptions = {}): Sheet {
+  const codePages = codePagesFor(bytes);
+  const text = decode(bytes, (codePages.find(({ id }) => id === encoding) ?? codePages[0])?.id);
+  if (text.includes('\0')) throw notASheet();
+  const start = text.slice(0, SAMPLE.characters);
   const [preamble = '', separator] = PREAMBLE.exec(start) ?? [];
-  const grid = new Grid();
+  const grid = new Grid(maxRows);
   let records = 0;
   try {
-    parse(utf8.subarray(Buffer.byteLength(preamble)), {
+    parse(text.slice(preamble.length), {
       delimiter: separator ?? separatorOf(start),
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
@@ -70,5 +58,5 @@ export function readDelimited(bytes: Buffer): Line[] {
       `Row ${row} opens a quotation mark that is never closed. The file may be cut short.`,
     );
   }
-  return grid.lines;
+  return { name: '', lines: grid.lines, codePages };
 }

@@ -1,6 +1,7 @@
 import { IMPORT_LIMITS } from '@vitrine/domain/collections/imports';
 import { formatCount } from '@vitrine/domain/core/wording';
 import { tooLarge, type ApiError } from '#platform/http/errors.ts';
+import type { CodePage } from './encodings.ts';
 
 export interface Line {
   /** As a spreadsheet numbers it. */
@@ -14,15 +15,21 @@ export interface Sheet {
   lines: Line[];
   /** Known for a workbook, whose numbers we spell ourselves. */
   decimalMark?: '.';
+  /** The ways to read a file that is not Unicode. */
+  codePages?: CodePage[];
+}
+
+export interface ReadOptions {
+  /** The id of a code page. */
+  encoding?: string;
+  maxRows?: number;
 }
 
 /** How far down a header is looked for. */
 export const HEADER_SEARCH_LINES = 30;
 
-export function tooManyRows(): ApiError {
-  return tooLarge(
-    `The file has more than ${formatCount(IMPORT_LIMITS.rows)} rows. Split it, and import each part.`,
-  );
+export function tooManyRows(maxRows: number = IMPORT_LIMITS.rows): ApiError {
+  return tooLarge(`The file has more than ${formatCount(maxRows)} rows. Split it, and import each part.`);
 }
 
 const SHARED_TEXTS = 50_000;
@@ -32,6 +39,11 @@ export class Grid {
   readonly lines: Line[] = [];
   /** Most cells repeat an earlier one, and sharing its string saves much of a large sheet's memory. */
   readonly #texts = new Map<string, string>();
+  readonly #maxRows: number;
+
+  constructor(maxRows: number = IMPORT_LIMITS.rows) {
+    this.#maxRows = maxRows;
+  }
 
   add(number: number, raw: string[]): void {
     const cells = raw.map((cell) => this.#shared(cell.trim()));
@@ -39,7 +51,7 @@ export class Grid {
     if (cells.length > IMPORT_LIMITS.columns)
       throw tooLarge(`Row ${number} has more than ${formatCount(IMPORT_LIMITS.columns)} columns.`);
     if (cells.length > 0) this.lines.push({ number, cells });
-    if (this.lines.length > IMPORT_LIMITS.rows + HEADER_SEARCH_LINES) throw tooManyRows();
+    if (this.lines.length > this.#maxRows + HEADER_SEARCH_LINES) throw tooManyRows(this.#maxRows);
   }
 
   #shared(text: string): string {

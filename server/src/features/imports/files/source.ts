@@ -4,11 +4,12 @@ import { Readable } from 'node:stream';
 import { IMPORT_LIMITS } from '@vitrine/domain/collections/imports';
 import { fileTypeFromFile } from 'file-type';
 import { z } from 'zod';
-import { invalid, tooLarge, type ApiError } from '#platform/http/errors.ts';
+import { ApiError, invalid, tooLarge } from '#platform/http/errors.ts';
 import { rejectUnstorableText } from '#platform/http/storable_text.ts';
 import { ARCHIVE, ArchivedCollection, ArchivedSale } from '../own_format.ts';
 import { notASheet, readDelimited } from './delimited.ts';
-import type { Sheet } from './sheet.ts';
+import type { ReadOptions, Sheet } from './sheet.ts';
+import { OPEN_DOCUMENT_CELLS, readOpenDocument } from './workbook/open_document.ts';
 import { readWorkbook } from './workbook/sheets.ts';
 import { inflatesTooFar, openZip, type Zip, type ZipSpan } from './zip.ts';
 
@@ -25,7 +26,7 @@ const MAX_MANIFEST_BYTES = 10 * 1024 * 1024;
 const Versioned = z.object({ format: z.literal(ARCHIVE.format), version: z.int() });
 const Manifest = z.object({ collections: z.array(ArchivedCollection) });
 
-function sheetTooLarge(): ApiError {
+export function sheetTooLarge(): ApiError {
   return tooLarge(
     `The sheet is larger than ${IMPORT_LIMITS.sheetBytes / 2 ** 20} MB. Split it, and import each part.`,
   );
@@ -58,15 +59,15 @@ async function readArchive(zip: Zip): Promise<Source> {
   const collections = Manifest.safeParse(manifest).data?.collections;
   if (version === undefined || !collections) throw notASheet();
   rejectUnstorableText(collections);
-  const lines = readDelimited(await zip.read(ARCHIVE.items, IMPORT_LIMITS.workbookBytes));
+  const sheet = readDelimited(await zip.read(ARCHIVE.items, IMPORT_LIMITS.workbookBytes));
   return {
-    sheets: [{ name: '', lines }],
+    sheets: [sheet],
     archive: { collections, photos: await zip.photoSpans(), sales: await readSales(zip) },
   };
 }
 
 /** Goes by a file's content, never by its name. */
-export async function readSource(path: string): Promise<Source> {
+export async function readSource(path: string, options: ReadOptions = {}): Promise<Source> {
   const type = await fileTypeFromFile(path).catch(() => undefined);
   const tooBigForASheet = (await stat(path)).size > IMPORT_LIMITS.sheetBytes;
   if (type?.ext === 'cfb')
@@ -74,15 +75,21 @@ export async function readSource(path: string): Promise<Source> {
       'not_a_sheet',
       'This is an old XLS workbook, or one with a password. Save it as XLSX or CSV, with no password.',
     );
-  if (!type || !['zip', 'xlsx', 'xlsm'].includes(type.ext)) {
+  if (!type || !['zip', 'xlsx', 'xlsm', 'ods', 'ots'].includes(type.ext)) {
     if (tooBigForASheet) throw sheetTooLarge();
     if (type && /^(image|video)\/|pdf|document|xml|rtf/.test(type.mime)) throw notASheet();
-    return { sheets: [{ name: '', lines: readDelimited(await readFile(path)) }] };
+    return { sheets: [readDelimited(await readFile(path), options)] };
   }
   using zip = await openZip(path);
   if (zip.has(ARCHIVE.manifest)) return await readArchive(zip);
   if (tooBigForASheet) throw sheetTooLarge();
   if (zip.inflatedBytes > IMPORT_LIMITS.workbookBytes) throw inflatesTooFar();
-  if (!zip.has('xl/workbook.xml')) throw notASheet();
-  return { sheets: await readWorkbook(zip) };
+  const read = zip.has('xl/workbook.xml') ? readWorkbook : zip.has(OPEN_DOCUMENT_CELLS) && readOpenDocument;
+  if (!read) throw notASheet();
+  try {
+    return { sheets: await read(zip, options.maxRows) };
+  } catch (error) {
+    if (error instanceof ApiError) throw error;
+    throw invalid('damaged_sheet', 'This workbook is damaged. Open it, and save it again as XLSX or CSV.');
+  }
 }

@@ -14,15 +14,6 @@ export type Destination = ImportPreview['destinations'][number];
 
 const NAME_LENGTH = 60;
 
-export function nameFromFile(fileName: string): string {
-  return (
-    fileName
-      .replace(/\.\w{1,5}$/, '')
-      .replace(/[_\s]+/g, ' ')
-      .trim() || 'Imported'
-  );
-}
-
 /** Finds the collection for each name that a file uses. */
 export class Destinations {
   readonly byName = new Map<string, Destination>();

@@ -5,11 +5,13 @@ import { csvLines } from '../exporting/csv.ts';
 import type { Source } from '../files/source.ts';
 import type { ZipSpan } from '../files/zip.ts';
 import { BOM } from '../own_format.ts';
-import { draftOf, outlineRow, type Draft } from '../reading/draft.ts';
+import { draftOf, type Draft } from '../reading/draft.ts';
+import { listName } from '../reading/list_name.ts';
+import { outlineRow } from '../reading/outline.ts';
 import { readTables } from '../reading/read_tables.ts';
 import type { Row } from '../reading/row.ts';
 import type { Table } from '../reading/table.ts';
-import { Destinations, nameFromFile, type Destination, type KnownCollection } from './destinations.ts';
+import { Destinations, type Destination, type KnownCollection } from './destinations.ts';
 import { factsAfter, isSame, matchDrafts } from './matching.ts';
 import type { PlanFile } from './plan_file.ts';
 import { risingIds } from './rising_ids.ts';
@@ -53,7 +55,7 @@ export function planImport(
   existing: OwnedItem[],
   steps?: Pick<PlanFile, 'add' | 'change'>,
 ): Plan {
-  const { readings, columns, questions } = readTables(sheets, request);
+  const { readings, ...explained } = readTables(sheets, request);
   const destinations = new Destinations(request.collections, request.choices);
   const archived = new Map(
     archive?.collections.filter(({ name }) => name).map((entry) => [destinations.for(entry.name), entry]),
@@ -62,7 +64,6 @@ export function planImport(
   const counts = { rows: 0, filePieces: 0, added: 0, changed: 0, same: 0 };
   const skips: Skip[] = [];
   const toMatch = new Map<Destination, Map<Draft, Omit<Skip, 'reason'>>>();
-  const fileName = nameFromFile(request.fileName);
   const nextId = risingIds();
 
   function add(draft: Draft | undefined, destination: Destination): void {
@@ -83,9 +84,7 @@ export function planImport(
 
   for (const reading of readings) {
     const { table } = reading;
-    const sheetName = /^(sheet|tabelle|feuil|feuille|hoja|foglio|blad)? ?\d*$/i.test(table.name)
-      ? `${fileName} ${table.name}`.trim()
-      : table.name;
+    const sheetName = listName(table.name, request.fileName);
     for (const row of table.rows) {
       counts.rows++;
       const outline = outlineRow(row, reading);
@@ -128,8 +127,7 @@ export function planImport(
   return {
     preview: {
       ...counts,
-      columns,
-      questions,
+      ...explained,
       destinations: used,
       sameNamed: [...destinations.sameNamed],
       skipped: skips.map(({ table, row, reason }) => ({

@@ -28,7 +28,7 @@ async function readExisting(path: string): Promise<OwnedItem[]> {
 
 export default async function plan(task: PlanTask): Promise<PlanOutcome> {
   try {
-    const source = await readSource(task.uploadPath);
+    const source = await readSource(task.uploadPath, { encoding: task.choices.answers?.encoding });
     using steps = task.stepsPath ? new PlanFile(task.stepsPath) : undefined;
     return {
       ...planImport(source, task, await readExisting(task.existingPath), steps),

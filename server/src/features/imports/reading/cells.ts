@@ -11,6 +11,8 @@ export type DecimalMark = '.' | ',';
 const OUR_KINDS = meanings<Category>(CATEGORY_LABELS);
 const LONGEST_NUMBER = 40;
 
+export const isNumeric = (cell = ''): boolean => /\d/.test(cell) && !/\p{L}/u.test(cell);
+
 /** Never cuts a character in two. */
 export function cutAt(text: string, max: number): string {
   return text.slice(0, max).replace(/[\ud800-\udbff]$/, '');
@@ -56,7 +58,7 @@ export function readYear(cell: string): number | undefined {
 export function readFlag(cell: string): boolean | undefined {
   const key = keyOf(cell);
   if (NO.has(key) || /^[✗✘❌☐]\ufe0f?$/u.test(cell)) return false;
-  return YES.has(key) || /^(\d+|[✓✔☑✅]\ufe0f?)$/u.test(cell) ? true : undefined;
+  return YES.has(key) || /^(\d+|[✓✔☑✅√☒]\ufe0f?)$/u.test(cell) ? true : undefined;
 }
 
 export function readKind(cell: string): Category | undefined {

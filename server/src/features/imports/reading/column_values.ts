@@ -1,11 +1,20 @@
 import type { Target } from '@vitrine/domain/collections/imports';
-import { WHEN_OR_FOR_HOW_MUCH } from '../vocabulary/headers.ts';
-import { CARD_BRANDS, GAMES_AND_SPORTS, GRADERS, NOT_OWNED, OWNED } from '../vocabulary/values.ts';
+import { OWN_PRICES, WHEN_OR_FOR_HOW_MUCH } from '../vocabulary/headers.ts';
+import {
+  CARD_BRANDS,
+  FINISHES,
+  GAMES_AND_SPORTS,
+  GRADERS,
+  NOT_OWNED,
+  OWNED,
+  RARITIES,
+} from '../vocabulary/values.ts';
 import { folded, keyOf, keys } from '../vocabulary/words.ts';
 import { readAmount, readCurrency, readDate, readFlag, readKind, readYear } from './cells.ts';
 import { conditionOfWords } from './conditions.ts';
 import { copiesIn, countBeforeRemark } from './copies.ts';
 import { lookLikeCounts } from './counted_list.ts';
+import { numbersInRun } from './number_runs.ts';
 import { share, type Column } from './table.ts';
 
 export const most = (passes: (cell: string) => unknown) => (column: Column) => share(column, passes) >= 0.5;
@@ -21,6 +30,20 @@ const isCondition = (cell: string): unknown =>
 const holdsTicks = most((cell) => /\D/.test(cell) && isFlag(cell));
 const namesCardBrands = most((cell) => CARD_BRANDS.test(folded(cell)));
 export const variety = ({ sample }: Column): number => new Set(sample).size;
+const OWN_PRICE_KEYS = keys(OWN_PRICES);
+export const isOwnPrice = (column: Column): boolean =>
+  OWN_PRICE_KEYS.includes(column.key) && holdsAmounts(column);
+export const holdsFinishes = (column: Column): boolean =>
+  share(column, (cell) => FINISHES.has(keyOf(cell))) > 0.8;
+export const holdsLabels = most((cell) => FINISHES.has(keyOf(cell)) || RARITIES.has(keyOf(cell)));
+/** "Issues" may also be what is wrong with a piece. */
+const holdsRuns = most((cell) => numbersInRun(cell) ?? /^#?\d{1,4}$/.test(cell));
+
+/** As a set numbers its pieces: "7", "007/102", "TG12". An app's product ids are longer. */
+export const holdsSetNumbers = (column: Column): boolean =>
+  /^(?:(?:card|local)?id|index|n)?$/.test(column.key) &&
+  share(column, (cell) => /^#?[A-Z]{0,4}-?\d{1,3}[a-z]?(?:\/\w+)?$/.test(cell)) > 0.9 &&
+  variety(column) * 4 > column.sample.length;
 
 /** What a column's values must look like for its header to be believed. */
 export const FITS: Partial<Record<Target, (column: Column) => boolean>> = {
@@ -31,12 +54,14 @@ export const FITS: Partial<Record<Target, (column: Column) => boolean>> = {
     !(/^(owned|have)$/.test(column.key) && column.sample.every((cell) => Number(cell) <= 1)) &&
     !(column.key === 'amount' && column.sample.some((cell) => /[.,]/.test(cell))),
   number: (column) =>
+    (!/(?:numbers|nos)$/.test(column.key) || holdsRuns(column)) &&
     !most((cell) => /^\d{11,}$/.test(cell))(column) &&
     (column.key !== 'card' ||
       most((cell) => /\d/.test(cell) && !/ .*\p{L}{3}|\p{L}{4} /u.test(cell))(column)),
   // To a collector of old cards, an issue is a set.
   set: (column) => column.key !== 'issue' || namesCardBrands(column),
-  issue: (column) => !namesCardBrands(column),
+  issue: (column) =>
+    /(?:s|owned)$/.test(column.key) && column.key !== 'iss' ? holdsRuns(column) : !namesCardBrands(column),
   year: most(readYear),
   paid: (column) =>
     holdsAmounts(column) &&

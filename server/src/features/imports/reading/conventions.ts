@@ -1,9 +1,8 @@
 import { CATEGORY_LABELS, type Category } from '@vitrine/domain/core/categories';
 import { dateOrderShownBy, formatDate, parseDate, type DateOrder } from '@vitrine/domain/core/dates';
-import type { ImportQuestion, Target } from '@vitrine/domain/collections/imports';
 import { NO_CURRENCY } from '@vitrine/domain/core/money';
-import { invalidField } from '#platform/http/errors.ts';
-import { COMMON_CURRENCIES, CURRENCY_CODES } from '../vocabulary/values.ts';
+import type { CodePage } from '../files/encodings.ts';
+import { COMMON_CURRENCIES } from '../vocabulary/values.ts';
 import {
   decimalMarkShownBy,
   isDoubtfulAmount,
@@ -13,7 +12,8 @@ import {
   shorten,
   type DecimalMark,
 } from './cells.ts';
-import { columnFor, type Column, type Table } from './table.ts';
+import type { Interview } from './interview.ts';
+import { columnFor, MONEY, type Column, type Table } from './table.ts';
 
 /** What holds for a whole table: found in its cells, or else asked. */
 export interface Conventions {
@@ -23,45 +23,29 @@ export interface Conventions {
   currency?: string;
 }
 
-const IF_UNANSWERED = {
-  kind: 'Those items get no kind of their own, and are filed under Other.',
-  dateOrder: 'Such dates are kept as typed, in a private field.',
-  decimalMark: 'Such prices are kept as typed, in a private field.',
-  currency: `The amounts are kept with no currency (${NO_CURRENCY}), and are totalled apart.`,
-};
+const SHOWN_CELLS = 3;
 
-/** Collects each question once, and gives the answer where there is one. */
-export class Interview {
-  readonly questions: ImportQuestion[] = [];
-  readonly #answers: Record<string, string>;
-
-  constructor(answers: Record<string, string>) {
-    this.#answers = answers;
-  }
-
-  /** With `sheet`, the question is about that sheet alone. */
-  ask<Option extends string>(
-    topic: keyof typeof IF_UNANSWERED,
-    text: string,
-    labels: Record<Option, string>,
-    sheet = '',
-  ): Option | undefined {
-    const id = sheet ? `${topic}:${sheet}` : topic;
-    const options = Object.entries<string>(labels).map(([id, label]) => ({ id, label }));
-    if (!this.questions.some((question) => question.id === id))
-      this.questions.push({ id, text, options, ifUnanswered: IF_UNANSWERED[topic] });
-    const answer = this.#answers[id];
-    const isOffered =
-      answer === undefined ||
-      Object.hasOwn(labels, answer) ||
-      (id === 'currency' && CURRENCY_CODES.has(answer));
-    if (!isOffered)
-      throw invalidField(`answers.${id}`, `Answer with one of: ${Object.keys(labels).join(', ')}.`);
-    return answer as Option | undefined;
-  }
+/** Readings that spell the same, or that leave holes, are not worth a place among the options. */
+export function askEncoding(codePages: CodePage[], interview: Interview, chosen?: string): void {
+  const offered = codePages.filter(
+    ({ id, cells }, index) =>
+      index === 0 ||
+      id === chosen ||
+      (!/[\ufffd\x80-\x9f]/.test(cells.join()) &&
+        codePages.findIndex((other) => other.cells.join() === cells.join()) === index),
+  );
+  const labelOf = ({ id, name, cells }: CodePage): string =>
+    `${cells
+      .slice(0, SHOWN_CELLS)
+      .map((cell) => shorten(cell, 30))
+      .join(', ')} · ${name} (${id})`;
+  if (offered.length > 0)
+    interview.ask(
+      'encoding',
+      'This file does not say which alphabet it uses. Which of these reads right?',
+      new Map(offered.map((codePage) => [codePage.id, labelOf(codePage)])),
+    );
 }
-
-const MONEY: readonly Target[] = ['paid', 'value', 'askingPrice'];
 
 function cellsOf(table: Table, column: Column | undefined): string[] {
   if (!column) return [];

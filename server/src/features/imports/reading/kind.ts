@@ -23,7 +23,8 @@ export function evidentKind(table: Table, fileName: string): Category | undefine
   );
   for (const { key, sample } of table.columns) {
     // Comics have a rarity and a printing too, but no card has an issue number.
-    const numbersIssues = key.startsWith('issue') && sample.some((cell) => /^#?\d{1,3}$/.test(cell));
+    const numbersIssues =
+      key.startsWith('issue') && sample.some((cell) => /^#?\d{1,3}(?:$| ?[-–,])/.test(cell));
     add(KIND_HEADERS.get(key), numbersIssues ? WEIGHTS.issues : WEIGHTS.header);
     const weight = WEIGHTS.fullColumn / Math.max(sample.length, Math.min(table.rows.length, 150));
     for (const text of sample.map(folded))

@@ -16,7 +16,11 @@ import {
   hasWords,
   holdsCardNumbers,
   holdsCounts,
+  holdsFinishes,
+  holdsLabels,
+  holdsSetNumbers,
   isFlag,
+  isOwnPrice,
   LOOKS_LIKE,
   most,
   numbersTheRows,
@@ -25,7 +29,7 @@ import {
 } from './column_values.ts';
 import { finishCounts } from './copies.ts';
 import { meaningsOf, withoutFiller } from './headers.ts';
-import { columnFor, share, type Column, type Table } from './table.ts';
+import { columnFor, hasNames, numberColumn, share, type Column, type Table } from './table.ts';
 
 const unassigned = (table: Table): Column[] => table.columns.filter(({ target }) => target === 'field');
 
@@ -65,6 +69,7 @@ function assignByHeader(table: Table): void {
     if (SHARED_TARGETS.includes(target) && !isEmpty(column)) column.target = target;
     else assign(table, column, target);
   }
+  for (const column of unassigned(table).filter(isOwnPrice)) column.target = 'value';
   for (const [target, fits] of SPEAK_FOR_THEMSELVES) assign(table, unassigned(table).find(fits), target);
   for (const column of finishCounts(table)) column.target = 'field';
 }
@@ -83,6 +88,7 @@ function settleTitle(table: Table, kind: Category | undefined): void {
   const unknown = worded.filter(
     (column) =>
       column.target === 'field' &&
+      !holdsLabels(column) &&
       // A few words that keep coming back are labels.
       (table.knownHeaders < 2 || variety(column) > column.sample.length / 4) &&
       share(column, (cell) => /\p{L}{3}|[^\0-\u024f]/u.test(cell) && !isFlag(cell)) > 0.7,
@@ -146,10 +152,13 @@ export function proposeTargets(table: Table, kind: Category | undefined): void {
     );
   if (kind === 'trading_cards' && table.knownHeaders === 0)
     assign(table, unassigned(table).find(holdsCardNumbers), 'number');
+  assign(
+    table,
+    unassigned(table).find((column) => /^(?:typ[eo]?|art|)$/.test(column.key) && holdsFinishes(column)),
+    'variant',
+  );
   settleTitle(table, kind);
+  if (!hasNames(table) && !numberColumn(table))
+    assign(table, unassigned(table).find(holdsSetNumbers), 'number');
   settleBinder(table);
-}
-
-export function hasNames(table: Table): boolean {
-  return (['title', 'series', 'player'] as const).some((target) => columnFor(table, target)?.sample.length);
 }

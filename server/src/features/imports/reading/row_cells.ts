@@ -1,89 +1,124 @@
 import type { Target } from '@vitrine/domain/collections/imports';
 import { OWN_FIELD_PREFIX } from '../own_format.ts';
 import { shorten } from './cells.ts';
+import { isOwnPrice } from './column_values.ts';
 import type { OwnField } from './own_fields.ts';
 import type { Row } from './row.ts';
-import type { Column, Table } from './table.ts';
+import { silentCells } from './silence.ts';
+import { isSpoiled } from './spoiled_cells.ts';
+import { IDENTIFIERS, type Column, type Table } from './table.ts';
 
-const IDENTIFIERS = new Set<Target>(['number', 'issue', 'boxNumber', 'certificate', 'barcode', 'year']);
+/** What is worked out once for all of a table's rows. */
+export interface Layout {
+  table: Table;
+  /** Of several columns, the first that says something counts. */
+  byTarget: Map<Target, Column[]>;
+  silent: Map<Column, Set<string>>;
+}
+
+export function layoutOf(table: Table): Layout {
+  const ownPricesFirst = table.columns.toSorted((a, b) => Number(isOwnPrice(b)) - Number(isOwnPrice(a)));
+  return { table, byTarget: Map.groupBy(ownPricesFirst, ({ target }) => target), silent: silentCells(table) };
+}
 
 /** One row's cells by target. Whatever is not taken whole is left over, and becomes an own field. */
 export class RowCells {
-  readonly #table: Table;
-  readonly #row: Row;
-  readonly #columns = new Map<Target, Column>();
-  readonly #taken = new Set<Column | undefined>();
+  readonly row: Row;
+  readonly #layout: Layout;
+  readonly #taken: (Column | undefined)[] = [];
 
-  constructor(table: Table, row: Row) {
-    this.#table = table;
-    this.#row = row;
-    for (const column of table.columns)
-      if (row.cells[column.index] && !this.#columns.has(column.target))
-        this.#columns.set(column.target, column);
+  constructor(layout: Layout, row: Row) {
+    this.#layout = layout;
+    this.row = row;
   }
 
   header(target: Target): string {
-    return this.#columns.get(target)?.header ?? '';
+    return this.#column(target)?.header ?? '';
+  }
+
+  key(target: Target): string {
+    return this.#column(target)?.key ?? '';
   }
 
   /** The cell of the column next to the target's, if that column's key passes. */
   beside(target: Target, passes: (key: string) => boolean): string | undefined {
-    const index = this.#columns.get(target)?.index ?? Number.NaN;
-    const neighbour = [index + 1, index - 1].flatMap(
-      (at) => this.#table.columns.find((column) => column.index === at && passes(column.key)) ?? [],
-    )[0];
-    return (neighbour && this.#row.cells[neighbour.index]) || undefined;
+    const index = this.#column(target)?.index ?? Number.NaN;
+    const neighbour = this.#layout.table.columns.findLast(
+      (column) => Math.abs(column.index - index) === 1 && passes(column.key),
+    );
+    return (neighbour && this.under(neighbour)) || undefined;
   }
 
   under(column: Column): string {
-    return this.#row.cells[column.index] ?? '';
+    return this.row.cells[column.index] ?? '';
   }
 
   /** Reads every filled column of a target that has several. */
-  takeEach<Value>(target: Target, read: (cell: string, column: Column) => Value | undefined): Value[] {
-    if (!this.#columns.has(target)) return [];
-    return this.#table.columns.flatMap((column) => {
-      const value =
-        column.target === target && this.under(column) ? read(this.under(column), column) : undefined;
-      if (value === undefined) return [];
-      this.#taken.add(column);
-      return [value];
-    });
-  }
-
-  key(target: Target): string {
-    return this.#columns.get(target)?.key ?? '';
+  takeEach(target: Target, read: (cell: string, column: Column) => unknown): void {
+    for (const column of this.#layout.byTarget.get(target) ?? [])
+      if (this.under(column) && read(this.under(column), column) !== undefined) this.#taken.push(column);
   }
 
   /** Reads a cell and leaves it over. */
   peek(target: Target): string | undefined {
-    const column = this.#columns.get(target);
-    const cell = column && this.#row.cells[column.index];
+    const column = this.#column(target);
+    const cell = column && this.under(column);
+    if (!cell || !(IDENTIFIERS.has(target) || target === 'year')) return cell;
+    if (target !== 'year' && isSpoiled(cell)) return undefined;
     // Scripts write whole numbers as "12.0".
-    return !this.#table.own && IDENTIFIERS.has(target) ? cell?.replace(/^(\d+)\.0$/, '$1') : cell;
+    return this.#layout.table.own || !cell.endsWith('.0') ? cell : cell.replace(/^(\d+)\.0$/, '$1');
   }
 
   /** A cell that `read` cannot understand is left over. */
   take<Value>(target: Target, read: (cell: string) => Value | undefined): Value | undefined {
     const cell = this.peek(target);
     const value = cell === undefined ? undefined : read(cell);
-    if (value !== undefined) this.#taken.add(this.#columns.get(target));
+    if (value !== undefined) this.#taken.push(this.#column(target));
     return value;
   }
 
   /** A cell that has to be shortened is also left over, whole. */
   text(target: Target, max: number): string | undefined {
     const cell = this.peek(target);
-    if (cell !== undefined && cell.length > max) return shorten(cell, max);
-    return this.take(target, String);
+    if (cell === undefined || cell.length > max) return cell && shorten(cell, max);
+    this.#taken.push(this.#column(target));
+    return cell;
+  }
+
+  /** The own field that holds a target's cell, where that was not understood. */
+  fieldFor(target: Target): string | undefined {
+    const column = this.#column(target);
+    return column && !this.#taken.includes(column) ? column.name : undefined;
   }
 
   leftOver(): OwnField[] {
-    return this.#table.columns.flatMap((column): OwnField[] => {
-      const cell = this.#row.cells[column.index];
-      if (!cell || this.#taken.has(column)) return [];
-      const prefixed = this.#table.own && column.name.startsWith(OWN_FIELD_PREFIX);
-      return [[prefixed ? column.name.slice(OWN_FIELD_PREFIX.length).trim() : column.name, cell]];
-    });
+    const { own, columns } = this.#layout.table;
+    return columns
+      .filter((column) => this.#speaks(column) && !this.#taken.includes(column))
+      .map((column) => {
+        const prefixed = own && column.name.startsWith(OWN_FIELD_PREFIX);
+        return [
+          prefixed ? column.name.slice(OWN_FIELD_PREFIX.length).trim() : column.name,
+          this.under(column),
+        ];
+      });
+  }
+
+  /** The columns that are filled in this row, and still say nothing. */
+  silentNames(): string[] {
+    const { columns } = this.#layout.table;
+    return columns.filter((column) => this.under(column) && !this.#speaks(column)).map(({ name }) => name);
+  }
+
+  #speaks(column: Column): boolean {
+    const cell = this.under(column);
+    return cell !== '' && !this.#layout.silent.get(column)?.has(cell);
+  }
+
+  #column(target: Target): Column | undefined {
+    const columns = this.#layout.byTarget.get(target);
+    if (!columns) return undefined;
+    const telling = columns.length > 1 ? columns.find((column) => this.#speaks(column)) : undefined;
+    return telling ?? columns.find((column) => this.under(column));
   }
 }

@@ -4,10 +4,11 @@ import { HEADER_SEARCH_LINES, type Line, type Sheet } from '../files/sheet.ts';
 import { ID_HEADER, OWN_FIELD_PREFIX, unguardFormula } from '../own_format.ts';
 import { BLANK, DITTO, KEPT_AS_TEXT, TOTALS_ROW } from '../vocabulary/values.ts';
 import { keyOf } from '../vocabulary/words.ts';
-import { shorten } from './cells.ts';
+import { isNumeric, shorten } from './cells.ts';
 import { withCountsApart } from './counted_list.ts';
 import { headerKey, isKnownHeader } from './headers.ts';
 import type { Row } from './row.ts';
+import { withoutSideTables } from './side_tables.ts';
 
 export interface Column {
   index: number;
@@ -28,10 +29,16 @@ export interface Table extends Omit<Sheet, 'lines'> {
   caption: string;
   columns: Column[];
   rows: Row[];
+  /** Where summaries stood beside it. */
+  leftOut: string[];
 }
 
+export const MONEY: readonly Target[] = ['paid', 'value', 'askingPrice'];
+const NUMBERS: readonly Target[] = ['issue', 'number', 'boxNumber'];
+/** Digits that are no amount. */
+export const IDENTIFIERS = new Set<Target>([...NUMBERS, 'certificate', 'barcode']);
+
 const SAMPLE_SIZE = 300;
-const isNumeric = (cell = ''): boolean => /\d/.test(cell) && !/\p{L}/u.test(cell);
 const filled = ({ cells }: Line): string[] => cells.filter(Boolean);
 
 /** The line with the most known headers. Failing that, a first full line of words above numbers. */
@@ -92,7 +99,8 @@ function plainCell(cell: string, above = ''): string {
 }
 
 export function toTable({ lines: read, ...sheet }: Sheet): Table {
-  const lines = withCountsApart(read);
+  const { lines: listed, leftOut } = withoutSideTables(read);
+  const lines = withCountsApart(listed);
   const ownHeader = lines
     .slice(0, HEADER_SEARCH_LINES)
     .findIndex(({ cells }) => cells.some((cell) => keyOf(cell) === keyOf(ID_HEADER)));
@@ -125,6 +133,7 @@ export function toTable({ lines: read, ...sheet }: Sheet): Table {
     ...sheet,
     own,
     rows,
+    leftOut,
     caption: lines.slice(0, Math.max(0, headerAt)).flatMap(filled).join(' ').slice(0, ITEM_LIMITS.detail),
     knownHeaders: headers.filter(isKnownHeader).length,
     columns: columns.filter(({ header, sample }) => header || sample.length > 0),
@@ -135,7 +144,21 @@ export function columnFor(table: Table, target: Target): Column | undefined {
   return table.columns.find((column) => column.target === target);
 }
 
+/** The column that numbers pieces within their set. */
+export function numberColumn(table: Table): Column | undefined {
+  return NUMBERS.map((target) => columnFor(table, target)).find((column) => column?.sample.length);
+}
+
+export const columnId = (table: Table, column: Column): string =>
+  table.name ? `${table.name}: ${column.name}` : column.name;
+
+export const itemRows = ({ rows }: Table): Row[] => rows.filter(({ notAnItem }) => !notAnItem);
+
 /** The part of a column's cells that pass, from 0 to 1. */
 export function share({ sample }: Column, passes: (cell: string) => unknown): number {
   return sample.length === 0 ? 0 : sample.filter(passes).length / sample.length;
+}
+
+export function hasNames(table: Table): boolean {
+  return (['title', 'series', 'player'] as const).some((target) => columnFor(table, target)?.sample.length);
 }

@@ -10,6 +10,13 @@ export const FINISH_COUNTS =
 /** Over a date in one sheet, and over a price in the next. */
 export const WHEN_OR_FOR_HOW_MUCH = 'bought, buy, purchased, purchase, acquired, gekauft, achat, compra';
 
+/** The collector's own figure, which outranks the market's beside it. */
+export const OWN_PRICES = `my value, price override, value override, override price, override value, override, custom price,
+  custom value, manual price, manual value, user price, user value, own value, eigener wert`;
+
+/** Over ticks, these do not say what a tick means. */
+export const TICK_HEADERS = 'x, check, checked, checkbox, tick, ticked, done, ok';
+
 /** Words around a header that add nothing: "Card language" is "Language". Matched against its key. */
 export const HEADER_FILLER =
   /^(?:card|item|product|comic|issue|figure|funko|pop|toy|game|book|karten?|artikel|my|your|single|unit|raw|collection)|(?:each|percard|peritem|perunit|prostuck|unitaire|unitario|de(?:r|la)(?:karte|figur|carte|figurine|carta|figura))$/;
@@ -52,11 +59,11 @@ export const HEADERS: Partial<Record<Target, string>> = {
     prix paye, paye, cout, precio de compra, precio compra, precio pagado, pagado, coste, costo, prezzo d'acquisto,
     prezzo di acquisto, prezzo pagato, pagato, preco pago, preco de compra, aankoopprijs, betaald, cena zakupu, 購入価格,
     investment, invested, spent, ${WHEN_OR_FOR_HOW_MUCH}`,
-  value: `my value, current value, curr value, value, estimated value, est value, market value, market price,
+  value: `current value, curr value, value, estimated value, est value, market value, market price,
     tcg market price, current price, fair market value, fmv, worth, estimate, psa estimate, book value, bv, guide value,
     covrprice value, ppg value, ppg, comp, comps, trend, price trend, trend price, cardmarket trend, preistrend, wert, marktwert, aktueller wert, schatzwert, zeitwert,
     valeur, valeur estimee, cote, valor, valor estimado, valor actual, valore, waarde, wartosc, price, price each,
-    unit price, preis, prix, precio, prezzo, preco, prijs, cena, pris, 価格, цена, market, mid, avg, average price`,
+    unit price, preis, prix, precio, prezzo, preco, prijs, cena, pris, 価格, цена, market, mid, avg, average price, ${OWN_PRICES}`,
   askingPrice: `asking price, asking, ask, list price, listing price, sell price, selling price, buy it now price,
     start price, tcg marketplace price, price sale, verkaufspreis, vk, vk preis, prix de vente, precio de venta, vraagprijs`,
   currency: `purchase price currency, pp currency, purchase currency, currency, currency code, curr, ccy, wahrung, devise,
@@ -84,14 +91,14 @@ export const HEADERS: Partial<Record<Target, string>> = {
   number: `card number, collector number, collector's number, card #, card no, card num, collector #, card code, cn, number, no, #, nr,
     num, pop number, pop #, pop no, funko number, figure number, set number, set #, set no, item number, item no, item #,
     ref number, ref #, reference number, catalog #, catalog number, model number, kartennummer, nummer, numero, n°, nº,
-    numero de carte, numero de carta, reference, ref, referencia, 番号, card`,
-  variant: `variant, variant description, variation, variety, variance, parallel, printing, finish, foil, foiling, is foil,
+    numero de carte, numero de carta, reference, ref, referencia, 番号, card, card numbers, numbers, nos`,
+  variant: `variant, variant type, variant description, variation, variety, variance, parallel, printing, finish, foil, foiling, is foil,
     holo, reverse holo, reverse, treatment, 1st edition, first edition, 1. edition, 1. auflage, version, cover variant, variante, chase, premium`,
   language:
     'language, lang, languages, version languages, sprache, langue, idioma, lengua, lingua, taal, jezyk, 言語',
   series: 'series, series name, series title, comic series, serie, reihe, serien, saga, reeks',
   issue:
-    'issue, issue #, issue number, issue no, issue nr, iss, ausgabe, heft, heftnummer, band, tome, n° tome, n° de tome, tomo, nº tomo, ejemplar',
+    'issue, issue #, issue number, issue no, issue nr, iss, ausgabe, heft, heftnummer, band, tome, n° tome, n° de tome, tomo, nº tomo, ejemplar, issues, issues owned, issue numbers, issue nos, ausgaben, hefte, bande, tomes, tomos, volumes, volumes owned',
   publisher:
     'publisher, publisher name, version publishers, verlag, editeur, editorial, editore, editora, uitgever',
   line: 'line, pop line, toy line, franchise, license, fandom, theme, linie, gamme, licence, linea, franquicia',

@@ -7,7 +7,7 @@ export const KIND_HEADERS = meanings<Category>({
     foil, is foil, foiling, holo, reverse holo, rarity, printing, scryfall id, multiverse id, tcgplayer id, mana cost, hp, tradelist count, parallel, rookie,
     rc, expansion, id product, karte, kartenname, kartennummer, seltenheit, erweiterung, carte, nom de la carte, rarete,
     extension, carta, nombre de la carta, rareza, pokemon, カード名`,
-  comics: `issue, issue #, issue no, issue number, issue nr, cover date, cover price, cover artist, writer, penciller, story arc,
+  comics: `issue, issues, issues owned, issue numbers, issue #, issue no, issue number, issue nr, cover date, cover price, cover artist, writer, penciller, story arc,
     key issue, marked read, page quality, variant description, comic, comic title, heft, heftnummer, zeichner, tome,
     n° tome, dessinateur, scenariste, scenario, dessin, guionista, dibujante`,
   vinyl_figures:

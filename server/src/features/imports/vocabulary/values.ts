@@ -24,13 +24,46 @@ export const COUNT_WORDS = keys(
 export const TOTALS_ROW =
   /^(?:(?:grand |sub ?-?|overall |collection )?total(?:s|e|es)?(?: (?:value|cost|items|cards|comics|general|paid|spent|invested|worth|qty|quantity|count))?|(?:total )?(?:collection|estimated) value|sum|summe|gesamt(?:summe|wert)?|insgesamt|somme|totaux|suma|totaal|合計|shipping|postage|(?:sales )?tax|vat|versand(?:kosten)?)\s*(?::.*|\(.*\))?$/i;
 
+/** What a summary beside a list calls itself, or one of its lines. */
+export const SUMMARY_WORDS =
+  /^(?:(?:grand |sub ?)?total(?:s|e|es)?|summary|stat(?:istic)?s|overview|average|count of|sum|summe|gesamt\w*|statistik|ubersicht|resumen?|totaux)\b/;
+
+export const SAYS_NOTHING =
+  /^(?:\p{Sc}? ?0+(?:[.,]0+)?(?: ?\p{Sc})?|false|no|none|nein|non|falsch|faux|falso)$/iu;
+
+/** As spreadsheets shorten them, in the languages of this vocabulary. */
+export const MONTHS = meanings({
+  1: 'jan, janv, ene, gen, sty',
+  2: 'feb, fevr, fev, lut',
+  3: 'mar, mars, mrz, marz, mrt',
+  4: 'apr, avr, abr, kwi',
+  5: 'may, mai, mag, mei, maj',
+  6: 'jun, juin, juni, giu, cze',
+  7: 'jul, juil, juli, lug, lip',
+  8: 'aug, aout, ago, sie',
+  9: 'sep, sept, wrz',
+  10: 'oct, okt, ott, paz',
+  11: 'nov, lis',
+  12: 'dec, dez, dic, gru',
+});
+
+/** Words that tell printings or rarities apart, and so are never a piece's name. */
+export const FINISHES = new Set(
+  keys(`normal, normale, regular, standard, non foil, non holo, foil, etched, holo, holofoil, reverse, reverse holo,
+    reverse holofoil, 1st edition, unlimited`),
+);
+export const RARITIES = new Set(
+  keys(`common, uncommon, rare, mythic, mythic rare, rare holo, holo rare, double rare, super rare, ultra rare, secret rare,
+    promo, commune, peu commune, haufig, selten, comun, poco comun, rara, comune, non comune`),
+);
+
 export const NOT_OWNED = meanings({
   'On the wish list': `wish list, on wish list, in wish list, my wish list, wish, wished, want, wants, wanted, want list, want to buy,
     to buy, need, needed, looking for, wunschliste, wunsch, gesucht, suche, fehlt, liste de souhaits, souhait, souhaits,
     recherche, manquant, lista de deseos, deseos, deseado, busco, falta`,
   'No longer owned':
     'sold, date sold, sold date, sell date, sold on, verkauft am, traded, previously owned, given away, verkauft, vendu, vendido, venduto, verkocht',
-  'Not owned': 'not in collection, not owned',
+  'Not owned': 'not in collection, not owned, missing',
 });
 
 export const OWNED = new Set(

@@ -6,6 +6,7 @@ export type Attributes = Partial<Record<string, string>>;
 /** Tags come without their prefix. A tag's text is what follows its last child. */
 export interface Visitor {
   open?(tag: string, attributes: Attributes): void;
+  text?(more: string): void;
   close?(tag: string, text: string): void;
 }
 
@@ -15,7 +16,10 @@ const withoutPrefix = (name: string): string => name.slice(name.indexOf(':') + 1
 export async function visitXml(zip: Zip, name: string, visitor: Visitor): Promise<void> {
   const parser = new SaxesParser({ position: false, xmlns: false });
   let text = '';
-  parser.on('text', (more) => (text += more));
+  parser.on('text', (more) => {
+    text += more;
+    visitor.text?.(more);
+  });
   parser.on('cdata', (more) => (text += more));
   parser.on('opentag', (tag) => {
     text = '';
@@ -29,12 +33,15 @@ export async function visitXml(zip: Zip, name: string, visitor: Visitor): Promis
   parser.close();
 }
 
-/** Undoes the format's own escapes. The copy lets go of the chunk of XML that the text was cut from. */
+/** A copy, which lets go of the chunk of XML that the text was cut from. */
+export const detached = (text: string): string => Buffer.from(text).toString();
+
+/** Undoes the escapes of XLSX. */
 export function storedText(text: string): string {
   const unescaped = text.replace(/_x([0-9a-f]{4})_/gi, (_, hex: string) =>
     String.fromCharCode(parseInt(hex, 16)),
   );
-  return Buffer.from(unescaped.replaceAll('\0', '')).toString();
+  return detached(unescaped.replaceAll('\0', ''));
 }
 
 /** Gathers the runs of one string, without the phonetic hints that Japanese text carries. */
