@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { CONDITIONS, suggestedCondition } from '../src/collections/conditions.ts';
-import { carriedForward, changedFields, itemForm, splitTags } from '../src/collections/adding/item_form.ts';
+import { carriedForward, changedFields, itemForm } from '../src/collections/adding/item_form.ts';
+import { splitTags } from '../src/collections/item_values.ts';
 import { suggestionsFor, withSuggestion } from '../src/collections/adding/item_suggestions.ts';
 import { NewItem, normaliseTag, Tags } from '../src/collections/items.ts';
 import { blankItem } from '../src/collections/adding/typed_item.ts';
@@ -34,6 +35,9 @@ test('what the editor accepts, the API accepts', () => {
 
 test.each([
   ['year', typed({ year: '199x' })],
+  ['year', typed({ year: '99' })],
+  ['year', typed({ year: '2199' })],
+  ['private.acquiredOn', typed({}, { acquiredOn: '1 Jan 2099' })],
   ['quantity', typed({ quantity: '0' })],
   ['condition', typed({ condition: null })],
   ['askingPriceCents', typed({ askingPriceCents: '5 €' })],
@@ -81,6 +85,12 @@ test('an edit sends only what was retyped, and an import needs no condition', ()
   });
 });
 
+test('an ancient year can be typed, and a doubtful value that is stored does not block another edit', () => {
+  expect(itemForm('USD').parse(typed({ year: '0099' })).year).toBe(99);
+  const stored = typed({ year: '99' }, { acquiredOn: '1 Jan 2099', currency: 'ISH' });
+  expect(itemForm('USD', stored).safeParse({ ...stored, title: 'Renamed' }).error).toBeUndefined();
+});
+
 test('kind, condition, set and tags are carried forward, and nothing else', () => {
   const last = typed(
     { tags: 'holo', year: '1999', details: { set: 'Tides', number: '2' } },
@@ -122,6 +132,7 @@ test('tags come back the same after being shown in the editor, however they were
     { ...seeded, numRuns: 500 },
   );
   expect(Tags.parse(splitTags('#First Print #HOLO, c#, first-print'))).toEqual(['first-print', 'holo', 'c#']);
+  expect(splitTags('#holo#rare#1st')).toEqual(['holo', 'rare', '1st']);
 });
 
 test('suggestions ignore case and accents, and complete the last tag', () => {

@@ -97,10 +97,12 @@ export type ApiMutation<R extends Route> = UseMutationResult<RouteOutput<R>, Err
 export function useApiMutation<R extends Route>(
   route: R,
   stale: (Route['area'] | Route)[] = [route.area],
+  waitFor?: () => Promise<void>,
 ): ApiMutation<R> {
   const refresh = useRefresh();
   const unanswered = useRef<{ input: string; key: string }>(null);
   return useMutation({
+    onMutate: () => waitFor?.(),
     mutationFn(input: RouteInput<R>) {
       const sent = JSON.stringify(input);
       if (unanswered.current?.input !== sent) unanswered.current = { input: sent, key: randomKey() };

@@ -29,8 +29,14 @@ export interface Draft {
   touched: boolean;
   /** What an existing item looked like when its editing began. */
   original?: { itemId: string; values: TypedItem; photoIds: string[] };
+  /** Where a new item goes in its binder, if that pocket is still empty. */
+  pocket?: number;
   /** Set by saving: the draft is then in the queue. */
   write?: DraftWrite;
+  /** When it was saved. One item's writes go in this order. */
+  queuedAt?: number;
+  /** What was in the queue when it was opened again. That goes back unless it is saved anew. */
+  reopened?: Required<Pick<Draft, 'write' | 'values' | 'photos'>>;
   /** The write may have reached the server, so nothing in it can change until the server answers. */
   frozen?: boolean;
   /** Why the server refused it. */

@@ -1,4 +1,4 @@
-import type { ItemChanges, PrivateFacts } from './items.ts';
+import type { Item, ItemChanges, PrivateFacts } from './items.ts';
 
 /** Key by key; null or an empty text clears a key. */
 export function mergeFacts<Facts extends object>(
@@ -19,4 +19,18 @@ export function mergePrivate(
   const merged = mergeFacts(current, changes);
   const hasAmount = merged.pricePaidCents !== undefined || merged.valueCents !== undefined;
   return hasAmount ? { currency: defaultCurrency, ...merged } : merged;
+}
+
+/** An item as it will be once the server has these changes. */
+export function withChanges(
+  item: Item,
+  { details, private: secrets, ...plain }: ItemChanges,
+  defaultCurrency: string,
+): Item {
+  return {
+    ...item,
+    ...Object.fromEntries(Object.entries(plain).filter(([, value]) => value !== undefined)),
+    details: mergeFacts(item.details, details),
+    private: mergePrivate(item.private ?? {}, secrets, defaultCurrency),
+  };
 }

@@ -24,6 +24,11 @@ export function normaliseTag(typed: string): string {
     .replace(/\s+/g, '-');
 }
 
+/** Commas part tags, and so does a # that starts one: "#holo#rare" is two, and "c#" is one. */
+export function splitTags(typed: string): string[] {
+  return typed.split(/[,;、，\n]|\s#|[#＃](?=[\p{L}\p{N}])/u).filter((tag) => tag.trim());
+}
+
 export const textOrNumber = (max: number): z.ZodType<string, string | number> =>
   z.union([z.string(), z.number().transform(String)]).pipe(text(max));
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { parseMoney } from '../core/money.ts';
-import { optional, readDate, refuse, wholeNumber } from '../core/typed_fields.ts';
+import { optional, readPastDate, refuse, wholeNumber } from '../core/typed_fields.ts';
 import { SaleFacts, type NewSale, type SaleKind } from './sales.ts';
 
 const { kind, quantity, note } = SaleFacts.shape;
@@ -13,7 +13,7 @@ export function saleForm(itemCurrency: string, marketCurrency: string): z.ZodTyp
     .object({
       kind,
       quantity: z.string().trim().transform(wholeNumber).pipe(quantity),
-      soldOn: z.string().transform(readDate),
+      soldOn: z.string().transform(readPastDate),
       priceCents: optional((typed, ctx) => {
         const price = parseMoney(typed, itemCurrency, marketCurrency);
         return 'cents' in price ? price : refuse(ctx, price.problem);

@@ -3,19 +3,15 @@ import { Category } from '../../core/categories.ts';
 import { text } from '../../core/common.ts';
 import { Condition } from '../conditions.ts';
 import { formatDate } from '../../core/dates.ts';
-import { DETAIL_KEYS, GROUP_DETAIL } from '../item_fields.ts';
+import { DETAIL_KEYS, GROUP_DETAIL, KIND_DETAILS, type DetailKey, type Details } from '../item_fields.ts';
 import { ITEM_LIMITS, NewItem, Tags, type Item, type ItemChanges } from '../items.ts';
+import { splitTags } from '../item_values.ts';
 import { amountText } from '../../core/money.ts';
-import { optional, refuse, typedAmount, wholeNumber } from '../../core/typed_fields.ts';
+import { optional, readYear, refuse, typedAmount, wholeNumber } from '../../core/typed_fields.ts';
 import { privateForm } from './private_form.ts';
 import { blankItem, type TypedItem } from './typed_item.ts';
 
 export type ItemFields = Omit<NewItem, 'photoUrls'>;
-
-/** Commas part tags, and so does a # that starts a word. */
-export function splitTags(typed: string): string[] {
-  return typed.split(/[,;、，\n]|\s#/).filter((tag) => tag.trim());
-}
 
 /**
  * Reads the editor's text. An existing item may keep what a new one cannot have: the missing condition
@@ -29,7 +25,9 @@ export function itemForm(marketCurrency: string, original?: TypedItem): z.ZodTyp
     title: shape.title,
     category: Category,
     condition: original?.condition === null ? Condition.nullable() : Condition,
-    year: optional(wholeNumber).pipe(shape.year.unwrap()),
+    year: optional((typed, ctx) => (typed === original?.year ? Number(typed) : readYear(typed, ctx))).pipe(
+      shape.year.unwrap(),
+    ),
     notes: shape.notes,
     quantity: optional(wholeNumber)
       .transform((count) => count ?? 1)
@@ -102,6 +100,21 @@ export function carriedForward({ collectionId, category, condition, tags, detail
   return { ...blankItem(collectionId), category, condition, tags, details: carried };
 }
 
+/**
+ * What changes in a new item's details with its kind. A set that was only `carried` from the last item goes,
+ * and one that was typed becomes the series or line that takes its place on the screen.
+ */
+export function regrouped(
+  { category, details }: TypedItem,
+  from: Category | null,
+  carried: Details,
+): Details {
+  const [before, after] = [from && GROUP_DETAIL[from], category && GROUP_DETAIL[category]];
+  if (!before || before === after || !details[before]) return {};
+  if (details[before] === carried[before]) return { [before]: undefined };
+  return after && !details[after] ? { [before]: undefined, [after]: details[before] } : {};
+}
+
 /** Everything but what belongs to one piece alone. */
 export function duplicateOf(item: Item): TypedItem {
   const typed = typedItemOf(item);
@@ -112,7 +125,10 @@ export function duplicateOf(item: Item): TypedItem {
 export function anotherCopyOf(item: Item, typed: TypedItem): TypedItem {
   const { title, category, year, details, barcode, tags } = typedItemOf(item);
   const entered = Object.entries(typed.details).filter(
-    ([key, value]) => value && (key === 'variant' || !(key in details)),
+    ([key, value]) =>
+      value &&
+      KIND_DETAILS[item.category].includes(key as DetailKey) &&
+      (key === 'variant' || !(key in details)),
   );
   return {
     ...typed,

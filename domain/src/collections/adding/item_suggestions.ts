@@ -1,5 +1,5 @@
 import type { SuggestedField } from './adding.ts';
-import { splitTags } from './item_form.ts';
+import { splitTags } from '../item_values.ts';
 import { normaliseTag } from '../items.ts';
 import type { TypedItem } from './typed_item.ts';
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { text } from '../../core/common.ts';
 import { currencyOfMark } from '../../core/currencies.ts';
 import { NO_CURRENCY, parseMoney } from '../../core/money.ts';
-import { optional, readDate, refuse } from '../../core/typed_fields.ts';
+import { optional, readDate, readPastDate, refuse } from '../../core/typed_fields.ts';
 import { ITEM_LIMITS, PrivateChanges } from '../items.ts';
 import type { TypedItem } from './typed_item.ts';
 
@@ -34,7 +34,9 @@ export function privateForm(marketCurrency: string, original?: TypedItem['privat
       pricePaidCents: z.string().trim(),
       valueCents: z.string().trim(),
       currency: optional(readCurrency),
-      acquiredOn: optional(readDate),
+      acquiredOn: optional((typed, ctx) =>
+        (typed === original?.acquiredOn ? readDate : readPastDate)(typed, ctx),
+      ),
       fields: ownFields,
     })
     .transform((facts, ctx) => {

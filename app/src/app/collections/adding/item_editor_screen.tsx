@@ -7,7 +7,8 @@ import { Screen } from '@/components/ui/layout/screen';
 import { Skeleton } from '@/components/ui/feedback/skeleton';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useEditorDraft } from '@/hooks/collections/adding/use_editor_draft';
-import { useCollectionsOf, useItem } from '@/hooks/collections/use_collections';
+import { useOpenedItem } from '@/hooks/collections/item/use_opened_item';
+import { useCollectionsOf } from '@/hooks/collections/use_collections';
 import { confirm } from '@/hooks/use_confirm';
 import type { ScreenProps } from '@/types/screen_params';
 
@@ -15,7 +16,7 @@ export default function ItemEditorScreen({ params }: ScreenProps<'ItemEditor'>):
   const me = useMe();
   const collections = useCollectionsOf(me.id);
   const sourceId = params.id ?? params.duplicateOf;
-  const source = useItem(sourceId);
+  const source = useOpenedItem(sourceId);
   const item = shownData(source);
   // The collections only give defaults, so a draft does not wait for them past a first failure.
   const waiting = collections.isLoading && collections.failureCount === 0;

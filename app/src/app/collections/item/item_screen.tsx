@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { UnsentItems } from '@/components/collections/adding/unsent_items';
 import { ItemActions } from '@/components/collections/item/item_actions';
 import { ItemFacts } from '@/components/collections/item/item_facts';
 import { ItemHeading } from '@/components/collections/item/item_heading';
@@ -50,6 +51,7 @@ export default function ItemScreen({ params: { id, key, as } }: ScreenProps<'Ite
                 <ItemReactions item={item} linkKey={key} />
                 <ItemActions item={item} collection={collection} view={view} />
               </Column>
+              {item.private && <UnsentItems itemId={item.id} />}
               <ItemFacts item={item} view={view} />
               {item.private && <PrivatePanel item={item} facts={item.private} />}
               {collection && <ItemPlace collection={collection} withOwner={!item.private} view={view} />}

@@ -1,5 +1,5 @@
 import { CONDITION_LABELS, suggestedCondition } from '@vitrine/domain/collections/conditions';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Chip, ChipRow } from '@/components/ui/controls/chip';
 import { Column } from '@/components/ui/layout/layout';
@@ -13,13 +13,17 @@ export function GradeFields({ form }: { form: ItemForm }): ReactNode {
   const [category, condition] = useWatch({ control: form.control, name: ['category', 'condition'] });
   const { field, fieldState } = useController({ control: form.control, name: 'grade.grade' });
   const suggested = suggestedCondition(category, field.value);
+  const [filledIn, setFilledIn] = useState<typeof condition>(null);
+  if (filledIn && condition !== filledIn) setFilledIn(null);
   const setCondition = (value: typeof condition): void =>
     form.setValue('condition', value, { shouldValidate: true });
 
   function type(grade: string): void {
     field.onChange(grade);
     const next = suggestedCondition(category, grade);
-    if (next && (!condition || condition === suggested)) setCondition(next);
+    if (!next || condition !== filledIn) return;
+    setFilledIn(next);
+    setCondition(next);
   }
 
   return (

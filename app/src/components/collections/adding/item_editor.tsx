@@ -44,7 +44,7 @@ export function ItemEditor({ draft, onStartOver, onNext }: Props): ReactNode {
   const { form, photoError, save } = useDraftForm(draft);
   const { original } = draft;
   const saving = Boolean(draft.write);
-  const release = useLeaveGuard(Boolean(original) && draft.touched && !saving);
+  const release = useLeaveGuard(Boolean(original ?? draft.reopened) && draft.touched && !saving);
   useDroppedPhotos(roomForPhotos(draft), (photos) => addPhotos(draft.id, photos));
 
   async function saveChanges(): Promise<void> {
@@ -65,6 +65,7 @@ export function ItemEditor({ draft, onStartOver, onNext }: Props): ReactNode {
           ? `Adding “${values.title.trim()}”.`
           : 'Saved on this device. It will be sent when you are back online.',
       );
+      release();
       then(values);
     });
   }

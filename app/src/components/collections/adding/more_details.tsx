@@ -4,6 +4,7 @@ import {
   GROUP_DETAIL,
   KIND_DETAILS,
 } from '@vitrine/domain/collections/item_fields';
+import { normaliseTag, splitTags } from '@vitrine/domain/collections/item_values';
 import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -11,6 +12,7 @@ import { BarcodeButton } from '@/components/scans/barcode_button';
 import { Button } from '@/components/ui/controls/button';
 import { FormText } from '@/components/ui/forms/form_text';
 import { Column } from '@/components/ui/layout/layout';
+import { Text } from '@/components/ui/text';
 import type { ItemForm } from '@/hooks/collections/adding/use_draft_form';
 import { space } from '@/theme/theme';
 import { FieldPair, share } from './field_pair';
@@ -34,6 +36,21 @@ function KindDetails({ form }: { form: ItemForm }): ReactNode {
     ));
 }
 
+/** What the fold hides, so that nothing carried from the last item is saved unseen. */
+function FoldedSummary({ form }: { form: ItemForm }): ReactNode {
+  const [details, tags] = useWatch({ control: form.control, name: ['details', 'tags'] });
+  const parts = [
+    ...DETAIL_KEYS.filter((key) => details[key]).map((key) => `${DETAIL_LABELS[key]}: ${details[key]}`),
+    ...splitTags(tags).map((tag) => `#${normaliseTag(tag)}`),
+  ];
+  if (parts.length === 0) return null;
+  return (
+    <Text size="small" color="muted" numberOfLines={2}>
+      {parts.join(' · ')}
+    </Text>
+  );
+}
+
 /** Folded until asked for, or until something in it needs fixing. `children` come first. */
 export function MoreDetails({ form, children }: { form: ItemForm; children?: ReactNode }): ReactNode {
   const { control } = form;
@@ -50,6 +67,7 @@ export function MoreDetails({ form, children }: { form: ItemForm; children?: Rea
         onPress={() => setOpen(!open)}
         style={styles.toggle}
       />
+      {!open && <FoldedSummary form={form} />}
       {open && (
         <>
           {children}

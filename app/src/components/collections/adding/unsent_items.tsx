@@ -17,12 +17,14 @@ import { UploadProgress } from './upload_progress';
 interface Props {
   /** Without it, the drafts of every collection. */
   collectionId?: string;
+  /** Only the edits of this item. */
+  itemId?: string;
   /** Those that the screen already shows in its own way. */
   except?(draft: Draft): boolean;
 }
 
 /** What is on this device and not yet on the server, with its uploads. Nothing, when all is sent. */
-export function UnsentItems({ collectionId, except }: Props): ReactNode {
+export function UnsentItems({ collectionId, itemId, except }: Props): ReactNode {
   const reminderStyles = useReminderStyles();
   const { navigate } = useNavigate();
   const [listed, setListed] = useState(false);
@@ -31,6 +33,7 @@ export function UnsentItems({ collectionId, except }: Props): ReactNode {
       state.drafts.filter(
         (draft) =>
           holdsWork(draft) &&
+          (!itemId || draft.original?.itemId === itemId) &&
           !except?.(draft) &&
           (!collectionId || draft.values.collectionId === collectionId),
       ),
@@ -57,7 +60,7 @@ export function UnsentItems({ collectionId, except }: Props): ReactNode {
       {unsent.length > 0 && (
         <ListRow
           icon={refused ? 'alert-circle-outline' : 'cloud-upload-outline'}
-          label={countOf(unsent.length, 'unsent item')}
+          label={countOf(unsent.length, itemId ? 'unsent change' : 'unsent item')}
           hint={refused ? `${countOf(refused, 'needs', 'need')} fixing` : undefined}
           danger={refused > 0}
           trailing={chevron}

@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui/controls/icon_button';
 import { Row } from '@/components/ui/layout/layout';
 import { ListRow } from '@/components/ui/layout/list_row';
 import { usePhotoUrls } from '@/hooks/collections/adding/draft_photos';
-import { changeDraft, findDraft, removeDraft } from '@/hooks/collections/adding/drafts';
+import { findDraft, removeDraft } from '@/hooks/collections/adding/drafts';
 import { confirm, type Question } from '@/hooks/use_confirm';
 import { useNavigate } from '@/hooks/use_navigate';
 import { TOUCH_TARGET } from '@/theme/theme';
@@ -30,7 +30,7 @@ function stateOf({ problem, write, frozen }: Draft): string {
   return frozen ? 'Being sent' : 'Waiting to be sent';
 }
 
-/** Opening a draft takes it out of the queue. One that the server may already have cannot be opened. */
+/** A draft that the server may already have cannot be opened. */
 export function UnsentRow({ draft, onOpen }: { draft: Draft; onOpen(): void }): ReactNode {
   const { push } = useNavigate();
   const photoUrls = usePhotoUrls(draft.photos);
@@ -39,7 +39,6 @@ export function UnsentRow({ draft, onOpen }: { draft: Draft; onOpen(): void }): 
 
   function open(): void {
     if (findDraft(draft.id)?.frozen) return;
-    void changeDraft(draft.id, { write: undefined });
     onOpen();
     push('ItemEditor', { draft: draft.id });
   }

@@ -1,4 +1,4 @@
-import { splitTags } from '@vitrine/domain/collections/adding/item_form';
+import { splitTags } from '@vitrine/domain/collections/item_values';
 import { Tags } from '@vitrine/domain/collections/items';
 import { countOf, formatCount } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';

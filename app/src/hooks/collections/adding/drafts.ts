@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import { announceError } from '@/hooks/feedback';
 import { draftStorage, type DraftStorage } from '@/services/storage/draft_storage';
 import { randomKey } from '@/services/api/ids';
+import { askToKeepStorage } from '@/services/storage/persistence';
 import { photoCopies, type PhotoCopies } from '@/services/storage/photo_copies';
 import type { Draft, DraftPhoto } from '@/types/draft';
 
@@ -28,12 +29,22 @@ const CLOSED: DraftsState = { device: null, drafts: [], photoUris: {} };
 
 export const useDrafts = create<DraftsState>(() => CLOSED);
 
+/** The ids of the drafts that an editor is showing. */
+export const openInEditor = new Set<string>();
+
 export const allDrafts = (): Draft[] => useDrafts.getState().drafts;
 export const findDraft = (id: string): Draft | undefined => allDrafts().find((draft) => draft.id === id);
 export const awaitsReview = (draft: Draft): boolean => draft.slot === BATCH && !draft.write && !draft.problem;
 /** False for an editor that was only opened. */
 export const holdsWork = (draft: Draft): boolean =>
-  draft.touched || draft.slot === BATCH || Boolean(draft.write);
+  draft.touched || draft.slot === BATCH || Boolean(draft.write ?? draft.reopened);
+
+const photosOf = (draft: Draft): DraftPhoto[] => [...draft.photos, ...(draft.reopened?.photos ?? [])];
+
+/** A reopened draft as it was saved. */
+export function requeued(draft: Draft): Draft {
+  return { ...draft, ...draft.reopened, reopened: undefined, touched: true };
+}
 
 function warnNotKept(): void {
   announceError(new Error('This device could not store your draft. Keep Vitrine open until it is sent.'));
@@ -49,9 +60,10 @@ export function openDrafts(userId: string): () => void {
     restored: new Set(),
   };
   async function read(): Promise<Omit<DraftsState, 'device'>> {
-    const drafts = await device.records.load();
+    const stored = await device.records.load();
+    const drafts = stored.map((draft) => (draft.reopened && !draft.touched ? requeued(draft) : draft));
     for (const { id } of drafts) device.restored.add(id);
-    const photos = drafts.flatMap((draft) => draft.photos);
+    const photos = drafts.flatMap(photosOf);
     const uris = await Promise.all(photos.map(async ({ id }) => [id, await device.copies.find(id)] as const));
     return { drafts, photoUris: Object.fromEntries(uris) };
   }
@@ -71,10 +83,12 @@ export async function clearDrafts(): Promise<void> {
 }
 
 async function store(draft: Draft): Promise<void> {
-  if (holdsWork(draft)) await useDrafts.getState().device?.records.save(draft).catch(warnNotKept);
+  if (!holdsWork(draft)) return;
+  askToKeepStorage();
+  await useDrafts.getState().device?.records.save(draft).catch(warnNotKept);
 }
 
-export function addDraft(start: Pick<Draft, 'slot' | 'values' | 'photos' | 'original'>): Draft {
+export function addDraft(start: Pick<Draft, 'slot' | 'values' | 'photos' | 'original' | 'pocket'>): Draft {
   const order = Math.max(Date.now(), (allDrafts().at(-1)?.order ?? 0) + 1);
   const draft = { ...start, id: randomKey(), order, touched: false };
   useDrafts.setState({ drafts: [...allDrafts(), draft] });
@@ -89,7 +103,7 @@ export async function changeDraft(id: string, changes: Partial<Draft>): Promise<
   const after = { ...before, ...changes };
   useDrafts.setState({ drafts: allDrafts().map((draft) => (draft === before ? after : draft)) });
   await store(after);
-  await dropCopies(before.photos);
+  await dropCopies(photosOf(before));
 }
 
 export async function removeDraft(id: string): Promise<void> {
@@ -97,13 +111,14 @@ export async function removeDraft(id: string): Promise<void> {
   if (!draft) return;
   useDrafts.setState({ drafts: allDrafts().filter((other) => other !== draft) });
   await useDrafts.getState().device?.records.remove(id).catch(announceError);
-  await dropCopies(draft.photos);
+  await dropCopies(photosOf(draft));
 }
 
 export function changePhoto(id: string, changes: Partial<DraftPhoto>): void {
-  const draft = allDrafts().find(({ photos }) => photos.some((photo) => photo.id === id));
-  const photos = draft?.photos.map((photo) => (photo.id === id ? { ...photo, ...changes } : photo));
-  if (draft) void changeDraft(draft.id, { photos });
+  for (const draft of allDrafts().filter(({ photos }) => photos.some((photo) => photo.id === id))) {
+    const photos = draft.photos.map((photo) => (photo.id === id ? { ...photo, ...changes } : photo));
+    void changeDraft(draft.id, { photos });
+  }
 }
 
 export function setPhotoUri(id: string, uri: string | undefined): void {
@@ -118,7 +133,11 @@ export async function keepCopy(id: string, uri: string): Promise<void> {
 
 /** Deletes the copies of those of these photos that no draft holds any more. */
 export async function dropCopies(photos: readonly DraftPhoto[]): Promise<void> {
-  const held = new Set(allDrafts().flatMap((draft) => draft.photos.map(({ id }) => id)));
+  const held = new Set(
+    allDrafts()
+      .flatMap(photosOf)
+      .map(({ id }) => id),
+  );
   for (const { id, url } of photos.filter((photo) => !held.has(photo.id))) {
     // Add many still shows the photos of the items that it has sent.
     setPhotoUri(id, url);

@@ -1,9 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
+import type { Item } from '@vitrine/domain/collections/items';
 import { create } from 'zustand';
 import { uploadPhoto } from '@/hooks/media/photos';
 import type { Draft, DraftPhoto, DraftWrite } from '@/types/draft';
 import { messageOf, RequestError } from '@/utils/request_error';
 import { allDrafts, changeDraft, changePhoto, findDraft, useDrafts } from './drafts';
+import { aheadOf, nextTurn, queuedChanges, targetOf } from './queued_writes';
 import { goneElsewhere, isFinal, photosToSend, refuseDraft, sendDraft } from './send_draft';
 
 const PARALLEL_UPLOADS = 3;
@@ -30,6 +32,7 @@ export const useQueue = create<QueueState>(() => IDLE);
 
 const uploads = new Map<string, AbortController>();
 let sending = false;
+let showSaved: ((item: Item) => void) | undefined;
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 let retryDelay = FIRST_RETRY_MS;
 
@@ -84,7 +87,8 @@ async function upload(draftId: string, { id, copy }: DraftPhoto): Promise<void> 
 async function send(draft: Draft, write: DraftWrite): Promise<void> {
   sending = true;
   try {
-    if (await sendDraft(draft, write)) useQueue.setState(({ sent }) => ({ sent: sent + 1 }));
+    if (await sendDraft(draft, write, (item) => showSaved?.(item)))
+      useQueue.setState(({ sent }) => ({ sent: sent + 1 }));
   } catch (error) {
     fail(draft.id, error);
   }
@@ -106,7 +110,7 @@ function advance(): void {
   const hopeless = queued.find((draft) => holdUpOf(draft, failures)?.final);
   // The change of the draft brings the queue back here.
   if (hopeless) return void refuseDraft(hopeless.id, holdUpOf(hopeless, failures)?.message ?? '');
-  const next = queued.find((draft) => !holdUpOf(draft, failures));
+  const next = queued.find((draft) => !holdUpOf(draft, failures) && aheadOf(draft, allDrafts()).length === 0);
   if (!sending && next?.write && photosToSend(next).every((photo) => photo.url)) void send(next, next.write);
 }
 
@@ -115,7 +119,8 @@ function abortUploads(): void {
 }
 
 /** Sends drafts as they become ready, until the returned function is called. */
-export function runQueue(): () => void {
+export function runQueue(onSaved: (item: Item) => void): () => void {
+  showSaved = onSaved;
   const stops = [
     useDrafts.subscribe((state, before) => state.drafts !== before.drafts && advance()),
     // An upload on a connection that has gone would hold its place for minutes.
@@ -132,7 +137,18 @@ export function runQueue(): () => void {
 
 /** A second call for the same draft does nothing, so a double tap is one write. */
 export async function enqueue(draftId: string, write: DraftWrite): Promise<void> {
-  if (!findDraft(draftId)?.write) await changeDraft(draftId, { write, problem: undefined, touched: true });
+  if (findDraft(draftId)?.write) return;
+  const queuedAt = nextTurn(allDrafts());
+  const stored = changeDraft(draftId, {
+    write,
+    queuedAt,
+    problem: undefined,
+    reopened: undefined,
+    touched: true,
+  });
+  // Its editor waits for the answer, so an earlier edit does not sit out its pause first.
+  if (write.kind === 'edit') retry((failure) => failure.final);
+  await stored;
 }
 
 export type Outcome = 'sent' | 'refused' | 'waiting';
@@ -147,11 +163,26 @@ export function outcomeOf(draftId: string): Promise<Outcome> {
     }
     function check(): void {
       const draft = findDraft(draftId);
-      if (!draft) settle('sent');
-      else if (!draft.write) settle('refused');
-      else if (!onlineManager.isOnline() || holdUpOf(draft, useQueue.getState().failures)?.final === false)
-        settle('waiting');
+      if (!draft) return settle('sent');
+      if (!draft.write) return settle('refused');
+      const { failures } = useQueue.getState();
+      const heldUp = [draft, ...aheadOf(draft, allDrafts())].some(
+        (one) => one.reopened ?? holdUpOf(one, failures)?.final === false,
+      );
+      if (heldUp || !onlineManager.isOnline()) settle('waiting');
     }
     check();
   });
+}
+
+/** For a write that bypasses the queue: resolves once no queued edit of these items, or of any, could undo it. */
+export async function sendQueuedEditsFirst(itemIds?: readonly string[]): Promise<void> {
+  const earlier = queuedChanges(allDrafts()).filter(
+    (draft) => itemIds?.includes(targetOf(draft) ?? '') ?? true,
+  );
+  if (earlier.length > 0) retry((failure) => failure.final);
+  for (const { id, values } of earlier) {
+    if ((await outcomeOf(id)) === 'waiting')
+      throw new Error(`An earlier change to “${values.title}” could not be sent yet. Try again in a moment.`);
+  }
 }

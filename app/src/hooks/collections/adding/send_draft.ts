@@ -1,5 +1,5 @@
 import { addingRoutes } from '@vitrine/domain/collections/adding/adding';
-import { itemRoutes } from '@vitrine/domain/collections/items';
+import { itemRoutes, type Item } from '@vitrine/domain/collections/items';
 import { call } from '@/services/api/http';
 import type { Draft, DraftPhoto, DraftWrite } from '@/types/draft';
 import { isRefusal, messageOf, type RequestError } from '@/utils/request_error';
@@ -16,16 +16,21 @@ export function photosToSend({ write, photos }: Draft): DraftPhoto[] {
   return write?.kind === 'copy' ? [] : photos;
 }
 
-function request({ id, photos }: Draft, write: DraftWrite): Promise<unknown> {
+function request({ id, photos, pocket }: Draft, write: DraftWrite): Promise<Item> {
   const once = { idempotencyKey: id };
   const photoUrls = photos.flatMap((photo) => photo.url ?? []);
-  if (write.kind === 'create') return call(itemRoutes.create, { body: { ...write.fields, photoUrls } }, once);
+  if (write.kind === 'create')
+    return call(itemRoutes.create, { body: { ...write.fields, photoUrls, pocket } }, once);
   const params = { id: write.itemId };
   if (write.kind === 'copy') return call(addingRoutes.addCopy, { params }, once);
-  return call(itemRoutes.edit, {
-    params,
-    body: { ...write.changes, ...(write.withPhotos && { photoUrls }) },
-  });
+  return call(
+    itemRoutes.edit,
+    {
+      params,
+      body: { ...write.changes, ...(write.withPhotos && { photoUrls }) },
+    },
+    once,
+  );
 }
 
 /** Takes a draft out of the queue, with everything in it kept for the collector to fix. */
@@ -54,16 +59,20 @@ export async function goneElsewhere(draftId: string): Promise<boolean> {
 }
 
 /** Resolves to whether the server now has it. Rejects when it should be tried again as it is. */
-export async function sendDraft(draft: Draft, write: DraftWrite): Promise<boolean> {
+export async function sendDraft(
+  draft: Draft,
+  write: DraftWrite,
+  onSaved: (item: Item) => void,
+): Promise<boolean> {
   await changeDraft(draft.id, { frozen: true });
   try {
-    await request(draft, write);
+    onSaved(await request(draft, write));
   } catch (error) {
     if (!isFinal(error)) throw error;
     const { code, url } = error.body;
     if (code === 'unknown_media' && (await uploadAgain(draft, url))) return false;
     // A key that is taken means that another tab sent this draft, with its own uploads.
-    if (code !== 'idempotency_key_reused') {
+    if (code !== 'idempotency_key_reused' && code !== 'since_deleted') {
       await refuseDraft(draft.id, messageOf(error));
       return false;
     }

@@ -1,8 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Category } from '@vitrine/domain/core/categories';
 import type { Collection } from '@vitrine/domain/collections/collections';
-import { changedFields, itemForm, type ItemFields } from '@vitrine/domain/collections/adding/item_form';
+import {
+  changedFields,
+  itemForm,
+  regrouped,
+  type ItemFields,
+} from '@vitrine/domain/collections/adding/item_form';
 import type { TypedItem } from '@vitrine/domain/collections/adding/typed_item';
+import { keysOf } from '@vitrine/domain/core/records';
 import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useMe } from '@/hooks/accounts/use_session';
@@ -11,6 +17,7 @@ import { useCollectionsOf } from '@/hooks/collections/use_collections';
 import { useCurrency } from '@/hooks/use_server_info';
 import type { Draft, DraftWrite } from '@/types/draft';
 import { changeDraft, findDraft } from './drafts';
+import { photoWorkDone } from './photo_work';
 import { enqueue, useQueue } from './queue';
 
 export type ItemForm = UseFormReturn<TypedItem, unknown, ItemFields>;
@@ -37,6 +44,27 @@ let lastQueuedAt = -Infinity;
 const isEcho = (draftId: string): boolean =>
   !findDraft(draftId)?.touched && Math.abs(Date.now() - lastQueuedAt) < DOUBLE_TAP_MS;
 
+/** An import with no photo may stay without. */
+const lacksPhoto = ({ photos, original }: Draft): boolean =>
+  photos.length === 0 && original?.photoIds.length !== 0;
+
+/** A new item's set does not stay behind, out of sight, when its kind changes. */
+function useRegrouping({ subscribe, getValues, setValue }: ItemForm, isNew: boolean): void {
+  useEffect(() => {
+    if (!isNew) return undefined;
+    const carried = { ...getValues('details') };
+    let kind = getValues('category');
+    return subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        const changes = regrouped(values, kind, carried);
+        kind = values.category;
+        for (const key of keysOf(changes)) setValue(`details.${key}`, changes[key]);
+      },
+    });
+  }, [subscribe, getValues, setValue, isNew]);
+}
+
 interface DraftForm {
   form: ItemForm;
   photoError: string | undefined;
@@ -57,13 +85,14 @@ export function useDraftForm(draft: Draft): DraftForm {
     defaultValues: { ...draft.values, collectionId, category },
   });
 
+  useRegrouping(form, !draft.original);
   const { subscribe, getValues } = form;
   useEffect(() => {
     let stored = JSON.stringify(getValues());
     return subscribe({
       formState: { values: true },
-      callback({ values }) {
-        const typed = JSON.stringify(values);
+      callback() {
+        const typed = JSON.stringify(getValues());
         if (typed === stored || findDraft(draft.id)?.write) return;
         stored = typed;
         void changeDraft(draft.id, { values: JSON.parse(typed) as TypedItem, touched: true });
@@ -73,7 +102,6 @@ export function useDraftForm(draft: Draft): DraftForm {
 
   const [tried, setTried] = useState(false);
   const badPhoto = useQueue(({ failures }) => draft.photos.some(({ id }) => failures[id]?.final));
-  const lacksPhoto = draft.photos.length === 0 && draft.original?.photoIds.length !== 0;
 
   async function mayMove(to: string): Promise<boolean> {
     const from = draft.original?.values.collectionId;
@@ -91,7 +119,8 @@ export function useDraftForm(draft: Draft): DraftForm {
     setTried(true);
     let queued = false;
     await form.handleSubmit(async (fields) => {
-      if (lacksPhoto || badPhoto || !(await mayMove(fields.collectionId))) return;
+      if (!(await photoWorkDone(draft.id)) || lacksPhoto(findDraft(draft.id) ?? draft)) return;
+      if (badPhoto || !(await mayMove(fields.collectionId))) return;
       const current = findDraft(draft.id);
       if (!current || current.write) return;
       const values = JSON.parse(JSON.stringify(getValues())) as TypedItem;
@@ -104,7 +133,7 @@ export function useDraftForm(draft: Draft): DraftForm {
     return queued;
   }
 
-  const photoError = lacksPhoto
+  const photoError = lacksPhoto(draft)
     ? 'Add a photo.'
     : badPhoto
       ? 'Replace or remove the photo that failed.'

@@ -3,10 +3,21 @@ import type { Item } from '@vitrine/domain/collections/items';
 import { blankItem, type TypedItem } from '@vitrine/domain/collections/adding/typed_item';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { announce } from '@/hooks/feedback';
-import type { Draft } from '@/types/draft';
+import type { Draft, DraftPhoto } from '@/types/draft';
 import type { ScreenProps } from '@/types/screen_params';
 import { backUpPhotos, uploadedPhoto } from './draft_photos';
-import { addDraft, allDrafts, findDraft, holdsWork, removeDraft, useDrafts } from './drafts';
+import {
+  addDraft,
+  allDrafts,
+  changeDraft,
+  findDraft,
+  holdsWork,
+  openInEditor,
+  removeDraft,
+  requeued,
+  useDrafts,
+} from './drafts';
+import { queuedChanges } from './queued_writes';
 
 type Params = ScreenProps<'ItemEditor'>['params'];
 
@@ -15,10 +26,18 @@ function slotOf({ id, duplicateOf, collectionId = '' }: Params): string {
   return duplicateOf ? `duplicate/${duplicateOf}` : `new/${collectionId}`;
 }
 
+/** An edit that is still in the queue may have photos that the server lacks. */
+function photosOf({ id, photoUrls }: Item): DraftPhoto[] {
+  const unsent = queuedChanges(allDrafts()).filter(
+    ({ write }) => write?.kind === 'edit' && write.itemId === id && write.withPhotos,
+  );
+  return unsent.at(-1)?.photos ?? photoUrls.map(uploadedPhoto);
+}
+
 function begin(params: Params, item: Item | undefined): Draft {
   const slot = slotOf(params);
   if (!item) return addDraft({ slot, values: blankItem(params.collectionId), photos: [] });
-  const photos = item.photoUrls.map(uploadedPhoto);
+  const photos = photosOf(item);
   if (params.id) {
     const values = typedItemOf(item);
     return addDraft({
@@ -33,20 +52,34 @@ function begin(params: Params, item: Item | undefined): Draft {
   return draft;
 }
 
+/** Takes a draft out of the queue while it is open, unless the server may already have it. */
+function reopen(id: string): void {
+  const draft = findDraft(id);
+  if (!draft?.write || draft.frozen) return;
+  const { write, values, photos } = draft;
+  void changeDraft(id, { write: undefined, touched: false, reopened: { write, values, photos } });
+}
+
 /** A refused new item waits to be opened by name, so that it never takes the place of a fresh one. */
 function unfinished(params: Params): Draft | undefined {
   const open = allDrafts().filter((draft) => !draft.write);
   return (
     open.find(({ id }) => id === params.draft) ??
-    open.find((draft) => draft.slot === slotOf(params) && draft.touched && (draft.original || !draft.problem))
+    open.find(
+      (draft) =>
+        draft.slot === slotOf(params) &&
+        draft.touched &&
+        (draft.original || !(draft.problem ?? draft.reopened)),
+    )
   );
 }
 
-/** A new item's draft outlives its editor. Leaving an existing item's editor has already asked. */
+/** A new item's draft outlives its editor. Leaving that of an existing or a saved item has already asked. */
 function putAway(id: string): void {
   const draft = findDraft(id);
   if (!draft || draft.write) return;
-  if (draft.original || !holdsWork(draft)) void removeDraft(id);
+  if (draft.reopened) void changeDraft(id, requeued(draft));
+  else if (draft.original || !holdsWork(draft)) void removeDraft(id);
   else announce('Kept as a draft on this device.', { label: 'Discard', onPress: () => void removeDraft(id) });
 }
 
@@ -72,11 +105,18 @@ export function useEditorDraft(params: Params, item: Item | undefined, ready: bo
   const open = useEffectEvent(() => {
     // A fresher answer about the item replaces what has not been touched.
     if (opened && (!draft || holdsWork(draft))) return;
+    if (!opened && params.draft) reopen(params.draft);
     const earlier = opened ? undefined : unfinished(params);
     if (earlier) setOpened({ id: earlier.id, resumed: true });
     else startOver();
   });
   useEffect(() => (stored && ready ? open() : undefined), [stored, ready, item]);
+
+  const openedId = opened?.id ?? '';
+  useEffect(() => {
+    openInEditor.add(openedId);
+    return () => void openInEditor.delete(openedId);
+  }, [openedId]);
 
   const close = useEffectEvent(() => opened && putAway(opened.id));
   useEffect(() => () => close(), []);

@@ -12,6 +12,7 @@ import { useEffect, useRef } from 'react';
 import { announce, announceError, announceSaved } from '@/hooks/feedback';
 import { useApiMutation } from '@/hooks/use_api';
 import { call } from '@/services/api/http';
+import { sendQueuedEditsFirst } from '../adding/queue';
 
 function undoneText({ count, kept }: UndoResult): string {
   if (kept === 0) return 'Undone';
@@ -71,7 +72,7 @@ export interface Bulk {
 }
 
 export function useBulk(onDone: () => void): Bulk {
-  const request = useApiMutation(bulkRoutes.apply);
+  const request = useApiMutation(bulkRoutes.apply, undefined, sendQueuedEditsFirst);
   const announceOutcome = useAnnounceOutcome();
   const send = (body: NonNullable<typeof request.variables>['body']): void =>
     void announceOutcome(request.mutateAsync({ body })).then((done) => done && onDone());

@@ -1,15 +1,14 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
-import { itemSearchRoutes } from '@vitrine/domain/collections/item_search';
 import { itemRoutes, type Item } from '@vitrine/domain/collections/items';
 import { amountText, parseAmount } from '@vitrine/domain/core/money';
 import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
 import { announceError } from '@/hooks/feedback';
-import { queryKeyOf } from '@/hooks/use_api';
 import { useCurrency } from '@/hooks/use_server_info';
 import { call } from '@/services/api/http';
 import { messageOf } from '@/utils/request_error';
-import type { WindowedData } from './use_windowed_pages';
+import { sendQueuedEditsFirst } from '../adding/queue';
+import { showSavedItems } from '../cached_items';
 
 interface Typed {
   text: string;
@@ -23,21 +22,6 @@ const useTypedPrices = create<Record<string, Typed | undefined>>(() => ({}));
 const typedFor = (id: string): Typed | undefined => useTypedPrices.getState()[id];
 const setTyped = (id: string, typed: Typed | undefined): void => useTypedPrices.setState({ [id]: typed });
 
-/** A price changes no count, order or filter, so the lists are corrected in place and not read again. */
-function showPrice(client: QueryClient, { id, askingPriceCents }: Item): void {
-  const priced = (item: Item): Item => (item.id === id ? { ...item, askingPriceCents } : item);
-  client.setQueriesData<WindowedData<Item>>(
-    { queryKey: queryKeyOf(itemSearchRoutes.inCollection) },
-    (data) =>
-      data?.pages && {
-        ...data,
-        pages: data.pages.map((page) => ({ ...page, items: page.items.map(priced) })),
-      },
-  );
-  for (const route of [itemRoutes.get, itemSearchRoutes.own])
-    void client.invalidateQueries({ queryKey: queryKeyOf(route) });
-}
-
 async function savePrice(client: QueryClient, item: Item, currency: string): Promise<void> {
   const typed = typedFor(item.id);
   if (!typed || typed.saving) return;
@@ -47,10 +31,9 @@ async function savePrice(client: QueryClient, item: Item, currency: string): Pro
   const sent = { text, saving: true };
   setTyped(item.id, sent);
   try {
-    showPrice(
-      client,
-      await call(itemRoutes.edit, { params: { id: item.id }, body: { askingPriceCents: amount.cents } }),
-    );
+    await sendQueuedEditsFirst([item.id]);
+    const body = { askingPriceCents: amount.cents };
+    showSavedItems(client, [await call(itemRoutes.edit, { params: { id: item.id }, body })]);
     if (typedFor(item.id) === sent) setTyped(item.id, undefined);
   } catch (error) {
     if (typedFor(item.id) === sent) setTyped(item.id, { text, error: messageOf(error) });

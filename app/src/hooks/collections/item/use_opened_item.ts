@@ -6,17 +6,18 @@ import {
 } from '@tanstack/react-query';
 import type { ViewQuery } from '@vitrine/domain/collections/collections';
 import type { Page } from '@vitrine/domain/core/common';
-import { itemSearchRoutes } from '@vitrine/domain/collections/item_search';
 import type { Item } from '@vitrine/domain/collections/items';
+import { useMemo } from 'react';
 import { queryKeyOf } from '@/hooks/use_api';
+import { useUnsentEdits } from '../adding/use_unsent_edits';
+import { ITEM_LISTS } from '../cached_items';
 import { useItem } from '../use_collections';
 
 /** In the lists that are open. A preview as a visitor never borrows the owner's copy, nor the other way round. */
-function findListed(client: QueryClient, id: string, as: ViewQuery['as']): Item | undefined {
-  return [itemSearchRoutes.inCollection, itemSearchRoutes.own]
-    .flatMap((route) =>
-      client.getQueriesData<InfiniteData<Page<Item>>>({ queryKey: queryKeyOf(route), type: 'active' }),
-    )
+function findListed(client: QueryClient, id: string | undefined, as: ViewQuery['as']): Item | undefined {
+  return ITEM_LISTS.flatMap((route) =>
+    client.getQueriesData<InfiniteData<Page<Item>>>({ queryKey: queryKeyOf(route), type: 'active' }),
+  )
     .filter(([[, , input]]) => (input as { query?: ViewQuery } | undefined)?.query?.as === as)
     .flatMap(([, list]) => list?.pages ?? [])
     .flatMap((page) => page.items)
@@ -26,8 +27,10 @@ function findListed(client: QueryClient, id: string, as: ViewQuery['as']): Item 
 type OpenedItem = Pick<UseQueryResult<Item>, 'data' | 'error' | 'isPaused' | 'refetch'>;
 
 /** Until the server answers, the copy in the list stands in. So a tile opens at once, and with no signal. */
-export function useOpenedItem(id: string, view: ViewQuery): OpenedItem {
+export function useOpenedItem(id: string | undefined, view: ViewQuery = {}): OpenedItem {
   const client = useQueryClient();
   const { data, error, isPaused, refetch } = useItem(id, view);
-  return { data: data ?? findListed(client, id, view.as), error, isPaused, refetch };
+  const withUnsent = useUnsentEdits();
+  const known = data ?? findListed(client, id, view.as);
+  return { data: useMemo(() => known && withUnsent(known), [known, withUnsent]), error, isPaused, refetch };
 }
