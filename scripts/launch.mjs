@@ -13,6 +13,7 @@ const COMMANDS = {
   drill: ['drill/run.ts'],
   package: ['scripts/package/bundle.ts'],
   'check-package': ['scripts/package/check.ts'],
+  'stripe-sandbox': ['scripts/stripe_sandbox.ts'],
   fixture: ['scripts/stored_fixture.ts'],
   'import-report': ['scripts/import_report.ts'],
   'scan-report': ['scripts/scan_report.ts'],

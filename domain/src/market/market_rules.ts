@@ -45,14 +45,15 @@ export function orderTotal(order: { itemCents: number; shippingCents: number }):
   return order.itemCents + order.shippingCents;
 }
 
-/** A partial refund comes out of the seller's share and the fee in proportion. */
+/** A partial refund or chargeback comes out of the seller's share and the fee in proportion. */
 export function sellerProceeds(order: {
   itemCents: number;
   shippingCents: number;
   feeCents: number;
   refundedCents?: number;
+  partDisputedCents?: number;
 }): number {
   const total = orderTotal(order);
-  const kept = total - (order.refundedCents ?? 0);
+  const kept = Math.max(0, total - (order.refundedCents ?? 0) - (order.partDisputedCents ?? 0));
   return kept - Math.round((order.feeCents * kept) / total);
 }

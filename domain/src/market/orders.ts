@@ -78,7 +78,10 @@ export const Order = z.object({
   disputeReason: z.string().nullable(),
   payoutStatus: z.enum(['held', 'releasing', 'released', 'failed', 'reversed']).nullable(),
   refundStatus: z.enum(['pending', 'succeeded', 'failed']).nullable(),
-  chargeback: z.enum(['open', 'won', 'lost']).nullable(),
+  /** An `inquiry` takes no money. `open` and `lost` concern the whole charge. */
+  chargeback: z.enum(['inquiry', 'open', 'part_open', 'won', 'lost', 'part_lost']).nullable(),
+  /** What the bank holds or has returned, where that is only part of the charge. */
+  partDisputedCents: z.int(),
   /** The item that the buyer made of it. Only they receive it. */
   addedItemId: Id.nullable(),
   createdAt: Timestamp,

@@ -9,15 +9,22 @@ export const Country = z
   .regex(/^[A-Z]{2}$/, 'Use a two-letter country code, such as US.');
 
 export const PaymentSetup = z.object({
-  /** `test` is the local stand-in, and `off` a deployment with no Stripe keys. */
+  /** `test` is the local stand-in, and `off` a deployment with no Stripe keys, or whose currency Stripe does not settle. */
   processor: z.enum(['stripe', 'test', 'off']),
   publishableKey: z.string().nullable(),
   /** Where the operator's Stripe account is, which the wallets on phones need. */
   merchantCountry: z.string().nullable(),
+  /** Where a seller's bank may be. Empty while the processor cannot be reached. */
+  payableCountries: z.array(z.string()),
 });
 export type PaymentSetup = z.infer<typeof PaymentSetup>;
 
-export const PayoutStatus = z.object({ country: z.string().nullable(), payoutsEnabled: z.boolean() });
+export const PayoutStatus = z.object({
+  country: z.string().nullable(),
+  payoutsEnabled: z.boolean(),
+  /** Why the seller's bank refused the latest payout from their balance. */
+  bankProblem: z.string().optional(),
+});
 export type PayoutStatus = z.infer<typeof PayoutStatus>;
 
 export const OnboardingRequest = z.object({

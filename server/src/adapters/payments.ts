@@ -4,6 +4,7 @@ import type { Context } from '#platform/context.ts';
 import { conflict } from '#platform/http/errors.ts';
 import { defineResource } from '#platform/resources.ts';
 import { StartupError } from '#platform/startup/startup_error.ts';
+import { cannotSettle } from './processor_refusal.ts';
 import type { StripeAccess, StripeProcessor } from './stripe_processor.ts';
 
 function configuredAccess(config: Config): StripeAccess | undefined {
@@ -22,11 +23,15 @@ function configuredAccess(config: Config): StripeAccess | undefined {
     );
   return {
     secretKey: STRIPE_SECRET_KEY,
-    webhookSecrets: { payments: STRIPE_WEBHOOK_SECRET, accounts: STRIPE_ACCOUNT_WEBHOOK_SECRET },
+    webhookSecrets: {
+      payments: STRIPE_WEBHOOK_SECRET,
+      accounts: STRIPE_ACCOUNT_WEBHOOK_SECRET,
+      payouts: config.STRIPE_PAYOUT_WEBHOOK_SECRET,
+    },
   };
 }
 
-const connection = defineResource<{ access?: StripeAccess; processor?: Promise<StripeProcessor> }>((ctx) => ({
+const connection = defineResource<{ access?: StripeAccess; processor?: StripeProcessor }>((ctx) => ({
   access: configuredAccess(ctx.config),
 }));
 
@@ -41,18 +46,24 @@ export function processorKind(ctx: Context): PaymentSetup['processor'] {
   return access.loopbackPort ? 'test' : 'stripe';
 }
 
-export function requireSelling(ctx: Context): StripeAccess {
+function requireAccess(ctx: Context): StripeAccess {
   const { access } = connection(ctx);
   if (!access)
     throw conflict('selling_off', 'Selling is off on this server, because it has no card processor.');
   return access;
 }
 
+/** For new sales. Those already made are still refunded and settled. */
+export function requireSelling(ctx: Context): void {
+  requireAccess(ctx);
+  if (connection(ctx).processor?.sellers.lastSeenPlatform?.settlesCurrency === false)
+    throw conflict('selling_off', cannotSettle(ctx.config.CURRENCY));
+}
+
 /** The SDK is large, so it loads on first use. */
-export function processor(ctx: Context): Promise<StripeProcessor> {
+export async function processor(ctx: Context): Promise<StripeProcessor> {
   if (ctx.pending) throw new Error('The processor must not be called inside a transaction.');
-  const access = requireSelling(ctx);
-  return (connection(ctx).processor ??= import('./stripe_processor.ts').then(
-    ({ StripeProcessor }) => new StripeProcessor(access),
-  ));
+  const access = requireAccess(ctx);
+  const { StripeProcessor } = await import('./stripe_processor.ts');
+  return (connection(ctx).processor ??= new StripeProcessor(access, ctx.config.CURRENCY));
 }

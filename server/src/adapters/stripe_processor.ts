@@ -1,12 +1,13 @@
 import type { Order } from '@vitrine/domain/market/orders';
 import Stripe from 'stripe';
-import { ProcessorRefusal } from './processor_refusal.ts';
-
-export type WebhookKind = 'payments' | 'accounts';
+import { cannotSettle, ProcessorRefusal } from './processor_refusal.ts';
+import { explainRefusal, idOf } from './stripe_replies.ts';
+import { StripeSellers } from './stripe_sellers.ts';
+import { StripeWebhooks, type WebhookSecrets } from './stripe_webhooks.ts';
 
 export interface StripeAccess {
   secretKey: string;
-  webhookSecrets: Record<WebhookKind, string>;
+  webhookSecrets: WebhookSecrets;
   /** Where the stand-in listens, in local mode. */
   loopbackPort?: number;
 }
@@ -43,23 +44,15 @@ export interface Transfers {
   ourMoves: number;
 }
 
-/** What a webhook is about. Nothing else in it is believed: the object is read again. */
-export interface WebhookSubject {
-  paymentId?: string;
-  orderId?: string;
-  accountId?: string;
-}
+export type Dispute = Pick<Order, 'chargeback' | 'partDisputedCents'>;
 
 /** Tells our reversals from those made in the dashboard. */
 const OURS = { made_by: 'vitrine' };
-/** The longest page, which is more than one order can have. */
+/** The longest page. Only an order's refunds can need another. */
 const ALL = { limit: 100 };
 
 const sumOf = (objects: { amount: number }[]): number => objects.reduce((sum, { amount }) => sum + amount, 0);
 const hasFailed = ({ status }: Stripe.Refund): boolean => status === 'failed' || status === 'canceled';
-
-const idOf = (object: string | { id: string } | null | undefined): string | undefined =>
-  typeof object === 'string' ? object : object?.id;
 
 function paymentOf(intent: Stripe.PaymentIntent): Payment {
   return {
@@ -72,77 +65,42 @@ function paymentOf(intent: Stripe.PaymentIntent): Payment {
   };
 }
 
-function explainRefusal(error: unknown): never {
-  if (error instanceof Stripe.errors.StripeInvalidRequestError && error.statusCode === 400)
-    throw new ProcessorRefusal((error.raw as { message?: string }).message ?? error.message);
-  throw error;
+/** A dispute of the whole charge can come to a little less, when exchange rates have moved. */
+const WHOLE_SHARE = 0.9;
+
+function disputeOf(all: Stripe.Dispute[], chargedCents: number): Dispute {
+  const standing = all.filter(({ status }) => !['won', 'warning_closed', 'prevented'].includes(status));
+  const takingMoney = standing.filter(({ status }) => !status.startsWith('warning_'));
+  if (takingMoney.length === 0)
+    return {
+      chargeback: standing.length > 0 ? 'inquiry' : all.length > 0 ? 'won' : null,
+      partDisputedCents: 0,
+    };
+  const state = takingMoney.every(({ status }) => status === 'lost') ? 'lost' : 'open';
+  const cents = sumOf(takingMoney);
+  return cents < chargedCents * WHOLE_SHARE
+    ? { chargeback: `part_${state}`, partDisputedCents: cents }
+    : { chargeback: state, partDisputedCents: 0 };
 }
 
 /** Stripe Connect with separate charges and transfers. */
 export class StripeProcessor {
   private readonly stripe: Stripe;
-  private readonly webhookSecrets: StripeAccess['webhookSecrets'];
-  private country: string | undefined;
+  readonly sellers: StripeSellers;
+  readonly webhooks: StripeWebhooks;
 
-  constructor({ secretKey, webhookSecrets, loopbackPort }: StripeAccess) {
-    this.webhookSecrets = webhookSecrets;
+  constructor({ secretKey, webhookSecrets, loopbackPort }: StripeAccess, currency: string) {
     this.stripe = new Stripe(secretKey, {
       telemetry: false,
       timeout: 8000,
       ...(loopbackPort && { host: '127.0.0.1', port: loopbackPort, protocol: 'http', maxNetworkRetries: 0 }),
     });
-  }
-
-  async merchantCountry(): Promise<string | null> {
-    this.country ??= (await this.stripe.v1.accounts.retrieveCurrent()).country;
-    return this.country ?? null;
-  }
-
-  async createSeller(seller: { country: string; email?: string }, idempotencyKey: string): Promise<string> {
-    const account = await this.stripe.v2.core.accounts
-      .create(
-        {
-          contact_email: seller.email,
-          identity: { country: seller.country },
-          dashboard: 'express',
-          defaults: { responsibilities: { fees_collector: 'application', losses_collector: 'application' } },
-          configuration: {
-            recipient: { capabilities: { stripe_balance: { stripe_transfers: { requested: true } } } },
-          },
-        },
-        { idempotencyKey },
-      )
-      .catch(explainRefusal);
-    return account.id;
-  }
-
-  /** An expired link leads back too: only a signed-in seller gets another. */
-  async onboardingLink(account: string, backUrl: string): Promise<string> {
-    const link = await this.stripe.v2.core.accountLinks
-      .create({
-        account,
-        use_case: {
-          type: 'account_onboarding',
-          account_onboarding: { refresh_url: backUrl, return_url: backUrl },
-        },
-      })
-      .catch(explainRefusal);
-    return link.url;
-  }
-
-  async canBePaid(accountId: string): Promise<boolean> {
-    const account = await this.stripe.v2.core.accounts.retrieve(accountId, {
-      include: ['configuration.recipient'],
-    });
-    const balance = account.configuration?.recipient?.capabilities?.stripe_balance;
-    return (
-      !account.closed &&
-      balance?.stripe_transfers?.status === 'active' &&
-      balance.payouts?.status === 'active'
-    );
+    this.sellers = new StripeSellers(this.stripe, currency);
+    this.webhooks = new StripeWebhooks(this.stripe, webhookSecrets);
   }
 
   async createPayment({ orderId, amountCents, currency }: Amount, idempotencyKey: string): Promise<Payment> {
+    if (!(await this.sellers.platform()).settlesCurrency) throw new ProcessorRefusal(cannotSettle(currency));
     const params: Stripe.PaymentIntentCreateParams = {
       amount: amountCents,
       currency: currency.toLowerCase(),
@@ -170,13 +128,9 @@ export class StripeProcessor {
     return this.stripe.v1.paymentIntents.cancel(id).then(paymentOf, () => this.readPayment(id));
   }
 
-  async chargebackOf(paymentId: string): Promise<Order['chargeback']> {
+  async disputeOf(paymentId: string, chargedCents: number): Promise<Dispute> {
     const { data } = await this.stripe.v1.disputes.list({ payment_intent: paymentId });
-    if (data.length === 0) return null;
-    if (data.some(({ status }) => status === 'lost')) return 'lost';
-    return data.every(({ status }) => ['won', 'warning_closed', 'prevented'].includes(status))
-      ? 'won'
-      : 'open';
+    return disputeOf(data, chargedCents);
   }
 
   async transfersOf(orderId: string): Promise<Transfers> {
@@ -219,7 +173,9 @@ export class StripeProcessor {
   }
 
   async refundsOf(paymentId: string): Promise<Refunds> {
-    const { data } = await this.stripe.v1.refunds.list({ payment_intent: paymentId, ...ALL });
+    const data = await this.stripe.v1.refunds
+      .list({ payment_intent: paymentId, ...ALL })
+      .autoPagingToArray({ limit: 10_000 });
     const standing = data.filter((refund) => !hasFailed(refund));
     return {
       cents: sumOf(standing),
@@ -228,29 +184,10 @@ export class StripeProcessor {
     };
   }
 
-  /** With no amount, Stripe refunds what earlier refunds have left. */
-  async refundRest(paymentId: string, idempotencyKey: string): Promise<void> {
+  async refundPart(paymentId: string, amount: number, idempotencyKey: string): Promise<void> {
     const refund = await this.stripe.v1.refunds
-      .create({ payment_intent: paymentId }, { idempotencyKey })
+      .create({ payment_intent: paymentId, amount }, { idempotencyKey })
       .catch(explainRefusal);
     if (hasFailed(refund)) throw new ProcessorRefusal('The refund failed.');
-  }
-
-  /** Null when the signature is wrong, or older than five minutes. */
-  readWebhook(kind: WebhookKind, body: Buffer, signature: string): WebhookSubject | null {
-    try {
-      if (kind === 'accounts') {
-        const notice = this.stripe.parseEventNotification(body, signature, this.webhookSecrets.accounts);
-        const account = 'related_object' in notice ? notice.related_object : null;
-        return { accountId: account && 'id' in account ? String(account.id) : undefined };
-      }
-      const subject = this.stripe.webhooks.constructEvent(body, signature, this.webhookSecrets.payments).data
-        .object as Stripe.PaymentIntent | Stripe.Transfer | Stripe.Charge | Stripe.Refund | Stripe.Dispute;
-      if (subject.object === 'payment_intent') return { paymentId: subject.id };
-      if (subject.object === 'transfer') return { orderId: subject.transfer_group ?? undefined };
-      return { paymentId: idOf(subject.payment_intent) };
-    } catch {
-      return null;
-    }
   }
 }

@@ -223,7 +223,13 @@ test('a suspended seller can repair their payout account and be paid, but not op
 });
 
 async function chargeBack(order, status) {
-  const dispute = { id: `dp_${order.id}`, object: 'dispute', status, payment_intent: order.paymentIntentId };
+  const dispute = {
+    id: `dp_${order.id}`,
+    object: 'dispute',
+    amount: order.totalCents,
+    status,
+    payment_intent: order.paymentIntentId,
+  };
   await keep(server.ctx, 'dp', dispute, order.paymentIntentId);
   await sendPaymentEvent(server.ctx, 'charge.dispute.closed', dispute);
 }

@@ -13,6 +13,7 @@ import { Loaded } from '@/components/ui/feedback/loaded';
 import { Screen, Scroll } from '@/components/ui/layout/screen';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/forms/text_field';
+import { useLogins } from '@/hooks/accounts/use_logins';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useOnboarding, usePaymentSetup, usePayoutStatus } from '@/hooks/payouts/use_payouts';
 import { useNavigate } from '@/hooks/use_navigate';
@@ -27,10 +28,13 @@ const TERMS = `You get the price and shipping, less a fee of ${FEE_PERCENT}% of 
 export default function PayoutsScreen(): ReactNode {
   const navigation = useNavigate();
   const maySell = inGoodStanding(useMe());
-  const processor = usePaymentSetup().data?.processor;
+  const setup = usePaymentSetup().data;
+  const processor = setup?.processor;
+  const hasNoEmail = useLogins().data?.email === null;
   const status = usePayoutStatus();
   const onboarding = useOnboarding(processor === 'test');
-  const [country, setCountry] = useState('US');
+  const [chosenCountry, setCountry] = useState<string>();
+  const country = chosenCountry ?? setup?.merchantCountry ?? 'US';
   const [email, setEmail] = useState('');
 
   if (onboarding.data) {
@@ -66,9 +70,17 @@ export default function PayoutsScreen(): ReactNode {
   return (
     <Screen title="Payouts" footer={footer}>
       <Loaded query={status}>
-        {({ payoutsEnabled, country: started }) =>
+        {({ payoutsEnabled, country: started, bankProblem }) =>
           payoutsEnabled ? (
-            <EmptyState icon="check-circle-outline" title="Payouts are on" message={TERMS}>
+            <EmptyState
+              icon={bankProblem ? 'alert-circle-outline' : 'check-circle-outline'}
+              title={bankProblem ? 'Your bank refused a payout' : 'Payouts are on'}
+              message={
+                bankProblem
+                  ? `${bankProblem} The money waits in your balance until you correct your bank details.`
+                  : TERMS
+              }
+            >
               {maySell && (
                 <Button
                   label="List an item"
@@ -99,11 +111,16 @@ export default function PayoutsScreen(): ReactNode {
                   <CountryField
                     value={country}
                     onChange={setCountry}
+                    among={setup?.merchantCountry ? setup.payableCountries : undefined}
                     hint="Where your bank account is. It cannot be changed later."
                   />
                   <TextField
                     label="Email for the processor"
-                    hint="Leave it empty to use the one that you sign in with."
+                    hint={
+                      hasNoEmail
+                        ? 'You sign in by phone, and the processor needs an email to reach you.'
+                        : 'Leave it empty to use the one that you sign in with.'
+                    }
                     inputMode="email"
                     autoCapitalize="none"
                     autoComplete="email"

@@ -33,7 +33,14 @@ const PAYOUTS = {
   reversed: 'Reversed',
 };
 const REFUNDS = { pending: 'Being sent', succeeded: 'Sent', failed: 'Failed, and will be tried again' };
-const CHARGEBACKS = { open: 'With the bank', won: 'Turned down by the bank', lost: 'Granted by the bank' };
+const CHARGEBACKS = {
+  inquiry: 'The bank is only asking',
+  part_open: 'Part is with the bank',
+  part_lost: 'Part granted by the bank',
+  open: 'With the bank',
+  won: 'Turned down by the bank',
+  lost: 'Granted by the bank',
+};
 
 function whatNext({ status, chargeback, payoutStatus, addedItemId }: Order, isSeller: boolean): string {
   if (isSeller && payoutStatus && chargeback === 'lost')

@@ -6,6 +6,8 @@ const CountrySelect = lazy(() => import('./country_select'));
 export interface CountryFieldProps {
   value: string;
   onChange(code: string): void;
+  /** Without it, every country. */
+  among?: readonly string[];
   hint?: string;
   error?: string;
 }

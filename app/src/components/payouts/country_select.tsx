@@ -7,6 +7,7 @@ const COUNTRIES = Object.entries(names)
   .map(([value, label]) => ({ value, label }))
   .sort((a, b) => a.label.localeCompare(b.label));
 
-export default function CountrySelect(props: CountryFieldProps): ReactNode {
-  return <SelectField label="Country" choices={COUNTRIES} {...props} />;
+export default function CountrySelect({ among, ...props }: CountryFieldProps): ReactNode {
+  const choices = among ? COUNTRIES.filter(({ value }) => among.includes(value)) : COUNTRIES;
+  return <SelectField label="Country" choices={choices} {...props} />;
 }

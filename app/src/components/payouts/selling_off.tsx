@@ -6,7 +6,7 @@ export function SellingOff(): ReactNode {
     <EmptyState
       icon="credit-card-off-outline"
       title="Selling is off"
-      message="This server has no card processor. You can still build and share collections."
+      message="This server cannot take card payments. You can still build and share collections."
     />
   );
 }

@@ -1,5 +1,5 @@
 import { Id } from '@vitrine/domain/core/common';
-import type { WebhookSubject } from '#adapters/stripe_processor.ts';
+import type { WebhookSubject } from '#adapters/stripe_webhooks.ts';
 import { DAY, SECOND } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { disburse } from './disbursing.ts';

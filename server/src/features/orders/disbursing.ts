@@ -2,7 +2,7 @@ import { orderTotal } from '@vitrine/domain/market/market_rules';
 import { formatMoney } from '@vitrine/domain/core/money';
 import { allowsStep } from '@vitrine/domain/market/order_states';
 import { processor } from '#adapters/payments.ts';
-import type { Refunds } from '#adapters/stripe_processor.ts';
+import type { Dispute, Refunds } from '#adapters/stripe_processor.ts';
 import type { Context } from '#platform/context.ts';
 import { afterRefusal, record, type Outcome } from './outcome.ts';
 import { idempotencyKey } from './payment.ts';
@@ -14,13 +14,17 @@ const MAX_ROUNDS = 10;
 
 const CHARGEBACK_NEWS = {
   open: "is disputed with the buyer's bank, which freezes its payout.",
+  inquiry: "is being looked into by the buyer's bank. No money has been taken back.",
+  part_open: "is disputed in part with the buyer's bank. That share of its payout waits.",
+  part_lost: 'was charged back in part. Its payout shrinks in proportion.',
   won: 'is no longer frozen: the bank turned the dispute down.',
   lost: 'will not be paid out: the bank gave the buyer their money back.',
 };
 
-function chargebackNews(order: StoredOrder, chargeback: StoredOrder['chargeback']): Outcome | undefined {
-  if (chargeback === order.chargeback) return undefined;
-  const changes = { chargeback };
+function chargebackNews(order: StoredOrder, changes: Dispute): Outcome | undefined {
+  const { chargeback, partDisputedCents } = changes;
+  if (chargeback === order.chargeback && partDisputedCents === order.partDisputedCents) return undefined;
+  if (order.chargeback === 'inquiry' && chargeback === 'won') return { changes };
   if (!chargeback || order.payoutStatus === null) return { changes };
   const isUnshipped = order.tracking === null && allowsStep(order.status, 'refundByHand');
   if (isUnshipped && chargeback === 'lost') return { changes, step: 'refundByHand' };
@@ -28,12 +32,14 @@ function chargebackNews(order: StoredOrder, chargeback: StoredOrder['chargeback'
   return { changes, tell: ['seller', CHARGEBACK_NEWS[chargeback] + advice] };
 }
 
+const refundable = (order: StoredOrder): number => orderTotal(order) - order.partDisputedCents;
+
 /** A refund counts whoever started it: the operator can make one in the processor's dashboard. */
 function refundNews(order: StoredOrder, { cents }: Refunds): Outcome | undefined {
   if (cents === order.refundedCents) return undefined;
   const changes = { refundedCents: cents };
   if (order.refundStatus || cents < order.refundedCents) return { changes };
-  if (cents < orderTotal(order)) {
+  if (cents < refundable(order)) {
     const amount = formatMoney(cents, order.currency);
     return { changes, tell: ['both', `was refunded in part: ${amount}. Its payout shrinks in proportion.`] };
   }
@@ -46,10 +52,11 @@ async function completeRefund(
   paymentId: string,
   refunds: Refunds,
 ): Promise<Outcome | undefined> {
-  if (!order.refundStatus || order.chargeback === 'open') return undefined;
+  if (!order.refundStatus || order.chargeback === 'open' || order.chargeback === 'part_open')
+    return undefined;
   // After a lost chargeback, the bank has already given the money back.
   const byBank = order.chargeback === 'lost';
-  if (byBank || refunds.cents >= orderTotal(order)) {
+  if (byBank || refunds.cents >= refundable(order)) {
     const refundStatus = refunds.pending && !byBank ? 'pending' : 'succeeded';
     if (refundStatus === order.refundStatus) return undefined;
     return {
@@ -58,10 +65,19 @@ async function completeRefund(
     };
   }
   try {
-    await (await processor(ctx)).refundRest(paymentId, idempotencyKey(order, `refund-${refunds.count}`));
+    const rest = refundable(order) - refunds.cents;
+    await (
+      await processor(ctx)
+    ).refundPart(paymentId, rest, idempotencyKey(order, `refund-${refunds.count}-${rest}`));
     return { changes: {} };
   } catch (error) {
-    return afterRefusal(ctx, order, error, { changes: { refundStatus: 'failed' } });
+    return afterRefusal(ctx, order, error, {
+      changes: { refundStatus: 'failed' },
+      tell:
+        order.refundStatus === 'failed'
+          ? undefined
+          : ['buyer', 'could not be refunded to your card yet. It is tried again every hour.'],
+    });
   }
 }
 
@@ -69,11 +85,11 @@ async function nextOutcome(ctx: Context, order: StoredOrder): Promise<Outcome | 
   const { paymentIntentId, chargeId } = order;
   if (!paymentIntentId || !chargeId) return undefined;
   const stripe = await processor(ctx);
-  const [chargeback, refunds] = await Promise.all([
-    stripe.chargebackOf(paymentIntentId),
+  const [dispute, refunds] = await Promise.all([
+    stripe.disputeOf(paymentIntentId, orderTotal(order)),
     stripe.refundsOf(paymentIntentId),
   ]);
-  const news = chargebackNews(order, chargeback) ?? refundNews(order, refunds);
+  const news = chargebackNews(order, dispute) ?? refundNews(order, refunds);
   if (news) return news;
   return (
     (await completeRefund(ctx, order, paymentIntentId, refunds)) ??

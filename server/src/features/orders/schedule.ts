@@ -19,7 +19,7 @@ const isMoneyOwed = (order: StoredOrder): boolean =>
 /** How long until the processor is asked again, in case a webhook was lost or a try failed. */
 function pollInterval(order: StoredOrder, now: Date): number | undefined {
   if (order.clientSecret) return MINUTE;
-  if (order.chargeback === 'open' || isMoneyOwed(order)) return HOUR;
+  if (order.chargeback?.endsWith('open') || isMoneyOwed(order)) return HOUR;
   const canBeChargedBack = order.paidAt && now.getTime() - order.paidAt.getTime() < CHARGEBACK_WINDOW;
   return canBeChargedBack ? 7 * DAY : undefined;
 }

@@ -34,6 +34,7 @@ declare module '#platform/database/tables.ts' {
       refundedCents: Generated<number>;
       refundStatus: Order['refundStatus'];
       chargeback: Order['chargeback'];
+      partDisputedCents: Generated<number>;
       attempt: Generated<number>;
       checkAt: Date | null;
       addedItemId: string | null;

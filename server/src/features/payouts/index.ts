@@ -33,13 +33,10 @@ export const payoutsArea: Area = {
       noticePage('Back to Vitrine', '<p>Close this page to see how your payouts stand.</p>'),
     ),
   ],
-  plugin: (app, ctx) =>
-    serveWebhook(
-      app,
-      ctx,
-      'accounts',
-      async ({ accountId }) => accountId && payoutStatus(ctx, { accountId }),
-    ),
+  plugin(app, ctx) {
+    for (const kind of ['accounts', 'payouts'] as const)
+      serveWebhook(app, ctx, kind, async ({ accountId }) => accountId && payoutStatus(ctx, { accountId }));
+  },
   start(ctx) {
     // Reading the settings now lets incomplete ones stop the server.
     if (processorKind(ctx) === 'off') ctx.log.warn('selling is off: STRIPE_SECRET_KEY is not set');

@@ -6,6 +6,7 @@ export {
   explainProcessorError,
   payoutStatus,
   PROCESSOR_CALLS,
+  requireChargeable,
   requirePayouts,
   rereadAccount,
 } from './service.ts';

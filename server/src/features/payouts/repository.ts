@@ -32,3 +32,14 @@ export async function findSignInEmail(db: Db, userId: string): Promise<string | 
     .executeTakeFirst();
   return login?.address;
 }
+
+/** False when it was noted before, or the seller's account is gone. */
+export async function noteFailedPayout(db: Db, userId: string, failedPayoutId: string): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('payoutAccounts')
+    .set({ failedPayoutId })
+    .where('userId', 'in', db.selectFrom('users').select('id').where('id', '=', userId))
+    .where('failedPayoutId', 'is distinct from', failedPayoutId)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0n;
+}

@@ -7,6 +7,6 @@ export interface PayoutAccount {
 
 declare module '#platform/database/tables.ts' {
   interface Tables {
-    payoutAccounts: PayoutAccount;
+    payoutAccounts: PayoutAccount & { failedPayoutId: string | null };
   }
 }

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { processor } from '#adapters/payments.ts';
-import type { WebhookKind, WebhookSubject } from '#adapters/stripe_processor.ts';
+import type { WebhookKind, WebhookSubject } from '#adapters/stripe_webhooks.ts';
 import type { Context } from '#platform/context.ts';
 import { ApiError } from '#platform/http/errors.ts';
 import { explainProcessorError } from './service.ts';
@@ -18,7 +18,7 @@ export function serveWebhook(
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
   app.post<{ Body: Buffer }>(webhookPath(kind), { schema: { hide: true } }, async (request) => {
-    const subject = (await processor(ctx)).readWebhook(
+    const subject = (await processor(ctx)).webhooks.read(
       kind,
       request.body,
       String(request.headers['stripe-signature']),

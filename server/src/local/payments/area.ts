@@ -12,7 +12,7 @@ import { isFromThisMachine } from '#platform/http/loopback.ts';
 import { noticePage } from '#platform/http/notice_page.ts';
 import { payWithTestCard } from './cards.ts';
 import { keep, read } from './ledger.ts';
-import { ONBOARDING_PATH } from './operations.ts';
+import { ONBOARDING_PATH } from './account_operations.ts';
 import { setAccountActive, standIn, startStandIn } from './stand_in.ts';
 
 const { onboarding, outage } = defineRoutes('payouts', {
@@ -50,9 +50,10 @@ export const testPaymentsArea: Area = {
     }),
     handle(testPaymentRoutes.completeOnboarding, async ({ ctx, request, viewer }) => {
       requireNearby(ctx, request);
-      const { accountId } = await ensureAccount(ctx, viewer.id, { country: 'US' }).catch((error) =>
-        explainProcessorError(ctx, error),
-      );
+      const { accountId } = await ensureAccount(ctx, viewer.id, {
+        country: 'US',
+        email: `${viewer.handle}@example.com`,
+      }).catch((error) => explainProcessorError(ctx, error));
       await setAccountActive(ctx, accountId, true);
       return payoutStatus(ctx, { accountId }).catch((error) => explainProcessorError(ctx, error));
     }),

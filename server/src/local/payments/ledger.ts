@@ -7,11 +7,13 @@ import { newId } from '#platform/ids.ts';
 /** What the stand-in keeps. Stripe's objects are cut from the SDK's own types. */
 export interface Kept {
   acct: { id: string; active: boolean; isEmpty?: boolean };
+  platform: Pick<Stripe.Account, 'id' | 'country' | 'default_currency'>;
+  po: Pick<Stripe.Payout, 'id' | 'object' | 'status' | 'failure_message'>;
   link: { id: string; account: string; returnUrl: string; expiresAt: number };
   pi: Pick<
     Stripe.PaymentIntent,
     'id' | 'object' | 'amount' | 'currency' | 'status' | 'client_secret' | 'transfer_group'
-  > & { latest_charge: string | null; declines: number };
+  > & { latest_charge: string | null; declines: number; cardClosed?: boolean };
   tr: Pick<
     Stripe.Transfer,
     | 'id'
@@ -109,3 +111,7 @@ export function alone<Result>(ctx: Context, work: (ctx: Context) => Promise<Resu
     return work(ctx);
   });
 }
+
+export type Operation = (ctx: Context, sent: never, id: string) => Promise<object>;
+
+export const listReply = (data: object[]): object => ({ object: 'list', has_more: false, data });

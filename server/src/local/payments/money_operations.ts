@@ -6,12 +6,15 @@ export async function createRefund(ctx: Context, paymentId: string, cents?: numb
   if (payment.status !== 'succeeded')
     throw new Rejection('payment_intent_unexpected_state', 'Nothing was charged.');
   const earlier = (await list(ctx, 're', paymentId)).filter(({ status }) => status !== 'failed');
-  const left = earlier.reduce((rest, { amount }) => rest - amount, payment.amount);
-  const amount = cents ?? left;
-  if (left === 0 || amount > left)
-    throw new Rejection('charge_already_refunded', 'The charge has already been refunded.');
-  if ((await list(ctx, 'dp', paymentId)).some((dispute) => dispute.status !== 'won'))
+  const disputes = await list(ctx, 'dp', paymentId);
+  if (disputes.some(({ status }) => status === 'needs_response' || status === 'under_review'))
     throw new Rejection('charge_disputed', 'The charge has been charged back.');
+  const returned = [...earlier, ...disputes.filter(({ status }) => status === 'lost')];
+  const left = returned.reduce((rest, { amount }) => rest - amount, payment.amount);
+  const amount = cents ?? left;
+  if (!(amount > 0 && amount <= left))
+    throw new Rejection('charge_already_refunded', 'The charge has already been refunded.');
+  if (payment.cardClosed) throw new Rejection('card_declined', 'The card can no longer take a refund.', 402);
   return keep(
     ctx,
     're',

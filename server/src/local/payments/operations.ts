@@ -1,49 +1,24 @@
+import { minimumCharge } from '@vitrine/domain/market/processor_rules';
 import type Stripe from 'stripe';
-import { MINUTE } from '#platform/clock.ts';
-import type { Context } from '#platform/context.ts';
 import { randomToken } from '#platform/ids.ts';
-import { existing, keep, list, newObjectId, Rejection, type Kept } from './ledger.ts';
+import { ACCOUNT_OPERATIONS, platformAccount } from './account_operations.ts';
+import { existing, keep, list, listReply, newObjectId, Rejection, type Operation } from './ledger.ts';
 import { createRefund, createReversal } from './money_operations.ts';
-
-export const ONBOARDING_PATH = '/local/payouts/onboarding';
 
 /** A v1 form holds only text. */
 type Form<Params> = Record<keyof Params, string>;
-type Operation = (ctx: Context, sent: never, id: string) => Promise<object>;
-
-function accountReply({ id, active }: Kept['acct']): object {
-  const capability = { status: active ? 'active' : 'restricted', status_details: [] };
-  const capabilities = { stripe_balance: { stripe_transfers: capability, payouts: capability } };
-  return { id, object: 'v2.core.account', configuration: { recipient: { capabilities } } };
-}
-
-const listReply = (data: object[]): object => ({ object: 'list', has_more: false, data });
 
 /** The part of Stripe's API that the adapter uses, with the refusals that Stripe documents. */
 export const OPERATIONS: Record<string, Operation> = {
-  'POST /v2/core/accounts': async (ctx) =>
-    accountReply(await keep(ctx, 'acct', { id: newObjectId('acct'), active: false })),
-
-  'GET /v2/core/accounts/:id': async (ctx, _sent, id) => accountReply(await existing(ctx, 'acct', id)),
-
-  async 'POST /v2/core/account_links'(ctx, { account, use_case }: Stripe.V2.Core.AccountLinkCreateParams) {
-    await existing(ctx, 'acct', account);
-    const returnUrl = use_case.account_onboarding?.return_url ?? ctx.origin();
-    const link = await keep(ctx, 'link', {
-      id: randomToken(18),
-      account,
-      returnUrl,
-      expiresAt: ctx.clock.after(10 * MINUTE).getTime(),
-    });
-    return { object: 'v2.core.account_link', account, url: `${ctx.origin()}${ONBOARDING_PATH}/${link.id}` };
-  },
+  ...ACCOUNT_OPERATIONS,
 
   async 'POST /v1/payment_intents'(
     ctx,
     { currency, transfer_group, ...sent }: Form<Stripe.PaymentIntentCreateParams>,
   ) {
     const amount = Number(sent.amount);
-    if (!(amount >= 50)) throw new Rejection('amount_too_small', 'The amount is too small.');
+    if (!(amount >= minimumCharge(currency.toUpperCase())))
+      throw new Rejection('amount_too_small', 'The amount is too small.');
     if (amount > 99_999_999) throw new Rejection('amount_too_large', 'The amount is too large.');
     const id = newObjectId('pi');
     return keep(
@@ -82,7 +57,6 @@ export const OPERATIONS: Record<string, Operation> = {
   'GET /v1/transfers': async (ctx, sent: Form<Stripe.TransferListParams>) =>
     listReply(await list(ctx, 'tr', sent.transfer_group)),
 
-  // Unlike Stripe, it lets transfers add up to more than their charge, so that tests can see a double payout.
   async 'POST /v1/transfers'(
     ctx,
     { currency, destination, source_transaction, transfer_group, ...sent }: Form<Stripe.TransferCreateParams>,
@@ -91,7 +65,16 @@ export const OPERATIONS: Record<string, Operation> = {
     const source = (await list(ctx, 'pi', transfer_group)).find(
       (intent) => intent.latest_charge === source_transaction,
     );
-    if (!source || amount > source.amount)
+    if (currency !== (await platformAccount(ctx)).default_currency)
+      throw new Rejection(
+        'transfer_source_balance_parameters_mismatch',
+        'The charge settled in another currency.',
+      );
+    const sentBefore = (await list(ctx, 'tr', transfer_group)).reduce(
+      (net, earlier) => net + earlier.amount - earlier.amount_reversed,
+      0,
+    );
+    if (!source || sentBefore + amount > source.amount)
       throw new Rejection('balance_insufficient', 'The transfer exceeds its charge.');
     if (!(await existing(ctx, 'acct', destination)).active)
       throw new Rejection(
@@ -124,5 +107,6 @@ export const OPERATIONS: Record<string, Operation> = {
   'GET /v1/refunds': async (ctx, sent: Form<Stripe.RefundListParams>) =>
     listReply(await list(ctx, 're', sent.payment_intent)),
 
-  'POST /v1/refunds': (ctx, sent: Form<Stripe.RefundCreateParams>) => createRefund(ctx, sent.payment_intent),
+  'POST /v1/refunds': (ctx, sent: Form<Stripe.RefundCreateParams>) =>
+    createRefund(ctx, sent.payment_intent, Number(sent.amount)),
 };

@@ -1,7 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import { connectPayments } from '#adapters/payments.ts';
-import type { WebhookKind } from '#adapters/stripe_processor.ts';
+import type { WebhookKind } from '#adapters/stripe_webhooks.ts';
 import { webhookPath } from '#features/payouts/public.ts';
 import { DAY } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
@@ -40,11 +40,12 @@ export const webhookSecret = (ctx: Context, kind: WebhookKind): string =>
 async function perform(
   ctx: Context,
   name: string,
-  { method, query, body, params }: FastifyRequest,
+  { method, query, body, params, headers }: FastifyRequest,
 ): Promise<Answer> {
   try {
     const sent = (method === 'GET' ? query : body) as never;
-    const reply = (await OPERATIONS[name]?.(ctx, sent, (params as { id: string }).id)) ?? {};
+    const subject = (params as { id?: string }).id ?? String(headers['stripe-account']);
+    const reply = (await OPERATIONS[name]?.(ctx, sent, subject)) ?? {};
     return standIn(ctx).faults.failAfter.has(name) ? SERVER_ERROR : { status: 200, body: reply };
   } catch (error) {
     if (error instanceof Rejection)
@@ -102,7 +103,11 @@ export async function startStandIn(ctx: Context, receiver: FastifyInstance): Pro
   await api.listen({ host: '127.0.0.1', port: 0 });
   connectPayments(ctx, {
     secretKey,
-    webhookSecrets: { payments: webhookSecret(ctx, 'payments'), accounts: webhookSecret(ctx, 'accounts') },
+    webhookSecrets: {
+      payments: webhookSecret(ctx, 'payments'),
+      accounts: webhookSecret(ctx, 'accounts'),
+      payouts: webhookSecret(ctx, 'payouts'),
+    },
     loopbackPort: (api.server.address() as AddressInfo).port,
   });
 }
@@ -136,4 +141,17 @@ export async function setAccountActive(ctx: Context, id: string, active: boolean
     type: 'v2.core.account[configuration.recipient].capability_status_updated',
     related_object: { id, type: 'v2.core.account', url: `/v2/core/accounts/${id}` },
   });
+}
+
+/** Plays a seller's bank, which takes or refuses a payout from their balance. */
+export async function payOutToBank(ctx: Context, account: string, failure: string | null): Promise<void> {
+  const status = failure ? 'failed' : 'paid';
+  const object = await keep(
+    ctx,
+    'po',
+    { id: newObjectId('po'), object: 'payout', status, failure_message: failure },
+    account,
+  );
+  if (failure)
+    await deliver(ctx, 'payouts', { object: 'event', type: 'payout.failed', account, data: { object } });
 }

@@ -38,6 +38,7 @@ const Settings = z.object({
   STRIPE_PUBLISHABLE_KEY: z.string().optional(),
   STRIPE_WEBHOOK_SECRET: z.string().optional(),
   STRIPE_ACCOUNT_WEBHOOK_SECRET: z.string().optional(),
+  STRIPE_PAYOUT_WEBHOOK_SECRET: z.string().optional(),
   S3_BUCKET: z.string().optional(),
   S3_ENDPOINT: webUrl.optional(),
   S3_REGION: z.string().default('us-east-1'),
