@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions, PHONE_VIEWPORT } from './scripts/chromium.ts';
 
@@ -6,9 +7,7 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   forbidOnly: true,
-  workers: 2,
-  // A test that passes only when repeated is listed as flaky, and still needs its cause found.
-  retries: process.env.CI ? 2 : 0,
+  workers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
   reporter: 'list',
   use: {
     viewport: PHONE_VIEWPORT,

@@ -1,23 +1,41 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
-import { ROOT, run } from './launcher/steps.mjs';
+import concurrently from 'concurrently';
+import { ROOT } from './launcher/steps.mjs';
 
-function check(title: string, tool: string, args: string[], folder = '.'): void {
-  console.log(`\n${title}`);
-  run(process.execPath, [path.join(ROOT, 'node_modules/.bin', tool), ...args], path.join(ROOT, folder));
+const PROJECTS = ['domain', 'server', 'app', 'app/service_worker', '.'];
+
+/** Longest first, so that the short ones fill in beside it. */
+const PARTS = {
+  browser: 'playwright test',
+  server: 'vitest run',
+  app: 'cd app && jest',
+  phones: `cd app && expo export --platform ios --platform android --no-bytecode --output-dir dist/native && node ../scripts/native_projects.ts`,
+  lint: 'eslint . && prettier --check .',
+  types: PROJECTS.map((project) => `tsc -p ${project}`).join(' && '),
+};
+
+const asked = process.argv.slice(2);
+const unknown = asked.find((name) => !Object.hasOwn(PARTS, name));
+if (unknown) {
+  console.error(`There is no part "${unknown}". Use any of: ${Object.keys(PARTS).join(', ')}.`);
+  process.exit(2);
 }
 
-for (const project of ['domain', 'server', 'app', 'app/service_worker', '.'])
-  check(`Types: ${project}`, 'tsc', ['-p', project]);
-check('Lint', 'eslint', ['.']);
-check('Formatting', 'prettier', ['--check', '.']);
-check('Domain and server', 'vitest', ['run']);
-check('The app, as iOS and Android', 'jest', ['--forceExit'], 'app');
-check(
-  'Phone bundles',
-  'expo',
-  ['export', '--platform', 'ios', '--platform', 'android', '--no-bytecode', '--output-dir', 'dist/native'],
-  'app',
+const env = { PATH: [path.join(ROOT, 'node_modules/.bin'), process.env.PATH].join(path.delimiter) };
+const { result } = concurrently(
+  Object.entries(PARTS)
+    .filter(([name]) => asked.length === 0 || asked.includes(name))
+    .map(([name, command]) => ({ name, command, env })),
+  {
+    cwd: ROOT,
+    prefix: 'none',
+    group: true,
+    timings: true,
+    maxProcesses: Math.max(2, Math.floor(availableParallelism() / 2)),
+  },
 );
-console.log('\nXcode and Gradle projects');
-run(process.execPath, ['scripts/native_projects.ts']);
-check('Browser', 'playwright', ['test']);
+process.exitCode = await result.then(
+  () => 0,
+  () => 1,
+);

@@ -1,5 +1,6 @@
 import { QueryCache, QueryClient, type InfiniteData } from '@tanstack/react-query';
 import { experimental_createQueryPersister, type PersistedQuery } from '@tanstack/react-query-persist-client';
+import { REPLY_VERSION } from '@vitrine/domain/core/reply_version';
 import { isRefusal } from '@/utils/request_error';
 import { accountStore } from '@/services/storage/account_store';
 import { cappedStore } from '@/services/storage/capped_store';
@@ -24,6 +25,7 @@ export function createQueryClient(userId: string | undefined): QueryClient {
     storage,
     serialize,
     prefix: 'q',
+    buster: REPLY_VERSION,
     maxAge: Infinity,
     refetchOnRestore: 'always',
   });
