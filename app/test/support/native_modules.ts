@@ -23,3 +23,16 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void secrets.delete(key),
   };
 });
+
+// A query that ends after its test would otherwise keep Node waiting five minutes to forget it.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => unreferenced(setTimeout(callback, delay)),
+  setInterval: (callback, delay) => unreferenced(setInterval(callback, delay)),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+function unreferenced(timer) {
+  timer.unref?.();
+  return timer;
+}
