@@ -33,6 +33,13 @@ export const policies: Policies = {
     inExport: 'archive',
     looseIds: { collectionId: ['collections'], formerCollectionId: ['collections'] },
   },
+  itemValues: {
+    onItemDeletion: 'cascade',
+    onAccountDeletion: 'cascade',
+    onBlock: 'unrelated',
+    inExport: 'archive',
+    looseIds: { sourceId: ['imports'] },
+  },
   itemSales: {
     onItemDeletion: 'cascade',
     onAccountDeletion: 'cascade',

@@ -45,3 +45,10 @@ export { addPurchase } from './stock/service.ts';
 export type { Hold } from './stock/tables.ts';
 export { collectionView } from './views.ts';
 export { collectionVisible, itemInStock, itemVisible } from './visibility_sql.ts';
+export {
+  forgetValuesFrom,
+  insertValues,
+  listValuesIn,
+  recordValues,
+  type DatedValue,
+} from './values/recording_repository.ts';
