@@ -1,6 +1,6 @@
 import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { Portal, PortalProvider } from '@gorhom/portal';
 import { useLayer } from '@/hooks/use_layer';
 
 export interface LayerProps {
@@ -10,7 +10,7 @@ export interface LayerProps {
 }
 
 /** Layers open over the nearest host, and get the contexts that it has. */
-export const LayerHost: ComponentType<{ children: ReactNode }> = Portal.Host;
+export const LayerHost: ComponentType<{ children: ReactNode }> = PortalProvider;
 
 /** On a phone, what comes after the host is over its layers already. */
 export { Fragment as OverLayers } from 'react';
@@ -22,9 +22,10 @@ export function Layer({ label, onClose, children }: LayerProps): ReactNode {
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
-      <View aria-label={label} aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+{/* Two modal views side by side would each hide the other. */}
+<View style={StyleSheet.absoluteFill}>      <View aria-label={label} aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
         {children}
       </View>
-    </Portal>
+</View></Portal>
   );
 }
