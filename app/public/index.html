@@ -9,6 +9,7 @@
     <meta name="theme-color" content="#fefdf0" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#101a2b" media="(prefers-color-scheme: dark)" />
     <title>Vitrine</title>
+    <script src="/app/appearance.js"></script>
     <style>
       html {
         color-scheme: light dark;

@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
+import { PALETTES } from '@vitrine/domain/core/palette';
 import { startServerProcess } from '../../scripts/server_process.ts';
 import { ApiClient, Collector, ok } from '../../server/src/local/api_client.ts';
 import { drawArtwork } from '../../server/src/local/artwork.ts';
@@ -70,8 +71,21 @@ export async function pickFiles(page, opener, buffers, { name = 'photo.jpg', mim
   await chooser.setFiles(buffers.map((buffer) => ({ name, mimeType, buffer })));
 }
 
+/** As the system would, and waits for the page to follow. */
+export async function switchScheme(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  // The app paints the browser's bar last. The public pages follow by CSS alone.
+  if (new URL(page.url()).pathname.startsWith('/app'))
+    await expect(page.locator('meta[name=theme-color]').first()).toHaveAttribute('content', PALETTES[colorScheme].background);
+}
+
+/** In both themes. They differ only in colour, so only the rules of colour are run twice. */
 export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  await switchScheme(page, 'dark');
+  const dark = await new AxeBuilder({ page }).withRules(['color-contrast', 'link-in-text-block']).analyze();
+  await switchScheme(page, 'light');
+  const light = await new AxeBuilder({ page }).analyze();
+  const violations = [...light.violations, ...dark.violations.map((found) => ({ ...found, id: `dark ${found.id}` }))];
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
 }

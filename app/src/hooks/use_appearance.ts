@@ -6,7 +6,7 @@ import type { Appearance } from '@/types/appearance';
 
 export { paintWindow } from '@/services/device/appearance';
 
-/** public/index.html reads this key before the first paint. */
+/** public/appearance.js reads this key before the first paint. */
 const KEY = 'appearance';
 
 /** This device's choice. Undefined until it has been read. */

@@ -9,6 +9,7 @@ import { signOut } from '@/hooks/accounts/use_sign_out';
 import { useNavigate } from '@/hooks/use_navigate';
 import { useOnline } from '@/hooks/use_online';
 import { useServerInfo } from '@/hooks/use_server_info';
+import { AppearanceChoice } from '@/components/accounts/appearance_choice';
 
 const LOGINS = {
   email: { icon: 'email-outline', label: 'Email' },
@@ -58,6 +59,9 @@ export default function SettingsScreen(): ReactNode {
             onPress={() => navigate('BlockedUsers')}
           />
         </Section>
+        <Section title="Appearance">
+<AppearanceChoice />
+</Section>
         <Section title="Your data">
           <ListRow icon="file-import-outline" label="Import" onPress={() => navigate('Import', {})} />
           <ListRow
