@@ -22,6 +22,8 @@ export const MAX_TEXT_SCALE = 2;
 
 export const BORDER = 2;
 export const CARD_RADIUS = 20;
+/** Less than a playing card's own, so that no corner is cut. */
+export const ART_RADIUS = 4;
 export const TOUCH_TARGET = 44;
 /** Forms and reading columns stay this narrow in a wide window. */
 export const NARROW_WIDTH = 560;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ViewQuery } from './collections.ts';
 import { Id, IdParams, Timestamp } from '../core/common.ts';
-import { CONDITION_LABELS } from './conditions.ts';
+import { conditionLabel, type Kinded } from './played_conditions.ts';
 import { GivenFacts, ShownFacts } from './item_facts.ts';
 import { ITEM_LIMITS } from './item_values.ts';
 import { MediaUrl } from '../core/media.ts';
@@ -28,9 +28,10 @@ export const Item = z.object({
 export type Item = z.infer<typeof Item>;
 
 /** "PSA 9" for a graded item, else "Near mint". */
-export function conditionText({ grade, condition }: Pick<Item, 'grade' | 'condition'>): string | undefined {
+export function conditionText(piece: Pick<Item, 'grade' | 'condition'> & Kinded): string | undefined {
+  const { grade, condition } = piece;
   if (grade) return `${grade.grader} ${grade.grade}`.trim();
-  return condition ? CONDITION_LABELS[condition] : undefined;
+  return condition ? conditionLabel(condition, piece) : undefined;
 }
 
 export const NewItem = z.object({

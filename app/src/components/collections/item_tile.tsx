@@ -1,4 +1,3 @@
-import { groupOf, numberLabel } from '@vitrine/domain/collections/item_fields';
 import { conditionText, type Item } from '@vitrine/domain/collections/items';
 import { formatMoney } from '@vitrine/domain/core/money';
 import type { ReactNode } from 'react';
@@ -7,11 +6,11 @@ import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import type { TappableProps } from '@/components/ui/controls/tappable';
 import { Text } from '@/components/ui/text';
-import { Tile } from '@/components/ui/layout/tile';
+import { PieceTile, type PieceTileProps } from '@/components/ui/layout/piece_tile';
 import { useCurrency } from '@/hooks/use_server_info';
 import { space } from '@/theme/theme';
 import { createStyles } from '@/theme/use_theme';
-import { ItemPicture } from './item_picture';
+import { ItemArt } from './item_art';
 
 export function PriceBadge({ item }: { item: Item }): ReactNode {
   const currency = useCurrency();
@@ -42,34 +41,17 @@ export function SelectionMark({ selected }: { selected: boolean }): ReactNode {
   );
 }
 
-/** What tells one item without a photo from the next, as after an import. */
-function placard({ details }: Item): ReactNode {
-  const [number, group] = [numberLabel(details), groupOf(details)];
-  if (!number && !group) return null;
-  return (
-    <View style={{ alignSelf: 'stretch', paddingHorizontal: space.xs }}>
-      {number ? (
-        <Text size="small" weight="bold" color="onCard" centered numberOfLines={1}>
-          {number}
-        </Text>
-      ) : null}
-      {group ? (
-        <Text size="caption" color="onCard" centered numberOfLines={1}>
-          {group}
-        </Text>
-      ) : null}
-    </View>
-  );
+interface Props extends ItemPress, Pick<PieceTileProps, 'shape' | 'note'> {
+  item: Item;
 }
 
-export function ItemTile({ item, selected, ...press }: ItemPress & { item: Item }): ReactNode {
+export function ItemTile({ item, selected, ...tile }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <Tile
+    <PieceTile
       testID="item-tile"
-      category={item.category}
       title={item.title}
-      caption={[conditionText(item), item.year].filter(Boolean).join(' · ')}
+      caption={conditionText(item) ?? item.year?.toString()}
       mark={
         item.quantity > 1 && (
           <Text size="caption" weight="bold">
@@ -80,20 +62,20 @@ export function ItemTile({ item, selected, ...press }: ItemPress & { item: Item 
       badges={<PriceBadge item={item} />}
       style={selected && styles.selected}
       {...selectableProps(selected)}
-      {...press}
+      {...tile}
     >
-      <ItemPicture item={item}>{placard(item)}</ItemPicture>
+      <ItemArt item={item} />
       {selected !== undefined && (
         <View style={styles.corner}>
           <SelectionMark selected={selected} />
         </View>
       )}
-    </Tile>
+    </PieceTile>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  selected: { boxShadow: `0 0 0 ${space.xs}px ${colors.trim}` },
+  selected: { backgroundColor: colors.field, boxShadow: `0 0 0 2px ${colors.field}, 0 0 0 ${space.xs}px ${colors.trim}` },
   corner: { position: 'absolute', right: space.xs, bottom: space.xs },
   mark: { backgroundColor: colors.background },
 }));

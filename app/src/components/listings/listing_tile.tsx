@@ -3,9 +3,9 @@ import { presentPrice } from '@vitrine/domain/market/market_rules';
 import { formatMoney } from '@vitrine/domain/core/money';
 import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
-import { ItemPicture } from '@/components/collections/item_picture';
+import { ItemArt } from '@/components/collections/item_art';
 import { Badge } from '@/components/ui/badge';
-import { Tile } from '@/components/ui/layout/tile';
+import { PieceTile } from '@/components/ui/layout/piece_tile';
 import { useLiveListing } from '@/hooks/listings/use_live_listing';
 import { useNavigate } from '@/hooks/use_navigate';
 import { Countdown } from './countdown';
@@ -21,12 +21,11 @@ export function ListingTile({ listing: loaded }: { listing: Listing }): ReactNod
   const listing = useLiveListing(loaded);
   const isActive = listing.status === 'active';
   return (
-    <Tile
+    <PieceTile
       testID="listing-tile"
-      category={listing.category}
       title={listing.title}
       caption={listingCaption(listing)}
-      mark={isActive && listing.endsAt && <Countdown until={listing.endsAt} size="caption" color="text" />}
+      note={isActive && listing.endsAt && <Countdown until={listing.endsAt} size="caption" color="text" />}
       badges={
         <Badge
           strong={isActive}
@@ -36,7 +35,7 @@ export function ListingTile({ listing: loaded }: { listing: Listing }): ReactNod
       }
       onPress={() => navigation.push('Listing', { id: listing.id })}
     >
-      <ItemPicture item={listing} />
-    </Tile>
+      <ItemArt item={listing} />
+    </PieceTile>
   );
 }

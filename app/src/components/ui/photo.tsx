@@ -13,6 +13,7 @@ interface Props {
   label?: string;
   /** Items are shown whole; only faces and covers are cropped. */
   fit?: 'contain' | 'cover';
+  position?: 'center' | 'bottom';
   style?: StyleProp<ImageStyle>;
 }
 
@@ -22,6 +23,7 @@ export function Photo({
   placeholder,
   label = '',
   fit = 'contain',
+  position,
   style,
 }: Props): ReactNode {
   const source = pictureSource(url, size);
@@ -30,6 +32,7 @@ export function Photo({
       source={source}
       recyclingKey={source.cacheKey ?? url}
       placeholder={placeholder ? { thumbhash: placeholder } : undefined}
+      contentPosition={position}
       contentFit={fit}
       placeholderContentFit={fit}
       cachePolicy="memory-disk"

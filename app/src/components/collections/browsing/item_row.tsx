@@ -8,14 +8,16 @@ import { space } from '@/theme/theme';
 import { createStyles } from '@/theme/use_theme';
 import { ItemPicture } from '../item_picture';
 import { PriceBadge, selectableProps, SelectionMark, type ItemPress } from '../item_tile';
+import { Note } from '@/components/ui/layout/piece_tile';
 
 interface Props extends ItemPress {
   item: Item;
   /** In place of the price badge. */
   priceInput?: ReactNode;
+  note?: ReactNode;
 }
 
-export function ItemRow({ item, selected, priceInput, ...press }: Props): ReactNode {
+export function ItemRow({ item, selected, priceInput, note, ...press }: Props): ReactNode {
   const styles = useStyles();
   const facts = [groupOf(item.details), numberOf(item.details), conditionText(item), item.year];
   return (
@@ -30,6 +32,7 @@ export function ItemRow({ item, selected, priceInput, ...press }: Props): ReactN
           <Text size="caption" color="muted" numberOfLines={1}>
             {facts.filter(Boolean).join(' · ')}
           </Text>
+          <Note>{note}</Note>
         </Column>
         {item.quantity > 1 && (
           <Text size="small" weight="bold">

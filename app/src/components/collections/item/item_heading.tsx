@@ -1,5 +1,5 @@
 import { CATEGORY_LABELS } from '@vitrine/domain/core/categories';
-import { CONDITION_LABELS } from '@vitrine/domain/collections/conditions';
+import { conditionLabel } from '@vitrine/domain/collections/played_conditions';
 import type { Item } from '@vitrine/domain/collections/items';
 import { formatMoney } from '@vitrine/domain/core/money';
 import type { ReactNode } from 'react';
@@ -42,7 +42,7 @@ export function ItemHeading({ item }: { item: Item }): ReactNode {
         {title}
       </Text>
       <Text size="small" color="muted" centered>
-        {[CATEGORY_LABELS[category], condition && CONDITION_LABELS[condition], year]
+        {[CATEGORY_LABELS[category], condition && conditionLabel(condition, item), year]
           .filter(Boolean)
           .join(' · ')}
       </Text>

@@ -10,6 +10,8 @@ import { Text } from '@/components/ui/text';
 
 interface ChipProps {
   label: string;
+  /** Another name for the same thing, such as "NM". */
+  aside?: string;
   /** For a screen reader, when the icon is part of the meaning. */
   spoken?: string;
   onPress(): void;
@@ -23,7 +25,8 @@ interface ChipProps {
 /** The pill is small, but the target around it is a thumb's height. */
 export function Chip({
   label,
-  spoken = label,
+  aside,
+  spoken = aside ? `${label} ${aside}` : label,
   onPress,
   selected = false,
   role = 'button',
@@ -49,6 +52,7 @@ export function Chip({
         <Text size="small" weight="semibold" color={color} numberOfLines={1}>
           {label}
         </Text>
+{aside && <Text size="caption" color={selected ? color : 'muted'}>{` ${aside}`}</Text>}
       </Row>
     </Tappable>
   );
@@ -68,6 +72,7 @@ export interface Choice<Value> {
   label: string;
   icon?: IconName;
   hint?: string;
+  aside?: string;
   spoken?: string;
 }
 
@@ -91,6 +96,7 @@ export function ChipChoice<Value>({ choices, value, onChange, ...field }: Choice
             key={choice.label}
             role="radio"
             label={choice.label}
+            aside={choice.aside}
             spoken={choice.spoken}
             icon={choice.icon}
             selected={choice.value === value}

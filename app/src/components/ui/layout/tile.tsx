@@ -13,13 +13,13 @@ interface Props extends Omit<TappableProps, 'children' | 'label'> {
   caption?: string;
   /** At the caption's end, such as "×3". */
   mark?: ReactNode;
-  /** Over the picture's top left corner. */
+  /** Under the caption. */
   badges?: ReactNode;
   /** The picture, which gets a square. */
   children: ReactNode;
 }
 
-/** The frame of a collection, an item or a listing, in its kind's colours. */
+/** The frame of a collection or of a card in a chat, in its kind's colours. */
 export function Tile({ category, title, caption, mark, badges, style, children, ...rest }: Props): ReactNode {
   const { kindColors } = useTheme();
   const { fill, edge } = kindColors[category];
@@ -29,12 +29,7 @@ export function Tile({ category, title, caption, mark, badges, style, children, 
       style={[styles.tile, { backgroundColor: fill, borderColor: edge }, style]}
       {...rest}
     >
-      <View style={[styles.picture, { borderColor: edge }]}>
-        {children}
-        <Row wrap gap="xs" style={styles.badges}>
-          {badges}
-        </Row>
-      </View>
+      <View style={[styles.picture, { borderColor: edge }]}>{children}</View>
       <Text size="small" weight="bold" numberOfLines={1}>
         {title}
       </Text>
@@ -44,14 +39,15 @@ export function Tile({ category, title, caption, mark, badges, style, children, 
         </Text>
         {mark}
       </Row>
+      {badges && <Row wrap gap="xs" style={styles.badges}>{badges}</Row>}
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { padding: space.xs, borderWidth: BORDER },
+  tile: { flexGrow: 1, padding: space.xs, borderWidth: BORDER },
   picture: { aspectRatio: 1, marginBottom: space.xs, borderWidth: 1, overflow: 'hidden' },
-  badges: { position: 'absolute', top: space.xs, left: space.xs, right: space.xs },
+  badges: { marginTop: space.xs },
   captionRow: { minHeight: 16 },
   caption: { flex: 1 },
 });
