@@ -76,7 +76,10 @@ export async function switchScheme(page, colorScheme) {
   await page.emulateMedia({ colorScheme });
   // The app paints the browser's bar last. The public pages follow by CSS alone.
   if (new URL(page.url()).pathname.startsWith('/app'))
-    await expect(page.locator('meta[name=theme-color]').first()).toHaveAttribute('content', PALETTES[colorScheme].background);
+    await expect(page.locator('meta[name=theme-color]').first()).toHaveAttribute(
+      'content',
+      PALETTES[colorScheme].background,
+    );
 }
 
 /** In both themes. They differ only in colour, so only the rules of colour are run twice. */
@@ -85,7 +88,10 @@ export async function expectAccessible(page) {
   const dark = await new AxeBuilder({ page }).withRules(['color-contrast', 'link-in-text-block']).analyze();
   await switchScheme(page, 'light');
   const light = await new AxeBuilder({ page }).analyze();
-  const violations = [...light.violations, ...dark.violations.map((found) => ({ ...found, id: `dark ${found.id}` }))];
+  const violations = [
+    ...light.violations,
+    ...dark.violations.map((found) => ({ ...found, id: `dark ${found.id}` })),
+  ];
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
 }

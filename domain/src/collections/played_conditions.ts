@@ -3,9 +3,15 @@ import { CONDITION_LABELS, type Condition } from './conditions.ts';
 import type { Details } from './item_fields.ts';
 
 /** What players of card games call each condition. The importer reads them the same way. */
-export const PLAYED_CONDITIONS: Partial<Record<Condition, string>> = { near_mint: 'NM', good: 'LP', fair: 'MP', poor: 'HP' };
+export const PLAYED_CONDITIONS: Partial<Record<Condition, string>> = {
+  near_mint: 'NM',
+  good: 'LP',
+  fair: 'MP',
+  poor: 'HP',
+};
 
-const SPORT = /\b(sports?|(base|basket|foot)ball|soccer|hockey|cricket|rugby|golf|tennis|boxing|wrestling|racing|nba|nfl|nhl|mlb|ufc|wwe|f1)\b/i;
+const SPORT =
+  /\b(sports?|(base|basket|foot)ball|soccer|hockey|cricket|rugby|golf|tennis|boxing|wrestling|racing|nba|nfl|nhl|mlb|ufc|wwe|f1)\b/i;
 
 export interface Kinded {
   category?: Category | null;

@@ -60,8 +60,8 @@ export default function SettingsScreen(): ReactNode {
           />
         </Section>
         <Section title="Appearance">
-<AppearanceChoice />
-</Section>
+          <AppearanceChoice />
+        </Section>
         <Section title="Your data">
           <ListRow icon="file-import-outline" label="Import" onPress={() => navigate('Import', {})} />
           <ListRow

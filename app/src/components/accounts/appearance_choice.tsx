@@ -10,5 +10,13 @@ const CHOICES: Choice<Appearance>[] = [
 ];
 
 export function AppearanceChoice(): ReactNode {
-  return <ChipChoice labelHidden label="Appearance" choices={CHOICES} value={useAppearance()} onChange={chooseAppearance} />;
+  return (
+    <ChipChoice
+      labelHidden
+      label="Appearance"
+      choices={CHOICES}
+      value={useAppearance()}
+      onChange={chooseAppearance}
+    />
+  );
 }

@@ -53,7 +53,15 @@ function Placard({ item: { category, details = {} }, name }: Props): ReactNode {
 export function ItemArt({ item, size, name }: Props): ReactNode {
   const [url] = item.photoUrls;
   if (!url) return <Placard item={item} name={name} />;
-  return <Photo url={url} size={size} placeholder={item.placeholders?.[0]} position={name ? 'center' : 'bottom'} style={styles.fill} />;
+  return (
+    <Photo
+      url={url}
+      size={size}
+      placeholder={item.placeholders?.[0]}
+      position={name ? 'center' : 'bottom'}
+      style={styles.fill}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -75,7 +75,10 @@ export function ItemTile({ item, selected, ...tile }: Props): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
-  selected: { backgroundColor: colors.field, boxShadow: `0 0 0 2px ${colors.field}, 0 0 0 ${space.xs}px ${colors.trim}` },
+  selected: {
+    backgroundColor: colors.field,
+    boxShadow: `0 0 0 2px ${colors.field}, 0 0 0 ${space.xs}px ${colors.trim}`,
+  },
   corner: { position: 'absolute', right: space.xs, bottom: space.xs },
   mark: { backgroundColor: colors.background },
 }));

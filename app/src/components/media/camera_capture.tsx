@@ -32,7 +32,7 @@ export function CameraCapture({ onPhoto, onDone, count, title = 'Camera' }: Prop
           {problem ?? (count ? countOf(count, 'photo') : '')}
         </Text>
       </Column>
-      <Tappable label="Take photo" disabled={!ready} onPress={shoot} style={styles.shutter} />
+      <Tappable label="Take photo" repeatable disabled={!ready} onPress={shoot} style={styles.shutter} />
       <Button grow label="Done" onPress={onDone} />
     </>
   );

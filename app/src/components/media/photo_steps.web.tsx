@@ -29,7 +29,13 @@ export function PhotoSteps({ onStep, children }: PhotoStepsProps): ReactNode {
       {children}
       {onStep &&
         ARROWS.map(({ by, label, icon, side }) => (
-          <Tappable key={by} label={label} onPress={() => onStep(by)} style={[styles.target, side]}>
+          <Tappable
+            key={by}
+            repeatable
+            label={label}
+            onPress={() => onStep(by)}
+            style={[styles.target, side]}
+          >
             <View style={styles.arrow}>
               <Icon name={icon} />
             </View>

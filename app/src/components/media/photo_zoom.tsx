@@ -16,8 +16,14 @@ export function PhotoZoom({ urls, first, onClose }: Props): ReactNode {
   const title = `Photo ${index + 1} of ${urls.length}`;
   const controls = urls.length > 1 && (
     <>
-      <IconButton icon="chevron-left" label="Previous photo" color="onCard" onPress={() => step(-1)} />
-      <IconButton icon="chevron-right" label="Next photo" color="onCard" onPress={() => step(1)} />
+      <IconButton
+        icon="chevron-left"
+        repeatable
+        label="Previous photo"
+        color="onCard"
+        onPress={() => step(-1)}
+      />
+      <IconButton icon="chevron-right" repeatable label="Next photo" color="onCard" onPress={() => step(1)} />
     </>
   );
   return (

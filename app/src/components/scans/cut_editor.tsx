@@ -57,6 +57,7 @@ export function CutEditor({ page, onRetake, onDone }: Props): ReactNode {
   const undo = (
     <IconButton
       icon="undo"
+      repeatable
       label="Undo"
       disabled={!state.previous}
       onPress={() => dispatch({ type: 'undo' })}

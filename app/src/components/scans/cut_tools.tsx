@@ -47,7 +47,13 @@ export function CutTools({
   return (
     <Row gap="none" style={[narrow, styles.tools]}>
       {tools.map(({ caption, icon, action, ...tool }) => (
-        <Tappable key={caption} {...tool} onPress={() => dispatch(action)} style={styles.tool}>
+        <Tappable
+          key={caption}
+          repeatable={action.type === 'rotate'}
+          {...tool}
+          onPress={() => dispatch(action)}
+          style={styles.tool}
+        >
           <Icon name={icon} />
           <Text size="caption" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.2}>
             {caption}

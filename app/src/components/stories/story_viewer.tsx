@@ -60,7 +60,13 @@ export function StoryViewer({ author, story, place, onPrevious, onNext }: Props)
 
   const footer = (
     <>
-      <IconButton icon="chevron-left" label="Previous story" disabled={!onPrevious} onPress={onPrevious} />
+      <IconButton
+        icon="chevron-left"
+        repeatable
+        label="Previous story"
+        disabled={!onPrevious}
+        onPress={onPrevious}
+      />
       <Column grow gap="xs">
         <Text size="small" centered>
           {place} · {shortAge(story.createdAt)}
@@ -76,7 +82,7 @@ export function StoryViewer({ author, story, place, onPrevious, onNext }: Props)
           onPress={() => setPaused(!paused)}
         />
       )}
-      <IconButton icon="chevron-right" label="Next story" onPress={onNext} />
+      <IconButton icon="chevron-right" repeatable label="Next story" onPress={onNext} />
     </>
   );
   return (

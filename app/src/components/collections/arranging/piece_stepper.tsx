@@ -33,6 +33,7 @@ export function PieceStepper({ text, pieces, most, onChange }: Props): ReactNode
       <Row>
         <IconButton
           icon="minus"
+          repeatable
           label="Fewer"
           disabled={pieces === 1}
           onPress={() => step(-1)}
@@ -48,6 +49,7 @@ export function PieceStepper({ text, pieces, most, onChange }: Props): ReactNode
         />
         <IconButton
           icon="plus"
+          repeatable
           label="More"
           disabled={pieces === most}
           onPress={() => step(1)}

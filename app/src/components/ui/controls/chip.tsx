@@ -52,7 +52,7 @@ export function Chip({
         <Text size="small" weight="semibold" color={color} numberOfLines={1}>
           {label}
         </Text>
-{aside && <Text size="caption" color={selected ? color : 'muted'}>{` ${aside}`}</Text>}
+        {aside && <Text size="caption" color={selected ? color : 'muted'}>{` ${aside}`}</Text>}
       </Row>
     </Tappable>
   );

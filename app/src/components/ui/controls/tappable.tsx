@@ -9,6 +9,7 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
+import { absorbSecondTap } from './double_tap';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** What a screen reader says. It must hold all the text shown; with null, that text is read. */
@@ -16,6 +17,8 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
   style?: StyleProp<ViewStyle>;
   /** In place of fading while it is pressed. */
   pressedStyle?: StyleProp<ViewStyle>;
+  /** For a control that is meant to be tapped quickly, such as a stepper. On any other, a double tap is one press. */
+  repeatable?: boolean;
   children?: ReactNode;
   ref?: Ref<ComponentRef<typeof View>>;
 }
@@ -47,6 +50,8 @@ export function Tappable({
   disabled,
   style,
   pressedStyle = styles.pressed,
+  repeatable,
+  onPress,
   ...rest
 }: TappableProps): ReactNode {
   return (
@@ -54,6 +59,10 @@ export function Tappable({
       role={role}
       aria-label={label ?? undefined}
       disabled={disabled}
+      onPress={(event) => {
+        if (!repeatable) absorbSecondTap(event);
+        onPress?.(event);
+      }}
       style={({ pressed, hovered }: PressableStateCallbackType & { hovered?: boolean }) => [
         style,
         hovered && styles.hovered,

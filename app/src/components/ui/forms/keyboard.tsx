@@ -7,11 +7,14 @@ import {
   KeyboardProvider,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from '@/components/ui/controls/double_tap';
 
 export function InputRoot({ children }: { children: ReactNode }): ReactNode {
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>{children}</KeyboardProvider>
+      <KeyboardProvider>
+        <DoubleTapGuard>{children}</DoubleTapGuard>
+      </KeyboardProvider>
     </GestureHandlerRootView>
   );
 }

@@ -30,7 +30,16 @@ export function Note({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** An item or a listing: the art with nothing on it, and the words beneath. */
-export function PieceTile({ shape = MIXED_SHAPE, title, caption, mark, badges, note, children, ...rest }: PieceTileProps): ReactNode {
+export function PieceTile({
+  shape = MIXED_SHAPE,
+  title,
+  caption,
+  mark,
+  badges,
+  note,
+  children,
+  ...rest
+}: PieceTileProps): ReactNode {
   return (
     <Tappable label={null} {...rest}>
       <View style={[styles.art, { aspectRatio: shape }]}>{children}</View>

@@ -39,7 +39,11 @@ export function Tile({ category, title, caption, mark, badges, style, children, 
         </Text>
         {mark}
       </Row>
-      {badges && <Row wrap gap="xs" style={styles.badges}>{badges}</Row>}
+      {badges && (
+        <Row wrap gap="xs" style={styles.badges}>
+          {badges}
+        </Row>
+      )}
     </Tappable>
   );
 }

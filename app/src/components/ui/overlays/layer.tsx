@@ -22,10 +22,13 @@ export function Layer({ label, onClose, children }: LayerProps): ReactNode {
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
-{/* Two modal views side by side would each hide the other. */}
-<View style={StyleSheet.absoluteFill}>      <View aria-label={label} aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
-        {children}
+      {/* Two modal views side by side would each hide the other. */}
+      <View style={StyleSheet.absoluteFill}>
+        {' '}
+        <View aria-label={label} aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+          {children}
+        </View>
       </View>
-</View></Portal>
+    </Portal>
   );
 }
