@@ -8,7 +8,9 @@ create table mail_settings (
   user_id uuid primary key references users on delete cascade,
   alerts boolean not null default true,
   -- When the next weekly digest is due. Null while it is off.
-  digest_at timestamptz
+  digest_at timestamptz,
+  -- It holds what came after this.
+  digest_since timestamptz not null default 'epoch'
 );
 create index on mail_settings (digest_at) where digest_at is not null;
 

@@ -9,6 +9,7 @@ import { payoutsArea } from '#features/payouts/public.ts';
 import { listingsArea } from '#features/listings/public.ts';
 import { ordersArea } from '#features/orders/public.ts';
 import { postsArea } from '#features/posts/public.ts';
+import { commentsArea } from '#features/comments/public.ts';
 import { storiesArea } from '#features/stories/public.ts';
 import { liveArea } from '#features/live/public.ts';
 import { chatArea } from '#features/chat/public.ts';
@@ -34,6 +35,7 @@ export const productAreas: readonly Area[] = [
   listingsArea,
   ordersArea,
   postsArea,
+  commentsArea,
   storiesArea,
   liveArea,
   chatArea,

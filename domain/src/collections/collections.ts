@@ -74,6 +74,8 @@ export const Collection = z.object({
   followedByMe: z.boolean(),
   pinned: z.boolean(),
   rarityVotes: z.boolean(),
+  /** Whether followers see what is added, while it is Public. */
+  pickups: z.boolean(),
   shareUrl: z.string().nullable(),
   createdAt: Timestamp,
 });
@@ -89,6 +91,7 @@ export const NewCollection = z.object({
   category: Category.nullish(),
   visibility: Visibility.optional(),
   rarityVotes: z.boolean().optional(),
+  pickups: z.boolean().optional(),
 });
 export type NewCollection = z.output<typeof NewCollection>;
 

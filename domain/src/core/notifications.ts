@@ -16,6 +16,9 @@ export const Notification = z.object({
   text: z.string(),
   /** The app's path that shows it, such as `/orders/<id>`. */
   link: z.string(),
+  /** The start of the newest comment that it tells of. */
+  excerpt: z.string().nullable(),
+  photoUrl: z.string().nullable(),
   read: z.boolean(),
   createdAt: Timestamp,
 });

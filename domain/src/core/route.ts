@@ -11,6 +11,7 @@ export const AREAS = [
   'listings',
   'orders',
   'posts',
+  'comments',
   'stories',
   'live',
   'chat',

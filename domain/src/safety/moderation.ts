@@ -14,6 +14,7 @@ export const TARGETS = {
   item: { noun: 'item', removal: 'It is deleted, and its listing is cancelled.' },
   listing: { noun: 'listing', removal: 'It is cancelled and hidden. A paid order carries on.' },
   post: { noun: 'post', removal: 'It is deleted.' },
+  comment: { noun: 'comment', removal: 'It is deleted, with its replies.' },
   story: { noun: 'story', removal: 'It is deleted.' },
   live: { noun: 'live', removal: 'It ends for everyone.' },
   message: { noun: 'message', removal: 'It is deleted.' },

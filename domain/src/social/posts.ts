@@ -1,15 +1,27 @@
 import { z } from 'zod';
 import { UserSummary } from '../core/accounts.ts';
-import { ViewQuery } from '../collections/collections.ts';
+import { Mode, ViewQuery } from '../collections/collections.ts';
 import { Id, IdParams, pageOf, PageQuery, text, Timestamp } from '../core/common.ts';
 import { Item } from '../collections/items.ts';
 import { Attachment, MediaKind, MediaUrl } from '../core/media.ts';
 import { defineRoutes } from '../core/route.ts';
+import { CommentPreview } from './comments.ts';
 
-export const POST_LIMITS = { caption: 500, photos: 10, taggedItems: 10 } as const;
+export const POST_LIMITS = { caption: 500, photos: 10, taggedItems: 10, shownPickups: 12 } as const;
 
 export const TaggedItem = Item.pick({ id: true, title: true, category: true, tags: true, photoUrls: true });
 export type TaggedItem = z.infer<typeof TaggedItem>;
+
+/** What one Public collection gained within an hour, and still shows. */
+export const Pickups = z.object({
+  collectionId: Id,
+  name: z.string(),
+  mode: Mode,
+  count: z.int(),
+  /** The newest few. `/posts/:id/items` lists them all. */
+  items: z.array(Item.pick({ id: true, title: true, category: true, details: true, photoUrls: true, placeholders: true })),
+});
+export type Pickups = z.infer<typeof Pickups>;
 
 export const Post = z.object({
   id: Id,
@@ -22,6 +34,8 @@ export const Post = z.object({
   taggedItems: z.array(TaggedItem),
   /** The collection that was tagged, or else that of the first tagged item. */
   taggedCollection: z.object({ id: Id, name: z.string(), category: Item.shape.category }).nullable(),
+  pickups: Pickups.optional(),
+  ...CommentPreview.shape,
   likeCount: z.int(),
   likedByMe: z.boolean(),
   createdAt: Timestamp,
@@ -64,7 +78,7 @@ export const postRoutes = defineRoutes('posts', {
   feed: {
     method: 'GET',
     path: '/feed',
-    summary: 'Posts by the people whom the caller follows, newest first',
+    summary: "The caller's posts, with the posts and pickups of what they follow, newest first",
     access: 'member',
     query: PageQuery,
     response: pageOf(Post),
@@ -79,6 +93,14 @@ export const postRoutes = defineRoutes('posts', {
     response: pageOf(Post),
   },
   get: { ...onePost, method: 'GET', path: '/posts/:id', summary: 'A post', response: Post },
+  pickups: {
+    ...onePost,
+    method: 'GET',
+    path: '/posts/:id/items',
+    summary: 'Every item on a pickups card, newest first',
+    query: PageQuery,
+    response: pageOf(Item),
+  },
   delete: { ...onePost, method: 'DELETE', path: '/posts/:id', summary: 'Delete a post' },
   like: { ...onePost, method: 'PUT', path: '/posts/:id/like', summary: 'Like a post' },
   unlike: { ...onePost, method: 'DELETE', path: '/posts/:id/like', summary: 'Take back a like' },

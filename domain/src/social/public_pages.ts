@@ -35,7 +35,7 @@ function routesUnder(prefix: string, thing: string) {
       path: `${prefix}/:id/share.jpg`,
       summary: `The share picture of ${thing}`,
       params: z.object({ id: Id }),
-      query: KeyQuery,
+      query: KeyQuery.extend({ tag: PublicPageQuery.shape.tag }),
       produces: 'image/jpeg',
     },
     photo: {

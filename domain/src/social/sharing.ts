@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { Collection, ViewQuery } from '../collections/collections.ts';
-import { IdParams, pageOf, PageQuery } from '../core/common.ts';
+import { Id, IdParams, pageOf, PageQuery } from '../core/common.ts';
 import { defineRoutes } from '../core/route.ts';
+import { User } from './people.ts';
 
 /** Commonest first. */
 export const RARITIES = ['common', 'uncommon', 'rare', 'grail'] as const;
@@ -45,6 +46,7 @@ export type FollowedCollection = z.infer<typeof FollowedCollection>;
 export const KeyQuery = ViewQuery.pick({ key: true });
 
 const byMember = { access: 'member', params: IdParams, query: KeyQuery } as const;
+const people = { ...byMember, method: 'GET', query: PageQuery, response: pageOf(User) } as const;
 
 export const sharingRoutes = defineRoutes('sharing', {
   follow: { ...byMember, method: 'PUT', path: '/collections/:id/follow', summary: 'Follow a collection' },
@@ -68,6 +70,29 @@ export const sharingRoutes = defineRoutes('sharing', {
     query: PageQuery,
     response: pageOf(FollowedCollection),
   },
+  followers: { ...people, path: '/collections/:id/followers', summary: 'Who follows your collection' },
+  removeFollower: {
+    method: 'DELETE',
+    path: '/collections/:id/followers/:userId',
+    summary: 'Remove a follower of your collection',
+    access: 'member',
+    params: IdParams.extend({ userId: Id }),
+  },
+  linksFollowed: {
+    method: 'GET',
+    path: '/users/:id/followed-links',
+    summary: "The caller's link-only collections that this collector follows",
+    access: 'member',
+    params: IdParams,
+    response: z.object({ collections: z.array(Collection.pick({ id: true, name: true })) }),
+  },
+  rememberViewer: {
+    method: 'PUT',
+    path: '/session/cookie',
+    summary: 'Let public pages know this browser, so that blocks cover them',
+    access: 'account',
+  },
+  likers: { ...people, path: '/items/:id/likes', summary: 'Who liked your item' },
   reactions: {
     method: 'GET',
     path: '/items/:id/reactions',

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { PURGE_DAYS } from '@vitrine/domain/safety/deletion';
 import { mediaIdOf } from '@vitrine/domain/core/media';
 import { expect, test } from 'vitest';
-import { fileStore } from '#adapters/file_store.ts';
 import {
   becomeSeller,
   bid,
@@ -15,32 +14,12 @@ import {
   TEST_ADDRESS,
 } from '#test/market.ts';
 import { ok, serverForFile } from '#test/server.ts';
+import { everythingStored, placesWith } from '#test/traces.ts';
 import { decide, publishEverything, report } from '../moderation/support.ts';
 
 const server = await serverForFile();
 const WORD = 'zqleaver';
 const PHONE = '+15550107777';
-
-/** Every row of every table, in any schema, and every stored file, as `[where, text]`. */
-async function everythingStored() {
-  const tables = await server.sql(
-    "select schemaname, tablename from pg_tables where schemaname not in ('pg_catalog', 'information_schema')",
-  );
-  const selects = tables.map(
-    ({ schemaname, tablename }) =>
-      `select '${tablename}' as place, whole::text from "${schemaname}"."${tablename}" whole`,
-  );
-  const stored = (await server.sql(selects.join(' union all '))).map(({ place, whole }) => [place, whole]);
-  const files = fileStore(server.ctx);
-  for await (const key of files.keys())
-    stored.push([`files/${key.split('/')[0]}`, key + (await files.read(key))?.toString('latin1')]);
-  return stored;
-}
-
-function placesWith(stored, markers) {
-  const hits = stored.filter(([, text]) => markers.some((marker) => text.toLowerCase().includes(marker)));
-  return [...new Set(hits.map(([place]) => place))].sort();
-}
 
 /** With a key, as the app sends it, so that the reply is stored. */
 const keyed = (who, path, body) => ok(who.post(path, body, { 'idempotency-key': randomUUID() }));
@@ -101,7 +80,7 @@ test('after the purge, no table or file holds anything of the user but order and
   const uploads = await server.sql('select id from media where uploader_id = $1', [leaver.id]);
   const content = [WORD, PHONE, authId, ...uploads.map(({ id }) => id).filter((id) => id !== soldPhotoId)];
   await ok(leaver.post('/me/deletion'));
-  expect(placesWith(await everythingStored(), [...content, leaver.id])).toEqual(
+  expect(placesWith(await everythingStored(server), [...content, leaver.id])).toEqual(
     expect.arrayContaining(
       `users logins sessions media collections items fingerprints listings listing_marks orders posts post_likes stories
       lives conversations messages follows blocks collection_follows item_likes notifications muted_notifications imports
@@ -123,7 +102,7 @@ test('after the purge, no table or file holds anything of the user but order and
   await server.advance(300);
 
   // The stand-in's table plays the card processor's own books.
-  const stored = (await everythingStored()).filter(([place]) => place !== 'test_processor_objects');
+  const stored = (await everythingStored(server)).filter(([place]) => place !== 'test_processor_objects');
   expect(placesWith(stored, content)).toEqual([]);
   expect(placesWith(stored, [leaver.id])).toEqual(['orders', 'payout_accounts']);
   expect(await server.sql(addressTraces)).toEqual([]);

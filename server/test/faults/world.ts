@@ -37,6 +37,7 @@ async function populate(server) {
   const chat = await ok(owner.post('/conversations', { userId: other.id }));
   for (const text of ['One', 'Two']) {
     await ok(owner.post('/posts', { caption: text }));
+    await ok(other.post(`/collections/${shop.id}/comments`, { text }));
     await ok(owner.post(`/conversations/${chat.id}/messages`, { clientId: text, text }));
   }
   await ok(owner.post('/stories', { mediaUrl: await owner.addPhoto(), kind: 'photo' }));

@@ -2,10 +2,11 @@ import type { Policies } from '#platform/database/policies.ts';
 
 export const policies: Policies = {
   collections: {
-    onItemDeletion: 'unrelated',
+    onItemDeletion: { removedBy: 'a trigger, which drops a cover that was its photo' },
     onAccountDeletion: 'cascade',
     onBlock: 'hidden',
     inExport: 'archive',
+    looseIds: { coverItemId: ['items'] },
   },
   collectionFollows: {
     onItemDeletion: 'unrelated',
@@ -18,6 +19,7 @@ export const policies: Policies = {
     onAccountDeletion: 'cascade',
     onBlock: 'hidden',
     inExport: 'archive',
+    looseIds: { formerCollectionId: ['collections'] },
   },
   holds: {
     onItemDeletion: 'cascade',

@@ -1,6 +1,6 @@
 export { collectionsArea } from './index.ts';
 export { owned, requireOwnCollection, requireVisibleCollection } from './access.ts';
-export { findInCollection } from './finding/service.ts';
+export { countInCollection, findInCollection } from './finding/service.ts';
 export { allOf, exactThenTypos, textMatch } from './finding/text_search_sql.ts';
 export { listNeedingPhoto, pairPhotos } from './importing/pairing_service.ts';
 export {
@@ -44,7 +44,6 @@ export { lockItemsForSale } from './stock/repository.ts';
 export { addPurchase } from './stock/service.ts';
 export type { Hold } from './stock/tables.ts';
 export { collectionView } from './views.ts';
-export { collectionVisible, itemInStock, itemVisible } from './visibility_sql.ts';
 export {
   forgetValuesFrom,
   insertValues,
@@ -52,3 +51,5 @@ export {
   recordValues,
   type DatedValue,
 } from './values/recording_repository.ts';
+export { eraseAll, erasingItems } from './trash/erasing.ts';
+export { collectionVisible, followAdmits, itemInStock, itemVisible } from './visibility_sql.ts';

@@ -7,7 +7,7 @@ import type { Tables } from '#platform/database/tables.ts';
 import { mediaLink, mediaLinks, type MediaLink } from '#platform/database/media_links_sql.ts';
 import type { Slice } from '#platform/http/paging.ts';
 import type { Scope } from './scope.ts';
-import { collectionVisible, itemInStock } from './visibility_sql.ts';
+import { collectionVisible, followAdmits, itemInStock } from './visibility_sql.ts';
 import { pocketCount } from './pockets/pockets_sql.ts';
 
 export type StoredCollection = Selectable<Tables['collections']>;
@@ -25,18 +25,21 @@ const firstPhotos = sql`array(
   select photo_ids[1] from items where collection_id = collections.id and photo_ids <> '{}' and ${itemInStock} order by id limit 4
 )`;
 
+const shownCover = sql<MediaLink | null>`case when collections.cover_item_id is null or shown_cover(collections) is not null
+  then ${mediaLink('collections.coverId')} end`;
+
 /** Every collection that the scope may see, with what `collectionView` needs. */
 export function visibleCollections(
   db: Db,
   scope: Scope,
 ): SelectQueryBuilder<Tables, 'collections', CollectionRow> {
-  const follows = sql`from collection_follows where collection_id = collections.id`;
+  const follows = sql`from collection_follows where collection_id = collections.id and ${followAdmits}`;
   return db
     .selectFrom('collections')
     .selectAll('collections')
     .select([
       userSummary('collections.ownerId').as('owner'),
-      mediaLink('collections.coverId').as('cover'),
+      shownCover.as('cover'),
       mediaLinks(firstPhotos).as('mosaic'),
       pocketCount.as('pocketCount'),
       sql<number>`(select count(*) ${follows} and ${personVisible(null, 'userId')})`.as('followerCount'),
@@ -60,16 +63,23 @@ export function findStoredCollection(
   return (lock ? query.forUpdate() : query).modifyEnd(prepared).executeTakeFirst();
 }
 
-export type ShelfKey = [unpinned: boolean, position: number, id: string];
+export type ShelfKey = [unpinned: boolean, shelf: number, position: number, id: string];
 
+/** Shelf by shelf. A shelf's place goes by all that it holds, so that it is the same for every viewer. */
 export function listCollectionsOf(
   db: Db,
   scope: Scope,
   ownerId: string,
   { after, take }: Slice<ShelfKey>,
-): Promise<CollectionRow[]> {
-  const order = sql`not collections.pinned, collections.position, collections.id`;
+): Promise<(CollectionRow & { shelf: number })[]> {
+  const shelf = sql<number>`case when collections.pinned then 0 else ((
+    select jsonb_object_agg(category, place) from (
+      select category, min(position) as place from collections
+      where owner_id = ${ownerId} and trashed_at is null and not pinned group by category) shelves
+  ) -> collections.category)::integer end`;
+  const order = sql`not collections.pinned, ${shelf}, collections.position, collections.id`;
   const query = visibleCollections(db, { ...scope, listed: true })
+    .select(shelf.as('shelf'))
     .where('ownerId', '=', ownerId)
     .orderBy(order)
     .limit(take);

@@ -62,9 +62,9 @@ export async function listCollectionsOf(
 ): Promise<Page<Collection>> {
   await requireVisiblePerson(ctx, scope.viewerId, ownerId);
   return pageByKey(query, {
-    key: z.tuple([z.boolean(), z.int32(), Id]),
+    key: z.tuple([z.boolean(), z.int32(), z.int32(), Id]),
     fetch: (slice) => collections.listCollectionsOf(ctx.db, scope, ownerId, slice),
-    keyOf: (row): collections.ShelfKey => [!row.pinned, row.position, row.id],
+    keyOf: (row): collections.ShelfKey => [!row.pinned, row.shelf, row.position, row.id],
     view: (row) => collectionView(ctx, row),
   });
 }
@@ -101,12 +101,13 @@ export function editCollection(
 ): Promise<Collection> {
   return transaction(ctx, async (ctx) => {
     const current = await lockOwnCollection(ctx, ownerId, id);
-    requirePublicForSale(changes.mode ?? current.mode, changes.visibility ?? current.visibility);
+    const { mode = current.mode, visibility = current.visibility } = changes;
+    requirePublicForSale(mode, visibility);
     if (changes.mode === 'display_only')
       await refuseIfHeld(ctx.db, await collections.listHeldItems(ctx.db, id), 'switch to Display Only');
     const coverId = await claimCover(ctx, current, coverUrl);
     // Whoever had the link does not come back in when the collection is next shared by link.
-    const linkKey = changes.visibility === 'private' ? newLinkKey() : undefined;
+    const linkKey = visibility === current.visibility ? undefined : newLinkKey();
     await collections
       .updateCollection(ctx.db, id, { ...changes, coverId, linkKey, chosenCategory: category })
       .catch(explainTakenName);

@@ -16,6 +16,10 @@ export interface ItemsTable extends FactColumns {
   photoIds: Generated<string[]>;
   heldPieces: GeneratedAlways<number>;
   trashedAt: Date | null;
+  movedAt: Date | null;
+  arrivedAt: GeneratedAlways<Date>;
+  formerCollectionId: string | null;
+  formerMovedAt: Date | null;
   createdAt: Date;
   updatedAt: Date;
   searchText: GeneratedAlways<string>;
@@ -29,6 +33,7 @@ declare module '#platform/database/tables.ts' {
       name: string;
       description: Generated<string>;
       coverId: string | null;
+      coverItemId: string | null;
       mode: Mode;
       visibility: Visibility;
       linkKey: string;
@@ -43,6 +48,7 @@ declare module '#platform/database/tables.ts' {
       sort: Generated<Presentation['sort']>;
       sortOrder: Generated<Presentation['sortOrder']>;
       pocketsPerPage: Generated<Presentation['pocketsPerPage']>;
+      pickups: Generated<boolean>;
       rarityVotes: Generated<boolean>;
       trashedAt: Date | null;
       merged: Generated<boolean>;

@@ -31,6 +31,7 @@ export function collectionView(ctx: Context, row: CollectionRow): Collection {
     ...pick(row, keysOf(Presentation.shape)),
     followerCount,
     followedByMe,
+    pickups: row.pickups,
     owner: userSummaryView(ctx, row.owner),
     coverUrl: row.cover && mediaUrl(ctx, row.cover),
     mosaicUrls: row.mosaic.map((photo) => mediaUrl(ctx, photo)),

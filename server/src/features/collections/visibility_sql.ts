@@ -2,11 +2,11 @@ import { sql, type Expression, type RawBuilder } from 'kysely';
 import { personVisible } from '#features/people/public.ts';
 import type { Scope } from './scope.ts';
 
-/** A scope that the statement itself supplies. Its viewer and key may be null. */
-type ScopeInSql = Pick<Scope, 'listed'> & Record<'viewerId' | 'key', Expression<string>>;
+/** A scope, whose parts the statement itself may supply. Its viewer and key may be null. */
+type ScopeInSql = Pick<Scope, 'listed'> & { [Part in keyof Pick<Scope, 'viewerId' | 'key'>]: Scope[Part] | Expression<string> };
 
 /** Who may see a row of `collections`. Every read of a collection or its items uses it. */
-export function collectionVisible({ viewerId, key, listed }: Scope | ScopeInSql): RawBuilder<boolean> {
+export function collectionVisible({ viewerId, key, listed }: ScopeInSql): RawBuilder<boolean> {
   const hasKey = listed
     ? sql`false`
     : sql`collections.visibility = 'link' and (collections.link_key = ${key ?? ''} or exists (
@@ -19,10 +19,14 @@ export function collectionVisible({ viewerId, key, listed }: Scope | ScopeInSql)
   )))`;
 }
 
+/** Whether a row of `collection_follows` still lets its user into its row of `collections`. */
+export const followAdmits = sql<boolean>`(collections.visibility = 'community'
+  or (collections.visibility = 'link' and collection_follows.link_key = collections.link_key))`;
+
 /** A row of `items` that counts: neither trashed nor sold out. */
 export const itemInStock = sql<boolean>`(items.trashed_at is null and items.quantity > 0)`;
 
 /** Who may see a row of `items`, joined with its row of `collections`. Only the owner sees a sold-out one. */
-export function itemVisible(scope: Scope): RawBuilder<boolean> {
+export function itemVisible(scope: ScopeInSql): RawBuilder<boolean> {
   return sql`(items.trashed_at is null and (items.quantity > 0 or items.owner_id = ${scope.viewerId}) and ${collectionVisible(scope)})`;
 }

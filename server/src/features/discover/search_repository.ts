@@ -30,11 +30,12 @@ const openCollection = ({ viewerId, mode }: Search): RawBuilder<boolean> =>
 export async function findPeople(db: Db, search: Search): Promise<PersonRow[]> {
   const { viewerId, category, limit } = search;
   const q = search.q.replace(/^@/, '');
-  if (q === '') return [];
+  if (q === '' && !category) return [];
   const allowed = allOf([
     personVisible(viewerId, 'users.id'),
     category ? sql`${category} = any(interests)` : sql`true`,
   ]);
+  if (q === '') return visiblePeople(db, viewerId).where(allowed).orderBy('users.id', 'desc').limit(limit).execute();
   const text = sql<string>`fold(handle || ' ' || display_name || ' ' || bio)`;
   // However many handles begin alike, the one that was typed is found.
   const named = await db

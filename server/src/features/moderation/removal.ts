@@ -1,12 +1,11 @@
 import type { Context } from '#platform/context.ts';
 import { found } from '#platform/http/errors.ts';
 import { changeAccount, lockUser } from '#features/accounts/public.ts';
-import { holdsOn } from '#features/collections/public.ts';
+import { eraseAll, holdsOn } from '#features/collections/public.ts';
 import { takeDownListing } from '#features/listings/public.ts';
 import { revokeMedia } from '#features/media/public.ts';
 import {
   deleteCollection,
-  deleteItems,
   lockDoomedCollection,
   lockDoomedItems,
   type ItemsOf,
@@ -31,7 +30,7 @@ export async function removeItems(ctx: Context, which: ItemsOf): Promise<void> {
     ctx.db,
     items.flatMap((item) => item.photoIds),
   );
-  await deleteItems(ctx.db, which);
+  await eraseAll(ctx, items);
 }
 
 export async function removeCollection(ctx: Context, id: string): Promise<void> {

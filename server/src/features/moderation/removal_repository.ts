@@ -3,20 +3,13 @@ import type { Db } from '#platform/database/connection.ts';
 export type ItemsOf = { id: string } | { collectionId: string };
 
 /** Trashed ones too. Nothing can list them until the caller's transaction ends. */
-export function lockDoomedItems(db: Db, which: ItemsOf): Promise<{ id: string; photoIds: string[] }[]> {
+export function lockDoomedItems(db: Db, which: ItemsOf): Promise<{ id: string; ownerId: string; photoIds: string[] }[]> {
   return db
     .selectFrom('items')
-    .select(['id', 'photoIds'])
+    .select(['id', 'ownerId', 'photoIds'])
     .where((eb) => eb.and(which))
     .orderBy('id')
     .forUpdate()
-    .execute();
-}
-
-export async function deleteItems(db: Db, which: ItemsOf): Promise<void> {
-  await db
-    .deleteFrom('items')
-    .where((eb) => eb.and(which))
     .execute();
 }
 

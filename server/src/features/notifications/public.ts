@@ -1,2 +1,5 @@
 export { notificationsArea } from './index.ts';
-export { markReadAbout, notify } from './service.ts';
+export { mailDueDigests } from './mail/digest_service.ts';
+export { notifyOfReaction, reactionAlerted } from './reaction_service.ts';
+export { actorVisible, type NotificationRow } from './repository.ts';
+export { markReadAbout, notificationView, notify } from './service.ts';

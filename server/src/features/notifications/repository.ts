@@ -1,9 +1,8 @@
 import type { NotificationKind } from '@vitrine/domain/core/notification_kinds';
-import { sql, type Expression, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type Insertable, type RawBuilder, type Selectable } from 'kysely';
 import { personVisible } from '#features/people/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
-import type { Slice } from '#platform/http/paging.ts';
 
 export type NotificationRow = Selectable<Tables['notifications']>;
 
@@ -17,7 +16,7 @@ export function actorVisible(userId: Expression<string> | string): RawBuilder<bo
  */
 export async function insertUnlessMuted(
   db: Db,
-  row: Omit<NotificationRow, 'read' | 'mailTries'>,
+  row: Insertable<Tables['notifications']>,
 ): Promise<NotificationRow | undefined> {
   const { rows } = await sql<NotificationRow>`
     with twin as (
@@ -32,26 +31,6 @@ export async function insertUnlessMuted(
     where id = ${row.userId} and not exists (select from muted_notifications where user_id = users.id and kind = ${row.kind})
     returning *`.execute(db);
   return rows[0];
-}
-
-function notificationsOf(db: Db, userId: string): SelectQueryBuilder<Tables, 'notifications', object> {
-  return db.selectFrom('notifications').where('userId', '=', userId).where(actorVisible(userId));
-}
-
-export function listNotifications(
-  db: Db,
-  userId: string,
-  { after, take }: Slice<string>,
-): Promise<NotificationRow[]> {
-  const newestFirst = notificationsOf(db, userId).selectAll().orderBy('id', 'desc').limit(take);
-  return (after ? newestFirst.where('id', '<', after) : newestFirst).execute();
-}
-
-export function countUnread(db: Db, userId: string): Promise<{ count: number }> {
-  return notificationsOf(db, userId)
-    .select(sql<number>`count(*)`.as('count'))
-    .where('read', '=', false)
-    .executeTakeFirstOrThrow();
 }
 
 export async function markRead(db: Db, userId: string, upToId: string): Promise<void> {

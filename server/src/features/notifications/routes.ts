@@ -5,10 +5,6 @@ import { changeMailSettings, getMailSettings } from './mail/settings_service.ts'
 import * as notifications from './service.ts';
 
 export const routes = [
-  handle(notificationRoutes.list, ({ ctx, viewer, query }) =>
-    notifications.listNotifications(ctx, viewer.id, query),
-  ),
-  handle(notificationRoutes.unread, ({ ctx, viewer }) => notifications.countUnread(ctx, viewer.id)),
   handle(notificationRoutes.markRead, ({ ctx, viewer, body }) =>
     notifications.markRead(ctx, viewer.id, body.upToId),
   ),

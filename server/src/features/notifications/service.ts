@@ -1,4 +1,3 @@
-import type { Page, PageQuery } from '@vitrine/domain/core/common';
 import { linkOf, OPTIONAL_KINDS } from '@vitrine/domain/core/notification_kinds';
 import {
   notificationCreated,
@@ -7,7 +6,6 @@ import {
 } from '@vitrine/domain/core/notifications';
 import type { Context } from '#platform/context.ts';
 import { newId } from '#platform/ids.ts';
-import { pageById } from '#platform/http/paging.ts';
 import { emit, userRoom } from '#platform/realtime/realtime.ts';
 import { mailTime } from './mail/alert_service.ts';
 import * as notifications from './repository.ts';
@@ -17,8 +15,8 @@ type Alert = Pick<Notification, 'userId' | 'kind' | 'refId' | 'text'> & {
   actorId?: string;
 };
 
-function notificationView(row: notifications.NotificationRow): Notification {
-  return { ...row, link: linkOf(row), createdAt: row.createdAt.toISOString() };
+export function notificationView(row: notifications.NotificationRow): Notification {
+  return { ...row, link: linkOf(row), excerpt: null, photoUrl: null, createdAt: row.createdAt.toISOString() };
 }
 
 /** Stored in the caller's transaction and pushed after its commit. False when the user has turned the kind off. */
@@ -32,18 +30,6 @@ export async function notify(ctx: Context, { actorId, ...alert }: Alert): Promis
   });
   if (row) await emit(ctx, userRoom(row.userId), notificationCreated, notificationView(row));
   return row !== undefined;
-}
-
-export function listNotifications(
-  ctx: Context,
-  userId: string,
-  query: PageQuery,
-): Promise<Page<Notification>> {
-  return pageById(query, (slice) => notifications.listNotifications(ctx.db, userId, slice), notificationView);
-}
-
-export function countUnread(ctx: Context, userId: string): Promise<{ count: number }> {
-  return notifications.countUnread(ctx.db, userId);
 }
 
 export function markRead(ctx: Context, userId: string, upToId: string): Promise<void> {

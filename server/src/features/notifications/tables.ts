@@ -1,4 +1,4 @@
-import type { NotificationKind } from '@vitrine/domain/core/notification_kinds';
+import type { NotificationKind, SubjectKind } from '@vitrine/domain/core/notification_kinds';
 import type { Generated } from 'kysely';
 
 declare module '#platform/database/tables.ts' {
@@ -11,11 +11,15 @@ declare module '#platform/database/tables.ts' {
       refId: string;
       text: string;
       read: Generated<boolean>;
+      groupId: string | null;
+      subject: SubjectKind | null;
+      linkKey: string | null;
       mailAt: Date | null;
       mailTries: Generated<number>;
       createdAt: Date;
     };
-    mailSettings: { userId: string; alerts: Generated<boolean>; digestAt: Date | null };
+    notificationActors: { id: string; groupId: string; actorId: string; subjectId: string; commentId: string | null };
+    mailSettings: { userId: string; alerts: Generated<boolean>; digestAt: Date | null; digestSince: Generated<Date> };
     mutedNotifications: { userId: string; kind: NotificationKind };
   }
 }

@@ -1,5 +1,6 @@
+import type { CommentPreview } from '@vitrine/domain/social/comments';
 import type { Post, TaggedItem } from '@vitrine/domain/social/posts';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type Insertable, type SelectQueryBuilder } from 'kysely';
 import { userSummary, type UserSummaryRow } from '#features/accounts/public.ts';
 import { collectionVisible, itemVisible } from '#features/collections/public.ts';
 import { attachments, type AttachmentRow } from '#features/media/public.ts';
@@ -8,13 +9,17 @@ import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import { mediaLinks, type MediaLink } from '#platform/database/media_links_sql.ts';
 import type { Slice } from '#platform/http/paging.ts';
-import { followedBy } from './following_sql.ts';
+import { commentPreview } from './comment_sql.ts';
+import { pickupsOfPost, type PickupsRow } from './pickup_repository.ts';
+import { postVisible } from './visibility_sql.ts';
 
 export interface PostRow extends Pick<Tables['posts'], 'id' | 'authorId' | 'caption' | 'createdAt'> {
   author: UserSummaryRow;
   media: AttachmentRow[];
   items: (Omit<TaggedItem, 'photoUrls'> & { photos: MediaLink[]; collection: Post['taggedCollection'] })[];
   collection: Post['taggedCollection'];
+  pickups: PickupsRow | null;
+  comments: CommentPreview;
   likeCount: number;
   likedByMe: boolean;
 }
@@ -44,34 +49,44 @@ function visiblePosts(
       sql<PostRow['collection']>`(
         select ${collectionJson} from collections where collections.id = posts.tagged_collection_id and ${collectionVisible({ viewerId: tagViewerId })}
       )`.as('collection'),
+      pickupsOfPost.as('pickups'),
+      commentPreview(viewerId, 'post', sql.ref('posts.id')).as('comments'),
       sql<number>`(select count(*) ${likes} and ${personVisible(viewerId, 'postLikes.userId')})`.as(
         'likeCount',
       ),
       sql<boolean>`exists (select ${likes} and user_id = ${viewerId})`.as('likedByMe'),
     ])
-    .where(personVisible(viewerId, 'posts.authorId'));
+    .where(postVisible(viewerId));
 }
 
 export function findPost(db: Db, viewerId: string, id: string): Promise<PostRow | undefined> {
   return visiblePosts(db, viewerId).where('posts.id', '=', id).executeTakeFirst();
 }
 
-/** One author's posts, or with no author those of everyone whom the viewer follows. */
+export function findPosts(db: Db, viewerId: string, ids: string[]): Promise<PostRow[]> {
+  return visiblePosts(db, viewerId)
+    .where(sql<boolean>`posts.id = any(${ids})`)
+    .orderBy('posts.id', 'desc')
+    .execute();
+}
+
+/** What one author wrote, without their pickups. */
 export function listPosts(
   db: Db,
   viewerId: string,
-  authorId: string | null,
+  authorId: string,
   { after, take }: Slice<string>,
   tagViewerId?: string | null,
 ): Promise<PostRow[]> {
   const newestFirst = visiblePosts(db, viewerId, tagViewerId)
-    .where(authorId ? sql<boolean>`posts.author_id = ${authorId}` : followedBy(viewerId, 'posts.authorId'))
+    .where('authorId', '=', authorId)
+    .where('pickupsCollectionId', 'is', null)
     .orderBy('posts.id', 'desc')
     .limit(take);
   return (after ? newestFirst.where('posts.id', '<', after) : newestFirst).execute();
 }
 
-export async function insertPost(db: Db, post: Tables['posts']): Promise<void> {
+export async function insertPost(db: Db, post: Insertable<Tables['posts']>): Promise<void> {
   await db.insertInto('posts').values(post).execute();
 }
 

@@ -1,8 +1,11 @@
 import type { ViewQuery } from '@vitrine/domain/collections/collections';
-import type { Page, PageQuery } from '@vitrine/domain/core/common';
+import type { Item } from '@vitrine/domain/collections/items';
+import { Id, type Page, type PageQuery } from '@vitrine/domain/core/common';
 import type { NewPost, Post } from '@vitrine/domain/social/posts';
-import { findCollection, findItem, owned } from '#features/collections/public.ts';
+import { z } from 'zod';
+import { findCollection, findItem, itemView, owned } from '#features/collections/public.ts';
 import { claimMedia } from '#features/media/public.ts';
+import { notifyOfReaction } from '#features/notifications/public.ts';
 import { requireVisiblePerson } from '#features/people/public.ts';
 import { enforceRateLimit, type RateLimit } from '#platform/http/rate_limit.ts';
 import { HOUR } from '#platform/clock.ts';
@@ -10,7 +13,9 @@ import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { found } from '#platform/http/errors.ts';
 import { newId } from '#platform/ids.ts';
-import { pageById } from '#platform/http/paging.ts';
+import { pageById, pageByKey } from '#platform/http/paging.ts';
+import { listFeedIds } from './feed_repository.ts';
+import { listPickups, type ArrivalKey } from './pickup_repository.ts';
 import * as posts from './repository.ts';
 import { postView } from './views.ts';
 import { withdrawMedia } from './withdrawal_repository.ts';
@@ -63,14 +68,31 @@ export function createPost(ctx: Context, authorId: string, post: NewPost): Promi
   });
 }
 
-/** With no author, the viewer's feed. */
+export function listFeed(ctx: Context, viewerId: string, query: PageQuery): Promise<Page<Post>> {
+  return pageById(
+    query,
+    async (slice) => posts.findPosts(ctx.db, viewerId, await listFeedIds(ctx.db, viewerId, slice)),
+    (row) => postView(ctx, row),
+  );
+}
+
+export async function listPickedUp(ctx: Context, viewerId: string, id: string, query: PageQuery): Promise<Page<Item>> {
+  await getPost(ctx, viewerId, id);
+  return pageByKey(query, {
+    key: z.tuple([z.iso.datetime().startsWith('2'), Id]),
+    fetch: (slice) => listPickups(ctx.db, id, slice),
+    keyOf: (row): ArrivalKey => [row.arrivedAt.toISOString(), row.id],
+    view: (row) => itemView(ctx, viewerId, row),
+  });
+}
+
 export async function listPosts(
   ctx: Context,
   viewerId: string,
-  authorId: string | null,
+  authorId: string,
   query: PageQuery & Pick<ViewQuery, 'as'>,
 ): Promise<Page<Post>> {
-  if (authorId) await requireVisiblePerson(ctx, viewerId, authorId);
+  await requireVisiblePerson(ctx, viewerId, authorId);
   return pageById(
     query,
     (slice) => posts.listPosts(ctx.db, viewerId, authorId, slice, query.as ? null : viewerId),
@@ -92,6 +114,8 @@ export async function deleteOwnPost(ctx: Context, userId: string, id: string): P
 }
 
 export async function setLiked(ctx: Context, userId: string, postId: string, liked: boolean): Promise<void> {
-  await getPost(ctx, userId, postId);
-  await (liked ? posts.insertLike : posts.deleteLike)(ctx.db, { postId, userId });
+  const { authorId } = await getPost(ctx, userId, postId);
+  if (!liked) return posts.deleteLike(ctx.db, { postId, userId });
+  await posts.insertLike(ctx.db, { postId, userId });
+  await notifyOfReaction(ctx, { userId: authorId, kind: 'like', subject: { kind: 'post', id: postId }, actorId: userId });
 }

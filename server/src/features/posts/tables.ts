@@ -9,6 +9,8 @@ declare module '#platform/database/tables.ts' {
       mediaIds: string[];
       taggedItemIds: string[];
       taggedCollectionId: string | null;
+      pickupsCollectionId: string | null;
+      pickupsUntil: Date | null;
       createdAt: Date;
     };
     postLikes: { postId: string; userId: string };

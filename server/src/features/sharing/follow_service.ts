@@ -5,6 +5,7 @@ import {
   requireVisibleCollection,
   type StoredCollection,
 } from '#features/collections/public.ts';
+import { notifyOfReaction } from '#features/notifications/public.ts';
 import { lockPair } from '#features/people/public.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
@@ -31,6 +32,8 @@ export function followCollection(
     const linkKey = keyToRemember(await requireVisibleCollection(ctx, scope, collectionId));
     const now = ctx.clock.now();
     await follows.saveFollow(ctx.db, { userId, collectionId, linkKey, visitedAt: now, createdAt: now });
+    const subject = { kind: 'collection', id: collectionId } as const;
+    await notifyOfReaction(ctx, { userId: ownerId, kind: 'collection_follow', subject, actorId: userId });
   });
 }
 

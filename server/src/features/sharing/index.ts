@@ -3,7 +3,6 @@ import type { Area } from '#platform/area.ts';
 import { on } from '#platform/hooks.ts';
 import { deleteFollowsOfOwner } from './follow_repository.ts';
 import { pageRoutes } from './pages/routes.ts';
-import { deleteReactionsToOwner } from './reaction_repository.ts';
 import { routes } from './routes.ts';
 import { policies } from './policies.ts';
 
@@ -12,10 +11,8 @@ export const sharingArea: Area = {
   routes: [...routes, ...pageRoutes],
   listeners: [
     on(userBlocked, async (ctx, { blockerId, blockedId }) => {
-      for (const endTies of [deleteFollowsOfOwner, deleteReactionsToOwner]) {
-        await endTies(ctx.db, blockerId, blockedId);
-        await endTies(ctx.db, blockedId, blockerId);
-      }
+      await deleteFollowsOfOwner(ctx.db, blockerId, blockedId);
+      await deleteFollowsOfOwner(ctx.db, blockedId, blockerId);
     }),
   ],
 };

@@ -4,13 +4,13 @@ export const policies: Policies = {
   itemLikes: {
     onItemDeletion: 'cascade',
     onAccountDeletion: 'cascade',
-    onBlock: 'removed',
+    onBlock: 'hidden',
     inExport: { by: ['userId'] },
   },
   itemRarityVotes: {
     onItemDeletion: 'cascade',
     onAccountDeletion: 'cascade',
-    onBlock: 'removed',
+    onBlock: 'hidden',
     inExport: { by: ['userId'] },
   },
 };

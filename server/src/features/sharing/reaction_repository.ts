@@ -15,7 +15,9 @@ export interface ReactionsRow {
 }
 
 export function findReactions(db: Db, scope: Scope, itemId: string): Promise<ReactionsRow | undefined> {
-  const counted = sql`item_id = items.id and ${personVisible(scope.viewerId, 'userId')}`;
+  // A block between the owner and someone who reacted hides the reaction from everyone, for as long as it stands.
+  const counted = sql`item_id = items.id and ${personVisible(scope.viewerId, 'userId')}
+    and ${personVisible(sql.ref('items.ownerId'), 'userId')}`;
   const mine = sql`item_id = items.id and user_id = ${scope.viewerId}`;
   return db
     .selectFrom('items')
@@ -51,12 +53,9 @@ export async function saveVote(db: Db, vote: Tables['itemRarityVotes']): Promise
     .execute();
 }
 
-export const REACTION_TABLES = ['itemLikes', 'itemRarityVotes'] as const;
-export type ReactionTable = (typeof REACTION_TABLES)[number];
-
 export async function deleteReaction(
   db: Db,
-  table: ReactionTable,
+  table: 'itemLikes' | 'itemRarityVotes',
   userId: string,
   itemId: string,
 ): Promise<void> {
@@ -64,11 +63,4 @@ export async function deleteReaction(
     .deleteFrom(table)
     .where((eb) => eb.and({ userId, itemId }))
     .execute();
-}
-
-export async function deleteReactionsToOwner(db: Db, userId: string, ownerId: string): Promise<void> {
-  const owned = db.selectFrom('items').select('id').where('ownerId', '=', ownerId);
-  for (const table of REACTION_TABLES) {
-    await db.deleteFrom(table).where('userId', '=', userId).where('itemId', 'in', owned).execute();
-  }
 }

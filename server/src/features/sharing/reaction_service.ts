@@ -1,5 +1,6 @@
 import type { Rarity, Reactions } from '@vitrine/domain/social/sharing';
 import type { Scope } from '#features/collections/public.ts';
+import { notifyOfReaction } from '#features/notifications/public.ts';
 import type { Context } from '#platform/context.ts';
 import { conflict, forbidden, found } from '#platform/http/errors.ts';
 import * as reactions from './reaction_repository.ts';
@@ -29,8 +30,9 @@ async function requireOthersItem(
 }
 
 export async function like(ctx: Context, userId: string, itemId: string, key?: string): Promise<void> {
-  await requireOthersItem(ctx, userId, itemId, key);
+  const { ownerId } = await requireOthersItem(ctx, userId, itemId, key);
   await reactions.saveLike(ctx.db, { userId, itemId });
+  await notifyOfReaction(ctx, { userId: ownerId, kind: 'like', subject: { kind: 'item', id: itemId }, actorId: userId });
 }
 
 export async function vote(

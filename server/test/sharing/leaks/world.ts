@@ -67,6 +67,11 @@ export async function createWorld(server) {
       taggedCollectionId: withdrawn.id,
     }),
   );
+  const cardOf = async ({ id }) => (await server.sql('select id from posts where pickups_collection_id = $1', [id]))[0];
+  const pickups = await cardOf(shop);
+  const withdrawnPickups = hidden(await cardOf(withdrawn));
+  hidden(await ok(confidant.post(`/posts/${withdrawnPickups.id}/comments`, { text: word('cardcomment') })));
+  await ok(confidant.post(`/items/${items[0].id}/comments`, { text: 'Lovely' }));
   await ok(owner.patch(`/collections/${withdrawn.id}`, { visibility: 'private' }));
 
   const story = await ok(owner.post('/stories', { mediaUrl: photoUrls[0], kind: 'photo' }));
@@ -106,11 +111,15 @@ export async function createWorld(server) {
     );
 
     const photoUrl = await hiddenPhoto();
+    const everyone = await server.sql('select handle from users order by id desc limit 10');
     for (const visibility of ['private', 'link', 'community']) {
       const collection = hidden(
         await owner.addCollection({ name: word(visibility + 'name'), visibility, coverUrl: photoUrl }),
       );
-      await hiddenItem(collection.id, visibility, photoUrl);
+      const item = await hiddenItem(collection.id, visibility, photoUrl);
+      const text = `${word('comment')} ${everyone.map(({ handle }) => `@${handle}`).join(' ')}`;
+      for (const subject of [`/items/${item.id}`, `/collections/${collection.id}`])
+        markers.add((await ok(owner.post(`${subject}/comments`, { text }))).id);
       if (visibility === 'link') markers.add(new URL(collection.shareUrl).searchParams.get('key'));
       if (visibility === 'community') await ok(owner.delete(`/collections/${collection.id}`));
     }
@@ -134,6 +143,7 @@ export async function createWorld(server) {
     auction.id,
     offer.id,
     post.id,
+    pickups.id,
     story.id,
     live.id,
   ];

@@ -2,6 +2,7 @@ import { FACT_SQL_TYPES, ITEM_FACTS } from '@vitrine/domain/collections/item_fac
 import { ITEM_LIMITS } from '@vitrine/domain/collections/items';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
+import { arrivalIn } from '../items/arrival_sql.ts';
 import type { Change, Fact, ItemWith } from './facts.ts';
 import { among } from './selection_repository.ts';
 
@@ -40,6 +41,10 @@ export async function writeFacts(db: Db, changes: readonly Change[], now: Date):
   const assignments = facts.map((fact) => sql`${sql.ref(fact)} = next.${sql.raw(`"${fact}"`)}`);
   // A spell in the trash is not an edit.
   if (!facts.includes('trashedAt')) assignments.push(sql`updated_at = ${now}`);
+  if (facts.includes('collectionId')) {
+    const arrival = Object.entries(arrivalIn(sql`next."collectionId"`, now));
+    assignments.push(...arrival.map(([column, value]) => sql`${sql.ref(column)} = ${value}`));
+  }
   const rows = JSON.stringify(changes.map(({ id, after }) => ({ id, ...after })));
   await sql`update items set ${sql.join(assignments)}
     from json_to_recordset(${rows}) as next (id uuid, ${sql.raw(columns.join())})

@@ -7,8 +7,8 @@ import { conflict } from '#platform/http/errors.ts';
 import { edited, retagged } from './edits.ts';
 import { record, type Done } from '../undo/journal.ts';
 import { moveItems } from './moving.ts';
-import { deleteItems } from './rewrite_repository.ts';
-import { inBatches, rewriteItems } from './rewriting.ts';
+import { eraseForGood } from '../trash/erasing.ts';
+import { rewriteItems } from './rewriting.ts';
 import { lockLiveItems, lockTrashedItems } from './selection.ts';
 
 type Action<Name> = Extract<BulkAction, { action: Name }>;
@@ -68,7 +68,7 @@ async function eraseItems(ctx: Context, ownerId: string, bulk: Action<'erase'>):
   const { ids, trashed } = await lockTrashedItems(ctx, ownerId, bulk);
   if (trashed < ids.length)
     throw conflict('not_in_trash', 'Only what is in the Trash can be deleted for good.');
-  for (const batch of inBatches(ids)) await deleteItems(ctx.db, batch);
+  await eraseForGood(ctx, ownerId, ids);
   return { count: trashed, description: `Deleted ${countOf(trashed, 'item')} for good`, undoId: null };
 }
 

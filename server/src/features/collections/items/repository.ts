@@ -9,6 +9,7 @@ import type { Tables } from '#platform/database/tables.ts';
 import { mediaLinks, type MediaLink } from '#platform/database/media_links_sql.ts';
 import type { Scope } from '../scope.ts';
 import { itemVisible } from '../visibility_sql.ts';
+import { arrivalIn } from './arrival_sql.ts';
 import { itemPocket, takePocket } from '../pockets/pockets_sql.ts';
 
 /** Leaves out the columns that exist only to be searched or sorted. */
@@ -103,9 +104,10 @@ export function insertItem(
 }
 
 export async function updateItem(db: Db, id: string, changes: ItemRowChanges): Promise<void> {
+  const { collectionId, updatedAt } = changes;
   await db
     .updateTable('items')
-    .set({ ...changes, id })
+    .set({ ...changes, id, ...(collectionId && updatedAt && arrivalIn(collectionId, updatedAt)) })
     .where('id', '=', id)
     .execute();
 }

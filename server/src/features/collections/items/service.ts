@@ -7,6 +7,7 @@ import { transaction } from '#platform/database/transaction.ts';
 import { found } from '#platform/http/errors.ts';
 import { newId } from '#platform/ids.ts';
 import { owned, requireOwnCollection } from '../access.ts';
+import { lockCollections } from '../bulk/selection_repository.ts';
 import { refuseIfHeld, requireHeldToStay } from '../holds.ts';
 import type { Scope } from '../scope.ts';
 import { mergeFacts, mergePrivate } from '@vitrine/domain/collections/fact_merging';
@@ -52,7 +53,9 @@ export function editItem(
 ): Promise<Item> {
   return transaction(ctx, async (ctx) => {
     const current = await lockOwnItem(ctx, ownerId, id);
-    if (input.collectionId) {
+    if (input.collectionId && input.collectionId !== current.collectionId) {
+      // Or the target could be hidden, deleted or taken off sale between this check and the move.
+      await lockCollections(ctx.db, ownerId, [current.collectionId, input.collectionId]);
       const target = await requireOwnCollection(ctx, ownerId, input.collectionId);
       if (target.mode !== 'for_sale') await refuseIfHeld(ctx.db, [current], 'move it out of For Sale');
     }

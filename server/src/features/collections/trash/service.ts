@@ -5,24 +5,34 @@ import { z } from 'zod';
 import { DAY } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { isUniqueViolation } from '#platform/database/connection.ts';
-import { deleteWhenDue } from '#platform/database/expiry_repository.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { conflict, found } from '#platform/http/errors.ts';
 import { mediaUrl } from '#platform/http/media_urls.ts';
 import { pageByKey } from '#platform/http/paging.ts';
 import { updateCollection } from '../repository.ts';
+import { eraseAll, eraseFromCollection } from './erasing.ts';
+import { lockExpiredCollection, lockExpiredItems } from './erasing_repository.ts';
 import * as trash from './repository.ts';
 
 const TRASH_MS = TRASH_DAYS * DAY;
 const LAST_SORTABLE_MS = Date.UTC(9999, 0);
 
-export const trashSweeps = [
-  deleteWhenDue('items', 'trashedAt', TRASH_MS),
-  deleteWhenDue('collections', 'trashedAt', TRASH_MS),
-];
-
 /** What was trashed at or before this is gone, even if no sweep has taken it yet. */
 export const oldestInTrash = (ctx: Context): Date => ctx.clock.after(-TRASH_MS);
+
+function eraseExpiredItems(ctx: Context): Promise<number> {
+  return transaction(ctx, async (ctx) => eraseAll(ctx, await lockExpiredItems(ctx.db, oldestInTrash(ctx))));
+}
+
+function eraseExpiredCollection(ctx: Context): Promise<number> {
+  return transaction(ctx, async (ctx) => {
+    const expired = await lockExpiredCollection(ctx.db, oldestInTrash(ctx));
+    if (expired) await eraseFromCollection(ctx, expired.id);
+    return expired ? 1 : 0;
+  });
+}
+
+export const trashSweeps = [eraseExpiredItems, eraseExpiredCollection];
 
 function trashView(ctx: Context, { trashedAt, photo, ...entry }: trash.TrashRow): TrashEntry {
   const goneAt = trashedAt.getTime() + TRASH_MS;
@@ -63,7 +73,7 @@ export function restoreCollection(ctx: Context, ownerId: string, id: string): Pr
   });
 }
 
-/** It expires at once, and the sweep takes its rows, so the reply does not wait for 100,000 of them. */
+/** It expires at once, and the sweep takes what one batch leaves, so the reply does not wait for 100,000 rows. */
 export function eraseCollection(ctx: Context, ownerId: string, id: string): Promise<void> {
   return transaction(ctx, async (ctx) => {
     const { trashedAt } = found(
@@ -72,5 +82,6 @@ export function eraseCollection(ctx: Context, ownerId: string, id: string): Prom
     );
     if (!trashedAt) throw conflict('not_in_trash', 'Only what is in the Trash can be deleted for good.');
     await updateCollection(ctx.db, id, { trashedAt: new Date(0) });
+    await eraseFromCollection(ctx, id);
   });
 }

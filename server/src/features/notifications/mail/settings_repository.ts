@@ -38,20 +38,20 @@ export function leaseDueDigests(
   now: Date,
   retryAt: Date,
   limit: number,
-): Promise<{ userId: string }[]> {
+): Promise<{ userId: string; digestSince: Date }[]> {
   return db
     .updateTable('mailSettings')
     .set({ digestAt: retryAt })
     .where(isDue('mailSettings', 'digestAt', now, limit, 'userId'))
-    .returning('userId')
+    .returning(['userId', 'digestSince'])
     .execute();
 }
 
 /** One that was turned off meanwhile stays off. */
-export async function postponeDigest(db: Db, userId: string, digestAt: Date): Promise<void> {
+export async function postponeDigest(db: Db, userId: string, next: { digestSince: Date; digestAt: Date }): Promise<void> {
   await db
     .updateTable('mailSettings')
-    .set({ digestAt })
+    .set(next)
     .where('userId', '=', userId)
     .where('digestAt', 'is not', null)
     .execute();

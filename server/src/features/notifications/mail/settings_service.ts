@@ -1,11 +1,9 @@
 import type { MailChoices, MailSettings } from '@vitrine/domain/core/notifications';
-import { DAY } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { found } from '#platform/http/errors.ts';
 import { codeChannels } from '#platform/platform_area.ts';
+import { nextDigest } from './digest_service.ts';
 import { findRecipient, saveMailSettings } from './settings_repository.ts';
-
-export const WEEK = 7 * DAY;
 
 export async function getMailSettings(ctx: Context, userId: string): Promise<MailSettings> {
   const recipient = found(await findRecipient(ctx.db, userId), 'account');
@@ -22,7 +20,7 @@ export async function changeMailSettings(
   await saveMailSettings(ctx.db, {
     userId,
     alerts: changes.alerts,
-    ...(next.digest !== current.digest && { digestAt: next.digest ? ctx.clock.after(WEEK) : null }),
+    ...(next.digest !== current.digest && { digestAt: next.digest ? nextDigest(ctx).digestAt : null }),
   });
   return next;
 }

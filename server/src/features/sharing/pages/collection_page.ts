@@ -19,7 +19,7 @@ import {
   type Address,
   type Tile,
 } from './parts.ts';
-import { collectionSubject, outsider, photoIdsIn } from './subjects.ts';
+import { collectionSubject, narrowedSubject, outsider, photoIdsIn } from './subjects.ts';
 
 const TILES_PER_PAGE = 24;
 
@@ -101,5 +101,5 @@ export async function collectionPage(ctx: Context, id: string, query: PublicPage
     ${items.length > 0 ? tileGrid(items.map((item) => itemTile(item, ctx.config.CURRENCY, subject.key))) : empty}
     ${pageTurner(subject, { ...view, cursor }, nextCursor)}
   `;
-  return { subject, view: { ...view, q: undefined }, content };
+  return { subject: await narrowedSubject(ctx, subject, view.tag), view: { ...view, q: undefined }, content };
 }

@@ -67,7 +67,7 @@ export function renderPage(
     title,
     description: summary,
     url: origin + pageLink(subject, view),
-    image: sharePictureUrl(origin + pageLink(subject)),
+    image: sharePictureUrl(origin + pageLink(subject, { tag: view?.tag })),
     'image:width': SHARE_PICTURE.width,
     'image:height': SHARE_PICTURE.height,
     'image:alt': `${title}: ${byline}`,

@@ -5,13 +5,13 @@ import { publicPageRoutes, typefaceRoutes, type PageKind } from '@vitrine/domain
 import type { FastifyReply } from 'fastify';
 import { getAccount } from '#features/accounts/public.ts';
 import { readStoredPhoto } from '#features/media/public.ts';
-import { requireVisiblePerson } from '#features/people/public.ts';
 import { ApiError, found, notFound } from '#platform/http/errors.ts';
 import { handle, type Call, type RouteHandler } from '#platform/http/handler.ts';
 import { collectionPage } from './collection_page.ts';
 import { CONTENT_SECURITY_POLICY, MISSING_PAGE, renderPage } from './document.ts';
 import { basicFonts, readFontFile } from './font_files.ts';
 import { itemPage } from './item_page.ts';
+import { refuseIfBlocked } from './page_viewer.ts';
 import { sharePicture, sharePictureVersion } from './share_picture.ts';
 import { loadShownPhotos, loadSubject } from './subjects.ts';
 import { userPage } from './user_page.ts';
@@ -19,14 +19,6 @@ import { userPage } from './user_page.ts';
 type PageCall = Call<(typeof publicPageRoutes)[PageKind]['page']>;
 
 const PAGES = { collection: collectionPage, item: itemPage, user: userPage };
-
-/** Browsers bring no session. A caller that does is still kept from those who block them. */
-async function refuseIfBlocked(
-  { ctx, viewer }: Pick<PageCall, 'ctx' | 'viewer'>,
-  ownerId: string,
-): Promise<void> {
-  if (viewer) await requireVisiblePerson(ctx, viewer.id, ownerId);
-}
 
 async function renderOrRefuse(kind: PageKind, call: PageCall): Promise<string> {
   const { ctx, params, query, reply } = call;
@@ -74,7 +66,7 @@ function routesOf(kind: PageKind): RouteHandler[] {
   return [
     handle(routes.page, (call) => sendPage(kind, call)),
     handle(routes.sharePicture, async (call) => {
-      const subject = await loadSubject(call.ctx, kind, call.params.id, call.query.key);
+      const subject = await loadSubject(call.ctx, kind, call.params.id, call.query);
       await refuseIfBlocked(call, subject.owner.id);
       return sendPicture(call.reply, sharePictureVersion(subject), () => sharePicture(call.ctx, subject));
     }),

@@ -5,7 +5,7 @@ import { mediaIdOf } from '@vitrine/domain/core/media';
 import type { User } from '@vitrine/domain/social/people';
 import type { PageKind } from '@vitrine/domain/social/public_pages';
 import { countOf } from '@vitrine/domain/core/wording';
-import { getCollection, getItem, listCollectionsOf, type DirectScope } from '#features/collections/public.ts';
+import { countInCollection, findInCollection, getCollection, getItem, listCollectionsOf, type DirectScope } from '#features/collections/public.ts';
 import { getPerson } from '#features/people/public.ts';
 import type { Context } from '#platform/context.ts';
 
@@ -51,6 +51,19 @@ export function collectionSubject(collection: Collection, key?: string): Subject
   };
 }
 
+/** A link that is narrowed to a tag stands for the items that have it. */
+export async function narrowedSubject(ctx: Context, subject: Subject, tag: string | undefined): Promise<Subject> {
+  if (!tag) return subject;
+  const scope = outsider(subject.key);
+  const count = await countInCollection(ctx, scope, subject.id, { tag });
+  const { items } = await findInCollection(ctx, scope, subject.id, { tag, limit: 12 });
+  return {
+    ...subject,
+    facts: `${countOf(count.items, 'item')}${count.items > 0 ? ` tagged #${tag}` : ''}`,
+    photoIds: photoIdsIn(items.flatMap((item) => item.photoUrls.slice(0, 1))).slice(0, 4),
+  };
+}
+
 export function itemSubject(item: Item, collection: Collection, key?: string): Subject {
   return {
     ...collectionSubject(collection, key),
@@ -82,9 +95,9 @@ export function userSubject(person: User, collections: Collection[]): Subject {
   };
 }
 
-export async function loadSubject(ctx: Context, kind: PageKind, id: string, key?: string): Promise<Subject> {
+export async function loadSubject(ctx: Context, kind: PageKind, id: string, { key, tag }: { key?: string; tag?: string }): Promise<Subject> {
   const scope = outsider(key);
-  if (kind === 'collection') return collectionSubject(await getCollection(ctx, scope, id), key);
+  if (kind === 'collection') return narrowedSubject(ctx, collectionSubject(await getCollection(ctx, scope, id), key), tag);
   if (kind === 'user')
     return userSubject(
       await getPerson(ctx, null, id),

@@ -1,0 +1,20 @@
+import { reportable } from '#features/accounts/public.ts';
+import type { Area } from '#platform/area.ts';
+import { policies } from './policies.ts';
+import { deleteComment } from './repository.ts';
+import { routes } from './routes.ts';
+import { getComment } from './service.ts';
+
+export const commentsArea: Area = {
+  policies,
+  routes,
+  listeners: [
+    reportable('comment', {
+      async read(ctx, reporter, id) {
+        const { authorId, text } = await getComment(ctx, reporter, id);
+        return { authorId, lines: [text] };
+      },
+      remove: (ctx, id) => deleteComment(ctx.db, id),
+    }),
+  ],
+};

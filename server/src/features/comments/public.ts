@@ -1,0 +1,2 @@
+export { commentsArea } from './index.ts';
+export { visibleSubject, type SubjectRow } from './subject_sql.ts';
