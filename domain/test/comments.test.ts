@@ -13,12 +13,15 @@ test.each([
 });
 
 test('cutting a text around its mentions loses none of it', () => {
-  const text = fc.array(fc.oneof(fc.string({ unit: 'grapheme' }), fc.constantFrom('@', ' ', '@ann', '@Bob_2')));
+  const text = fc.array(
+    fc.oneof(fc.string({ unit: 'grapheme' }), fc.constantFrom('@', ' ', '@ann', '@Bob_2')),
+  );
   fc.assert(
     fc.property(text, (pieces) => {
       const parts = splitMentions(pieces.join(''));
       expect(parts.map((part) => part.text).join('')).toBe(pieces.join(''));
-      for (const part of parts.filter(({ handle }) => handle)) expect(part.text.toLowerCase()).toBe(`@${part.handle}`);
+      for (const part of parts.filter(({ handle }) => handle))
+        expect(part.text.toLowerCase()).toBe(`@${part.handle}`);
     }),
     { seed: 18 },
   );

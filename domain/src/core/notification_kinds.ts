@@ -22,6 +22,7 @@ export const NOTIFICATION_KINDS = {
   won: { link: '/orders/:id', mail: 'gathered', icon: 'trophy-outline', switch: ['Auction won', 'You have 48 hours to pay'] },
   sold: { link: '/orders/:id', mail: 'gathered', icon: 'tag-outline', switch: ['Sold', 'A piece of yours is bought'] },
   order_update: { link: '/orders/:id', mail: 'gathered', icon: 'package-variant-closed', switch: ['Order updates', 'Shipping, problems, refunds and payouts'] },
+  wanted: { link: '/wants', mail: 'gathered', icon: 'star-outline', switch: ['Wanted pieces', 'A piece that you want goes on sale'] },
   message: { link: '/chats/:id', mail: 'gathered', icon: 'message-outline', switch: ['Messages', 'They still reach your Inbox when this is off'] },
   new_follower: { link: '/users/:id', mail: 'digest', icon: 'account-plus-outline', switch: ['New followers', 'Someone follows you'] },
   collection_follow: { link: '/collections/:id', mail: 'digest', icon: 'bookmark-plus-outline', did: 'followed', switch: ['Collection followers', 'Someone follows a collection of yours'] },
@@ -60,7 +61,9 @@ export function linkOf(alert: {
   subject?: SubjectKind | null;
   linkKey?: string | null;
 }): string {
-  const path = NOTIFICATION_KINDS[alert.kind].link.replace(':id', alert.refId).replace(':subject', alert.subject ?? '');
+  const path = NOTIFICATION_KINDS[alert.kind].link
+    .replace(':id', alert.refId)
+    .replace(':subject', alert.subject ?? '');
   return alert.linkKey ? `${path}?key=${alert.linkKey}` : path;
 }
 

@@ -90,8 +90,18 @@ function routesOn(subject: SubjectKind) {
       response: Comment,
       status: 201,
     },
-    close: { ...write, method: 'PUT', path: `${path}/closed`, summary: `Stop new comments on your ${subject}` },
-    reopen: { ...write, method: 'DELETE', path: `${path}/closed`, summary: `Allow comments on your ${subject} again` },
+    close: {
+      ...write,
+      method: 'PUT',
+      path: `${path}/closed`,
+      summary: `Stop new comments on your ${subject}`,
+    },
+    reopen: {
+      ...write,
+      method: 'DELETE',
+      path: `${path}/closed`,
+      summary: `Allow comments on your ${subject} again`,
+    },
   });
 }
 

@@ -19,7 +19,9 @@ export const Pickups = z.object({
   mode: Mode,
   count: z.int(),
   /** The newest few. `/posts/:id/items` lists them all. */
-  items: z.array(Item.pick({ id: true, title: true, category: true, details: true, photoUrls: true, placeholders: true })),
+  items: z.array(
+    Item.pick({ id: true, title: true, category: true, details: true, photoUrls: true, placeholders: true }),
+  ),
 });
 export type Pickups = z.infer<typeof Pickups>;
 

@@ -7,23 +7,33 @@ import { alertsOf, say, showcase, textsAt } from './support.ts';
 
 const server = await serverForFile();
 const threadAt = (person, path) => textsAt(person, `${path}/comments`);
-const tryToSay = async (person, path, body = { text: 'Hello' }) => (await person.post(`${path}/comments`, body)).status;
+const tryToSay = async (person, path, body = { text: 'Hello' }) =>
+  (await person.post(`${path}/comments`, body)).status;
 
-test.each(['item', 'collection', 'post', 'pickups'])('%s: comments have one level of replies', async (kind) => {
-  const { owner, ann, bob, paths } = await showcase(server);
-  const path = paths[kind];
-  const first = await say(ann, path, 'So clean');
-  await say(bob, path, '<b>Trade?</b> \'; -- =1+1');
-  const reply = await say(owner, path, 'Thanks', first);
-  expect((await say(ann, path, 'Welcome', reply)).parentId).toBe(first.id);
+test.each(['item', 'collection', 'post', 'pickups'])(
+  '%s: comments have one level of replies',
+  async (kind) => {
+    const { owner, ann, bob, paths } = await showcase(server);
+    const path = paths[kind];
+    const first = await say(ann, path, 'So clean');
+    await say(bob, path, "<b>Trade?</b> '; -- =1+1");
+    const reply = await say(owner, path, 'Thanks', first);
+    expect((await say(ann, path, 'Welcome', reply)).parentId).toBe(first.id);
 
-  const page = await ok(bob.get(`${path}/comments?limit=2`));
-  expect(page.items).toMatchObject([{ text: 'So clean', author: { handle: ann.handle } }, { text: 'Thanks' }]);
-  expect(await textsAt(bob, `${path}/comments?cursor=${page.nextCursor}`)).toEqual(['Welcome', '<b>Trade?</b> \'; -- =1+1']);
-  const preview = { commentCount: 4, latestComment: { handle: bob.handle } };
-  expect(await ok(bob.get(`${path}/comments/summary`))).toMatchObject(preview);
-  if (path.startsWith('/posts')) expect(await ok(bob.get(path))).toMatchObject(preview);
-});
+    const page = await ok(bob.get(`${path}/comments?limit=2`));
+    expect(page.items).toMatchObject([
+      { text: 'So clean', author: { handle: ann.handle } },
+      { text: 'Thanks' },
+    ]);
+    expect(await textsAt(bob, `${path}/comments?cursor=${page.nextCursor}`)).toEqual([
+      'Welcome',
+      "<b>Trade?</b> '; -- =1+1",
+    ]);
+    const preview = { commentCount: 4, latestComment: { handle: bob.handle } };
+    expect(await ok(bob.get(`${path}/comments/summary`))).toMatchObject(preview);
+    if (path.startsWith('/posts')) expect(await ok(bob.get(path))).toMatchObject(preview);
+  },
+);
 
 test('a comment is 1 to 1,000 characters, answers one on the same subject, and is made once when retried', async () => {
   const { ann, paths } = await showcase(server);
@@ -54,7 +64,8 @@ test.each([
   for (const path of subjects) await say(owner, path, 'Thanks', await say(ann, path, 'So clean'));
   expect(await alertsOf(ann)).toHaveLength(3);
   await ok(hide(owner, paths.collection));
-  for (const path of subjects) expect([(await ann.get(`${path}/comments`)).status, await tryToSay(ann, path)]).toEqual([404, 404]);
+  for (const path of subjects)
+    expect([(await ann.get(`${path}/comments`)).status, await tryToSay(ann, path)]).toEqual([404, 404]);
   expect([await alertsOf(ann), await ok(ann.get('/notifications/unread'))]).toEqual([[], { count: 0 }]);
 });
 
@@ -63,7 +74,10 @@ test("a block hides comments between the two, and the owner's block hides them f
   await say(owner, paths.item, 'No', await say(ann, paths.item, 'Fake'));
   await say(bob, paths.item, 'Lovely');
   await ok(ann.put(`/users/${bob.id}/block`));
-  expect([await threadAt(ann, paths.item), await threadAt(bob, paths.item)]).toEqual([['Fake', 'No'], ['Lovely']]);
+  expect([await threadAt(ann, paths.item), await threadAt(bob, paths.item)]).toEqual([
+    ['Fake', 'No'],
+    ['Lovely'],
+  ]);
   await ok(owner.put(`/users/${ann.id}/block`));
   expect(await threadAt(server.nobody, paths.item)).toEqual(['Lovely']);
   expect(await alertsOf(owner)).toEqual([`${bob.handle} commented on Reef King`]);
@@ -76,12 +90,17 @@ test('the author or the owner deletes a comment, with its replies and alerts', a
   expect((await bob.delete(`/comments/${hers.id}`)).status).toBe(403);
   await ok(ann.delete(`/comments/${hers.id}`));
   await ok(owner.delete(`/comments/${his.id}`));
-  expect([await threadAt(owner, paths.item), await alertsOf(owner), await alertsOf(ann)]).toEqual([[], [], []]);
+  expect([await threadAt(owner, paths.item), await alertsOf(owner), await alertsOf(ann)]).toEqual([
+    [],
+    [],
+    [],
+  ]);
 });
 
 test('the owner closes comments on one thing, or on a collection with all that is in it', async () => {
   const { owner, ann, paths } = await showcase(server);
-  const tries = () => Promise.all([paths.item, paths.collection, paths.pickups, paths.post].map((path) => tryToSay(ann, path)));
+  const tries = () =>
+    Promise.all([paths.item, paths.collection, paths.pickups, paths.post].map((path) => tryToSay(ann, path)));
   await say(ann, paths.item, 'Before');
   expect((await ann.put(`${paths.item}/comments/closed`)).status).toBe(403);
   await ok(owner.put(`${paths.item}/comments/closed`));
@@ -93,15 +112,20 @@ test('the owner closes comments on one thing, or on a collection with all that i
   expect(await tries()).toEqual([409, 409, 409, 201]);
 });
 
-test.each(['remove', 'suspend'])('a reported comment is gone when a moderator decides to %s', async (action) => {
-  const { ann, bob, paths } = await showcase(server);
-  const { id } = await say(ann, paths.item, 'Buy followers');
-  const filed = await ok(report(bob, 'comment', id));
-  const moderator = await newModerator(server);
-  expect((await ok(moderator.get('/moderation/reports'))).items).toMatchObject([{ content: { text: 'Buy followers' } }]);
-  await ok(decide(moderator, filed, action, 'Spam'));
-  expect(await threadAt(bob, paths.item)).toEqual([]);
-});
+test.each(['remove', 'suspend'])(
+  'a reported comment is gone when a moderator decides to %s',
+  async (action) => {
+    const { ann, bob, paths } = await showcase(server);
+    const { id } = await say(ann, paths.item, 'Buy followers');
+    const filed = await ok(report(bob, 'comment', id));
+    const moderator = await newModerator(server);
+    expect((await ok(moderator.get('/moderation/reports'))).items).toMatchObject([
+      { content: { text: 'Buy followers' } },
+    ]);
+    await ok(decide(moderator, filed, action, 'Spam'));
+    expect(await threadAt(bob, paths.item)).toEqual([]);
+  },
+);
 
 test('a mention reaches only someone who can open the subject, then or later', async () => {
   const { owner, ann, paths } = await showcase(server, { visibility: 'private' });
@@ -118,7 +142,9 @@ test('someone who came by link hears of an answer until the link is renewed, and
   const key = new URL(shelf.shareUrl).search;
   const hers = await ok(ann.post(`${paths.item}/comments${key}`, { text: `@${bob.handle} look` }));
   await say(owner, paths.item, 'Thanks', hers);
-  expect((await ok(ann.get('/notifications'))).items).toMatchObject([{ link: `/comments/item/${item.id}${key}` }]);
+  expect((await ok(ann.get('/notifications'))).items).toMatchObject([
+    { link: `/comments/item/${item.id}${key}` },
+  ]);
   expect(await alertsOf(bob)).toEqual([]);
   await ok(owner.post(`${paths.collection}/link`));
   expect(await alertsOf(ann)).toEqual([]);

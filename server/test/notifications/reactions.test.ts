@@ -6,7 +6,9 @@ const server = await serverForFile();
 const WEEK = 7 * 86_400;
 
 async function readAll(person) {
-  await ok(person.post('/notifications/read', { upToId: (await ok(person.get('/notifications'))).items[0].id }));
+  await ok(
+    person.post('/notifications/read', { upToId: (await ok(person.get('/notifications'))).items[0].id }),
+  );
 }
 
 test('likes of a piece share one alert, which shows it, opens it, and moves up with each', async () => {
@@ -46,7 +48,8 @@ test('one comment alerts each person once, and each kind has its switch', async 
     await ok(ann.put(`${paths.collection}/follow`));
   };
   const kinds = ['collection_follow', 'like', 'comment', 'mention', 'reply'];
-  const turn = (on) => ok(owner.patch('/notifications/settings', Object.fromEntries(kinds.map((kind) => [kind, on]))));
+  const turn = (on) =>
+    ok(owner.patch('/notifications/settings', Object.fromEntries(kinds.map((kind) => [kind, on]))));
   await turn(false);
   await everything();
   expect(await alertsOf(owner)).toEqual([]);

@@ -32,7 +32,14 @@ test("an hour's additions are one card, among the posts, for followers of the co
   expect(await feedOf(fan)).toMatchObject([
     { authorId: owner.id, pickups: { count: 1 } },
     { id: post.id },
-    { pickups: { collectionId: shelf.id, name: shelf.name, count: 2, items: [{ id: second.id }, { id: first.id }] } },
+    {
+      pickups: {
+        collectionId: shelf.id,
+        name: shelf.name,
+        count: 2,
+        items: [{ id: second.id }, { id: first.id }],
+      },
+    },
   ]);
   expect(await feedOf(ofBoth)).toEqual(await feedOf(fan));
   expect(await countsFor(ofShelf)).toEqual([1, 2]);
@@ -103,7 +110,10 @@ test('any mix of posts, pickups and hidden cards pages in order, with none lost 
     await ok(fan.put(`/users/${owner.id}/follow`));
     sources.push(owner);
   }
-  const deed = fc.tuple(fc.constantFrom(...sources), fc.constantFrom('post', 'pickup', 'hidden', 'hidden', 'hidden'));
+  const deed = fc.tuple(
+    fc.constantFrom(...sources),
+    fc.constantFrom('post', 'pickup', 'hidden', 'hidden', 'hidden'),
+  );
   const expected = [];
   for (const [owner, kind] of fc.sample(deed, { seed: 18, numRuns: 60 })) {
     if (kind === 'post') {
@@ -116,7 +126,7 @@ test('any mix of posts, pickups and hidden cards pages in order, with none lost 
   }
   for (const limit of [1, 7]) {
     const seen = [];
-    for (let cursor = ''; cursor !== null; ) {
+    for (let cursor = ''; cursor !== null;) {
       const page = await ok(fan.get(`/feed?limit=${limit}&cursor=${cursor}`));
       seen.push(...page.items.map(({ id, pickups }) => pickups?.items[0].id ?? id));
       cursor = page.nextCursor;

@@ -21,7 +21,10 @@ test('followers are those who can still get in, and the owner can remove one', a
   const [owner, ann, bob] = [await server.signUp(), await server.signUp(), await server.signUp()];
   const { id, name } = await owner.addCollection();
   const path = `/collections/${id}`;
-  const followers = async () => [(await ok(owner.get(path))).followerCount, ...(await handlesAt(owner, `${path}/followers`))];
+  const followers = async () => [
+    (await ok(owner.get(path))).followerCount,
+    ...(await handlesAt(owner, `${path}/followers`)),
+  ];
   const linksOf = async (fan) => (await ok(owner.get(`/users/${fan.id}/followed-links`))).collections;
   await ok(ann.put(`${path}/follow`));
   expect(await followers()).toEqual([1, ann.handle]);
@@ -40,7 +43,8 @@ test('followers are those who can still get in, and the owner can remove one', a
 
 test('visitors and the public page get the shelves in the order that their owner sees', async () => {
   const owner = await server.signUp();
-  const add = (name, category, visibility = 'community') => owner.addCollection({ name, category, visibility });
+  const add = (name, category, visibility = 'community') =>
+    owner.addCollection({ name, category, visibility });
   const saved = [
     await add('Vault', 'toys', 'private'),
     await add('Silver age', 'comics'),
@@ -51,7 +55,7 @@ test('visitors and the public page get the shelves in the order that their owner
   await ok(owner.put('/me/collections/order', { ids: saved.map(({ id }) => id), pinnedIds: [saved[4].id] }));
   async function shelved(client) {
     const all = [];
-    for (let cursor = ''; cursor !== null; ) {
+    for (let cursor = ''; cursor !== null;) {
       const page = await ok(client.get(`/users/${owner.id}/collections?limit=2&cursor=${cursor}`));
       all.push(...page.items);
       cursor = page.nextCursor;

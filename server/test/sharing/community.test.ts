@@ -83,16 +83,19 @@ test('votes can be turned off, and come back when turned on', async () => {
   expect((await reactions(fan, item)).rarityVotes.rare).toBe(1);
 });
 
-test.each(['owner', 'fan'])('a block by the %s ends follows, and hides likes and votes while it stands', async (who) => {
-  const { owner, fan, item, path } = await showcase();
-  await ok(fan.put(`${path}/follow`));
-  await ok(fan.put(`/items/${item.id}/like`));
-  await ok(fan.put(`/items/${item.id}/rarity`, { rarity: 'common' }));
-  const [blocker, blocked] = who === 'owner' ? [owner, fan] : [fan, owner];
-  await ok(blocker.put(`/users/${blocked.id}/block`));
-  expect((await fan.put(`/items/${item.id}/like`)).status).toBe(404);
-  expect(await reactions(server.nobody, item)).toMatchObject({ likeCount: 0, rarityVotes: { common: 0 } });
-  await ok(blocker.delete(`/users/${blocked.id}/block`));
-  expect(await news(fan)).toEqual([]);
-  expect(await reactions(owner, item)).toMatchObject({ likeCount: 1, rarityVotes: { common: 1 } });
-});
+test.each(['owner', 'fan'])(
+  'a block by the %s ends follows, and hides likes and votes while it stands',
+  async (who) => {
+    const { owner, fan, item, path } = await showcase();
+    await ok(fan.put(`${path}/follow`));
+    await ok(fan.put(`/items/${item.id}/like`));
+    await ok(fan.put(`/items/${item.id}/rarity`, { rarity: 'common' }));
+    const [blocker, blocked] = who === 'owner' ? [owner, fan] : [fan, owner];
+    await ok(blocker.put(`/users/${blocked.id}/block`));
+    expect((await fan.put(`/items/${item.id}/like`)).status).toBe(404);
+    expect(await reactions(server.nobody, item)).toMatchObject({ likeCount: 0, rarityVotes: { common: 0 } });
+    await ok(blocker.delete(`/users/${blocked.id}/block`));
+    expect(await news(fan)).toEqual([]);
+    expect(await reactions(owner, item)).toMatchObject({ likeCount: 1, rarityVotes: { common: 1 } });
+  },
+);

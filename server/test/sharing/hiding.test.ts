@@ -20,43 +20,46 @@ test.each(['community', 'private'])('link-only again after being %s has a new li
   expect(await statusOf(fan, path + keyed(second))).toBe(200);
 });
 
-describe.each(['chosen from the item', 'uploaded before the item', 'taken from another collection'])('a cover %s', (how) => {
-  async function covered() {
-    const owner = await server.signUp();
-    const coverUrl = await owner.addPhoto();
-    const shelf = await owner.addCollection(how.startsWith('uploaded') ? { coverUrl } : {});
-    const home = how.startsWith('taken') ? await owner.addCollection() : shelf;
-    const item = await owner.addItem(home.id, { photoUrls: [coverUrl] });
-    if (!shelf.coverUrl) await ok(owner.patch(`/collections/${shelf.id}`, { coverUrl }));
-    const shown = async () => [
-      (await ok(server.nobody.get(`/collections/${shelf.id}`))).coverUrl !== null,
-      await statusOf(server.nobody, `/c/${shelf.id}/photos/${mediaIdOf(coverUrl)}/thumb`),
-    ];
-    expect(await shown()).toEqual([true, 200]);
-    return { owner, home, item, shown };
-  }
+describe.each(['chosen from the item', 'uploaded before the item', 'taken from another collection'])(
+  'a cover %s',
+  (how) => {
+    async function covered() {
+      const owner = await server.signUp();
+      const coverUrl = await owner.addPhoto();
+      const shelf = await owner.addCollection(how.startsWith('uploaded') ? { coverUrl } : {});
+      const home = how.startsWith('taken') ? await owner.addCollection() : shelf;
+      const item = await owner.addItem(home.id, { photoUrls: [coverUrl] });
+      if (!shelf.coverUrl) await ok(owner.patch(`/collections/${shelf.id}`, { coverUrl }));
+      const shown = async () => [
+        (await ok(server.nobody.get(`/collections/${shelf.id}`))).coverUrl !== null,
+        await statusOf(server.nobody, `/c/${shelf.id}/photos/${mediaIdOf(coverUrl)}/thumb`),
+      ];
+      expect(await shown()).toEqual([true, 200]);
+      return { owner, home, item, shown };
+    }
 
-  test('gives way while the item is private or sold out, and comes back with it', async () => {
-    const { owner, home, item, shown } = await covered();
-    const vault = await owner.addCollection({ visibility: 'private' });
-    await ok(owner.patch(`/items/${item.id}`, { collectionId: vault.id }));
-    expect(await shown()).toEqual([false, 404]);
-    await ok(owner.patch(`/items/${item.id}`, { collectionId: home.id }));
-    expect(await shown()).toEqual([true, 200]);
-    await ok(owner.post(`/items/${item.id}/sales`, {}));
-    expect(await shown()).toEqual([false, 404]);
-  });
+    test('gives way while the item is private or sold out, and comes back with it', async () => {
+      const { owner, home, item, shown } = await covered();
+      const vault = await owner.addCollection({ visibility: 'private' });
+      await ok(owner.patch(`/items/${item.id}`, { collectionId: vault.id }));
+      expect(await shown()).toEqual([false, 404]);
+      await ok(owner.patch(`/items/${item.id}`, { collectionId: home.id }));
+      expect(await shown()).toEqual([true, 200]);
+      await ok(owner.post(`/items/${item.id}/sales`, {}));
+      expect(await shown()).toEqual([false, 404]);
+    });
 
-  test('gives way when the item is trashed, and its file goes when the item is erased', async () => {
-    const { owner, item, shown } = await covered();
-    await ok(owner.delete(`/items/${item.id}`));
-    expect(await shown()).toEqual([false, 404]);
-    await ok(owner.post('/items/bulk', { ids: [item.id], action: 'erase' }));
-    expect(await shown()).toEqual([false, 404]);
-    await server.advance(0);
-    expect(await server.sql('select from media where id = $1', [mediaIdOf(item.photoUrls[0])])).toEqual([]);
-  });
-});
+    test('gives way when the item is trashed, and its file goes when the item is erased', async () => {
+      const { owner, item, shown } = await covered();
+      await ok(owner.delete(`/items/${item.id}`));
+      expect(await shown()).toEqual([false, 404]);
+      await ok(owner.post('/items/bulk', { ids: [item.id], action: 'erase' }));
+      expect(await shown()).toEqual([false, 404]);
+      await server.advance(0);
+      expect(await server.sql('select from media where id = $1', [mediaIdOf(item.photoUrls[0])])).toEqual([]);
+    });
+  },
+);
 
 test('a photo URL ends when its item sells out, and the buyer gets another', async () => {
   const listing = await listNewItem(await becomeSeller(await server.signUp()));

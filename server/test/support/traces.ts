@@ -20,4 +20,3 @@ export function placesWith(stored, markers) {
   const hits = stored.filter(([, text]) => markers.some((marker) => text.toLowerCase().includes(marker)));
   return [...new Set(hits.map(([place]) => place))].sort();
 }
-

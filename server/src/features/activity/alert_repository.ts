@@ -43,7 +43,11 @@ function alertRows(db: Db, userId: string): SelectQueryBuilder<Tables, 'notifica
       select json_build_object('handle', (select handle from users where id = actor.actor_id), 'excerpt', ${commentExcerpt})
       ${actors} order by actor.id desc limit 1)
   ) end`;
-  return visibleAlerts(db, userId).selectAll().select(reaction.as('reaction')).orderBy('id', 'desc').modifyEnd(prepared);
+  return visibleAlerts(db, userId)
+    .selectAll()
+    .select(reaction.as('reaction'))
+    .orderBy('id', 'desc')
+    .modifyEnd(prepared);
 }
 
 export function findAlert(db: Db, userId: string, id: string): Promise<AlertRow | undefined> {

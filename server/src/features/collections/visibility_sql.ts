@@ -3,7 +3,9 @@ import { personVisible } from '#features/people/public.ts';
 import type { Scope } from './scope.ts';
 
 /** A scope, whose parts the statement itself may supply. Its viewer and key may be null. */
-type ScopeInSql = Pick<Scope, 'listed'> & { [Part in keyof Pick<Scope, 'viewerId' | 'key'>]: Scope[Part] | Expression<string> };
+type ScopeInSql = Pick<Scope, 'listed'> & {
+  [Part in keyof Pick<Scope, 'viewerId' | 'key'>]: Scope[Part] | Expression<string>;
+};
 
 /** Who may see a row of `collections`. Every read of a collection or its items uses it. */
 export function collectionVisible({ viewerId, key, listed }: ScopeInSql): RawBuilder<boolean> {

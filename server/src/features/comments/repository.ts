@@ -33,7 +33,12 @@ function visibleComments(
     .where(commentVisible(viewerId));
 }
 
-export function findComment(db: Db, viewerId: string, subject: Subject, id: string): Promise<CommentRow | undefined> {
+export function findComment(
+  db: Db,
+  viewerId: string,
+  subject: Subject,
+  id: string,
+): Promise<CommentRow | undefined> {
   return visibleComments(db, viewerId, subject).where('id', '=', id).executeTakeFirst();
 }
 
@@ -72,7 +77,11 @@ export async function findMentioned(db: Db, authorId: string, handles: string[])
 }
 
 /** The key with which this person last commented on the subject. */
-export async function findKeyUsed(db: Db, authorId: string, { kind, id }: SubjectRef): Promise<string | undefined> {
+export async function findKeyUsed(
+  db: Db,
+  authorId: string,
+  { kind, id }: SubjectRef,
+): Promise<string | undefined> {
   const latest = await db
     .selectFrom('comments')
     .select('linkKey')

@@ -16,12 +16,18 @@ function routesOn(kind: SubjectKind): RouteHandler[] {
     handle(create, ({ ctx, viewer, params: { id }, query: { key }, body }) =>
       comments.addComment(ctx, { viewerId: viewer.id, key }, { kind, id }, body),
     ),
-    handle(close, ({ ctx, viewer, params: { id } }) => comments.setClosed(ctx, viewer.id, { kind, id }, true)),
-    handle(reopen, ({ ctx, viewer, params: { id } }) => comments.setClosed(ctx, viewer.id, { kind, id }, false)),
+    handle(close, ({ ctx, viewer, params: { id } }) =>
+      comments.setClosed(ctx, viewer.id, { kind, id }, true),
+    ),
+    handle(reopen, ({ ctx, viewer, params: { id } }) =>
+      comments.setClosed(ctx, viewer.id, { kind, id }, false),
+    ),
   ];
 }
 
 export const routes = [
   ...SUBJECT_KINDS.flatMap(routesOn),
-  handle(commentRoutes.delete, ({ ctx, viewer, params }) => comments.deleteComment(ctx, viewer.id, params.id)),
+  handle(commentRoutes.delete, ({ ctx, viewer, params }) =>
+    comments.deleteComment(ctx, viewer.id, params.id),
+  ),
 ];

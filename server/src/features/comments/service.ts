@@ -33,7 +33,11 @@ function commentView(ctx: Context, row: comments.CommentRow): Comment {
   return { ...row, author: userSummaryView(ctx, row.author), createdAt: row.createdAt.toISOString() };
 }
 
-async function requireSubject(ctx: Context, scope: Scope, ref: subjects.SubjectRef): Promise<subjects.Subject> {
+async function requireSubject(
+  ctx: Context,
+  scope: Scope,
+  ref: subjects.SubjectRef,
+): Promise<subjects.Subject> {
   return found(await subjects.findSubject(ctx.db, scope, ref), ref.kind);
 }
 
@@ -52,7 +56,11 @@ export async function listComments(
   });
 }
 
-export async function summariseComments(ctx: Context, scope: Scope, ref: subjects.SubjectRef): Promise<CommentSummary> {
+export async function summariseComments(
+  ctx: Context,
+  scope: Scope,
+  ref: subjects.SubjectRef,
+): Promise<CommentSummary> {
   const subject = await requireSubject(ctx, scope, ref);
   return {
     ...(await subjects.readPreview(ctx.db, scope.viewerId, subject)),
@@ -66,7 +74,10 @@ export async function summariseComments(ctx: Context, scope: Scope, ref: subject
 export async function getComment(ctx: Context, scope: Member, id: string): Promise<Comment> {
   const place = await comments.locateComment(ctx.db, id);
   const subject = place && (await subjects.findSubject(ctx.db, scope, place.subject));
-  return commentView(ctx, found(subject && (await comments.findComment(ctx.db, scope.viewerId, subject, id)), 'comment'));
+  return commentView(
+    ctx,
+    found(subject && (await comments.findComment(ctx.db, scope.viewerId, subject, id)), 'comment'),
+  );
 }
 
 export async function addComment(
@@ -79,7 +90,8 @@ export async function addComment(
   const subject = await requireSubject(ctx, scope, ref);
   const read = async (id: string): Promise<comments.CommentRow> =>
     found(await comments.findComment(ctx.db, authorId, subject, id), 'comment');
-  if (await subjects.readClosed(ctx.db, subject)) throw conflict('comments_closed', 'The owner has closed comments here.');
+  if (await subjects.readClosed(ctx.db, subject))
+    throw conflict('comments_closed', 'The owner has closed comments here.');
   const answered = parentId ? await read(parentId) : undefined;
   await enforceRateLimit(ctx, COMMENTING, authorId);
   const id = newId();
@@ -107,7 +119,12 @@ export async function deleteComment(ctx: Context, userId: string, id: string): P
   throw forbidden('not_owner', 'Only its author, or the owner of what it is on, can delete a comment.');
 }
 
-export async function setClosed(ctx: Context, ownerId: string, ref: subjects.SubjectRef, closed: boolean): Promise<void> {
+export async function setClosed(
+  ctx: Context,
+  ownerId: string,
+  ref: subjects.SubjectRef,
+  closed: boolean,
+): Promise<void> {
   owned(await requireSubject(ctx, { viewerId: ownerId }, ref), ownerId, ref.kind);
   await subjects.saveClosed(ctx.db, ref, closed);
 }

@@ -13,15 +13,25 @@ export interface SubjectRef {
 export type Subject = SubjectRef & SubjectRow;
 
 export async function findSubject(db: Db, scope: Scope, { kind, id }: SubjectRef): Promise<Subject | null> {
-  const { subject } = await db.selectNoFrom(visibleSubject(scope, kind, id).as('subject')).executeTakeFirstOrThrow();
+  const { subject } = await db
+    .selectNoFrom(visibleSubject(scope, kind, id).as('subject'))
+    .executeTakeFirstOrThrow();
   return subject && { ...subject, kind, id };
 }
 
-export async function readPreview(db: Db, viewerId: string | null, { kind, id }: Subject): Promise<CommentPreview> {
-  return (await db.selectNoFrom(commentPreview(viewerId, kind, id).as('preview')).executeTakeFirstOrThrow()).preview;
+export async function readPreview(
+  db: Db,
+  viewerId: string | null,
+  { kind, id }: Subject,
+): Promise<CommentPreview> {
+  return (await db.selectNoFrom(commentPreview(viewerId, kind, id).as('preview')).executeTakeFirstOrThrow())
+    .preview;
 }
 
-export async function readClosed(db: Db, { kind, id, collectionId }: Subject): Promise<CommentSummary['closed']> {
+export async function readClosed(
+  db: Db,
+  { kind, id, collectionId }: Subject,
+): Promise<CommentSummary['closed']> {
   const closed = sql<CommentSummary['closed']>`case
     when exists (select from closed_comments where collection_id = ${collectionId} and collection_id <> ${id}) then 'with_collection'
     when exists (select from closed_comments where ${sql.ref(`${kind}Id`)} = ${id}) then 'here'
@@ -32,7 +42,10 @@ export async function readClosed(db: Db, { kind, id, collectionId }: Subject): P
 export async function saveClosed(db: Db, { kind, id }: SubjectRef, closed: boolean): Promise<void> {
   const column = `${kind}Id` as const;
   const change = closed
-    ? db.insertInto('closedComments').values({ [column]: id }).onConflict((conflict) => conflict.doNothing())
+    ? db
+        .insertInto('closedComments')
+        .values({ [column]: id })
+        .onConflict((conflict) => conflict.doNothing())
     : db.deleteFrom('closedComments').where(column, '=', id);
   await change.execute();
 }

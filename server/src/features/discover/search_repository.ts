@@ -35,7 +35,8 @@ export async function findPeople(db: Db, search: Search): Promise<PersonRow[]> {
     personVisible(viewerId, 'users.id'),
     category ? sql`${category} = any(interests)` : sql`true`,
   ]);
-  if (q === '') return visiblePeople(db, viewerId).where(allowed).orderBy('users.id', 'desc').limit(limit).execute();
+  if (q === '')
+    return visiblePeople(db, viewerId).where(allowed).orderBy('users.id', 'desc').limit(limit).execute();
   const text = sql<string>`fold(handle || ' ' || display_name || ' ' || bio)`;
   // However many handles begin alike, the one that was typed is found.
   const named = await db

@@ -3,7 +3,10 @@ import type { Db } from '#platform/database/connection.ts';
 export type ItemsOf = { id: string } | { collectionId: string };
 
 /** Trashed ones too. Nothing can list them until the caller's transaction ends. */
-export function lockDoomedItems(db: Db, which: ItemsOf): Promise<{ id: string; ownerId: string; photoIds: string[] }[]> {
+export function lockDoomedItems(
+  db: Db,
+  which: ItemsOf,
+): Promise<{ id: string; ownerId: string; photoIds: string[] }[]> {
   return db
     .selectFrom('items')
     .select(['id', 'ownerId', 'photoIds'])

@@ -18,8 +18,19 @@ declare module '#platform/database/tables.ts' {
       mailTries: Generated<number>;
       createdAt: Date;
     };
-    notificationActors: { id: string; groupId: string; actorId: string; subjectId: string; commentId: string | null };
-    mailSettings: { userId: string; alerts: Generated<boolean>; digestAt: Date | null; digestSince: Generated<Date> };
+    notificationActors: {
+      id: string;
+      groupId: string;
+      actorId: string;
+      subjectId: string;
+      commentId: string | null;
+    };
+    mailSettings: {
+      userId: string;
+      alerts: Generated<boolean>;
+      digestAt: Date | null;
+      digestSince: Generated<Date>;
+    };
     mutedNotifications: { userId: string; kind: NotificationKind };
   }
 }

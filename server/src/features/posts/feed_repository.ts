@@ -10,7 +10,12 @@ const MAX_CANDIDATES = 400;
  * The newest posts of many authors or collections. Each costs one look into an index, for its newest. Only the few
  * with the newest of those can have anything on the page, so only they are read further.
  */
-function newestOf(sources: RawBuilder<unknown>, column: string, before: string, count: number): RawBuilder<unknown> {
+function newestOf(
+  sources: RawBuilder<unknown>,
+  column: string,
+  before: string,
+  count: number,
+): RawBuilder<unknown> {
   // As a range of pairs, which only the index of both columns can answer. By id alone, a quiet source is a long walk.
   const source = sql.ref(column);
   const newest = sql`select id from posts where ${source} >= source_id and (${source}, id) < (source_id, ${before})
@@ -41,7 +46,11 @@ async function listCandidates(
 }
 
 /** One's own posts, with the posts and pickups of what one follows. Nothing is written per follower. */
-export async function listFeedIds(db: Db, viewerId: string, { after, take }: Slice<string>): Promise<string[]> {
+export async function listFeedIds(
+  db: Db,
+  viewerId: string,
+  { after, take }: Slice<string>,
+): Promise<string[]> {
   const ids: string[] = [];
   let before: string | undefined = after ?? LAST_ID;
   // A few to spare, since some will be hidden.

@@ -5,7 +5,9 @@ import * as posts from './service.ts';
 export const routes = [
   handle(postRoutes.create, ({ ctx, viewer, body }) => posts.createPost(ctx, viewer.id, body)),
   handle(postRoutes.feed, ({ ctx, viewer, query }) => posts.listFeed(ctx, viewer.id, query)),
-  handle(postRoutes.pickups, ({ ctx, viewer, params, query }) => posts.listPickedUp(ctx, viewer.id, params.id, query)),
+  handle(postRoutes.pickups, ({ ctx, viewer, params, query }) =>
+    posts.listPickedUp(ctx, viewer.id, params.id, query),
+  ),
   handle(postRoutes.ofUser, ({ ctx, viewer, params, query }) =>
     posts.listPosts(ctx, viewer.id, params.id, query),
   ),

@@ -76,7 +76,12 @@ export function listFeed(ctx: Context, viewerId: string, query: PageQuery): Prom
   );
 }
 
-export async function listPickedUp(ctx: Context, viewerId: string, id: string, query: PageQuery): Promise<Page<Item>> {
+export async function listPickedUp(
+  ctx: Context,
+  viewerId: string,
+  id: string,
+  query: PageQuery,
+): Promise<Page<Item>> {
   await getPost(ctx, viewerId, id);
   return pageByKey(query, {
     key: z.tuple([z.iso.datetime().startsWith('2'), Id]),
@@ -117,5 +122,10 @@ export async function setLiked(ctx: Context, userId: string, postId: string, lik
   const { authorId } = await getPost(ctx, userId, postId);
   if (!liked) return posts.deleteLike(ctx.db, { postId, userId });
   await posts.insertLike(ctx.db, { postId, userId });
-  await notifyOfReaction(ctx, { userId: authorId, kind: 'like', subject: { kind: 'post', id: postId }, actorId: userId });
+  await notifyOfReaction(ctx, {
+    userId: authorId,
+    kind: 'like',
+    subject: { kind: 'post', id: postId },
+    actorId: userId,
+  });
 }

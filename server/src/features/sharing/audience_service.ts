@@ -7,17 +7,40 @@ import { pageById } from '#platform/http/paging.ts';
 import * as audience from './audience_repository.ts';
 import { deleteFollow } from './follow_repository.ts';
 
-export async function listLikers(ctx: Context, ownerId: string, id: string, query: PageQuery): Promise<Page<User>> {
+export async function listLikers(
+  ctx: Context,
+  ownerId: string,
+  id: string,
+  query: PageQuery,
+): Promise<Page<User>> {
   owned(await findItem(ctx.db, { viewerId: ownerId }, id), ownerId, 'item');
-  return pageById(query, (slice) => audience.listLikers(ctx.db, ownerId, id, slice), (row) => personView(ctx, row));
+  return pageById(
+    query,
+    (slice) => audience.listLikers(ctx.db, ownerId, id, slice),
+    (row) => personView(ctx, row),
+  );
 }
 
-export async function listFollowers(ctx: Context, ownerId: string, id: string, query: PageQuery): Promise<Page<User>> {
+export async function listFollowers(
+  ctx: Context,
+  ownerId: string,
+  id: string,
+  query: PageQuery,
+): Promise<Page<User>> {
   await requireOwnCollection(ctx, ownerId, id);
-  return pageById(query, (slice) => audience.listFollowers(ctx.db, ownerId, id, slice), (row) => personView(ctx, row));
+  return pageById(
+    query,
+    (slice) => audience.listFollowers(ctx.db, ownerId, id, slice),
+    (row) => personView(ctx, row),
+  );
 }
 
-export async function removeFollower(ctx: Context, ownerId: string, id: string, userId: string): Promise<void> {
+export async function removeFollower(
+  ctx: Context,
+  ownerId: string,
+  id: string,
+  userId: string,
+): Promise<void> {
   await requireOwnCollection(ctx, ownerId, id);
   await deleteFollow(ctx.db, userId, id);
 }

@@ -32,7 +32,12 @@ async function requireOthersItem(
 export async function like(ctx: Context, userId: string, itemId: string, key?: string): Promise<void> {
   const { ownerId } = await requireOthersItem(ctx, userId, itemId, key);
   await reactions.saveLike(ctx.db, { userId, itemId });
-  await notifyOfReaction(ctx, { userId: ownerId, kind: 'like', subject: { kind: 'item', id: itemId }, actorId: userId });
+  await notifyOfReaction(ctx, {
+    userId: ownerId,
+    kind: 'like',
+    subject: { kind: 'item', id: itemId },
+    actorId: userId,
+  });
 }
 
 export async function vote(

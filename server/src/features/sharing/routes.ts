@@ -17,11 +17,19 @@ export const routes = [
     follows.recordVisit(ctx, viewer.id, params.id, query.key),
   ),
   handle(sharingRoutes.followed, ({ ctx, viewer, query }) => follows.listFollowed(ctx, viewer.id, query)),
-  handle(sharingRoutes.followers, ({ ctx, viewer, params, query }) => audience.listFollowers(ctx, viewer.id, params.id, query)),
-  handle(sharingRoutes.removeFollower, ({ ctx, viewer, params }) => audience.removeFollower(ctx, viewer.id, params.id, params.userId)),
-  handle(sharingRoutes.linksFollowed, ({ ctx, viewer, params }) => audience.listLinksFollowed(ctx, viewer.id, params.id)),
+  handle(sharingRoutes.followers, ({ ctx, viewer, params, query }) =>
+    audience.listFollowers(ctx, viewer.id, params.id, query),
+  ),
+  handle(sharingRoutes.removeFollower, ({ ctx, viewer, params }) =>
+    audience.removeFollower(ctx, viewer.id, params.id, params.userId),
+  ),
+  handle(sharingRoutes.linksFollowed, ({ ctx, viewer, params }) =>
+    audience.listLinksFollowed(ctx, viewer.id, params.id),
+  ),
   handle(sharingRoutes.rememberViewer, ({ ctx, reply, session }) => rememberViewer(ctx, reply, session.id)),
-  handle(sharingRoutes.likers, ({ ctx, viewer, params, query }) => audience.listLikers(ctx, viewer.id, params.id, query)),
+  handle(sharingRoutes.likers, ({ ctx, viewer, params, query }) =>
+    audience.listLikers(ctx, viewer.id, params.id, query),
+  ),
   handle(sharingRoutes.reactions, ({ ctx, viewer, params, query }) =>
     reactions.getReactions(ctx, scopeOf(viewer, query), params.id),
   ),

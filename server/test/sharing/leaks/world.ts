@@ -67,7 +67,8 @@ export async function createWorld(server) {
       taggedCollectionId: withdrawn.id,
     }),
   );
-  const cardOf = async ({ id }) => (await server.sql('select id from posts where pickups_collection_id = $1', [id]))[0];
+  const cardOf = async ({ id }) =>
+    (await server.sql('select id from posts where pickups_collection_id = $1', [id]))[0];
   const pickups = await cardOf(shop);
   const withdrawnPickups = hidden(await cardOf(withdrawn));
   hidden(await ok(confidant.post(`/posts/${withdrawnPickups.id}/comments`, { text: word('cardcomment') })));

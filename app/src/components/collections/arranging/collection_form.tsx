@@ -33,12 +33,14 @@ const BLANK = {
   mode: 'display_only',
   visibility: 'community',
   rarityVotes: true,
+  pickups: true,
 } as const;
 const DIRTY = { shouldDirty: true };
 
 function valuesOf(collection: Collection | undefined): Required<NewCollection> {
-  const { name, description, coverUrl, chosenCategory, mode, visibility, rarityVotes } = collection ?? BLANK;
-  return { name, description, coverUrl, category: chosenCategory, mode, visibility, rarityVotes };
+  const { name, description, coverUrl, chosenCategory, mode, visibility, rarityVotes, pickups } =
+    collection ?? BLANK;
+  return { name, description, coverUrl, category: chosenCategory, mode, visibility, rarityVotes, pickups };
 }
 
 /** Only what was changed here, so that a form left open cannot publish again what was hidden elsewhere. */
@@ -119,6 +121,14 @@ export function CollectionForm({ collection }: { collection?: Collection }): Rea
           value={values.category}
           onChange={(category) => setValue('category', category, DIRTY)}
         />
+        {(values.visibility === 'community' || values.mode === 'for_sale') && (
+          <ToggleRow
+            label="Pickups"
+            hint="Followers will see the pieces that you add from now on, on their Home."
+            value={values.pickups}
+            onChange={(next) => setValue('pickups', next, DIRTY)}
+          />
+        )}
         <ToggleRow
           label="Rarity votes"
           hint="Visitors can vote on how rare each item is."

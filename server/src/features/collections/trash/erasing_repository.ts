@@ -30,7 +30,12 @@ export function lockExpiredCollection(db: Db, oldest: Date): Promise<{ id: strin
 }
 
 export function listSomeItemsIn(db: Db, collectionId: string): Promise<Doomed> {
-  return db.selectFrom('items').select(['id', 'ownerId']).where('collectionId', '=', collectionId).limit(BATCH_SIZE).execute();
+  return db
+    .selectFrom('items')
+    .select(['id', 'ownerId'])
+    .where('collectionId', '=', collectionId)
+    .limit(BATCH_SIZE)
+    .execute();
 }
 
 export async function deleteCollectionIfEmpty(db: Db, id: string): Promise<void> {

@@ -48,7 +48,11 @@ export function leaseDueDigests(
 }
 
 /** One that was turned off meanwhile stays off. */
-export async function postponeDigest(db: Db, userId: string, next: { digestSince: Date; digestAt: Date }): Promise<void> {
+export async function postponeDigest(
+  db: Db,
+  userId: string,
+  next: { digestSince: Date; digestAt: Date },
+): Promise<void> {
   await db
     .updateTable('mailSettings')
     .set(next)

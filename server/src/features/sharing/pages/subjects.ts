@@ -5,7 +5,14 @@ import { mediaIdOf } from '@vitrine/domain/core/media';
 import type { User } from '@vitrine/domain/social/people';
 import type { PageKind } from '@vitrine/domain/social/public_pages';
 import { countOf } from '@vitrine/domain/core/wording';
-import { countInCollection, findInCollection, getCollection, getItem, listCollectionsOf, type DirectScope } from '#features/collections/public.ts';
+import {
+  countInCollection,
+  findInCollection,
+  getCollection,
+  getItem,
+  listCollectionsOf,
+  type DirectScope,
+} from '#features/collections/public.ts';
 import { getPerson } from '#features/people/public.ts';
 import type { Context } from '#platform/context.ts';
 
@@ -52,7 +59,11 @@ export function collectionSubject(collection: Collection, key?: string): Subject
 }
 
 /** A link that is narrowed to a tag stands for the items that have it. */
-export async function narrowedSubject(ctx: Context, subject: Subject, tag: string | undefined): Promise<Subject> {
+export async function narrowedSubject(
+  ctx: Context,
+  subject: Subject,
+  tag: string | undefined,
+): Promise<Subject> {
   if (!tag) return subject;
   const scope = outsider(subject.key);
   const count = await countInCollection(ctx, scope, subject.id, { tag });
@@ -95,9 +106,15 @@ export function userSubject(person: User, collections: Collection[]): Subject {
   };
 }
 
-export async function loadSubject(ctx: Context, kind: PageKind, id: string, { key, tag }: { key?: string; tag?: string }): Promise<Subject> {
+export async function loadSubject(
+  ctx: Context,
+  kind: PageKind,
+  id: string,
+  { key, tag }: { key?: string; tag?: string },
+): Promise<Subject> {
   const scope = outsider(key);
-  if (kind === 'collection') return narrowedSubject(ctx, collectionSubject(await getCollection(ctx, scope, id), key), tag);
+  if (kind === 'collection')
+    return narrowedSubject(ctx, collectionSubject(await getCollection(ctx, scope, id), key), tag);
   if (kind === 'user')
     return userSubject(
       await getPerson(ctx, null, id),
