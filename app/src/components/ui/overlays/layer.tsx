@@ -24,7 +24,6 @@ export function Layer({ label, onClose, children }: LayerProps): ReactNode {
     <Portal>
       {/* Two modal views side by side would each hide the other. */}
       <View style={StyleSheet.absoluteFill}>
-        {' '}
         <View aria-label={label} aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
           {children}
         </View>
