@@ -1,11 +1,7 @@
 import { boxQuad, mapQuad } from '@vitrine/domain/collections/quads';
 import sharp from 'sharp';
-import {
-  imageOf,
-  pixelsOf,
-  straighten,
-  type Picture,
-} from '../../server/src/features/scans/vision/picture.ts';
+import { straighten } from '../../server/src/features/scans/vision/picture.ts';
+import { imageOf, pixelsOf, type Picture } from '../../server/src/features/scans/vision/pixels.ts';
 import { seededRandom } from '../../server/src/local/artwork.ts';
 
 const [TABLE, PIECE] = [1500, 600];

@@ -5,7 +5,7 @@ import { WHOLE_PHOTO } from '@vitrine/domain/collections/quads';
 import { LAYOUT_BYTES, suspectsAmong } from '../../server/src/features/scans/layouts.ts';
 import { detailOf, viewOf } from '../../server/src/features/scans/vision/fingerprint.ts';
 import { layoutOf } from '../../server/src/features/scans/vision/layout.ts';
-import { pixelsOf, type Picture } from '../../server/src/features/scans/vision/picture.ts';
+import { pixelsOf, type Picture } from '../../server/src/features/scans/vision/pixels.ts';
 import { fingerprint, shortlist, verify } from '../../server/src/features/scans/vision_worker.ts';
 import { drawPiece } from './pieces.ts';
 

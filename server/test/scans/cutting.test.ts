@@ -3,7 +3,7 @@ import { writeOutlines } from '@vitrine/domain/collections/scans';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { cardAround } from '#features/scans/vision/panels.ts';
-import { pixelsOf } from '#features/scans/vision/picture.ts';
+import { pixelsOf } from '#features/scans/vision/pixels.ts';
 import { overlap } from '#features/scans/vision/polygons.ts';
 import { ok, serverForFile } from '#test/server.ts';
 import { drawPage, drawPiece } from '../../../scripts/scans/pieces.ts';

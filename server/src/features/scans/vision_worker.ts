@@ -1,23 +1,15 @@
 import { PHOTO_SIZES } from '@vitrine/domain/core/media';
 import { scaleQuad, sizeOf, type Quad } from '@vitrine/domain/collections/quads';
 import { SCAN_LIMITS } from '@vitrine/domain/collections/scans';
-import sharp from 'sharp';
 import { likeliest, type Likeness } from './layouts.ts';
 import { compare, type Comparison } from './vision/comparing.ts';
 import { findPieces } from './vision/cutting.ts';
 import { fingerprintOf, viewsOf, type Fingerprint } from './vision/fingerprint.ts';
 import { landmarksOf } from './vision/landmarks.ts';
 import { probesOf } from './vision/layout.ts';
-import { imageOf, pixelsOf, straighten, type Picture } from './vision/picture.ts';
+import { straighten } from './vision/picture.ts';
+import { decode, imageOf, type Picture } from './vision/pixels.ts';
 import { realAspect } from './vision/polygons.ts';
-
-/** Undefined for a file that cannot be decoded. */
-function decode(bytes: Uint8Array, longEdge: number): Promise<Picture | undefined> {
-  const image = sharp(bytes, { failOn: 'error' }).autoOrient();
-  return pixelsOf(image.resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true })).catch(
-    () => undefined,
-  );
-}
 
 function cutOut(page: Picture, corners: Quad): Picture {
   const quad = scaleQuad(corners, page.width, page.height);

@@ -1,5 +1,6 @@
 import { cv, withMemory } from './opencv.ts';
-import { matOf, type Picture } from './picture.ts';
+import { matOf } from './picture.ts';
+import { type Picture } from './pixels.ts';
 
 const BLOCK = 28;
 /** Prints and alignments differ by about this many pixels. */

@@ -1,7 +1,7 @@
 import { areaOf, distance, isConvex, sizeOf, type Quad } from '@vitrine/domain/collections/quads';
 import { printedShare, snapToEdges } from './edges.ts';
 import { findOutlines } from './outlines.ts';
-import type { Picture } from './picture.ts';
+import type { Picture } from './pixels.ts';
 import { realAspect, sharedArea } from './polygons.ts';
 
 /** Short side over long. Slabs are 0.6, comics 0.65, cards 0.72 and top loaders 0.76. */

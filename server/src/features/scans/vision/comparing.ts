@@ -3,7 +3,8 @@ import { compareBlocks, isFlat, type Block, type BlockSide } from './blocks.ts';
 import { medianOf } from './candidates.ts';
 import { readDetail } from './fingerprint.ts';
 import { align } from './landmarks.ts';
-import { straighten, type Picture } from './picture.ts';
+import { straighten } from './picture.ts';
+import { type Picture } from './pixels.ts';
 import { sharedArea } from './polygons.ts';
 
 const AGREEING_CORRELATION = 0.6;

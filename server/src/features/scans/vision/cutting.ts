@@ -12,7 +12,7 @@ import { canBeCut, SCAN_LIMITS } from '@vitrine/domain/collections/scans';
 import { findCandidates, medianOf, withoutCollisions, type Candidate } from './candidates.ts';
 import { fillGaps } from './gaps.ts';
 import { cardAround } from './panels.ts';
-import { imageOf, pixelsOf, type Picture } from './picture.ts';
+import { imageOf, pixelsOf, type Picture } from './pixels.ts';
 import { sharedArea } from './polygons.ts';
 
 /** The long edge that is searched, and the smallest piece looked for, as a share of the photo. */

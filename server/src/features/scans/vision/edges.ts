@@ -7,7 +7,7 @@ import {
   type Point,
   type Quad,
 } from '@vitrine/domain/collections/quads';
-import type { Picture } from './picture.ts';
+import type { Picture } from './pixels.ts';
 import { between, crossing } from './polygons.ts';
 
 const STRETCHES = 8;

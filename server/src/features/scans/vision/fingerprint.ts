@@ -3,7 +3,8 @@ import sharp from 'sharp';
 import { findSubject } from './cutting.ts';
 import { LANDMARK_BYTES, landmarksOf } from './landmarks.ts';
 import { layoutOf } from './layout.ts';
-import { imageOf, pixelsOf, straighten, type Picture } from './picture.ts';
+import { straighten } from './picture.ts';
+import { imageOf, pixelsOf, type Picture } from './pixels.ts';
 import { realAspect } from './polygons.ts';
 
 const VIEW_EDGE = 352;

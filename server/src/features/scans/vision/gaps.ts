@@ -10,7 +10,7 @@ import {
 } from '@vitrine/domain/collections/quads';
 import { SCAN_LIMITS } from '@vitrine/domain/collections/scans';
 import { collide, examine, medianOf, type Candidate } from './candidates.ts';
-import type { Picture } from './picture.ts';
+import type { Picture } from './pixels.ts';
 import { sharedArea } from './polygons.ts';
 
 const LEAST_IN_PHOTO = 0.7;

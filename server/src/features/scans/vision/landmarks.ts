@@ -1,6 +1,7 @@
 import { areaOf, boxQuad, isConvex, mapQuad, type Quad } from '@vitrine/domain/collections/quads';
 import { cv, withMemory } from './opencv.ts';
-import { matOf, type Picture } from './picture.ts';
+import { matOf } from './picture.ts';
+import { type Picture } from './pixels.ts';
 
 /** Eight words of ORB description, then one of position. */
 const WORDS = 9;

@@ -1,6 +1,7 @@
 import { boxQuad, scaleQuad, turnQuad, WHOLE_PHOTO, type Quad } from '@vitrine/domain/collections/quads';
 import { LAYOUT_BYTES, LAYOUT_SIDE, type Probe } from '../layouts.ts';
-import { straighten, type Picture } from './picture.ts';
+import { straighten } from './picture.ts';
+import { type Picture } from './pixels.ts';
 
 const FINE = 4;
 const COLOUR_WEIGHT = 0.45;

@@ -1,6 +1,7 @@
 import { areaOf, type Point, type Quad } from '@vitrine/domain/collections/quads';
 import { cv, withMemory, type Keep, type Mat } from './opencv.ts';
-import { matOf, type Picture } from './picture.ts';
+import { matOf } from './picture.ts';
+import { type Picture } from './pixels.ts';
 import { enclosingQuad } from './polygons.ts';
 
 const BRIGHTNESS_LEVELS = [25, 40, 55, 70, 90, 110, 130, 150, 175, 200, 225];

@@ -1,6 +1,6 @@
 import { boxQuad, partOf, sizeOf } from '@vitrine/domain/collections/quads';
 import { examine, type Candidate } from './candidates.ts';
-import type { Picture } from './picture.ts';
+import type { Picture } from './pixels.ts';
 
 const CARD_SHAPE = 0.7;
 /** The card's width, in widths of the panel. */

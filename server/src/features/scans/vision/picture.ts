@@ -1,26 +1,6 @@
 import { boxQuad, sizeOf, type Quad } from '@vitrine/domain/collections/quads';
-import sharp, { type Sharp } from 'sharp';
 import { cv, withMemory, type Keep, type Mat } from './opencv.ts';
-
-/** Upright pixels, three bytes each. */
-export interface Picture {
-  data: Uint8Array;
-  width: number;
-  height: number;
-}
-
-export async function pixelsOf(image: Sharp): Promise<Picture> {
-  const { data, info } = await image
-    .flatten({ background: 'white' })
-    .toColourspace('srgb')
-    .raw({ depth: 'uchar' })
-    .toBuffer({ resolveWithObject: true });
-  return { data, width: info.width, height: info.height };
-}
-
-export function imageOf({ data, width, height }: Picture): Sharp {
-  return sharp(data, { raw: { width, height, channels: 3 } });
-}
+import type { Picture } from './pixels.ts';
 
 export function matOf({ data, width, height }: Picture, keep: Keep): Mat {
   const mat = keep(new cv.Mat(height, width, cv.CV_8UC3));
