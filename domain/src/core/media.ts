@@ -6,6 +6,7 @@ import { defineRoutes } from './route.ts';
 export const PHOTO_SIZES = { thumb: 400, medium: 1024, large: 2048 } as const;
 export type PhotoSize = keyof typeof PHOTO_SIZES;
 
+export const PHOTO_FORMATS = 'JPEG, PNG, WebP, HEIC, AVIF, GIF, TIFF or BMP';
 export const MAX_PHOTO_BYTES = 40 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 110_000_000;
 
@@ -54,7 +55,7 @@ export const mediaRoutes = defineRoutes('media', {
   upload: {
     method: 'POST',
     path: '/media',
-    summary: 'Upload a JPEG, PNG, WebP or HEIC photo, or an MP4, MOV or WebM video',
+    summary: `Upload a ${PHOTO_FORMATS} photo, or an MP4, MOV or WebM video`,
     access: 'member',
     upload: { maxBytes: MAX_VIDEO_BYTES },
     slow: true,

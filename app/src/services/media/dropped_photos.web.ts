@@ -1,25 +1,5 @@
-import type { LocalPhoto } from '@/types/local_file';
+import { isPicture, toLocalPhoto } from './browser_files';
 import type { OnDrop } from './dropped_photos';
-
-/** Some systems give a HEIC no type. */
-const isPicture = (file: File): boolean => file.type.startsWith('image/') || /\.hei[cf]$/i.test(file.name);
-
-/** A picture that the browser cannot read measures 0, and is left for the server to read or refuse. */
-function toLocalPhoto(file: File): Promise<LocalPhoto> {
-  const uri = URL.createObjectURL(file);
-  return new Promise((resolve) => {
-    const image = new Image();
-    image.onload = image.onerror = () =>
-      resolve({
-        uri,
-        name: file.name,
-        mimeType: file.type,
-        width: image.naturalWidth,
-        height: image.naturalHeight,
-      });
-    image.src = uri;
-  });
-}
 
 export function watchDrops(onDrop: OnDrop): () => void {
   async function receive(event: Event, transfer: DataTransfer | null): Promise<void> {

@@ -1,60 +1,48 @@
 import { PHOTO_SIZES } from '@vitrine/domain/core/media';
 import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator';
-import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 import type { LocalPhoto } from '@/types/local_file';
 import { pixelsOf, type CropBox } from '@/utils/crop_box';
 
-export type PhotoSource = 'camera' | 'library';
+export { choosePhotos, type PhotoSource } from './photo_picker';
 
-const JPEG_QUALITY = 0.88;
+const QUALITY = 0.88;
+/** Half of a photo can be cropped away, and the rest still fills the largest stored size. */
+const EDITING_EDGE = 2 * PHOTO_SIZES.large;
 
-function toLocalPhoto(asset: ImagePicker.ImagePickerAsset): LocalPhoto {
-  return {
-    uri: asset.uri,
-    name: asset.fileName ?? 'photo.jpg',
-    mimeType: asset.mimeType ?? 'image/jpeg',
-    width: asset.width,
-    height: asset.height,
-  };
+const JPEG = { format: SaveFormat.JPEG, name: 'photo.jpg', mimeType: 'image/jpeg' };
+const WEBP = { format: SaveFormat.WEBP, name: 'photo.webp', mimeType: 'image/webp' };
+
+interface Redrawing {
+  /** The photo is decoded at no more than this, so that a very large one never fills a phone's memory. */
+  longEdge?: number;
+  opaque?: boolean;
+  change?(
+    context: ImageManipulatorContext,
+    upright: { width: number; height: number },
+  ): ImageManipulatorContext;
 }
 
-/** Resolves to no photos when the person backs out. The system's library picker asks for no permission. */
-export async function choosePhotos(source: PhotoSource, limit: number): Promise<LocalPhoto[] | 'denied'> {
-  if (
-    source === 'camera' &&
-    Platform.OS !== 'web' &&
-    !(await ImagePicker.requestCameraPermissionsAsync()).granted
-  )
-    return 'denied';
-  const launch = source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-  try {
-    const { assets } = await launch({
-      mediaTypes: 'images',
-      allowsMultipleSelection: limit > 1,
-      selectionLimit: limit,
-      orderedSelection: true,
-    });
-    return (assets ?? []).map(toLocalPhoto);
-  } catch (error) {
-    if (/permission/i.test((error as { code?: string }).code ?? '')) return 'denied';
-    throw error;
+/** JPEG turns what is clear to black. Phones keep it clear, as WebP; not every browser can, so they lay it on white. */
+async function redraw(
+  source: string,
+  { longEdge = EDITING_EDGE, opaque, change }: Redrawing,
+): Promise<LocalPhoto> {
+  const context = ImageManipulator.manipulate(source, { maxWidth: longEdge, maxHeight: longEdge });
+  let image = await context.renderAsync();
+  async function render(changed: ImageManipulatorContext): Promise<void> {
+    const before = image;
+    image = await changed.renderAsync();
+    before.release();
   }
-}
-
-type Redraw = (
-  context: ImageManipulatorContext,
-  upright: { width: number; height: number },
-) => ImageManipulatorContext;
-
-async function redraw(source: string, change: Redraw): Promise<LocalPhoto> {
-  const context = ImageManipulator.manipulate(source);
-  // The picker's sizes can be those of the sideways original.
-  const upright = await context.renderAsync();
-  const image = await change(context, upright).renderAsync();
-  const { uri, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  for (const held of [image, upright, context]) held.release();
-  return { uri, width, height, name: 'photo.jpg', mimeType: 'image/jpeg' };
+  const onWeb = Platform.OS === 'web';
+  if (change) await render(change(context, image));
+  if (!opaque && onWeb)
+    await render(context.extent({ backgroundColor: 'white', width: image.width, height: image.height }));
+  const { format, ...file } = opaque || onWeb ? JPEG : WEBP;
+  const { uri, width, height } = await image.saveAsync({ format, compress: QUALITY });
+  for (const held of [image, context]) held.release();
+  return { uri, width, height, ...file };
 }
 
 /** A photo that this device cannot decode, such as a HEIC in most browsers, is left for the server. */
@@ -63,16 +51,14 @@ export async function shrinkPhoto(
   longEdge: number = PHOTO_SIZES.large,
 ): Promise<LocalPhoto> {
   if (Math.max(photo.width, photo.height) <= longEdge) return photo;
-  return redraw(photo.uri, (context, { width, height }) =>
-    context.resize(width >= height ? { width: longEdge } : { height: longEdge }),
-  );
+  return redraw(photo.uri, { longEdge, opaque: /jpeg|hei[cf]/.test(photo.mimeType) });
 }
 
 /** A quarter turn clockwise. */
 export function rotatePhoto(uri: string): Promise<LocalPhoto> {
-  return redraw(uri, (context) => context.rotate(90));
+  return redraw(uri, { change: (context) => context.rotate(90) });
 }
 
 export function cropPhoto(uri: string, box: CropBox): Promise<LocalPhoto> {
-  return redraw(uri, (context, size) => context.crop(pixelsOf(box, size)));
+  return redraw(uri, { change: (context, size) => context.crop(pixelsOf(box, size)) });
 }

@@ -3,7 +3,7 @@ import { textChances } from './models.ts';
 import { planesOf, type Picture } from './sampling.ts';
 
 const SIZE_STEP = 32;
-const LEAST_CHANCE = { pixel: 0.3, line: 0.5 };
+const LEAST_CHANCE = { pixel: 0.2, line: 0.4 };
 const LEAST_PIXELS = 12;
 /** The model marks a line's core. This is how far, in area over perimeter, the letters reach beyond it. */
 const REACH = 1.7;

@@ -16,7 +16,8 @@ export interface Words {
 function likeliestOf(chances: Float32Array): number {
   if ((chances[0] as number) > 0.5) return 0;
   let best = 0;
-  for (let at = 1; at < chances.length; at++) if ((chances[at] as number) > (chances[best] as number)) best = at;
+  for (let at = 1; at < chances.length; at++)
+    if ((chances[at] as number) > (chances[best] as number)) best = at;
   return best;
 }
 

@@ -16,6 +16,20 @@ export interface Planes {
 
 const MOST_SAMPLES_ACROSS = 3;
 
+const MOST_GAIN = 3;
+
+/** A sleeve's haze and a dim room both flatten the print. */
+function stretched(values: Float32Array): Float32Array {
+  let [darkest, palest] = [1, -1];
+  for (const value of values) {
+    if (value < darkest) darkest = value;
+    if (value > palest) palest = value;
+  }
+  const [middle, gain] = [(darkest + palest) / 2, Math.min(MOST_GAIN, 2 / (palest - darkest))];
+  for (let at = 0; at < values.length; at++) values[at] = ((values[at] as number) - middle) * gain;
+  return values;
+}
+
 /** What lies inside a quad, seen from straight above. Where it shrinks, several samples make each pixel. */
 export function planesOf(picture: Picture, quad: Quad, width: number, height: number): Planes {
   const { a, b, c, d, e, f, g, h } = perspectiveOf(quad);
@@ -41,5 +55,5 @@ export function planesOf(picture: Picture, quad: Quad, width: number, height: nu
       }
     }
   }
-  return { values, width, height };
+  return { values: stretched(values), width, height };
 }

@@ -5,7 +5,7 @@ import type { Context } from '#platform/context.ts';
 import { newId } from '#platform/ids.ts';
 import { defineResource } from '#platform/resources.ts';
 import { mediaFolder, mediaKey } from './file_keys.ts';
-import { damagedPhoto, readPhoto } from './photo_reading.ts';
+import { damagedPhoto, readPhoto, type PhotoFile } from './photo_reading.ts';
 import { renderLargerSizes, renderThumb } from './photo_sizes.ts';
 import { finishFrom, insertMedia, leaseUnfinished, markFinished, type MediaRow } from './repository.ts';
 import { requireStorageRoom } from './storage_limit.ts';
@@ -18,15 +18,15 @@ const SOURCE = 'source';
 const arrivals = defineResource(() => ({ underWay: 0 }));
 
 /** Makes the thumbnail now and leaves the larger sizes for later, so that the uploader waits less. */
-export function storePhoto(ctx: Context, uploaderId: string, upload: Buffer): Promise<MediaRow> {
+export function storePhoto(ctx: Context, uploaderId: string, upload: PhotoFile): Promise<MediaRow> {
   arrivals(ctx).underWay++;
   return storeSourceAndThumb(ctx, uploaderId, upload).finally(() => arrivals(ctx).underWay--);
 }
 
-async function storeSourceAndThumb(ctx: Context, uploaderId: string, upload: Buffer): Promise<MediaRow> {
+async function storeSourceAndThumb(ctx: Context, uploaderId: string, upload: PhotoFile): Promise<MediaRow> {
   await requireStorageRoom(ctx, uploaderId);
-  const { bytes, width, height } = await readPhoto(ctx, upload);
-  const { thumb, placeholder } = await renderThumb(bytes).catch(() => Promise.reject(damagedPhoto()));
+  const { bytes, width, height } = await readPhoto(ctx, uploaderId, upload, PHOTO_SIZES.large);
+  const { thumb, placeholder } = await renderThumb(bytes).catch(() => Promise.reject(damagedPhoto(upload)));
   const id = newId();
   const scale = Math.min(1, PHOTO_SIZES.large / Math.max(width, height));
   const files = fileStore(ctx);

@@ -1,7 +1,7 @@
 import { PHOTO_SIZES } from '@vitrine/domain/core/media';
 import sharp, { type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
-import { fitWithin } from './photo_reading.ts';
+import { fitWithin, shrunkTo } from './ordinary_file.ts';
 
 const WEBP = { quality: 80, effort: 2 };
 const PLACEHOLDER_EDGE = 24;
@@ -13,7 +13,7 @@ async function decode(bytes: Buffer, longEdge: number): Promise<(longEdge: numbe
     .raw()
     .toBuffer({ resolveWithObject: true });
   const raw = { width: info.width, height: info.height, channels: info.channels };
-  return (edge) => sharp(data, { raw }).resize(edge, edge, { fit: 'inside', withoutEnlargement: true });
+  return (edge) => shrunkTo(sharp(data, { raw }), edge);
 }
 
 export async function renderThumb(bytes: Buffer): Promise<{ thumb: Buffer; placeholder: string }> {

@@ -1,7 +1,8 @@
 export { mediaArea } from './index.ts';
 export { attachment, attachments, type AttachmentRow } from './attachment_sql.ts';
 export { mediaFolder } from './file_keys.ts';
-export { damagedPhoto, fitWithin, readPhoto, type Photo } from './photo_reading.ts';
+export { fitWithin } from './ordinary_file.ts';
+export { damagedPhoto, readPhoto, type Photo } from './photo_reading.ts';
 export { readStoredPhoto, storePhoto } from './photo_service.ts';
 export { revokeMedia } from './repository.ts';
 export { claimMedia, claimPhotoId } from './service.ts';

@@ -11,7 +11,7 @@ const LONGEST_CATCH_UP = 20 * SECOND;
 
 async function makeFingerprint(ctx: Context, workers: VisionWorkers, photo: OwnedPhoto): Promise<void> {
   const bytes = await readStoredPhoto(ctx, photo.mediaId, 'medium');
-  await saveFingerprint(ctx.db, photo, bytes && (await workers(ctx, 'fingerprint', bytes)));
+  await saveFingerprint(ctx.db, photo, bytes && (await workers(ctx, photo.ownerId, 'fingerprint', bytes)));
 }
 
 const backlog = defineResource(

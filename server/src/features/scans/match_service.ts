@@ -17,6 +17,7 @@ import {
 } from './item_repository.ts';
 import { layoutIndexOf } from './layout_index.ts';
 import { suspectsAmong } from './layouts.ts';
+import type { AskedPhoto } from './scan_service.ts';
 import { vision } from './workers.ts';
 
 interface Found extends Pick<Match, 'verdict' | 'by'> {
@@ -27,14 +28,14 @@ interface Found extends Pick<Match, 'verdict' | 'by'> {
 async function byPicture(
   ctx: Context,
   asker: Asker,
-  bytes: Buffer,
+  { bytes, file }: AskedPhoto,
 ): Promise<{ found: Found[]; unread: number }> {
   await catchUp(ctx, asker.ownerId);
   const { serialSum, unread } = await tallyFingerprints(ctx.db, asker.ownerId);
   const { layouts, mediaIds } = await layoutIndexOf(ctx, asker.ownerId, serialSum);
   if (mediaIds.length === 0) return { found: [], unread };
-  const shortlist = await vision(ctx, 'shortlist', { bytes, layouts });
-  if (!shortlist) throw damagedPhoto();
+  const shortlist = await vision(ctx, asker.ownerId, 'shortlist', { bytes, layouts });
+  if (!shortlist) throw damagedPhoto(file);
 
   const likely = shortlist.likely.map(({ index, view }) => ({ photo: mediaIds[index] ?? '', view }));
   const inStock = await photosInStock(
@@ -52,7 +53,7 @@ async function byPicture(
     const detail = details.get(photo);
     return detail ? [{ photo, view, detail }] : [];
   });
-  const alike = await vision(ctx, 'verify', { views: shortlist.views, suspects });
+  const alike = await vision(ctx, asker.ownerId, 'verify', { views: shortlist.views, suspects });
   const rows =
     alike.length > 0
       ? await itemsWithPhotos(
@@ -105,7 +106,7 @@ export async function findMatches(
   ctx: Context,
   ownerId: string,
   question: MatchQuestion,
-  photo?: Buffer,
+  photo?: AskedPhoto,
 ): Promise<Matches> {
   const asker = { ownerId, exceptItemId: question.exceptItemId };
   const [pictured, coded, titled] = await Promise.all([

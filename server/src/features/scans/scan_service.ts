@@ -1,7 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { mediaIdOf, PHOTO_SIZES, type PhotoSize } from '@vitrine/domain/core/media';
 import type { Quad } from '@vitrine/domain/collections/quads';
-import type { Scan } from '@vitrine/domain/collections/scans';
+import { SCAN_LIMITS, type Scan } from '@vitrine/domain/collections/scans';
 import {
   claimMedia,
   damagedPhoto,
@@ -18,8 +17,11 @@ import { mediaUrl } from '#platform/http/media_urls.ts';
 import { isPhotoOfOwner } from './fingerprint_repository.ts';
 import { barcodeWorkers, vision } from './workers.ts';
 
-export async function sentPhoto(ctx: Context, file: Upload): Promise<Photo> {
-  return readPhoto(ctx, await readFile(file.path));
+/** With the file that it came in, for a refusal to name. */
+export type AskedPhoto = Photo & { file?: Upload };
+
+export async function sentPhoto(ctx: Context, userId: string, file: Upload): Promise<AskedPhoto> {
+  return { ...(await readPhoto(ctx, userId, file, SCAN_LIMITS.pageEdge)), file };
 }
 
 /** One of the asker's uploads, or a photo on one of their items. */
@@ -32,9 +34,14 @@ export async function namedPhoto(ctx: Context, userId: string, url: string, size
 }
 
 /** Each cut becomes an ordinary upload. The page itself is not kept. */
-export async function scanPage(ctx: Context, userId: string, page: Photo, outlines?: Quad[]): Promise<Scan> {
-  const cuts = await vision(ctx, 'cutPage', { bytes: page.bytes, outlines });
-  if (!cuts) throw damagedPhoto();
+export async function scanPage(
+  ctx: Context,
+  userId: string,
+  page: AskedPhoto,
+  outlines?: Quad[],
+): Promise<Scan> {
+  const cuts = await vision(ctx, userId, 'cutPage', { bytes: page.bytes, outlines });
+  if (!cuts) throw damagedPhoto(page.file);
   const storing = cuts.map(async ({ corners, jpeg }) => ({
     corners,
     url: mediaUrl(ctx, await storePhoto(ctx, userId, Buffer.from(jpeg))),
@@ -42,11 +49,11 @@ export async function scanPage(ctx: Context, userId: string, page: Photo, outlin
   return { cuts: await Promise.all(storing), width: page.width, height: page.height };
 }
 
-export async function readBarcode(ctx: Context, photo: Photo): Promise<string | null> {
+export async function readBarcode(ctx: Context, userId: string, photo: AskedPhoto): Promise<string | null> {
   const jpeg = await fitWithin(photo.bytes, PHOTO_SIZES.large)
     .flatten({ background: 'white' })
     .jpeg({ quality: 95 })
     .toBuffer()
-    .catch(() => Promise.reject(damagedPhoto()));
-  return (await barcodeWorkers(ctx, 'barcodeIn', jpeg)) ?? null;
+    .catch(() => Promise.reject(damagedPhoto(photo.file)));
+  return (await barcodeWorkers(ctx, userId, 'barcodeIn', jpeg)) ?? null;
 }

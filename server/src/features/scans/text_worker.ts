@@ -1,7 +1,7 @@
-import { boxQuad, partOf, scaleQuad, WHOLE_PHOTO, type Quad } from '@vitrine/domain/collections/quads';
+import { boxQuad, partOf, scaleQuad, type Quad } from '@vitrine/domain/collections/quads';
 import { SCAN_LIMITS } from '@vitrine/domain/collections/scans';
 import type { Reading } from './naming/lines.ts';
-import { readRegion } from './naming/piece_reading.ts';
+import { readCut, readPhoto } from './naming/piece_reading.ts';
 import { decode, type Picture } from './vision/pixels.ts';
 
 /** A cut can follow the frame inside a dark border, and the number is printed on that border. */
@@ -21,6 +21,7 @@ export async function readPiece({
   if (!latest || Buffer.compare(latest.bytes, bytes) !== 0)
     latest = { bytes, picture: await decode(bytes, SCAN_LIMITS.pageEdge) };
   const { picture } = latest;
-  const region = outline ? partOf(outline, WITH_BORDER) : WHOLE_PHOTO;
-  return picture && readRegion(picture, scaleQuad(region, picture.width, picture.height), !outline);
+  if (!picture) return undefined;
+  if (!outline) return readPhoto(picture);
+  return readCut(picture, scaleQuad(partOf(outline, WITH_BORDER), picture.width, picture.height));
 }

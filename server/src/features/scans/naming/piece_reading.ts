@@ -1,118 +1,90 @@
-import {
-  boxQuad,
-  centreOf,
-  mapQuad,
-  partOf,
-  sizeOf,
-  turnQuad,
-  areaOf,
-  type Point,
-  type Quad,
-} from '@vitrine/domain/collections/quads';
+import { areaOf, boxQuad, partOf, turnQuad, type Quad } from '@vitrine/domain/collections/quads';
 import { findLines } from '#adapters/text_reader/line_finding.ts';
-import { readLine, type Words } from '#adapters/text_reader/line_reading.ts';
 import type { Picture } from '#adapters/text_reader/sampling.ts';
+import { sharedArea } from '../vision/polygons.ts';
+import { stripsSuffice } from './clues/clues.ts';
+import { directionOf, directionOfPrint, facing, lengthOf, readEitherWay, reversed } from './direction.ts';
+import { frameAround, type Frame } from './frame.ts';
 import type { Line, Reading } from './lines.ts';
 
-/** How finely a piece is searched, and how much of its print is read, in line heights. */
-const EFFORT = { onPage: { pixels: 380_000, length: 110 }, alone: { pixels: 700_000, length: 320 } };
-const CLEAR = 0.9;
-const LEAST_CONFIDENCE = 0.5;
+/** How finely a whole piece is searched for lines. Lettering as large as a comic's title shows only when coarse. */
+const PIXELS = { coarse: 70_000, card: 480_000, fine: 700_000 };
+/** How much print is read, in line heights. Time goes by this. */
+const LENGTH = { strips: 52, whole: 240 };
+/** Where a card has its name, and its number. */
+const STRIPS = [boxQuad(0, 0, 1, 0.22), boxQuad(0, 0.82, 1, 1)];
 
-const lengthOf = (line: Quad): number => sizeOf(line).width / sizeOf(line).height;
-const directionOf = ([from, to]: Quad): number => Math.atan2(to[1] - from[1], to[0] - from[0]);
-const reversed = (line: Quad): Quad => turnQuad(turnQuad(line));
-const worthOf = ({ text, confidence }: Words): number => text.length * confidence ** 4;
-
-function turned([x, y]: Point, angle: number): Point {
-  return [x * Math.cos(angle) - y * Math.sin(angle), x * Math.sin(angle) + y * Math.cos(angle)];
-}
-
-function facing(line: Quad, direction: number): Quad {
-  const ways = [line, reversed(line)];
-  if (lengthOf(line) < 1.6) ways.push(...ways.map(turnQuad));
-  const fit = (way: Quad): number => Math.cos(directionOf(way) - direction);
-  return ways.reduce((best, way) => (fit(way) > fit(best) ? way : best));
-}
-
-/** Most lines share an axis. Which way along it they run shows when a few are read both ways. */
-async function directionOfPrint(picture: Picture, lines: readonly Quad[]): Promise<number> {
-  const total = (of: (angle: number) => number): number =>
-    lines.reduce((sum, line) => sum + of(2 * directionOf(line)) * Math.max(0, lengthOf(line) - 1), 0);
-  const roughly = Math.atan2(total(Math.sin), total(Math.cos)) / 2;
-  const offAxis = (line: Quad): number => Math.sin(directionOf(line) - roughly);
-  const along = lines
-    .filter((line) => lengthOf(line) > 2.5)
-    .map((line) => facing(line, roughly))
-    .filter((line) => Math.abs(offAxis(line)) < 0.4);
-  const axis = roughly + Math.asin(along.map(offAxis).sort((a, b) => a - b)[along.length >> 1] ?? 0);
-  // Most photos are the right way up.
-  let lead = Math.cos(axis);
-  for (const line of along.sort((a, b) => areaOf(b) - areaOf(a)).slice(0, 5)) {
-    const start = partOf(line, boxQuad(0, 0, Math.min(1, 4 / lengthOf(line)), 1));
-    lead += worthOf(await readLine(picture, start)) - worthOf(await readLine(picture, reversed(start)));
-    if (Math.abs(lead) > 6) break;
+async function readWithin(
+  picture: Picture,
+  found: readonly Quad[],
+  frame: Frame,
+  length: number,
+): Promise<Line[]> {
+  // Names and numbers are short lines near the top or the bottom. Rules and stories are long ones between.
+  function costOf(line: Quad): number {
+    const { y, height } = frame.placeOf(line);
+    return (Math.max(0.02, Math.min(y / 3, 1 - y)) * (2 + lengthOf(line))) / Math.max(height, 0.04);
   }
-  return lead < 0 ? axis + Math.PI : axis;
+  const lines: Line[] = [];
+  let unspent = length;
+  for (const line of found
+    .map((line) => facing(line, frame.direction))
+    .sort((a, b) => costOf(a) - costOf(b))) {
+    if (lengthOf(line) > unspent) continue;
+    unspent -= 0.5 + lengthOf(line);
+    const words = await readEitherWay(picture, line, frame.direction);
+    if (words.text) lines.push({ ...words, ...frame.placeOf(line) });
+  }
+  return lines.sort((a, b) => a.y - b.y);
 }
 
-/** Where each line lies among the others, and the region of the picture around them all. */
-function layOut(lines: readonly Quad[], direction: number): { placeOf(line: Quad): Place; around: Quad } {
-  const level = (line: Quad): Quad => mapQuad(line, (corner) => turned(corner, -direction));
-  const span = (corners: readonly Point[], axis: 0 | 1): [number, number] => [
-    Math.min(...corners.map((corner) => corner[axis])),
-    Math.max(...corners.map((corner) => corner[axis])),
-  ];
-  const [[left, right], [top, bottom]] = [span(lines.flatMap(level), 0), span(lines.flatMap(level), 1)];
-  const margin = 0.15 * Math.max(right - left, bottom - top);
-  return {
-    around: mapQuad(boxQuad(left - margin, top - margin, right + margin, bottom + margin), (corner) =>
-      turned(corner, direction),
-    ),
-    placeOf(line) {
-      const [from, to] = span(level(line), 0);
-      return {
-        left: (from - left) / (right - left),
-        right: (to - left) / (right - left),
-        y: (centreOf(level(line))[1] - top) / (bottom - top),
-        height: sizeOf(line).height / (bottom - top),
-      };
-    },
-  };
+function turnsOf(region: Quad, direction: number): number {
+  return (Math.round((directionOf(region) - direction) / (Math.PI / 2)) + 8) % 4;
 }
 
-type Place = Omit<Line, keyof Words>;
-
-async function readEitherWay(picture: Picture, line: Quad, direction: number): Promise<Words> {
-  const words = await readLine(picture, line);
-  const runsAcross = Math.cos(directionOf(line) - direction) < 0.5;
-  if (!runsAcross || words.confidence > CLEAR) return words;
-  const other = await readLine(picture, reversed(line));
-  return worthOf(other) > worthOf(words) ? other : words;
+/** `first`, and whichever of `second` they do not cover. */
+function together(first: readonly Quad[], second: readonly Quad[]): Quad[] {
+  const isNew = (line: Quad): boolean =>
+    first.reduce((sum, other) => sum + sharedArea(line, other), 0) < 0.4 * areaOf(line);
+  return [...first, ...second.filter(isNew)];
 }
 
-/** Reads what is printed in a region, whichever way up. A piece that is `alone` may fill only a part of it. */
-export async function readRegion(picture: Picture, region: Quad, alone: boolean): Promise<Reading> {
-  const effort = EFFORT[alone ? 'alone' : 'onPage'];
-  let found = await findLines(picture, region, effort.pixels);
+async function readWhole(picture: Picture, region: Quad, pixels: number): Promise<Reading> {
+  let found = together(
+    await findLines(picture, region, pixels),
+    await findLines(picture, region, PIXELS.coarse),
+  );
   if (found.length === 0) return { lines: [], turns: 0 };
   const direction = await directionOfPrint(picture, found);
-  const { around } = layOut(found, direction);
-  if (alone && areaOf(around) < 0.45 * areaOf(region)) {
-    const closer = await findLines(picture, around, effort.pixels);
-    if (closer.length >= found.length) found = closer;
-  }
+  const { surroundings } = frameAround(found, direction);
+  if (areaOf(surroundings) < 0.6 * areaOf(region))
+    found = together(await findLines(picture, surroundings, pixels), found);
+  const lines = await readWithin(picture, found, frameAround(found, direction), LENGTH.whole);
+  return { lines, turns: turnsOf(region, direction) };
+}
 
-  const { placeOf } = layOut(found, direction);
-  // Names and numbers are short lines near the top or the bottom. Rules and stories are long ones between.
-  const costOf = (line: Quad): number => (0.55 - Math.abs(placeOf(line).y - 0.5)) * (6 + lengthOf(line));
-  const lines: Line[] = [];
-  let unspent = effort.length;
-  for (const line of found.map((line) => facing(line, direction)).sort((a, b) => costOf(a) - costOf(b))) {
-    if ((unspent -= 1 + lengthOf(line)) < 0) break;
-    const words = await readEitherWay(picture, line, direction);
-    if (words.confidence >= LEAST_CONFIDENCE) lines.push({ ...words, ...placeOf(line) });
+async function findInStrips(picture: Picture, card: Quad): Promise<Quad[]> {
+  const found = [];
+  for (const strip of STRIPS)
+    found.push(...(await findLines(picture, partOf(card, strip), PIXELS.card * areaOf(strip))));
+  return found;
+}
+
+/** A photo of one piece, which may fill only a part of it and lie any way up. */
+export function readPhoto(picture: Picture): Promise<Reading> {
+  return readWhole(picture, boxQuad(0, 0, picture.width, picture.height), PIXELS.fine);
+}
+
+/** Most pieces on a page are game cards, of which two strips say enough. Any other is then read whole. */
+export async function readCut(picture: Picture, outline: Quad): Promise<Reading> {
+  let card = lengthOf(outline) > 1 ? turnQuad(outline) : outline;
+  let found = await findInStrips(picture, card);
+  if (Math.cos((await directionOfPrint(picture, found)) - directionOf(card)) < -0.5) {
+    card = reversed(card);
+    found = await findInStrips(picture, card);
   }
-  const quarters = Math.round((directionOf(region) - direction) / (Math.PI / 2));
-  return { lines: lines.sort((a, b) => a.y - b.y), turns: ((quarters % 4) + 4) % 4 };
+  const direction = directionOf(card);
+  const lines = await readWithin(picture, found, frameAround([card], direction), LENGTH.strips);
+  if (!stripsSuffice(lines)) return readWhole(picture, outline, PIXELS.card);
+  return { lines, turns: turnsOf(outline, direction) };
 }

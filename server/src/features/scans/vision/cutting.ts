@@ -6,6 +6,7 @@ import {
   mapQuad,
   scaleQuad,
   sizeOf,
+  WHOLE_PHOTO,
   type Quad,
 } from '@vitrine/domain/collections/quads';
 import { canBeCut, SCAN_LIMITS } from '@vitrine/domain/collections/scans';
@@ -14,11 +15,13 @@ import { fillGaps } from './gaps.ts';
 import { cardAround } from './panels.ts';
 import { imageOf, pixelsOf, type Picture } from './pixels.ts';
 import { sharedArea } from './polygons.ts';
+import { slabAround } from './slabs.ts';
 
 /** The long edge that is searched, and the smallest piece looked for, as a share of the photo. */
 const PAGE_SEARCH = { edge: 900, smallest: 0.003 };
 const PIECE_SEARCH = { edge: 400, smallest: 0.03 };
 
+const CLEAR_QUALITY = 0.7;
 const GOOD_QUALITY = 0.35;
 const LEAST_QUALITY = 0.2;
 const LIKE_SIZE = 1.45;
@@ -115,15 +118,27 @@ function asFractions(quad: Quad, { width, height }: Picture): Quad {
   return mapQuad(scaleQuad(quad, 1 / width, 1 / height), clampPoint);
 }
 
+/** Pieces cover much of a photo or are very clear. Letters and patches of one piece's art are small and ragged. */
+function areDetails(outlines: readonly Candidate[], picture: Picture): boolean {
+  const photo = picture.width * picture.height;
+  const quality = medianOf(outlines.map((outline) => outline.quality));
+  const size = medianOf(outlines.map(({ area }) => area)) / photo;
+  const covered = outlines.reduce((sum, outline) => sum + outline.quality * outline.area, 0) / photo;
+  if (outlines.length === 1 && outlines.some((outline) => isPartOfCard(outline, picture))) return true;
+  return (covered < 0.06 && quality < CLEAR_QUALITY) || (size < 0.025 && quality < 0.45);
+}
+
 /** The outlines of the cards, comics or boxes in a photo, from 0 to 1 and in reading order. */
 export async function findPieces(photo: Picture): Promise<Quad[]> {
   const picture = await searchable(photo, PAGE_SEARCH.edge);
   const candidates = findCandidates(picture, PAGE_SEARCH.smallest);
   const chosen = choose(candidates);
-  if (chosen.length === 1 && chosen.some((card) => isPartOfCard(card, picture))) return [];
-  const cards = chosen.length > 0 ? withOtherSizes(fillGaps(picture, chosen), candidates) : [];
-  return inReadingOrder(cards, (card) => card.quad)
-    .map((card) => asFractions(tightened(card, candidates).quad, picture))
+  if (chosen.length === 0) return [];
+  if (areDetails(chosen, picture)) return [WHOLE_PHOTO];
+  const cards = withOtherSizes(fillGaps(picture, chosen), candidates);
+  const outlines = inReadingOrder(cards, (card) => card.quad).map((card) => tightened(card, candidates).quad);
+  return outlines
+    .map((outline) => asFractions(slabAround(picture, outline, outlines) ?? outline, picture))
     .filter(canBeCut)
     .slice(0, SCAN_LIMITS.cuts);
 }
