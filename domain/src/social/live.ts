@@ -21,6 +21,8 @@ export const LiveSession = z.object({
   viewerCount: z.int(),
   viewerPeak: z.int(),
   startedAt: Timestamp,
+  /** Opens it in the app or a browser, after signing in. */
+  shareUrl: z.string(),
 });
 export type LiveSession = z.infer<typeof LiveSession>;
 

@@ -51,6 +51,17 @@ test('comments reach the audience but not across a block, and a flood is refused
   expect(rivalSocket.received.map(({ payload }) => payload.text)).not.toContain('Nice pull');
 });
 
+test('a crowd is counted, and the audience hears of it a few times and not once for each', async () => {
+  const { fan, hostSocket, liveId, path } = await onAir();
+  const crowd = await Promise.all(Array.from({ length: 40 }, async () => server.connect(await server.signUp())));
+  const replies = await Promise.all(crowd.map((socket) => socket.emitWithAck('live:join', { liveId })));
+  expect(replies.filter((reply) => reply.ok)).toHaveLength(40);
+  const counts = () => hostSocket.received.filter(({ event }) => event === 'live:viewers');
+  await expect.poll(() => counts().at(-1).payload).toEqual({ liveId, viewerCount: 41, viewerPeak: 41 });
+  expect(counts().length).toBeLessThan(20);
+  expect((await ok(fan.get(path))).shareUrl).toBe(`${server.ctx.origin()}/app/lives/${liveId}`);
+});
+
 test('a blocked viewer is turned away', async () => {
   const { host, fan, fanSocket, liveId, path } = await onAir();
   await ok(host.put(`/users/${fan.id}/block`));

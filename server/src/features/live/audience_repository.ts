@@ -2,20 +2,24 @@ import { sql } from 'kysely';
 import type { Peer } from '#adapters/live_relay.ts';
 import { personVisible } from '#features/people/public.ts';
 import type { Db } from '#platform/database/connection.ts';
-import type { Tables } from '#platform/database/tables.ts';
 import { viewerCount } from './repository.ts';
 
-/** False for someone who was watching already. */
-export async function upsertViewer(db: Db, viewer: Tables['liveViewers']): Promise<boolean> {
-  const { isNew } = await db
-    .insertInto('liveViewers')
-    .values(viewer)
-    .onConflict((conflict) =>
-      conflict.columns(['liveId', 'userId']).doUpdateSet({ absentAt: viewer.absentAt }),
-    )
-    .returning(sql<boolean>`xmax = 0`.as('isNew'))
-    .executeTakeFirstOrThrow();
-  return isNew;
+/** Gives a place, or keeps it, for those who may watch a running live. Its host gets none. */
+export async function seatViewers(
+  db: Db,
+  liveId: string,
+  userIds: string[],
+  absentAt: Date,
+): Promise<{ userId: string; isNew: boolean }[]> {
+  const { rows } = await sql<{ userId: string; isNew: boolean }>`
+    with running as (select id, host_id from lives where id = ${liveId} and status = 'live' for share)
+    insert into live_viewers (live_id, user_id, absent_at)
+    select running.id, users.id, ${absentAt} from running, users
+    where users.id = any(${userIds}::uuid[]) and users.id <> host_id and ${personVisible(sql.ref('users.id'), 'running.hostId')}
+    order by users.id
+    on conflict (live_id, user_id) do update set absent_at = excluded.absent_at
+    returning user_id, xmax = 0 as is_new`.execute(db);
+  return rows;
 }
 
 export function deleteViewers(db: Db, which: Partial<Peer>): Promise<Peer[]> {

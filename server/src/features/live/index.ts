@@ -3,7 +3,7 @@ import { userBlocked } from '#features/people/public.ts';
 import type { Area } from '#platform/area.ts';
 import type { Context } from '#platform/context.ts';
 import { on } from '#platform/hooks.ts';
-import { dropAbsentViewers, leave, turnAway } from './audience_service.ts';
+import { announceCounts, dropAbsentViewers, leave, turnAway } from './audience_service.ts';
 import { events, routes } from './routes.ts';
 import { endAbandonedLives, endLiveOf, getLive, removeLive } from './service.ts';
 import { cutOffStrangers } from './stream_service.ts';
@@ -18,7 +18,7 @@ export const liveArea: Area = {
   policies,
   routes,
   events,
-  sweeps: [endAbandonedLives, dropAbsentViewers, cutOffStrangers],
+  sweeps: [endAbandonedLives, dropAbsentViewers, announceCounts, cutOffStrangers],
   listeners: [
     reportable('live', {
       async read(ctx, { viewerId }, id) {

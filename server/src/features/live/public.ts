@@ -1,2 +1,1 @@
 export { liveArea } from './index.ts';
-export { getLive, removeLive } from './service.ts';

@@ -11,7 +11,7 @@ export type LiveRow = Tables['lives'] & { host: UserSummaryRow; viewerCount: num
 
 export const viewerCount = sql<number>`(select count(*) from live_viewers where live_id = lives.id)`;
 
-function visibleLives(db: Db, viewerId: string): SelectQueryBuilder<Tables, 'lives', LiveRow> {
+function visibleLives(db: Db, viewerId: string | null): SelectQueryBuilder<Tables, 'lives', LiveRow> {
   return db
     .selectFrom('lives')
     .selectAll('lives')
@@ -19,7 +19,7 @@ function visibleLives(db: Db, viewerId: string): SelectQueryBuilder<Tables, 'liv
     .where(personVisible(viewerId, 'lives.hostId'));
 }
 
-export function findLive(db: Db, viewerId: string, id: string): Promise<LiveRow | undefined> {
+export function findLive(db: Db, viewerId: string | null, id: string): Promise<LiveRow | undefined> {
   return visibleLives(db, viewerId).where('lives.id', '=', id).executeTakeFirst();
 }
 
@@ -38,10 +38,6 @@ export function listFollowedLives(
 
 export async function insertLive(db: Db, live: Tables['lives']): Promise<void> {
   await db.insertInto('lives').values(live).execute();
-}
-
-export async function lockLive(db: Db, id: string): Promise<void> {
-  await db.selectFrom('lives').select('id').where('id', '=', id).forUpdate().execute();
 }
 
 export async function runningLiveOf(db: Db, hostId: string): Promise<string | undefined> {

@@ -23,10 +23,10 @@ const STARTING: RateLimit = {
 };
 
 function liveView(ctx: Context, { absentAt, ...row }: lives.LiveRow): LiveSession {
-  return { ...row, host: userSummaryView(ctx, row.host), startedAt: row.startedAt.toISOString() };
+  return { ...row, host: userSummaryView(ctx, row.host), startedAt: row.startedAt.toISOString(), shareUrl: `${ctx.origin()}/app/lives/${row.id}` };
 }
 
-export async function getLive(ctx: Context, viewerId: string, id: string): Promise<LiveSession> {
+export async function getLive(ctx: Context, viewerId: string | null, id: string): Promise<LiveSession> {
   return liveView(ctx, found(await lives.findLive(ctx.db, viewerId, id), 'live'));
 }
 
