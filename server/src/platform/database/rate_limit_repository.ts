@@ -24,3 +24,7 @@ export function countUse(
 export async function deleteUses(db: Db, key: string): Promise<void> {
   await db.deleteFrom('rateLimits').where('key', '=', key).execute();
 }
+
+export async function uncountUse(db: Db, key: string): Promise<void> {
+  await db.updateTable('rateLimits').set({ uses: sql`greatest(uses - 1, 0)` }).where('key', '=', key).execute();
+}

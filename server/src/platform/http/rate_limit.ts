@@ -1,5 +1,5 @@
 import type { Context } from '../context.ts';
-import { countUse, deleteUses } from '../database/rate_limit_repository.ts';
+import { countUse, deleteUses, uncountUse } from '../database/rate_limit_repository.ts';
 import { ApiError } from './errors.ts';
 import { sign } from '../signing.ts';
 
@@ -27,4 +27,9 @@ export async function enforceRateLimit(ctx: Context, rateLimit: RateLimit, subje
 
 export function resetRateLimit(ctx: Context, rateLimit: RateLimit, subject: string): Promise<void> {
   return deleteUses(ctx.db, keyOf(ctx, rateLimit, subject));
+}
+
+/** Gives back one use, for an attempt that turned out not to count. */
+export function refundRateLimit(ctx: Context, rateLimit: RateLimit, subject: string): Promise<void> {
+  return uncountUse(ctx.db, keyOf(ctx, rateLimit, subject));
 }
