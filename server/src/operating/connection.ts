@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import pg from 'pg';
 import type { Config } from '#platform/startup/config.ts';
 import { openDataDir } from '#platform/startup/data_dir.ts';
-import { createDb } from '#platform/database/connection.ts';
+import { createDb, withSettings } from '#platform/database/connection.ts';
 import { clusterDir, pidFile, runningSocketDir, socketUrl } from '#platform/database/own_postgres.ts';
 import { StartupError } from '#platform/startup/startup_error.ts';
 import { isInstalled, type Connection } from './dump_repository.ts';
@@ -18,10 +18,9 @@ const SESSION = [
 ];
 
 export async function connect(connectionString: string, cleanup: AsyncDisposableStack): Promise<Connection> {
-  const options = SESSION.map((setting) => `-c ${setting}`).join(' ');
   const pool = new pg.Pool({
     connectionString,
-    options,
+    onConnect: withSettings(SESSION),
     max: 1,
     idleTimeoutMillis: 0,
     connectionTimeoutMillis: 15_000,

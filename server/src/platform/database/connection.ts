@@ -18,8 +18,13 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 
+/** For a pool's `onConnect`. A pooler such as PgBouncer refuses settings that come with the connection itself. */
+export function withSettings(settings: string[]): (client: pg.ClientBase) => unknown {
+  return (client) => client.query(settings.map((setting) => `set ${setting}`).join(';'));
+}
+
 export function createPool(connectionString: string, max: number, onError: (error: Error) => void): pg.Pool {
-  const pool = new pg.Pool({ connectionString, max, connectionTimeoutMillis: 15_000, options: '-c jit=off' });
+  const pool = new pg.Pool({ connectionString, max, connectionTimeoutMillis: 15_000, onConnect: withSettings(['jit=off']) });
   // While the server stops, its own PostgreSQL may close connections that are still saying goodbye.
   pool.on('error', (error) => {
     if (!pool.ending) onError(error);
