@@ -7,6 +7,7 @@ import { enforceRateLimit } from './rate_limit.ts';
 import type { Context } from '../context.ts';
 import { transaction } from '../database/transaction.ts';
 import { invalid, invalidInput, unauthenticated } from './errors.ts';
+import { withinFairShare } from '../work/fair_share.ts';
 import { runQueued } from '../work/queue.ts';
 import { checkAccess, type Authenticate, type Session } from './viewer.ts';
 import type { RouteHandler } from './handler.ts';
@@ -45,6 +46,7 @@ export function registerRoute(
   // As it is under an Idempotency-Key, so that sending one never changes what a write does.
   const needsTransaction =
     route.method !== 'GET' && route.access !== 'anyone' && !route.slow && !handler.writesLast;
+  const holdsConnection = route.lengthy ?? (route.method !== 'GET' && !route.slow);
   // Compiled at its first use, to keep start-up short.
   let shapeReply: z.ZodType | undefined;
 
@@ -93,7 +95,8 @@ export function registerRoute(
         return await run(ctx);
       }
       const row = handler.queueKey?.(call as never);
-      const json = await (row ? runQueued(ctx, row, QUEUED_WRITES_AT_ONCE, answer) : answer());
+      const inTurn = (): Promise<string> => (row ? runQueued(ctx, row, QUEUED_WRITES_AT_ONCE, answer) : answer());
+      const json = await (session && holdsConnection ? withinFairShare(ctx, session.authId, route, inTurn) : inTurn());
       reply.header('cache-control', 'no-store');
       if (!route.response) return reply.code(204).send();
       return reply

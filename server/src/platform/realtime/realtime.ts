@@ -10,6 +10,7 @@ import type { EventBus } from './event_bus.ts';
 import { toApiError } from '../http/error_reply.ts';
 import { rejectUnstorableText } from '../http/storable_text.ts';
 import { checkAccess, type Authenticate, type Session, type Viewer } from '../http/viewer.ts';
+import { withinFairShare } from '../work/fair_share.ts';
 
 export const userRoom = (userId: string): string => `user:${userId}`;
 export const sessionRoom = (sessionId: string): string => `session:${sessionId}`;
@@ -78,10 +79,10 @@ export function serveEvents(ctx: Context, handlers: EventHandler[], authenticate
       rejectUnstorableText(sent);
       const parsed = handler.event.payload.safeParse(sent);
       if (!parsed.success) throw invalidInput(parsed.error);
-      return {
-        ok: true,
-        data: handler.event.reply.parse(await handler.run({ ctx, viewer, socket, payload: parsed.data })),
-      };
+      const reply = await withinFairShare(ctx, session.authId, { area: 'sockets' }, () =>
+        handler.run({ ctx, viewer, socket, payload: parsed.data }),
+      );
+      return { ok: true, data: handler.event.reply.parse(reply) };
     } catch (error) {
       const { status, body } = toApiError(error, ctx.log);
       return { ok: false, status, ...body };

@@ -1,26 +1,50 @@
 import type { Context } from '../context.ts';
 import { defineResource } from '../resources.ts';
 
-/** For each key, its latest writes. */
-const queues = defineResource(() => new Map<string, Promise<unknown>[]>());
+interface Turn {
+  atOnce: number;
+  begin(): void;
+}
+
+interface Queue {
+  running: Set<Turn>;
+  waiting: Set<Turn>;
+}
+
+const queues = defineResource(() => new Map<string, Queue>());
+
+function admit({ running, waiting }: Queue): void {
+  for (const next of waiting) {
+    if ([next, ...running].some(({ atOnce }) => running.size >= atOnce)) return;
+    waiting.delete(next);
+    running.add(next);
+    next.begin();
+  }
+}
 
 /**
- * Runs writes to one busy row in the order that they came, `atOnce` at a time. Waiting on its lock instead, they would
- * be served in no order and hold every connection of the pool. So call it outside any transaction.
+ * Starts the work of one key in the order that it came, and never runs this piece among more than `atOnce`. Waiting
+ * on a row's lock instead, it would be served in no order and hold every connection of the pool. So call it outside
+ * any transaction.
  */
-export function runQueued<Result>(
+export async function runQueued<Result>(
   ctx: Context,
   key: string,
   atOnce: number,
   work: () => Promise<Result>,
 ): Promise<Result> {
-  const queue = queues(ctx).get(key) ?? [];
+  const queue = queues(ctx).get(key) ?? { running: new Set(), waiting: new Set() };
   queues(ctx).set(key, queue);
-  const ahead = queue.length < atOnce ? undefined : queue.shift();
-  const write: Promise<Result> = (ahead ?? Promise.resolve()).then(work, work).finally(() => {
-    if (queue.includes(write)) void queue.splice(queue.indexOf(write), 1);
-    if (queue.length === 0) queues(ctx).delete(key);
-  });
-  queue.push(write);
-  return write;
+  const { promise: admitted, resolve: begin } = Promise.withResolvers<void>();
+  const turn = { atOnce, begin };
+  queue.waiting.add(turn);
+  admit(queue);
+  await admitted;
+  try {
+    return await work();
+  } finally {
+    queue.running.delete(turn);
+    admit(queue);
+    if (queue.running.size === 0) queues(ctx).delete(key);
+  }
 }
