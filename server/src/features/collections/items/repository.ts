@@ -84,9 +84,12 @@ export function visibleItems(
   return itemRows(db).where(itemVisible(scope));
 }
 
-export function findItem(db: Db, scope: Scope, id: string, lock = false): Promise<ItemRow | undefined> {
+export async function findItem(db: Db, scope: Scope, id: string, lock = false): Promise<ItemRow | undefined> {
   const query = visibleItems(db, scope).where('items.id', '=', id);
-  return (lock ? query.forUpdate('items') : query).modifyEnd(prepared).executeTakeFirst();
+  if (!lock) return query.modifyEnd(prepared).executeTakeFirst();
+  const locking = query.forUpdate('items').modifyEnd(prepared);
+  // An item that was moved while this waited for its lock is found only by a second look.
+  return (await locking.executeTakeFirst()) ?? locking.executeTakeFirst();
 }
 
 export function insertItem(
