@@ -44,3 +44,12 @@ test('signing out other devices ends their sessions and sockets, and nobody else
   const statuses = await Promise.all([here, lost, other].map(async (who) => (await who.get('/me')).status));
   expect(statuses).toEqual([200, 401, 200]);
 });
+
+test('the old address hears of a change, and not of one that is refused or changes nothing', async () => {
+  const [fay] = [await server.signUp('fay'), await server.signUp('gus')];
+  for (const email of ['gus@example.org', 'fay@example.org', 'fay@new.org'])
+    await fay.put('/me/logins', { email, code });
+  await expect
+    .poll(async () => (await ok(fay.get('/local/outbox'))).items)
+    .toMatchObject([{ to: 'fay@example.org', text: expect.stringContaining('f…@new.org') }]);
+});

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { afterAll, beforeEach, expect, test } from 'vitest';
+import { ApiClient } from '#local/api_client.ts';
 import { ok, serverForFile } from '#test/server.ts';
 
 const gateway = { texts: [], fault: null };
@@ -71,4 +72,15 @@ test('one address still has a limit, which leaves other addresses alone', async 
   await server.sql('update rate_limits set uses = 2000 where uses = 2');
   for (let tries = 0; tries < 12; tries++) expect((await ask('+15550100106', '192.0.2.9')).status).toBe(429);
   await ok(ask('+15550100106'));
+});
+
+test('a number that is replaced is told', async () => {
+  const [old, phone] = ['+15550100107', '+15550100108'];
+  for (const number of [old, phone]) await ok(ask(number));
+  const ann = new ApiClient(server.url, (await ok(enter(old, codeFor(old)))).token);
+  await ok(ann.post('/users', { handle: 'ann' }));
+  await ok(ann.put('/me/logins', { phone, code: codeFor(phone) }));
+  await expect
+    .poll(() => gateway.texts.at(-1))
+    .toMatchObject({ to: old, text: expect.stringContaining('is now one ending in 08') });
 });

@@ -1,3 +1,4 @@
+import type { Context } from '#platform/context.ts';
 import type { Transporter } from 'nodemailer';
 import { defineResource } from '#platform/resources.ts';
 import { SEND_TIMEOUT_MS, smtp } from './mail.ts';
@@ -20,16 +21,17 @@ function byEmail(transport: Transporter): Send {
     });
 }
 
-function bySms(gatewayUrl: string, token: string | undefined): Send {
-  return async (to, code) => {
-    const response = await fetch(gatewayUrl, {
-      method: 'POST',
-      headers: { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }) },
-      body: JSON.stringify({ to, text: wording(code) }),
-      signal: AbortSignal.timeout(SEND_TIMEOUT_MS),
-    });
-    if (!response.ok) throw new Error(`The SMS gateway answered ${response.status}.`);
-  };
+/** Does nothing where the operator has named no gateway. */
+export async function sendText({ config }: Context, to: string, text: string): Promise<void> {
+  const { SMS_GATEWAY_URL, SMS_GATEWAY_TOKEN: token } = config;
+  if (!SMS_GATEWAY_URL) return;
+  const response = await fetch(SMS_GATEWAY_URL, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }) },
+    body: JSON.stringify({ to, text }),
+    signal: AbortSignal.timeout(SEND_TIMEOUT_MS),
+  });
+  if (!response.ok) throw new Error(`The SMS gateway answered ${response.status}.`);
 }
 
 /** A channel that the operator has not set up has no sender. */
@@ -38,6 +40,6 @@ export const codeSenders = defineResource((ctx): Partial<Record<Login['channel']
   const transport = smtp(ctx);
   return {
     email: transport && byEmail(transport),
-    phone: SMS_GATEWAY_URL ? bySms(SMS_GATEWAY_URL, SMS_GATEWAY_TOKEN) : undefined,
+    phone: SMS_GATEWAY_URL ? (to, code) => sendText(ctx, to, wording(code)) : undefined,
   };
 });

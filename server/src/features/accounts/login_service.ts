@@ -1,8 +1,9 @@
 import type { ContactWithCode, Logins } from '@vitrine/domain/core/accounts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
-import { conflict } from '#platform/http/errors.ts';
+import { conflict, found } from '#platform/http/errors.ts';
 import { forgetAddress, redeemCode, type Caller } from './code_service.ts';
+import { tellOfChangedLogin } from './login_notice.ts';
 import { deleteLogins, ensureLogin, listLogins } from './login_repository.ts';
 import { endSessions } from './session_service.ts';
 import { findUser, lockUser } from './user_repository.ts';
@@ -29,7 +30,8 @@ export async function changeLogin(
 ): Promise<Logins> {
   const login = { ...(await redeemCode(ctx, caller, proof)), authId };
   return transaction(ctx, async (ctx) => {
-    await lockUser(ctx.db, id);
+    const user = found(await lockUser(ctx.db, id), 'account');
+    await tellOfChangedLogin(ctx, user, await listLogins(ctx.db, authId), login);
     await deleteLogins(ctx.db, { authId, channel: login.channel });
     const holder = await ensureLogin(ctx.db, login);
     if (holder !== authId) {
