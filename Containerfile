@@ -1,8 +1,10 @@
 # Build with `docker build -f Containerfile -t vitrine .`. See docs/deployment.md.
 
 FROM docker.io/mambaorg/micromamba:2 AS programs
-COPY environment.yml /tmp/environment.yml
-RUN micromamba install --yes --name base --file /tmp/environment.yml && micromamba clean --all --yes
+COPY environment.yml environment.live.yml /tmp/
+RUN micromamba install --yes --name base --file /tmp/environment.yml \
+  && { micromamba install --yes --name base --file /tmp/environment.live.yml || echo 'This image has no live video.'; } \
+  && micromamba clean --all --yes
 ENV PATH=/opt/conda/bin:$PATH
 
 FROM programs AS package

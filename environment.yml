@@ -4,4 +4,3 @@ dependencies:
   - nodejs=24
   - postgresql=18
   - ffmpeg
-  - mediamtx

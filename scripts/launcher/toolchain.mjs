@@ -45,9 +45,16 @@ function putFirstOnPath(folders) {
 /** Puts Node 24 and PostgreSQL 18 first on the PATH, installing them the first time. */
 export function useToolchain() {
   forgetOuterInstall();
-  putFirstOnPath(
-    hasMicromamba() ? fromCondaForge('environment.yml', 'Node, PostgreSQL, ffmpeg and MediaMTX') : fromNpm(),
-  );
+  if (!hasMicromamba()) return putFirstOnPath(fromNpm());
+  putFirstOnPath(fromCondaForge('environment.yml', 'Node, PostgreSQL and ffmpeg'));
+  putFirstOnPath(fromCondaForge('environment.live.yml', 'MediaMTX', installRelay));
+}
+
+/** @type {(program: string, args: string[]) => boolean} */
+function installRelay(program, args) {
+  const installed = spawnSync(program, args).status === 0;
+  if (!installed) console.log('MediaMTX could not be installed here. Live video is off unless mediamtx is on the PATH.');
+  return installed;
 }
 
 /** Not every platform has builds of these. Without them, the tests that need them are skipped, except in CI. */
