@@ -53,7 +53,8 @@ export function useToolchain() {
 /** @type {(program: string, args: string[]) => boolean} */
 function installRelay(program, args) {
   const installed = spawnSync(program, args).status === 0;
-  if (!installed) console.log('MediaMTX could not be installed here. Live video is off unless mediamtx is on the PATH.');
+  if (!installed)
+    console.log('MediaMTX could not be installed here. Live video is off unless mediamtx is on the PATH.');
   return installed;
 }
 

@@ -13,18 +13,28 @@ payments are pretended. It uses PORT (4600) and DATA_DIR, and runs its own Postg
 DATABASE_URL is set.`,
   },
   backup: {
-    form: 'backup <file>',
+    form: 'backup <file> [--plain]',
+    flag: '--plain',
     takes: 'file',
     summary: 'Write the database and every stored file to a new archive',
-    details: `The server may be running or stopped. The archive is not encrypted, and holds everyone's private
-data and the server's signing key.`,
+    details: `The server may be running or stopped. The archive holds everyone's private data, and is encrypted
+with BACKUP_PASSPHRASE. A deployment needs that passphrase, or --plain.`,
   },
   restore: {
     form: 'restore <file>',
     takes: 'file',
     summary: 'Load an archive into an empty DATA_DIR',
     details: `DATABASE_URL and S3_BUCKET, if set, must be empty too. The whole archive is checked first.
-A backup from an earlier release is migrated as it is restored.`,
+A backup from an earlier release is migrated as it is restored. An encrypted one needs
+BACKUP_PASSPHRASE. Every session ends, and accounts deleted since are deleted again: if the old
+server's files have moved, say where with FROM_DATA_DIR or FROM_S3_BUCKET.`,
+  },
+  'move-files': {
+    form: 'move-files',
+    summary: 'Move the stored files to the bucket or folder now set',
+    details: `Stop every server, and run it with the new S3_ settings. It copies from where the files were, and
+deletes nothing. If the old bucket has other keys, give them as FROM_S3_ACCESS_KEY_ID and
+FROM_S3_SECRET_ACCESS_KEY. If it is interrupted, run it again.`,
   },
   moderator: {
     form: 'moderator <handle> [--remove]',

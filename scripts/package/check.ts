@@ -5,7 +5,7 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { ROOT } from '../launcher/steps.mjs';
 import { startServerProcess } from '../server_process.ts';
-import { exercise } from './exercise.ts';
+import { exercise, requireItemWhole } from './exercise.ts';
 
 // Installs the package outside the checkout, in each way that users do, and uses it. It takes some minutes.
 // Usage: npm run check-package [-- pack | git]. The git URL installs what is committed.
@@ -56,10 +56,10 @@ async function check(name: string, source: string): Promise<void> {
   const command = [vitrine, 'start', '--local'];
 
   const server = await startServerProcess({ ...environment, ...first }, command);
-  let photoUrl: string;
+  let itemId: string;
   try {
     await requireWebApp(server.url);
-    photoUrl = await exercise(server.url);
+    itemId = await exercise(server.url);
     console.log(run(vitrine, ['moderator', 'first_collector'], project, first));
     console.log(run(vitrine, ['backup', 'backup.tar'], project, first));
   } finally {
@@ -67,8 +67,7 @@ async function check(name: string, source: string): Promise<void> {
   }
   console.log(run(vitrine, ['restore', 'backup.tar'], project, second));
   const restored = await startServerProcess({ ...environment, ...second }, command);
-  const { status } = await fetch(restored.url + photoUrl).finally(() => restored.stop());
-  assert.equal(status, 200);
+  await requireItemWhole(restored.url, itemId).finally(() => restored.stop());
   console.log(`Installed from ${name} on Node ${run('node', ['--version'], project)}, it works.`);
 }
 

@@ -19,7 +19,7 @@ async function importSheet(owner: Collector): Promise<void> {
 
 /**
  * Uses a local server as a collector would, reaching each thing that bundling can break: every worker, every
- * package that reads its own files, and the code that loads late. Resolves to the URL of an item's photo.
+ * package that reads its own files, and the code that loads late. Resolves to the id of an item.
  */
 export async function exercise(origin: string): Promise<string> {
   const owner = await becomeSeller(await Collector.signUp(origin, 'first_collector'));
@@ -46,5 +46,13 @@ export async function exercise(origin: string): Promise<string> {
   await ok(
     owner.upload('/media', await readFile(path.join(ROOT, 'server/test/fixtures/clip.mp4')), 'clip.mp4'),
   );
-  return item.photoUrls[0] ?? '';
+  return item.id;
+}
+
+/** As after a restore, which ends every session and URL. */
+export async function requireItemWhole(origin: string, itemId: string): Promise<void> {
+  const owner = await Collector.signUp(origin, 'first_collector');
+  const { photoUrls } = await ok(owner.get<{ photoUrls: string[] }>(`/items/${itemId}`));
+  assert.equal(photoUrls.length, 2);
+  for (const url of photoUrls) await ok(owner.get(url));
 }

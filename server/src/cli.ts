@@ -20,19 +20,38 @@ function setRole(role: 'moderator' | 'user'): Command {
   };
 }
 
-const COMMANDS: Record<string, Command> = {
-  async backup(config, file, cleanup) {
+function makeBackup(options: { plain: boolean }): Command {
+  return async (config, file, cleanup) => {
     const { backUp } = await import('./operating/backup.ts');
-    const { manifest, files, mediaWithoutFiles } = await backUp(config, file, cleanup);
+    const { manifest, files, isEncrypted, mediaWithoutFiles } = await backUp(config, file, cleanup, options);
     if (mediaWithoutFiles > 0)
       console.error(
         `Warning: the store has no file for ${mediaWithoutFiles} of the database's photos and videos.`,
       );
-    return `Backed up to ${file} (${contents(manifest, files)}).`;
+    return `Backed up to ${file} (${isEncrypted ? '' : 'not '}encrypted; ${contents(manifest, files)}).`;
+  };
+}
+
+const COMMANDS: Record<string, Command> = {
+  backup: makeBackup({ plain: false }),
+  'backup --plain': makeBackup({ plain: true }),
+  async 'move-files'(config, _argument, cleanup) {
+    const { moveFiles } = await import('./operating/move_files.ts');
+    const { files, from, to } = await moveFiles(config, cleanup);
+    return files === 0
+      ? `Every file is in ${to}, and the server now uses it.`
+      : `Copied ${files} files from ${from} to ${to}, which the server now uses. Delete the old copies once it runs.`;
   },
   async restore(config, file, cleanup) {
     const { restore } = await import('./operating/restore.ts');
-    const { manifest, files } = await restore(config, file, cleanup);
+    const { manifest, files, deletedAgain, unread } = await restore(config, file, cleanup);
+    console.log(
+      `Every session has ended. Accounts deleted since the backup, and deleted again: ${deletedAgain}.`,
+    );
+    if (unread)
+      console.log(
+        `The latest deletions are recorded in ${unread}, which could not be read. If you still have it, restore again with FROM_DATA_DIR or FROM_S3_BUCKET.`,
+      );
     const next = manifest.deployment
       ? 'Set PUBLIC_URL and run "vitrine start"'
       : 'Run "vitrine start --local"';

@@ -23,6 +23,7 @@ import { closeResources } from '#platform/resources.ts';
 import { StartupError } from '#platform/startup/startup_error.ts';
 import { createSweeper, type Sweeper } from '#platform/work/sweeper.ts';
 import { productAreas } from './areas.ts';
+import { requireSameStore } from './operating/store_place.ts';
 
 export interface RunningServer {
   ctx: Context;
@@ -73,6 +74,7 @@ export async function startServer(config: Config, logTo?: DestinationStream): Pr
   const db = createDb(pool);
   const clock = new Clock();
   const secret = await prepareDatabase(db, config, clock);
+  await requireSameStore(db, config, files);
 
   const areas: Area[] = [...productAreas];
   if (config.mode !== 'deployment')

@@ -36,9 +36,9 @@ export function diskStore(dataDir: string): FileStore {
     stream: async (key, range) => (await open(pathOf(key))).createReadStream(range),
     remove: (key) => rm(pathOf(key), { force: true }),
     removeFolder: (folder) => rm(pathOf(folder), { recursive: true, force: true }),
-    async *keys() {
-      if (!existsSync(root)) return;
-      for await (const entry of await opendir(root, { recursive: true })) {
+    async *keys(folder = '') {
+      if (!existsSync(pathOf(folder))) return;
+      for await (const entry of await opendir(pathOf(folder), { recursive: true })) {
         if (entry.isFile()) yield path.relative(root, path.join(entry.parentPath, entry.name));
       }
     },

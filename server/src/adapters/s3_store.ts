@@ -68,9 +68,9 @@ export async function openS3Store(config: Config): Promise<FileStore> {
       await s3.deleteObject({ Bucket, Key });
     },
     async removeFolder(folder) {
-      for await (const key of keysUnder(`${folder}/`)) await store.remove(key);
+      for await (const key of store.keys(folder)) await store.remove(key);
     },
-    keys: () => keysUnder(),
+    keys: (folder) => keysUnder(folder && `${folder}/`),
   };
   return store;
 }

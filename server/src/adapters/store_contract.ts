@@ -15,5 +15,6 @@ export interface FileStore {
   stream(key: string, range?: ByteRange): Promise<Readable>;
   remove(key: string): Promise<void>;
   removeFolder(folder: string): Promise<void>;
-  keys(): AsyncIterable<string>;
+  /** All of them, or those in one folder. */
+  keys(folder?: string): AsyncIterable<string>;
 }

@@ -1,13 +1,13 @@
 import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
 import { Readable } from 'node:stream';
 import { json, text } from 'node:stream/consumers';
 import { finished, pipeline } from 'node:stream/promises';
 import tar from 'tar-stream';
 import { z } from 'zod';
 import { StartupError } from '#platform/startup/startup_error.ts';
+import { encrypted, plainBytesOf, type Bytes } from './encryption.ts';
 
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 export const MANIFEST = 'vitrine-backup.json';
 export const FILES = 'files/';
 export const tableEntry = (table: string): string => `tables/${table}.tsv.gz`;
@@ -16,9 +16,11 @@ export const tableEntry = (table: string): string => `tables/${table}.tsv.gz`;
 const CHECKSUMS = 'SHA256SUMS';
 
 export const Manifest = z.object({
-  formatVersion: z.literal(FORMAT_VERSION),
+  formatVersion: z.literal([1, FORMAT_VERSION]),
   createdAt: z.string(),
   deployment: z.boolean(),
+  /** Where its server kept files. Format 1 does not say. */
+  store: z.record(z.string(), z.string().optional()).optional(),
   migrations: z.array(z.string()),
   tables: z.array(z.object({ name: z.string(), columns: z.array(z.string()) })),
   sequences: z.array(z.object({ name: z.string(), lastValue: z.string() })),
@@ -49,6 +51,7 @@ async function* summed({ name, content }: Entry, lines: string[]): AsyncIterable
 export async function writeArchive(
   entries: AsyncIterable<Entry>,
   target: NodeJS.WritableStream,
+  passphrase?: string,
 ): Promise<void> {
   const pack = tar.pack();
   const add = ({ name, size }: Entry, content: Entry['content']): Promise<void> =>
@@ -60,14 +63,17 @@ export async function writeArchive(
     await add(checksums, checksums.content);
     pack.finalize();
   }
-  await Promise.all([pipeline(pack, target), fill().catch((error: Error) => pack.destroy(error))]);
+  const bytes = passphrase ? encrypted(pack as Bytes, passphrase) : (pack as Bytes);
+  await Promise.all([pipeline(bytes, target), fill().catch((error: Error) => pack.destroy(error))]);
 }
 
 /** Each entry's content must be read before the next is asked for. */
-export async function* readArchive(file: string): AsyncIterable<Entry> {
+export async function* readArchive(file: string, passphrase?: string): AsyncIterable<Entry> {
   const extract = tar.extract();
   // A failure reaches the reader through `extract`.
-  pipeline(createReadStream(file), extract).catch(() => undefined);
+  pipeline(Readable.from(plainBytesOf(file, passphrase), { objectMode: false }), extract).catch(
+    () => undefined,
+  );
   for await (const content of extract) {
     yield {
       name: content.header.name,
@@ -92,11 +98,11 @@ async function readManifest(content: Entry['content'], file: string): Promise<Ma
   return Manifest.parse(written);
 }
 
-async function readChecked(file: string): Promise<Manifest | undefined> {
+async function readChecked(file: string, passphrase?: string): Promise<Manifest | undefined> {
   const lines: string[] = [];
   let manifest: Manifest | undefined;
   let whole = false;
-  for await (const entry of readArchive(file)) {
+  for await (const entry of readArchive(file, passphrase)) {
     if (whole || !ENTRY_NAME.test(entry.name) || (entry.name === MANIFEST) === Boolean(manifest))
       return undefined;
     if (entry.name === MANIFEST) manifest = await readManifest(summed(entry, lines), file);
@@ -107,8 +113,8 @@ async function readChecked(file: string): Promise<Manifest | undefined> {
 }
 
 /** Reads the whole archive, and refuses it unless every entry is as it was written. */
-export async function checkArchive(file: string): Promise<Manifest> {
-  const manifest = await readChecked(file).catch((error: NodeJS.ErrnoException) => {
+export async function checkArchive(file: string, passphrase?: string): Promise<Manifest> {
+  const manifest = await readChecked(file, passphrase).catch((error: NodeJS.ErrnoException) => {
     if (error instanceof StartupError) throw error;
     if (error.syscall) throw new StartupError(`${file} cannot be read (${error.code}).`);
   });

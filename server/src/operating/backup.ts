@@ -1,10 +1,9 @@
-import { createReadStream, createWriteStream, existsSync } from 'node:fs';
-import { mkdtemp, rename, rm, stat } from 'node:fs/promises';
+import { createWriteStream, existsSync } from 'node:fs';
+import { mkdtemp, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
-import { createGzip } from 'node:zlib';
 import { openFileStore } from '#adapters/file_store.ts';
 import type { FileStore } from '#adapters/store_contract.ts';
+import { DELETIONS_FOLDER } from '#features/deletion/public.ts';
 import { mediaFolder } from '#features/media/public.ts';
 import type { Config } from '#platform/startup/config.ts';
 import { holdFiles } from '#platform/database/backup_repository.ts';
@@ -23,22 +22,28 @@ import {
 import { connectToExisting } from './connection.ts';
 import type { Connection } from './dump_repository.ts';
 import * as dump from './dump_repository.ts';
+import { noteDeletionsBeside } from './known_deletions.ts';
+import { spool } from './spool.ts';
+import { placeOf } from './store_place.ts';
 
 export interface BackupReport {
   manifest: Manifest;
   files: number;
+  isEncrypted: boolean;
   /** Photos and videos that have a row, and no file in the store. */
   mediaWithoutFiles: number;
 }
 
 const READ_WHOLE_BYTES = 16 * 1024 * 1024;
-const spoolPath = (folder: string, table: string): string => path.join(folder, `${table}.gz`);
 
-/** Every table as it was at one instant. They go to `folder` first, because tar wants a size before the bytes. */
-function takeSnapshot(
-  { db, client }: Connection,
-  folder: string,
-): Promise<{ manifest: Manifest; mediaIds: string[] }> {
+interface Snapshot {
+  manifest: Manifest;
+  tables: (() => Entry)[];
+  mediaIds: string[];
+}
+
+/** Every table as it was at one instant. */
+function takeSnapshot(config: Config, { db, client }: Connection, folder: string): Promise<Snapshot> {
   return db
     .transaction()
     .setIsolationLevel('repeatable read')
@@ -47,16 +52,16 @@ function takeSnapshot(
         formatVersion: FORMAT_VERSION,
         createdAt: new Date().toISOString(),
         deployment: (await readInstallation(db)).deployment,
+        store: placeOf(config),
         migrations: await dump.listMigrations(db),
         tables: await dump.listTables(db),
         sequences: await dump.listSequences(db),
         jobs: await dump.listUnfinishedJobs(db),
       };
-      for (const table of manifest.tables) {
-        const spool = createWriteStream(spoolPath(folder, table.name));
-        await pipeline(dump.readTable({ db, client }, table), createGzip({ level: 3 }), spool);
-      }
-      return { manifest, mediaIds: await dump.listMediaIds(db) };
+      const tables = [];
+      for (const table of manifest.tables)
+        tables.push(await spool(folder, tableEntry(table.name), dump.readTable({ db, client }, table)));
+      return { manifest, tables, mediaIds: await dump.listMediaIds(db) };
     });
 }
 
@@ -71,7 +76,7 @@ async function chooseFiles(
   for await (const key of store.keys()) {
     const folder = path.dirname(key);
     const isMedia = folder === mediaFolder(path.basename(folder));
-    if (!isMedia || wanted.has(folder)) keys.push(key);
+    if (isMedia ? wanted.has(folder) : folder !== DELETIONS_FOLDER) keys.push(key);
     unseen.delete(folder);
   }
   if (wanted.size > 0 && unseen.size === wanted.size)
@@ -92,15 +97,12 @@ async function fileEntry(store: FileStore, key: string): Promise<Entry> {
 
 async function* entries(
   manifest: Manifest,
-  folder: string,
+  tables: Snapshot['tables'],
   store: FileStore,
   keys: string[],
 ): AsyncIterable<Entry> {
   yield entryOf(MANIFEST, Buffer.from(JSON.stringify(manifest)));
-  for (const { name } of manifest.tables) {
-    const spool = spoolPath(folder, name);
-    yield { name: tableEntry(name), size: (await stat(spool)).size, content: createReadStream(spool) };
-  }
+  for (const open of tables) yield open();
   for (const key of keys) yield await fileEntry(store, key);
 }
 
@@ -109,6 +111,7 @@ export async function backUp(
   config: Config,
   file: string,
   cleanup: AsyncDisposableStack,
+  { plain = false } = {},
 ): Promise<BackupReport> {
   if (existsSync(file)) throw new StartupError(`${file} already exists. Choose a new name.`);
   const folder = await mkdtemp(`${file}.unfinished-`).catch((error: NodeJS.ErrnoException) => {
@@ -117,17 +120,25 @@ export async function backUp(
   cleanup.defer(() => rm(folder, { recursive: true, force: true }));
   const store = await openFileStore(config);
   const connection = await connectToExisting(config, cleanup);
+  const passphrase = plain ? undefined : config.BACKUP_PASSPHRASE;
+  if (!passphrase && !plain && (await readInstallation(connection.db)).deployment) {
+    throw new StartupError(
+      "A deployment's backup holds everyone's private data. Set BACKUP_PASSPHRASE to encrypt it, and keep that passphrase off this machine, or pass --plain.",
+    );
+  }
 
   await holdFiles(connection.db);
-  const { manifest, mediaIds } = await takeSnapshot(connection, folder);
+  const { manifest, tables, mediaIds } = await takeSnapshot(config, connection, folder);
   const { keys, mediaWithoutFiles } = await chooseFiles(store, mediaIds);
   const unfinished = path.join(folder, 'backup.tar');
   await writeArchive(
-    entries(manifest, folder, store, keys),
+    entries(manifest, tables, store, keys),
     createWriteStream(unfinished, { mode: 0o600, flush: true }),
+    passphrase,
   );
   // This fails if the connection was lost, and with it the hold on the files.
   await connection.client.query('');
+  await noteDeletionsBeside(file, store);
   await rename(unfinished, file);
-  return { manifest, files: keys.length, mediaWithoutFiles };
+  return { manifest, files: keys.length, isEncrypted: passphrase !== undefined, mediaWithoutFiles };
 }

@@ -33,12 +33,15 @@ export async function connect(connectionString: string, cleanup: AsyncDisposable
   return { db: createDb(pool), client };
 }
 
-async function existingDatabaseUrl(config: Config, cleanup: AsyncDisposableStack): Promise<string> {
-  if (config.DATABASE_URL) return config.DATABASE_URL;
-  if (!existsSync(clusterDir(config.DATA_DIR)))
+function requireDatabase(config: Config): void {
+  if (!config.DATABASE_URL && !existsSync(clusterDir(config.DATA_DIR)))
     throw new StartupError(
       `There is no database in ${config.DATA_DIR}. Set DATA_DIR or DATABASE_URL as for the server.`,
     );
+}
+
+async function existingDatabaseUrl(config: Config, cleanup: AsyncDisposableStack): Promise<string> {
+  if (config.DATABASE_URL) return config.DATABASE_URL;
   const socketDir = await runningSocketDir(config.DATA_DIR);
   if (socketDir) return socketUrl(socketDir);
   // It may be running in another container, and a second PostgreSQL would ruin its data.
@@ -49,9 +52,19 @@ async function existingDatabaseUrl(config: Config, cleanup: AsyncDisposableStack
   return openDataDir(config, cleanup);
 }
 
-/** To a server's database, whether or not that server runs. */
-export async function connectToExisting(config: Config, cleanup: AsyncDisposableStack): Promise<Connection> {
-  const connection = await connect(await existingDatabaseUrl(config, cleanup), cleanup);
-  if (!(await isInstalled(connection.db))) throw new StartupError('Vitrine has never run on this database.');
-  return connection;
+type Connect = (config: Config, cleanup: AsyncDisposableStack) => Promise<Connection>;
+
+function connectingBy(findUrl: typeof openDataDir): Connect {
+  return async (config, cleanup) => {
+    requireDatabase(config);
+    const connection = await connect(await findUrl(config, cleanup), cleanup);
+    if (!(await isInstalled(connection.db)))
+      throw new StartupError('Vitrine has never run on this database.');
+    return connection;
+  };
 }
+
+/** To a server's database, whether or not that server runs. */
+export const connectToExisting = connectingBy(existingDatabaseUrl);
+/** Refuses while a server runs on the data folder, and keeps one from starting there. */
+export const connectToStopped = connectingBy(openDataDir);

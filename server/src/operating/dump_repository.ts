@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { sql, type RawBuilder } from 'kysely';
 import type pg from 'pg';
 import {
@@ -67,12 +68,34 @@ export async function listMediaIds(db: Db): Promise<string[]> {
   return (await db.selectFrom('media').select('id').execute()).map(({ id }) => id);
 }
 
+/** A few of the oldest, whose uploads are surely over. */
+export async function sampleMediaIds(db: Db): Promise<string[]> {
+  return (await db.selectFrom('media').select('id').orderBy('id').limit(20).execute()).map(({ id }) => id);
+}
+
 function copyTarget({ client }: Connection, { name, columns }: Table): string {
   return `${client.escapeIdentifier(name)} (${columns.map(client.escapeIdentifier).join(', ')})`;
 }
 
-export function readTable(connection: Connection, table: Table): CopyToStreamQuery {
-  return connection.client.query(copyTo(`copy ${copyTarget(connection, table)} to stdout`));
+/** They let someone in, or are worth nothing without the signing key. */
+const CREDENTIAL_TABLES = ['sessions', 'sign_in_codes', 'rate_limits'];
+
+/** Without the signing key or any other credential. */
+export function readTable({ client }: Connection, { name, columns }: Table): CopyToStreamQuery {
+  const shown = columns.map((column) =>
+    name === 'installation' && column === 'secret' ? "''" : client.escapeIdentifier(column),
+  );
+  const rows = `select ${shown.join()} from ${client.escapeIdentifier(name)} where ${!CREDENTIAL_TABLES.includes(name)}`;
+  return client.query(copyTo(`copy (${rows}) to stdout`));
+}
+
+/** A backup of format 1 holds them all, so whoever has seen one could otherwise get in. */
+export async function renewCredentials(db: Db): Promise<void> {
+  for (const table of CREDENTIAL_TABLES) await sql`delete from ${sql.table(table)}`.execute(db);
+  await db
+    .updateTable('installation')
+    .set({ secret: randomBytes(32) })
+    .execute();
 }
 
 export function writeTable(connection: Connection, table: Table): CopyStreamQuery {

@@ -5,6 +5,8 @@ import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
 import { openFileStore } from '#adapters/file_store.ts';
 import type { FileStore } from '#adapters/store_contract.ts';
+import { requestAgain, writeDeletion, type Deletions } from '#features/deletion/public.ts';
+import { updateInstallation } from '#platform/database/installation_repository.ts';
 import type { Config } from '#platform/startup/config.ts';
 import { openDataDir } from '#platform/startup/data_dir.ts';
 import { migrate, migrationNames } from '#platform/database/migrate.ts';
@@ -13,10 +15,15 @@ import { checkArchive, FILES, readArchive, tableEntry, type Manifest } from './a
 import { connect } from './connection.ts';
 import type { Connection } from './dump_repository.ts';
 import * as dump from './dump_repository.ts';
+import { learnDeletions } from './known_deletions.ts';
+import { placeOf } from './store_place.ts';
 
 export interface RestoreReport {
   manifest: Manifest;
   files: number;
+  deletedAgain: number;
+  /** Where later deletions would be recorded, if that could not be read. */
+  unread?: string;
 }
 
 /** A freshly made volume holds `lost+found`. */
@@ -39,25 +46,29 @@ async function requireKnown({ migrations }: Manifest, file: string): Promise<voi
   if (newer) throw new StartupError(`${file} comes from a later release (it has ${newer}). Upgrade Vitrine.`);
 }
 
-/** Builds the schema that the backup had, loads it, and then migrates it, all in one transaction. */
+/** Builds the schema that the backup had, loads it, and then migrates it, all in one transaction. Resolves to how many accounts it deleted again. */
 function load(
+  config: Config,
   { db, client }: Connection,
-  manifest: Manifest,
-  file: string,
-  putFile: FileStore['put'],
-): Promise<void> {
+  { file, manifest, deletions }: { file: string; manifest: Manifest; deletions: Deletions },
+  put: FileStore['put'],
+): Promise<number> {
   const tables = new Map(manifest.tables.map((table) => [tableEntry(table.name), table]));
   return db.transaction().execute(async (db) => {
     await migrate(db, manifest.migrations);
     await dump.replaceRows({ db, client }, async () => {
-      for await (const { name, content } of readArchive(file)) {
+      for await (const { name, content } of readArchive(file, config.BACKUP_PASSPHRASE)) {
         const table = tables.get(name);
         if (table) await pipeline(content, createGunzip(), dump.writeTable({ db, client }, table));
-        else if (name.startsWith(FILES)) await putFile(name.slice(FILES.length), Readable.from(content));
+        else if (name.startsWith(FILES)) await put(name.slice(FILES.length), Readable.from(content));
       }
     });
     await dump.restoreSequencesAndJobs(db, manifest);
     await migrate(db);
+    await dump.renewCredentials(db);
+    await updateInstallation(db, { store: placeOf(config) });
+    for (const [mark, requestedAt] of deletions) await writeDeletion({ put }, mark, requestedAt);
+    return requestAgain(db, deletions);
   });
 }
 
@@ -69,8 +80,9 @@ export async function restore(
 ): Promise<RestoreReport> {
   const store = await openFileStore(config);
   await requireEmpty(config, store);
-  const manifest = await checkArchive(file);
+  const manifest = await checkArchive(file, config.BACKUP_PASSPHRASE);
   await requireKnown(manifest, file);
+  const { deletions, unread } = await learnDeletions(config, file, manifest);
 
   const keys: string[] = [];
   let mustUndo = false;
@@ -87,14 +99,14 @@ export async function restore(
   const connection = await connect(databaseUrl, cleanup);
   if ((await dump.listTables(connection.db)).length > 0)
     throw new StartupError('The database at DATABASE_URL is not empty. Restore into a new one.');
-  const loading = load(connection, manifest, file, (key, content) => {
+  const loading = load(config, connection, { file, manifest, deletions }, (key, content) => {
     if (cleanup.disposed) throw new Error('The restore was stopped.');
     keys.push(key);
     return store.put(key, content);
   });
   // After a signal, nothing may still be writing while the undoing runs.
-  cleanup.defer(() => loading.catch(() => undefined));
-  await loading;
+  cleanup.defer(async () => void (await loading.catch(() => undefined)));
+  const deletedAgain = await loading;
   mustUndo = false;
-  return { manifest, files: keys.length };
+  return { manifest, files: keys.length - deletions.size, deletedAgain, unread };
 }

@@ -13,11 +13,22 @@ test("writes that wait behind their owner's bulk change leave connections for ev
   onTestFinished(() => blocker.end());
   await blocker.query('begin; select from items for update');
   const waiting = async () =>
-    (await server.sql(`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`)).length;
+    (
+      await server.sql(
+        `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+      )
+    ).length;
 
-  const writes = [owner.post('/items/bulk', { ids: [item.id], action: 'move', collectionId: (await owner.addCollection()).id })];
+  const writes = [
+    owner.post('/items/bulk', {
+      ids: [item.id],
+      action: 'move',
+      collectionId: (await owner.addCollection()).id,
+    }),
+  ];
   await expect.poll(waiting).toBe(1);
-  while (writes.length < 40) writes.push(owner.patch(`/items/${item.id}`, { notes: `Edit ${writes.length}` }));
+  while (writes.length < 40)
+    writes.push(owner.patch(`/items/${item.id}`, { notes: `Edit ${writes.length}` }));
   await expect.poll(waiting).toBeGreaterThan(1);
 
   await other.addItem((await other.addCollection()).id);

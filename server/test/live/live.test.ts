@@ -53,7 +53,9 @@ test('comments reach the audience but not across a block, and a flood is refused
 
 test('a crowd is counted, and the audience hears of it a few times and not once for each', async () => {
   const { fan, hostSocket, liveId, path } = await onAir();
-  const crowd = await Promise.all(Array.from({ length: 40 }, async () => server.connect(await server.signUp())));
+  const crowd = await Promise.all(
+    Array.from({ length: 40 }, async () => server.connect(await server.signUp())),
+  );
   const replies = await Promise.all(crowd.map((socket) => socket.emitWithAck('live:join', { liveId })));
   expect(replies.filter((reply) => reply.ok)).toHaveLength(40);
   const counts = () => hostSocket.received.filter(({ event }) => event === 'live:viewers');

@@ -4,7 +4,7 @@ import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { gzipSync } from 'node:zlib';
 import pg from 'pg';
-import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { fileStore } from '#adapters/file_store.ts';
 import { mediaKey } from '#features/media/file_keys.ts';
 import { videoCompression } from '#features/media/video_service.ts';
@@ -12,17 +12,11 @@ import { Collector } from '#local/api_client.ts';
 import { drawArtwork } from '#local/artwork.ts';
 import { addSampleCommunity } from '#local/sample_community.ts';
 import { enqueue } from '#platform/work/jobs.ts';
-import { backUpTo, emptyTarget, everythingIn, restoreInto } from '#test/operating.ts';
+import { backUpTo, emptyTarget, everythingIn, restoreInto, serving } from '#test/operating.ts';
 import { newDataDir, ok, startTestServer } from '#test/server.ts';
 import { entryOf, MANIFEST, readArchive, tableEntry, writeArchive } from '../../src/operating/archive.ts';
 
 const newFile = () => `${newDataDir()}.tar`;
-
-async function serving(settings) {
-  const server = await startTestServer(settings);
-  onTestFinished(() => server.stop());
-  return server;
-}
 
 /** A whole archive again, with `change` applied to each entry's bytes. */
 async function rewritten(file, change) {
@@ -62,18 +56,27 @@ describe('a backup of the sample community', () => {
     await backUpTo(source, file);
   });
 
-  test('restores with nothing missing, and its sessions, URLs and jobs go on', async () => {
+  test('restores all but its sessions and its key, and its jobs go on', async () => {
     const target = await emptyTarget();
     await restoreInto(target, file);
     const [before, after] = [await everythingIn(source), await everythingIn(target)];
     expect(before.tables.items.length).toBeGreaterThan(40);
     expect(after.tables.restored_jobs.join()).toContain(job.id);
-    expect(after).toEqual({ ...before, tables: { ...before.tables, restored_jobs: expect.anything() } });
+    const renewed = {
+      sessions: [],
+      rate_limits: [],
+      installation: expect.anything(),
+      restored_jobs: expect.anything(),
+    };
+    expect(after).toEqual({ ...before, tables: { ...before.tables, ...renewed } });
 
     const server = await serving(target);
-    const again = new Collector(server.url, owner.token, owner);
-    expect(await ok(again.get(`/items/${item.id}`))).toMatchObject({ notes: item.notes, title: item.title });
-    expect(await ok(server.nobody.get(item.photoUrls[0]))).toEqual(photo);
+    expect((await new Collector(server.url, owner.token, owner).get('/me')).status).toBe(401);
+    expect((await server.nobody.get(item.photoUrls[0])).status).toBe(404);
+    const again = await server.signUp(owner.handle);
+    const restored = await ok(again.get(`/items/${item.id}`));
+    expect(restored).toMatchObject({ notes: item.notes, title: item.title });
+    expect(await ok(server.nobody.get(restored.photoUrls[0]))).toEqual(photo);
     await again.addItem(item.collectionId);
     expect((await ok(again.get(`/collections/${item.collectionId}`))).itemCount).toBe(2);
     const states = () => server.sql('select state from pgboss.job where data = $1', [job]);
@@ -124,9 +127,9 @@ describe('a backup of the sample community', () => {
 
   test('is refused when a later release made it', async () => {
     const target = await emptyTarget();
-    const laterFormat = await withManifest(file, () => ({ formatVersion: 2 }));
+    const laterFormat = await withManifest(file, () => ({ formatVersion: 3 }));
     await expect(restoreInto(target, laterFormat)).rejects.toThrow(
-      'format version 2, and this release reads up to 1',
+      'format version 3, and this release reads up to 2',
     );
     const laterSchema = await withManifest(file, (manifest) => ({
       ...manifest,
@@ -143,7 +146,7 @@ describe('a backup of the sample community', () => {
     const target = await emptyTarget();
     await restoreInto(target, older);
     const server = await serving(target);
-    const found = await ok(new Collector(server.url, owner.token, owner).get('/search?q=drifter'));
+    const found = await ok((await server.signUp(owner.handle)).get('/search?q=drifter'));
     expect(found.items).not.toEqual([]);
   });
 
@@ -200,7 +203,7 @@ test('a backup holds one instant, though the server goes on adding and removing'
   });
   await restoreInto(target, await withManifest(file, withoutGate));
   expect(Object.keys((await everythingIn(target)).files).filter((key) => !key.includes(photoId))).toEqual([]);
-  const again = new Collector((await serving(target)).url, owner.token, owner);
-  expect((await ok(again.get(`/items/${item.id}`))).title).toBe(item.title);
-  expect(await ok(again.get(item.photoUrls[0]))).toEqual(photo);
+  const again = await (await serving(target)).signUp(owner.handle);
+  const { title, photoUrls } = await ok(again.get(`/items/${item.id}`));
+  expect([title, await ok(again.get(photoUrls[0]))]).toEqual([item.title, photo]);
 });

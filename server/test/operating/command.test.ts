@@ -6,10 +6,11 @@ import { Collector } from '#local/api_client.ts';
 import { ROOT, runScript } from '#test/operating.ts';
 import { newDataDir, ok } from '#test/server.ts';
 import { BUNDLE_FOLDER, bundleServer } from '../../../scripts/package/bundle.ts';
-import { exercise } from '../../../scripts/package/exercise.ts';
+import { exercise, requireItemWhole } from '../../../scripts/package/exercise.ts';
 import { startServerProcess } from '../../../scripts/server_process.ts';
 
 const COMMAND = 'scripts/vitrine.mjs';
+const BACKUP_PASSPHRASE = 'nine cards to a page';
 
 /** The package's files under a node_modules that holds only its declared dependencies. The web app is left out. */
 async function install() {
@@ -56,8 +57,8 @@ test(
   async () => {
     const command = await install();
     const [first, second, file] = [
-      { DATA_DIR: newDataDir() },
-      { DATA_DIR: newDataDir() },
+      { DATA_DIR: newDataDir(), BACKUP_PASSPHRASE },
+      { DATA_DIR: newDataDir(), BACKUP_PASSPHRASE },
       `${newDataDir()}.tar`,
     ];
     const said = (words) => ({ code: 0, stdout: expect.stringContaining(words), stderr: '' });
@@ -70,22 +71,22 @@ test(
     expect(await runScript(command, ['backup', file], first)).toEqual(refused('There is no database in'));
 
     const server = await start(first);
-    const photoUrl = await exercise(server.url);
+    const itemId = await exercise(server.url);
     const person = await Collector.signUp(server.url, 'keeper');
     expect(await runScript(command, ['moderator', 'nobody'], first)).toEqual(
       refused('Nobody has the handle nobody'),
     );
     expect(await runScript(command, ['moderator', '@Keeper'], first)).toEqual(said('is now a moderator'));
     await ok(person.get('/moderation/reports'));
-    expect(await runScript(command, ['backup', file], first)).toEqual(said('format version 1'));
+    expect(await runScript(command, ['backup', file], first)).toEqual(said('format version 2'));
     await server.stop();
 
     expect(await runScript(command, ['restore', file], first)).toEqual(refused('is not empty'));
     expect(await runScript(command, ['restore', file], second)).toEqual(said('Restored the backup'));
     expect(await runScript(command, ['moderator', 'keeper', '--remove'], second)).toEqual(said('no longer'));
     expect(existsSync(`${second.DATA_DIR}/postgres/postmaster.pid`)).toBe(false);
-    const again = new Collector((await start(second)).url, person.token, person);
-    await ok(again.get(photoUrl));
+    const again = await Collector.signUp((await start(second)).url, 'keeper');
+    await requireItemWhole(again.origin, itemId);
     expect((await again.get('/moderation/reports')).status).toBe(403);
   },
 );

@@ -4,9 +4,9 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { isRoot } from '#platform/startup/config.ts';
 import { freePort } from '#platform/startup/free_port.ts';
-import { backUpTo, restoreInto } from '#test/operating.ts';
+import { backUpTo, restoreInto, serving } from '#test/operating.ts';
 import { lacks } from '#test/programs.ts';
-import { createDatabase, newDataDir, ok, query, startTestServer } from '#test/server.ts';
+import { createDatabase, newDataDir, ok, query } from '#test/server.ts';
 
 /** The address of an empty database, behind a PgBouncer with its default settings. */
 async function pooledDatabase() {
@@ -33,30 +33,30 @@ async function pooledDatabase() {
   return url;
 }
 
-async function serving(settings) {
-  const server = await startTestServer({ DATABASE_POOL_SIZE: '4', ...settings });
-  onTestFinished(() => server.stop());
-  return server;
-}
+test.skipIf(lacks('pgbouncer'))(
+  'servers migrate, talk, back up and restore through PgBouncer (needs PgBouncer)',
+  async () => {
+    const settings = { DATABASE_URL: await pooledDatabase(), DATABASE_POOL_SIZE: '4' };
+    const [first, second] = [await serving(settings), await serving(settings)];
+    const { jit } = await first.ctx.db
+      .selectNoFrom((eb) => eb.fn('current_setting', [eb.val('jit')]).as('jit'))
+      .executeTakeFirstOrThrow();
+    expect(jit).toBe('off');
 
-test.skipIf(lacks('pgbouncer'))('servers migrate, talk, back up and restore through PgBouncer (needs PgBouncer)', async () => {
-  const DATABASE_URL = await pooledDatabase();
-  const [first, second] = [await serving({ DATABASE_URL }), await serving({ DATABASE_URL })];
-  const { jit } = await first.ctx.db
-    .selectNoFrom((eb) => eb.fn('current_setting', [eb.val('jit')]).as('jit'))
-    .executeTakeFirstOrThrow();
-  expect(jit).toBe('off');
+    const [ann, bob] = [await first.signUp('ann'), await first.signUp()];
+    const item = await ann.addItem((await ann.addCollection()).id);
+    const heard = once(await second.connect(ann), 'notification:new');
+    await ok(bob.put(`/users/${ann.id}/follow`));
+    expect((await heard)[0].kind).toBe('new_follower');
+    await second.stop();
 
-  const [ann, bob] = [await first.signUp('ann'), await first.signUp()];
-  const item = await ann.addItem((await ann.addCollection()).id);
-  const heard = once(await second.connect(ann), 'notification:new');
-  await ok(bob.put(`/users/${ann.id}/follow`));
-  expect((await heard)[0].kind).toBe('new_follower');
-  await second.stop();
-
-  const [file, target] = [`${newDataDir()}.tar`, { DATA_DIR: newDataDir(), DATABASE_URL: await pooledDatabase() }];
-  await backUpTo(first.settings, file);
-  await restoreInto(target, file);
-  const again = await (await serving(target)).signUp('ann');
-  expect((await ok(again.get(`/items/${item.id}`))).title).toBe(item.title);
-});
+    const [file, target] = [
+      `${newDataDir()}.tar`,
+      { DATA_DIR: newDataDir(), DATABASE_URL: await pooledDatabase() },
+    ];
+    await backUpTo(first.settings, file);
+    await restoreInto(target, file);
+    const again = await (await serving(target)).signUp('ann');
+    expect((await ok(again.get(`/items/${item.id}`))).title).toBe(item.title);
+  },
+);

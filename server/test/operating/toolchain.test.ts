@@ -7,7 +7,8 @@ import { newDataDir } from '#test/server.ts';
 test('where MediaMTX has no build, the launcher says so and goes on', async () => {
   const home = newDataDir();
   await mkdir(home);
-  const withoutMediaMtx = '#!/bin/sh\nfor file; do :; done\n[ "$1" = --version ] || ! grep -q mediamtx "$file"';
+  const withoutMediaMtx =
+    '#!/bin/sh\nfor file; do :; done\n[ "$1" = --version ] || ! grep -q mediamtx "$file"';
   await writeFile(`${home}/micromamba`, withoutMediaMtx, { mode: 0o755 });
   // As anyone but root, so that its cache is under HOME.
   const launch = `process.getuid = () => 1000;

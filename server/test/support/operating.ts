@@ -2,11 +2,12 @@ import { execFile } from 'node:child_process';
 import { hash } from 'node:crypto';
 import path from 'node:path';
 import pg from 'pg';
+import { onTestFinished } from 'vitest';
 import { openFileStore } from '#adapters/file_store.ts';
 import { readStorageConfig } from '#platform/startup/config.ts';
 import { backUp } from '../../src/operating/backup.ts';
 import { restore } from '../../src/operating/restore.ts';
-import { createDatabase, newDataDir } from './server.ts';
+import { createDatabase, newDataDir, startTestServer } from './server.ts';
 
 export const ROOT = path.resolve(import.meta.dirname, '../../..');
 
@@ -20,12 +21,19 @@ export function runScript(script, args = [], settings = {}) {
   });
 }
 
-const withCleanup = (command) => async (settings, file) => {
+const withCleanup = (command) => async (settings, file, options) => {
   await using cleanup = new AsyncDisposableStack();
-  return await command(readStorageConfig(settings), file, cleanup);
+  return await command(readStorageConfig(settings), file, cleanup, options);
 };
 export const backUpTo = withCleanup(backUp);
 export const restoreInto = withCleanup(restore);
+
+/** A server that stops when the test ends. */
+export async function serving(settings) {
+  const server = await startTestServer(settings);
+  onTestFinished(() => server.stop());
+  return server;
+}
 
 export const emptyTarget = async () => ({
   DATA_DIR: newDataDir(),

@@ -1,7 +1,7 @@
 import { deletionRoutes } from '@vitrine/domain/safety/deletion';
 import type { Area } from '#platform/area.ts';
 import { handle } from '#platform/http/handler.ts';
-import { getRequest, purgeDueAccounts, requestDeletion } from './service.ts';
+import { getRequest, purgeDueAccounts, recordRequests, requestDeletion } from './service.ts';
 import { policies } from './policies.ts';
 
 export const deletionArea: Area = {
@@ -10,5 +10,9 @@ export const deletionArea: Area = {
     handle(deletionRoutes.request, ({ ctx, viewer }) => requestDeletion(ctx, viewer.id)),
     handle(deletionRoutes.get, ({ ctx, viewer }) => getRequest(ctx, viewer.id)),
   ],
-  sweeps: [purgeDueAccounts],
+  sweeps: [recordRequests, purgeDueAccounts],
+  // Before any sweep runs, so that a deleted bidder wins no auction after a restore.
+  async start(ctx) {
+    while ((await recordRequests(ctx)) > 0);
+  },
 };

@@ -1,12 +1,15 @@
 import { PURGE_DAYS, type DeletionRequest } from '@vitrine/domain/safety/deletion';
+import { fileStore } from '#adapters/file_store.ts';
 import { DAY, MINUTE } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { deleteKeysOf } from '#platform/database/idempotency_repository.ts';
-import { transaction } from '#platform/database/transaction.ts';
+import { afterCommit, transaction } from '#platform/database/transaction.ts';
 import { conflict, found } from '#platform/http/errors.ts';
 import { runHook } from '#platform/hooks.ts';
 import { changeStanding, hideUser, lockUser, purgeUser } from '#features/accounts/public.ts';
 import { hasUnshippedSale } from '#features/orders/public.ts';
+import { sweepRows } from '#platform/work/due_rows.ts';
+import { markOf, writeDeletion } from './record.ts';
 import * as deletions from './repository.ts';
 
 const RETRY_AFTER = 10 * MINUTE;
@@ -21,6 +24,16 @@ export async function getRequest(ctx: Context, userId: string): Promise<Deletion
   };
 }
 
+/** A restore can only flag an account, so what that account has running is stopped here. */
+export const recordRequests = sweepRows(
+  'recordRequests',
+  (ctx, setAside) => deletions.claimUnrecorded(ctx.db, setAside),
+  async (ctx, { id, requestedAt }) => {
+    await runHook(ctx, hideUser, { userId: id, reason: 'deletion' });
+    await writeDeletion(fileStore(ctx), markOf(id), requestedAt.toISOString());
+  },
+);
+
 export function requestDeletion(ctx: Context, userId: string): Promise<DeletionRequest> {
   return transaction(ctx, async (ctx) => {
     if (found(await lockUser(ctx.db, userId), 'account').deletionRequested) return getRequest(ctx, userId);
@@ -32,6 +45,7 @@ export function requestDeletion(ctx: Context, userId: string): Promise<DeletionR
     const requestedAt = ctx.clock.now();
     const purgeAt = new Date(requestedAt.getTime() + PURGE_DAYS * DAY);
     await deletions.insertRequest(ctx.db, { userId, requestedAt, purgeAt });
+    await afterCommit(ctx, recordRequests);
     return getRequest(ctx, userId);
   });
 }

@@ -71,7 +71,10 @@ const usher = defineResource(
         }
         return Promise.all(
           peers.map(async ({ liveId, userId }) =>
-            seating.get(liveId)?.then((seated) => seated.get(userId), (error: Error) => error),
+            seating.get(liveId)?.then(
+              (seated) => seated.get(userId),
+              (error: Error) => error,
+            ),
           ),
         );
       },

@@ -23,7 +23,12 @@ const STARTING: RateLimit = {
 };
 
 function liveView(ctx: Context, { absentAt, ...row }: lives.LiveRow): LiveSession {
-  return { ...row, host: userSummaryView(ctx, row.host), startedAt: row.startedAt.toISOString(), shareUrl: `${ctx.origin()}/app/lives/${row.id}` };
+  return {
+    ...row,
+    host: userSummaryView(ctx, row.host),
+    startedAt: row.startedAt.toISOString(),
+    shareUrl: `${ctx.origin()}/app/lives/${row.id}`,
+  };
 }
 
 export async function getLive(ctx: Context, viewerId: string | null, id: string): Promise<LiveSession> {

@@ -24,7 +24,12 @@ export function withSettings(settings: string[]): (client: pg.ClientBase) => unk
 }
 
 export function createPool(connectionString: string, max: number, onError: (error: Error) => void): pg.Pool {
-  const pool = new pg.Pool({ connectionString, max, connectionTimeoutMillis: 15_000, onConnect: withSettings(['jit=off']) });
+  const pool = new pg.Pool({
+    connectionString,
+    max,
+    connectionTimeoutMillis: 15_000,
+    onConnect: withSettings(['jit=off']),
+  });
   // While the server stops, its own PostgreSQL may close connections that are still saying goodbye.
   pool.on('error', (error) => {
     if (!pool.ending) onError(error);

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import type { Selectable } from 'kysely';
+import type { Selectable, Updateable } from 'kysely';
 import type { Db } from './connection.ts';
 import type { Tables } from './tables.ts';
 
@@ -27,4 +27,8 @@ export async function advanceClockOffset(db: Db, milliseconds: number): Promise<
     .returning('clockOffsetMs')
     .executeTakeFirstOrThrow();
   return clockOffsetMs;
+}
+
+export async function updateInstallation(db: Db, changes: Updateable<Tables['installation']>): Promise<void> {
+  await db.updateTable('installation').set(changes).execute();
 }

@@ -26,5 +26,9 @@ export async function deleteUses(db: Db, key: string): Promise<void> {
 }
 
 export async function uncountUse(db: Db, key: string): Promise<void> {
-  await db.updateTable('rateLimits').set({ uses: sql`greatest(uses - 1, 0)` }).where('key', '=', key).execute();
+  await db
+    .updateTable('rateLimits')
+    .set({ uses: sql`greatest(uses - 1, 0)` })
+    .where('key', '=', key)
+    .execute();
 }

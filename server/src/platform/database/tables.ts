@@ -1,8 +1,17 @@
 import type { Generated } from 'kysely';
 
+/** With no bucket, the files are in `DATA_DIR`. */
+export type StorePlace = Partial<Record<'DATA_DIR' | 'S3_BUCKET' | 'S3_ENDPOINT' | 'S3_REGION', string>>;
+
 /** Every table, by its camelCase name. Each area adds its own in its `tables.ts`. */
 export interface Tables {
-  installation: { singleton: Generated<boolean>; deployment: boolean; secret: Buffer; clockOffsetMs: number };
+  installation: {
+    singleton: Generated<boolean>;
+    deployment: boolean;
+    secret: Buffer;
+    clockOffsetMs: number;
+    store: StorePlace | null;
+  };
   rateLimits: { key: string; uses: number; resetsAt: Date };
   idempotencyKeys: {
     authId: string;

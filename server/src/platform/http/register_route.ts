@@ -95,8 +95,11 @@ export function registerRoute(
         return await run(ctx);
       }
       const row = handler.queueKey?.(call as never);
-      const inTurn = (): Promise<string> => (row ? runQueued(ctx, row, QUEUED_WRITES_AT_ONCE, answer) : answer());
-      const json = await (session && holdsConnection ? withinFairShare(ctx, session.authId, route, inTurn) : inTurn());
+      const inTurn = (): Promise<string> =>
+        row ? runQueued(ctx, row, QUEUED_WRITES_AT_ONCE, answer) : answer();
+      const json = await (session && holdsConnection
+        ? withinFairShare(ctx, session.authId, route, inTurn)
+        : inTurn());
       reply.header('cache-control', 'no-store');
       if (!route.response) return reply.code(204).send();
       return reply
