@@ -36,7 +36,7 @@ export async function sendText({ config }: Context, to: string, text: string): P
 
 /** A channel that the operator has not set up has no sender. */
 export const codeSenders = defineResource((ctx): Partial<Record<Login['channel'], Send>> => {
-  const { SMS_GATEWAY_URL, SMS_GATEWAY_TOKEN } = ctx.config;
+  const { SMS_GATEWAY_URL } = ctx.config;
   const transport = smtp(ctx);
   return {
     email: transport && byEmail(transport),
