@@ -100,7 +100,8 @@ declare
   aside constant text := '\(([^)]*)\)';
 begin
   return case
-      when a.piece_set <> b.piece_set then coalesce(coalesce(a_dated, a.year) = coalesce(b_dated, b.year), false)
+      when a.piece_set <> b.piece_set and split_part(a.piece_set, '@', 1) = split_part(b.piece_set, '@', 1)
+        then coalesce(coalesce(a_dated, a.year) = coalesce(b_dated, b.year), false)
       else a_dated is not null or coalesce(abs(a.year - b.year) <= (category = 'comics')::integer, true) end
     and ((a.details, a.title) = (b.details, b.title) or (
       piece_variant(a.details, a.title) = piece_variant(b.details, b.title)

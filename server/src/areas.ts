@@ -5,8 +5,10 @@ import { mediaArea } from '#features/media/public.ts';
 import { peopleArea } from '#features/people/public.ts';
 import { notificationsArea } from '#features/notifications/public.ts';
 import { collectionsArea } from '#features/collections/public.ts';
+import { checklistsArea } from '#features/checklists/public.ts';
 import { payoutsArea } from '#features/payouts/public.ts';
 import { listingsArea } from '#features/listings/public.ts';
+import { wantsArea } from '#features/wants/public.ts';
 import { ordersArea } from '#features/orders/public.ts';
 import { postsArea } from '#features/posts/public.ts';
 import { commentsArea } from '#features/comments/public.ts';
@@ -31,8 +33,10 @@ export const productAreas: readonly Area[] = [
   peopleArea,
   notificationsArea,
   collectionsArea,
+  checklistsArea,
   payoutsArea,
   listingsArea,
+  wantsArea,
   ordersArea,
   postsArea,
   commentsArea,

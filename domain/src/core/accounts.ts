@@ -70,6 +70,8 @@ export const Me = PublicUser.extend({
   deletionRequested: z.boolean(),
   /** Whether search engines may list this person's public pages. */
   indexable: z.boolean(),
+  /** Whether their wants show on their profile and public page. */
+  wantsPublic: z.boolean(),
 });
 export type Me = z.infer<typeof Me>;
 
@@ -101,6 +103,7 @@ export const ProfileChanges = z
     bio: text(160),
     avatarUrl: MediaUrl.nullable(),
     indexable: z.boolean(),
+    wantsPublic: z.boolean(),
   })
   .partial();
 export type ProfileChanges = z.output<typeof ProfileChanges>;

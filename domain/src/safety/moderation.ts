@@ -12,6 +12,7 @@ export const TARGETS = {
     removal: 'It is deleted with every item in it, and their listings are cancelled.',
   },
   item: { noun: 'item', removal: 'It is deleted, and its listing is cancelled.' },
+  checklist: { noun: 'checklist', removal: 'It is withdrawn. Those who already track it keep it.' },
   listing: { noun: 'listing', removal: 'It is cancelled and hidden. A paid order carries on.' },
   post: { noun: 'post', removal: 'It is deleted.' },
   comment: { noun: 'comment', removal: 'It is deleted, with its replies.' },

@@ -20,6 +20,7 @@ declare module '#platform/database/tables.ts' {
       suspended: Generated<boolean>;
       deletionRequested: Generated<boolean>;
       indexable: Generated<boolean>;
+      wantsPublic: Generated<boolean>;
       createdAt: Date;
     };
   }

@@ -31,5 +31,6 @@ export function meView(ctx: Context, row: UserRow): Me {
     suspended,
     deletionRequested,
     indexable,
+    wantsPublic: row.wantsPublic,
   };
 }

@@ -15,12 +15,12 @@ export function hasTwin(
       and twin.id <> items.id and twin.piece_number = items.piece_number and twin.category = items.category
       and same_printing(items.category, (twin.piece_set, twin.title, twin.year, twin.details), (items.piece_set, items.title, items.year, items.details))
       and (select trashed_at is null from collections home where home.id = twin.collection_id) and ${also} offset 0)`;
-  const bare = sql`split_part(items.piece_set, '@', 1)`;
-  return sql`(case when items.piece_set <> '' and items.piece_number <> ''
-    then ${found(sql`twin.piece_set = any(array[items.piece_set, ${bare}, ${bare} || '@' || items.year]) and twin.piece_set <> ''
-      and (names_agree(twin.piece_name, items.piece_name)
-        or title_repeats_set(twin.title, twin.piece_set) or title_repeats_set(items.title, items.piece_set))`)}
-    else ${found(sql`twin.piece_name = items.piece_name and twin.piece_set = items.piece_set`)} end)`;
+  const byName = sql`twin.piece_name = items.piece_name
+    and (twin.piece_set = items.piece_set or same_set(twin.owner_id, twin.piece_set, items.piece_set))`;
+  const byNumber = sql`twin.piece_set = items.piece_set and twin.piece_set <> '' and items.piece_number <> ''
+    and (names_agree(twin.piece_name, items.piece_name)
+      or title_repeats_set(twin.title, twin.piece_set) or title_repeats_set(items.title, items.piece_set))`;
+  return sql`(${found(byNumber)} or ${found(byName)})`;
 }
 
 export const isDuplicate = sql<boolean>`(items.quantity > 1 or ${hasTwin(sql`items.owner_id`)})`;

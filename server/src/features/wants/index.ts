@@ -1,0 +1,14 @@
+import { setSpelt } from '#features/checklists/public.ts';
+import type { Area } from '#platform/area.ts';
+import { on } from '#platform/hooks.ts';
+import { policies } from './policies.ts';
+import { respellWants } from './repository.ts';
+import { routes } from './routes.ts';
+import { forgetClosedWants, tellOfClosedWants, tellWanters } from './sweeps.ts';
+
+export const wantsArea: Area = {
+  policies,
+  routes,
+  listeners: [on(setSpelt, (ctx, { userId, list }) => respellWants(ctx.db, userId, list))],
+  sweeps: [tellWanters, tellOfClosedWants, forgetClosedWants],
+};
