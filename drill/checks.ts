@@ -2,8 +2,9 @@ import { readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { mediaIdOf, PHOTO_SIZES } from '@vitrine/domain/core/media';
 import sharp from 'sharp';
-import { STOCK, type Acknowledged } from './load.ts';
+import { STOCK } from './market_load.ts';
 import type { Site } from './site.ts';
+import type { Acknowledged } from './stage.ts';
 
 export interface Check {
   name: string;
@@ -38,6 +39,8 @@ const BOOKS = `
   with objects as (select kind, parent, id, body, (body ->> 'amount')::int as cents from test_processor_objects),
   books as (
     select orders.*, item_cents + shipping_cents as total,
+      (select coalesce(sum(refund_cents), 0) from order_lines where order_id = orders.id) as missing,
+      (select sum(price_cents) from order_lines where order_id = orders.id and refund_cents is null) as sold,
       (select coalesce(sum(cents), 0) from objects
         where kind = 'pi' and parent = orders.id::text and body ->> 'status' = 'succeeded') as charged,
       (select coalesce(sum(cents), 0) from objects where kind = 'tr' and parent = orders.id::text) as transferred,
@@ -120,8 +123,8 @@ export const CHECKS: Check[] = [
         site,
         `${BOOKS} select id, status, charged, transferred, refunded from books
         where (transferred, refunded) <> (paid_out_cents, refunded_cents)
-          or transferred <> case status when 'delivered' then total - round(item_cents * 0.08) else 0 end
-          or refunded <> case status when 'refunded' then total else 0 end`,
+          or transferred <> case status when 'delivered' then total - missing - round(sold * 0.08) else 0 end
+          or refunded <> case status when 'refunded' then total else missing end`,
       ),
     spoil: (site) =>
       site.sql(`insert into test_processor_objects (id, kind, parent, body)
@@ -133,13 +136,28 @@ export const CHECKS: Check[] = [
       found(
         site,
         `select 'stock', id from items where title = 'Stock' and quantity <> ${STOCK} -
-          (select count(*) from orders where item_id = items.id and status in ('paid', 'shipped', 'delivered'))
+          (select coalesce(sum(quantity), 0) from order_lines join orders on orders.id = order_id
+            where item_id = items.id and (status in ('paid', 'shipped', 'delivered') or refund_cents is not null))
         union all select 'collection', id from collections where (item_count, piece_count) <>
           (select count(*), coalesce(sum(quantity), 0) from items where collection_id = collections.id)
         union all select 'auction', id from listings where (bid_count, coalesce(current_bid_cents, 0)) <>
           (select count(*), coalesce(max(amount_cents), 0) from bids where listing_id = listings.id)`,
       ),
     spoil: onOneRow('update items set quantity = quantity + 1', 'items', `title = 'Stock'`),
+  },
+  {
+    name: 'Only what is on sale is held, and each listing is sold once',
+    problems: (site) =>
+      found(
+        site,
+        `select 'held', id from items
+        where held_pieces <> (select count(*) from listings where item_id = items.id and status = 'active')
+          or held_pieces <> (select coalesce(sum(pieces), 0) from holds where item_id = items.id)
+        union all select 'sold twice', listing_id from order_lines join orders on orders.id = order_id
+        where status <> 'cancelled' group by listing_id having count(listing_id) > 1`,
+      ),
+    spoil: (site) =>
+      site.sql(`insert into holds select offer_id, item_id, 'offer', 1 from offer_lines limit 1`),
   },
 ];
 

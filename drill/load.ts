@@ -2,44 +2,22 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Acknowledgement } from '@vitrine/domain/core/event';
 import type { Listing } from '@vitrine/domain/market/listings';
-import type { OrderStatus } from '@vitrine/domain/market/order_states';
-import type { Order } from '@vitrine/domain/market/orders';
 import { io } from 'socket.io-client';
 import { Collector, ok } from '../server/src/local/api_client.ts';
 import { drawArtwork } from '../server/src/local/artwork.ts';
-import { becomeSeller, listNewItem, TEST_ADDRESS } from '../server/src/local/market_client.ts';
+import { becomeSeller, listNewItem } from '../server/src/local/market_client.ts';
 import type { Caller } from './caller.ts';
+import { selling, sellingBaskets, trading } from './market_load.ts';
 import type { Site } from './site.ts';
-
-export const STOCK = 5000;
-const PAUSE_MS = 150;
-/** Chat and checkout are limited per minute, and a caller who is waiting that out feels no fault. */
-const LIMITED_PAUSE_MS = 400;
-
-/** What the server said that it had done. */
-export interface Acknowledged {
-  itemIds: string[];
-  photoUrls: string[];
-  bids: { listingId: string; amountCents: number }[];
-  messageIds: string[];
-  payments: { orderId: string; totalCents: number; status: OrderStatus }[];
-}
-
-type Task = (round: number) => Promise<void>;
-type Thing = { id: string };
-
-interface Stage {
-  caller: Caller;
-  done: Acknowledged;
-  signUp(): Promise<Collector>;
-  site: Site;
-  cleanup: DisposableStack;
-}
-
-function post<Body = Thing>({ caller }: Stage, who: Collector, path: string, body?: object): Promise<Body> {
-  const what = `POST ${path.replace(/[\da-f-]{36}/, ':id')}`;
-  return caller.insist(what, (headers) => who.post<Body>(path, body, headers));
-}
+import {
+  LIMITED_PAUSE_MS,
+  PAUSE_MS,
+  post,
+  type Acknowledged,
+  type Stage,
+  type Task,
+  type Thing,
+} from './stage.ts';
 
 async function cataloguing(stage: Stage): Promise<Task> {
   const owner = await stage.signUp();
@@ -99,33 +77,6 @@ async function chatting(stage: Stage): Promise<Task> {
   };
 }
 
-async function trading(stage: Stage, moderator: Collector): Promise<Task> {
-  const [seller, buyer] = [await becomeSeller(await stage.signUp()), await stage.signUp()];
-  const shop = await seller.addCollection({ mode: 'for_sale' });
-  const stock = await seller.addItem(shop.id, { title: 'Stock', quantity: STOCK });
-  const endings: [OrderStatus, ...[Collector, string][]][] = [
-    ['delivered', [seller, 'ship'], [buyer, 'receive']],
-    ['refunded', [seller, 'cancel']],
-    ['delivered', [buyer, 'dispute'], [moderator, 'settle']],
-    ['shipped', [seller, 'ship']],
-  ];
-  const details = { carrier: 'USPS', tracking: '9400', reason: 'Bent', outcome: 'release' };
-  return async (round) => {
-    const terms = { type: 'buy_now', priceCents: 1000 + 37 * round, shippingCents: 499 };
-    const listing = await post(stage, seller, '/listings', { itemId: stock.id, ...terms });
-    const order = await post<Order>(stage, buyer, '/orders', { listingId: listing.id, shipTo: TEST_ADDRESS });
-    const card = { clientSecret: order.clientSecret, cardNumber: '4242424242424242' };
-    await post(stage, buyer, '/local/payments/confirm', card);
-    // As the app does while a webhook is late.
-    while ((await post<Order>(stage, buyer, `/orders/${order.id}/refresh`)).status === 'awaiting_payment')
-      await sleep(PAUSE_MS);
-    const [status = 'paid', ...steps] = endings[round % endings.length] ?? [];
-    for (const [who, step] of steps) await post(stage, who, `/orders/${order.id}/${step}`, details);
-    stage.done.payments.push({ orderId: order.id, totalCents: order.totalCents, status });
-    await sleep(LIMITED_PAUSE_MS);
-  };
-}
-
 export interface Load {
   done: Acknowledged;
   /** Resolves after `stop`, once every round is complete. Rejects if a caller is wrongly refused. */
@@ -146,7 +97,9 @@ export async function startLoad(site: Site, caller: Caller): Promise<Load> {
       cataloguing(stage),
       bidding(stage, auction.id),
       chatting(stage),
-      trading(stage, moderator),
+      selling(stage, moderator),
+      sellingBaskets(stage),
+      trading(stage),
     ]),
   );
   let isStopping = false;

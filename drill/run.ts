@@ -4,8 +4,9 @@ import { ApiClient, ok } from '../server/src/local/api_client.ts';
 import { seededRandom } from '../server/src/local/artwork.ts';
 import { Caller, EXPECTED_ERRORS, type Fault } from './caller.ts';
 import { CHECKS, moneyTotals, strayPhotos } from './checks.ts';
-import { startLoad, type Acknowledged } from './load.ts';
+import { startLoad } from './load.ts';
 import { openSite, type Site } from './site.ts';
+import type { Acknowledged } from './stage.ts';
 
 const OUTAGE_MS = 4000;
 const DAY_SECONDS = 86_400;

@@ -1,4 +1,5 @@
 import { becomeSeller, buy, listNewItem } from '../server/src/local/market_client.ts';
+import { fillAddress } from './support/market.ts';
 import { button, expect, expectAccessible, field, ok, shown, test } from './support/fixtures.ts';
 
 const DAY = 24 * 3600;
@@ -15,18 +16,6 @@ function firstTileText(page) {
     const place = (tile) => tile.getBoundingClientRect().top * 10 + tile.getBoundingClientRect().left;
     return tiles.toSorted((a, b) => place(a) - place(b))[0]?.textContent ?? '';
   });
-}
-
-async function fillAddress(page) {
-  const address = {
-    'Full name': 'Ann Vale',
-    'Street address': '12 Larch Row',
-    City: 'Portland',
-    'State or region': 'OR',
-    'Postal code': '97201',
-  };
-  for (const [name, value] of Object.entries(address)) await field(page, name).fill(value);
-  await button(page, 'Continue to payment').click();
 }
 
 test('listing is blocked until onboarding, then goes from a draft to the marketplace', async ({

@@ -10,6 +10,7 @@ import { payoutsArea } from '#features/payouts/public.ts';
 import { listingsArea } from '#features/listings/public.ts';
 import { wantsArea } from '#features/wants/public.ts';
 import { ordersArea } from '#features/orders/public.ts';
+import { offersArea } from '#features/offers/public.ts';
 import { postsArea } from '#features/posts/public.ts';
 import { commentsArea } from '#features/comments/public.ts';
 import { storiesArea } from '#features/stories/public.ts';
@@ -38,6 +39,7 @@ export const productAreas: readonly Area[] = [
   listingsArea,
   wantsArea,
   ordersArea,
+  offersArea,
   postsArea,
   commentsArea,
   storiesArea,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Cents, Currency, Id, IdParams, pageOf, PageQuery, text } from '../core/common.ts';
+import { Cents, Currency, Id, IdParams, pageOf, PageQuery, text, Timestamp } from '../core/common.ts';
 import { ITEM_LIMITS, NewItem } from './items.ts';
 import { defineRoutes } from '../core/route.ts';
 
@@ -28,6 +28,10 @@ export type NewSale = z.output<typeof NewSale>;
 export const Sale = SaleFacts.extend({
   id: Id,
   itemId: Id,
+  /** `refunded`: the pieces left, and the buyer got their money back. */
+  kind: z.enum([...SaleKind.options, 'refunded']),
+  /** The moment of a sale in the marketplace, whose `soldOn` is in UTC. */
+  soldAt: Timestamp.optional(),
   /** A sale in the marketplace, whose `id` is its order's. It cannot be undone here. */
   inMarketplace: z.boolean(),
 });

@@ -12,6 +12,7 @@ export const AREAS = [
   'listings',
   'wants',
   'orders',
+  'offers',
   'posts',
   'comments',
   'stories',

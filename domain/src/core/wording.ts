@@ -8,3 +8,11 @@ export function formatCount(count: number): string {
 export function countOf(count: number, singular: string, plural: string = `${singular}s`): string {
   return `${formatCount(count)} ${count === 1 ? singular : plural}`;
 }
+
+const MOST_NAMED = 3;
+
+/** "“A”, “B”, “C” and 2 more". */
+export function namesOf(titles: readonly string[], count: number = titles.length): string {
+  const named = titles.slice(0, MOST_NAMED).map((title) => `“${title}”`);
+  return named.join(', ') + (count > named.length ? ` and ${formatCount(count - named.length)} more` : '');
+}

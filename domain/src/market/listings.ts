@@ -49,6 +49,9 @@ export const Listing = PieceFacts.extend({
   durationDays: z.int().nullable(),
   endsAt: Timestamp.nullable(),
   beingPurchased: z.boolean(),
+  /** When it sells, the next of the item's pieces is listed on the same terms. */
+  keepListed: z.boolean(),
+  inBasket: z.boolean(),
   saved: z.boolean(),
   watching: z.boolean(),
   /** The viewer's highest bid. */
@@ -94,7 +97,9 @@ export const ListingTerms = z
   });
 export type ListingTerms = z.output<typeof ListingTerms>;
 
-export const NewListing = z.object({ itemId: Id, draft: z.boolean().optional() }).and(ListingTerms);
+export const NewListing = z
+  .object({ itemId: Id, draft: z.boolean().optional(), keepListed: z.boolean().optional() })
+  .and(ListingTerms);
 export type NewListing = z.output<typeof NewListing>;
 
 /** Merged into the listing, and then checked as `ListingTerms`. `draft: false` publishes a draft. */
@@ -106,6 +111,7 @@ export const ListingChanges = z
     reserveCents: z.int().nullable(),
     durationDays: z.int(),
     shippingCents: z.int(),
+    keepListed: z.boolean(),
     draft: z.boolean(),
   })
   .partial();
@@ -115,6 +121,7 @@ export const MAX_LISTED_AT_ONCE = 500;
 export const ManyListings = z.object({
   itemIds: z.array(Id).min(1).max(MAX_LISTED_AT_ONCE, `List at most ${MAX_LISTED_AT_ONCE} items at once.`),
   shippingCents: ShippingCents,
+  keepListed: z.boolean().optional(),
   /** Answers what would happen, and lists nothing. */
   preview: z.boolean().optional(),
 });

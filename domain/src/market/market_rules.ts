@@ -9,6 +9,13 @@ export const MAX_OPEN_CHECKOUTS = 3;
 export const WINNER_PAYS_HOURS = 48;
 export const AUTO_DELIVERY_DAYS = 14;
 export const FEE_PERCENT = 8;
+export const MAX_PARCEL_LINES = 200;
+/** Days after the payment, for an order that is not shipped. */
+export const SHIP_REMINDER_DAYS = [3, 7] as const;
+export const SHIP_OVERDUE_DAYS = 7;
+export const SHIP_EXPIRY_DAYS = 21;
+/** A bid of more than this many times the minimum may be a slip, so the app asks first. */
+export const STEEP_BID_FACTOR = 5;
 
 export function bidIncrement(currentCents: number): number {
   if (currentCents < 2000) return 100;
@@ -45,15 +52,17 @@ export function orderTotal(order: { itemCents: number; shippingCents: number }):
   return order.itemCents + order.shippingCents;
 }
 
-/** A partial refund or chargeback comes out of the seller's share and the fee in proportion. */
+/** Refunded lines bear no fee. Any further refund or chargeback comes out of the seller's share and the fee in proportion. */
 export function sellerProceeds(order: {
   itemCents: number;
   shippingCents: number;
   feeCents: number;
   refundedCents?: number;
+  lineRefundCents?: number;
   partDisputedCents?: number;
 }): number {
-  const total = orderTotal(order);
-  const kept = Math.max(0, total - (order.refundedCents ?? 0) - (order.partDisputedCents ?? 0));
-  return kept - Math.round((order.feeCents * kept) / total);
+  const { refundedCents = 0, lineRefundCents = 0, partDisputedCents = 0 } = order;
+  const sold = orderTotal(order) - lineRefundCents;
+  const kept = orderTotal(order) - Math.max(refundedCents, lineRefundCents) - partDisputedCents;
+  return kept > 0 ? kept - Math.round((order.feeCents * kept) / sold) : 0;
 }

@@ -10,10 +10,12 @@ import { defineRoutes } from '../core/route.ts';
 export const MAX_MESSAGE_LENGTH = 2000;
 
 export const CARD_KINDS = ['listing', 'item', 'collection'] as const;
-export type CardKind = (typeof CARD_KINDS)[number];
+/** An offer's card is posted by the offer itself. */
+export const CardKind = z.enum([...CARD_KINDS, 'offer']);
+export type CardKind = z.infer<typeof CardKind>;
 
 export const Card = z.object({
-  kind: z.enum(CARD_KINDS),
+  kind: CardKind,
   id: Id,
   title: z.string(),
   caption: z.string(),

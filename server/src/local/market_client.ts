@@ -49,3 +49,27 @@ export async function buy(buyer: Collector, listingId: string, cardNumber?: stri
   await ok(payFor(buyer, order, cardNumber));
   return ok(buyer.get<Order>(`/orders/${order.id}`));
 }
+
+/** A For Sale collection with an item for each of `pieces`. One with a `priceCents` is listed as Buy Now. */
+export async function stockShop(
+  owner: Collector,
+  pieces: Fields[],
+): Promise<{ itemId: string; listingId: string | undefined }[]> {
+  const { id } = await owner.addCollection({ mode: 'for_sale' });
+  const photoUrls = [await owner.addPhoto()];
+  const stocked = [];
+  for (const { priceCents, shippingCents = 450, keepListed, ...facts } of pieces) {
+    const { id: itemId } = await owner.addItem(id, { category: 'trading_cards', photoUrls, ...facts });
+    const terms = { itemId, type: 'buy_now', priceCents, shippingCents, keepListed };
+    const listing = priceCents ? await ok(owner.post<Listing>('/listings', terms)) : undefined;
+    stocked.push({ itemId, listingId: listing?.id });
+  }
+  return stocked;
+}
+
+/** Gives an address for a basket or an accepted offer, and pays what is due. */
+export async function completeCheckout(buyer: Collector, wanted: Fields): Promise<Order> {
+  const order = await ok(buyer.post<Order>('/orders', { ...wanted, shipTo: TEST_ADDRESS }));
+  if (order.clientSecret) await ok(payFor(buyer, order));
+  return ok(buyer.get<Order>(`/orders/${order.id}`));
+}

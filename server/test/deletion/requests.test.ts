@@ -57,7 +57,7 @@ test("a leaver's bids are voided, and their auctions cancelled", async () => {
   expect(await readListing(bob, listing)).toMatchObject({ currentBidCents: 1000, bidCount: 1 });
   await ok(leave(seller));
   await server.advance(DAY);
-  expect(await server.sql('select from orders where listing_id = $1', [listing.id])).toEqual([]);
+  expect(await server.sql('select from order_lines where listing_id = $1', [listing.id])).toEqual([]);
 });
 
 test('a payment that races the seller’s request either blocks it or is given back', async () => {
@@ -104,17 +104,13 @@ const STATES = [
   {
     steps: [pay()],
     from: 'paid held',
-    purged: 'disputed held',
-    next: settle('refund'),
-    end: 'refunded succeeded',
+    purged: 'refunded succeeded',
   },
   { steps: [pay(), ship], from: 'shipped held', purged: 'delivered released' },
   {
     steps: [pay(), dispute],
     from: 'disputed held',
-    purged: 'disputed held',
-    next: settle('refund'),
-    end: 'refunded succeeded',
+    purged: 'refunded succeeded',
   },
   {
     steps: [pay(), ship, dispute],

@@ -32,6 +32,9 @@ async function populate(server) {
         (step === 'ship' ? owner : other).post(`/orders/${id}/${step}`, { ...SHIPMENT, reason: 'Bent' }),
       );
   }
+  await ok(
+    other.post('/offers', { toUserId: owner.id, get: [{ itemId: (await addItem()).id }], cashCents: 500 }),
+  );
   await ok(other.put(`/users/${owner.id}/follow`));
   await ok(other.put(`/collections/${shop.id}/follow`));
   const chat = await ok(owner.post('/conversations', { userId: other.id }));

@@ -102,7 +102,7 @@ describe.skipIf(lacks('weed') || lacks('ffmpeg'))(
       await Promise.all([a, b].map((server) => advance(server, 0)));
       const perListing = (rows) => sql(`select count(*)::int from ${rows}`);
       const onceEach = listings.map(() => ({ count: 1 }));
-      await expect.poll(() => perListing('orders group by listing_id')).toEqual(onceEach);
+      await expect.poll(() => perListing('order_lines group by listing_id')).toEqual(onceEach);
       expect(await perListing(`notifications where kind = 'won' group by ref_id`)).toEqual(onceEach);
     });
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { purgeUser } from '#features/accounts/hooks.ts';
-import { hasUnshippedSale } from '#features/orders/service.ts';
+import { hasUnshippedSale } from '#features/orders/public.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { runHook } from '#platform/hooks.ts';
 import {

@@ -1,4 +1,4 @@
-import { becomeSeller, listNewItem } from '#local/market_client.ts';
+import { becomeSeller, listNewItem, stockShop } from '#local/market_client.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { runHook } from '#platform/hooks.ts';
 import { hideUser } from '#features/accounts/hooks.ts';
@@ -47,3 +47,17 @@ export const suspend = (server, user) =>
     await ctx.db.updateTable('users').set({ suspended: true }).where('id', '=', user.id).execute();
     await runHook(ctx, hideUser, { userId: user.id, reason: 'suspended' });
   });
+
+export const readItem = (who, { itemId }) => ok(who.get(`/items/${itemId}`));
+export const step = (who, order, name, body) => who.post(`/orders/${order.id}/${name}`, body);
+
+/** A new seller's pieces, and two people who may want them. */
+export async function shop(server, pieces) {
+  const [seller, ann, bob] = await Promise.all([
+    server.signUp().then(becomeSeller),
+    server.signUp(),
+    server.signUp(),
+  ]);
+  const stock = await stockShop(seller, pieces);
+  return { seller, ann, bob, stock, listingIds: stock.map((piece) => piece.listingId) };
+}

@@ -48,6 +48,7 @@ export default function SettingsScreen(): ReactNode {
             onPress={() => navigate('ProfileEditor')}
           />
           <ListRow icon="bank-outline" label="Payouts" onPress={() => navigate('Payouts')} />
+          <ListRow icon="truck-outline" label="Postage" onPress={() => navigate('Shop')} />
           <ListRow
             icon="bell-outline"
             label="Notifications"

@@ -9,10 +9,14 @@ import { Segments } from '@/components/ui/controls/segments';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useNavigate } from '@/hooks/use_navigate';
 import type { ScreenProps } from '@/types/screen_params';
+import { BasketList } from '@/components/listings/basket_list';
+import { OfferList } from '@/components/offers/offer_list';
 
 const SEGMENTS = choicesOf({
   notifications: 'Notifications',
   bids: 'My bids',
+  offers: 'Offers',
+  baskets: 'Baskets',
   purchases: 'Purchases',
   sold: 'Sold',
   saved: 'Saved',
@@ -30,10 +34,13 @@ export default function ActivityScreen({ params }: ScreenProps<'Activity'>): Rea
     <Screen title="Activity">
       <Segments
         choices={choices}
-        value={segment ?? 'notifications'}
+        value={chosen?.value}
         onChange={(segment) => navigation.setParams({ segment })}
       />
-      {segment ? <ActivityList key={segment} segment={segment} /> : <NotificationList />}
+      {segment && <ActivityList key={segment} segment={segment} />}
+      {chosen?.value === 'notifications' && <NotificationList />}
+      {chosen?.value === 'offers' && <OfferList />}
+      {chosen?.value === 'baskets' && <BasketList />}
     </Screen>
   );
 }

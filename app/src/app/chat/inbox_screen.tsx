@@ -16,7 +16,7 @@ import { useNavigate } from '@/hooks/use_navigate';
 import { shortAge } from '@/utils/age';
 
 const PREVIEW_LENGTH = 60;
-const CARD_NAMES = { listing: 'A listing', item: 'An item', collection: 'A collection' };
+const CARD_NAMES = { listing: 'A listing', item: 'An item', collection: 'A collection', offer: 'An offer' };
 
 function preview({ lastMessage: last, other }: Conversation): string | undefined {
   if (!last) return undefined;

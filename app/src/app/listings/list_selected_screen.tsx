@@ -37,7 +37,7 @@ function ListSelected({ params }: ScreenProps<'ListSelected'>): ReactNode {
     if ('problem' in amount) return setProblem(amount.problem);
     setProblem(undefined);
     list.mutate(
-      { body: { itemIds, shippingCents: amount.cents } },
+      { body: { itemIds, shippingCents: amount.cents, keepListed: true } },
       {
         onError: (error) => setProblem(messageOf(error)),
         onSuccess({ listed, skipped }) {

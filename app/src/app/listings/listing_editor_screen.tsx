@@ -11,17 +11,23 @@ import type { ScreenProps } from '@/types/screen_params';
 
 export default function ListingEditorScreen({ params }: ScreenProps<'ListingEditor'>): ReactNode {
   const navigation = useNavigate();
-  const listing = useListing(params.id);
-  const item = useItem(params.id ? listing.data?.itemId : params.itemId);
+  const sourceId = params.id ?? params.again;
+  const listing = useListing(sourceId);
+  const item = useItem(sourceId ? listing.data?.itemId : params.itemId);
   const title = params.id ? 'Edit listing' : 'New listing';
-  const awaited = params.id && !listing.data ? listing : item;
+  const awaited = sourceId && !listing.data ? listing : item;
   return (
     <SellerGate title={title}>
       {item.data ? (
-        <TermsEditor title={title} item={item.data} listing={listing.data} />
+        <TermsEditor
+          title={title}
+          item={item.data}
+          listing={params.id ? listing.data : undefined}
+          terms={listing.data}
+        />
       ) : (
         <Screen editor title={title}>
-          {params.id || params.itemId ? (
+          {sourceId || params.itemId ? (
             <Loaded<unknown> query={awaited}>{() => null}</Loaded>
           ) : (
             <ItemPicker onPick={(itemId) => navigation.setParams({ itemId })} />

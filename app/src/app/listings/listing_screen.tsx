@@ -1,7 +1,5 @@
 import { CATEGORY_LABELS } from '@vitrine/domain/core/categories';
 import { CONDITION_LABELS } from '@vitrine/domain/collections/conditions';
-import { DETAIL_KEYS, DETAIL_LABELS } from '@vitrine/domain/collections/item_fields';
-import { conditionText } from '@vitrine/domain/collections/items';
 import { LISTING_TYPE_LABELS, type Listing } from '@vitrine/domain/market/listings';
 import { formatMoney } from '@vitrine/domain/core/money';
 import type { ReactNode } from 'react';
@@ -24,6 +22,8 @@ import { useLiveListing } from '@/hooks/listings/use_live_listing';
 import { useNavigate } from '@/hooks/use_navigate';
 import { narrow } from '@/theme/theme';
 import type { ScreenProps } from '@/types/screen_params';
+import { PieceFactRows } from '@/components/listings/piece_facts';
+import { OfferButton } from '@/components/offers/offer_button';
 
 function ListingDetail({ loaded }: { loaded: Listing }): ReactNode {
   const navigation = useNavigate();
@@ -74,6 +74,9 @@ function ListingDetail({ loaded }: { loaded: Listing }): ReactNode {
               />
             )}
           </Row>
+          {!isSeller && listing.type === 'buy_now' && listing.status === 'active' && (
+            <OfferButton ownerId={seller.id} itemIds={[listing.itemId]} />
+          )}
           <Column gap="none">
             <FactRow
               label="Shipping"
@@ -83,10 +86,7 @@ function ListingDetail({ loaded }: { loaded: Listing }): ReactNode {
               label="Reserve (only you see it)"
               value={reserveCents && formatMoney(reserveCents, currency)}
             />
-            <FactRow strong label="Grade" value={listing.grade && conditionText(listing)} />
-            {DETAIL_KEYS.map((key) => (
-              <FactRow key={key} label={DETAIL_LABELS[key]} value={listing.details[key]} />
-            ))}
+            <PieceFactRows piece={listing} />
           </Column>
           {listing.notes ? <Text selectable>{listing.notes}</Text> : null}
         </Column>

@@ -3,7 +3,10 @@ import { screen, type AppArea } from '@/app/navigation/screen_entry';
 declare module '@/types/screen_params' {
   interface ScreenParams {
     Listing: { id: string };
-    ListingEditor: { id?: string; itemId?: string };
+    /** `again` is an ended listing, whose terms the new one starts from. */
+    ListingEditor: { id?: string; itemId?: string; again?: string };
+    Basket: { sellerId: string };
+    Shop: undefined;
     /** `ids` are joined by commas. */
     ListSelected: { collectionId: string; ids: string };
   }
@@ -14,5 +17,7 @@ export const listingsArea: AppArea = {
     screen('Listing', 'listings/:id', () => import('./listing_screen')),
     screen('ListingEditor', 'sell', () => import('./listing_editor_screen')),
     screen('ListSelected', 'sell/selected', () => import('./list_selected_screen')),
+    screen('Basket', 'users/:sellerId/basket', () => import('./basket_screen')),
+    screen('Shop', 'settings/postage', () => import('./shop_screen')),
   ],
 };

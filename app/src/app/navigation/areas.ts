@@ -8,6 +8,7 @@ import { statsArea } from '@/app/collections/stats/screens';
 import { payoutsArea } from '@/app/payouts/screens';
 import { listingsArea } from '@/app/listings/screens';
 import { ordersArea } from '@/app/orders/screens';
+import { offersArea } from '@/app/offers/screens';
 import { postsArea } from '@/app/posts/screens';
 import { storiesArea } from '@/app/stories/screens';
 import { liveArea } from '@/app/live/screens';
@@ -33,6 +34,7 @@ export const appAreas: AppArea[] = [
   payoutsArea,
   listingsArea,
   ordersArea,
+  offersArea,
   postsArea,
   storiesArea,
   liveArea,

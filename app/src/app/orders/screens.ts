@@ -4,6 +4,7 @@ declare module '@/types/screen_params' {
   interface ScreenParams {
     Order: { id: string };
     Checkout: { listingId: string };
+    OrderCheckout: { id: string };
   }
 }
 
@@ -11,5 +12,6 @@ export const ordersArea: AppArea = {
   screens: [
     screen('Order', 'orders/:id', () => import('./order_screen')),
     screen('Checkout', 'checkout/:listingId', () => import('./checkout_screen')),
+    screen('OrderCheckout', 'orders/:id/checkout', () => import('./order_checkout_screen')),
   ],
 };

@@ -2,7 +2,7 @@ import type { ActivitySegment } from '@vitrine/domain/market/activity';
 import type { Listing } from '@vitrine/domain/market/listings';
 import { presentPrice } from '@vitrine/domain/market/market_rules';
 import { formatMoney } from '@vitrine/domain/core/money';
-import { ORDER_STATUS_LABELS } from '@vitrine/domain/market/order_states';
+import { orderStanding } from '@vitrine/domain/market/order_states';
 import type { Order } from '@vitrine/domain/market/orders';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -19,6 +19,7 @@ import { useActivity } from '@/hooks/activity/use_activity';
 import { useLiveListing } from '@/hooks/listings/use_live_listing';
 import { useNavigate } from '@/hooks/use_navigate';
 import type { IconName } from '@/types/icon_name';
+import { format } from 'date-fns/format';
 
 const EMPTY: Record<ActivitySegment, { icon: IconName; title: string; message: string }> = {
   bids: {
@@ -75,17 +76,19 @@ function ListingRow({ loaded }: { loaded: Listing }): ReactNode {
 function OrderRow({ order, isSale }: { order: Order; isSale: boolean }): ReactNode {
   const navigation = useNavigate();
   const mustShip = isSale && order.status === 'paid' && order.chargeback !== 'open';
-  const mustPay = !isSale && order.status === 'awaiting_payment';
+  const mustPay = !isSale && order.status === 'awaiting_payment' && !order.buyerReady;
   return (
     <ListRow
       label={order.title}
       labelLines={2}
-      hint={mustShip ? 'Paid: ship it' : ORDER_STATUS_LABELS[order.status]}
+      hint={`${orderStanding(order)}${mustShip ? ': ship it' : ''} · ${format(order.paidAt ?? order.createdAt, 'd MMM yyyy')}`}
       hintColor={mustShip || mustPay ? 'danger' : 'muted'}
       leading={<ItemPicture item={order} edge={56} />}
       trailing={
         <Column gap="none" style={styles.end}>
-          <Text weight="bold">{formatMoney(order.totalCents, order.currency)}</Text>
+          <Text weight="bold">
+            {order.totalCents > 0 ? formatMoney(order.totalCents, order.currency) : 'Trade'}
+          </Text>
           {mustPay && <Countdown until={order.payDeadline} size="caption" />}
         </Column>
       }

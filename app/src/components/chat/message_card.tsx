@@ -19,8 +19,8 @@ export function MessageCard({ kind, card }: { kind: CardKind; card: Card | null 
   }
   const { id, key, title, caption, category } = card;
   const open = (): void =>
-    kind === 'listing'
-      ? navigate('Listing', { id })
+    kind === 'listing' || kind === 'offer'
+      ? navigate(kind === 'offer' ? 'Offer' : 'Listing', { id })
       : navigate(kind === 'item' ? 'Item' : 'Collection', { id, key });
   return (
     <Tile category={category} title={title} caption={caption} onPress={open} style={styles.tile}>

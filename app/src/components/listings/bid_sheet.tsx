@@ -11,6 +11,8 @@ import { useMarketMutation } from '@/hooks/listings/use_listings';
 import { useRefresh } from '@/hooks/use_api';
 import { messageOf } from '@/utils/request_error';
 import { Countdown } from './countdown';
+import { STEEP_BID_FACTOR } from '@vitrine/domain/market/market_rules';
+import { confirm } from '@/hooks/use_confirm';
 
 export function BidSheet({ listing, onClose }: { listing: Listing; onClose(): void }): ReactNode {
   const { id, minimumBidCents, shippingCents, currency, endsAt } = listing;
@@ -24,9 +26,19 @@ export function BidSheet({ listing, onClose }: { listing: Listing; onClose(): vo
   const total =
     'cents' in amount ? ` With shipping you would pay ${money(amount.cents + shippingCents)}.` : '';
 
-  function submit(): void {
+  function isMeant(cents: number): boolean | Promise<boolean> {
+    if (cents <= STEEP_BID_FACTOR * (minimumBidCents ?? 0)) return true;
+    return confirm({
+      title: `Really bid ${money(cents)}?`,
+      message: `That is more than ${STEEP_BID_FACTOR} times the minimum of ${money(minimumBidCents ?? 0)}. If you win, you pay all of it, and a bid cannot be taken back.`,
+      action: `Yes, bid ${money(cents)}`,
+      cancel: 'Change it',
+    });
+  }
+
+  async function submit(): Promise<void> {
     if ('problem' in amount) return setProblem(amount.problem);
-    if (bid.isPending) return;
+    if (bid.isPending || !(await isMeant(amount.cents))) return;
     bid.mutate(
       { params: { id }, body: { amountCents: amount.cents } },
       {

@@ -5,6 +5,7 @@ import { useMe } from '@/hooks/accounts/use_session';
 import { useSecondsLeft } from '@/hooks/listings/server_clock';
 import { useNavigate } from '@/hooks/use_navigate';
 import { BidSheet } from './bid_sheet';
+import { BasketButton } from './basket_button';
 
 export function isChangeable({ status, bidCount, beingPurchased }: Listing): boolean {
   return (status === 'draft' || status === 'active') && bidCount === 0 && !beingPurchased;
@@ -27,10 +28,10 @@ function BidButton({ listing, endsAt }: { listing: Listing; endsAt: string }): R
   );
 }
 
-/** The one thing that this viewer can do next, or null. */
+/** What this viewer can do next, or null. */
 export function useListingAction(listing: Listing): ReactNode {
   const { navigate } = useNavigate();
-  const { id, itemId, status, orderId, endsAt } = listing;
+  const { id, status, orderId, endsAt } = listing;
   const isSeller = useMe().id === listing.sellerId;
   const checkOut = (): void => navigate('Checkout', { listingId: id });
   if (orderId && !isSeller && (status === 'active' || status === 'ended_sold'))
@@ -46,7 +47,7 @@ export function useListingAction(listing: Listing): ReactNode {
   if (listing.beingPurchased) return <Button grow disabled icon="lock-clock" label="Being purchased" />;
   if (isSeller && (status === 'ended_unsold' || status === 'cancelled'))
     return (
-      <Button grow needsNetwork label="List again" onPress={() => navigate('ListingEditor', { itemId })} />
+      <Button grow needsNetwork label="List again" onPress={() => navigate('ListingEditor', { again: id })} />
     );
   if (orderId) return <Button grow label="View order" onPress={() => navigate('Order', { id: orderId })} />;
   if (isSeller && isChangeable(listing))
@@ -63,6 +64,9 @@ export function useListingAction(listing: Listing): ReactNode {
   return endsAt ? (
     <BidButton listing={listing} endsAt={endsAt} />
   ) : (
-    <Button grow needsNetwork icon="cart" label="Buy" onPress={checkOut} />
+    <>
+      <BasketButton listing={listing} />
+      <Button grow needsNetwork icon="cart" label="Buy" onPress={checkOut} />
+    </>
   );
 }

@@ -15,8 +15,11 @@ export function standingOf({
   myBidCents,
   currentBidCents,
   orderId,
+  reserveMet,
 }: Listing): { text: string; isGood: boolean } | null {
   if (myBidCents === null) return null;
+  if (status === 'ended_unsold' && reserveMet && myBidCents === currentBidCents)
+    return { text: 'Your win lapsed', isGood: false };
   if (status !== 'active')
     return orderId ? { text: 'You won', isGood: true } : { text: 'Not won', isGood: false };
   return myBidCents === currentBidCents

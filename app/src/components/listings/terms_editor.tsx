@@ -20,6 +20,7 @@ import { useCurrency } from '@/hooks/use_server_info';
 import { showOnForm } from '@/utils/form_errors';
 import { PieceSummary } from './piece_summary';
 import { Proceeds } from './proceeds';
+import { ToggleRow } from '@/components/ui/forms/toggle_row';
 
 const DURATIONS = AUCTION_DAYS.map((value: number) => ({ value, label: countOf(value, 'day') }));
 
@@ -27,10 +28,13 @@ export function TermsEditor({
   title,
   item,
   listing,
+  terms,
 }: {
   title: string;
   item: Item;
   listing?: Listing;
+  /** What the form starts from. */
+  terms?: Listing;
 }): ReactNode {
   const navigation = useNavigate();
   const currency = useCurrency();
@@ -38,7 +42,7 @@ export function TermsEditor({
   const edit = useMarketMutation(listingRoutes.edit);
   const form = useForm({
     resolver: zodResolver(listingForm(currency)),
-    defaultValues: typedTerms(listing, item.askingPriceCents),
+    defaultValues: typedTerms(terms, item.askingPriceCents),
   });
   const { control } = form;
   const { isDirty, isSubmitting, errors } = useFormState({ control });
@@ -47,10 +51,11 @@ export function TermsEditor({
   const isActive = listing?.status === 'active';
 
   const save = (draft: boolean): Promise<void> =>
-    form.handleSubmit(async (terms) => {
+    form.handleSubmit(async (read) => {
+      const body = { ...read, keepListed: typed.keepListed, draft };
       const saving = listing
-        ? edit.mutateAsync({ params: { id: listing.id }, body: { ...terms, draft } })
-        : create.mutateAsync({ body: { ...terms, itemId: item.id, draft } });
+        ? edit.mutateAsync({ params: { id: listing.id }, body })
+        : create.mutateAsync({ body: { ...body, itemId: item.id } });
       const saved = await saving.catch((error: unknown) => showOnForm(form, error));
       if (!saved) return;
       markSaved();
@@ -151,6 +156,20 @@ export function TermsEditor({
           placeholder={currency}
           {...selectOnFocus}
         />
+        {typed.type === 'buy_now' && item.quantity > 1 && (
+          <Controller
+            control={control}
+            name="keepListed"
+            render={({ field }) => (
+              <ToggleRow
+                label="Keep listed"
+                hint="When one sells, the next is listed on the same terms"
+                value={field.value}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        )}
         <Proceeds typed={typed} currency={currency} />
       </Scroll>
     </Screen>

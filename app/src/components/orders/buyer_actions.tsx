@@ -1,5 +1,5 @@
 import { inGoodStanding } from '@vitrine/domain/core/accounts';
-import { allowsStep } from '@vitrine/domain/market/order_states';
+import { allowsStep, canBeReceived } from '@vitrine/domain/market/order_states';
 import { orderRoutes, Problem, type Order } from '@vitrine/domain/market/orders';
 import { useState, type ReactNode } from 'react';
 import { CollectionSelect } from '@/components/collections/collection_select';
@@ -13,6 +13,8 @@ import { useMarketMutation } from '@/hooks/listings/use_listings';
 import { confirm } from '@/hooks/use_confirm';
 import { useNavigate } from '@/hooks/use_navigate';
 import { messageOf } from '@/utils/request_error';
+import { localDay } from '@/utils/local_day';
+import { CancelOverdue } from './cancel_buttons';
 
 function OpenProblem({ order: { id } }: { order: Order }): ReactNode {
   const [open, setOpen] = useState(false);
@@ -44,12 +46,13 @@ function OpenProblem({ order: { id } }: { order: Order }): ReactNode {
   );
 }
 
-function AddPurchase({ order: { id, addedItemId } }: { order: Order }): ReactNode {
+function AddPurchase({ order: { id, addedItemId, lines, paidAt } }: { order: Order }): ReactNode {
   const navigation = useNavigate();
   const [collectionId, setCollectionId] = useState<string>();
   const [problem, setProblem] = useState<string>();
   const add = useMarketMutation(orderRoutes.addToCollection);
-  if (addedItemId)
+  const toAdd = lines.filter((line) => line.refundCents === null && !line.addedItemId).length;
+  if (addedItemId && toAdd === 0)
     return (
       <Button
         variant="secondary"
@@ -61,7 +64,7 @@ function AddPurchase({ order: { id, addedItemId } }: { order: Order }): ReactNod
     setProblem(collectionId ? undefined : 'Choose a collection.');
     if (!collectionId) return;
     add.mutate(
-      { params: { id }, body: { collectionId } },
+      { params: { id }, body: { collectionId, acquiredOn: paidAt ? localDay(paidAt) : undefined } },
       {
         onSuccess: () => announceSaved('Added. Only you see what you paid.'),
         onError: (error) => setProblem(messageOf(error)),
@@ -71,7 +74,13 @@ function AddPurchase({ order: { id, addedItemId } }: { order: Order }): ReactNod
   return (
     <>
       <CollectionSelect value={collectionId} onChange={(id) => setCollectionId(id)} error={problem} />
-      <Button needsNetwork icon="plus" label="Add to my collection" busy={add.isPending} onPress={submit} />
+      <Button
+        needsNetwork
+        icon="plus"
+        label={toAdd > 1 ? `Add all ${toAdd} to my collection` : 'Add to my collection'}
+        busy={add.isPending}
+        onPress={submit}
+      />
     </>
   );
 }
@@ -79,9 +88,8 @@ function AddPurchase({ order: { id, addedItemId } }: { order: Order }): ReactNod
 export function BuyerActions({ order }: { order: Order }): ReactNode {
   const navigation = useNavigate();
   const me = useMe();
-  const { id, status, listingId } = order;
+  const { id, status } = order;
   const receive = useMarketMutation(orderRoutes.receive);
-  const cancel = useMarketMutation(orderRoutes.cancel);
   async function askToReceive(): Promise<void> {
     const message = 'The seller is paid, and you can no longer open a problem.';
     if (await confirm({ title: 'Did it arrive as described?', message, action: 'Yes, received' }))
@@ -89,24 +97,16 @@ export function BuyerActions({ order }: { order: Order }): ReactNode {
   }
   return (
     <Column>
-      {allowsStep(status, 'pay') && (
+      {allowsStep(status, 'pay') && !order.buyerReady && (
         <Button
           needsNetwork
           icon="cart"
-          label="Pay now"
-          onPress={() => navigation.navigate('Checkout', { listingId })}
+          label={order.totalCents > 0 ? 'Pay now' : 'Give your address'}
+          onPress={() => navigation.navigate('OrderCheckout', { id })}
         />
       )}
-      {allowsStep(status, 'lapse') && order.listingType === 'buy_now' && (
-        <Button
-          needsNetwork
-          variant="danger"
-          label="Cancel checkout"
-          busy={cancel.isPending}
-          onPress={() => cancel.mutate({ params: { id } }, { onError: announceError })}
-        />
-      )}
-      {allowsStep(status, 'deliver') && (
+      {order.shipBy && !order.partnerId && <CancelOverdue order={order} shipBy={order.shipBy} />}
+      {canBeReceived(order) && (
         <Button
           needsNetwork
           icon="check"

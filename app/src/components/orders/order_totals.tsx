@@ -1,4 +1,5 @@
-import { sellerProceeds } from '@vitrine/domain/market/market_rules';
+import { countOf } from '@vitrine/domain/core/wording';
+import { pieceCount } from '@vitrine/domain/market/offer_rules';
 import { formatMoney } from '@vitrine/domain/core/money';
 import type { Order } from '@vitrine/domain/market/orders';
 import type { ReactNode } from 'react';
@@ -8,10 +9,12 @@ import { Column } from '@/components/ui/layout/layout';
 export function OrderTotals({ order, forSeller }: { order: Order; forSeller?: boolean }): ReactNode {
   const money = (cents: number): string => formatMoney(cents, order.currency);
   const hasPayout = order.status !== 'refunded' && order.status !== 'cancelled';
-  const deductedCents = sellerProceeds({ ...order, refundedCents: 0 }) - order.payoutCents;
+  const deductedCents = order.totalCents - order.feeCents - order.payoutCents;
+  const pieces = pieceCount(order.lines);
+  if (order.totalCents === 0) return null;
   return (
     <Column gap="none">
-      <FactRow label="Item price" value={money(order.itemCents)} />
+      <FactRow label={pieces > 1 ? countOf(pieces, 'piece') : 'Item price'} value={money(order.itemCents)} />
       <FactRow label="Shipping" value={money(order.shippingCents)} />
       <FactRow strong={!forSeller} label="Total" value={money(order.totalCents)} />
       {forSeller && hasPayout ? (

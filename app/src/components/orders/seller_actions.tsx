@@ -1,44 +1,30 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { formatMoney } from '@vitrine/domain/core/money';
 import { orderRoutes, Shipment, type Order } from '@vitrine/domain/market/orders';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { Button } from '@/components/ui/controls/button';
 import { ErrorText } from '@/components/ui/forms/field';
 import { FormText } from '@/components/ui/forms/form_text';
 import { Column } from '@/components/ui/layout/layout';
-import { announceError } from '@/hooks/feedback';
 import { useMarketMutation } from '@/hooks/listings/use_listings';
-import { confirm } from '@/hooks/use_confirm';
 import { useLeaveGuard } from '@/hooks/use_leave_guard';
 import { showOnForm } from '@/utils/form_errors';
+import { CancelSale } from './cancel_buttons';
 
-/** For an order that is paid and not yet shipped. */
-export function SellerActions({ order }: { order: Order }): ReactNode {
-  const params = { id: order.id };
+function ShipmentForm({ order, onSaved }: { order: Order; onSaved?(): void }): ReactNode {
   const ship = useMarketMutation(orderRoutes.ship);
-  const cancel = useMarketMutation(orderRoutes.cancel);
-  const form = useForm({ resolver: zodResolver(Shipment), defaultValues: { carrier: '', tracking: '' } });
+  const form = useForm({
+    resolver: zodResolver(Shipment),
+    defaultValues: { carrier: order.carrier ?? '', tracking: order.tracking ?? '' },
+  });
   const { isDirty, errors } = useFormState({ control: form.control });
   useLeaveGuard(isDirty && !ship.isSuccess);
   const submit = form.handleSubmit((body) =>
-    ship.mutate({ params, body }, { onError: (error) => showOnForm(form, error) }),
+    ship.mutate(
+      { params: { id: order.id }, body },
+      { onSuccess: onSaved, onError: (error) => showOnForm(form, error) },
+    ),
   );
-
-  async function askToRefund(): Promise<void> {
-    const message = `The buyer gets ${formatMoney(order.totalCents, order.currency)} back, and the piece returns to your collection.`;
-    if (
-      await confirm({
-        title: 'Cancel this sale?',
-        message,
-        action: 'Refund',
-        cancel: 'Keep the sale',
-        danger: true,
-      })
-    )
-      cancel.mutate({ params }, { onError: announceError });
-  }
-
   return (
     <Column>
       <FormText control={form.control} name="carrier" label="Carrier" />
@@ -53,17 +39,31 @@ export function SellerActions({ order }: { order: Order }): ReactNode {
       <Button
         needsNetwork
         icon="truck-outline"
-        label="Mark as shipped"
+        label={order.tracking === null ? 'Mark as shipped' : 'Save tracking'}
         busy={ship.isPending}
         onPress={() => submit()}
       />
+    </Column>
+  );
+}
+
+/** For an order that is paid and not yet delivered. */
+export function SellerActions({ order }: { order: Order }): ReactNode {
+  const [correcting, setCorrecting] = useState(false);
+  if (correcting) return <ShipmentForm order={order} onSaved={() => setCorrecting(false)} />;
+  if (order.tracking !== null)
+    return (
       <Button
-        needsNetwork
-        variant="danger"
-        label="Cancel and refund"
-        busy={cancel.isPending}
-        onPress={askToRefund}
+        variant="secondary"
+        icon="pencil"
+        label="Correct the tracking"
+        onPress={() => setCorrecting(true)}
       />
+    );
+  return (
+    <Column>
+      <ShipmentForm order={order} />
+      {!order.partnerShipped && <CancelSale order={order} />}
     </Column>
   );
 }

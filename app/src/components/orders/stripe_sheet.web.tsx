@@ -41,9 +41,12 @@ export default function StripeSheet({
     async mutationFn({ stripe, elements }: NonNullable<typeof ready>) {
       const confirmParams = { return_url: `${window.location.origin}/app/orders/${order.id}` };
       const { error } = await stripe.confirmPayment({ elements, confirmParams, redirect: 'if_required' });
-      if (error) throw new Error(error.message);
+      // With no answer, the charge may have gone through, so the sheet closes and the server is asked.
+      if (error && error.type !== 'api_connection_error' && error.type !== 'api_error')
+        throw new Error(error.message);
+      return error?.message;
     },
-    onSuccess: () => onClose(),
+    onSuccess: (problem) => onClose(problem),
   });
 
   return (

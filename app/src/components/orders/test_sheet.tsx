@@ -7,7 +7,7 @@ import { Sheet } from '@/components/ui/overlays/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/forms/text_field';
 import { useApiMutation } from '@/hooks/use_api';
-import { messageOf } from '@/utils/request_error';
+import { isRefusal, messageOf } from '@/utils/request_error';
 import type { SheetProps } from './payment_props';
 
 /** Stands in for Stripe's sheet on a local server. */
@@ -18,7 +18,11 @@ export function TestSheet({ clientSecret, payLabel, onClose }: SheetProps): Reac
   const pay = (): void =>
     mutate(
       { body: { clientSecret, cardNumber, authenticated } },
-      { onSuccess: ({ status }) => status === 'succeeded' && onClose() },
+      {
+        onSuccess: ({ status }) => status === 'succeeded' && onClose(),
+        // With no answer, the charge may have gone through.
+        onError: (error) => isRefusal(error) || onClose(messageOf(error)),
+      },
     );
   return (
     <Sheet open title="Test payment" onClose={() => onClose()}>

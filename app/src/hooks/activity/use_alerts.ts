@@ -2,7 +2,7 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { bidPlaced, listingChanged, listingRoutes } from '@vitrine/domain/market/listings';
 import { NOTIFICATION_KINDS } from '@vitrine/domain/core/notification_kinds';
 import type { Notification } from '@vitrine/domain/core/notifications';
-import { orderChanged } from '@vitrine/domain/market/orders';
+import { offerChanged, orderChanged } from '@vitrine/domain/market/deal_events';
 import { use, useEffect, useEffectEvent } from 'react';
 import { announce } from '@/hooks/feedback';
 import { readServerClock, serverClockReached } from '@/hooks/listings/server_clock';
@@ -28,7 +28,7 @@ export function useAlerts(): void {
     if (NOTIFICATION_KINDS[alert.kind].mail === 'at_once') reportSeen(alert.refId);
     const inFront = navigator?.getCurrentRoute() as { name: string; params?: { id?: string } } | undefined;
     // Checkout turns into the paid order, or says that it has ended.
-    if (inFront?.name === 'Checkout' && alert.kind === 'order_update') return;
+    if (inFront?.name.endsWith('Checkout') && alert.kind === 'order_update') return;
     // An open chat or order already shows the news; a lost lead is worth saying anywhere.
     if (inFront?.params?.id !== alert.refId)
       announce(alert.text, { label: 'View', onPress: () => open(alert) });
@@ -40,11 +40,12 @@ export function useAlerts(): void {
   const catchUp = useEffectEvent(() => {
     followShownListings();
     void readServerClock();
-    void refresh('notifications', 'listings', 'orders', 'activity');
+    void refresh('notifications', 'listings', 'orders', 'offers', 'activity');
   });
   useEffect(() => whenConnected(() => catchUp()), []);
 
   useServerEvent(bidPlaced, ({ placedAt }) => serverClockReached(placedAt));
   useServerEvent(listingChanged, () => void refresh(listingRoutes.get, listingRoutes.list, 'activity'));
+  useServerEvent(offerChanged, () => void refresh(...MARKET_AREAS, 'chat'));
   useServerEvent(orderChanged, () => void refresh(...MARKET_AREAS));
 }

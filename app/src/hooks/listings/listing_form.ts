@@ -14,6 +14,7 @@ const Typed = z.object({
   startBidCents: z.string(),
   reserveCents: z.string(),
   shippingCents: z.string(),
+  keepListed: z.boolean(),
 });
 export type TypedTerms = z.infer<typeof Typed>;
 
@@ -38,5 +39,6 @@ export function typedTerms(listing: Listing | undefined, askingPriceCents: numbe
     startBidCents: amountText(listing?.startBidCents),
     reserveCents: amountText(listing?.reserveCents),
     shippingCents: amountText(listing?.shippingCents ?? 0),
+    keepListed: listing?.keepListed ?? true,
   };
 }

@@ -14,10 +14,17 @@ import {
 import { call } from '@/services/api/http';
 
 /** What a change to a listing or an order outdates: items carry their listing's price and lose sold pieces. */
-export const MARKET_AREAS: Route['area'][] = ['listings', 'orders', 'activity', 'collections', 'discover'];
+export const MARKET_AREAS: Route['area'][] = [
+  'listings',
+  'orders',
+  'offers',
+  'activity',
+  'collections',
+  'discover',
+];
 
-export function useListings(query: Partial<ListingQuery>): PagedQuery<Listing> {
-  return useApiPages(listingRoutes.list, { query }, { staleTime: 0 });
+export function useListings(query: Partial<ListingQuery>, keepPrevious = false): PagedQuery<Listing> {
+  return useApiPages(listingRoutes.list, { query }, { staleTime: 0, keepPrevious });
 }
 
 export function useListing(id: string | undefined): UseQueryResult<Listing> {

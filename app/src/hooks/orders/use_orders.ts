@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { orderRoutes, type Address, type Order } from '@vitrine/domain/market/orders';
+import { orderRoutes, type Address, type NewOrder, type Order } from '@vitrine/domain/market/orders';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useActivity } from '@/hooks/activity/use_activity';
 import { MARKET_AREAS } from '@/hooks/listings/use_listings';
@@ -15,8 +15,15 @@ export function useLastAddress(): Address | undefined {
   return useActivity('purchases').data?.flatMap((entry) => ('shipTo' in entry && entry.shipTo) || [])[0];
 }
 
-export interface Checkout {
+/** What to ask for, to get this order or another like it. */
+export function wantedIn({ offerId, lines }: Order): NewOrder {
+  return offerId ? { offerId } : { listingIds: lines.flatMap((line) => line.listingId ?? []) };
+}
+
+interface OpenCheckout {
   data: Order | undefined;
+  /** As the server first answered. */
+  opened: Order | undefined;
   error: Error | null;
   isPaused: false;
   /** Opens the checkout again, after a failure or once it has run out. */
@@ -24,7 +31,7 @@ export interface Checkout {
 }
 
 /** Takes the Buy Now lock for as long as the caller is on screen. */
-export function useCheckout(listingId: string): Checkout {
+export function useCheckout(wanted: NewOrder): OpenCheckout {
   const refresh = useRefresh();
   const [opened, setOpened] = useState<{ order?: Order; error?: Error }>({});
   const [tries, setTries] = useState(0);
@@ -38,15 +45,22 @@ export function useCheckout(listingId: string): Checkout {
       await call(orderRoutes.cancel, { params: { id } });
     await refresh(...MARKET_AREAS);
   });
+  const open = useEffectEvent(() => call(orderRoutes.checkout, { body: order ? wantedIn(order) : wanted }));
   useEffect(() => {
-    const opening = call(orderRoutes.checkout, { body: { listingId } });
+    const opening = open();
     opening.then(
       (order) => setOpened({ order }),
       (error: Error) => setOpened({ error }),
     );
     // If this fails, the lock runs out by itself.
     return () => void release(opening).catch(() => undefined);
-  }, [listingId, tries]);
+  }, [tries]);
 
-  return { data: order, error: opened.error ?? null, isPaused: false, refetch: () => setTries(tries + 1) };
+  return {
+    data: order,
+    opened: opened.order,
+    error: opened.error ?? null,
+    isPaused: false,
+    refetch: () => setTries(tries + 1),
+  };
 }

@@ -3,8 +3,10 @@ import type { Card, CardKind } from '@vitrine/domain/social/chat';
 import { conditionText } from '@vitrine/domain/collections/items';
 import { formatMoney } from '@vitrine/domain/core/money';
 import { countOf } from '@vitrine/domain/core/wording';
+import { leadingPiece, offerStanding, offerSummary } from '@vitrine/domain/market/offer_wording';
 import type { Scope } from '#features/collections/public.ts';
 import type { ListingRow } from '#features/listings/public.ts';
+import { readOffers } from '#features/offers/public.ts';
 import type { Context } from '#platform/context.ts';
 import type { MediaLink } from '#platform/database/media_links_sql.ts';
 import { mediaUrl } from '#platform/http/media_urls.ts';
@@ -17,7 +19,12 @@ function listingCaption(row: ListingRow): string {
 }
 
 /** Leaves out what the scope may not see. */
-export async function readCards(ctx: Context, scope: Scope, kind: CardKind, ids: string[]): Promise<Card[]> {
+export async function readCards(
+  ctx: Context,
+  scope: Scope & { viewerId: string },
+  kind: CardKind,
+  ids: string[],
+): Promise<Card[]> {
   const card = (
     facts: Pick<Card, 'id' | 'title' | 'category' | 'caption'>,
     photo: MediaLink | undefined,
@@ -31,6 +38,14 @@ export async function readCards(ctx: Context, scope: Scope, kind: CardKind, ids:
           row.photos[0],
         ),
       );
+    case 'offer':
+      return (await readOffers(ctx, scope.viewerId, ids)).map((offer) => ({
+        ...leadingPiece(scope.viewerId, offer),
+        kind,
+        id: offer.id,
+        title: offerSummary(scope.viewerId, offer),
+        caption: `Offer · ${offerStanding(scope.viewerId, offer)}`,
+      }));
     case 'item':
       return (await findItems(ctx.db, scope, ids)).map(({ id, title, category, photos, ...row }) =>
         card({ id, title, category, caption: conditionText(row) ?? CATEGORY_LABELS[category] }, photos[0]),

@@ -47,6 +47,16 @@ export async function listMessages(
   return { ...page, items: await messageViews(ctx, viewerId, page.items) };
 }
 
+/** Sends a stored message to both sides after the commit. Resolves to the sender's copy. */
+export async function deliver(ctx: Context, row: messages.MessageRow): Promise<Message> {
+  const { conversationId, senderId, recipientId } = row;
+  const message = await messageView(ctx, senderId, row);
+  await updateLastMessage(ctx.db, conversationId);
+  await emit(ctx, userRoom(senderId), messageArrived, message);
+  await emit(ctx, userRoom(recipientId), messageArrived, await messageView(ctx, recipientId, row));
+  return message;
+}
+
 export function postMessage(
   ctx: Context,
   sender: Viewer,
@@ -78,12 +88,8 @@ export function postMessage(
       sentAt: ctx.clock.now(),
     });
     if (!row) throw conflict('client_id_taken', 'That clientId was used in another conversation.');
-    const message = await messageView(ctx, sender.id, row);
+    const message = await deliver(ctx, row);
     if (cardKind && !message.card) throw notFound(cardKind);
-
-    await updateLastMessage(ctx.db, conversationId);
-    await emit(ctx, userRoom(sender.id), messageArrived, message);
-    await emit(ctx, userRoom(recipientId), messageArrived, await messageView(ctx, recipientId, row));
     await notify(ctx, {
       userId: recipientId,
       kind: 'message',

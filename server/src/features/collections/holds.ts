@@ -1,4 +1,4 @@
-import { countOf } from '@vitrine/domain/core/wording';
+import { countOf, namesOf } from '@vitrine/domain/core/wording';
 import type { Db } from '#platform/database/connection.ts';
 import { conflict } from '#platform/http/errors.ts';
 import { holdsOn } from './stock/hold_repository.ts';
@@ -23,12 +23,7 @@ export async function refuseIfHeld(db: Db, items: readonly Holdable[], change: s
       .filter((hold) => hold.holderKind === kind)
       .map((hold) => ({ id: hold.holderId, title: titles.get(hold.itemId) }));
   const [listings, offers] = [holders('listing'), holders('offer')];
-  const named = held
-    .slice(0, 3)
-    .map(({ title }) => `“${title}”`)
-    .join(', ');
-  const others = held.length > 3 ? ` and ${held.length - 3} more` : '';
-  const subject = held.length === 1 ? `${named} is` : `${named}${others} are`;
+  const subject = `${namesOf([...titles.values()], held.length)} ${held.length === 1 ? 'is' : 'are'}`;
   const promised = listings.length > 0 ? 'listed or promised' : 'promised';
   const state = offers.length > 0 ? `${promised} in an accepted offer` : 'listed in the marketplace';
   throw conflict('held_by_listing', `You cannot ${change} while ${subject} ${state}.`, { listings, offers });

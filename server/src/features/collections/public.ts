@@ -41,7 +41,7 @@ export {
   takeHeldPieces,
 } from './stock/hold_repository.ts';
 export { lockItemsForSale } from './stock/repository.ts';
-export { addPurchase } from './stock/service.ts';
+export { addPurchases } from './stock/service.ts';
 export type { Hold } from './stock/tables.ts';
 export { collectionView } from './views.ts';
 export {

@@ -42,6 +42,7 @@ interface EndingAlert {
   listingId: string;
   sellerId: string;
   title: string;
+  durationDays: number;
 }
 
 /** Marks the watchers and bidders who are owed an ending-soon alert as having had it, and returns them. */
@@ -58,7 +59,7 @@ export async function claimEndingAlerts(db: Db, now: Date, until: Date): Promise
       order by 2, 1 limit 200
       on conflict do nothing returning user_id, listing_id
     )
-    select claimed.*, listings.seller_id, items.title from claimed
+    select claimed.*, listings.seller_id, listings.duration_days, items.title from claimed
     join listings on listings.id = claimed.listing_id join items on items.id = listings.item_id`.execute(db);
   return rows;
 }
@@ -80,4 +81,24 @@ export async function voidBids(db: Db, bidderId: string): Promise<string[]> {
       bid_count = (select count(*) from bids where listing_id = listings.id)
     where id = any(${ids})`.execute(db);
   return ids;
+}
+
+export async function forgetEndingAlerts(db: Db, listingId: string): Promise<void> {
+  await db
+    .deleteFrom('listingMarks')
+    .where('listingId', '=', listingId)
+    .where('kind', '=', 'alerted')
+    .execute();
+}
+
+/** Those of its bidders who can still see its seller. */
+export async function bidderIds(db: Db, { id, sellerId }: StoredListing): Promise<string[]> {
+  const rows = await db
+    .selectFrom('bids')
+    .select('bidderId')
+    .distinct()
+    .where('listingId', '=', id)
+    .where(personVisible(sellerId, 'bids.bidderId'))
+    .execute();
+  return rows.map((row) => row.bidderId);
 }

@@ -7,7 +7,7 @@ import { onEvent } from '#platform/realtime/realtime.ts';
 import { voidBidsOf } from './bidding.ts';
 import { closeEndedAuctions, sendEndingAlerts } from './closing.ts';
 import { withdrawListingsOf } from './lifecycle.ts';
-import { followOnly, stopFollowingSeller } from './rooms.ts';
+import { followOnly, relayChanges, stopFollowingSeller } from './rooms.ts';
 import { routes } from './routes.ts';
 import { policies } from './policies.ts';
 
@@ -19,6 +19,7 @@ export const listingsArea: Area = {
       followOnly(ctx, viewer.id, socket, payload.ids),
     ),
   ],
+  start: relayChanges,
   sweeps: [closeEndedAuctions, sendEndingAlerts],
   listeners: [
     on(hideUser, async (ctx, { userId }) => {

@@ -1,19 +1,21 @@
 import { requireSelling } from '#adapters/payments.ts';
-import { releaseHolds, takeHeldPieces } from '#features/collections/public.ts';
+import { releaseHolds, takeHeldPieces, type Hold } from '#features/collections/public.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { conflict, forbidden } from '#platform/http/errors.ts';
 import { runHook } from '#platform/hooks.ts';
+import { closeListings, type EndedStatus } from './ending_repository.ts';
 import { listingWithdrawn } from './hooks.ts';
 import {
   lockGoodStanding,
   lockListing,
   openListingIds,
   updateListing,
+  updateListings,
   type LockedListing,
   type StoredListing,
 } from './repository.ts';
-import { announceChange } from './rooms.ts';
+import { announceChanges } from './rooms.ts';
 
 export async function requireGoodStanding(ctx: Context, userId: string): Promise<void> {
   if (!(await lockGoodStanding(ctx.db, userId)))
@@ -34,27 +36,31 @@ export function requireOpenTo(ctx: Context, buyerId: string, listing: LockedList
     throw conflict('seller_unavailable', 'This seller cannot take payments at the moment.');
 }
 
-export async function setBeingPurchased(ctx: Context, id: string, beingPurchased: boolean): Promise<void> {
-  await updateListing(ctx.db, id, { beingPurchased });
-  await announceChange(ctx, id);
+export const holdOf = ({ id, itemId }: Pick<StoredListing, 'id' | 'itemId'>): Hold => ({
+  holderKind: 'listing',
+  holderId: id,
+  itemId,
+  pieces: 1,
+});
+
+/** Gives Buy Now listings to a checkout or, with no order, frees them again. */
+export async function setBeingPurchased(ctx: Context, ids: string[], orderId: string | null): Promise<void> {
+  await updateListings(ctx.db, ids, { orderId, beingPurchased: orderId !== null });
+  await announceChanges(ctx, ids);
 }
 
-/** Lets go of the item, taking one piece from it if the listing is sold. */
-export async function endListing(
-  ctx: Context,
-  { id }: StoredListing,
-  status: 'sold' | 'ended_unsold' | 'cancelled',
-): Promise<void> {
-  await updateListing(ctx.db, id, { status, beingPurchased: false });
-  await (status === 'sold' ? takeHeldPieces : releaseHolds)(ctx.db, [id]);
-  await announceChange(ctx, id);
+/** Lets go of the items, taking one piece from each if the listings are sold. */
+export async function endListings(ctx: Context, ids: string[], status: EndedStatus): Promise<void> {
+  await closeListings(ctx.db, ids, status);
+  await (status === 'sold' ? takeHeldPieces : releaseHolds)(ctx.db, ids);
+  await announceChanges(ctx, ids);
 }
 
 async function withdraw(ctx: Context, id: string): Promise<StoredListing | undefined> {
   const listing = await lockListing(ctx.db, id);
   if (listing?.status === 'active' || listing?.status === 'ended_sold') {
     await runHook(ctx, listingWithdrawn, { listingId: id });
-    await endListing(ctx, listing, 'cancelled');
+    await endListings(ctx, [id], 'cancelled');
   }
   return listing;
 }

@@ -6,6 +6,13 @@ export const policies: Policies = {
     onAccountDeletion: 'cascade',
     onBlock: 'hidden',
     inExport: { by: ['sellerId'], omit: ['leaderId'] },
+    looseIds: { orderId: ['orders'] },
+  },
+  shops: {
+    onItemDeletion: 'unrelated',
+    onAccountDeletion: 'cascade',
+    onBlock: 'hidden',
+    inExport: { by: ['sellerId'] },
   },
   bids: {
     onItemDeletion: 'cascade',

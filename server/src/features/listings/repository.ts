@@ -25,12 +25,15 @@ export interface ListingRow extends StoredListing {
   saved: boolean;
   watching: boolean;
   myBidCents: number | null;
-  orderId: string | null;
+  inBasket: boolean;
+  /** Its order, if the viewer is a party to that. */
+  ownOrderId: string | null;
 }
 
 export type ListingsQuery = SelectQueryBuilder<Tables, 'listings' | 'items', ListingRow>;
 
-const pieceFacts = sql<PieceFacts>`json_build_object(${sql.join(
+/** Those of a row of `items`. */
+export const pieceFacts = sql<PieceFacts>`jsonb_build_object(${sql.join(
   PIECE_FACTS.flatMap((fact) => [sql.lit(fact), sql.ref(`items.${fact}`)]),
 )})`;
 
@@ -61,20 +64,21 @@ export function visibleListings(db: Db, viewerId: string | null): ListingsQuery 
   return visibleJoin(db, viewerId)
     .selectAll('listings')
     .select([
-      pieceFacts.as('facts'),
-      mediaLinks('items.photoIds').as('photos'),
+      sql<PieceFacts>`coalesce(listings.facts, ${pieceFacts})`.as('facts'),
+      mediaLinks(sql`case when listings.facts is null then items.photo_ids else listings.photo_ids end`).as(
+        'photos',
+      ),
       userSummary('listings.sellerId').as('seller'),
       marked('saved').as('saved'),
       marked('watching').as('watching'),
+      marked('basket').as('inBasket'),
       sql<
         number | null
       >`(select max(amount_cents) from bids where bidder_id = ${viewerId} and bids.listing_id = listings.id)`.as(
         'myBidCents',
       ),
-      sql<
-        string | null
-      >`(select orders.id from orders where orders.listing_id = listings.id and orders.status <> 'cancelled'
-        and ${viewerId} in (orders.buyer_id, orders.seller_id))`.as('orderId'),
+      sql<string | null>`(select orders.id from orders where orders.id = listings.order_id
+        and ${viewerId} in (orders.buyer_id, orders.seller_id))`.as('ownOrderId'),
     ]);
 }
 
@@ -90,32 +94,35 @@ export async function visibleIds(db: Db, viewerId: string, ids: string[]): Promi
   return rows.map((row) => row.id);
 }
 
-export type LockedListing = StoredListing & { title: string; sellerPayable: boolean };
+export type LockedListing = StoredListing &
+  Pick<PieceFacts, 'title' | 'category'> & { sellerPayable: boolean };
 
-export function lockVisibleListing(db: Db, viewerId: string, id: string): Promise<LockedListing | undefined> {
+export function lockVisibleListings(db: Db, viewerId: string, ids: string[]): Promise<LockedListing[]> {
   return visibleJoin(db, viewerId)
     .selectAll('listings')
     .select([
       'items.title',
+      'items.category',
       sql<boolean>`(select payouts_enabled from users where users.id = listings.seller_id)`.as(
         'sellerPayable',
       ),
     ])
-    .where('listings.id', '=', id)
+    .where(sql<boolean>`listings.id = any(${ids})`)
+    .orderBy('listings.id')
     .forUpdate('listings')
-    .executeTakeFirst();
+    .execute();
+}
+
+export async function lockVisibleListing(
+  db: Db,
+  viewerId: string,
+  id: string,
+): Promise<LockedListing | undefined> {
+  return (await lockVisibleListings(db, viewerId, [id]))[0];
 }
 
 export function lockListing(db: Db, id: string): Promise<StoredListing | undefined> {
   return db.selectFrom('listings').selectAll().where('id', '=', id).forUpdate().executeTakeFirst();
-}
-
-export function readPiece(db: Db, itemId: string): Promise<{ facts: PieceFacts; photoIds: string[] }> {
-  return db
-    .selectFrom('items')
-    .select([pieceFacts.as('facts'), 'photoIds'])
-    .where('id', '=', itemId)
-    .executeTakeFirstOrThrow();
 }
 
 /** Also holds off a suspension or a deletion until the caller's transaction ends, so that it finds what this one adds. */
@@ -144,6 +151,18 @@ export function updateListing(
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+export async function updateListings(
+  db: Db,
+  ids: string[],
+  changes: Updateable<Tables['listings']>,
+): Promise<void> {
+  await db
+    .updateTable('listings')
+    .set(changes)
+    .where(sql<boolean>`id = any(${ids})`)
+    .execute();
 }
 
 export async function deleteListing(db: Db, id: string): Promise<void> {

@@ -28,3 +28,21 @@ export async function stopFollowingSeller(ctx: Context, viewerId: string, seller
 export function announceChange(ctx: Context, listingId: string): Promise<void> {
   return emit(ctx, listingRoom(listingId), listingChanged, { listingId });
 }
+
+const MANY_CHANGED = 'listings:changed';
+
+function tellOwnFollowers({ io }: Context, ids: string[]): void {
+  for (const listingId of ids) io.local.to(listingRoom(listingId)).emit(listingChanged.name, { listingId });
+}
+
+/** One message between servers, however many listings there are. */
+export function announceChanges(ctx: Context, ids: string[]): Promise<void> {
+  return afterCommit(ctx, (ctx) => {
+    tellOwnFollowers(ctx, ids);
+    if (ids.length > 0) ctx.io.serverSideEmit(MANY_CHANGED, ids);
+  });
+}
+
+export function relayChanges(ctx: Context): void {
+  ctx.io.on(MANY_CHANGED, (ids: string[]) => tellOwnFollowers(ctx, ids));
+}

@@ -1,11 +1,21 @@
+import { basketRoutes, shopRoutes } from '@vitrine/domain/market/baskets';
 import { listingRoutes } from '@vitrine/domain/market/listings';
 import { scopeOf } from '#features/collections/public.ts';
 import { handle } from '#platform/http/handler.ts';
+import { changeBasket, getBasket, listBaskets } from './baskets.ts';
 import { placeBid } from './bidding.ts';
 import { cancelListing, createListing, editListing, listAtAskingPrices } from './selling.ts';
 import { getListing, listListings, markListing } from './service.ts';
+import { changeShop, findShop } from './shop_repository.ts';
 
 export const routes = [
+  handle(basketRoutes.list, ({ ctx, viewer, query }) => listBaskets(ctx, viewer.id, query)),
+  handle(basketRoutes.get, ({ ctx, viewer, params }) => getBasket(ctx, viewer.id, params.id)),
+  handle(basketRoutes.change, ({ ctx, viewer, params, body }) =>
+    changeBasket(ctx, viewer.id, params.id, body),
+  ),
+  handle(shopRoutes.get, ({ ctx, viewer }) => findShop(ctx.db, viewer.id)),
+  handle(shopRoutes.change, ({ ctx, viewer, body }) => changeShop(ctx.db, viewer.id, body)),
   handle(listingRoutes.list, ({ ctx, viewer, query }) =>
     listListings(ctx, scopeOf(viewer, query).viewerId, query),
   ),

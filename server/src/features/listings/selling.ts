@@ -6,20 +6,17 @@ import {
   type ManyListings,
   type NewListing,
 } from '@vitrine/domain/market/listings';
-import {
-  placeHolds,
-  lockItemsForSale,
-  owned,
-  type Hold,
-  type ItemRow,
-} from '#features/collections/public.ts';
-import { requirePayouts } from '#features/payouts/public.ts';
+import { amountText } from '@vitrine/domain/core/money';
+import { lowestPrice } from '@vitrine/domain/market/processor_rules';
+import { placeHolds, lockItemsForSale, owned, type ItemRow } from '#features/collections/public.ts';
+import { requireChargeable, requirePayouts } from '#features/payouts/public.ts';
 import { DAY } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { conflict, forbidden, found, invalidInput, notFound, type ApiError } from '#platform/http/errors.ts';
 import { newId } from '#platform/ids.ts';
-import { endListing, requireGoodStanding } from './lifecycle.ts';
+import { forgetEndingAlerts } from './auction_repository.ts';
+import { endListings, holdOf, requireGoodStanding } from './lifecycle.ts';
 import {
   deleteListing,
   insertListings,
@@ -31,6 +28,11 @@ import {
 import { announceChange } from './rooms.ts';
 import { getListing } from './service.ts';
 
+/** Such as "a photo and a condition". Empty when it lacks nothing. */
+export function lacksToSell({ photoIds, condition }: Pick<ItemRow, 'photoIds' | 'condition'>): string {
+  return [photoIds.length === 0 && 'a photo', !condition && 'a condition'].filter(Boolean).join(' and ');
+}
+
 /** Why the item cannot go on sale, if it cannot. */
 function obstacle(item: ItemRow): ApiError | undefined {
   if (item.mode !== 'for_sale')
@@ -39,10 +41,8 @@ function obstacle(item: ItemRow): ApiError | undefined {
   if (item.quantity === 0) return conflict('sold_out', 'This item is sold out.');
   if (item.quantity === item.heldPieces)
     return conflict('promised', 'This item is promised in an accepted offer.');
-  const lacks = [item.photoIds.length === 0 && 'a photo', !item.condition && 'a condition'].filter(Boolean);
-  return lacks.length > 0
-    ? conflict('incomplete_item', `This item needs ${lacks.join(' and ')}.`)
-    : undefined;
+  const lacks = lacksToSell(item);
+  return lacks ? conflict('incomplete_item', `This item needs ${lacks}.`) : undefined;
 }
 
 async function requireSeller(ctx: Context, sellerId: string): Promise<void> {
@@ -59,6 +59,22 @@ async function requireListable(
   const [item] = await lockItemsForSale(ctx.db, sellerId, [itemId]);
   const refusal = obstacle(owned(item, sellerId, 'item'));
   if (refusal && (!asDraft || refusal.body.code === 'not_for_sale')) throw refusal;
+}
+
+function requirePayable(ctx: Context, terms: ListingTerms): void {
+  if (terms.type === 'buy_now') requireChargeable(ctx, 'priceCents', terms.priceCents);
+  else requireChargeable(ctx, 'startBidCents', terms.startBidCents);
+}
+
+function askingProblem(
+  priceCents: number | null,
+  shippingCents: number,
+  currency: string,
+): string | undefined {
+  if (priceCents === null) return 'This item needs an asking price.';
+  const lowest = lowestPrice(currency);
+  if (priceCents < lowest) return `The lowest price is ${amountText(lowest)}.`;
+  return ListingTerms.safeParse({ type: 'buy_now', priceCents, shippingCents }).error?.issues[0]?.message;
 }
 
 type TermColumns = Pick<
@@ -92,25 +108,19 @@ function termColumns(terms: ListingTerms, draft: boolean, createdAt: Date): Term
 function newRow(
   ctx: Context,
   sellerId: string,
-  { itemId, draft = false, ...terms }: NewListing,
+  { itemId, draft = false, keepListed = false, ...terms }: NewListing,
 ): NewListingRow {
   return {
     id: newId(),
     itemId,
     sellerId,
+    keepListed,
     currency: ctx.config.CURRENCY,
     ...termColumns(terms, draft, ctx.clock.now()),
   };
 }
 
-const holdOf = ({ id, itemId }: Pick<StoredListing, 'id' | 'itemId'>): Hold => ({
-  holderKind: 'listing',
-  holderId: id,
-  itemId,
-  pieces: 1,
-});
-
-async function store(ctx: Context, rows: NewListingRow[]): Promise<void> {
+export async function storeListings(ctx: Context, rows: NewListingRow[]): Promise<void> {
   await insertListings(ctx.db, rows);
   const active = rows.filter((row) => row.status === 'active');
   await placeHolds(ctx.db, active.map(holdOf));
@@ -120,8 +130,9 @@ export function createListing(ctx: Context, sellerId: string, input: NewListing)
   return transaction(ctx, async (ctx) => {
     await requireSeller(ctx, sellerId);
     await requireListable(ctx, sellerId, input.itemId, input.draft ?? false);
+    requirePayable(ctx, input);
     const row = newRow(ctx, sellerId, input);
-    await store(ctx, [row]);
+    await storeListings(ctx, [row]);
     return getListing(ctx, sellerId, row.id);
   });
 }
@@ -129,7 +140,7 @@ export function createListing(ctx: Context, sellerId: string, input: NewListing)
 export function listAtAskingPrices(
   ctx: Context,
   sellerId: string,
-  { itemIds, shippingCents, preview }: ManyListings,
+  { itemIds, shippingCents, keepListed, preview }: ManyListings,
 ): Promise<ManyListed> {
   return transaction(ctx, async (ctx) => {
     await requireSeller(ctx, sellerId);
@@ -138,16 +149,14 @@ export function listAtAskingPrices(
     const result: ManyListed = { listed: [], skipped: [] };
     for (const item of items) {
       const { id: itemId, title, askingPriceCents: priceCents } = owned(item, sellerId, 'item');
-      const terms = ListingTerms.safeParse({ type: 'buy_now', priceCents, shippingCents });
-      const reason =
-        obstacle(item)?.message ?? (priceCents === null ? undefined : terms.error?.issues[0]?.message);
-      if (!reason && priceCents !== null) result.listed.push({ itemId, title, priceCents });
-      else result.skipped.push({ itemId, title, reason: reason ?? 'This item needs an asking price.' });
+      const reason = obstacle(item)?.message ?? askingProblem(priceCents, shippingCents, ctx.config.CURRENCY);
+      if (reason) result.skipped.push({ itemId, title, reason });
+      else if (priceCents !== null) result.listed.push({ itemId, title, priceCents });
     }
     const rows = result.listed.map(({ itemId, priceCents }) =>
-      newRow(ctx, sellerId, { itemId, type: 'buy_now', priceCents, shippingCents }),
+      newRow(ctx, sellerId, { itemId, type: 'buy_now', priceCents, shippingCents, keepListed }),
     );
-    if (!preview && rows.length > 0) await store(ctx, rows);
+    if (!preview && rows.length > 0) await storeListings(ctx, rows);
     return result;
   });
 }
@@ -177,6 +186,7 @@ export function editListing(
       throw conflict('already_listed', 'An active listing cannot become a draft. Cancel it instead.');
     const terms = ListingTerms.safeParse({ ...current, ...changes });
     if (!terms.success) throw invalidInput(terms.error);
+    requirePayable(ctx, terms.data);
     if (wasDraft && !draft) {
       await requireSeller(ctx, sellerId);
       await requireListable(ctx, sellerId, current.itemId, false);
@@ -187,11 +197,11 @@ export function editListing(
       wasDraft ||
       terms.data.type !== current.type ||
       (terms.data.type === 'auction' && terms.data.durationDays !== current.durationDays);
-    await updateListing(
-      ctx.db,
-      id,
-      termColumns(terms.data, draft, restarts ? ctx.clock.now() : current.createdAt),
-    );
+    await updateListing(ctx.db, id, {
+      ...termColumns(terms.data, draft, restarts ? ctx.clock.now() : current.createdAt),
+      keepListed: changes.keepListed,
+    });
+    if (restarts) await forgetEndingAlerts(ctx.db, id);
     await announceChange(ctx, id);
     return getListing(ctx, sellerId, id);
   });
@@ -200,6 +210,6 @@ export function editListing(
 export function cancelListing(ctx: Context, sellerId: string, id: string): Promise<void> {
   return transaction(ctx, async (ctx) => {
     const listing = await lockChangeable(ctx, sellerId, id);
-    await (listing.status === 'draft' ? deleteListing(ctx.db, id) : endListing(ctx, listing, 'cancelled'));
+    await (listing.status === 'draft' ? deleteListing(ctx.db, id) : endListings(ctx, [id], 'cancelled'));
   });
 }

@@ -1,7 +1,7 @@
-import type { ListingStatus, ListingType } from '@vitrine/domain/market/listings';
+import type { ListingStatus, ListingType, PieceFacts } from '@vitrine/domain/market/listings';
 import type { Generated, GeneratedAlways } from 'kysely';
 
-export type MarkKind = 'saved' | 'watching' | 'alerted';
+export type MarkKind = 'saved' | 'watching' | 'alerted' | 'basket';
 
 declare module '#platform/database/tables.ts' {
   interface Tables {
@@ -24,9 +24,14 @@ declare module '#platform/database/tables.ts' {
       status: ListingStatus;
       beingPurchased: Generated<boolean>;
       takenDown: Generated<boolean>;
+      keepListed: Generated<boolean>;
+      orderId: string | null;
+      facts: PieceFacts | null;
+      photoIds: Generated<string[]>;
       createdAt: Date;
     };
     bids: { id: string; listingId: string; bidderId: string; amountCents: number; createdAt: Date };
+    shops: { sellerId: string; furtherPieceCents: number | null };
     listingMarks: { userId: string; listingId: string; kind: MarkKind };
   }
 }

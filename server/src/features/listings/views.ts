@@ -38,10 +38,12 @@ export function listingView(ctx: Context, viewerId: string | null, row: ListingR
     currency: row.currency,
     durationDays: row.durationDays,
     beingPurchased: row.beingPurchased,
+    keepListed: row.keepListed,
+    inBasket: row.inBasket,
     saved: row.saved,
     watching: row.watching,
     myBidCents: row.myBidCents,
-    orderId: row.orderId,
+    orderId: row.ownOrderId,
     createdAt: row.createdAt.toISOString(),
   };
 }

@@ -4,6 +4,7 @@ import { changeAccount, lockUser } from '#features/accounts/public.ts';
 import { eraseAll, holdsOn } from '#features/collections/public.ts';
 import { takeDownListing } from '#features/listings/public.ts';
 import { revokeMedia } from '#features/media/public.ts';
+import { dropUnpaidDeal } from '#features/orders/public.ts';
 import {
   deleteCollection,
   lockDoomedCollection,
@@ -25,7 +26,7 @@ export async function removeItems(ctx: Context, which: ItemsOf): Promise<void> {
     items.map((item) => item.id),
   );
   for (const { holderKind, holderId } of holds)
-    if (holderKind === 'listing') await takeDownListing(ctx, holderId);
+    await (holderKind === 'listing' ? takeDownListing : dropUnpaidDeal)(ctx, holderId);
   await revokeMedia(
     ctx.db,
     items.flatMap((item) => item.photoIds),

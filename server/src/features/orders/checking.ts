@@ -2,19 +2,23 @@ import { Id } from '@vitrine/domain/core/common';
 import type { WebhookSubject } from '#adapters/stripe_webhooks.ts';
 import { DAY, SECOND } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
+import { withOrder } from './changes.ts';
 import { disburse } from './disbursing.ts';
 import { settlePayment } from './payment.ts';
 import { claimDueOrders, findOrder, updateOrder, type StoredOrder } from './repository.ts';
 import { isFrozen, nextCheck } from './schedule.ts';
-import { takeStep, withOrder } from './steps.ts';
+import { takeStep } from './steps.ts';
+import { chaseShipping } from './unshipped.ts';
 
 const RETRY_AFTER = 30 * SECOND;
 /** Some countries let a platform hold a seller's money for only 90 days. */
 const HELD_TOO_LONG = 60 * DAY;
 
-function deliverIfDue(ctx: Context, id: string): Promise<StoredOrder> {
+function followClock(ctx: Context, id: string): Promise<StoredOrder> {
   return withOrder(ctx, id, async (ctx, order) =>
-    order.deliverAt && order.deliverAt <= ctx.clock.now() ? takeStep(ctx, order, 'deliver') : order,
+    order.deliverAt && order.deliverAt <= ctx.clock.now()
+      ? takeStep(ctx, order, 'deliver')
+      : chaseShipping(ctx, order),
   );
 }
 
@@ -30,7 +34,7 @@ function warnIfHeldLong(ctx: Context, order: StoredOrder): void {
  */
 export async function checkOrder(ctx: Context, id: string): Promise<void> {
   const startedAt = ctx.clock.now();
-  let order = await deliverIfDue(ctx, id);
+  let order = await followClock(ctx, id);
   if (order.status === 'awaiting_payment' || order.clientSecret) order = await settlePayment(ctx, order);
   const checked = await disburse(ctx, order);
   warnIfHeldLong(ctx, checked);
@@ -41,10 +45,14 @@ export async function checkOrder(ctx: Context, id: string): Promise<void> {
   });
 }
 
-/** For an order that is already due, so that the sweep makes up for a failure. */
-export function tryCheckOrder(ctx: Context, id: string): Promise<void> {
-  return checkOrder(ctx, id).catch((err: unknown) =>
-    ctx.log.warn({ err, orderId: id }, 'order check failed'),
+/** For an order that is already due, so that the sweep makes up for a failure. Resolves to whether it worked. */
+export function tryCheckOrder(ctx: Context, id: string): Promise<boolean> {
+  return checkOrder(ctx, id).then(
+    () => true,
+    (err: unknown) => {
+      ctx.log.warn({ err, orderId: id }, 'order check failed');
+      return false;
+    },
   );
 }
 

@@ -1,6 +1,7 @@
 import type { Context } from '#platform/context.ts';
-import { findLiveOrder, forgetUnusedAddresses, ordersInStatus } from './repository.ts';
-import { takeStep, withOrder } from './steps.ts';
+import { withOrder } from './changes.ts';
+import { claimsOn, findOrder, forgetUnusedAddresses, hasUnshipped, ordersInStatus } from './repository.ts';
+import { takeStep } from './steps.ts';
 
 /** This cannot wait for the processor: the payment is cancelled afterwards, or refunded if it got through. */
 async function dropIfUnpaid(ctx: Context, id: string): Promise<void> {
@@ -12,12 +13,21 @@ async function dropIfUnpaid(ctx: Context, id: string): Promise<void> {
 }
 
 export async function dropUnpaidOrderFor(ctx: Context, listingId: string): Promise<void> {
-  const order = await findLiveOrder(ctx.db, listingId);
+  for (const { id } of await claimsOn(ctx.db, [listingId])) await dropIfUnpaid(ctx, id);
+}
+
+export async function dropUnpaidDeal(ctx: Context, offerId: string): Promise<void> {
+  const order = await findOrder(ctx.db, { offerId });
   if (order) await dropIfUnpaid(ctx, order.id);
 }
 
 export async function dropUnpaidOrdersOf(ctx: Context, userId: string): Promise<void> {
   for (const { id } of await ordersInStatus(ctx.db, userId, 'awaiting_payment')) await dropIfUnpaid(ctx, id);
+}
+
+/** Whether the user has been paid, in money or in kind, for something that they have not shipped. */
+export function hasUnshippedSale(ctx: Context, userId: string): Promise<boolean> {
+  return hasUnshipped(ctx.db, userId);
 }
 
 /** The records stay. An order that is paid and not yet shipped goes to a moderator. */

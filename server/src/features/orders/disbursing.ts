@@ -8,6 +8,7 @@ import { afterRefusal, record, type Outcome } from './outcome.ts';
 import { idempotencyKey } from './payment.ts';
 import { balancePayout } from './paying_out.ts';
 import type { StoredOrder } from './repository.ts';
+import { isFrozen, owesLineRefund } from './schedule.ts';
 
 /** A transfer, a reversal and a refund each take a round, and news from the processor takes one more. */
 const MAX_ROUNDS = 10;
@@ -38,11 +39,13 @@ const refundable = (order: StoredOrder): number => orderTotal(order) - order.par
 function refundNews(order: StoredOrder, { cents }: Refunds): Outcome | undefined {
   if (cents === order.refundedCents) return undefined;
   const changes = { refundedCents: cents };
-  if (order.refundStatus || cents < order.refundedCents) return { changes };
+  if (order.refundStatus || cents < order.refundedCents || cents <= order.lineRefundCents) return { changes };
   if (cents < refundable(order)) {
     const amount = formatMoney(cents, order.currency);
     return { changes, tell: ['both', `was refunded in part: ${amount}. Its payout shrinks in proportion.`] };
   }
+  // Paid for a trade that has not started.
+  if (order.status === 'awaiting_payment') return { changes, step: 'lapse' };
   return { changes, step: order.status === 'delivered' ? 'refundAfterDelivery' : 'refundByHand' };
 }
 
@@ -81,6 +84,24 @@ async function completeRefund(
   }
 }
 
+/** The key leaves the amount out, so that of two servers which see different lines only one refunds. */
+async function refundMissingLines(
+  ctx: Context,
+  order: StoredOrder,
+  paymentId: string,
+  refunds: Refunds,
+): Promise<Outcome | undefined> {
+  const cents = Math.min(order.lineRefundCents, refundable(order)) - refunds.cents;
+  if (!owesLineRefund(order) || cents <= 0 || isFrozen(order) || order.chargeback === 'part_open')
+    return undefined;
+  return (await processor(ctx))
+    .refundPart(paymentId, cents, idempotencyKey(order, `lines-${refunds.count}`))
+    .then(
+      () => ({ changes: {} }),
+      (error: unknown) => afterRefusal(ctx, order, error, { changes: {} }),
+    );
+}
+
 async function nextOutcome(ctx: Context, order: StoredOrder): Promise<Outcome | undefined> {
   const { paymentIntentId, chargeId } = order;
   if (!paymentIntentId || !chargeId) return undefined;
@@ -93,6 +114,7 @@ async function nextOutcome(ctx: Context, order: StoredOrder): Promise<Outcome | 
   if (news) return news;
   return (
     (await completeRefund(ctx, order, paymentIntentId, refunds)) ??
+    (await refundMissingLines(ctx, order, paymentIntentId, refunds)) ??
     (await balancePayout(ctx, order, chargeId))
   );
 }

@@ -5,4 +5,5 @@ export const disputeSettled = defineHook<{
   orderId: string;
   sellerId: string;
   outcome: 'refund' | 'release';
+  suspend: boolean;
 }>('disputeSettled');

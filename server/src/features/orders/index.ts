@@ -4,7 +4,7 @@ import { sellerPayable, serveWebhook } from '#features/payouts/public.ts';
 import type { Area } from '#platform/area.ts';
 import { on } from '#platform/hooks.ts';
 import { checkOtherOrders, checkUnpaidOrders, checkWebhookSubject } from './checking.ts';
-import { orderForWinner } from './checkout.ts';
+import { orderForWinner } from './creating.ts';
 import { dropUnpaidOrderFor, dropUnpaidOrdersOf, handOverOrdersOf } from './departures.ts';
 import { retryFailedPayouts } from './repository.ts';
 import { routes } from './routes.ts';

@@ -2,7 +2,8 @@ import type { OrderStep } from '@vitrine/domain/market/order_states';
 import { ProcessorRefusal } from '#adapters/processor_refusal.ts';
 import type { Context } from '#platform/context.ts';
 import type { OrderChanges, StoredOrder } from './repository.ts';
-import { alert, changeOrder, takeStep, withOrder } from './steps.ts';
+import { alert, changeOrder, withOrder } from './changes.ts';
+import { takeStep } from './steps.ts';
 
 /** What came of one look at the processor. */
 export interface Outcome {
@@ -20,6 +21,7 @@ const MONEY_COLUMNS = [
   'paidOutCents',
   'refundStatus',
   'refundedCents',
+  'lineRefundCents',
   'chargeback',
 ] as const;
 

@@ -2,17 +2,25 @@ import { orderTotal } from '@vitrine/domain/market/market_rules';
 import { processor } from '#adapters/payments.ts';
 import type { Payment } from '#adapters/stripe_processor.ts';
 import type { Context } from '#platform/context.ts';
-import { updateOrder, type StoredOrder } from './repository.ts';
-import { alert, changeOrder, takeStep, withOrder } from './steps.ts';
+import { alert, changeOrder, withOrder } from './changes.ts';
+import { findPartner, updateOrder, type StoredOrder } from './repository.ts';
+import { isReady } from './schedule.ts';
+import { takeStep } from './steps.ts';
 
 export const idempotencyKey = (order: StoredOrder, operation: string): string =>
   `${order.id}:${operation}:${order.attempt}`;
 
-const isOverdue = (ctx: Context, order: StoredOrder): boolean => order.payDeadline <= ctx.clock.now();
+export const isOverdue = (ctx: Context, order: StoredOrder): boolean => order.payDeadline <= ctx.clock.now();
 
 /** A client secret is stored before anyone gets it, so a payment that the order does not know cannot be made. */
 export async function openPayment(ctx: Context, order: StoredOrder): Promise<void> {
-  if (order.status !== 'awaiting_payment' || order.paymentIntentId || !order.shipTo) return;
+  if (
+    order.status !== 'awaiting_payment' ||
+    order.paymentIntentId ||
+    !order.shipTo ||
+    orderTotal(order) === 0
+  )
+    return;
   const amount = { orderId: order.id, amountCents: orderTotal(order), currency: order.currency };
   const { id, clientSecret } = await (
     await processor(ctx)
@@ -25,6 +33,18 @@ export async function openPayment(ctx: Context, order: StoredOrder): Promise<voi
     )
       await updateOrder(ctx.db, order.id, { paymentIntentId: id, clientSecret, checkAt: ctx.clock.now() });
   });
+}
+
+/** An order is paid once it is ready, and in a trade once both are. It must be locked. */
+export async function startIfReady(ctx: Context, order: StoredOrder): Promise<StoredOrder> {
+  if (order.status !== 'awaiting_payment' || !isReady(order)) return order;
+  const partner = await findPartner(ctx.db, order);
+  return !partner || isReady(partner) ? takeStep(ctx, order, 'pay') : order;
+}
+
+async function hasLapsed(ctx: Context, order: StoredOrder): Promise<boolean> {
+  if (order.status !== 'awaiting_payment' || order.clientSecret || !isOverdue(ctx, order)) return false;
+  return !(await findPartner(ctx.db, order))?.clientSecret;
 }
 
 function recordPayment(ctx: Context, order: StoredOrder, payment: Payment): Promise<StoredOrder> {
@@ -40,7 +60,7 @@ function recordPayment(ctx: Context, order: StoredOrder, payment: Payment): Prom
     throw new Error(`Payment ${payment.id} does not match order ${order.id}.`);
   const charge = { clientSecret: null, chargeId: payment.chargeId, paidAt: ctx.clock.now() };
   return order.status === 'awaiting_payment'
-    ? takeStep(ctx, order, 'pay', charge)
+    ? changeOrder(ctx, order, charge)
     : refundLatePayment(ctx, order, charge);
 }
 
@@ -64,12 +84,11 @@ export async function settlePayment(ctx: Context, order: StoredOrder): Promise<S
       : stripe.readPayment(order.paymentIntentId));
   }
   return withOrder(ctx, order.id, async (ctx, locked) => {
-    const current =
+    const recorded =
       payment && payment.state !== 'open' && payment.id === locked.paymentIntentId && locked.clientSecret
         ? await recordPayment(ctx, locked, payment)
         : locked;
-    const hasLapsed =
-      current.status === 'awaiting_payment' && !current.clientSecret && isOverdue(ctx, current);
-    return hasLapsed ? takeStep(ctx, current, 'lapse') : current;
+    const current = await startIfReady(ctx, recorded);
+    return (await hasLapsed(ctx, current)) ? takeStep(ctx, current, 'lapse') : current;
   });
 }

@@ -1,11 +1,26 @@
 import type { Policies } from '#platform/database/policies.ts';
 
+const RECORD = {
+  onItemDeletion: 'unrelated',
+  onAccountDeletion: { kept: 'The law requires records of sales.' },
+  onBlock: { kept: 'An open order must be able to finish.' },
+} as const;
+
 export const policies: Policies = {
   orders: {
-    onItemDeletion: { kept: 'It has its own copy of what was advertised.' },
-    onAccountDeletion: { kept: 'The law requires records of sales.' },
-    onBlock: { kept: 'An open order must be able to finish.' },
+    ...RECORD,
     inExport: { by: ['buyerId', 'sellerId'], omit: ['clientSecret', 'shipTo'] },
-    looseIds: { listingId: ['listings'], itemId: ['items'], buyerId: ['users'], sellerId: ['users'] },
+    looseIds: { offerId: ['offers'], partnerId: ['orders'], buyerId: ['users'], sellerId: ['users'] },
+  },
+  orderLines: {
+    ...RECORD,
+    onItemDeletion: { kept: 'It is the order’s own copy of what was advertised.' },
+    inExport: { under: 'orders', on: 'orderId', omit: ['addedItemId'] },
+    looseIds: { listingId: ['listings'], itemId: ['items'] },
+  },
+  orderNotes: {
+    ...RECORD,
+    onAccountDeletion: 'cascade',
+    inExport: { under: 'orders', on: 'orderId' },
   },
 };

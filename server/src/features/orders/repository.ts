@@ -1,73 +1,13 @@
-import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type Updateable } from 'kysely';
-import { userSummary, type UserSummaryRow } from '#features/accounts/public.ts';
+import { sql, type Expression, type Insertable, type Selectable, type Updateable } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
-import { mediaLinks, type MediaLink } from '#platform/database/media_links_sql.ts';
-import type { Slice } from '#platform/http/paging.ts';
 
 export type StoredOrder = Selectable<Tables['orders']>;
 export type OrderChanges = Updateable<Tables['orders']>;
 
-export interface OrderRow extends StoredOrder {
-  photos: MediaLink[];
-  buyer: UserSummaryRow | null;
-  seller: UserSummaryRow | null;
-}
-
-type OrdersQuery = SelectQueryBuilder<Tables, 'orders', OrderRow>;
-
-function orderRows(db: Db): OrdersQuery {
-  return db
-    .selectFrom('orders')
-    .selectAll()
-    .select([
-      mediaLinks('orders.photoIds').as('photos'),
-      userSummary('orders.buyerId').as('buyer'),
-      userSummary('orders.sellerId').as('seller'),
-    ]);
-}
-
-function newestFirst(query: OrdersQuery, { after, take }: Slice<string>): Promise<OrderRow[]> {
-  return (after ? query.where('id', '<', after) : query).orderBy('id', 'desc').limit(take).execute();
-}
-
-export function findOrderRow(db: Db, id: string): Promise<OrderRow | undefined> {
-  return orderRows(db).where('id', '=', id).executeTakeFirst();
-}
-
-/** A Buy Now checkout that was never paid is no purchase, and no sale. */
-export function listOrdersOf(
-  db: Db,
-  side: 'buyerId' | 'sellerId',
-  userId: string,
-  slice: Slice<string>,
-): Promise<OrderRow[]> {
-  const unpaid = side === 'buyerId' ? (['cancelled'] as const) : (['cancelled', 'awaiting_payment'] as const);
-  const query = orderRows(db)
-    .where(side, '=', userId)
-    .where((eb) =>
-      eb.or([
-        eb('listingType', '=', 'auction'),
-        eb('status', 'not in', unpaid),
-        ...(side === 'buyerId' ? [eb('chargeId', 'is not', null)] : []),
-      ]),
-    );
-  return newestFirst(query, slice);
-}
-
-export function listDisputed(db: Db, moderatorId: string, slice: Slice<string>): Promise<OrderRow[]> {
-  return newestFirst(
-    orderRows(db)
-      .where('status', '=', 'disputed')
-      .where('buyerId', '<>', moderatorId)
-      .where('sellerId', '<>', moderatorId),
-    slice,
-  );
-}
-
 export function findOrder(
   db: Db,
-  by: { id: string } | { paymentIntentId: string },
+  by: { id: string } | { paymentIntentId: string } | { offerId: string; buyerId?: string },
 ): Promise<StoredOrder | undefined> {
   return db
     .selectFrom('orders')
@@ -76,24 +16,56 @@ export function findOrder(
     .executeTakeFirst();
 }
 
-export function findLiveOrder(db: Db, listingId: string): Promise<StoredOrder | undefined> {
-  return db
-    .selectFrom('orders')
-    .selectAll()
-    .where('listingId', '=', listingId)
-    .where('status', '<>', 'cancelled')
-    .executeTakeFirst();
+export async function findPartner(db: Db, { partnerId }: StoredOrder): Promise<StoredOrder | undefined> {
+  return partnerId ? findOrder(db, { id: partnerId }) : undefined;
 }
 
-/** Locks its listing first, as checkout and closing do. */
+export interface Claim extends StoredOrder {
+  /** How many of the listings asked about it has, and how many lines in all. */
+  claimed: number;
+  lines: number;
+}
+
+/** The orders that have any of these listings. */
+export async function claimsOn(db: Db, listingIds: string[]): Promise<Claim[]> {
+  const { rows } = await sql<Claim>`
+    select orders.*, claimed, (select count(*) from order_lines where order_id = orders.id) as lines
+    from (select order_id as id, count(*) as claimed from listings where id = any(${listingIds}) group by 1) claims
+    join orders using (id)`.execute(db);
+  return rows;
+}
+
+export async function lockListings(db: Db, ids: string[] | Expression<unknown>): Promise<void> {
+  await sql`select from listings where id = any(${ids}) order by id for update`.execute(db);
+}
+
+/** With the other parcel of its trade. It locks their listings first, as checkout and closing do. */
 export async function lockOrder(db: Db, id: string): Promise<StoredOrder | undefined> {
-  await db
-    .selectFrom('listings')
-    .select('id')
-    .where('id', 'in', db.selectFrom('orders').select('listingId').where('id', '=', id))
+  const pair = sql`array[${id}::uuid, (select partner_id from orders where id = ${id})]`;
+  await lockListings(db, sql`array(select listing_id from order_lines where order_id = any(${pair}))`);
+  const orders = await db
+    .selectFrom('orders')
+    .selectAll()
+    .where(sql<boolean>`id = any(${pair})`)
+    .orderBy('id')
     .forUpdate()
     .execute();
-  return db.selectFrom('orders').selectAll().where('id', '=', id).forUpdate().executeTakeFirst();
+  return orders.find((order) => order.id === id);
+}
+
+/** A buyer's open checkouts, and those cancelled that began after `since`. Oldest first. */
+export function unpaidCheckouts(
+  db: Db,
+  buyerId: string,
+  since: Date,
+): Promise<Pick<StoredOrder, 'status' | 'sellerId' | 'createdAt'>[]> {
+  return db
+    .selectFrom('orders')
+    .select(['status', 'sellerId', 'createdAt'])
+    .where((eb) => eb.and({ buyerId, listingType: 'buy_now' }))
+    .where(sql<boolean>`(status = 'awaiting_payment' or (status = 'cancelled' and created_at > ${since}))`)
+    .orderBy('id')
+    .execute();
 }
 
 export function ordersInStatus(
@@ -106,7 +78,7 @@ export function ordersInStatus(
     .selectAll()
     .where((eb) => eb.or({ buyerId: userId, sellerId: userId }))
     .where('status', '=', status)
-    .orderBy('listingId')
+    .orderBy('id')
     .execute();
 }
 
@@ -115,14 +87,24 @@ export async function hasUnshipped(db: Db, sellerId: string): Promise<boolean> {
     .selectFrom('orders')
     .select('id')
     .where('sellerId', '=', sellerId)
-    .where('status', '=', 'paid')
+    .where(sql<boolean>`(status = 'paid' or (status = 'disputed' and tracking is null and partner_shipped))`)
     .limit(1)
     .executeTakeFirst();
   return order !== undefined;
 }
 
-export function insertOrder(db: Db, order: Insertable<Tables['orders']>): Promise<StoredOrder> {
-  return db.insertInto('orders').values(order).returningAll().executeTakeFirstOrThrow();
+/** It takes its title from an item. */
+export function insertOrder(
+  db: Db,
+  order: Omit<Insertable<Tables['orders']>, 'title'>,
+  { itemId, suffix }: { itemId?: string; suffix: string },
+): Promise<StoredOrder> {
+  const title = sql<string>`(select title || ${suffix} from items where id = ${itemId})`;
+  return db
+    .insertInto('orders')
+    .values({ ...order, title })
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
 export function updateOrder(db: Db, id: string, changes: OrderChanges): Promise<StoredOrder> {

@@ -1,8 +1,14 @@
+import { orderNoteRoutes } from '@vitrine/domain/market/order_notes';
 import { orderRoutes } from '@vitrine/domain/market/orders';
 import { PROCESSOR_CALLS } from '#features/payouts/public.ts';
 import { handle } from '#platform/http/handler.ts';
+import { cancelOrder } from './cancelling.ts';
 import { checkout } from './checkout.ts';
+import { listDisputes, settleDispute } from './disputes.ts';
+import { refundLines } from './missing_lines.ts';
+import { addNote, listNotes } from './notes.ts';
 import * as orders from './service.ts';
+import { addToCollection } from './shelving.ts';
 
 const limited = { rateLimit: PROCESSOR_CALLS };
 
@@ -25,16 +31,21 @@ export const routes = [
   handle(orderRoutes.dispute, ({ ctx, viewer, params, body }) =>
     orders.disputeOrder(ctx, viewer.id, params.id, body.reason),
   ),
+  handle(orderRoutes.cancel, ({ ctx, viewer, params }) => cancelOrder(ctx, viewer.id, params.id), limited),
   handle(
-    orderRoutes.cancel,
-    ({ ctx, viewer, params }) => orders.cancelOrder(ctx, viewer.id, params.id),
+    orderRoutes.refundLines,
+    ({ ctx, viewer, params, body }) => refundLines(ctx, viewer.id, params.id, body.itemIds),
     limited,
   ),
-  handle(orderRoutes.addToCollection, ({ ctx, viewer, params, body }) =>
-    orders.addToCollection(ctx, viewer.id, params.id, body.collectionId),
+  handle(orderNoteRoutes.list, ({ ctx, viewer, params, query }) => listNotes(ctx, viewer, params.id, query)),
+  handle(orderNoteRoutes.add, ({ ctx, viewer, params, body }) =>
+    addNote(ctx, viewer.id, params.id, body.text),
   ),
-  handle(orderRoutes.disputed, ({ ctx, viewer, query }) => orders.listDisputes(ctx, viewer.id, query)),
+  handle(orderRoutes.addToCollection, ({ ctx, viewer, params, body }) =>
+    addToCollection(ctx, viewer.id, params.id, body),
+  ),
+  handle(orderRoutes.disputed, ({ ctx, viewer, query }) => listDisputes(ctx, viewer.id, query)),
   handle(orderRoutes.settle, ({ ctx, viewer, params, body }) =>
-    orders.settleDispute(ctx, viewer.id, params.id, body.outcome),
+    settleDispute(ctx, viewer.id, params.id, body),
   ),
 ];

@@ -7,16 +7,18 @@ declare module '#platform/database/tables.ts' {
   interface Tables {
     orders: {
       id: string;
-      listingId: string;
-      listingType: ListingType;
-      itemId: string;
+      title: string;
+      listingType: ListingType | null;
+      offerId: string | null;
+      partnerId: string | null;
+      partnerShipped: Generated<boolean>;
       buyerId: string;
       sellerId: string;
-      facts: PieceFacts;
-      photoIds: string[];
       itemCents: number;
       shippingCents: number;
+      furtherPieceCents: number | null;
       feeCents: number;
+      lineRefundCents: Generated<number>;
       currency: string;
       status: OrderStatus;
       shipTo: Address | null;
@@ -37,8 +39,26 @@ declare module '#platform/database/tables.ts' {
       partDisputedCents: Generated<number>;
       attempt: Generated<number>;
       checkAt: Date | null;
-      addedItemId: string | null;
+      unshippedSince: Date | null;
+      reminders: Generated<number>;
+      shippedInDispute: Generated<boolean>;
+      sellerAtFault: Generated<boolean>;
+      defaulted: Generated<boolean>;
       createdAt: Date;
     };
+    orderLines: {
+      orderId: string;
+      position: number;
+      itemId: string;
+      listingId: string | null;
+      facts: PieceFacts;
+      photoIds: string[];
+      quantity: number;
+      priceCents: number;
+      shippingCents: number;
+      refundCents: number | null;
+      addedItemId: string | null;
+    };
+    orderNotes: { id: string; orderId: string; authorId: string; text: string; createdAt: Date };
   }
 }

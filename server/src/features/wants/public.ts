@@ -1,4 +1,4 @@
 export { wantsArea } from './index.ts';
 export { areWanted, countOpenWants } from './repository.ts';
 export { addWants, listAllWants, publicWantsOf, removeWants } from './service.ts';
-export { publiclyWantedBy } from './wanted_sql.ts';
+export { knownWanted } from './wanted_sql.ts';

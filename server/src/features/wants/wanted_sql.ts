@@ -14,7 +14,8 @@ export function affordable(cents: RawBuilder<unknown>): RawBuilder<boolean> {
 
 export const showsWants = sql<boolean>`(select wants_public from users where users.id = want.user_id)`;
 
-/** Whether a collector publicly wants a row of `items`. It is safe to tell anyone who may see that collector. */
-export function publiclyWantedBy(userId: string): RawBuilder<boolean> {
-  return sql`exists (select from wants_met_by(items, ${userId}) want where ${goodEnough} and ${showsWants})`;
+/** Whether a collector wants a row of `items`, as far as the viewer may know: it is their own want, or a public one. */
+export function knownWanted(viewerId: string, userId: RawBuilder<string> | string): RawBuilder<boolean> {
+  return sql`exists (select from wants_met_by(items, ${userId}) want
+    where ${goodEnough} and (want.user_id = ${viewerId} or ${showsWants}))`;
 }

@@ -10,8 +10,13 @@ type OnDeletion = 'cascade' | 'unrelated' | { removedBy: string } | { kept: stri
 /** `hidden`: every read goes through `personVisible`. `removed`: by a listener. `unrelated`: no other user reads them. */
 type OnBlock = 'hidden' | 'removed' | 'unrelated' | { kept: string };
 
-/** The rows whose `by` columns name the user are theirs to take away. `archive`: they are in the collections' archive. */
-type InExport<Column> = { by: Column[]; omit?: Column[] } | 'archive' | { leftOut: string };
+/** The rows whose `by` columns name the user are theirs to take away. `archive`: they are in the collections' archive.
+ * `under`: the rows whose `on` column names such a row of that table. */
+type InExport<Column> =
+  | { by: Column[]; omit?: Column[] }
+  | { under: keyof Tables; on: Column; omit?: Column[] }
+  | 'archive'
+  | { leftOut: string };
 
 export interface TablePolicy<Column extends string = string> {
   onItemDeletion: OnDeletion;

@@ -11,6 +11,7 @@ import { useSales, useUndoSale } from '@/hooks/collections/item/use_sales';
 import { confirm } from '@/hooks/use_confirm';
 import { useNavigate } from '@/hooks/use_navigate';
 import { space } from '@/theme/theme';
+import { localDay } from '@/utils/local_day';
 
 function SaleRow({ sale }: { sale: Sale }): ReactNode {
   const navigation = useNavigate();
@@ -25,9 +26,18 @@ function SaleRow({ sale }: { sale: Sale }): ReactNode {
   return (
     <Row>
       <Column gap="none" grow>
-        <Text weight="semibold">{`${SALE_KIND_LABELS[kind]} ${pieces}${price}`}</Text>
+        <Text weight="semibold">
+          {kind === 'refunded'
+            ? `Refunded: ${pieces} not restocked`
+            : `${SALE_KIND_LABELS[kind]} ${pieces}${price}`}
+        </Text>
         <Text size="small" color="muted">
-          {[formatDate(sale.soldOn), inMarketplace ? 'Marketplace' : sale.note].filter(Boolean).join(' · ')}
+          {[
+            formatDate(sale.soldAt ? localDay(sale.soldAt) : sale.soldOn),
+            inMarketplace ? 'Marketplace' : sale.note,
+          ]
+            .filter(Boolean)
+            .join(' · ')}
         </Text>
       </Column>
       {inMarketplace ? (

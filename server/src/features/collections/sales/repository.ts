@@ -18,23 +18,33 @@ export async function insertSales(db: Db, sales: readonly StoredSale[]): Promise
     )`.execute(db);
 }
 
-/** With the orders that took a piece: those paid, unless they were refunded before shipping. */
+const moneyWentBack = sql`(orders.status = 'refunded' or line.refund_cents is not null or orders.chargeback is not distinct from 'lost')`;
+/** The share of the price that the seller kept, after partial refunds and chargebacks. */
+const keptShare = sql`(1 - (greatest(orders.refunded_cents - orders.line_refund_cents, 0) + orders.part_disputed_cents)::numeric
+  / (orders.item_cents + orders.shipping_cents - orders.line_refund_cents))`;
+
+/** With the orders that took pieces: those paid, unless a refund gave the pieces back. */
 export async function listSales(
   db: Db,
   { id, ownerId }: Pick<StoredItem, 'id' | 'ownerId'>,
   { after, take }: Slice<SaleKey>,
 ): Promise<Sale[]> {
-  const { rows } = await sql<Sale>`
+  const { rows } = await sql<Omit<Sale, 'soldAt'> & { soldAt: Date | null }>`
     select * from (
-      select id, item_id, kind, quantity, sold_on, price_cents, currency, note, false as in_marketplace
+      select id, item_id, kind, quantity, sold_on, null as sold_at, price_cents, currency, note, false as in_marketplace
       from item_sales where item_id = ${id}
       union all
-      select id, item_id, 'sold', 1, (paid_at at time zone 'UTC')::date, item_cents, currency, '', true
-      from orders where seller_id = ${ownerId} and item_id = ${id}
-        and (status in ('paid', 'disputed', 'delivered') or tracking is not null)
+      select orders.id, line.item_id,
+        case when ${moneyWentBack} then 'refunded' when orders.partner_id is null then 'sold' else 'traded' end,
+        line.quantity, (paid_at at time zone 'UTC')::date, paid_at,
+        case when not ${moneyWentBack} and orders.item_cents > 0 then round(line.price_cents * ${keptShare})::bigint end,
+        currency, '', true
+      from order_lines line join orders on orders.id = line.order_id
+      where line.item_id = ${id} and seller_id = ${ownerId} and (
+        status in ('paid', 'disputed', 'delivered') or tracking is not null or partner_shipped or line.refund_cents is not null)
     ) sales ${after ? sql`where (sold_on, id) < (${after[0]}::date, ${after[1]}::uuid)` : sql``}
     order by sold_on desc, id desc limit ${take}`.execute(db);
-  return rows;
+  return rows.map((row) => ({ ...row, soldAt: row.soldAt?.toISOString() }));
 }
 
 export function findOwnSale(db: Db, ownerId: string, id: string): Promise<{ itemId: string } | undefined> {

@@ -1,36 +1,20 @@
-import type { Item } from '@vitrine/domain/collections/items';
-import type { PieceFacts } from '@vitrine/domain/market/listings';
+import { BLANK_FACTS, type NewFacts, type PieceFacts } from '@vitrine/domain/collections/item_facts';
 import type { Context } from '#platform/context.ts';
 import { newId } from '#platform/ids.ts';
 import { requireOwnCollection } from '../access.ts';
-import { insertItem } from '../items/repository.ts';
-import { getItem } from '../items/service.ts';
+import { insertItems } from '../importing/repository.ts';
 
-interface Purchase {
-  facts: PieceFacts;
-  photoIds: string[];
-  pricePaidCents: number;
-  currency: string;
-  paidAt: Date;
-}
+type Purchase = PieceFacts & Pick<NewFacts, 'photoIds' | 'quantity' | 'private'>;
 
-export async function addPurchase(
+/** Resolves to the new items' ids, in the same order. */
+export async function addPurchases(
   ctx: Context,
   ownerId: string,
   collectionId: string,
-  { facts, photoIds, pricePaidCents, currency, paidAt }: Purchase,
-): Promise<Item> {
+  purchases: Purchase[],
+): Promise<string[]> {
   await requireOwnCollection(ctx, ownerId, collectionId);
-  const now = ctx.clock.now();
-  const { id } = await insertItem(ctx.db, {
-    ...facts,
-    id: newId(),
-    ownerId,
-    collectionId,
-    photoIds,
-    private: { pricePaidCents, currency, acquiredOn: paidAt.toISOString().slice(0, 10) },
-    createdAt: now,
-    updatedAt: now,
-  });
-  return getItem(ctx, { viewerId: ownerId }, id);
+  const items = purchases.map((purchase) => ({ ...BLANK_FACTS, ...purchase, id: newId(), collectionId }));
+  await insertItems(ctx.db, ownerId, items, ctx.clock.now());
+  return items.map((item) => item.id);
 }

@@ -1,0 +1,3 @@
+export { offersArea } from './index.ts';
+export { offerSent } from './hooks.ts';
+export { readOffers } from './reading.ts';
