@@ -95,7 +95,7 @@ test('losing the connection half-way through 30 photos, then reloading, ends wit
   });
   await page.route('**/items/matches', (route) => route.abort());
   await pickFiles(page, button(page, 'Choose photos'), await artworks(30));
-  await button(page, 'Near mint', 'radio').click();
+  await page.getByRole('radio', { name: 'Near mint' }).click();
   await field(page, 'Set').fill('Tides');
   await field(page, 'Title').focus();
 
@@ -139,7 +139,7 @@ test('a draft outlives a reload, waits offline, and can be fixed once refused', 
   await expect(field(page, 'Title')).toBeVisible();
   const uploaded = page.waitForResponse('**/media');
   await field(page, 'Title').fill('Reef King #14');
-  await button(page, 'Good', 'radio').click();
+  await page.getByRole('radio', { name: 'Good' }).click();
   await page.evaluate(
     (bytes) => {
       const dataTransfer = new DataTransfer();
@@ -156,7 +156,7 @@ test('a draft outlives a reload, waits offline, and can be fixed once refused', 
   await page.context().setOffline(true);
   await button(page, 'Save and add another').click();
   await expect(field(page, 'Title')).toHaveValue('');
-  await expect(button(page, 'Good', 'radio')).toBeChecked();
+  await expect(page.getByRole('radio', { name: 'Good' })).toBeChecked();
   await expect(shown(page, '1 unsent item')).toBeVisible();
 
   // Meanwhile its collection is deleted, and its upload expires.
@@ -221,7 +221,7 @@ test('fronts and backs pair up, and an owned piece is counted once or copied', a
   await expect(shown(page, /^2 of 2$/)).toBeVisible();
   await field(page, 'Title').fill('dune coil');
   await button(page, 'A different copy').click();
-  await button(page, 'Fair', 'radio').click();
+  await page.getByRole('radio', { name: 'Fair' }).click();
   await expectAccessible(page);
   await button(page, 'Add and next').click();
   await expect
@@ -238,7 +238,7 @@ test('a double tap adds one item, and finds no fault with the next', async ({ se
   const page = await open(owner, `add-many?collectionId=${collection.id}`);
   await pickFiles(page, button(page, 'Choose photos'), await artworks(2));
   await field(page, 'Title').fill('Dune Coil');
-  await button(page, 'Good', 'radio').click();
+  await page.getByRole('radio', { name: 'Good' }).click();
   const tapped = Date.now();
   await page.clock.setFixedTime(tapped);
   await button(page, 'Add and next').click();

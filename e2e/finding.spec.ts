@@ -83,18 +83,6 @@ test('all that match are selected, less one', async ({ server, open }) => {
   await expect(tiles(page)).toHaveCount(2);
 });
 
-test('with no signal, the index on the device answers and gives its age', async ({ server, open }) => {
-  const { owner } = await smallShelf(server);
-  await fillCollection(server.databaseUrl, await owner.addCollection(), 2500, [await owner.addPhoto()]);
-  const page = await open(owner, 'my-items');
-  await page.waitForResponse(/\/me\/items\/index\?cursor/);
-  await page.context().setOffline(true);
-  await search(page).fill('etagree');
-  await expect(shown(page, '1 match among 2,503 items')).toBeVisible();
-  await expect(shown(page, 'Doubles · Attic crate')).toBeVisible();
-  await expect(shown(page, /updated \d+ \w+ ago/)).toBeVisible();
-});
-
 test('a long list keeps its place and few tiles when covered, and a write rereads few pages', async ({
   server,
   open,

@@ -72,3 +72,17 @@ test('a card’s set shows where it is carried, and is not carried onto a comic'
     (await ok(owner.get(`/collections/${id}/items?sort=title`))).items.map((item) => item.details);
   await expect.poll(details).toEqual([{ set: 'Tides' }, {}]);
 });
+
+test('own fields keep their order, and one with no value stays', async ({ server, open }) => {
+  const { page, save } = await editor({ server, open }, {});
+  const names = ['Where from', '2024', 'Box'];
+  for (const [at, name] of names.entries()) {
+    await button(page, 'Add a field of your own').press('Enter');
+    await field(page, `Field ${at + 1}`).fill(name);
+  }
+  await field(page, 'Value 3').fill('7');
+  await save();
+  await button(page, 'Edit').click();
+  await button(page, 'More details').click();
+  for (const [at, name] of names.entries()) await expect(field(page, `Field ${at + 1}`)).toHaveValue(name);
+});

@@ -63,7 +63,7 @@ async function draftAnItem() {
   await press('Library');
   await screen.findByRole('button', { name: 'Edit photo 1' });
   await fireEvent.changeText(screen.getByLabelText('Title'), 'Reef King');
-  await press('Good', 'radio');
+  await press(/^Good/, 'radio');
   await press('Save and add another');
   await screen.findByText('1 unsent item');
 }

@@ -25,7 +25,7 @@ test.each(['', 'free', '-5', '4 50', '1,2,3', '1.200.50', '1e3', '0,500', '9'.re
 test('an amount reads back as any of these countries writes it', () => {
   const locale = fc.constantFrom('en-US', 'en-IN', 'de-DE', 'de-CH', 'fr-FR', 'pt-BR', 'pl-PL');
   const currency = fc.constantFrom('USD', 'EUR', 'GBP', 'CHF');
-  fc.assert(
+  return fc.assert(
     fc.property(cents, locale, currency, (cents, locale, currency) => {
       const typed = new Intl.NumberFormat(locale, {
         style: 'currency',
@@ -40,7 +40,7 @@ test('an amount reads back as any of these countries writes it', () => {
 });
 
 test('any text gives whole cents within the limit, or a problem', () => {
-  fc.assert(
+  return fc.assert(
     fc.property(fc.string({ unit: fc.constantFrom(..."0123456789.,' $€-e") }), (typed) => {
       const read = parseAmount(typed, 'USD');
       return (
@@ -77,7 +77,7 @@ test.each([
 
 test('an amount reads back as the app shows it, and never as another currency', () => {
   const currency = fc.constantFrom('USD', 'CAD', 'AUD', 'HKD', 'MXN', 'GBP', 'JPY', 'CNY', 'SEK', 'BRL');
-  fc.assert(
+  return fc.assert(
     fc.property(fc.nat(99_999), currency, (units, currency) => {
       const shown = formatMoney(units * 100, currency);
       expect(parseMoney(shown, 'EUR')).toEqual({ cents: units * 100, currency });

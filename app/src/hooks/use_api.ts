@@ -23,6 +23,14 @@ export function queryKeyOf<R extends Route>(route: R, input?: RouteInput<R> | nu
   return input ? [route.area, route.path, input] : [route.area, route.path];
 }
 
+/** A query as it would be had the server given this whole answer. */
+export function answeredWith<Query extends { data: unknown }>(
+  query: Query,
+  data: NonNullable<Query['data']>,
+): Query {
+  return { ...query, data, error: null, isError: false, isPlaceholderData: false, hasNextPage: false };
+}
+
 interface ReadOptions {
   /** Keeps the last answer on screen while the next loads, as when typing a search. */
   keepPrevious?: boolean;

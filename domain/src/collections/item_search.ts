@@ -30,6 +30,10 @@ export const ItemFilters = z.object({
   tag: oneOrMore(text(100)),
   /** The set, series or line. */
   set: oneOrMore(text(ITEM_LIMITS.detail)),
+  variant: oneOrMore(text(ITEM_LIMITS.detail)),
+  /** With its grader, as in "PSA 9". */
+  grade: oneOrMore(text(ITEM_LIMITS.detail)),
+  language: oneOrMore(text(ITEM_LIMITS.detail)),
   graded: Flag,
   /** Two or more pieces. */
   duplicates: Flag,
@@ -40,7 +44,16 @@ export const ItemFilters = z.object({
 });
 export type ItemFilters = z.output<typeof ItemFilters>;
 
-export const CHOICE_FILTERS = ['category', 'condition', 'set', 'year', 'tag'] as const;
+export const CHOICE_FILTERS = [
+  'category',
+  'condition',
+  'set',
+  'variant',
+  'grade',
+  'language',
+  'year',
+  'tag',
+] as const;
 export type ChoiceFilter = (typeof CHOICE_FILTERS)[number];
 export const FLAG_FILTERS = ['graded', 'duplicates', 'listed', 'needsPhoto', 'sold'] as const;
 export type FlagFilter = (typeof FLAG_FILTERS)[number];
@@ -101,6 +114,15 @@ export const IndexPart = z.object({
 });
 export type IndexPart = z.infer<typeof IndexPart>;
 
+export const COPY_PART_SIZE = 500;
+
+/** With the `until` and the version of a part that it has, a device downloads only the parts that changed. */
+export const CopyQuery = z.object({ cursor: Id, until: Id, have: z.string().max(64) }).partial();
+export type CopyQuery = z.output<typeof CopyQuery>;
+
+export const CopyPart = IndexPart.omit({ shelves: true }).extend({ items: z.array(Item).nullable() });
+export type CopyPart = z.infer<typeof CopyPart>;
+
 const inCollection = { method: 'GET', access: 'anyone', params: IdParams } as const;
 const own = { method: 'GET', access: 'member' } as const;
 
@@ -154,11 +176,18 @@ export const itemSearchRoutes = defineRoutes('collections', {
     query: ItemFilters.extend({ collectionId: Id.optional() }),
     response: z.object({ ids: z.array(Id) }),
   },
+  copy: {
+    ...own,
+    path: '/me/items/copy',
+    summary: 'A part of the copy of your items that a device keeps for use offline',
+    query: CopyQuery,
+    response: CopyPart,
+  },
   index: {
     ...own,
     path: '/me/items/index',
-    summary: 'A part of the text index that a device keeps for searching offline',
-    query: z.object({ cursor: Id.optional(), have: z.string().max(64).optional() }),
+    summary: 'A part of a compact index of your items in stock',
+    query: CopyQuery.omit({ until: true }),
     response: IndexPart,
   },
 });

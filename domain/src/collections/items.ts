@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ViewQuery } from './collections.ts';
-import { Id, IdParams, Timestamp } from '../core/common.ts';
+import { Id, IdParams, text, Timestamp } from '../core/common.ts';
 import { conditionLabel, type Kinded } from './played_conditions.ts';
 import { GivenFacts, ShownFacts } from './item_facts.ts';
 import { ITEM_LIMITS } from './item_values.ts';
@@ -23,6 +23,8 @@ export const Item = z.object({
   listing: z.object({ id: Id, type: z.enum(['auction', 'buy_now']), priceCents: z.int() }).nullable(),
   /** Its place in the collection's binder, from 0. Null once it is sold out. */
   pocket: z.int().nullable(),
+  /** The order of the owner's own fields, which an object does not keep for names that are numbers. */
+  fieldOrder: z.array(z.string()).optional(),
   createdAt: Timestamp,
 });
 export type Item = z.infer<typeof Item>;
@@ -37,6 +39,8 @@ export function conditionText(piece: Pick<Item, 'grade' | 'condition'> & Kinded)
 export const NewItem = z.object({
   collectionId: z.guid('Choose a collection.'),
   ...GivenFacts.shape,
+  /** Without it, own fields keep the order in which they are sent. */
+  fieldOrder: z.array(text(ITEM_LIMITS.ownFieldName)).max(ITEM_LIMITS.ownFields).optional(),
   photoUrls: z
     .array(MediaUrl, 'Add a photo.')
     .min(1, 'Add a photo.')

@@ -19,8 +19,12 @@ const Group = Tally.extend({ value: z.string().nullable() });
 export type Group = z.infer<typeof Group>;
 
 export const Stats = Tally.extend({
+  /** The pieces beyond the first of each, also where they are separate items. */
+  spares: z.int(),
   /** Value less price paid, over the items that have both. */
   gainCents: Amounts,
+  /** What was paid for those items. */
+  comparedPaidCents: Amounts,
   itemsWith: z.object({ paid: z.int(), value: z.int(), both: z.int() }),
   /** The 500 groups with the most items, most first. */
   by: z.record(z.enum(BREAKDOWNS), z.array(Group)),

@@ -26,14 +26,28 @@ export function fold(text: string): string {
     .normalize('NFC');
 }
 
+/** Pads every run of digits, so that "#2" sorts before "#10". The twin of the database's `natural_key`. */
+export function naturalKey(text: string): string {
+  return fold(text)
+    .replace(/\d+/g, (digits) => digits.replace(/^0+/, '').padStart(12, '0'))
+    .slice(0, 200);
+}
+
 /** One word of a search, folded. Its patterns mean the same to PostgreSQL and to JavaScript. */
 export interface SearchTerm {
   /** A match contains one of these, which is what an index can look up. */
   pieces: string[];
   /** A match also fits this regular expression. */
   pattern?: string;
-  /** Typed with a `#`: the start of a tag. */
-  tag?: string;
+  /** Typed with a `#`. An item then matches by its tags or its number, and `pattern` is for other things' names. */
+  hash?: {
+    /** A tag fits this. */
+    tag: string;
+    /** Or the natural key of the item's number does. */
+    number?: string;
+    /** Or the text has this, as a note may. */
+    text?: string;
+  };
 }
 
 const literal = (text: string): string => text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
@@ -53,15 +67,34 @@ function withTypo(word: string): SearchTerm {
   };
 }
 
+/** "#1" is number 1, 001, 1A and 1/102, but not 10 or 1.5. "#holo" is the start of a tag. */
+function hashTerm(word: string): SearchTerm {
+  const tag = `^${literal(word)}${/\p{L}/u.test(word) ? '' : '$'}`;
+  const text = `#${word}`;
+  const [, firstRun] = /^(?=.*\d)0*([a-z]+|\d+)/.exec(word) ?? [];
+  if (!firstRun) return { pieces: [word], pattern: literal(text), hash: { tag, text } };
+  const [, within, total] = /^(.+)(\/.+)$/.exec(word) ?? [];
+  const key = (part: string): string => literal(naturalKey(part));
+  const number = `^(?:no\\.? ?)?${within && total ? `${key(within)}(?:$|${key(total)})` : `${key(word)}(?:$|[^0-9.])`}`;
+  if (/^\D/.test(word)) return { pieces: [firstRun], pattern: literal(text), hash: { tag, number, text } };
+  const pattern = `${WORD_START}0*${literal(word.replace(/^0+(?=\d)/, ''))}(?:$|[^0-9])`;
+  return { pieces: [firstRun], pattern, hash: { tag, number } };
+}
+
 function termOf(word: string, typos: boolean): SearchTerm {
-  const [, number] = /^#0*(\d.*)/.exec(word) ?? [];
-  if (number) return { pieces: [number], pattern: `${WORD_START}0*${literal(number)}(?:$|[^0-9])` };
-  if (/^#./.test(word)) return { pieces: [word.slice(1)], tag: word.slice(1) };
+  if (/^#./.test(word)) return hashTerm(word.slice(1));
   return typos && WORD_THAT_MAY_HAVE_A_TYPO.test(word) ? withTypo(word) : { pieces: [word] };
 }
 
 function wordsOf(search: string): string[] {
-  return [...new Set(fold(search).split(/\s+/).filter(Boolean))].slice(0, MAX_TERMS);
+  return [
+    ...new Set(
+      fold(search)
+        .replace(/(^|\s)#\s+(?=\d)/g, '$1#')
+        .split(/\s+|(?=#[\p{L}\p{N}])/u)
+        .filter(Boolean),
+    ),
+  ].slice(0, MAX_TERMS);
 }
 
 /** A match has every term, in any order. */
@@ -78,19 +111,33 @@ export function mayHaveTypo(search: string): boolean {
   return wordsOf(search).some((word) => WORD_THAT_MAY_HAVE_A_TYPO.test(word));
 }
 
-/** Searches folded texts in memory, as the server does: typos are allowed only when nothing matches without. */
-export function searchTexts<Entry extends { text: string }>(
-  entries: readonly Entry[],
-  search: string,
-): Entry[] {
+/** What is searched in memory, folded. Only an item has `tags`. */
+export interface Searched {
+  text: string;
+  tags?: readonly string[];
+  numberKey?: string | null;
+}
+
+export function termTest({ pieces, pattern, hash }: SearchTerm): (entry: Searched) => boolean {
+  const [inText, asTag, asNumber] = [pattern, hash?.tag, hash?.number].map((source) =>
+    source ? new RegExp(source, 'u') : undefined,
+  );
+  return ({ text, tags, numberKey }) => {
+    if (!pieces.some((piece) => text.includes(piece))) return false;
+    if (!hash || !tags) return inText?.test(text) ?? true;
+    return Boolean(
+      (numberKey && asNumber?.test(numberKey)) ||
+      tags.some((tag) => asTag?.test(tag)) ||
+      (hash.text && text.includes(hash.text)),
+    );
+  };
+}
+
+/** Searches in memory, as the server does: typos are allowed only when nothing matches without. */
+export function searchTexts<Entry extends Searched>(entries: readonly Entry[], search: string): Entry[] {
   const matching = (typos: boolean): Entry[] => {
-    const tests = searchTerms(search, typos).map(({ pieces, pattern, tag }) => {
-      const expression = pattern ? new RegExp(pattern, 'u') : undefined;
-      const wanted = tag ? [`#${tag}`] : pieces;
-      return (text: string) =>
-        wanted.some((piece) => text.includes(piece)) && (expression?.test(text) ?? true);
-    });
-    return entries.filter(({ text }) => tests.every((test) => test(text)));
+    const tests = searchTerms(search, typos).map(termTest);
+    return entries.filter((entry) => tests.every((test) => test(entry)));
   };
   const exact = matching(false);
   return exact.length === 0 && mayHaveTypo(search) ? matching(true) : exact;

@@ -1,28 +1,12 @@
 import { fold } from '@vitrine/domain/collections/text_search';
 import { describe, expect, test } from 'vitest';
 import { ok, serverForFile } from '#test/server.ts';
+import { shelvesOn } from './shelf.ts';
 
 const server = await serverForFile();
 const stranger = await server.signUp();
 
-async function shelf(items, fields = {}) {
-  const owner = await server.signUp();
-  const collection = await owner.addCollection(fields);
-  const photoUrls = [await owner.addPhoto()];
-  const added = [];
-  for (const item of items)
-    added.push(
-      await owner.addItem(collection.id, {
-        photoUrls,
-        ...(typeof item === 'string' ? { title: item } : item),
-      }),
-    );
-  const get = (what, query = {}, as = owner) =>
-    as.get(`/collections/${collection.id}/${what}?${new URLSearchParams(query)}`);
-  const titles = async (query, as) => (await ok(get('items', query, as))).items.map((item) => item.title);
-  return { owner, collection, added, get, titles };
-}
-
+const shelf = shelvesOn(server);
 const sellOut = (item) => server.sql('update items set quantity = 0 where id = $1', [item.id]);
 
 describe('sorting', () => {

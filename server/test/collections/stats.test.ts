@@ -39,6 +39,8 @@ test('the gain compares only the items that have both a price paid and a value',
 test('an empty collection has empty totals', async () => {
   expect(await (await shelf()).read()).toEqual({
     items: 0,
+    spares: 0,
+    comparedPaidCents: {},
     pieces: 0,
     paidCents: {},
     valueCents: {},
@@ -116,4 +118,24 @@ test('every breakdown adds up to the whole, and each group is what its filter fi
     }),
     { seed: 44, numRuns: 6 },
   );
+});
+
+test('spares are still spares in another collection', async () => {
+  const { owner, added, read } = await shelf([{ title: 'Reef King', quantity: 3 }, { title: 'Star Moth' }]);
+  const doubles = await owner.addCollection({ name: 'Doubles' });
+  await ok(
+    owner.post('/items/bulk', {
+      action: 'move',
+      ids: [added[0].id],
+      collectionId: doubles.id,
+      sparesOnly: true,
+    }),
+  );
+  expect(await ok(owner.get('/me/stats'))).toMatchObject({ items: 3, pieces: 4, spares: 2 });
+  expect((await read()).spares).toBe(0);
+});
+
+test('the gain comes with the total that it is measured from', async () => {
+  const { read } = await shelf([priced(2, 1000, 700), priced(1, 50), priced(1, undefined, 9000)]);
+  expect(await read()).toMatchObject({ comparedPaidCents: { USD: 2000 }, gainCents: { USD: -600 } });
 });

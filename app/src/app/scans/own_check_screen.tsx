@@ -1,12 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { BarcodeButton } from '@/components/scans/barcode_button';
 import { OwnAnswer } from '@/components/scans/own_answer';
+import { OwnSearch } from '@/components/scans/own_search';
 import { PhotoButtons } from '@/components/scans/photo_buttons';
 import { PhotoInHand } from '@/components/scans/photo_in_hand';
 import { Loaded } from '@/components/ui/feedback/loaded';
 import { Screen, Scroll } from '@/components/ui/layout/screen';
 import { Tips, type Tip } from '@/components/ui/feedback/tips';
 import { useMatches, type Sighting } from '@/hooks/scans/use_matches';
+import { useNavigate } from '@/hooks/use_navigate';
+import { useOnline } from '@/hooks/use_online';
 
 const TIPS: Tip[] = [
   {
@@ -31,14 +34,17 @@ export default function OwnCheckScreen(): ReactNode {
   const matches = useMatches(sighting);
   const photoUrl = sighting && 'photo' in sighting ? sighting.photo.uri : undefined;
   const searching = photoUrl && matches.isLoading;
+  const online = useOnline();
+  const { push } = useNavigate();
+  const search = (q: string): void => push('MyItems', { q });
   return (
     <Screen
       title="Do I own this?"
-      actions={<BarcodeButton onCode={(barcode) => setSighting({ barcode })} />}
+      actions={<BarcodeButton onCode={(barcode) => (online ? setSighting({ barcode }) : search(barcode))} />}
       footer={<PhotoButtons onPhoto={(photo) => setSighting({ photo })} />}
     >
       <Scroll>
-        {!sighting && <Tips title="Check before you buy" tips={TIPS} />}
+        {!sighting && online && <Tips title="Check before you buy" tips={TIPS} />}
         {searching ? (
           <PhotoInHand url={photoUrl} busyWith="Searching your collections" />
         ) : (
@@ -48,6 +54,7 @@ export default function OwnCheckScreen(): ReactNode {
             </Loaded>
           )
         )}
+        {!searching && <OwnSearch onSearch={search} />}
       </Scroll>
     </Screen>
   );

@@ -36,7 +36,6 @@ export function CreateMenu(sheet: { open: boolean; onClose(): void }): ReactNode
     {
       label: 'Do I own this?',
       icon: 'image-search-outline',
-      needsNetwork: true,
       onPress: () => navigate('OwnCheck'),
     },
   ];

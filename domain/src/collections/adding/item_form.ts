@@ -6,6 +6,7 @@ import { formatDate } from '../../core/dates.ts';
 import { DETAIL_KEYS, GROUP_DETAIL, KIND_DETAILS, type DetailKey, type Details } from '../item_fields.ts';
 import { ITEM_LIMITS, NewItem, Tags, type Item, type ItemChanges } from '../items.ts';
 import { splitTags } from '../item_values.ts';
+import { ownFieldsOf } from '../own_fields.ts';
 import { amountText } from '../../core/money.ts';
 import { optional, readYear, refuse, typedAmount, wholeNumber } from '../../core/typed_fields.ts';
 import { privateForm } from './private_form.ts';
@@ -71,7 +72,7 @@ export function typedItemOf(item: Item): TypedItem {
       location: facts.location ?? '',
       note: facts.note ?? '',
       certificate: facts.certificate ?? '',
-      fields: Object.entries(facts.fields ?? {}).map(([name, value]) => ({ name, value })),
+      fields: ownFieldsOf(item).map(([name, value]) => ({ name, value })),
     },
   };
 }

@@ -14,6 +14,7 @@ export interface ItemsTable extends FactColumns {
   ownerId: string;
   collectionId: string;
   photoIds: Generated<string[]>;
+  fieldOrder: string[] | null;
   heldPieces: GeneratedAlways<number>;
   trashedAt: Date | null;
   movedAt: Date | null;

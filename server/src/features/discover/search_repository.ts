@@ -93,7 +93,7 @@ export async function findItems(db: Db, search: Search): Promise<(ItemRow & { ow
       ? await browseItemIds(db, search, wanted)
       : await searchIds(
           db,
-          { table: 'items', text: sql`search_text`, name: sql`title`, tags: 'items.tags', allowed },
+          { table: 'items', text: sql`search_text`, name: sql`title`, ofItem: true, allowed },
           search,
         );
   const visible = visibleItems(db, { viewerId: search.viewerId, listed: true });

@@ -15,7 +15,7 @@ export interface Searchable {
   text: RawBuilder<string>;
   /** What the row is called. A match here ranks first. */
   name: RawBuilder<string>;
-  tags?: string;
+  ofItem?: boolean;
   /** Visibility and filters. */
   allowed: RawBuilder<boolean>;
 }
@@ -40,12 +40,12 @@ function distance(name: string, q: string): number {
 /** The ids of the best matches. Neither way of looking reads more rows as the table grows. */
 export async function searchIds(
   db: Db,
-  { table, text, name, tags, allowed }: Searchable,
+  { table, text, name, ofItem, allowed }: Searchable,
   { q, typos, limit }: WordSearch,
 ): Promise<string[]> {
   const rows = sql.table(table);
   // `case` keeps the access check, which costs more, for rows whose text matches.
-  const matches = sql`case when ${textMatch(text, q, { typos, tags })} then ${allowed} end`;
+  const matches = sql`case when ${textMatch(text, q, { typos, ofItem })} then ${allowed} end`;
   const words = wordQuery(q, typos);
 
   const recent = await sql<Candidate>`

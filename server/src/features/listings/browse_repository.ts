@@ -43,7 +43,7 @@ export function browseListings(
     );
   if (!q) return query.execute();
   const find = (typos: boolean): Promise<ListingRow[]> =>
-    query.where(textMatch('items.searchText', q, { typos, tags: 'items.tags' })).execute();
+    query.where(textMatch('items.searchText', q, { typos, ofItem: true })).execute();
   return typos === undefined ? exactThenTypos(q, find) : find(typos);
 }
 

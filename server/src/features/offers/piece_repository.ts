@@ -79,7 +79,7 @@ export async function pageOfPieces(
       .where('items.ownerId', '=', ownerId)
       .where(part ? wanted : sql<boolean>`not ${wanted}`);
     if (after?.[0] === part) query = query.where('items.id', '<', after[1]);
-    if (q) query = query.where(textMatch('items.searchText', q, { typos: false, tags: 'items.tags' }));
+    if (q) query = query.where(textMatch('items.searchText', q, { typos: false, ofItem: true }));
     rows.push(
       ...(await query
         .orderBy('items.id', 'desc')

@@ -16,5 +16,5 @@ export const browsingArea: AppArea = {
     screen('Collection', 'collections/:id', () => import('./collection_screen')),
     screen('MyItems', 'my-items', () => import('./my_items_screen')),
   ],
-  Background: lazy(() => import('@/components/collections/browsing/index_keeper')),
+  Background: lazy(() => import('@/components/collections/browsing/copy_keeper')),
 };

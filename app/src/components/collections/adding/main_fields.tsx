@@ -1,6 +1,7 @@
 import { CATEGORIES, CATEGORY_LABELS } from '@vitrine/domain/core/categories';
 import { CONDITION_LABELS } from '@vitrine/domain/collections/conditions';
 import { DETAIL_LABELS, GROUP_DETAIL } from '@vitrine/domain/collections/item_fields';
+import { playedCondition } from '@vitrine/domain/collections/played_conditions';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { CollectionSelect } from '@/components/collections/collection_select';
@@ -18,10 +19,14 @@ const KINDS = CATEGORIES.map((value) => ({ value, label: CATEGORY_LABELS[value],
 
 export function ConditionField({ form }: { form: ItemForm }): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name: 'condition' });
+  const [category, details] = useWatch({ control: form.control, name: ['category', 'details'] });
   return (
     <ChipChoice
       label="Condition"
-      choices={choicesOf(CONDITION_LABELS)}
+      choices={choicesOf(CONDITION_LABELS).map((choice) => ({
+        ...choice,
+        aside: playedCondition(choice.value, { category, details }),
+      }))}
       value={field.value}
       onChange={field.onChange}
       error={fieldState.error?.message}

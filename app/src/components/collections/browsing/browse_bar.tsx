@@ -13,6 +13,7 @@ import { space } from '@/theme/theme';
 import { createStyles } from '@/theme/use_theme';
 import { CountPill } from './count_pill';
 import { FLAG_LABELS, valueLabel } from './filter_labels';
+import { OfflineNotice } from './offline_notice';
 
 const LAYOUTS = {
   1: { icon: 'format-list-bulleted', name: 'a list' },
@@ -71,6 +72,7 @@ export function BrowseBar({ browse, collection, onFilter }: Props): ReactNode {
             onPress={onFilter}
           />
         </Row>
+        <OfflineNotice browse={browse} />
         {browse.filterCount > 0 && <ActiveFilters browse={browse} />}
       </Column>
     </Column>

@@ -1,5 +1,6 @@
 import { CONDITIONS, type Condition } from '@vitrine/domain/collections/conditions';
 import { chosenValues, type ChoiceFilter, type Facets } from '@vitrine/domain/collections/item_search';
+import { playedCondition } from '@vitrine/domain/collections/played_conditions';
 import { formatCount } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/controls/button';
@@ -37,6 +38,11 @@ export function FacetGroup({ browse, filter, counts }: Props): ReactNode {
             key={value}
             role="checkbox"
             label={`${valueLabel(filter, value)} (${formatCount(countByValue.get(value) ?? 0)})`}
+            aside={
+              filter === 'condition'
+                ? playedCondition(value as Condition, browse.query.data?.[0] ?? {})
+                : undefined
+            }
             selected={chosen.includes(value)}
             onPress={() => browse.toggleChoice(filter, value)}
           />

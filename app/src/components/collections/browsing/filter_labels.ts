@@ -6,6 +6,9 @@ export const CHOICE_LABELS: Record<ChoiceFilter, string> = {
   category: 'Kind',
   condition: 'Condition',
   set: 'Set or series',
+  variant: 'Variant',
+  grade: 'Grade',
+  language: 'Language',
   year: 'Year',
   tag: 'Tag',
 };

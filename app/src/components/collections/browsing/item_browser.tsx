@@ -10,14 +10,12 @@ import { Sheet } from '@/components/ui/overlays/sheet';
 import type { Browse } from '@/hooks/collections/browsing/use_browse';
 import { useLayout, type Columns } from '@/hooks/collections/browsing/use_layout';
 import type { Selection } from '@/hooks/collections/browsing/use_selection';
-import { useUnanswered } from '@/hooks/collections/browsing/use_unanswered';
-import type { PagedQuery } from '@/hooks/use_api';
 import { useNavigate } from '@/hooks/use_navigate';
 import { ItemTile } from '../item_tile';
 import { BrowseBar } from './browse_bar';
 import { FilterButtons, FilterPanel } from './filter_panel';
+import { itemNote } from './item_note';
 import { ItemRow } from './item_row';
-import { OfflineResults } from './offline_results';
 import { usePinnedBar } from './pinned_bar';
 import { usePriceInputs } from './use_price_inputs';
 
@@ -67,7 +65,6 @@ function ItemList({
   const [topHeight, setTopHeight] = useState(0);
   const [filtering, setFiltering] = useState(false);
   const isOwner = selection !== undefined;
-  const fromIndex = useUnanswered(browse) && isOwner;
   const priceInput = usePriceInputs(browse.query.data ?? [], list);
   const pricing = isOwner && collection?.mode === 'for_sale' && !selection.ids;
   const { listProps, overlay } = usePinnedBar(
@@ -89,6 +86,7 @@ function ItemList({
     const toggle = selection && (() => selection.toggle(item.id));
     const props = {
       item,
+      note: itemNote(item, browse),
       selected: selection?.ids?.has(item.id),
       onPress:
         (selection?.ids && toggle) ||
@@ -102,10 +100,6 @@ function ItemList({
     );
   }
 
-  // The list stays mounted for the index's answers, or the search box would lose the keyboard.
-  const query = fromIndex
-    ? ({ ...browse.query, data: [], error: null, hasNextPage: false } as unknown as PagedQuery<Item>)
-    : browse.query;
   const noItems = browse.narrowed ? <NoMatches browse={browse} isOwner={isOwner} /> : empty;
 
   return (
@@ -113,10 +107,10 @@ function ItemList({
       <PagedList
         ref={list}
         testID="items"
-        query={query}
+        query={browse.query}
         columns={columns}
         render={render}
-        empty={fromIndex ? <OfflineResults browse={browse} /> : noItems}
+        empty={noItems}
         viewabilityConfig={AS_SOON_AS_SEEN}
         onViewableItemsChanged={({ viewableItems }) => {
           const indexes = viewableItems.map(({ index }) => index ?? 0);

@@ -1,5 +1,6 @@
 import { formatDate } from '@vitrine/domain/core/dates';
 import type { Item, PrivateFacts } from '@vitrine/domain/collections/items';
+import { ownFieldsOf } from '@vitrine/domain/collections/own_fields';
 import { formatMoney } from '@vitrine/domain/core/money';
 import type { ReactNode } from 'react';
 import { FactRow } from '@/components/ui/layout/fact_row';
@@ -35,8 +36,8 @@ export function PrivatePanel({ item, facts }: { item: Item; facts: PrivateFacts 
       <FactRow label="Acquired" value={facts.acquiredOn && formatDate(facts.acquiredOn)} />
       <FactRow label="Kept in" value={facts.location} />
       <FactRow label="Certificate" value={facts.certificate} />
-      {Object.entries(fields).map(([label, value]) => (
-        <FactRow key={label} label={label} value={value} />
+      {ownFieldsOf(item).map(([label, value]) => (
+        <FactRow key={label} label={label} value={value || '–'} />
       ))}
       {facts.note ? (
         <Text selectable weight="italic" style={styles.note}>

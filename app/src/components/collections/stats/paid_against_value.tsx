@@ -38,6 +38,7 @@ export function PaidAgainstValue({ stats }: { stats: Stats }): ReactNode {
       {currencies.map((currency) => {
         const { paidCents, valueCents, gainCents } = stats;
         const [paid, value, gain] = [paidCents[currency], valueCents[currency], gainCents[currency]];
+        const compared = stats.comparedPaidCents[currency] ?? 0;
         const longest = Math.max(paid ?? 0, value ?? 0, 1);
         const bar = (label: string, cents: number | undefined, fill: string): ReactNode => (
           <Bar
@@ -51,6 +52,11 @@ export function PaidAgainstValue({ stats }: { stats: Stats }): ReactNode {
           <Column key={currency} gap="none">
             {bar('Paid', paid, colors.text)}
             {bar('Value', value, colors.gold)}
+            {gain !== undefined && (compared !== paid || compared + gain !== value) && (
+              <Text size="small">
+                {`Items with both: paid ${formatMoney(compared, currency)}, value ${formatMoney(compared + gain, currency)}`}
+              </Text>
+            )}
             {gain ? <Gain cents={gain} currency={currency} /> : null}
           </Column>
         );

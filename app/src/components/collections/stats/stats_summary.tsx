@@ -37,7 +37,7 @@ export function StatsSummary({ name, stats }: { name: string; stats: Stats }): R
       <Row wrap>
         <Figure count={items} noun="item" />
         <Figure count={pieces} noun="piece" />
-        <Figure count={pieces - items} noun="spare" />
+        <Figure count={stats.spares} noun="spare" />
       </Row>
       {sold.pieces > 0 && (
         <Text size="small" color="onCard">

@@ -28,11 +28,13 @@ export function kindOf(collection: Collection | undefined): Category | undefined
 }
 
 function writeOf({ original, photos }: Draft, typed: TypedItem, fields: ItemFields): DraftWrite {
-  if (!original) return { kind: 'create', fields };
+  const fieldOrder = typed.private.fields.map(({ name }) => name.trim()).filter(Boolean);
+  if (!original) return { kind: 'create', fields: { ...fields, fieldOrder } };
+  const changes = changedFields(original.values, typed, fields);
   return {
     kind: 'edit',
     itemId: original.itemId,
-    changes: changedFields(original.values, typed, fields),
+    changes: changes.private?.fields ? { ...changes, fieldOrder } : changes,
     withPhotos: photos.map(({ id }) => id).join() !== original.photoIds.join(),
   };
 }

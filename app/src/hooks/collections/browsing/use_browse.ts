@@ -15,12 +15,15 @@ import {
   type SortOrder,
 } from '@vitrine/domain/collections/item_search';
 import type { Item } from '@vitrine/domain/collections/items';
+import { countFacets, countItems } from '@vitrine/domain/collections/offline/finding';
 import type { Route, RouteInput, RouteOutput } from '@vitrine/domain/core/route';
-import { useState } from 'react';
-import { queryKeyOf } from '@/hooks/use_api';
+import { useMemo, useState } from 'react';
+import { answeredWith, queryKeyOf } from '@/hooks/use_api';
 import { useDebounced } from '@/hooks/use_debounced';
 import { useOnline } from '@/hooks/use_online';
 import { call } from '@/services/api/http';
+import { useUnsentEdits } from '../adding/use_unsent_edits';
+import { useOfflineAnswer, type OfflineAnswer } from './use_offline_answer';
 import { PAGE_SIZE, useWindowedPages, type WindowedPages } from './use_windowed_pages';
 
 /** One collection or, without `collectionId`, all of one's own. */
@@ -30,6 +33,8 @@ export interface Source extends ViewQuery {
 
 export interface Browse extends WindowedPages<Item> {
   source: Source;
+  /** Set while the device answers in place of the server. */
+  offline: OfflineAnswer | undefined;
   /** As typed. `filters.q` follows it after a pause. */
   text: string;
   filters: ItemFilters;
@@ -77,7 +82,9 @@ export function useBrowse(source: Source, start: Start = {}): Browse {
       call(route, inputOf<typeof route>(source, { ...query, cursor }), { signal }),
     // Every letter typed would otherwise push a collection out of the offline cache.
     persisted: !narrowed,
+    view: useUnsentEdits(),
   });
+  const offline = useOfflineAnswer(source, { ...filters, sort, order }, pages.query);
 
   function toggleChoice(filter: ChoiceFilter, value: string): void {
     const before = chosenValues(chosen, filter);
@@ -87,6 +94,8 @@ export function useBrowse(source: Source, start: Start = {}): Browse {
 
   return {
     ...pages,
+    ...(offline && { query: answeredWith(pages.query, offline.items) }),
+    offline,
     source,
     text,
     filters,
@@ -104,22 +113,29 @@ export function useBrowse(source: Source, start: Start = {}): Browse {
 
 function useSummary<R extends Route>(
   route: R,
-  { source, filters, narrowed }: Browse,
+  { source, filters, narrowed, offline }: Browse,
+  summarise: (answer: OfflineAnswer) => RouteOutput<R>,
 ): UseQueryResult<RouteOutput<R>> {
   const input = inputOf<R>(source, filters);
   const online = useOnline();
-  return useQuery({
+  const local = useMemo(() => offline && summarise(offline), [offline, summarise]);
+  const query = useQuery({
     queryKey: queryKeyOf(route, input),
     queryFn: ({ signal }) => call(route, input, { signal }),
     ...({ placeholderData: online ? keepPreviousData : undefined } as object),
     ...(narrowed && { persister: undefined }),
   });
+  return local ? answeredWith(query, local) : query;
 }
+
+const countOffline = ({ items }: OfflineAnswer): ItemCount => countItems(items);
+const facetsOffline = ({ entries, filters }: OfflineAnswer): Facets => countFacets(entries, filters);
 
 export function useMatchCount(browse: Browse): UseQueryResult<ItemCount> {
   return useSummary(
     browse.source.collectionId ? itemSearchRoutes.countInCollection : itemSearchRoutes.countOwn,
     browse,
+    countOffline,
   );
 }
 
@@ -127,5 +143,6 @@ export function useFacets(browse: Browse): UseQueryResult<Facets> {
   return useSummary(
     browse.source.collectionId ? itemSearchRoutes.facetsInCollection : itemSearchRoutes.facetsOwn,
     browse,
+    facetsOffline,
   );
 }

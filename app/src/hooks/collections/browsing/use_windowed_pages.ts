@@ -6,7 +6,7 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 import type { Page } from '@vitrine/domain/core/common';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import type { PagedQuery } from '@/hooks/use_api';
 import { useOnline } from '@/hooks/use_online';
 
@@ -22,6 +22,8 @@ interface Options<Entry> {
   fetchPage(cursor: Cursor, signal: AbortSignal): Promise<Page<Entry>>;
   /** Kept on the device, for opening offline. */
   persisted: boolean;
+  /** What is shown of an entry. Keep its identity. */
+  view(entry: Entry): Entry;
 }
 
 export interface WindowedPages<Entry> {
@@ -29,8 +31,6 @@ export interface WindowedPages<Entry> {
   /** Tells it which entries are on screen, by index. */
   watch(first: number, last: number): void;
 }
-
-const allEntries = <Entry>(data: WindowedData<Entry>): Entry[] => data.pages.flatMap((page) => page.items);
 
 /**
  * A paged list whose refresh costs a few requests however far it has been scrolled. Pages above the screen stay
@@ -41,6 +41,7 @@ export function useWindowedPages<Entry>({
   queryKey,
   fetchPage,
   persisted,
+  view,
 }: Options<Entry>): WindowedPages<Entry> {
   const client = useQueryClient();
   const online = useOnline();
@@ -66,7 +67,10 @@ export function useWindowedPages<Entry>({
       const refreshing = pages.length < (cached()?.pages.length ?? 0);
       return refreshing && pages.length > shown.current.last + 1 ? undefined : (page.nextCursor ?? undefined);
     },
-    select: allEntries<Entry>,
+    select: useCallback(
+      (data: WindowedData<Entry>) => data.pages.flatMap((page) => page.items.map(view)),
+      [view],
+    ),
     // Offline, the last list would pass for the answer to the new search.
     placeholderData: online ? keepPreviousData : undefined,
     ...(!persisted && { persister: undefined }),

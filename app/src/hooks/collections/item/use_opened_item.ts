@@ -10,6 +10,8 @@ import type { Item } from '@vitrine/domain/collections/items';
 import { useMemo } from 'react';
 import { queryKeyOf } from '@/hooks/use_api';
 import { useUnsentEdits } from '../adding/use_unsent_edits';
+import { useStoredCopy } from '../browsing/use_stored_copy';
+import { useUnanswered } from '../browsing/use_unanswered';
 import { ITEM_LISTS } from '../cached_items';
 import { useItem } from '../use_collections';
 
@@ -29,8 +31,11 @@ type OpenedItem = Pick<UseQueryResult<Item>, 'data' | 'error' | 'isPaused' | 're
 /** Until the server answers, the copy in the list stands in. So a tile opens at once, and with no signal. */
 export function useOpenedItem(id: string | undefined, view: ViewQuery = {}): OpenedItem {
   const client = useQueryClient();
-  const { data, error, isPaused, refetch } = useItem(id, view);
+  const query = useItem(id, view);
+  const { data, error, isPaused, refetch } = query;
+  const copy = useStoredCopy((useUnanswered(query) || isPaused) && id !== undefined && !view.as);
+  const fresher = copy && copy.checkedAt > query.dataUpdatedAt ? copy.entries : [];
   const withUnsent = useUnsentEdits();
-  const known = data ?? findListed(client, id, view.as);
+  const known = fresher.find(({ item }) => item.id === id)?.item ?? data ?? findListed(client, id, view.as);
   return { data: useMemo(() => known && withUnsent(known), [known, withUnsent]), error, isPaused, refetch };
 }

@@ -53,15 +53,18 @@ export async function countItems(db: Db, place: Place, filters: ItemFilters): Pr
   };
 }
 
+/** Twins are looked for once, and not again for each count. */
+const FACET_TESTS = { ...FLAG_TESTS, duplicates: sql<boolean>`items.is_duplicate` };
+
 function valueCounts(filters: ItemFilters, filter: ChoiceFilter): RawBuilder<unknown> {
   return sql`${sql.lit(filter)}, array(
     select json_build_object('value', value::text, 'count', count(*))
-    from (select ${CHOICE_VALUES[filter]} as value from items where ${passesFilters(filters, filter)}) as chosen
+    from (select ${CHOICE_VALUES[filter]} as value from items where ${passesFilters(filters, filter, FACET_TESTS)}) as chosen
     where value is not null group by value order by count(*) desc, value limit ${MAX_FACET_VALUES})`;
 }
 
 function flagCount(filters: ItemFilters, filter: FlagFilter): RawBuilder<unknown> {
-  return sql`${sql.lit(filter)}, count(*) filter (where ${FLAG_TESTS[filter]} and ${passesFilters(filters, filter)})`;
+  return sql`${sql.lit(filter)}, count(*) filter (where ${FACET_TESTS[filter]} and ${passesFilters(filters, filter, FACET_TESTS)})`;
 }
 
 export async function countFacets(db: Db, place: Place, filters: ItemFilters): Promise<Facets> {
@@ -69,7 +72,8 @@ export async function countFacets(db: Db, place: Place, filters: ItemFilters): P
   // The search runs once. Its result takes the table's name, so that the filters read it unchanged.
   const { rows } = await sql<Facets>`
     with items as materialized (
-      select id, category, condition, year, tags, details, grade, quantity, held_pieces, photo_ids
+      select id, category, condition, year, tags, details, grade, quantity, held_pieces, photo_ids,
+        ${FLAG_TESTS.duplicates} as is_duplicate
       from items where ${await searched(db, place, filters)}
     )
     select

@@ -9,6 +9,7 @@ import {
 import { normaliseTag } from '@vitrine/domain/collections/items';
 import { mayHaveTypo } from '@vitrine/domain/collections/text_search';
 import { sql, type RawBuilder } from 'kysely';
+import { isDuplicate } from '../identity/twins_sql.ts';
 import { collectionVisible } from '../visibility_sql.ts';
 import { allOf, textMatch } from './text_search_sql.ts';
 
@@ -24,13 +25,16 @@ export const CHOICE_VALUES: Record<ChoiceFilter, RawBuilder<unknown>> = {
   category: sql`items.category`,
   condition: sql`items.condition`,
   set: sql`coalesce(items.details ->> 'set', items.details ->> 'series', items.details ->> 'line')`,
+  variant: sql`items.details ->> 'variant'`,
+  grade: sql`nullif(btrim(concat(items.grade ->> 'grader', ' ', items.grade ->> 'grade')), '')`,
+  language: sql`items.details ->> 'language'`,
   year: sql`items.year`,
   tag: sql`unnest(items.tags)`,
 };
 
 export const FLAG_TESTS: Record<FlagFilter, RawBuilder<boolean>> = {
   graded: sql`items.grade is not null`,
-  duplicates: sql`items.quantity > 1`,
+  duplicates: isDuplicate,
   listed: sql`(items.held_pieces > 0 and exists (select from holds where item_id = items.id and holder_kind = 'listing'))`,
   needsPhoto: sql`items.photo_ids = '{}'`,
   sold: sql`items.quantity = 0`,
@@ -52,17 +56,21 @@ function choiceTest(filter: ChoiceFilter, values: string[]): RawBuilder<boolean>
 }
 
 /** The filters, but not the search. `except` leaves one out, for counting its values. */
-export function passesFilters(filters: ItemFilters, except?: ChoiceFilter | FlagFilter): RawBuilder<boolean> {
+export function passesFilters(
+  filters: ItemFilters,
+  except?: ChoiceFilter | FlagFilter,
+  tests = FLAG_TESTS,
+): RawBuilder<boolean> {
   const choices = CHOICE_FILTERS.flatMap((filter) => {
     const values = filter === except ? [] : chosenValues(filters, filter);
     return values.length > 0 ? [choiceTest(filter, values)] : [];
   });
   const flags = FLAG_FILTERS.flatMap((filter) => {
     if (filter === except) return [];
-    if (filters[filter]) return [FLAG_TESTS[filter]];
+    if (filters[filter]) return [tests[filter]];
     // Spelt as the sort indexes spell it.
     if (filter === 'sold') return [sql<boolean>`items.quantity > 0`];
-    return filters[filter] === false ? [sql<boolean>`not (${FLAG_TESTS[filter]})`] : [];
+    return filters[filter] === false ? [sql<boolean>`not (${tests[filter]})`] : [];
   });
   return allOf([...choices, ...flags]);
 }
@@ -70,7 +78,7 @@ export function passesFilters(filters: ItemFilters, except?: ChoiceFilter | Flag
 /** The owner is named even within one collection, because the text indexes start with it. */
 export function hasWords({ ownerId, asOwner }: Place, search = '', typos = false): RawBuilder<boolean> {
   if (!search) return sql`true`;
-  const options = { typos, tags: 'items.tags', orIn: asOwner ? 'items.privateText' : undefined };
+  const options = { typos, ofItem: true, orIn: asOwner ? 'items.privateText' : undefined };
   return sql`(items.owner_id = ${ownerId} and ${textMatch('items.searchText', search, options)})`;
 }
 

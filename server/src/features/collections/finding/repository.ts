@@ -1,5 +1,5 @@
-import type { ItemFilters, ItemSort, SortOrder } from '@vitrine/domain/collections/item_search';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { ItemFilters } from '@vitrine/domain/collections/item_search';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { batchedRead } from '#platform/database/batched_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
@@ -15,61 +15,8 @@ import {
   passesFilters,
   type Place,
 } from './filters_sql.ts';
+import { pageKeys, SORT_VALUES, sortedRows, type Ordering, type SortKey } from './ordering_sql.ts';
 import { allOf, exactThenTypos } from './text_search_sql.ts';
-
-export type SortValue = string | number | null;
-export type SortKey = [value: SortValue, id: string];
-
-export interface Ordering {
-  sort: ItemSort;
-  order: SortOrder;
-}
-
-const SORT_COLUMNS: Record<ItemSort, { column: string; mayBeMissing?: true }> = {
-  pocket: { column: 'pockets.pocket', mayBeMissing: true },
-  added: { column: 'items.id' },
-  title: { column: 'items.titleKey' },
-  quantity: { column: 'items.quantity' },
-  number: { column: 'items.numberKey', mayBeMissing: true },
-  year: { column: 'items.year', mayBeMissing: true },
-  paid: { column: 'items.paidKey', mayBeMissing: true },
-  value: { column: 'items.valueKey', mayBeMissing: true },
-};
-
-/** The tables that a sort reads, and the id that its index can give. */
-function sortedRows(sort: ItemSort): Record<'source' | 'id', RawBuilder<unknown>> {
-  if (sort !== 'pocket') return { source: sql`items`, id: sql`items.id` };
-  return {
-    source: sql`items join pockets on (pockets.item_id, pockets.collection_id) = (items.id, items.collection_id)`,
-    id: sql`pockets.item_id`,
-  };
-}
-
-/**
- * The keys of one page. Items without a value come last in both orders, which no one index scan gives, so
- * those with and those without are read as two runs of the same index.
- */
-function pageKeys(
-  matches: RawBuilder<boolean>,
-  { sort, order }: Ordering,
-  { after, take }: Slice<SortKey>,
-): RawBuilder<unknown> {
-  const { column, mayBeMissing } = SORT_COLUMNS[sort];
-  const [value, direction, beyond] = [sql.ref(column), sql.raw(order), sql.raw(order === 'asc' ? '>' : '<')];
-  const { source, id } = sortedRows(sort);
-  const run = (range: RawBuilder<unknown>): RawBuilder<unknown> => sql`(
-    select ${value} as value, items.id from ${source} where ${matches} and ${range}
-    order by ${value} ${direction}, ${id} ${direction} limit ${take})`;
-  const pastId = after && sql`items.id ${beyond} ${after[1]}`;
-
-  if (sort === 'added') return run(pastId ?? sql`true`);
-  if (after?.[0] === null) return run(sql`${value} is null and ${pastId}`);
-  const present = run(
-    after ? sql`(${value}, ${id}) ${beyond} (${sql.join(after)})` : sql`${value} is not null`,
-  );
-  if (!mayBeMissing) return present;
-  return sql`(${present} union all ${run(sql`${value} is null`)} limit ${take})`;
-}
 
 /** All that is in stock in a collection. Those that tie keep the order of their pockets. */
 export async function allIdsInOrder(
@@ -79,7 +26,7 @@ export async function allIdsInOrder(
 ): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
     select items.id from ${sortedRows('pocket').source} where items.collection_id = ${collectionId} and pocket is not null
-    order by ${sql.ref(SORT_COLUMNS[sort].column)} ${sql.raw(order)} nulls last, pocket`.execute(db);
+    order by ${SORT_VALUES[sort]} ${sql.raw(order)} nulls last, pocket`.execute(db);
   return rows.map(({ id }) => id);
 }
 
@@ -106,7 +53,7 @@ export function listKeys(
       ...(typos ? [nothingAsTyped(place, query)] : []),
     ]);
     const { rows } = await sql<{ keys: SortKey[] | null }>`
-      select json_agg(json_build_array(value, id) order by value ${direction} nulls last, id ${direction}) as keys
+      select json_agg(json_build_array(value, id) order by run, value ${direction}, id ${direction}) as keys
       from ${pageKeys(matches, query, slice)} as page`.execute(db);
     return rows[0]?.keys ?? [];
   });

@@ -17,5 +17,6 @@ export const routes = [
   handle(itemSearchRoutes.countOwn, ({ ctx, viewer, query }) => finding.countOwn(ctx, viewer.id, query)),
   handle(itemSearchRoutes.facetsOwn, ({ ctx, viewer, query }) => finding.facetsOwn(ctx, viewer.id, query)),
   handle(itemSearchRoutes.ids, ({ ctx, viewer, query }) => finding.listOwnIds(ctx, viewer.id, query)),
+  handle(itemSearchRoutes.copy, ({ ctx, viewer, query }) => finding.getCopyPart(ctx, viewer.id, query)),
   handle(itemSearchRoutes.index, ({ ctx, viewer, query }) => finding.getIndexPart(ctx, viewer.id, query)),
 ];

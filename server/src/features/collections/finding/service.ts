@@ -3,6 +3,8 @@ import { Cents, Id, type Page } from '@vitrine/domain/core/common';
 import {
   INDEX_PART_SIZE,
   SORTS,
+  type CopyPart,
+  type CopyQuery,
   type Facets,
   type IndexPart,
   type ItemCount,
@@ -19,19 +21,19 @@ import { pageByKey } from '#platform/http/paging.ts';
 import { requireOwnCollection } from '../access.ts';
 import { itemView } from '../items/views.ts';
 import type { DirectScope } from '../scope.ts';
+import { outlineCopyPart } from './copy_repository.ts';
 import { countFacets, countItems } from './count_repository.ts';
 import type { Place } from './filters_sql.ts';
 import { readIndexPart } from './index_repository.ts';
-import {
-  findVisibleOwner,
-  listKeys,
-  matchingItemIds,
-  readItems,
-  type SortKey,
-  type SortValue,
-} from './repository.ts';
+import type { SortKey, SortValue } from './ordering_sql.ts';
+import { findVisibleOwner, listKeys, matchingItemIds, readItems } from './repository.ts';
 
 const cursorOf = (value: z.ZodType<SortValue>): z.ZodType<SortKey> => z.tuple([value, Id]);
+
+const AmountKey = z
+  .string()
+  .regex(/^[A-Z]{3}\d+$/)
+  .nullable();
 
 const CURSORS: Record<ItemSort, z.ZodType<SortKey>> = {
   pocket: cursorOf(z.int32().nullable()),
@@ -40,8 +42,12 @@ const CURSORS: Record<ItemSort, z.ZodType<SortKey>> = {
   number: cursorOf(z.string().nullable()),
   year: cursorOf(z.int32().nullable()),
   quantity: cursorOf(z.int32()),
-  paid: cursorOf(Cents.nullable()),
-  value: cursorOf(Cents.nullable()),
+  set: cursorOf(z.string().nullable()),
+  condition: cursorOf(z.int32().nullable()),
+  asking: cursorOf(Cents.nullable()),
+  paid: cursorOf(AmountKey),
+  value: cursorOf(AmountKey),
+  location: cursorOf(z.string().nullable()),
 };
 
 const ownPlace = (ownerId: string): Place => ({ ownerId, asOwner: true });
@@ -56,7 +62,10 @@ async function collectionPlace(
   const { ownerId } = found(await findVisibleOwner(ctx.db, { ...scope, collectionId: id }), 'collection');
   const asOwner = ownerId === scope.viewerId;
   if (!asOwner && (sold || (sort && SORTS[sort].ownerOnly)))
-    throw forbidden('not_owner', 'Only its owner can see a collection by cost, value or what was sold.');
+    throw forbidden(
+      'not_owner',
+      'Only its owner can see a collection by cost, value, place or what was sold.',
+    );
   return { ownerId, collectionId: id, asOwner };
 }
 
@@ -64,7 +73,8 @@ async function findItems(ctx: Context, place: Place, query: ItemQuery): Promise<
   const { sort = 'added', order = SORTS[sort].usualOrder } = query;
   const { items: ids, nextCursor } = await pageByKey(query, {
     key: CURSORS[sort],
-    fetch: (slice) => listKeys(ctx.db, place, { ...query, sort, order }, slice),
+    fetch: (slice) =>
+      listKeys(ctx.db, place, { ...query, sort, order, homeCurrency: ctx.config.CURRENCY }, slice),
     keyOf: (key) => key,
     view: ([, id]) => id,
   });
@@ -140,4 +150,11 @@ export async function getIndexPart(
     have,
   );
   return { ...part, nextCursor: lastId };
+}
+
+export async function getCopyPart(ctx: Context, ownerId: string, query: CopyQuery): Promise<CopyPart> {
+  const { ids, version, nextCursor } = await outlineCopyPart(ctx.db, ownerId, query);
+  if (version === query.have) return { version, nextCursor, items: null };
+  const rows = await readItems(ctx.db, ownPlace(ownerId), ids);
+  return { version, nextCursor, items: rows.map((row) => itemView(ctx, ownerId, row)) };
 }

@@ -4,8 +4,8 @@ import { sql, type Expression, type RawBuilder } from 'kysely';
 export interface TextMatchOptions {
   /** Lets each word be one letter off. */
   typos?: boolean;
-  /** The row's `text[]` of tags, such as `items.tags`. Without it, a #tag is looked for in the text. */
-  tags?: string;
+  /** The row is one of `items`, so a word with a # means its number or a tag. */
+  ofItem?: boolean;
   /** A second folded column, often empty, that may hold any of the words. */
   orIn?: string;
 }
@@ -18,18 +18,19 @@ export function allOf(conditions: readonly Expression<boolean>[]): RawBuilder<bo
 
 function termMatch(
   text: Expression<unknown>,
-  { pieces, pattern, tag }: SearchTerm,
-  tags: string | undefined,
+  { pieces, pattern, hash }: SearchTerm,
+  ofItem = false,
 ): RawBuilder<boolean>[] {
   const contains = (piece: string): RawBuilder<boolean> => sql`${text} like ${`%${escapeLike(piece)}%`}`;
   const conditions = [sql<boolean>`(${sql.join(pieces.map(contains), sql` or `)})`];
-  if (pattern) conditions.push(sql`${text} ~ ${pattern}`);
-  if (tag) {
-    const tagged = tags
-      ? sql`exists (select from unnest(${sql.ref(tags)}) as tag where starts_with(fold(tag), ${tag}))`
-      : sql`false`;
-    conditions.push(sql`(${contains(`#${tag}`)} or ${tagged})`);
-  }
+  if (hash && ofItem) {
+    const ways = [
+      hash.number && sql`coalesce(items.number_key ~ ${hash.number}, false)`,
+      hash.text && contains(hash.text),
+      sql`exists (select from unnest(items.tags) as tag where fold(tag) ~ ${hash.tag})`,
+    ];
+    conditions.push(sql`(${sql.join(ways.filter(Boolean), sql` or `)})`);
+  } else if (pattern) conditions.push(sql`${text} ~ ${pattern}`);
   return conditions;
 }
 
@@ -40,13 +41,13 @@ function termMatch(
 export function textMatch(
   text: string | Expression<unknown>,
   search: string,
-  { typos, tags, orIn }: TextMatchOptions = {},
+  { typos, ofItem, orIn }: TextMatchOptions = {},
 ): RawBuilder<boolean> {
   const folded = typeof text === 'string' ? sql.ref(text) : text;
   const terms = searchTerms(search, typos);
-  const inText = terms.map((term) => allOf(termMatch(folded, term, tags)));
+  const inText = terms.map((term) => allOf(termMatch(folded, term, ofItem)));
   if (!orIn || terms.length === 0) return allOf(inText);
-  const inOther = terms.map((term) => allOf(termMatch(sql.ref(orIn), term, tags)));
+  const inOther = terms.map((term) => allOf(termMatch(sql.ref(orIn), term, ofItem)));
   const inEither = inText.map((found, index) => sql<boolean>`(${found} or ${inOther[index]})`);
   // Spelt so that the usual case, every word in `text`, is one scan of its index.
   return sql`(${allOf(inText)} or (${sql.ref(orIn)} <> '' and (${sql.join(inOther, sql` or `)}) and ${allOf(inEither)}))`;

@@ -18,6 +18,7 @@ const STORED_COLUMNS = [
   'ownerId',
   'collectionId',
   ...ITEM_FACTS,
+  'fieldOrder',
   'photoIds',
   'heldPieces',
   'trashedAt',

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { FROZEN_FACTS } from '@vitrine/domain/collections/item_facts';
 import type { Item, ItemChanges, NewItemInPocket } from '@vitrine/domain/collections/items';
+import { fieldOrderIn } from '@vitrine/domain/collections/own_fields';
 import { claimMedia } from '#features/media/public.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
@@ -36,6 +37,7 @@ export async function createItem(
     id: newId(),
     ownerId,
     photoIds: photos.map((photo) => photo.id),
+    fieldOrder: fieldOrderIn(input),
     details: mergeFacts({}, input.details),
     private: mergePrivate({}, input.private, ctx.config.CURRENCY),
     createdAt: now,
@@ -64,6 +66,7 @@ export function editItem(
     const changes = {
       ...input,
       photoIds: photos?.map((photo) => photo.id),
+      fieldOrder: fieldOrderIn(input),
       details: mergeFacts(current.details, input.details),
       private: mergePrivate(current.private, input.private, ctx.config.CURRENCY),
     };

@@ -1,7 +1,7 @@
 import { BREAKDOWNS, type Stats } from '@vitrine/domain/collections/stats';
 import type { Context } from '#platform/context.ts';
 import { requireOwnCollection } from '../access.ts';
-import { listGroups, sumSales } from './repository.ts';
+import { countLaterTwins, listGroups, sumSales } from './repository.ts';
 
 const NOTHING = {
   items: 0,
@@ -9,6 +9,7 @@ const NOTHING = {
   paidCents: {},
   valueCents: {},
   gainCents: {},
+  comparedPaidCents: {},
   itemsWith: { paid: 0, value: 0, both: 0 },
 };
 
@@ -16,10 +17,16 @@ const NOTHING = {
 export async function getStats(ctx: Context, ownerId: string, collectionId?: string): Promise<Stats> {
   if (collectionId) await requireOwnCollection(ctx, ownerId, collectionId);
   const place = { ownerId, collectionId, asOwner: true };
-  const [groups, soldElsewhere] = await Promise.all([listGroups(ctx.db, place), sumSales(ctx.db, place)]);
+  const [groups, soldElsewhere, twins] = await Promise.all([
+    listGroups(ctx.db, place),
+    sumSales(ctx.db, place),
+    countLaterTwins(ctx.db, place),
+  ]);
   const by = BREAKDOWNS.map((name) => [name, groups.filter(({ breakdown }) => breakdown === name)]);
+  const whole = groups.find(({ breakdown }) => breakdown === null) ?? NOTHING;
   return {
-    ...(groups.find(({ breakdown }) => breakdown === null) ?? NOTHING),
+    ...whole,
+    spares: whole.pieces - whole.items + twins,
     by: Object.fromEntries(by) as Stats['by'],
     soldElsewhere,
   };

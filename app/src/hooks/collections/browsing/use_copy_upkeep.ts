@@ -1,15 +1,15 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useMe } from '@/hooks/accounts/use_session';
-import { updateItemIndex } from '@/services/storage/item_index';
+import { updateItemCopy } from '@/services/storage/item_copy';
 
 const QUIET_MS = 3000;
 const RECHECK_MS = 10 * 60_000;
 
-export const STORED_INDEX_KEY = ['stored item index'];
+export const STORED_COPY_KEY = ['stored item copy'];
 
-/** Keeps the device's index of the collector's items up to date, once their writes have paused. */
-export function useIndexUpkeep(): void {
+/** Keeps the device's copy of the collector's items up to date, once their writes have paused. */
+export function useCopyUpkeep(): void {
   const { id } = useMe();
   const client = useQueryClient();
   // Filed under the collections area, so it changes with every write there, as well as on return and on reconnection.
@@ -23,9 +23,9 @@ export function useIndexUpkeep(): void {
   useEffect(() => {
     const update = new AbortController();
     const timer = setTimeout(() => {
-      updateItemIndex(id, update.signal).then(
-        () => client.invalidateQueries({ queryKey: STORED_INDEX_KEY }),
-        // The old index stays, and says how old it is.
+      updateItemCopy(id, update.signal).then(
+        () => client.invalidateQueries({ queryKey: STORED_COPY_KEY }),
+        // The old copy stays, and says how old it is.
         () => undefined,
       );
     }, QUIET_MS);

@@ -1,0 +1,10 @@
+/** Items repeat themselves, and take a fraction of the room once deflated. */
+export async function packJson(value: unknown): Promise<string> {
+  const { deflateSync, strFromU8, strToU8 } = await import('fflate');
+  return btoa(strFromU8(deflateSync(strToU8(JSON.stringify(value)), { level: 1 }), true));
+}
+
+export async function unpackJson(packed: string): Promise<unknown> {
+  const { inflateSync, strFromU8, strToU8 } = await import('fflate');
+  return JSON.parse(strFromU8(inflateSync(strToU8(atob(packed), true))));
+}
