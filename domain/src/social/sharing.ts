@@ -78,20 +78,6 @@ export const sharingRoutes = defineRoutes('sharing', {
     access: 'member',
     params: IdParams.extend({ userId: Id }),
   },
-  linksFollowed: {
-    method: 'GET',
-    path: '/users/:id/followed-links',
-    summary: "The caller's link-only collections that this collector follows",
-    access: 'member',
-    params: IdParams,
-    response: z.object({ collections: z.array(Collection.pick({ id: true, name: true })) }),
-  },
-  rememberViewer: {
-    method: 'PUT',
-    path: '/session/cookie',
-    summary: 'Let public pages know this browser, so that blocks cover them',
-    access: 'account',
-  },
   likers: { ...people, path: '/items/:id/likes', summary: 'Who liked your item' },
   reactions: {
     method: 'GET',

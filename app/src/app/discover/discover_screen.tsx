@@ -9,18 +9,22 @@ import { TabPage } from '@/components/navigation/tab_page';
 import { Column } from '@/components/ui/layout/layout';
 import { useRefresh } from '@/hooks/use_api';
 import { useDebounced } from '@/hooks/use_debounced';
+import { useRefreshOnFocus } from '@/hooks/use_refresh_on_focus';
 import { space } from '@/theme/theme';
+
+const SHOWN = ['discover', 'sharing'] as const;
 
 export default function DiscoverScreen(): ReactNode {
   const [typed, setTyped] = useState('');
   const [filters, setFilters] = useState<SearchFilters>({});
   const [pulled, setPulled] = useState(false);
   const refresh = useRefresh();
+  useRefreshOnFocus(SHOWN);
   const search = { ...filters, q: useDebounced(typed.trim()) || undefined };
   const searching = Object.values(search).some((value) => value !== undefined);
   const pull = (): void => {
     setPulled(true);
-    void refresh('discover', 'sharing').finally(() => setPulled(false));
+    void refresh(...SHOWN).finally(() => setPulled(false));
   };
   return (
     <TabPage name="Discover">

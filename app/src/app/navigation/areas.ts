@@ -10,6 +10,7 @@ import { listingsArea } from '@/app/listings/screens';
 import { ordersArea } from '@/app/orders/screens';
 import { offersArea } from '@/app/offers/screens';
 import { postsArea } from '@/app/posts/screens';
+import { commentsArea } from '@/app/comments/screens';
 import { storiesArea } from '@/app/stories/screens';
 import { liveArea } from '@/app/live/screens';
 import { chatArea } from '@/app/chat/screens';
@@ -36,6 +37,7 @@ export const appAreas: AppArea[] = [
   ordersArea,
   offersArea,
   postsArea,
+  commentsArea,
   storiesArea,
   liveArea,
   chatArea,

@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
-import { useAlerts } from '@/hooks/activity/use_alerts';
+import { lazy, type ReactNode } from 'react';
+import { canRemind, useAlerts } from '@/hooks/activity/use_alerts';
+
+const ReminderKeeper = lazy(() => import('./reminder_keeper'));
 
 export default function AlertListener(): ReactNode {
   useAlerts();
-  return null;
+  return canRemind && <ReminderKeeper />;
 }

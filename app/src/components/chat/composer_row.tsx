@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 import { useFieldStyles } from '@/components/ui/forms/field';
 import { IconButton } from '@/components/ui/controls/icon_button';
 import { Row } from '@/components/ui/layout/layout';
@@ -17,9 +18,18 @@ interface Props {
   /** Asks before typed text is left behind. */
   guarded?: boolean;
   leading?: ReactNode;
+  /** Takes line breaks, and grows with its text. */
+  multiline?: boolean;
+  /** The field takes the focus each time this changes. */
+  focusFor?: string;
+  /** Offers other text in place of what is typed. */
+  above?(typed: string, retype: (text: string) => void): ReactNode;
   /** If it rejects, the text comes back. */
   onSend(text: string): Promise<unknown>;
 }
+
+const linesFor = (text: string): number =>
+  Math.min(5, text.split('\n').length + Math.floor(text.length / 32));
 
 export function ComposerRow({
   label,
@@ -28,6 +38,9 @@ export function ComposerRow({
   disabled,
   guarded,
   leading,
+  multiline,
+  focusFor,
+  above,
   onSend,
 }: Props): ReactNode {
   const fieldStyles = useFieldStyles();
@@ -38,6 +51,14 @@ export function ComposerRow({
   const hasText = typed.trim() !== '';
   const canSend = !disabled && (hasText || (mayBeEmpty && !sending));
   useLeaveGuard(Boolean(guarded) && hasText);
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
+  const [offered, setOffered] = useState<string>();
+  useEffect(() => void ((focusFor ?? offered) && input.current?.focus()), [focusFor, offered]);
+
+  function retype(text: string): void {
+    setTyped(text);
+    setOffered(text);
+  }
 
   function send(): void {
     if (!canSend) return;
@@ -52,29 +73,35 @@ export function ComposerRow({
   }
 
   return (
-    <Row style={styles.row}>
-      {leading}
-      <Input
-        aria-label={label}
-        placeholder={label}
-        value={typed}
-        maxLength={maxLength}
-        enterKeyHint="send"
-        submitBehavior="submit"
-        blurOnSubmit={false}
-        onChangeText={setTyped}
-        onSubmitEditing={send}
-        style={[fieldStyles.box, styles.input]}
-      />
-      <IconButton
-        icon="send"
-        label="Send"
-        color="onPrimary"
-        disabled={!canSend}
-        onPress={send}
-        style={styles.send}
-      />
-    </Row>
+    <>
+      {above?.(typed, retype)}
+      <Row style={styles.row}>
+        {leading}
+        <Input
+          ref={input}
+          multiline={multiline}
+          numberOfLines={multiline ? linesFor(typed) : undefined}
+          aria-label={label}
+          placeholder={label}
+          value={typed}
+          maxLength={maxLength}
+          enterKeyHint="send"
+          submitBehavior="submit"
+          blurOnSubmit={false}
+          onChangeText={setTyped}
+          onSubmitEditing={send}
+          style={[fieldStyles.box, styles.input]}
+        />
+        <IconButton
+          icon="send"
+          label="Send"
+          color="onPrimary"
+          disabled={!canSend}
+          onPress={send}
+          style={styles.send}
+        />
+      </Row>
+    </>
   );
 }
 

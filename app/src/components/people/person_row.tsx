@@ -8,8 +8,10 @@ import { useMe } from '@/hooks/accounts/use_session';
 import { useNavigate } from '@/hooks/use_navigate';
 import { FollowButton } from './follow_button';
 
-export function PersonRow({ person }: { person: User }): ReactNode {
+/** `children` stand in place of the Follow button. */
+export function PersonRow({ person, children }: { person: User; children?: ReactNode }): ReactNode {
   const navigation = useNavigate();
+  const isMe = useMe().id === person.id;
   return (
     <Row>
       <ListRow
@@ -19,7 +21,7 @@ export function PersonRow({ person }: { person: User }): ReactNode {
         style={styles.person}
         onPress={() => navigation.push('User', { id: person.id })}
       />
-      {useMe().id !== person.id && <FollowButton key={person.id} compact person={person} />}
+      {children ?? (!isMe && <FollowButton key={person.id} compact person={person} />)}
     </Row>
   );
 }

@@ -6,6 +6,7 @@ import { VideoPlayer } from '@/components/media/video_player';
 import { Chip, ChipRow } from '@/components/ui/controls/chip';
 import { Tappable } from '@/components/ui/controls/tappable';
 import { Text } from '@/components/ui/text';
+import { useViewAs } from '@/hooks/sharing/use_view_as';
 import { useNavigate } from '@/hooks/use_navigate';
 import { BORDER, CARD_RADIUS, space, TOUCH_TARGET } from '@/theme/theme';
 import { createStyles, useTheme } from '@/theme/use_theme';
@@ -15,6 +16,7 @@ export function PostPanel({ post }: { post: Post }): ReactNode {
   const { kindColors } = useTheme();
   const styles = useStyles();
   const { navigate } = useNavigate();
+  const viewAs = useViewAs();
   const { media, taggedItems, taggedCollection } = post;
   const [first] = media;
   const [featured, ...others] = taggedItems;
@@ -39,7 +41,7 @@ export function PostPanel({ post }: { post: Post }): ReactNode {
         <View style={[styles.tags, { backgroundColor: fill }, first?.kind !== 'photo' && styles.apart]}>
           <Tappable
             label={null}
-            onPress={() => navigate('Item', { id: featured.id })}
+            onPress={() => navigate('Item', { id: featured.id, ...viewAs })}
             style={styles.featured}
           >
             <Text size="title" weight="bold" centered numberOfLines={2}>
@@ -53,7 +55,12 @@ export function PostPanel({ post }: { post: Post }): ReactNode {
           </Tappable>
           <ChipRow>
             {others.map(({ id, title }) => (
-              <Chip key={id} icon="tag-outline" label={title} onPress={() => navigate('Item', { id })} />
+              <Chip
+                key={id}
+                icon="tag-outline"
+                label={title}
+                onPress={() => navigate('Item', { id, ...viewAs })}
+              />
             ))}
           </ChipRow>
         </View>

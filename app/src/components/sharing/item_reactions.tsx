@@ -20,6 +20,8 @@ import { Tappable } from '@/components/ui/controls/tappable';
 import { Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useReactions } from '@/hooks/sharing/use_reactions';
+import { useViewAs } from '@/hooks/sharing/use_view_as';
+import { useNavigate } from '@/hooks/use_navigate';
 import { useOnline } from '@/hooks/use_online';
 import { space, TOUCH_TARGET, type ColorRole } from '@/theme/theme';
 
@@ -82,24 +84,31 @@ interface Props {
   linkKey?: string;
 }
 
-/** The like and the rarity vote. The owner sees the counts. */
+/** The like and the rarity vote. The owner sees the counts, and who liked. */
 export function ItemReactions({ item, linkKey }: Props): ReactNode {
   const { reactions, setLiked, setVote } = useReactions(item.id, linkKey);
   const isOwner = useMe().id === item.ownerId;
+  const navigation = useNavigate();
   const online = useOnline();
+  const viewAs = useViewAs();
   if (!reactions) return <Row style={styles.control} />;
   const { likeCount, likedByMe, rarityVotes, myVote } = reactions;
   return (
     <Row spread>
-      {isOwner ? (
-        <Row style={styles.control}>
+      {isOwner && !viewAs.as ? (
+        <Tappable
+          label={null}
+          style={styles.control}
+          onPress={() => navigation.push('Likes', { id: item.id })}
+        >
           <Icon name="heart" color="danger" />
           <Text weight="bold">{countOf(likeCount, 'like')}</Text>
-        </Row>
+          <Icon name="chevron-right" size={20} />
+        </Tappable>
       ) : (
         <Tappable
           label={`${likedByMe ? 'Unlike' : 'Like'}, ${formatCount(likeCount)}`}
-          disabled={!online}
+          disabled={!online || isOwner}
           style={styles.control}
           onPress={() => setLiked(!likedByMe)}
         >

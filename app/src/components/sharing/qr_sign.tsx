@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import { useEffect, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/ui/controls/button';
 import { Column } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
@@ -12,11 +13,12 @@ import { createStyles } from '@/theme/use_theme';
 export function QrSign({ subject }: { subject: ShareSubject }): ReactNode {
   const styles = useStyles();
   const { url, title } = subject;
+  const maxWidth = Math.min(320, useWindowDimensions().height * 0.45);
   const [uri, setUri] = useState<string>();
   useEffect(() => void qrCodeUri({ url }).then(setUri, announceError), [url]);
   return (
     <Column>
-      <Image source={uri} accessibilityLabel={`QR code for ${title}`} style={styles.code} />
+      <Image source={uri} accessibilityLabel={`QR code for ${title}`} style={[styles.code, { maxWidth }]} />
       <Text size="title" weight="bold" centered>
         {title}
       </Text>
@@ -32,7 +34,6 @@ const useStyles = createStyles((colors) => ({
   code: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: 320,
     aspectRatio: 1,
     borderWidth: BORDER,
     borderColor: colors.line,

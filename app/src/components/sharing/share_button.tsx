@@ -8,14 +8,20 @@ import type { ColorRole } from '@/theme/theme';
 const ShareOptions = lazy(() => import('./share_options'));
 
 export function ShareButton({ target, color }: { target: ShareTarget; color?: ColorRole }): ReactNode {
-  const [open, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
+  const [shown, setShown] = useState<'options' | 'code'>();
+  const close = (): void => setShown(undefined);
   return (
     <>
-      <IconButton icon="share-variant" label="Share" color={color} onPress={() => setOpen(true)} />
-      <Sheet open={open} title="Share" onClose={close}>
+      <IconButton icon="share-variant" label="Share" color={color} onPress={() => setShown('options')} />
+      {/* The code gets a sheet of its own, or it would open scrolled as far as the options were. */}
+      <Sheet key={shown} open={shown !== undefined} title="Share" onClose={close}>
         <Suspense fallback={<Skeleton />}>
-          <ShareOptions target={target} onDone={close} />
+          <ShareOptions
+            target={target}
+            showsCode={shown === 'code'}
+            onShowCode={() => setShown('code')}
+            onDone={close}
+          />
         </Suspense>
       </Sheet>
     </>

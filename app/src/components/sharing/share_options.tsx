@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/controls/button';
 import { EmptyState } from '@/components/ui/feedback/empty_state';
 import { Column } from '@/components/ui/layout/layout';
@@ -14,11 +14,17 @@ import { BORDER } from '@/theme/theme';
 import { createStyles } from '@/theme/use_theme';
 import { QrSign } from './qr_sign';
 
-export default function ShareOptions({ target, onDone }: { target: ShareTarget; onDone(): void }): ReactNode {
+interface Props {
+  target: ShareTarget;
+  showsCode: boolean;
+  onShowCode(): void;
+  onDone(): void;
+}
+
+export default function ShareOptions({ target, showsCode, onShowCode, onDone }: Props): ReactNode {
   const styles = useStyles();
   const navigation = useNavigate();
   const online = useOnline();
-  const [showsCode, setShowsCode] = useState(false);
   const subject = shareSubject(target);
   const collection = 'collection' in target ? target.collection : undefined;
   const renewLink = useRenewLink(collection);
@@ -63,12 +69,7 @@ export default function ShareOptions({ target, onDone }: { target: ShareTarget; 
         {hasShareMenu && <ListRow icon="share-variant" label="Share with…" onPress={actions.openMenu} />}
         <ListRow icon="link-variant" label="Copy link" onPress={closing(actions.copyLink)} />
         <ListRow icon="download" label="Save the picture" disabled={!online} onPress={actions.savePicture} />
-        <ListRow
-          icon="qrcode"
-          label="QR code"
-          hint="To show or print at a fair"
-          onPress={() => setShowsCode(true)}
-        />
+        <ListRow icon="qrcode" label="QR code" hint="To show or print at a fair" onPress={onShowCode} />
         {card && !key && (
           <ListRow
             icon="image-plus"

@@ -1,5 +1,6 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { bidPlaced, listingChanged, listingRoutes } from '@vitrine/domain/market/listings';
+import { collectionRoutes } from '@vitrine/domain/collections/collections';
 import { NOTIFICATION_KINDS } from '@vitrine/domain/core/notification_kinds';
 import type { Notification } from '@vitrine/domain/core/notifications';
 import { offerChanged, orderChanged } from '@vitrine/domain/market/deal_events';
@@ -15,6 +16,8 @@ import { whenConnected } from '@/services/api/socket';
 import { useOpenAlert } from './use_open_alert';
 import { reportSeen, useSeenAlerts } from './use_seen_alerts';
 
+export const canRemind = pushService.reminders !== undefined;
+
 /** Announces alerts as they come, and keeps the bell, listings and orders up to date. */
 export function useAlerts(): void {
   const refresh = useRefresh();
@@ -24,6 +27,8 @@ export function useAlerts(): void {
 
   const receive = useEffectEvent((alert: Notification) => {
     void refresh('notifications', 'activity');
+    if (NOTIFICATION_KINDS[alert.kind].mail === 'digest')
+      void refresh('comments', 'sharing', 'people', collectionRoutes.get);
     // A passing note is enough for what is urgent. The rest is mailed unless it is opened.
     if (NOTIFICATION_KINDS[alert.kind].mail === 'at_once') reportSeen(alert.refId);
     const inFront = navigator?.getCurrentRoute() as { name: string; params?: { id?: string } } | undefined;

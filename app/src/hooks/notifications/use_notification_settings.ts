@@ -20,7 +20,7 @@ export function useNotificationToggle(
   const refresh = useRefresh();
   return useInstantChoice(`notify ${kind}`, saved, async (on) => {
     await call(notificationRoutes.changeSettings, { body: { [kind]: on } });
-    await refresh(notificationRoutes.settings);
+    await refresh(notificationRoutes.settings, 'activity');
   });
 }
 

@@ -29,7 +29,7 @@ export function useFollowing(
   const refresh = useRefresh();
   const [following, choose] = useInstantChoice(`follow ${person.id}`, person.followedByMe, async (follow) => {
     await call(follow ? peopleRoutes.follow : peopleRoutes.unfollow, { params: { id: person.id } });
-    await refresh('people', 'discover', 'posts', 'stories', 'live');
+    await refresh('people', 'sharing', 'discover', 'posts', 'stories', 'live');
   });
   return [following, () => choose(!following)];
 }

@@ -5,9 +5,9 @@ import type { MenuAction } from '@/components/ui/overlays/menu';
 import { useMe } from '@/hooks/accounts/use_session';
 import { announceError, announceSaved } from '@/hooks/feedback';
 import { useApiMutation } from '@/hooks/use_api';
-import { confirm } from '@/hooks/use_confirm';
 import { useNavigate } from '@/hooks/use_navigate';
 import type { ScreenParams } from '@/types/screen_params';
+import { prepareToBlock } from './blocking';
 
 type Target = ScreenParams['Report'] & {
   /** Whose it is. */
@@ -25,14 +25,7 @@ export function useSafetyActions({ userId, onBlocked, ...target }: Target): Menu
   if (useMe().id === userId) return [];
 
   async function askToBlock(): Promise<void> {
-    const agreed = await confirm({
-      title: 'Block this collector?',
-      message:
-        "You will not see each other's things or be able to write, and follows between you end. You can undo a block in Settings.",
-      action: 'Block',
-      danger: true,
-    });
-    if (!agreed) return;
+    if (!(await prepareToBlock(userId))) return;
     await block.mutateAsync({ params: { id: userId } });
     announceSaved('Blocked.');
     if (onBlocked) onBlocked();

@@ -1,25 +1,19 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
+import type { Item } from '@vitrine/domain/collections/items';
 import type { Page } from '@vitrine/domain/core/common';
 import { postRoutes, type Post } from '@vitrine/domain/social/posts';
-import { useCallback } from 'react';
 import { announce } from '@/hooks/feedback';
 import { useInstantChoice } from '@/hooks/people/use_instant_choice';
 import { useApiMutation, useApiPages, useApiQuery, type ApiMutation, type PagedQuery } from '@/hooks/use_api';
 import { confirm } from '@/hooks/use_confirm';
+import { useRefreshOnFocus } from '@/hooks/use_refresh_on_focus';
 import { call } from '@/services/api/http';
 
 const query = { limit: 20 };
+const ON_HOME = ['posts', 'stories', 'live', 'discover', 'notifications'] as const;
 
-/** Home stays mounted under other screens, so it catches up whenever it comes back into view. */
 export function useFeed(): PagedQuery<Post> {
-  const client = useQueryClient();
-  useFocusEffect(
-    useCallback(() => {
-      for (const area of ['posts', 'stories', 'live'])
-        void client.refetchQueries({ queryKey: [area], type: 'active' }, { cancelRefetch: false });
-    }, [client]),
-  );
+  useRefreshOnFocus(ON_HOME);
   return useApiPages(postRoutes.feed, { query });
 }
 
@@ -31,25 +25,29 @@ export function usePost(id: string): UseQueryResult<Post> {
   return useApiQuery(postRoutes.get, { params: { id } });
 }
 
+export function usePickedUp(id: string): PagedQuery<Item> {
+  return useApiPages(postRoutes.pickups, { params: { id } });
+}
+
 export function useCreatePost(): ApiMutation<typeof postRoutes.create> {
   return useApiMutation(postRoutes.create);
 }
 
 /** Asks first, and resolves to whether it was deleted. */
-export function useDeletePost(id: string): () => Promise<boolean> {
+export function useDeletePost({ id, pickups }: Post): () => Promise<boolean> {
   const deletion = useApiMutation(postRoutes.delete);
   return async () => {
     if (
       !(await confirm({
-        title: 'Delete this post?',
-        message: 'This cannot be undone.',
+        title: `Delete this ${pickups ? 'card' : 'post'}?`,
+        message: `${pickups ? 'Its likes and comments go too. The pieces stay in your collection. ' : ''}This cannot be undone.`,
         action: 'Delete',
         danger: true,
       }))
     )
       return false;
     await deletion.mutateAsync({ params: { id } });
-    announce('Post deleted.');
+    announce(pickups ? 'Card deleted.' : 'Post deleted.');
     return true;
   };
 }

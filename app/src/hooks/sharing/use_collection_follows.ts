@@ -1,6 +1,7 @@
 import { collectionRoutes, type Collection } from '@vitrine/domain/collections/collections';
 import { sharingRoutes, type FollowedCollection } from '@vitrine/domain/social/sharing';
 import { useEffect } from 'react';
+import { announce, announceError } from '@/hooks/feedback';
 import { useInstantChoice } from '@/hooks/people/use_instant_choice';
 import { useApiMutation, useApiPages, useRefresh, type PagedQuery } from '@/hooks/use_api';
 import { call } from '@/services/api/http';
@@ -14,13 +15,20 @@ export function useCollectionFollow(
 ): [following: boolean, toggle: () => void] {
   const { id, followedByMe } = collection;
   const refresh = useRefresh();
-  const [following, choose] = useInstantChoice(`follow ${id}`, followedByMe, async (follow) => {
+  async function save(follow: boolean): Promise<void> {
     await call(follow ? sharingRoutes.follow : sharingRoutes.unfollow, {
       params: { id },
       query: { key: linkKey },
     });
+    // The follow may have been the only way in, and this is the last moment at which the key is at hand.
+    if (!follow && collection.visibility === 'link')
+      announce('Unfollowed. You will need its link to get back in.', {
+        label: 'Undo',
+        onPress: () => void save(true).catch(announceError),
+      });
     await refresh(collectionRoutes.get, sharingRoutes.followed);
-  });
+  }
+  const [following, choose] = useInstantChoice(`follow ${id}`, followedByMe, save);
   return [following, () => choose(!following)];
 }
 

@@ -1,13 +1,7 @@
 import { notificationCreated, type Notification } from '@vitrine/domain/core/notifications';
+import { reminders } from '@/services/device/reminders';
+import type { PushService } from '@/types/push_service';
 import { listen } from './socket';
-
-/** How alerts reach this device. A vendor's push would be another implementation of it. */
-export interface PushService {
-  /** Alerts arrive from now until the returned function is called. */
-  register(): () => void;
-  /** Returns the function that stops listening. */
-  onReceive(hear: (alert: Notification) => void): () => void;
-}
 
 const listeners = new Set<(alert: Notification) => void>();
 
@@ -18,4 +12,5 @@ export const pushService: PushService = {
     listeners.add(hear);
     return () => void listeners.delete(hear);
   },
+  reminders,
 };

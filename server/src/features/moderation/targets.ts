@@ -54,9 +54,14 @@ export const targets = [
   }),
   reportable('post', {
     async read(ctx, { viewerId }, id) {
-      const { authorId, caption, taggedItems, media } = await getPost(ctx, viewerId, id);
-      const lines = [caption, ...taggedItems.map((item) => item.title)];
-      return { authorId, lines, urls: media.map((file) => file.url) };
+      const { authorId, caption, taggedItems, media, pickups } = await getPost(ctx, viewerId, id);
+      const pickedUp = pickups?.items ?? [];
+      const lines = [caption, pickups?.name, ...[...taggedItems, ...pickedUp].map((item) => item.title)];
+      return {
+        authorId,
+        lines,
+        urls: [...media.map((file) => file.url), ...pickedUp.flatMap((item) => item.photoUrls)],
+      };
     },
     remove: removePost,
   }),

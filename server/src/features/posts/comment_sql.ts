@@ -3,7 +3,7 @@ import type { CommentPreview } from '@vitrine/domain/social/comments';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import { personVisible } from '#features/people/public.ts';
 
-export const commentExcerpt = sql<string>`left(comments.text, 140)`;
+export const commentExcerpt = sql<string>`regexp_replace(regexp_replace(comments.text, '\\s+', ' ', 'g'), '^(.{140}).+', '\\1…')`;
 
 /**
  * Which rows of `comments` someone who may see their subject sees. What the subject's owner cannot see, and so could

@@ -51,9 +51,8 @@ function visiblePosts(
       )`.as('collection'),
       pickupsOfPost.as('pickups'),
       commentPreview(viewerId, 'post', sql.ref('posts.id')).as('comments'),
-      sql<number>`(select count(*) ${likes} and ${personVisible(viewerId, 'postLikes.userId')})`.as(
-        'likeCount',
-      ),
+      sql<number>`(select count(*) ${likes} and ${personVisible(viewerId, 'postLikes.userId')}
+        and ${personVisible(sql.ref('posts.authorId'), 'postLikes.userId')})`.as('likeCount'),
       sql<boolean>`exists (select ${likes} and user_id = ${viewerId})`.as('likedByMe'),
     ])
     .where(postVisible(viewerId));

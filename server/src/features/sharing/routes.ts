@@ -1,3 +1,4 @@
+import { blockingRoutes } from '@vitrine/domain/social/blocking';
 import { sharingRoutes } from '@vitrine/domain/social/sharing';
 import { scopeOf } from '#features/collections/public.ts';
 import { handle } from '#platform/http/handler.ts';
@@ -23,10 +24,10 @@ export const routes = [
   handle(sharingRoutes.removeFollower, ({ ctx, viewer, params }) =>
     audience.removeFollower(ctx, viewer.id, params.id, params.userId),
   ),
-  handle(sharingRoutes.linksFollowed, ({ ctx, viewer, params }) =>
+  handle(blockingRoutes.linksFollowed, ({ ctx, viewer, params }) =>
     audience.listLinksFollowed(ctx, viewer.id, params.id),
   ),
-  handle(sharingRoutes.rememberViewer, ({ ctx, reply, session }) => rememberViewer(ctx, reply, session.id)),
+  handle(blockingRoutes.rememberViewer, ({ ctx, reply, session }) => rememberViewer(ctx, reply, session.id)),
   handle(sharingRoutes.likers, ({ ctx, viewer, params, query }) =>
     audience.listLikers(ctx, viewer.id, params.id, query),
   ),

@@ -2,6 +2,7 @@ import { pageOf, PageQuery } from '@vitrine/domain/core/common';
 import { defineRoutes } from '@vitrine/domain/core/route';
 import { z } from 'zod';
 import { mailSent } from '#adapters/mail.ts';
+import { purgeUser } from '#features/accounts/public.ts';
 import type { Area } from '#platform/area.ts';
 import { on } from '#platform/hooks.ts';
 import { notFound } from '#platform/http/errors.ts';
@@ -9,7 +10,7 @@ import { handle } from '#platform/http/handler.ts';
 import { isFromThisMachine } from '#platform/http/loopback.ts';
 import { pageById } from '#platform/http/paging.ts';
 import { newId } from '#platform/ids.ts';
-import { insertMail, listMail } from './repository.ts';
+import { deleteMailAbout, insertMail, listMail } from './repository.ts';
 
 const { outbox } = defineRoutes('notifications', {
   outbox: {
@@ -42,6 +43,7 @@ export const outboxArea: Area = {
     }),
   ],
   listeners: [
+    on(purgeUser, (ctx, { userId }) => deleteMailAbout(ctx.db, userId)),
     on(mailSent, (ctx, { userId, to, subject, text }) =>
       insertMail(ctx.db, { id: newId(), userId, address: to, subject, text }),
     ),

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import type { Slice } from '#platform/http/paging.ts';
@@ -23,4 +24,13 @@ export function listMail(
     .where('userId', '=', userId)
     .orderBy('id', 'desc');
   return (after ? newestFirst.where('id', '<', after) : newestFirst).limit(take).execute();
+}
+
+/** The mail of everyone who had news of this person, since it can quote their handle and their pieces. */
+export async function deleteMailAbout(db: Db, userId: string): Promise<void> {
+  await sql`delete from outbox_mail where user_id in (
+    select user_id from notifications where actor_id = ${userId}
+    union select unnest(array[buyer_id, seller_id]) from orders where ${userId} in (buyer_id, seller_id))`.execute(
+    db,
+  );
 }
