@@ -56,8 +56,8 @@ test('an owner searches, filters and sorts, and sees what visitors get', async (
 test('asking prices are typed down the list, which is remembered', async ({ server, open }) => {
   const { owner, path, items } = await smallShelf(server);
   const page = await open(owner, path);
-  await button(page, 'Show as three columns').click();
-  await button(page, 'Show as a list').click();
+  await button(page, 'Tiles or list').click();
+  await button(page, 'List', 'radio').click();
   await field(page, 'Asking price for Reef King #1').click();
   await page.keyboard.type('4,50\nabc\n$1,200\n');
   await expect(shown(page, 'Enter an amount')).toBeVisible();

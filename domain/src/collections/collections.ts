@@ -38,6 +38,7 @@ export function reachesNewPeople(from: Audience, to: Audience): boolean {
 
 export const CollectionView = z.enum(['binder', 'grid', 'list']);
 export type CollectionView = z.infer<typeof CollectionView>;
+export const VIEW_LABELS: Record<CollectionView, string> = { binder: 'Binder', grid: 'Grid', list: 'List' };
 
 /** The view and order that visitors get first, and the size of the binder's pages. */
 export const Presentation = z.object({

@@ -29,6 +29,11 @@ export const Item = z.object({
 });
 export type Item = z.infer<typeof Item>;
 
+/** Its listing's price, else what its owner asks. */
+export function priceOf({ listing, askingPriceCents }: Item): number | null {
+  return listing?.priceCents ?? askingPriceCents;
+}
+
 /** "PSA 9" for a graded item, else "Near mint". */
 export function conditionText(piece: Pick<Item, 'grade' | 'condition'> & Kinded): string | undefined {
   const { grade, condition } = piece;

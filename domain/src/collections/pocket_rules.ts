@@ -1,3 +1,5 @@
+import { formatCount } from '../core/wording.ts';
+
 export const POCKETS_PER_PAGE = [4, 9, 12] as const;
 export type PocketsPerPage = (typeof POCKETS_PER_PAGE)[number];
 
@@ -24,6 +26,19 @@ export function pageCountOf({
 /** "page 12, pocket 5" */
 export function pocketLabel(pocket: number, perPage: number): string {
   return `page ${pageOfPocket(pocket, perPage)}, pocket ${(pocket % perPage) + 1}`;
+}
+
+/** The page that a link names, or the nearest that exists. */
+export function askedPage(asked: string | undefined, pageCount = MAX_POCKET): number {
+  return Math.min(pageCount, Math.max(1, Math.trunc(Number(asked)) || 1));
+}
+
+/** "Page 2 of 8", or "Pages 1–2 of 8" for a spread. */
+export function openPagesLabel(first: number, pages: number, pageCount: number): string {
+  const last = Math.min(first + pages - 1, pageCount);
+  const open =
+    last > first ? `Pages ${formatCount(first)}–${formatCount(last)}` : `Page ${formatCount(first)}`;
+  return `${open} of ${formatCount(pageCount)}`;
 }
 
 export interface Placement {

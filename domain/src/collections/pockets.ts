@@ -20,6 +20,13 @@ export const Rearrangement = z.discriminatedUnion('action', [
 ]);
 export type Rearrangement = z.output<typeof Rearrangement>;
 
+export const BinderPages = z.object({
+  items: z.array(Item),
+  /** The nearest item before them and the nearest after, where there are such. */
+  neighbours: z.array(Item),
+});
+export type BinderPages = z.infer<typeof BinderPages>;
+
 const write = { access: 'member', params: IdParams, response: BulkResult, lengthy: true } as const;
 
 export const pocketRoutes = defineRoutes('collections', {
@@ -30,7 +37,7 @@ export const pocketRoutes = defineRoutes('collections', {
     access: 'anyone',
     params: IdParams,
     query: ViewQuery.extend({ page: z.coerce.number<number>().int().min(1).max(MAX_POCKET).optional() }),
-    response: z.object({ items: z.array(Item) }),
+    response: BinderPages,
   },
   move: {
     ...write,

@@ -16,3 +16,8 @@ export function namesOf(titles: readonly string[], count: number = titles.length
   const named = titles.slice(0, MOST_NAMED).map((title) => `“${title}”`);
   return named.join(', ') + (count > named.length ? ` and ${formatCount(count - named.length)} more` : '');
 }
+
+/** Whether a description or a bio is folded: it would take more than about two lines on a phone. */
+export function isLongText(text: string): boolean {
+  return text.length > 100 || text.split('\n').length > 2;
+}

@@ -139,7 +139,10 @@ test('a page holds as many pockets as the owner chose', async () => {
   expect(await ok(owner.patch(`/collections/${binder.id}`, shown))).toMatchObject(shown);
   const { items } = await ok(server.nobody.get(`${binder.path}?page=2`));
   expect(items.map(({ title, pocket }) => title + pocket)).toEqual(['f5', 'e7']);
-  expect(await ok(server.nobody.get(`${binder.path}?page=3`))).toEqual({ items: [] });
+  expect(await ok(server.nobody.get(`${binder.path}?page=3`))).toMatchObject({
+    items: [],
+    neighbours: [{ title: 'e' }],
+  });
   expect((await owner.patch(`/collections/${binder.id}`, { sort: 'value' })).status).toBe(422);
 });
 

@@ -20,6 +20,7 @@ interface Piece {
 interface Props {
   item: Piece;
   size?: PhotoSize;
+  eager?: boolean;
   /** Its name, for the placard, where no words stand beneath. A photo is then centred. */
   name?: string;
 }
@@ -50,13 +51,13 @@ function Placard({ item: { category, details = {} }, name }: Props): ReactNode {
 }
 
 /** Fills its parent with a piece's first photo, whole and with no bars around it, or else with a placard. */
-export function ItemArt({ item, size, name }: Props): ReactNode {
+export function ItemArt({ item, name, ...photo }: Props): ReactNode {
   const [url] = item.photoUrls;
   if (!url) return <Placard item={item} name={name} />;
   return (
     <Photo
       url={url}
-      size={size}
+      {...photo}
       placeholder={item.placeholders?.[0]}
       position={name ? 'center' : 'bottom'}
       style={styles.fill}

@@ -1,4 +1,4 @@
-import { conditionText, type Item } from '@vitrine/domain/collections/items';
+import { conditionText, priceOf, type Item } from '@vitrine/domain/collections/items';
 import { formatMoney } from '@vitrine/domain/core/money';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -14,7 +14,7 @@ import { ItemArt } from './item_art';
 
 export function PriceBadge({ item }: { item: Item }): ReactNode {
   const currency = useCurrency();
-  const cents = item.listing?.priceCents ?? item.askingPriceCents;
+  const cents = priceOf(item);
   if (item.quantity === 0) return <Badge label="Sold" />;
   if (cents === null) return null;
   const icon = item.listing ? (item.listing.type === 'auction' ? 'gavel' : 'cart') : undefined;

@@ -12,7 +12,7 @@ import { Loaded } from '@/components/ui/feedback/loaded';
 import { SectionTitle } from '@/components/ui/layout/section_title';
 import { Text } from '@/components/ui/text';
 import { useSearch } from '@/hooks/discover/use_discover';
-import { useNavigate } from '@/hooks/use_navigate';
+import { useOpenItem } from '@/hooks/collections/item/use_item_trail';
 import { usePageWidth } from '@/hooks/use_page_width';
 import { space } from '@/theme/theme';
 import { tileWithOwner } from './discover_shelves';
@@ -31,7 +31,7 @@ const PREVIEW_SIZE = 4;
 const MIN_TILE_WIDTH = 200;
 
 function Results({ kind, results, count }: { kind: Kind; results: SearchResults; count: number }): ReactNode {
-  const navigation = useNavigate();
+  const open = useOpenItem({ items: results.items });
   const across = Math.max(2, Math.floor(usePageWidth() / MIN_TILE_WIDTH));
   const grid = <Entry extends { id: string }>(
     entries: Entry[],
@@ -49,9 +49,7 @@ function Results({ kind, results, count }: { kind: Kind; results: SearchResults;
     return results.people.slice(0, count).map((person) => <PersonRow key={person.id} person={person} />);
   if (kind === 'collections') return grid(results.collections, tileWithOwner);
   if (kind === 'listings') return grid(results.listings, (listing) => <ListingTile listing={listing} />);
-  return grid(results.items, (item) => (
-    <ItemTile item={item} onPress={() => navigation.push('Item', { id: item.id })} />
-  ));
+  return grid(results.items, (item) => <ItemTile item={item} onPress={() => open(item)} />);
 }
 
 export function SearchResultList({ search }: { search: SearchFilters }): ReactNode {

@@ -1,6 +1,6 @@
 import type { Category } from '@vitrine/domain/core/categories';
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { ItemPicture } from '@/components/collections/item_picture';
 import { Row } from '@/components/ui/layout/layout';
 import { Photo } from '@/components/ui/photo';
@@ -17,12 +17,10 @@ interface Props {
   urls: readonly string[];
   placeholders?: readonly string[];
   category: Category;
-  /** The first photo's thumbnail is likely on the device, and shows until the larger one does. */
-  fromTile?: boolean;
 }
 
 /** An item's photos on its kind's colour: swipe between them, and tap one to zoom. */
-export function PhotoCarousel({ urls, placeholders, category, fromTile }: Props): ReactNode {
+export function PhotoCarousel({ urls, placeholders, category }: Props): ReactNode {
   const { kindColors } = useTheme();
   const styles = useStyles();
   const [width, setWidth] = useState(usePageWidth());
@@ -72,14 +70,7 @@ export function PhotoCarousel({ urls, placeholders, category, fromTile }: Props)
                 onPress={() => setZoomed(index)}
                 style={[styles.page, { width }]}
               >
-                {fromTile && index === 0 ? (
-                  <View style={styles.photo}>
-                    <Photo url={url} placeholder={placeholders?.[index]} style={StyleSheet.absoluteFill} />
-                    <Photo url={url} size="medium" style={StyleSheet.absoluteFill} />
-                  </View>
-                ) : (
-                  <Photo url={url} size="medium" placeholder={placeholders?.[index]} style={styles.photo} />
-                )}
+                <Photo url={url} size="medium" placeholder={placeholders?.[index]} style={styles.photo} />
               </Tappable>
             ))}
           </ScrollView>

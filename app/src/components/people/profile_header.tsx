@@ -15,6 +15,7 @@ import { useSafetyActions } from '@/hooks/people/use_safety_actions';
 import { useNavigate } from '@/hooks/use_navigate';
 import { TOUCH_TARGET } from '@/theme/theme';
 import { FollowButton } from './follow_button';
+import { FoldedText } from '@/components/ui/folded_text';
 
 function Count({ count, noun, onPress }: { count: number; noun: string; onPress(): void }): ReactNode {
   return (
@@ -92,7 +93,7 @@ export function ProfileHeader({ person, as }: { person: User; as?: 'visitor' }):
             </Column>
             <ShareButton target={{ user: person }} />
           </Row>
-          {bio !== '' && <Text size="small">{bio}</Text>}
+          <FoldedText text={bio} />
           <Row wrap gap="md" style={styles.counts}>
             <Count
               count={followerCount}

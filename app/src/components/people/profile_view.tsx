@@ -10,6 +10,7 @@ import { Segments } from '@/components/ui/controls/segments';
 import { usePerson } from '@/hooks/people/use_people';
 import { space } from '@/theme/theme';
 import { ProfileHeader } from './profile_header';
+import { FavouritePieces } from '@/components/collections/favourite_pieces';
 
 const TABS = { collections: CollectionShelves, posts: ProfilePosts, listings: ProfileListings };
 const TAB_CHOICES = choicesOf({ collections: 'Collections', posts: 'Posts', listings: 'Listings' });
@@ -26,6 +27,7 @@ export function ProfileView({ userId, as }: { userId: string; as?: 'visitor' }):
           header={
             <Column gap="sm" style={styles.header}>
               <ProfileHeader person={person} as={as} />
+              <FavouritePieces userId={userId} as={as} />
               <Segments choices={TAB_CHOICES} value={tab} onChange={setTab} />
             </Column>
           }

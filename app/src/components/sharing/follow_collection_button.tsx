@@ -8,12 +8,16 @@ import { useCollectionFollow, useRecordVisit } from '@/hooks/sharing/use_collect
 export function FollowCollectionButton({
   collection,
   linkKey,
+  brief,
 }: {
   collection: Collection;
   linkKey?: string;
+  /** Where there is room for one word. */
+  brief?: boolean;
 }): ReactNode {
   const [following, toggle] = useCollectionFollow(collection, linkKey);
   useRecordVisit(collection, linkKey);
+  const label = following ? 'Following' : 'Follow collection';
   return (
     <Button
       compact
@@ -21,7 +25,8 @@ export function FollowCollectionButton({
       disabled={useMe().id === collection.ownerId}
       variant={following ? 'secondary' : 'primary'}
       icon={following ? 'check' : 'plus'}
-      label={following ? 'Following' : 'Follow collection'}
+      label={brief && !following ? 'Follow' : label}
+      aria-label={label}
       onPress={toggle}
     />
   );

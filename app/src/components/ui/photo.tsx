@@ -14,6 +14,8 @@ interface Props {
   /** Items are shown whole; only faces and covers are cropped. */
   fit?: 'contain' | 'cover';
   position?: 'center' | 'bottom';
+  /** Loads while it is out of sight. */
+  eager?: boolean;
   style?: StyleProp<ImageStyle>;
 }
 
@@ -24,6 +26,7 @@ export function Photo({
   label = '',
   fit = 'contain',
   position,
+  eager,
   style,
 }: Props): ReactNode {
   const source = pictureSource(url, size);
@@ -33,6 +36,8 @@ export function Photo({
       recyclingKey={source.cacheKey ?? url}
       placeholder={placeholder ? { thumbhash: placeholder } : undefined}
       contentPosition={position}
+      loading={eager ? 'eager' : 'lazy'}
+      draggable={false}
       contentFit={fit}
       placeholderContentFit={fit}
       cachePolicy="memory-disk"

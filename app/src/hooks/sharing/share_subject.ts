@@ -4,12 +4,14 @@ import type { Item } from '@vitrine/domain/collections/items';
 import { sharePictureUrl } from '@vitrine/domain/social/sharing';
 import { absoluteUrl } from '@/services/api/http';
 
+export type SharedView = Partial<Record<'tag' | 'sort' | 'order' | 'view' | 'page', string>>;
+
 export type ShareTarget =
   | {
       collection: Collection;
       item?: Pick<Item, 'id' | 'title'>;
       /** What the collection is narrowed to or sorted by, for a link that shows just that. */
-      view?: { tag?: string; sort?: string; order?: string };
+      view?: SharedView;
     }
   | { user: UserSummary };
 

@@ -11,6 +11,7 @@ import { routes as trashRoutes } from './trash/routes.ts';
 import { trashSweeps } from './trash/service.ts';
 import { policies } from './policies.ts';
 import { routes as pocketRoutes } from './pockets/routes.ts';
+import { routes as favouriteRoutes } from './favourites/routes.ts';
 
 export const collectionsArea: Area = {
   policies,
@@ -21,6 +22,7 @@ export const collectionsArea: Area = {
     ...suggestingRoutes,
     ...arrangingRoutes,
     ...pocketRoutes,
+    ...favouriteRoutes,
     ...trashRoutes,
     ...saleRoutes,
     ...statsRoutes,

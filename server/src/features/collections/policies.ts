@@ -28,6 +28,12 @@ export const policies: Policies = {
     inExport: { leftOut: 'It follows from the listings and offers.' },
     looseIds: { holderId: ['varies'] },
   },
+  favourites: {
+    onItemDeletion: 'cascade',
+    onAccountDeletion: 'cascade',
+    onBlock: 'hidden',
+    inExport: { by: ['ownerId'] },
+  },
   pockets: {
     onItemDeletion: 'cascade',
     onAccountDeletion: 'cascade',

@@ -26,6 +26,7 @@ export {
   type CollectionRow,
   type StoredCollection,
 } from './repository.ts';
+export { getFavourites } from './favourites/service.ts';
 export { placeItems } from './pockets/placing.ts';
 export { itemPocket } from './pockets/pockets_sql.ts';
 export { placedBetween } from './pockets/repository.ts';

@@ -1,5 +1,5 @@
 import { CHOICE_FILTERS, ItemSort, SortOrder } from '@vitrine/domain/collections/item_search';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { UnsentItems } from '@/components/collections/adding/unsent_items';
 import { AddItemsMenu } from '@/components/collections/browsing/add_items_menu';
@@ -18,19 +18,37 @@ import { useSelection } from '@/hooks/collections/browsing/use_selection';
 import { useCollection } from '@/hooks/collections/use_collections';
 import { space } from '@/theme/theme';
 import type { ScreenProps } from '@/types/screen_params';
+import type { Collection } from '@vitrine/domain/collections/collections';
+import { askedPage, pageCountOf } from '@vitrine/domain/collections/pocket_rules';
+import { BinderHeading } from '@/components/collections/binder/binder_heading';
+import { BinderView } from '@/components/collections/binder/binder_view';
+import { IconButton } from '@/components/ui/controls/icon_button';
+import { useCollectionLayout } from '@/hooks/collections/browsing/use_layout';
+import { useNavigate } from '@/hooks/use_navigate';
+
+/** The link's order, else the owner's. Until that is known, the list is read in the likeliest. */
+function firstOrder(
+  params: ScreenProps<'Collection'>['params'],
+  collection?: Collection,
+): { sort: ItemSort; order: SortOrder | undefined } {
+  const sort = ItemSort.safeParse(params.sort).data;
+  if (sort) return { sort, order: SortOrder.safeParse(params.order).data };
+  return { sort: collection?.sort ?? 'pocket', order: collection?.sortOrder ?? 'asc' };
+}
 
 function CollectionPage({ params }: ScreenProps<'Collection'>): ReactNode {
   const { id, key, as } = params;
-  const query = useCollection(id, { key, as });
-  const browse = useBrowse(
-    { collectionId: id, key, as },
-    { ...params, sort: ItemSort.safeParse(params.sort).data, order: SortOrder.safeParse(params.order).data },
-  );
-  const [adding, setAdding] = useState(false);
+  const view = useMemo(() => ({ key, as }), [key, as]);
+  const navigation = useNavigate();
+  const query = useCollection(id, view);
   const shown = shownData(query);
+  const browse = useBrowse({ collectionId: id, key, as }, { ...params, ...firstOrder(params, shown) });
+  const [adding, setAdding] = useState(false);
   const isOwner = useMe().id === shown?.ownerId && !as;
   const ownSelection = useSelection(browse);
   const selection = isOwner ? ownSelection : undefined;
+  const layout = useCollectionLayout(shown, browse, { isOwner, asked: params.view });
+  const page = shown && layout.view === 'binder' ? askedPage(params.page, pageCountOf(shown)) : undefined;
 
   const empty = isOwner ? (
     <EmptyState
@@ -48,34 +66,61 @@ function CollectionPage({ params }: ScreenProps<'Collection'>): ReactNode {
     />
   );
 
+  function contents(collection: Collection): ReactNode {
+    const about = { collection, view, isOwner };
+    const notes = (
+      <>
+        {isOwner && <UnsentItems collectionId={id} />}
+        {isOwner && <MissingPhotos collectionId={id} browse={browse} />}
+      </>
+    );
+    const Heading = page ? BinderHeading : CollectionCard;
+    const heading = <Heading {...about} onAdd={() => setAdding(true)} />;
+    if (page) {
+      return (
+        <BinderView
+          {...about}
+          layout={layout}
+          heading={heading}
+          page={page}
+          onTurn={(to) => navigation.setParams({ page: String(to) })}
+        >
+          {notes}
+        </BinderView>
+      );
+    }
+    const top = (
+      <Column style={styles.top}>
+        {heading}
+        {notes}
+      </Column>
+    );
+    return <ItemBrowser {...{ browse, collection, selection, layout, empty, top }} />;
+  }
+
   return (
     <BrowseScreen
-      title={as ? 'As visitors see it' : 'Collection'}
+      title={as ? 'As visitors see it' : shown && page ? shown.name : 'Collection'}
+      selectable={!page}
       collection={shown}
       selection={selection}
-      actions={shown && <CollectionActions collection={shown} browse={browse} isOwner={isOwner} />}
+      actions={
+        shown && (
+          <>
+            {page && <IconButton icon="magnify" label="Search" onPress={layout.search} />}
+            <CollectionActions
+              collection={shown}
+              browse={browse}
+              isOwner={isOwner}
+              layout={layout}
+              page={page}
+            />
+          </>
+        )
+      }
     >
       <Loaded query={query} skeleton="page">
-        {(collection) => (
-          <ItemBrowser
-            browse={browse}
-            collection={collection}
-            selection={selection}
-            empty={empty}
-            top={
-              <Column style={styles.top}>
-                <CollectionCard
-                  collection={collection}
-                  isOwner={isOwner}
-                  linkKey={key}
-                  onAdd={() => setAdding(true)}
-                />
-                {isOwner && <UnsentItems collectionId={id} />}
-                {isOwner && <MissingPhotos collectionId={id} browse={browse} />}
-              </Column>
-            }
-          />
-        )}
+        {contents}
       </Loaded>
       <AddItemsMenu collectionId={id} open={adding} onClose={() => setAdding(false)} />
     </BrowseScreen>
@@ -83,10 +128,12 @@ function CollectionPage({ params }: ScreenProps<'Collection'>): ReactNode {
 }
 
 export default function CollectionScreen({ params }: ScreenProps<'Collection'>): ReactNode {
+  const { id, key, as } = params;
+  const { sort, order } = firstOrder(params, useCollection(id, { key, as }).data);
   // A link to another collection, or to another view of this one, starts afresh.
   return (
     <CollectionPage
-      key={[params.id, params.as, ...CHOICE_FILTERS.map((filter) => params[filter])].join()}
+      key={[id, as, sort, order, ...CHOICE_FILTERS.map((filter) => params[filter])].join()}
       params={params}
     />
   );

@@ -8,11 +8,13 @@ import { useBrowse } from '@/hooks/collections/browsing/use_browse';
 import { useSelection } from '@/hooks/collections/browsing/use_selection';
 import { useNavigate } from '@/hooks/use_navigate';
 import type { ScreenProps } from '@/types/screen_params';
+import { useLayout } from '@/hooks/collections/browsing/use_layout';
 
 export default function MyItemsScreen({ params }: ScreenProps<'MyItems'>): ReactNode {
   const navigation = useNavigate();
   const browse = useBrowse({}, params);
   const selection = useSelection(browse);
+  const layout = useLayout({ rememberAs: 'all' });
   return (
     <BrowseScreen
       title="Your items"
@@ -27,6 +29,7 @@ export default function MyItemsScreen({ params }: ScreenProps<'MyItems'>): React
     >
       <ItemBrowser
         browse={browse}
+        layout={layout}
         selection={selection}
         empty={
           <EmptyState

@@ -6,7 +6,10 @@ type Filters = Partial<Record<ChoiceFilter, string>>;
 
 declare module '@/types/screen_params' {
   interface ScreenParams {
-    Collection: Filters & { id: string; key?: string; as?: 'visitor'; sort?: string; order?: string };
+    Collection: Filters & { id: string; key?: string; as?: 'visitor' } & Partial<
+        Record<'sort' | 'order' | 'view' | 'page', string>
+      >;
+    ArrangeBinder: { id: string; page?: string };
     MyItems: Filters & { q?: string };
   }
 }
@@ -14,6 +17,7 @@ declare module '@/types/screen_params' {
 export const browsingArea: AppArea = {
   screens: [
     screen('Collection', 'collections/:id', () => import('./collection_screen')),
+    screen('ArrangeBinder', 'collections/:id/arrange', () => import('./arrange_binder_screen')),
     screen('MyItems', 'my-items', () => import('./my_items_screen')),
   ],
   Background: lazy(() => import('@/components/collections/browsing/copy_keeper')),

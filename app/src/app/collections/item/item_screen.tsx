@@ -1,26 +1,21 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
-import { UnsentItems } from '@/components/collections/adding/unsent_items';
-import { ItemActions } from '@/components/collections/item/item_actions';
-import { ItemFacts } from '@/components/collections/item/item_facts';
-import { ItemHeading } from '@/components/collections/item/item_heading';
 import { OwnerMenu, VisitorMenu } from '@/components/collections/item/item_menu';
-import { ItemPlace } from '@/components/collections/item/item_place';
-import { PrivatePanel } from '@/components/collections/item/private_panel';
-import { PhotoCarousel } from '@/components/media/photo_viewer';
-import { ItemReactions } from '@/components/sharing/item_reactions';
+import { ItemDetails } from '@/components/collections/item/item_details';
+import { useNeighbours } from '@/hooks/collections/item/use_item_trail';
+import { useNavigate } from '@/hooks/use_navigate';
 import { ShareButton } from '@/components/sharing/share_button';
-import { Column } from '@/components/ui/layout/layout';
 import { Loaded, shownData } from '@/components/ui/feedback/loaded';
 import { Screen } from '@/components/ui/layout/screen';
 import { useOpenedItem } from '@/hooks/collections/item/use_opened_item';
 import { useCollection } from '@/hooks/collections/use_collections';
-import { narrow } from '@/theme/theme';
 import type { ScreenProps } from '@/types/screen_params';
 
 export default function ItemScreen({ params: { id, key, as } }: ScreenProps<'Item'>): ReactNode {
   const view = { key, as };
-  const query = useOpenedItem(id, view);
+  const navigation = useNavigate();
+  const neighbours = useNeighbours(id, (next) => navigation.setParams({ id: next }));
+  const opened = useOpenedItem(id, view);
+  const query = { ...opened, data: opened.data ?? neighbours.listed };
   const shown = shownData(query);
   const collection = useCollection(shown?.collectionId, view).data;
   // Only the owner's copy has the private part, so a preview as a visitor gets a visitor's screen.
@@ -37,27 +32,7 @@ export default function ItemScreen({ params: { id, key, as } }: ScreenProps<'Ite
       actions={actions}
     >
       <Loaded query={query} skeleton="page">
-        {(item) => (
-          <ScrollView key={item.id}>
-            <PhotoCarousel
-              fromTile
-              urls={item.photoUrls}
-              placeholders={item.placeholders}
-              category={item.category}
-            />
-            <Column padded style={narrow}>
-              <Column gap="xs">
-                <ItemHeading item={item} />
-                <ItemReactions item={item} linkKey={key} />
-                <ItemActions item={item} collection={collection} view={view} />
-              </Column>
-              {item.private && <UnsentItems itemId={item.id} />}
-              <ItemFacts item={item} view={view} />
-              {item.private && <PrivatePanel item={item} facts={item.private} />}
-              {collection && <ItemPlace collection={collection} withOwner={!item.private} view={view} />}
-            </Column>
-          </ScrollView>
-        )}
+        {(item) => <ItemDetails item={item} collection={collection} view={view} neighbours={neighbours} />}
       </Loaded>
     </Screen>
   );

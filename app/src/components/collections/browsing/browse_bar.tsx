@@ -8,18 +8,14 @@ import { IconButton } from '@/components/ui/controls/icon_button';
 import { Column, Row } from '@/components/ui/layout/layout';
 import { SearchBox } from '@/components/ui/forms/search_box';
 import type { Browse } from '@/hooks/collections/browsing/use_browse';
-import { NEXT_LAYOUT, useLayout } from '@/hooks/collections/browsing/use_layout';
+import type { Layout } from '@/hooks/collections/browsing/use_layout';
 import { space } from '@/theme/theme';
 import { createStyles } from '@/theme/use_theme';
+import { VIEW_ICONS } from '@/const/view_icons';
+import { ViewMenu } from './view_menu';
 import { CountPill } from './count_pill';
 import { FLAG_LABELS, valueLabel } from './filter_labels';
 import { OfflineNotice } from './offline_notice';
-
-const LAYOUTS = {
-  1: { icon: 'format-list-bulleted', name: 'a list' },
-  2: { icon: 'view-grid-outline', name: 'two columns' },
-  3: { icon: 'apps', name: 'three columns' },
-} as const;
 
 function ActiveFilters({ browse }: { browse: Browse }): ReactNode {
   const styles = useStyles();
@@ -45,13 +41,13 @@ function ActiveFilters({ browse }: { browse: Browse }): ReactNode {
 interface Props {
   browse: Browse;
   collection?: Collection;
+  layout: Layout;
+  offersBinder: boolean;
   onFilter(): void;
 }
 
-export function BrowseBar({ browse, collection, onFilter }: Props): ReactNode {
+export function BrowseBar({ browse, collection, layout, offersBinder, onFilter }: Props): ReactNode {
   const styles = useStyles();
-  const { columns, next } = useLayout();
-  const layout = LAYOUTS[NEXT_LAYOUT[columns]];
   return (
     <Column gap="sm" style={styles.bar}>
       <CountPill browse={browse} collection={collection} />
@@ -59,12 +55,20 @@ export function BrowseBar({ browse, collection, onFilter }: Props): ReactNode {
         <Row gap="none" style={styles.tools}>
           <SearchBox
             label={collection ? 'Search this collection' : 'Search items'}
+            autoFocus={layout.searching}
             value={browse.text}
             onChange={browse.setText}
             style={styles.search}
           />
           {!collection && <BarcodeButton onCode={browse.setText} />}
-          <IconButton icon={layout.icon} label={`Show as ${layout.name}`} onPress={next} />
+          {offersBinder && (
+            <IconButton
+              icon={VIEW_ICONS.binder}
+              label="Show as a binder"
+              onPress={() => layout.show('binder')}
+            />
+          )}
+          <ViewMenu layout={layout} />
           <IconButton
             icon="filter-variant"
             label="Sort and filter"

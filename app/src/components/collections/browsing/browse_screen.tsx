@@ -12,15 +12,24 @@ interface Props {
   collection?: Collection;
   /** Only an owner has one. */
   selection?: Selection;
+  /** False for a view in which items cannot be ticked. */
+  selectable?: boolean;
   actions?: ReactNode;
   children: ReactNode;
 }
 
 /** The frame around a list of items. While selecting, its header and tab bar give way to the selection's. */
-export function BrowseScreen({ title, collection, selection, actions, children }: Props): ReactNode {
+export function BrowseScreen({
+  title,
+  collection,
+  selection,
+  selectable = true,
+  actions,
+  children,
+}: Props): ReactNode {
   const selecting = useSelectionFrame(selection);
   if (!selecting || !selection?.ids) {
-    const select = selection && (
+    const select = selection && selectable && (
       <IconButton
         icon="checkbox-multiple-marked-outline"
         label="Select items"

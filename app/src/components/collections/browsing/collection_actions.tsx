@@ -5,26 +5,38 @@ import { ShareButton } from '@/components/sharing/share_button';
 import { MoreButton, type MenuAction } from '@/components/ui/overlays/menu';
 import { useTogglePin, useTrashCollection } from '@/hooks/collections/arranging/use_collection_changes';
 import type { Browse } from '@/hooks/collections/browsing/use_browse';
-import { useLayout } from '@/hooks/collections/browsing/use_layout';
+import type { Layout } from '@/hooks/collections/browsing/use_layout';
 import { useSafetyActions } from '@/hooks/people/use_safety_actions';
 import { useNavigate } from '@/hooks/use_navigate';
 import { ActionSheet } from '../arranging/action_sheet';
 import { MergeSheet } from '../arranging/merge_sheet';
+import { PresentationSheet } from '../binder/presentation_sheet';
+import type { SharedView } from '@/hooks/sharing/share_subject';
 
 interface Props {
   collection: Collection;
   browse: Browse;
   isOwner: boolean;
+  layout: Layout;
+  /** The binder's page, while that is what shows. */
+  page?: number;
 }
 
-/** The part of what is on screen that a link can carry. */
-function sharedView({ filters, sort, order }: Browse): { tag?: string; sort?: string; order?: string } {
+/** The part of what is on screen that a link can carry, where it is not how the collection opens anyway. */
+function sharedView({ collection, browse: { filters, sort, order }, page }: Props): SharedView {
+  if (page)
+    return {
+      view: collection.view === 'binder' ? undefined : 'binder',
+      page: page > 1 ? String(page) : undefined,
+    };
   const [tag, anotherTag] = chosenValues(filters, 'tag');
-  const usual = SORTS[sort].ownerOnly || (sort === 'added' && order === SORTS.added.usualOrder);
+  const usual = SORTS[sort].ownerOnly || (sort === collection.sort && order === collection.sortOrder);
   return { tag: anotherTag ? undefined : tag, ...(!usual && { sort, order }) };
 }
 
-export function CollectionActions({ collection, browse, isOwner }: Props): ReactNode {
+export function CollectionActions(props: Props): ReactNode {
+  const { collection, isOwner, layout, page } = props;
+  const [presenting, setPresenting] = useState(false);
   const navigation = useNavigate();
   const { id, ownerId, mode, visibility, shareUrl } = collection;
   const safety = useSafetyActions({ targetKind: 'collection', targetId: id, userId: ownerId });
@@ -33,11 +45,27 @@ export function CollectionActions({ collection, browse, isOwner }: Props): React
   const trashing = useTrashCollection(collection, () => navigation.popTo('Tabs', { screen: 'Profile' }));
   const key = shareUrl?.split('?key=')[1];
   const ownerActions: (MenuAction | false)[] = [
+    page !== undefined && {
+      label: 'Edit',
+      icon: 'pencil',
+      onPress: () => navigation.navigate('CollectionEditor', { id }),
+    },
+    page !== undefined && {
+      label: 'Stats',
+      icon: 'chart-bar',
+      onPress: () => navigation.push('Stats', { collectionId: id }),
+    },
+    {
+      label: 'How it opens',
+      hint: 'The view and order that visitors get first',
+      icon: 'book-open-variant',
+      onPress: () => setPresenting(true),
+    },
     mode === 'for_sale' && {
       label: 'Set asking prices',
       hint: 'Type them down the list',
       icon: 'tag-outline',
-      onPress: () => useLayout.setState({ columns: 1 }),
+      onPress: () => layout.show('list'),
     },
     visibility !== 'private' && {
       label: 'View as a visitor',
@@ -81,8 +109,15 @@ export function CollectionActions({ collection, browse, isOwner }: Props): React
   const actions = isOwner ? ownerActions : safety;
   return (
     <>
-      <ShareButton target={{ collection, view: sharedView(browse) }} />
+      <ShareButton target={{ collection, view: sharedView(props) }} />
       {actions.length > 0 && <MoreButton title={collection.name} actions={actions} />}
+      {presenting && (
+        <PresentationSheet
+          collection={collection}
+          onSaved={layout.show}
+          onClose={() => setPresenting(false)}
+        />
+      )}
       {merging && <MergeSheet source={collection} onClose={() => setMerging(false)} />}
       {trashing.error && (
         <ActionSheet title="Not deleted" request={trashing} onClose={trashing.dismissError} />

@@ -1,6 +1,6 @@
-import { VISIBILITY_LABELS, type Collection } from '@vitrine/domain/collections/collections';
+import { VISIBILITY_LABELS, type Collection, type ViewQuery } from '@vitrine/domain/collections/collections';
 import { countOf } from '@vitrine/domain/core/wording';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { FollowCollectionButton } from '@/components/sharing/follow_collection_button';
 import { Avatar } from '@/components/ui/avatar';
@@ -16,33 +16,18 @@ import { BORDER, CARD_RADIUS, narrow, space, TOUCH_TARGET } from '@/theme/theme'
 import { createStyles } from '@/theme/use_theme';
 import { CollectionCover } from '../collection_cover';
 import { ModeBadge } from '../mode_badge';
+import { FoldedText } from '@/components/ui/folded_text';
 
 const LONG_NAME = 30;
-const LONG_DESCRIPTION = 90;
 
-interface Props {
+export interface HeadingProps {
   collection: Collection;
   isOwner: boolean;
-  linkKey?: string;
+  view: ViewQuery;
   onAdd(): void;
 }
 
-function Description({ text }: { text: string }): ReactNode {
-  const [open, setOpen] = useState(false);
-  if (text.length <= LONG_DESCRIPTION) return text ? <Text size="small">{text}</Text> : null;
-  return (
-    <Tappable label={null} aria-expanded={open} onPress={() => setOpen(!open)}>
-      <Text size="small" numberOfLines={open ? undefined : 2}>
-        {text}
-      </Text>
-      <Text size="small" weight="bold" color="accent">
-        {open ? 'Less' : 'Read more'}
-      </Text>
-    </Tappable>
-  );
-}
-
-export function CollectionCard({ collection, isOwner, linkKey, onAdd }: Props): ReactNode {
+export function CollectionCard({ collection, isOwner, view, onAdd }: HeadingProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigate();
   const { id, owner, visibility } = collection;
@@ -70,7 +55,7 @@ export function CollectionCard({ collection, isOwner, linkKey, onAdd }: Props): 
               </Text>
             </Row>
           </Row>
-          <Description text={collection.description} />
+          <FoldedText text={collection.description} />
           {visibility !== 'private' && (
             <Text size="small">{countOf(collection.followerCount, 'follower')}</Text>
           )}
@@ -97,7 +82,7 @@ export function CollectionCard({ collection, isOwner, linkKey, onAdd }: Props): 
         <Row style={[styles.actions, styles.visitorActions]}>
           <Tappable
             label={null}
-            onPress={() => navigation.push('User', { id: owner.id })}
+            onPress={() => navigation.push('User', { id: owner.id, as: view.as })}
             style={styles.owner}
           >
             <Avatar user={owner} size={28} />
@@ -105,7 +90,7 @@ export function CollectionCard({ collection, isOwner, linkKey, onAdd }: Props): 
               @{owner.handle}
             </Text>
           </Tappable>
-          <FollowCollectionButton collection={collection} linkKey={linkKey} />
+          <FollowCollectionButton collection={collection} linkKey={view.key} />
         </Row>
       )}
     </View>

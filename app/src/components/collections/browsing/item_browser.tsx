@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { Collection } from '@vitrine/domain/collections/collections';
 import type { Item } from '@vitrine/domain/collections/items';
+import { KIND_SHAPES } from '@vitrine/domain/core/shapes';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/controls/button';
@@ -8,9 +9,10 @@ import { EmptyState } from '@/components/ui/feedback/empty_state';
 import { PagedList } from '@/components/ui/layout/paged_list';
 import { Sheet } from '@/components/ui/overlays/sheet';
 import type { Browse } from '@/hooks/collections/browsing/use_browse';
-import { useLayout, type Columns } from '@/hooks/collections/browsing/use_layout';
+import type { Layout } from '@/hooks/collections/browsing/use_layout';
 import type { Selection } from '@/hooks/collections/browsing/use_selection';
 import { useNavigate } from '@/hooks/use_navigate';
+import { useOpenItem } from '@/hooks/collections/item/use_item_trail';
 import { ItemTile } from '../item_tile';
 import { BrowseBar } from './browse_bar';
 import { FilterButtons, FilterPanel } from './filter_panel';
@@ -19,10 +21,13 @@ import { ItemRow } from './item_row';
 import { usePinnedBar } from './pinned_bar';
 import { usePriceInputs } from './use_price_inputs';
 
+/** Stepping this close to the end of what is loaded reads the next page. */
+const READ_AHEAD = 10;
 const AS_SOON_AS_SEEN = { minimumViewTime: 0 };
 
 interface Props {
   browse: Browse;
+  layout: Layout;
   /** Without it, all of one's own items. */
   collection?: Collection;
   /** Only an owner has one. */
@@ -52,15 +57,8 @@ function NoMatches({ browse, isOwner }: { browse: Browse; isOwner: boolean }): R
   );
 }
 
-function ItemList({
-  browse,
-  collection,
-  selection,
-  top,
-  empty,
-  columns,
-}: Props & { columns: Columns }): ReactNode {
-  const navigation = useNavigate();
+function ItemList({ browse, collection, selection, layout, top, empty }: Props): ReactNode {
+  const columns = layout.view === 'list' ? 1 : layout.density;
   const list = useRef<FlashListRef<Item>>(null);
   const [topHeight, setTopHeight] = useState(0);
   const [filtering, setFiltering] = useState(false);
@@ -70,7 +68,13 @@ function ItemList({
   const { listProps, overlay } = usePinnedBar(
     <View onLayout={({ nativeEvent }) => setTopHeight(nativeEvent.layout.height)}>{top}</View>,
     topHeight,
-    <BrowseBar browse={browse} collection={collection} onFilter={() => setFiltering(true)} />,
+    <BrowseBar
+      browse={browse}
+      collection={collection}
+      layout={layout}
+      offersBinder={Boolean(collection?.itemCount) && !selection?.ids}
+      onFilter={() => setFiltering(true)}
+    />,
   );
 
   const showFirstResults = useEffectEvent(() => {
@@ -81,20 +85,28 @@ function ItemList({
   const asked = JSON.stringify([browse.filters, browse.sort, browse.order]);
   useEffect(() => showFirstResults(), [asked]);
 
+  const open = useOpenItem(
+    {
+      items: browse.query.data ?? [],
+      onReach(_item, index) {
+        const { data = [], hasNextPage, fetchNextPage } = browse.query;
+        if (hasNextPage && index + READ_AHEAD >= data.length) void fetchNextPage({ cancelRefetch: false });
+      },
+    },
+    browse.source,
+  );
+
   function render(item: Item, index: number): ReactNode {
-    const { key, as } = browse.source;
     const toggle = selection && (() => selection.toggle(item.id));
     const props = {
       item,
       note: itemNote(item, browse),
       selected: selection?.ids?.has(item.id),
-      onPress:
-        (selection?.ids && toggle) ||
-        (() => navigation.push('Item', { id: item.id, ...(key && { key }), ...(as && { as }) })),
+      onPress: (selection?.ids && toggle) || (() => open(item)),
       onLongPress: toggle,
     };
     return columns > 1 ? (
-      <ItemTile {...props} />
+      <ItemTile shape={collection && KIND_SHAPES[collection.category]} {...props} />
     ) : (
       <ItemRow {...props} priceInput={pricing && priceInput(item, index)} />
     );
@@ -132,9 +144,9 @@ function ItemList({
 }
 
 export function ItemBrowser(props: Props): ReactNode {
-  const columns = useLayout((layout) => layout.columns);
+  const { view, density } = props.layout;
   // FlashList would keep a grid's row heights in the list that follows it.
-  return <ItemList key={columns} columns={columns} {...props} />;
+  return <ItemList key={view + density} {...props} />;
 }
 
 const styles = StyleSheet.create({ browser: { flex: 1, overflow: 'hidden' } });

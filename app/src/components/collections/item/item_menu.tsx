@@ -7,6 +7,8 @@ import { useSafetyActions } from '@/hooks/people/use_safety_actions';
 import { useNavigate } from '@/hooks/use_navigate';
 import { MoveItemSheet } from '../arranging/move_item_sheet';
 import { SaleSheet } from './sale_sheet';
+import { MAX_FAVOURITES } from '@vitrine/domain/collections/favourites';
+import { useFavourite } from '@/hooks/collections/use_favourites';
 
 export function VisitorMenu({ item }: { item: Item }): ReactNode {
   const actions = useSafetyActions({ targetKind: 'item', targetId: item.id, userId: item.ownerId });
@@ -15,6 +17,7 @@ export function VisitorMenu({ item }: { item: Item }): ReactNode {
 
 export function OwnerMenu({ item }: { item: Item }): ReactNode {
   const navigation = useNavigate();
+  const [isFavourite, toggleFavourite] = useFavourite(item);
   const trash = useTrashItem(item);
   const [sheet, setSheet] = useState<'move' | 'sale' | null>(null);
   const close = (): void => setSheet(null);
@@ -24,6 +27,13 @@ export function OwnerMenu({ item }: { item: Item }): ReactNode {
       <MoreButton
         title={item.title}
         actions={[
+          item.quantity > 0 && {
+            label: isFavourite ? 'Remove from favourites' : 'Add to favourites',
+            hint: `Your profile leads with up to ${MAX_FAVOURITES}`,
+            icon: isFavourite ? 'crown' : 'crown-outline',
+            needsNetwork: true,
+            onPress: toggleFavourite,
+          },
           {
             label: 'Move',
             hint: 'To another collection',

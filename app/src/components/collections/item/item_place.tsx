@@ -8,17 +8,19 @@ import { ListRow } from '@/components/ui/layout/list_row';
 import { useNavigate } from '@/hooks/use_navigate';
 import { CollectionCover } from '../collection_cover';
 import { ModeBadge } from '../mode_badge';
+import { PocketLink } from './pocket_link';
 
 const PICTURE = 44;
 
 interface Props {
   collection: Collection;
+  pocket: number | null;
   withOwner: boolean;
   view: ViewQuery;
 }
 
 /** Where an item stands, and whose it is. */
-export function ItemPlace({ collection, withOwner, view }: Props): ReactNode {
+export function ItemPlace({ collection, pocket, withOwner, view }: Props): ReactNode {
   const navigation = useNavigate();
   const { id, name, mode, itemCount, owner } = collection;
   return (
@@ -39,6 +41,7 @@ export function ItemPlace({ collection, withOwner, view }: Props): ReactNode {
         }
         onPress={() => navigation.navigate('Collection', { id, ...view })}
       />
+      {typeof pocket === 'number' && <PocketLink pocket={pocket} collection={collection} view={view} />}
       {withOwner && (
         <ListRow
           role="link"

@@ -14,7 +14,7 @@ import { useApiMutation } from '@/hooks/use_api';
 import { call } from '@/services/api/http';
 import { sendQueuedEditsFirst } from '../adding/queue';
 
-function undoneText({ count, kept }: UndoResult): string {
+export function undoneText({ count, kept }: UndoResult): string {
   if (kept === 0) return 'Undone';
   return `Undone for ${countOf(count, 'item')}. Left ${countOf(kept, 'item')} changed since.`;
 }

@@ -40,3 +40,17 @@ export async function writePockets(db: Db, changes: readonly PocketChange[]): Pr
     from unnest(${changes.map(([itemId]) => itemId)}::uuid[], ${changes.map(([, , after]) => after)}::integer[]) as next (item_id, pocket)
     where pockets.item_id = next.item_id`.execute(db);
 }
+
+/** What is in a run of pockets, with the nearest item beyond each end. */
+export async function idsAround(
+  db: Db,
+  collectionId: string,
+  first: number,
+  last: number,
+): Promise<string[]> {
+  const { rows } = await sql<Placement>`
+    (${filled(collectionId)} and pocket < ${first} order by pocket desc limit 1)
+    union all (${filled(collectionId)} and pocket between ${first} and ${last})
+    union all (${filled(collectionId)} and pocket > ${last} order by pocket limit 1)`.execute(db);
+  return rows.map(({ itemId }) => itemId);
+}

@@ -5,9 +5,9 @@ import { planMoves, planRearrangement } from './plans.ts';
 import { getBinderPages, rearrangePockets } from './service.ts';
 
 export const routes = [
-  handle(pocketRoutes.page, async ({ ctx, viewer, params, query }) => ({
-    items: await getBinderPages(ctx, scopeOf(viewer, query), params.id, query.page ?? 1),
-  })),
+  handle(pocketRoutes.page, ({ ctx, viewer, params, query }) =>
+    getBinderPages(ctx, scopeOf(viewer, query), params.id, query.page ?? 1),
+  ),
   handle(pocketRoutes.move, ({ ctx, viewer, params, body }) =>
     rearrangePockets(ctx, viewer.id, params.id, (ctx, collection) => planMoves(ctx, collection, body.moves)),
   ),

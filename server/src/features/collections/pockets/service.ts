@@ -11,7 +11,8 @@ import type { Scope } from '../scope.ts';
 import { record } from '../undo/journal.ts';
 import { replacePlacements } from './placing.ts';
 import type { PocketPlan } from './plans.ts';
-import { placedBetween } from './repository.ts';
+import { idsAround } from './repository.ts';
+import type { BinderPages } from '@vitrine/domain/collections/pockets';
 
 /** The items on `pages` pages from `page` on, in the order of their pockets. */
 export async function getBinderPages(
@@ -20,18 +21,17 @@ export async function getBinderPages(
   id: string,
   page: number,
   pages = 1,
-): Promise<Item[]> {
+): Promise<BinderPages> {
   const { pocketsPerPage } = await requireVisibleCollection(ctx, scope, id);
   const first = firstPocketOf(page, pocketsPerPage);
-  const placed = await placedBetween(ctx.db, id, first, first + pages * pocketsPerPage - 1);
-  const rows = await shownItems(
-    ctx.db,
-    placed.map(({ itemId }) => itemId),
-  );
-  return rows
+  const last = first + pages * pocketsPerPage - 1;
+  const rows = await shownItems(ctx.db, await idsAround(ctx.db, id, first, last));
+  const isBeyond = ({ pocket }: Item): boolean => Number(pocket) < first || Number(pocket) > last;
+  const all = rows
     .filter((row) => row.collectionId === id && row.pocket !== null)
     .sort((one, other) => Number(one.pocket) - Number(other.pocket))
     .map((row) => itemView(ctx, scope.viewerId, row));
+  return { items: all.filter((item) => !isBeyond(item)), neighbours: all.filter(isBeyond) };
 }
 
 /** Carries out a plan, which is made while the collection is locked, and keeps its Undo. */

@@ -1,0 +1,71 @@
+import type { ViewQuery } from '@vitrine/domain/collections/collections';
+import type { Item } from '@vitrine/domain/collections/items';
+import { firstPocketOf } from '@vitrine/domain/collections/pocket_rules';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Loaded, shownData } from '@/components/ui/feedback/loaded';
+import { useBinderPage } from '@/hooks/collections/binder/use_binder';
+import { useCurrency } from '@/hooks/use_server_info';
+import { BORDER, space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
+import type { BinderGeometry } from '@/utils/binder_geometry';
+import { Pocket } from './pocket';
+
+export interface PageProps {
+  collectionId: string;
+  view: ViewQuery;
+  geometry: BinderGeometry;
+  /** The pocket that is picked, or null for none. Given only while arranging, when empty pockets can be pressed too. */
+  picked?: number | null;
+  onPress(pocket: number, item: Item | undefined): void;
+}
+
+export const BinderPage = memo(function BinderPage({
+  collectionId,
+  view,
+  page,
+  picked,
+  ...shared
+}: PageProps & { page: number }): ReactNode {
+  const styles = useStyles();
+  const currency = useCurrency();
+  const query = useBinderPage(collectionId, view, page);
+  const items = shownData(query)?.items;
+  const { perPage, pages, page: size } = shared.geometry;
+  const pockets = Array.from({ length: perPage }, (_, at) => firstPocketOf(page, perPage) + at);
+  const failed = !items && (query.error !== null || query.isPaused);
+  return (
+    <View role="group" aria-label={`Page ${page}`} aria-busy={!items && !failed} style={[size, styles.page]}>
+      <View style={[styles.sheet, pages === 2 && page % 2 === 1 ? styles.left : styles.right]} />
+      {failed ? (
+        <Loaded query={query}>{() => null}</Loaded>
+      ) : (
+        pockets.map((pocket) => (
+          <Pocket
+            key={pocket}
+            pocket={pocket}
+            item={items?.find((item) => item.pocket === pocket)}
+            loading={!items}
+            currency={currency}
+            picked={picked === undefined ? undefined : picked === pocket}
+            {...shared}
+          />
+        ))
+      )}
+    </View>
+  );
+});
+
+const useStyles = createStyles((colors) => ({
+  page: { justifyContent: 'center' },
+  sheet: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: BORDER,
+    borderRadius: space.xs,
+    borderColor: colors.trim,
+    backgroundColor: colors.binder,
+  },
+  left: { borderTopLeftRadius: space.lg, borderBottomLeftRadius: space.lg, right: 1 },
+  right: { borderTopRightRadius: space.lg, borderBottomRightRadius: space.lg, left: 1 },
+}));

@@ -1,0 +1,77 @@
+import { priceOf, type Item } from '@vitrine/domain/collections/items';
+import { pocketLabel } from '@vitrine/domain/collections/pocket_rules';
+import { formatMoney } from '@vitrine/domain/core/money';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Tappable } from '@/components/ui/controls/tappable';
+import { Text } from '@/components/ui/text';
+import { ART_RADIUS } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
+import { pocketCorner } from '@/utils/binder_geometry';
+import { ItemArt } from '../item_art';
+import type { PageProps } from './binder_page';
+
+/** Wider than this, a thumbnail would look soft. */
+const THUMB_WIDTH = 200;
+
+interface Props extends Pick<PageProps, 'geometry' | 'onPress'> {
+  pocket: number;
+  item: Item | undefined;
+  loading: boolean;
+  currency: string;
+  /** Given only while arranging. */
+  picked: boolean | undefined;
+}
+
+export function Pocket({ pocket, item, loading, currency, picked, geometry, onPress }: Props): ReactNode {
+  const styles = useStyles();
+  const { perPage, pocket: size, artHeight } = geometry;
+  const place = [styles.place, size, pocketCorner(geometry, pocket)];
+  const sleeve = [
+    styles.sleeve,
+    { height: artHeight },
+    !item && (loading ? styles.loading : styles.empty),
+    picked && styles.picked,
+  ];
+  if (loading || (!item && picked === undefined)) return <View style={[place, sleeve]} />;
+  const cents = item ? priceOf(item) : null;
+  const price = cents === null ? undefined : formatMoney(cents, currency);
+  return (
+    <Tappable
+      testID="pocket"
+      label={[item?.title ?? 'Empty', price, pocketLabel(pocket, perPage), picked && 'picked']
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => onPress(pocket, item)}
+      style={place}
+    >
+      <View aria-hidden style={sleeve}>
+        {item && (
+          <ItemArt eager item={item} name={item.title} size={size.width > THUMB_WIDTH ? 'medium' : 'thumb'} />
+        )}
+      </View>
+      {price && (
+        <Text
+          size="caption"
+          weight="bold"
+          color="gold"
+          centered
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.1}
+          style={styles.price}
+        >
+          {price}
+        </Text>
+      )}
+    </Tappable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  place: { position: 'absolute' },
+  sleeve: { borderRadius: ART_RADIUS, overflow: 'hidden' },
+  loading: { backgroundColor: colors.field },
+  empty: { borderWidth: 1, borderColor: colors.seam },
+  picked: { boxShadow: `0 0 0 2px ${colors.binder}, 0 0 0 5px ${colors.gold}`, transform: [{ scale: 0.92 }] },
+  price: { marginTop: 2 },
+}));

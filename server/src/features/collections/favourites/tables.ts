@@ -1,0 +1,7 @@
+export {};
+
+declare module '#platform/database/tables.ts' {
+  interface Tables {
+    favourites: { itemId: string; ownerId: string; createdAt: Date };
+  }
+}
