@@ -41,7 +41,7 @@ end $$;
 -- Many rows at once are a batch of an import, whose card stays open for the next batch.
 create function announce_new_items() returns trigger language plpgsql as $$
 begin
-  perform open_pickups(collection_id, min(created_at), min(created_at) + (count(*) > 1)::integer * interval '30 seconds')
+  perform open_pickups(collection_id, min(arrived_at), min(arrived_at) + (count(*) > 1)::integer * interval '30 seconds')
   from new_rows group by collection_id order by collection_id;
   return null;
 end $$;

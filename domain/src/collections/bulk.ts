@@ -129,6 +129,15 @@ export const SelectionSummary = z.object({
 });
 export type SelectionSummary = z.infer<typeof SelectionSummary>;
 
+export const CombinePreview = z.object({
+  /** So many items would become so many. */
+  items: z.int(),
+  into: z.int(),
+  /** The first of those, each under the id that it keeps. */
+  groups: z.array(z.object({ id: Id, title: z.string(), facts: z.string(), items: z.int(), pieces: z.int() })),
+});
+export type CombinePreview = z.infer<typeof CombinePreview>;
+
 const write = { method: 'POST', access: 'member', lengthy: true } as const;
 
 export const bulkRoutes = defineRoutes('collections', {
@@ -153,6 +162,21 @@ export const bulkRoutes = defineRoutes('collections', {
     summary: "Move all of a collection's items into another, and put it in the trash",
     params: IdParams,
     body: z.object({ intoId: Id }),
+    response: BulkResult,
+  },
+  combinePreview: {
+    method: 'GET',
+    path: '/collections/:id/combine',
+    summary: 'The identical items in a collection, as they would be combined',
+    access: 'member',
+    params: IdParams,
+    response: CombinePreview,
+  },
+  combine: {
+    ...write,
+    path: '/collections/:id/combine',
+    summary: 'Combine the items that agree in every fact, adding up their pieces',
+    params: IdParams,
     response: BulkResult,
   },
   history: {

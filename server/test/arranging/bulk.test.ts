@@ -37,7 +37,7 @@ describe('choosing items', () => {
     const rest = await ok(owner.bulk(move));
     expect([await owner.counts(from), await owner.counts(to)]).toEqual([
       [0, 0],
-      [6750, 6750],
+      [4500, 6750],
     ]);
     expect(await ok(owner.undo(rest))).toEqual({ count: 4500, kept: 0 });
     expect(await ok(owner.undo(spares))).toEqual({ count: 2250, kept: 0 });
@@ -188,7 +188,7 @@ describe('moving some of the pieces', () => {
     });
     expect(await owner.item(item)).toEqual({ ...item, quantity: 3 });
     await ok(owner.bulk({ ...move, pieces: 3 }));
-    expect(idsOf(await owner.itemsIn(to))).toEqual(idsOf(item, part));
+    expect(idsOf(await owner.itemsIn(to))).toEqual(idsOf(part));
   });
 
   test('"spares only" leaves one of each, and the totals as they were', async () => {

@@ -105,7 +105,7 @@ async function check(world) {
       );
     if (collection.merged) expect(held).toEqual([]);
   }
-  expect(items.filter((item) => item.quantity < 1)).toEqual([]);
+  expect(items.filter((item) => item.quantity < 1 && !item.trashed_at)).toEqual([]);
   expect(sum(items, (item) => item.quantity)).toBe(world.pieces);
   expect(sum(items, (item) => item.quantity * item.private.pricePaidCents)).toBe(world.cost);
   const [photo] = await server.sql('select reference_count from media where id = $1', items[0].photo_ids);

@@ -134,6 +134,6 @@ test('a sale recorded on moved pieces outlasts the Undo of the move', async () =
   await ok(me.post(`/items/${part.id}/sales`, { priceCents: 700 }));
   await me.edit(part, { quantity: 2 });
   await ok(me.undo(moved));
-  expect((await me.read(`/items/${part.id}/sales`)).items).toMatchObject([{ priceCents: 700 }]);
-  expect(await me.counts(from)).toEqual([2, 3]);
+  expect((await me.read(`/items/${ids[0]}/sales`)).items).toMatchObject([{ priceCents: 700 }]);
+  expect(await me.counts(from)).toEqual([1, 3]);
 });

@@ -1,4 +1,8 @@
 import type { Area } from '#platform/area.ts';
+import { on } from '#platform/hooks.ts';
+import { erasingItems } from './trash/erasing.ts';
+import { forgetErased, sweepEmptied } from './twins/emptied.ts';
+import { followJoins } from './twins/hooks.ts';
 import { forgetOldActions } from './undo/journal.ts';
 import { routes as arrangingRoutes } from './bulk/routes.ts';
 import { routes as findingRoutes } from './finding/routes.ts';
@@ -27,5 +31,6 @@ export const collectionsArea: Area = {
     ...saleRoutes,
     ...statsRoutes,
   ],
-  sweeps: [...trashSweeps, forgetOldActions],
+  sweeps: [...trashSweeps, forgetOldActions, sweepEmptied],
+  listeners: [on(erasingItems, (ctx, { ownerId, itemIds }) => forgetErased(ctx, ownerId, itemIds)), ...followJoins('itemSales', 'id'), ...followJoins('itemJoins', 'id')],
 };

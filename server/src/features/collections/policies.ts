@@ -54,6 +54,9 @@ export const policies: Policies = {
     onBlock: 'unrelated',
     inExport: 'archive',
   },
+  itemSplits: { onItemDeletion: { removedBy: 'its foreign key; a root id only names a family' }, onAccountDeletion: 'cascade', onBlock: 'unrelated', inExport: { leftOut: 'It holds only ids.' }, looseIds: { rootId: ['items'] } },
+  itemJoins: { onItemDeletion: { removedBy: 'its foreign key; a root id only names a family' }, onAccountDeletion: 'cascade', onBlock: 'unrelated', inExport: { leftOut: 'It serves Undo and later imports.' }, looseIds: { rootId: ['items'] } },
+  itemJoinRows: { onItemDeletion: 'cascade', onAccountDeletion: 'cascade', onBlock: 'unrelated', inExport: { leftOut: 'It serves Undo.' },  },
   bulkActions: {
     onItemDeletion: 'unrelated',
     onAccountDeletion: 'cascade',

@@ -10,10 +10,13 @@ export {
   listSalesIn,
   pagesOfItems,
   refreshItemStatistics,
+  lockFacts,
+  piecesSoldOf,
+  updateFacts,
+  type LockedFacts,
 } from './importing/repository.ts';
 export {
   createPrivateCollection,
-  replaceFacts,
   trashImported,
   type CollectionSeed,
 } from './importing/service.ts';
@@ -44,6 +47,10 @@ export {
 export { lockItemsForSale } from './stock/repository.ts';
 export { addPurchases } from './stock/service.ts';
 export type { Hold } from './stock/tables.ts';
+export { inBatches } from './bulk/rewriting.ts';
+export { waitForTurn } from './bulk/selection_repository.ts';
+export { followJoins, itemsJoined, itemsParted } from './twins/hooks.ts';
+export { reverted } from './undo/reverting.ts';
 export { collectionView } from './views.ts';
 export {
   forgetValuesFrom,

@@ -1,4 +1,5 @@
 import { reportable } from '#features/accounts/public.ts';
+import { followJoins } from '#features/collections/public.ts';
 import type { Area } from '#platform/area.ts';
 import { policies } from './policies.ts';
 import { deleteComment } from './repository.ts';
@@ -9,6 +10,7 @@ export const commentsArea: Area = {
   policies,
   routes,
   listeners: [
+...followJoins('comments', 'id'),
     reportable('comment', {
       async read(ctx, reporter, id) {
         const { authorId, text } = await getComment(ctx, reporter, id);

@@ -6,6 +6,7 @@ import { newId } from '#platform/ids.ts';
 import { requireOwnCollection } from '../access.ts';
 import { refuseIfHeld, type Holdable } from '../holds.ts';
 import type { Change, ItemWith } from './facts.ts';
+import { findRejoins } from '../twins/joining.ts';
 import type { Done } from '../undo/journal.ts';
 import { splitItems } from './rewrite_repository.ts';
 import { inBatches, rewriteItems } from './rewriting.ts';
@@ -54,6 +55,7 @@ export async function moveItems(ctx: Context, ownerId: string, move: Move): Prom
   return {
     description: `Moved ${what} to ${target.name}`,
     changes,
+    joins: await findRejoins(ctx, ownerId, changes),
     sources: homes.filter(({ id }) => left.has(id)),
   };
 }

@@ -1,8 +1,8 @@
 import { FACT_SQL_TYPES, ITEM_FACTS } from '@vitrine/domain/collections/item_facts';
-import { ITEM_LIMITS } from '@vitrine/domain/collections/items';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import { arrivalIn } from '../items/arrival_sql.ts';
+import { copyValues } from '../values/recording_repository.ts';
 import type { Change, Fact, ItemWith } from './facts.ts';
 import { among } from './selection_repository.ts';
 
@@ -13,7 +13,7 @@ const FACT_TYPES: Record<Fact, string> = {
 };
 
 /** What both halves of a split item have. */
-const SHARED_COLUMNS = ['ownerId', 'photoIds', ...ITEM_FACTS.filter((fact) => fact !== 'quantity')];
+const SHARED_COLUMNS = ['ownerId', 'photoIds', 'createdAt', ...ITEM_FACTS.filter((fact) => fact !== 'quantity')];
 const sharedColumns = (table = ''): RawBuilder<unknown> =>
   sql.join(SHARED_COLUMNS.map((column) => sql.ref(table + column)));
 
@@ -52,15 +52,14 @@ export async function writeFacts(db: Db, changes: readonly Change[], now: Date):
 }
 
 function splitsOf(changes: readonly Change[]): RawBuilder<unknown> {
-  const rows = changes.map(({ id, before, after, split }) => ({
+  const rows = changes.map(({ id, after, split }) => ({
     id,
     original: split?.originalId,
     pieces: split?.pieces,
-    source: before.collectionId,
     target: after.collectionId,
   }));
   return sql`json_to_recordset(${JSON.stringify(rows)})
-    as split (id uuid, original uuid, pieces integer, source uuid, target uuid)`;
+    as split (id uuid, original uuid, pieces integer, target uuid)`;
 }
 
 /** Takes pieces from each original, and makes a copy of it that has them. */
@@ -71,29 +70,12 @@ export async function splitItems(db: Db, changes: readonly Change[], now: Date):
       from ${splitsOf(changes)} where items.id = split.original
       returning split.id, split.target, split.pieces, ${sharedColumns('items.')}
     )
-    insert into items (id, collection_id, quantity, ${sharedColumns()}, created_at, updated_at)
+    insert into items (id, collection_id, quantity, ${sharedColumns()}, updated_at, moved_at)
     select *, ${now}, ${now} from original`.execute(db);
-}
-
-/** Gives each copy's pieces back, where neither half has changed since. Resolves to how many it rejoined. */
-export async function rejoinItems(db: Db, changes: readonly Change[], now: Date): Promise<number> {
-  // The test is a value, not a filter, so that no statistics can turn two look-ups by id into a search.
-  const unchanged = sql`(
-    select part.collection_id = split.target and whole.collection_id = split.source
-      and part.trashed_at is null and whole.trashed_at is null and part.quantity = split.pieces
-      and whole.quantity between 1 and ${ITEM_LIMITS.quantity} - split.pieces
-      and (${sharedColumns('part.')}) is not distinct from (${sharedColumns('whole.')})
-      and not exists (select from listings where item_id = part.id)
-      and not exists (select from item_sales where item_id = part.id)
-    from items part, items whole where part.id = split.id and whole.id = split.original)`;
-  const { numAffectedRows } = await sql`
-    with rejoined as (
-      delete from items using ${splitsOf(changes)} where items.id = split.id and ${unchanged}
-      returning split.original, split.pieces
-    )
-    update items set quantity = quantity + rejoined.pieces, updated_at = ${now}
-    from rejoined where items.id = rejoined.original`.execute(db);
-  return Number(numAffectedRows);
+  await sql`
+    insert into item_splits (item_id, root_id, split_at)
+    select id, coalesce((select root_id from item_splits where item_id = original), original), ${now} from ${splitsOf(changes)}`.execute(db);
+  await copyValues(db, changes.flatMap(({ id, split }) => (split ? { fromId: split.originalId, toId: id } : [])));
 }
 
 export async function deleteItems(db: Db, ids: readonly string[]): Promise<void> {

@@ -97,22 +97,18 @@ export async function refreshItemStatistics(db: Db): Promise<void> {
   )`.execute(db);
 }
 
-/** Locks those of the items that nothing holds and that were last edited by `editedBy`. */
-export function lockUnedited(
-  db: Db,
-  ownerId: string,
-  ids: string[],
-  editedBy: Date,
-): Promise<IdentifiedFacts[]> {
+export type LockedFacts = IdentifiedFacts & { heldPieces: number; updatedAt: Date };
+
+/** Those of the items that are not in the trash. */
+export function lockFacts(db: Db, ownerId: string, ids: string[]): Promise<LockedFacts[]> {
   return db
     .selectFrom('items')
-    .select([...ITEM_FACTS, 'id'])
+    .select([...ITEM_FACTS, 'id', 'heldPieces', 'updatedAt'])
     .where(sql<boolean>`id = any(${ids})`)
     .where('ownerId', '=', ownerId)
-    .where('heldPieces', '=', 0)
-    .where('updatedAt', '<=', editedBy)
+    .where('trashedAt', 'is', null)
     .orderBy('id')
-    .forUpdate()
+    .forNoKeyUpdate()
     .execute();
 }
 
@@ -153,4 +149,11 @@ export async function markTrashed(db: Db, ids: string[], now: Date): Promise<voi
     .set({ trashedAt: now })
     .where(sql<boolean>`id = any(${ids})`)
     .execute();
+}
+
+/** For a row of `items` under this name: the pieces that sales and trades have taken from it. */
+export function piecesSoldOf(item: string): RawBuilder<number> {
+  const id = sql.ref(`${item}.id`);
+  return sql`((select coalesce(sum(quantity), 0) from item_sales where item_id = ${id}) + (
+    select count(*) from listings where item_id = ${id} and status = 'sold'))`;
 }

@@ -5,13 +5,12 @@ import { isUniqueViolation } from '#platform/database/connection.ts';
 import { refuseIfHeld } from '../holds.ts';
 import { insertCollection, type StoredCollection } from '../repository.ts';
 import { trashCollection } from '../service.ts';
-import type { Replacement } from '@vitrine/domain/collections/item_facts';
 import * as items from './repository.ts';
 
 export type CollectionSeed = Pick<
   StoredCollection,
   'id' | 'name' | 'description' | 'chosenCategory' | 'coverId'
->;
+> & Partial<Pick<StoredCollection, 'view' | 'sort' | 'sortOrder' | 'pocketsPerPage'>>;
 
 export async function createPrivateCollection(
   ctx: Context,
@@ -29,33 +28,6 @@ export async function createPrivateCollection(
     if (!isUniqueViolation(error, 'collections_name_key')) throw error;
     throw conflict('name_taken', `You have just made a collection called “${seed.name}”. Try again.`);
   });
-}
-
-/** Passes over items that are listed, sold from, or edited after `editedBy`. Resolves to what changes the others back. */
-export async function replaceFacts(
-  ctx: Context,
-  ownerId: string,
-  changes: Replacement[],
-  editedBy: Date,
-): Promise<Replacement[]> {
-  if (changes.length === 0) return [];
-  const unedited = await items.lockUnedited(
-    ctx.db,
-    ownerId,
-    changes.map(({ id }) => id),
-    editedBy,
-  );
-  const byId = new Map(unedited.map((item) => [item.id, item]));
-  const steps = changes.flatMap((change) => {
-    const before = byId.get(change.id);
-    return before?.quantity === change.whileQuantity ? { before, change } : [];
-  });
-  await items.updateFacts(
-    ctx.db,
-    steps.map(({ change }) => change),
-    ctx.clock.now(),
-  );
-  return steps.map(({ before, change }) => ({ ...before, whileQuantity: change.quantity }));
 }
 
 /** A collection among `createdIds` that holds nothing else goes to the trash whole, so that it comes back whole. */

@@ -4,6 +4,7 @@ import { transaction } from '#platform/database/transaction.ts';
 import { invalidField } from '#platform/http/errors.ts';
 import { requireOwnCollection } from '../access.ts';
 import { updateCollection } from '../repository.ts';
+import { findRejoins } from '../twins/joining.ts';
 import { record } from '../undo/journal.ts';
 import { carryFollows } from './repository.ts';
 import { rewriteItems } from '../bulk/rewriting.ts';
@@ -37,6 +38,7 @@ export function mergeCollection(
     return record(ctx, ownerId, {
       description: `Merged ${source.name} into ${target.name}`,
       changes,
+      joins: await findRejoins(ctx, ownerId, changes),
       sources: [source],
       merge: { sourceId, targetId, followerIds },
     });

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
+import { wentIntoTwin } from '../twins/repository.ts';
 
 type Doomed = { id: string; ownerId: string }[];
 
@@ -10,6 +11,7 @@ export function lockExpiredItems(db: Db, oldest: Date): Promise<Doomed> {
     .selectFrom('items')
     .select(['id', 'ownerId'])
     .where('trashedAt', '<=', oldest)
+    .where(sql<boolean>`not ${wentIntoTwin}`)
     .orderBy('trashedAt')
     .limit(BATCH_SIZE)
     .forUpdate()

@@ -11,6 +11,8 @@ import { insertAction, listActions } from './journal_repository.ts';
 import { inBatches } from '../bulk/rewriting.ts';
 import type { MergeRecord } from './tables.ts';
 import type { PocketRecord } from '../pockets/tables.ts';
+import { joinItems } from '../twins/joining.ts';
+import type { Join } from '../twins/tables.ts';
 
 const UNDO_MS = UNDO_HOURS * HOUR;
 
@@ -25,15 +27,17 @@ export interface Done {
   sources?: readonly Audience[];
   merge?: MergeRecord;
   pockets?: PocketRecord;
+  /** Still to be made: they belong to the action, which has no id before it is recorded. */
+  joins?: Join[];
 }
 
 /** Keeps what an action changed, for its Undo. */
 export async function record(
   ctx: Context,
   ownerId: string,
-  { description, changes, sources = [], merge, pockets }: Done,
+  { description, changes, sources = [], merge, pockets, joins = [] }: Done,
 ): Promise<BulkResult> {
-  const count = (pockets?.changes ?? changes).length;
+  const count = (pockets?.changes ?? changes).length || joins.length;
   if (count === 0 && !merge) return { count: 0, description: 'Nothing needed changing', undoId: null };
   const action = {
     id: newId(),
@@ -45,6 +49,7 @@ export async function record(
     createdAt: ctx.clock.now(),
   };
   await insertAction(ctx.db, action, inBatches(changes));
+  await joinItems(ctx, ownerId, joins, action.id);
   return { count, description, undoId: action.id };
 }
 

@@ -11,8 +11,9 @@ import { oldestUndoable } from './journal.ts';
 import { lockAction, takeChanges } from './journal_repository.ts';
 import { dropCarriedFollows } from '../merge/repository.ts';
 import { reverted } from './reverting.ts';
-import { rejoinItems } from '../bulk/rewrite_repository.ts';
-import { factsOf, inBatches, rewriteItems } from '../bulk/rewriting.ts';
+import { findRejoins, joinItems, partItems } from '../twins/joining.ts';
+import { joinsOfAction } from '../twins/repository.ts';
+import { factsOf, rewriteItems } from '../bulk/rewriting.ts';
 import { lockCollections, lockItems, selected, waitForTurn } from '../bulk/selection_repository.ts';
 import { revertPockets } from '../pockets/placing.ts';
 
@@ -34,17 +35,13 @@ function withTimeLeft(ctx: Context, facts: Partial<Facts>): Partial<Facts> {
   return Date.parse(facts.trashedAt) < earliest ? { trashedAt: new Date(earliest).toISOString() } : facts;
 }
 
-async function revertChanges(
+function revertChanges(
   ctx: Context,
   changes: Change[],
   destinations: StoredCollection[],
-): Promise<number> {
-  let rejoined = 0;
-  for (const batch of inBatches(changes.filter(({ split }) => split)))
-    rejoined += await rejoinItems(ctx.db, batch, ctx.clock.now());
-  // A half that could not be rejoined moves back as an item of its own.
+): Promise<Change[]> {
   const byId = new Map(changes.map((change) => [change.id, change]));
-  const rewritten = await rewriteItems(ctx, [...byId.keys()], {
+  return rewriteItems(ctx, [...byId.keys()], {
     reads: Object.keys(changes[0]?.after ?? {}) as Fact[],
     doing: 'undo this',
     destinations,
@@ -53,7 +50,6 @@ async function revertChanges(
       return reverted([withTimeLeft(ctx, before), after, factsOf(item, after)]);
     },
   });
-  return rejoined + rewritten.length;
 }
 
 export function undoAction(ctx: Context, ownerId: string, id: string): Promise<UndoResult> {
@@ -69,7 +65,8 @@ export function undoAction(ctx: Context, ownerId: string, id: string): Promise<U
     if (action.undone) throw conflict('already_undone', 'This has been undone already.');
     const changes = await takeChanges(ctx.db, id);
     if (action.pockets) return revertPockets(ctx, ownerId, action.pockets);
-    const itemIds = changes.flatMap(({ id, split }) => (split ? [id, split.originalId] : id));
+    const joins = await joinsOfAction(ctx.db, id);
+    const itemIds = [...changes.map((change) => change.id), ...joins.map(({ itemId }) => itemId)];
     const { collectionIds } = await lockItems(ctx.db, selected(ctx.db, ownerId, { ids: itemIds }));
     const involved = [...collectionIds, ...action.sources.map((source) => source.id)];
     let collections = await lockCollections(ctx.db, ownerId, involved);
@@ -80,7 +77,10 @@ export function undoAction(ctx: Context, ownerId: string, id: string): Promise<U
     }
     const byId = new Map(collections.map((collection) => [collection.id, collection]));
     for (const source of action.sources) requireWayBack(source, byId.get(source.id));
-    const count = await revertChanges(ctx, changes, collections);
-    return { count, kept: changes.length - count };
+    const parted = await partItems(ctx, ownerId, id);
+    const back = await revertChanges(ctx, changes, collections);
+    if (action.sources.length > 0) await joinItems(ctx, ownerId, await findRejoins(ctx, ownerId, back), null);
+    const [undone, all] = changes.length > 0 ? [back, changes] : [parted, joins];
+    return { count: undone.length, kept: all.length - undone.length };
   });
 }
