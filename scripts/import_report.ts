@@ -45,6 +45,7 @@ async function report(file: string, asItems: boolean): Promise<string[]> {
     const { preview } = planImport(await readSource(file), request, [], {
       add: (item) => items.push(item),
       change: () => undefined,
+      remember: () => undefined,
     });
     return asItems
       ? items.map(({ id, collectionId, ...facts }) => JSON.stringify(facts))

@@ -26,7 +26,9 @@ if (flags.includes('--help') || flags.includes('-h')) end(helpFor(name), 0);
 
 const unknown = flags.find((flag) => flag !== command.flag);
 if (unknown) end(`There is no option ${unknown}. Usage: vitrine ${command.form}`);
-if (given.length !== (command.takes ? 1 : 0)) end(`Usage: vitrine ${command.form}`);
+const verbs = given.splice(0, command.verb ? 1 : 0);
+const countFits = command.takes === 'files' ? given.length > 0 : given.length === (command.takes ? 1 : 0);
+if (verbs[0] !== command.verb || !countFits) end(`Usage: vitrine ${command.form}`);
 if (name === 'start' && flags.includes('--local') === Boolean(process.env.PUBLIC_URL)) {
   end(
     process.env.PUBLIC_URL
@@ -44,4 +46,7 @@ const isCheckout = existsSync(path.join(ROOT, SOURCE));
 if (isCheckout || !hasOwnToolchain()) useToolchain();
 if (isCheckout) installPackages();
 if (isCheckout && name === 'start') buildWebApp();
-handOver(isCheckout ? SOURCE : 'server/dist/bundle/cli.js', [[name, ...new Set(flags)].join(' '), ...given]);
+handOver(isCheckout ? SOURCE : 'server/dist/bundle/cli.js', [
+  [name, ...verbs, ...new Set(flags)].join(' '),
+  ...given,
+]);

@@ -1,7 +1,7 @@
 const SETTINGS = `Settings come from the environment. Give every command the same DATA_DIR, DATABASE_URL and S3_
 settings as the server. They are all listed in docs/operating.md.`;
 
-/** @type {Record<string, { form: string, summary: string, details: string, flag?: string, takes?: string }>} */
+/** @type {Record<string, { form: string, summary: string, details: string, flag?: string, verb?: string, takes?: string }>} */
 export const COMMANDS = {
   start: {
     form: 'start [--local]',
@@ -35,6 +35,14 @@ server's files have moved, say where with FROM_DATA_DIR or FROM_S3_BUCKET.`,
     details: `Stop every server, and run it with the new S3_ settings. It copies from where the files were, and
 deletes nothing. If the old bucket has other keys, give them as FROM_S3_ACCESS_KEY_ID and
 FROM_S3_SECRET_ACCESS_KEY. If it is interrupted, run it again.`,
+  },
+  checklists: {
+    form: 'checklists add <files>',
+    verb: 'add',
+    takes: 'files',
+    summary: 'Load or update checklists for everyone',
+    details: `It reads CSV, XLSX and ODS sheets, and the JSON of pokemon-tcg-data, Scryfall and MTGJSON. The server
+may be running or stopped. docs/checklist-files.md says where to get such files.`,
   },
   moderator: {
     form: 'moderator <handle> [--remove]',

@@ -57,6 +57,12 @@ const COMMANDS: Record<string, Command> = {
       : 'Run "vitrine start --local"';
     return `Restored the backup of ${manifest.createdAt} (${contents(manifest, files)}). ${next} to serve it.`;
   },
+  async 'checklists add'(config, _first, cleanup) {
+    const { connectToExisting } = await import('./operating/connection.ts');
+    const { loadChecklistsForAll } = await import('#features/imports/public.ts');
+    const { db } = await connectToExisting(config, cleanup);
+    return (await loadChecklistsForAll(db, process.argv.slice(3))).join('\n');
+  },
   moderator: setRole('moderator'),
   'moderator --remove': setRole('user'),
 };

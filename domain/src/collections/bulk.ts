@@ -134,7 +134,9 @@ export const CombinePreview = z.object({
   items: z.int(),
   into: z.int(),
   /** The first of those, each under the id that it keeps. */
-  groups: z.array(z.object({ id: Id, title: z.string(), facts: z.string(), items: z.int(), pieces: z.int() })),
+  groups: z.array(
+    z.object({ id: Id, title: z.string(), facts: z.string(), items: z.int(), pieces: z.int() }),
+  ),
 });
 export type CombinePreview = z.infer<typeof CombinePreview>;
 

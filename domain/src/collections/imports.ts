@@ -5,6 +5,7 @@ import { keysOf, pick } from '../core/records.ts';
 import { FACT_HEADERS, FACTS } from './item_facts.ts';
 import { Item } from './items.ts';
 import { MediaUrl } from '../core/media.ts';
+import { Staying, UndoPreview } from './import_undo.ts';
 import { defineRoutes } from '../core/route.ts';
 
 const MB = 1024 * 1024;
@@ -32,6 +33,7 @@ export const TARGET_LABELS = {
   owned: 'Owned?',
   wanted: 'Wish list?',
   id: 'Vitrine ID',
+  exported: 'When exported',
   photos: 'Photos',
 } as const;
 export type Target = keyof typeof TARGET_LABELS;
@@ -50,6 +52,8 @@ export const ImportChoices = z.object({
   collectionId: Id.nullish(),
   /** Without `collectionId`: updates the collections that have the file's names, instead of making new ones. */
   updateSameNamed: z.boolean().optional(),
+  /** Changes only the values of items that are there: in `collectionId`, or else in every collection. */
+  valuesOnly: z.boolean().optional(),
   /** By column id. Columns that are left out keep the proposal. */
   mapping: z.record(z.string().max(500), Target).optional(),
   answers: z.record(z.string().max(500), z.string().max(200)).optional(),
@@ -85,6 +89,9 @@ export const ImportPreview = z.object({
   added: z.int(),
   changed: z.int(),
   same: z.int(),
+  /** How many items get another quantity, and the first of them. */
+  recounted: z.int(),
+  recounts: z.array(z.object({ id: Id, title: z.string(), from: z.int(), to: z.int() })),
   skipped: z.array(z.object({ row: z.int(), reason: z.string(), sheet: z.string().optional() })),
   columns: z.array(ImportColumn),
   questions: z.array(ImportQuestion),
@@ -102,9 +109,11 @@ export const ImportSummary = z.object({
   id: Id,
   fileName: z.string(),
   status: z.enum(['preview', 'running', 'done', 'failed']),
-  /** Items added or changed so far, and their pieces. */
+  /** Rows that have added or changed an item so far, and their pieces. */
   imported: z.int(),
   pieces: z.int(),
+  /** Those items. They are fewer where rows were combined. */
+  itemsWritten: z.int(),
   undone: z.boolean(),
   createdAt: Timestamp,
 });
@@ -116,8 +125,14 @@ export const Import = ImportSummary.extend({
   /** From 0 to 1. */
   progress: z.number(),
   collectionIds: z.array(Id),
+  /** The sets of a ticked sheet, which are now tracked. */
+  checklistIds: z.array(Id),
   /** Photos of an archive that were missing or damaged. */
   photosLost: z.int(),
+  /** False once nothing that it added or changed is left. */
+  undoable: z.boolean(),
+  /** After an undo. */
+  staying: Staying,
 });
 export type Import = z.infer<typeof Import>;
 
@@ -194,8 +209,8 @@ export const importRoutes = defineRoutes('imports', {
     ...ofImport,
     method: 'GET',
     path: '/imports/:id/undo',
-    summary: 'What undoing would trash and change back',
-    response: z.object({ added: z.int(), edited: z.int(), changed: z.int() }),
+    summary: 'What undoing would trash, change back and leave',
+    response: UndoPreview,
   },
   undo: {
     ...ofImport,

@@ -29,7 +29,8 @@ const WAYS = {
 test.each(Object.keys(WAYS))('items %s leave their private facts in no table or file', async (way) => {
   const marker = `zq${randomUUID().slice(0, 8)}`;
   const owner = await server.signUp();
-  const send = (method, path, body, key = randomUUID()) => owner.send(method, path, body, { 'idempotency-key': key });
+  const send = (method, path, body, key = randomUUID()) =>
+    owner.send(method, path, body, { 'idempotency-key': key });
   const sheet = (note) => `Title,Private note,Location\nReef King,${marker} ${note},${marker} attic\n`;
   const { collectionIds, items } = await importFile(server, owner, sheet('first'));
   const shelf = await ok(owner.patch(`/collections/${collectionIds[0]}`, { visibility: 'community' }));
@@ -48,7 +49,13 @@ test.each(Object.keys(WAYS))('items %s leave their private facts in no table or 
   const ids = idsOf(items, made);
   await ok(send('PATCH', `/items/${made.id}`, { private: { location: marker } }));
   await ok(send('POST', `/items/${made.id}/sales`, { note: marker }));
-  await ok(send('POST', '/items/bulk', { ids, action: 'edit', changes: { private: { location: `${marker} safe` } } }));
+  await ok(
+    send('POST', '/items/bulk', {
+      ids,
+      action: 'edit',
+      changes: { private: { location: `${marker} safe` } },
+    }),
+  );
   const traces = async () => placesWith(await everythingStored(server), [marker]);
   expect(await traces()).toEqual(expect.arrayContaining(['items', 'idempotency_keys', 'bulk_batches']));
 

@@ -29,7 +29,13 @@ export function NamedItems({ items, total, onLeave }: Props): ReactNode {
   return (
     <Column gap="xs">
       {shown.map(({ id, title, hint, figure }) => (
-        <ListRow key={id} label={title} hint={hint} trailing={<Text weight="bold">{figure}</Text>} onPress={() => open(id)} />
+        <ListRow
+          key={id}
+          label={title}
+          hint={hint}
+          trailing={<Text weight="bold">{figure}</Text>}
+          onPress={() => open(id)}
+        />
       ))}
       {shown.length < items.length ? (
         <Button variant="quiet" icon="chevron-down" label={rest} onPress={() => setAll(true)} />

@@ -19,7 +19,7 @@ const TARGETS = Target.options.map((value): Choice<Target> => ({
   label: TARGET_LABELS[value],
   icon: PRIVATE_TARGETS.includes(value) ? 'lock' : undefined,
 }));
-const OURS_ALONE: Target[] = ['id', 'photos'];
+const OURS_ALONE: Target[] = ['id', 'exported', 'photos'];
 const SHOWN_AT_FIRST = 12;
 
 interface Props {

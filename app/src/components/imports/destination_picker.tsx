@@ -10,7 +10,7 @@ import { SectionTitle } from '@/components/ui/layout/section_title';
 import { Text } from '@/components/ui/text';
 import { VISIBILITY_ICONS } from '@/const/visibility_icons';
 
-export type Landing = 'new' | 'same_named' | 'picked';
+export type Landing = 'new' | 'same_named' | 'picked' | 'values';
 
 const SHOWN = 12;
 
@@ -41,6 +41,9 @@ export function DestinationPicker({ file, landing, collectionId, onChange }: Pro
         ]
       : []),
     { value: 'picked', label: 'One of mine' },
+    ...(landing === 'values' || file.columns.some(({ target }) => target === 'value')
+      ? [{ value: 'values' as const, label: 'Values only' }]
+      : []),
   ];
   return (
     <Column gap="sm">
@@ -54,6 +57,11 @@ export function DestinationPicker({ file, landing, collectionId, onChange }: Pro
       />
       {landing === 'picked' ? (
         <CollectionSelect value={collectionId} onChange={(id) => onChange('picked', id)} />
+      ) : landing === 'values' ? (
+        <Text size="small" color="muted">
+          Items that you have, in any collection, get this file’s value. Nothing is added, and nothing else
+          changes.
+        </Text>
       ) : (
         destinations.slice(0, SHOWN).map(({ id, name, visibility, isNew, added }) => (
           <Row key={id} gap="md">
@@ -68,10 +76,12 @@ export function DestinationPicker({ file, landing, collectionId, onChange }: Pro
           </Row>
         ))
       )}
-      {destinations.length > SHOWN && (
+      {landing !== 'values' && destinations.length > SHOWN && (
         <Text color="muted">and {countOf(destinations.length - SHOWN, 'more collection')}</Text>
       )}
-      {destinations.some(({ isNew }) => !isNew) && <Text weight="bold">{changeSummary(file)}</Text>}
+      {(landing === 'values' || file.changed + file.same > 0 || destinations.some(({ isNew }) => !isNew)) && (
+        <Text weight="bold">{changeSummary(file)}</Text>
+      )}
     </Column>
   );
 }

@@ -3,16 +3,14 @@ import type { ImportSummary } from '@vitrine/domain/collections/imports';
 import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/controls/button';
-import { ErrorText } from '@/components/ui/forms/field';
 import { Icon } from '@/components/ui/icon';
 import { Column } from '@/components/ui/layout/layout';
 import { ListRow } from '@/components/ui/layout/list_row';
-import { ProgressBar } from '@/components/ui/feedback/progress_bar';
 import { Screen, Scroll } from '@/components/ui/layout/screen';
 import { SectionTitle } from '@/components/ui/layout/section_title';
 import { Tips, type Tip } from '@/components/ui/feedback/tips';
 import { useRecentImports, useUploadImport } from '@/hooks/imports/use_imports';
-import { messageOf } from '@/utils/request_error';
+import { FileButton } from './file_button';
 
 const STEPS: Tip[] = [
   {
@@ -32,12 +30,12 @@ const STEPS: Tip[] = [
   },
 ];
 
-function outcomeOf({ status, undone, imported }: ImportSummary): string {
+function outcomeOf({ status, undone, itemsWritten }: ImportSummary): string {
   if (undone) return 'Undone';
   return {
     preview: 'Not imported yet',
     running: 'Importing',
-    done: countOf(imported, 'item'),
+    done: countOf(itemsWritten, 'item'),
     failed: 'Stopped early',
   }[status];
 }
@@ -49,23 +47,14 @@ export function FileChooser({
   collectionId?: string;
   onOpen(id: string): void;
 }): ReactNode {
-  const { upload, sent } = useUploadImport(collectionId);
+  const upload = useUploadImport(collectionId);
   const recent = useRecentImports();
-  const choose = (): void => upload.mutate(undefined, { onSuccess: (file) => file && onOpen(file.id) });
   return (
     <Screen
       title="Import"
       footer={
-        <Column grow gap="sm">
-          {sent !== null && sent < 1 && <ProgressBar label="Uploading" done={sent} />}
-          {upload.error && <ErrorText message={messageOf(upload.error)} />}
-          <Button
-            needsNetwork
-            icon="file-upload-outline"
-            label={sent === null ? 'Choose a file' : sent < 1 ? 'Uploading' : 'Reading the columns'}
-            busy={sent !== null}
-            onPress={choose}
-          />
+        <Column grow>
+          <FileButton label="Choose a file" {...upload} onDone={({ id }) => onOpen(id)} />
         </Column>
       }
     >

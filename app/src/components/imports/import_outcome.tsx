@@ -12,13 +12,22 @@ import { useUndoImport } from '@/hooks/imports/use_imports';
 import { useNavigate } from '@/hooks/use_navigate';
 import { BORDER, space } from '@/theme/theme';
 import { createStyles } from '@/theme/use_theme';
+import { StayingItems } from './affected_items';
 import { changeSummary } from './destination_picker';
 import { FileHeading } from './file_heading';
 import { SkippedRows } from './skipped_rows';
 
 function wordsFor(file: Import): [title: string, message: string] {
-  const soFar = `${formatCount(file.imported)} of ${countOf(file.added + file.changed, 'item')}`;
-  if (file.undone) return ['Import undone', 'What it added is in the Trash, where you can restore it.'];
+  const soFar = `${formatCount(file.itemsWritten)} of ${countOf(file.added + file.changed, 'item')}`;
+  if (file.undone) {
+    const rest = file.staying.count > 0 ? 'The rest of what' : 'What';
+    return [
+      file.staying.count > 0 ? 'Import partly undone' : 'Import undone',
+      file.added > 0
+        ? `${rest} it added is in the Trash, where you can restore it.`
+        : `${rest} it changed has changed back.`,
+    ];
+  }
   if (file.status === 'running')
     return [`Importing: ${soFar}`, 'You can leave this screen. The import carries on.'];
   if (file.status === 'failed')
@@ -26,14 +35,17 @@ function wordsFor(file: Import): [title: string, message: string] {
       'The import stopped early',
       `${soFar} came in. Import the file into the same collection to add the rest, or undo.`,
     ];
-  const passedOver = file.added + file.changed - file.imported;
+  const passedOver = file.added + file.changed - file.itemsWritten;
   const facts = [
     file.changed + file.same > 0 ? `${changeSummary(file)}.` : `${countOf(file.pieces, 'piece')} in all.`,
     passedOver > 0 &&
       `${countOf(passedOver, 'item')} did not change, having been edited or listed meanwhile.`,
     file.photosLost > 0 && `${countOf(file.photosLost, 'photo')} in the archive could not be read.`,
   ];
-  return [`${countOf(file.imported, 'item')} imported`, facts.filter(Boolean).join(' ')];
+  const title = file.choices.valuesOnly
+    ? `${countOf(file.itemsWritten, 'value')} updated`
+    : `${countOf(file.itemsWritten, 'item')} imported`;
+  return [title, facts.filter(Boolean).join(' ')];
 }
 
 export function ImportOutcome({ file }: { file: Import }): ReactNode {
@@ -91,15 +103,17 @@ export function ImportOutcome({ file }: { file: Import }): ReactNode {
             </Row>
           </Column>
         ))}
+        <StayingItems file={file} />
         {!file.undone && <SkippedRows file={file} />}
-        {file.undone ? (
+        {file.undone && file.added > 0 && (
           <Button
             variant="secondary"
             icon="trash-can-outline"
             label="Open the Trash"
             onPress={() => navigation.navigate('Trash')}
           />
-        ) : (
+        )}
+        {file.undoable && (
           <Button
             variant="danger"
             icon="undo"

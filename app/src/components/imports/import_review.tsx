@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { confirmWidening } from '@/hooks/collections/confirm_widening';
 import { useImportStep } from '@/hooks/imports/use_imports';
 import { messageOf } from '@/utils/request_error';
+import { Recounts } from './affected_items';
 import { ColumnList } from './column_list';
 import { DestinationPicker, type Landing } from './destination_picker';
 import { FileHeading } from './file_heading';
@@ -17,7 +18,8 @@ import { QuestionBox } from './question_box';
 import { Remarks } from './remarks';
 import { SkippedRows } from './skipped_rows';
 
-function landingOf({ collectionId, updateSameNamed }: ImportChoices): Landing {
+function landingOf({ collectionId, updateSameNamed, valuesOnly }: ImportChoices): Landing {
+  if (valuesOnly) return 'values';
   return collectionId ? 'picked' : updateSameNamed ? 'same_named' : 'new';
 }
 
@@ -47,7 +49,11 @@ export function ImportReview({ file }: { file: Import }): ReactNode {
 
   function land(next: Landing, collectionId?: string): void {
     setLanding(next);
-    choose({ collectionId: collectionId ?? null, updateSameNamed: next === 'same_named' });
+    choose({
+      collectionId: collectionId ?? null,
+      updateSameNamed: next === 'same_named',
+      valuesOnly: next === 'values',
+    });
   }
 
   async function start(): Promise<void> {
@@ -76,7 +82,10 @@ export function ImportReview({ file }: { file: Import }): ReactNode {
       ) : (
         <Button
           needsNetwork
-          label={obstacle ?? `Import ${countOf(count, 'item')}`}
+          label={
+            obstacle ??
+            (choices.valuesOnly ? `Update ${countOf(count, 'value')}` : `Import ${countOf(count, 'item')}`)
+          }
           disabled={obstacle !== undefined}
           busy={preview.isPending || run.isPending}
           onPress={start}
@@ -111,6 +120,7 @@ export function ImportReview({ file }: { file: Import }): ReactNode {
           collectionId={choices.collectionId}
           onChange={land}
         />
+        <Recounts file={file} />
         <SkippedRows file={file} />
       </Scroll>
     </Screen>

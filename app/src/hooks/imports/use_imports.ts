@@ -16,8 +16,9 @@ import { useEffect, useState } from 'react';
 import { announceError, announceSaved } from '@/hooks/feedback';
 import { queryKeyOf, useApiPages, useApiQuery, useRefresh, type PagedQuery } from '@/hooks/use_api';
 import { confirm } from '@/hooks/use_confirm';
-import { chooseDocument } from '@/services/device/document_source';
 import { call } from '@/services/api/http';
+import { undoEffects } from './undo_wording';
+import { useFileUpload, type FileUpload } from './use_file_upload';
 
 const POLL_MS = 500;
 
@@ -48,31 +49,20 @@ export function useImport(id: string): UseQueryResult<Import> {
   return query;
 }
 
-/** Resolves to nothing when the person backs out of the picker. `sent` runs from 0 to 1. */
-export function useUploadImport(collectionId?: string): {
-  upload: UseMutationResult<Import | null, Error, void>;
-  sent: number | null;
-} {
+export function useUploadImport(collectionId?: string): FileUpload<Import> {
   const show = useShow();
-  const [sent, setSent] = useState<number | null>(null);
-  const upload = useMutation({
-    async mutationFn() {
-      const file = await chooseDocument();
-      if (!file) return null;
-      if (file.bytes > IMPORT_LIMITS.sheetBytes && !/\.zip$/i.test(file.name))
-        throw new Error(
-          `The sheet is larger than ${IMPORT_LIMITS.sheetBytes / 2 ** 20} MB. Split it, and import each part.`,
-        );
-      setSent(0);
-      const proposal = await call(importRoutes.upload, {}, { file, onProgress: setSent });
-      return collectionId
-        ? call(importRoutes.preview, { params: { id: proposal.id }, body: { collectionId } })
-        : proposal;
-    },
-    onSuccess: (result) => result && show(result),
-    onSettled: () => setSent(null),
+  return useFileUpload(async ({ file, onProgress }) => {
+    if (file.bytes > IMPORT_LIMITS.sheetBytes && !/\.zip$/i.test(file.name))
+      throw new Error(
+        `The sheet is larger than ${IMPORT_LIMITS.sheetBytes / 2 ** 20} MB. Split it, and import each part.`,
+      );
+    const proposal = await call(importRoutes.upload, {}, { file, onProgress });
+    const result = collectionId
+      ? await call(importRoutes.preview, { params: { id: proposal.id }, body: { collectionId } })
+      : proposal;
+    show(result);
+    return result;
   });
-  return { upload, sent };
 }
 
 /** Previews, or runs, under these choices. Calls go in turn, so that the last choice is the one shown. */
@@ -92,24 +82,16 @@ export function useUndoImport(id: string): UseMutationResult<void, Error, void> 
   const refresh = useRefresh();
   return useMutation({
     async mutationFn() {
-      const { added, edited, changed } = await call(importRoutes.undoPreview, { params: { id } });
-      const effects = [
-        `${countOf(added, 'item')} will move to the Trash.`,
-        added > 0 && `You have edited ${edited || 'none'} of them since.`,
-        changed > 0 && `${countOf(changed, 'item')} will change back.`,
-      ];
-      if (
-        !(await confirm({
-          title: 'Undo this import?',
-          message: effects.filter(Boolean).join(' '),
-          action: 'Undo import',
-          danger: true,
-        }))
-      )
+      const message = undoEffects(await call(importRoutes.undoPreview, { params: { id } }));
+      if (!(await confirm({ title: 'Undo this import?', message, action: 'Undo import', danger: true })))
         return;
-      show(await call(importRoutes.undo, { params: { id } }));
+      const result = await call(importRoutes.undo, { params: { id } });
+      show(result);
       void refresh('collections');
-      announceSaved('Import undone');
+      const { count } = result.staying;
+      announceSaved(
+        count > 0 ? `Undone, but ${countOf(count, 'item stays', 'items stay')}` : 'Import undone',
+      );
     },
     onError: (error: Error) => announceError(error),
   });

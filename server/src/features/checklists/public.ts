@@ -11,7 +11,7 @@ export {
 export { joinListing, offersOf, onSaleTo, salePrice } from './for_sale_sql.ts';
 export { setSpelt } from './hooks.ts';
 export { storeChecklists, type LoadedSet } from './making/loading.ts';
-export { deleteChecklistsOf } from './making/service.ts';
+export { deleteChecklistsOf, editChecklist } from './making/service.ts';
 export { setsOfItems, setsShownBy } from './progress.ts';
 export { listTrusted as listTrustedChecklists, type ChecklistRow } from './repository.ts';
 export { getChecklist, listAllEntries, openSheet } from './service.ts';

@@ -32,5 +32,9 @@ export const collectionsArea: Area = {
     ...statsRoutes,
   ],
   sweeps: [...trashSweeps, forgetOldActions, sweepEmptied],
-  listeners: [on(erasingItems, (ctx, { ownerId, itemIds }) => forgetErased(ctx, ownerId, itemIds)), ...followJoins('itemSales', 'id'), ...followJoins('itemJoins', 'id')],
+  listeners: [
+    on(erasingItems, (ctx, { ownerId, itemIds }) => forgetErased(ctx, ownerId, itemIds)),
+    ...followJoins('itemSales', 'id'),
+    ...followJoins('itemJoins', 'id'),
+  ],
 };

@@ -15,11 +15,7 @@ export {
   updateFacts,
   type LockedFacts,
 } from './importing/repository.ts';
-export {
-  createPrivateCollection,
-  trashImported,
-  type CollectionSeed,
-} from './importing/service.ts';
+export { createPrivateCollection, trashImported, type CollectionSeed } from './importing/service.ts';
 export { findItem, itemRows, visibleItems, type ItemRow } from './items/repository.ts';
 export { getItem } from './items/service.ts';
 export { itemView } from './items/views.ts';

@@ -10,7 +10,7 @@ export const commentsArea: Area = {
   policies,
   routes,
   listeners: [
-...followJoins('comments', 'id'),
+    ...followJoins('comments', 'id'),
     reportable('comment', {
       async read(ctx, reporter, id) {
         const { authorId, text } = await getComment(ctx, reporter, id);

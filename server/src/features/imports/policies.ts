@@ -7,8 +7,21 @@ export const policies: Policies = {
     onBlock: 'unrelated',
     inExport: { leftOut: 'Its items are in the archive.' },
   },
+  importChanges: {
+    onItemDeletion: 'cascade',
+    onAccountDeletion: 'cascade',
+    onBlock: 'unrelated',
+    inExport: { leftOut: 'It serves Undo.' },
+  },
+  importedRows: {
+    onItemDeletion: 'cascade',
+    onAccountDeletion: 'cascade',
+    onBlock: 'unrelated',
+    inExport: { leftOut: 'It repeats files that the user has.' },
+    looseIds: { collectionId: ['collections'] },
+  },
   importBatches: {
-    onItemDeletion: { removedBy: 'the importer, when items are erased' },
+    onItemDeletion: { kept: 'It holds only ids, and goes with its import.' },
     onAccountDeletion: 'cascade',
     onBlock: 'unrelated',
     inExport: { leftOut: 'It serves Undo.' },

@@ -1,1 +1,2 @@
 export { importsArea } from './index.ts';
+export { loadChecklistsForAll } from './lists/operator.ts';

@@ -4,9 +4,17 @@ import type { Tables } from '#platform/database/tables.ts';
 import type { Slice } from '#platform/http/paging.ts';
 
 export type ImportRow = Selectable<Tables['imports']>;
-export type BatchRow = Selectable<Tables['importBatches']>;
 
-const SUMMARY = ['id', 'fileName', 'status', 'imported', 'pieces', 'undone', 'createdAt'] as const;
+const SUMMARY = [
+  'id',
+  'fileName',
+  'status',
+  'imported',
+  'itemsWritten',
+  'pieces',
+  'undone',
+  'createdAt',
+] as const;
 export type SummaryRow = Pick<ImportRow, (typeof SUMMARY)[number]>;
 
 const PROGRESS = [
@@ -17,6 +25,7 @@ const PROGRESS = [
   'batchesDone',
   'failures',
   'imported',
+  'itemsWritten',
   'pieces',
   'photosLost',
 ] as const;
@@ -54,17 +63,28 @@ export async function updateImport(
   await db.updateTable('imports').set(changes).where('id', '=', id).execute();
 }
 
-/** Makes one collector's imports start one at a time, and tells whether one is writing to these collections. */
-export async function isAnyRunningInto(db: Db, ownerId: string, collectionIds: string[]): Promise<boolean> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${`imports:${ownerId}`}, 0))`.execute(db);
-  const running = await db
+export interface Run {
+  id: string;
+  running: boolean;
+  collectionIds: string[];
+}
+
+export function listRuns(db: Db, ownerId: string): Promise<Run[]> {
+  return db
     .selectFrom('imports')
-    .select('id')
+    .select([
+      'id',
+      sql<boolean>`status = 'running'`.as('running'),
+      sql<string[]>`plan -> 'collectionIds'`.as('collectionIds'),
+    ])
     .where('ownerId', '=', ownerId)
-    .where('status', '=', 'running')
-    .where(sql<boolean>`plan -> 'collectionIds' ?| ${collectionIds}`)
-    .executeTakeFirst();
-  return running !== undefined;
+    .where('plan', 'is not', null)
+    .execute();
+}
+
+/** One collector's imports start one at a time. */
+export async function waitToStart(db: Db, ownerId: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtextextended(${`imports:${ownerId}`}, 0))`.execute(db);
 }
 
 /** The import that has waited longest. No other server takes it before `leaseEnd`. */
@@ -87,40 +107,6 @@ export function leaseDueImport(db: Db, now: Date, leaseEnd: Date): Promise<Progr
 
 export function lockProgress(db: Db, id: string): Promise<ProgressRow | undefined> {
   return db.selectFrom('imports').select(PROGRESS).where('id', '=', id).forUpdate().executeTakeFirst();
-}
-
-export async function insertBatch(db: Db, batch: Insertable<Tables['importBatches']>): Promise<void> {
-  await db.insertInto('importBatches').values(batch).execute();
-}
-
-export function listBatches(db: Db, importId: string): Promise<BatchRow[]> {
-  return db
-    .selectFrom('importBatches')
-    .selectAll()
-    .where('importId', '=', importId)
-    .orderBy('position')
-    .execute();
-}
-
-export async function deleteBatches(db: Db, importId: string): Promise<void> {
-  await db.deleteFrom('importBatches').where('importId', '=', importId).execute();
-}
-
-export async function countUndoable(
-  db: Db,
-  importId: string,
-): Promise<{ added: number; edited: number; changed: number }> {
-  const { rows } = await sql<{ added: number; edited: number; changed: number }>`
-    with batches as (select * from import_batches where import_id = ${importId})
-    select count(*) as added, count(*) filter (where items.updated_at > applied_at) as edited, (
-      select count(*) from batches, json_array_elements(replaced) as was
-      join items on items.id = (was ->> 'id')::uuid
-      where items.updated_at <= applied_at and held_pieces = 0 and quantity = (was ->> 'whileQuantity')::integer
-    ) as changed
-    from batches, unnest(added_ids) as added (id) join items using (id) where items.trashed_at is null`.execute(
-    db,
-  );
-  return rows[0] ?? { added: 0, edited: 0, changed: 0 };
 }
 
 /** Lets the oldest waiting files go, once one collector's hold more than `maxBytes`. */

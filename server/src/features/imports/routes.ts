@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { listFileRoutes } from '@vitrine/domain/checklists/files';
 import {
   EXPORT_TYPES,
   exportFileName,
@@ -11,6 +12,7 @@ import type { Context } from '#platform/context.ts';
 import { handle } from '#platform/http/handler.ts';
 import { INVENTORY_POLICY, inventoryPage } from './exporting/inventory.ts';
 import { chooseExported, exportStream, type Exported } from './exporting/service.ts';
+import { addChecklistFile, addWantsFile } from './lists/service.ts';
 import * as imports from './service.ts';
 import { previewUndo, undoImport } from './undo_service.ts';
 
@@ -42,6 +44,8 @@ function sendInventory(ctx: Context, reply: FastifyReply, exported: Exported, ha
 
 export const routes = [
   handle(importRoutes.upload, ({ ctx, viewer, file }) => imports.uploadImport(ctx, viewer.id, file)),
+  handle(listFileRoutes.checklists, ({ ctx, viewer, file }) => addChecklistFile(ctx, viewer.id, file)),
+  handle(listFileRoutes.wants, ({ ctx, viewer, file }) => addWantsFile(ctx, viewer.id, file)),
   handle(importRoutes.list, ({ ctx, viewer, query }) => imports.listImports(ctx, viewer.id, query)),
   handle(importRoutes.get, ({ ctx, viewer, params }) => imports.getImport(ctx, viewer.id, params.id)),
   handle(importRoutes.preview, ({ ctx, viewer, params, body }) =>

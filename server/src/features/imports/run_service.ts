@@ -1,21 +1,16 @@
 import { json } from 'node:stream/consumers';
 import { fileStore } from '#adapters/file_store.ts';
-import {
-  insertItems,
-  insertSales,
-  listOwnCollections,
-  refreshItemStatistics,
-  replaceFacts,
-} from '#features/collections/public.ts';
+import { listOwnCollections, refreshItemStatistics } from '#features/collections/public.ts';
 import { SECOND } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { afterCommit, transaction } from '#platform/database/transaction.ts';
-import { newId } from '#platform/ids.ts';
 import { storeArchivedPhoto } from './archive_photos.ts';
 import { planKey, workFolder } from './file_keys.ts';
+import { rememberRows } from './memory_repository.ts';
 import type { Batch } from './planning/plan_file.ts';
-import { insertBatch, leaseDueImport, lockProgress, updateImport, type ProgressRow } from './repository.ts';
+import { leaseDueImport, lockProgress, updateImport, type ProgressRow } from './repository.ts';
 import type { StoredPlan } from './tables.ts';
+import { writeAdditions, writeChanges } from './writing.ts';
 
 /** A batch that outlasts it may be tried twice, and still commits once. */
 const LEASE = 10 * SECOND;
@@ -70,27 +65,19 @@ async function applyBatch(ctx: Context, run: ProgressRow, plan: StoredPlan): Pro
     const live = new Set((await listOwnCollections(ctx.db, run.ownerId)).map(({ id }) => id));
     if (!plan.collectionIds.every((id) => live.has(id))) return endRun(ctx, run.id, 'failed');
 
-    const replaced = await replaceFacts(ctx, run.ownerId, batch.changed, new Date(plan.plannedAt));
-    const now = ctx.clock.now();
-    await insertItems(ctx.db, run.ownerId, batch.added, now);
-    const sales = batch.added.flatMap(({ id, sales = [] }) =>
-      sales.map((sale) => ({ ...sale, id: newId(), itemId: id, createdAt: now })),
-    );
-    if (sales.length > 0) await insertSales(ctx.db, sales);
-    await insertBatch(ctx.db, {
-      importId: run.id,
-      position: run.batchesDone,
-      addedIds: batch.added.map(({ id }) => id),
-      replaced: JSON.stringify(replaced),
-      appliedAt: now,
-    });
-    const replacedIds = new Set(replaced.map(({ id }) => id));
-    const written = [...batch.added, ...batch.changed.filter(({ id }) => replacedIds.has(id))];
+    const changed = await writeChanges(ctx, run, batch.changed, new Date(plan.plannedAt));
+    await rememberRows(ctx.db, batch.remembered ?? []);
+    await writeAdditions(ctx, run, batch.added);
+    const quantities = [
+      ...batch.added.map(({ quantity }) => quantity),
+      ...changed.flatMap((change) => change.quantities ?? change.quantity),
+    ];
     await updateImport(ctx.db, run.id, {
       batchesDone: run.batchesDone + 1,
       failures: 0,
-      imported: run.imported + written.length,
-      pieces: written.reduce((sum, { quantity }) => sum + quantity, run.pieces),
+      imported: run.imported + quantities.length + (batch.repeats ?? 0),
+      itemsWritten: run.itemsWritten + batch.added.length + changed.length,
+      pieces: quantities.reduce((sum, quantity) => sum + quantity, run.pieces),
       photosLost: run.photosLost + photosLost,
       dueAt: ctx.clock.now(),
     });

@@ -8,6 +8,7 @@ import {
   type ImportSummary,
 } from '@vitrine/domain/collections/imports';
 import { fileStore } from '#adapters/file_store.ts';
+import { storeChecklists, trackChecklists } from '#features/checklists/public.ts';
 import { createPrivateCollection, type CollectionSeed } from '#features/collections/public.ts';
 import { DAY } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
@@ -19,10 +20,11 @@ import { pageById } from '#platform/http/paging.ts';
 import { wakeSweep } from '#platform/work/sweeper.ts';
 import { storeArchivedPhoto } from './archive_photos.ts';
 import { importFolder, planKey, skippedKey, uploadKey } from './file_keys.ts';
-import type { FinishedPlan } from './planning/plan_worker.ts';
+import type { FinishedPlan } from './planning/plan_task.ts';
 import { planUpload, scratchFile } from './planning/planner.ts';
 import * as imports from './repository.ts';
 import { advanceImports } from './run_service.ts';
+import { describeStays, hasSomethingToUndo } from './undo_repository.ts';
 import { importView, summaryView } from './views.ts';
 
 const PREVIEW_LIFETIME = 2 * DAY;
@@ -48,7 +50,12 @@ async function requireWaiting(
 }
 
 export async function getImport(ctx: Context, ownerId: string, id: string): Promise<Import> {
-  return importView(await requireImport(ctx, ownerId, id));
+  const row = await requireImport(ctx, ownerId, id);
+  return {
+    ...importView(row),
+    undoable: !row.undone && (row.status === 'running' || (await hasSomethingToUndo(ctx.db, id))),
+    staying: await describeStays(ctx.db, row.stayed ?? []),
+  };
 }
 
 export function listImports(ctx: Context, ownerId: string, query: PageQuery): Promise<Page<ImportSummary>> {
@@ -102,6 +109,7 @@ async function planAgain(
     uploadPath: upload.path,
     fileName: row.fileName,
     choices,
+    hasIds: row.preview.columns.some(({ target }) => target === 'id'),
     stepsPath,
   });
 }
@@ -129,23 +137,49 @@ export async function startImport(
 ): Promise<Import> {
   const row = await requireWaiting(ctx, ownerId, id);
   const choices = { ...row.choices, ...given };
+  const over = new Set(
+    (await imports.listRuns(ctx.db, ownerId)).flatMap((run) => (run.running ? [] : run.id)),
+  );
   const plannedAt = ctx.clock.now().toISOString();
   await using steps = scratchFile(ctx);
-  const { preview, skippedCsv, newCollections, batchEnds } = await planAgain(ctx, row, choices, steps.path);
+  const { preview, skippedCsv, newCollections, batchEnds, ticked } = await planAgain(
+    ctx,
+    row,
+    choices,
+    steps.path,
+  );
   const seeds: CollectionSeed[] = [];
   for (const { cover, ...seed } of newCollections)
     seeds.push({ ...seed, coverId: (await storeArchivedPhoto(ctx, row, cover)) ?? null });
   const collectionIds = preview.destinations.map((destination) => destination.id);
 
-  return await transaction(ctx, async (ctx) => {
+  const started = await transaction(ctx, async (ctx) => {
     await requireWaiting(ctx, ownerId, id, true);
-    if (await imports.isAnyRunningInto(ctx.db, ownerId, collectionIds))
+    await imports.waitToStart(ctx.db, ownerId);
+    const rivals = (await imports.listRuns(ctx.db, ownerId)).filter(
+      (run) =>
+        !over.has(run.id) &&
+        (choices.updateSameNamed || run.collectionIds.some((used) => collectionIds.includes(used))),
+    );
+    if (rivals.some(({ running }) => running))
       throw conflict(
         'import_running',
         'Another import into this collection is still running. Try again when it is done.',
       );
+    if (rivals.length > 0) return undefined;
     for (const seed of seeds) await createPrivateCollection(ctx, ownerId, seed);
-    const plan = { batchEnds, collectionIds, createdIds: seeds.map((seed) => seed.id), plannedAt };
+    const made = ticked.made.length > 0 ? await storeChecklists(ctx, ownerId, ticked.made) : [];
+    const madeChecklistIds = made.filter(({ tracked }) => !tracked).map((list) => list.id);
+    const checklistIds = [...made.map((list) => list.id), ...ticked.knownIds];
+    if (checklistIds.length > 0) await trackChecklists(ctx, ownerId, checklistIds);
+    const plan = {
+      batchEnds,
+      collectionIds,
+      createdIds: seeds.map((seed) => seed.id),
+      plannedAt,
+      checklistIds,
+      madeChecklistIds,
+    };
     await fileStore(ctx).put(planKey(id), createReadStream(steps.path));
     await fileStore(ctx).put(skippedKey(id), Buffer.from(skippedCsv));
     await imports.updateImport(ctx.db, id, {
@@ -159,6 +193,8 @@ export async function startImport(
     await afterCommit(ctx, (ctx) => wakeSweep(ctx, advanceImports));
     return getImport(ctx, ownerId, id);
   });
+  // Another import wrote to these collections while this one was planned, so the plan is out of date.
+  return started ?? (await startImport(ctx, ownerId, id, given));
 }
 
 export async function readSkippedRows(ctx: Context, ownerId: string, id: string): Promise<Buffer> {

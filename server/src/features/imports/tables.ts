@@ -1,12 +1,29 @@
 import type { ImportChoices, ImportPreview, ImportSummary } from '@vitrine/domain/collections/imports';
-import type { Generated, JSONColumnType } from 'kysely';
-import type { Replacement } from '@vitrine/domain/collections/item_facts';
+import type { STAY_REASONS } from '@vitrine/domain/collections/import_undo';
+import type { ColumnType, Generated, JSONColumnType } from 'kysely';
+import type { ItemFacts } from '@vitrine/domain/collections/item_facts';
+import type { Said } from './planning/known_items.ts';
+
+export interface Stay {
+  id: string;
+  reason: keyof typeof STAY_REASONS;
+}
+
+/** What an item remembered before an import, if anything, and the quantity that it remembered after. */
+interface RowBefore {
+  rowKey: string;
+  said?: Said;
+  quantityAfter: number;
+}
 
 export interface StoredPlan {
   /** The byte at which each batch ends. */
   batchEnds: number[];
   collectionIds: string[];
   createdIds: string[];
+  /** Of a ticked sheet. Undo deletes those that it made. */
+  checklistIds?: string[];
+  madeChecklistIds?: string[];
   /** Items that are edited after this are left as they are. */
   plannedAt: string;
 }
@@ -25,6 +42,8 @@ declare module '#platform/database/tables.ts' {
       batchesDone: Generated<number>;
       failures: Generated<number>;
       imported: Generated<number>;
+      itemsWritten: Generated<number>;
+      stayed: ColumnType<Stay[] | null, undefined, string>;
       pieces: Generated<number>;
       photosLost: Generated<number>;
       undone: Generated<boolean>;
@@ -36,8 +55,17 @@ declare module '#platform/database/tables.ts' {
       importId: string;
       position: number;
       addedIds: string[];
-      replaced: JSONColumnType<Replacement[]>;
       appliedAt: Date;
     };
+    importChanges: {
+      importId: string;
+      itemId: string;
+      before: JSONColumnType<ItemFacts>;
+      after: JSONColumnType<ItemFacts | null>;
+      piecesAdded: number;
+      rowsBefore: JSONColumnType<RowBefore[]>;
+      appliedAt: Date;
+    };
+    importedRows: { itemId: string; rowKey: string; collectionId: string; said: JSONColumnType<Said> };
   }
 }

@@ -5,4 +5,11 @@ import { tagTwins, untagTwins } from './joined_tags_repository.ts';
 import { routes } from './routes.ts';
 import { policies } from './policies.ts';
 
-export const postsArea: Area = { policies, routes, listeners: [on(itemsJoined, ({ db }, { ownerId, ids }) => tagTwins(db, ownerId, ids)), on(itemsParted, ({ db }, { ids }) => untagTwins(db, ids))] };
+export const postsArea: Area = {
+  policies,
+  routes,
+  listeners: [
+    on(itemsJoined, ({ db }, { ownerId, ids }) => tagTwins(db, ownerId, ids)),
+    on(itemsParted, ({ db }, { ids }) => untagTwins(db, ids)),
+  ],
+};

@@ -11,8 +11,8 @@ export const sharingArea: Area = {
   policies,
   routes: [...routes, ...pageRoutes],
   listeners: [
-...followJoins('itemLikes', 'userId'),
-...followJoins('itemRarityVotes', 'userId'),
+    ...followJoins('itemLikes', 'userId'),
+    ...followJoins('itemRarityVotes', 'userId'),
     on(userBlocked, async (ctx, { blockerId, blockedId }) => {
       await deleteFollowsOfOwner(ctx.db, blockerId, blockedId);
       await deleteFollowsOfOwner(ctx.db, blockedId, blockerId);

@@ -11,7 +11,8 @@ import { useApiMutation, useApiQuery } from '@/hooks/use_api';
 import { NamedItems } from '../named_items';
 import { ActionSheet } from './action_sheet';
 
-const RULE = 'Items are identical when they are the same piece, with the same condition, grade, notes and private details.';
+const RULE =
+  'Items are identical when they are the same piece, with the same condition, grade, notes and private details.';
 
 export function CombineSheet({ id, onClose }: { id: string; onClose(): void }): ReactNode {
   const preview = useApiQuery(bulkRoutes.combinePreview, { params: { id } }, { staleTime: 0 });

@@ -13,7 +13,12 @@ const FACT_TYPES: Record<Fact, string> = {
 };
 
 /** What both halves of a split item have. */
-const SHARED_COLUMNS = ['ownerId', 'photoIds', 'createdAt', ...ITEM_FACTS.filter((fact) => fact !== 'quantity')];
+const SHARED_COLUMNS = [
+  'ownerId',
+  'photoIds',
+  'createdAt',
+  ...ITEM_FACTS.filter((fact) => fact !== 'quantity'),
+];
 const sharedColumns = (table = ''): RawBuilder<unknown> =>
   sql.join(SHARED_COLUMNS.map((column) => sql.ref(table + column)));
 
@@ -74,8 +79,13 @@ export async function splitItems(db: Db, changes: readonly Change[], now: Date):
     select *, ${now}, ${now} from original`.execute(db);
   await sql`
     insert into item_splits (item_id, root_id, split_at)
-    select id, coalesce((select root_id from item_splits where item_id = original), original), ${now} from ${splitsOf(changes)}`.execute(db);
-  await copyValues(db, changes.flatMap(({ id, split }) => (split ? { fromId: split.originalId, toId: id } : [])));
+    select id, coalesce((select root_id from item_splits where item_id = original), original), ${now} from ${splitsOf(changes)}`.execute(
+    db,
+  );
+  await copyValues(
+    db,
+    changes.flatMap(({ id, split }) => (split ? { fromId: split.originalId, toId: id } : [])),
+  );
 }
 
 export async function deleteItems(db: Db, ids: readonly string[]): Promise<void> {

@@ -10,7 +10,8 @@ import * as items from './repository.ts';
 export type CollectionSeed = Pick<
   StoredCollection,
   'id' | 'name' | 'description' | 'chosenCategory' | 'coverId'
-> & Partial<Pick<StoredCollection, 'view' | 'sort' | 'sortOrder' | 'pocketsPerPage'>>;
+> &
+  Partial<Pick<StoredCollection, 'view' | 'sort' | 'sortOrder' | 'pocketsPerPage'>>;
 
 export async function createPrivateCollection(
   ctx: Context,

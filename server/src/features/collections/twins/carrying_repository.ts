@@ -23,5 +23,7 @@ export async function returnRows(db: Db, table: string, key: string[], joinIds: 
   await sql`
     update ${sql.table(table)} held set item_id = joined.id
     from item_joins joined join item_join_rows carried on carried.join_id = joined.id and carried.source = ${table}
-    where joined.id = any(${joinIds}::uuid[]) and held.item_id = joined.item_id and ${keyOf('held', key)} = carried.row_key`.execute(db);
+    where joined.id = any(${joinIds}::uuid[]) and held.item_id = joined.item_id and ${keyOf('held', key)} = carried.row_key`.execute(
+    db,
+  );
 }

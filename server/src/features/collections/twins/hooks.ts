@@ -9,7 +9,10 @@ export const itemsJoined = defineHook<{ ownerId: string; ids: string[] }>('items
 export const itemsParted = defineHook<{ ownerId: string; ids: string[] }>('itemsParted');
 
 /** For a table with an `itemId`, where `key` tells one item's rows apart. */
-export function followJoins<Table extends keyof Tables>(table: Table, ...key: (keyof Tables[Table] & string)[]): Listener[] {
+export function followJoins<Table extends keyof Tables>(
+  table: Table,
+  ...key: (keyof Tables[Table] & string)[]
+): Listener[] {
   return [
     on(itemsJoined, ({ db }, { ids }) => carryRows(db, table, key, ids)),
     on(itemsParted, ({ db }, { ids }) => returnRows(db, table, key, ids)),

@@ -10,7 +10,11 @@ import { joinsOfAction, lookalikesOfKin, writeJoins, writePartings, type Lookali
 import type { Join } from './tables.ts';
 
 /** Locks the lookalikes, and reads them again once none of them can change. */
-export async function lockLookalikes(ctx: Context, ownerId: string, read: () => Promise<Lookalike[]>): Promise<Lookalike[]> {
+export async function lockLookalikes(
+  ctx: Context,
+  ownerId: string,
+  read: () => Promise<Lookalike[]>,
+): Promise<Lookalike[]> {
   const ids = (await read()).map(({ id }) => id);
   if (ids.length === 0) return [];
   const locked = new Set((await lockItems(ctx.db, selected(ctx.db, ownerId, { ids }))).ids);
@@ -25,10 +29,18 @@ export async function findRejoins(ctx: Context, ownerId: string, moved: { id: st
 }
 
 /** With the id of an action, its Undo parts them again. */
-export async function joinItems(ctx: Context, ownerId: string, joins: Join[], actionId: string | null): Promise<void> {
+export async function joinItems(
+  ctx: Context,
+  ownerId: string,
+  joins: Join[],
+  actionId: string | null,
+): Promise<void> {
   for (const batch of inBatches(joins)) {
     await writeJoins(ctx.db, batch, { actionId, now: ctx.clock.now(), expiredAt: oldestInTrash(ctx) });
-    await copyValues(ctx.db, batch.map(({ id, itemId }) => ({ fromId: id, toId: itemId })));
+    await copyValues(
+      ctx.db,
+      batch.map(({ id, itemId }) => ({ fromId: id, toId: itemId })),
+    );
     await runHook(ctx, itemsJoined, { ownerId, ids: batch.map(({ id }) => id) });
   }
 }

@@ -10,7 +10,17 @@ export interface Twins {
   joins: Join[];
 }
 
-const IN_IDENTITY: DetailKey[] = ['game', 'set', 'series', 'line', 'number', 'issue', 'boxNumber', 'variant', 'language'];
+const IN_IDENTITY: DetailKey[] = [
+  'game',
+  'set',
+  'series',
+  'line',
+  'number',
+  'issue',
+  'boxNumber',
+  'variant',
+  'language',
+];
 const OTHER_DETAILS = DETAIL_KEYS.filter((key) => !IN_IDENTITY.includes(key));
 
 /** Takes an item into the survivor, unless a tag, a photo, a price or a promise would be lost. */
@@ -18,7 +28,8 @@ function absorb(survivor: Lookalike, item: Lookalike): Join | undefined {
   const tags = item.tags.filter((tag) => !survivor.tags.includes(tag));
   const photoIds = item.photoIds.filter((id) => !survivor.photoIds.includes(id));
   // An asking price means nothing outside For Sale.
-  const price = item.forSale && item.askingPriceCents !== survivor.askingPriceCents ? item.askingPriceCents : null;
+  const price =
+    item.forSale && item.askingPriceCents !== survivor.askingPriceCents ? item.askingPriceCents : null;
   if (
     item.heldPieces > 0 ||
     (survivor.heldPieces > 0 && tags.length + photoIds.length > 0) ||

@@ -4,8 +4,19 @@ import type { StoredItem } from '../items/repository.ts';
 import type { Join } from './tables.ts';
 
 const COMPARED = [
-  'id', 'collectionId', 'title', 'category', 'year', 'details', 'condition', 'grade', 'quantity', 'heldPieces',
-  'tags', 'photoIds', 'askingPriceCents',
+  'id',
+  'collectionId',
+  'title',
+  'category',
+  'year',
+  'details',
+  'condition',
+  'grade',
+  'quantity',
+  'heldPieces',
+  'tags',
+  'photoIds',
+  'askingPriceCents',
 ] as const;
 
 export interface Lookalike extends Pick<StoredItem, (typeof COMPARED)[number]> {
@@ -17,7 +28,11 @@ export interface Lookalike extends Pick<StoredItem, (typeof COMPARED)[number]> {
 
 const ROOT = sql`coalesce(item_splits.root_id, items.id)`;
 
-async function lookalikes(db: Db, among: RawBuilder<unknown>, alsoSharing: RawBuilder<unknown>): Promise<Lookalike[]> {
+async function lookalikes(
+  db: Db,
+  among: RawBuilder<unknown>,
+  alsoSharing: RawBuilder<unknown>,
+): Promise<Lookalike[]> {
   const { rows } = await sql<Lookalike>`
     select ${sql.join(COMPARED.map((column) => sql.ref(`items.${column}`)))}, root_id, group_id,
       (select mode = 'for_sale' from collections where id = items.collection_id) as for_sale
@@ -86,7 +101,10 @@ export async function joinsOfAction(db: Db, actionId: string): Promise<StandingJ
 
 /** Each comes back beside its twin, wherever that is by now, so that nobody new sees it. */
 export async function writePartings(db: Db, joins: readonly Join[], now: Date): Promise<void> {
-  const without = (column: string, gain: string): RawBuilder<unknown> => sql`case when held_pieces > 0 then ${sql.ref(column)} else
+  const without = (
+    column: string,
+    gain: string,
+  ): RawBuilder<unknown> => sql`case when held_pieces > 0 then ${sql.ref(column)} else
     array(select entry from unnest(${sql.ref(column)}) entry where not jsonb_path_query_array(gains, ${`$[*].${gain}[*]`}) ? entry::text) end`;
   await sql`
     with parted as (
@@ -111,10 +129,17 @@ export async function writePartings(db: Db, joins: readonly Join[], now: Date): 
 export const wentIntoTwin = sql<boolean>`exists (select from item_joins where item_joins.id = items.id)`;
 
 /** The emptied items that went into these, or that no Undo can bring back any more. */
-export async function lockEmptied(db: Db, which: { into: readonly string[] } | { expiredBy: Date }): Promise<{ id: string; ownerId: string }[]> {
+export async function lockEmptied(
+  db: Db,
+  which: { into: readonly string[] } | { expiredBy: Date },
+): Promise<{ id: string; ownerId: string }[]> {
   const chosen =
-    'into' in which ? sql`item_id = any(${which.into}::uuid[])` : sql`trashed_at <= ${which.expiredBy} and action_id is null limit 1000`;
+    'into' in which
+      ? sql`item_id = any(${which.into}::uuid[])`
+      : sql`trashed_at <= ${which.expiredBy} and action_id is null limit 1000`;
   const { rows } = await sql<{ id: string; ownerId: string }>`
-    select id, owner_id from items join item_joins using (id) where ${chosen} for update of items skip locked`.execute(db);
+    select id, owner_id from items join item_joins using (id) where ${chosen} for update of items skip locked`.execute(
+    db,
+  );
   return rows;
 }

@@ -15,7 +15,11 @@ const SHOWN_GROUPS = 50;
 
 const itemsIn = (groups: Twins[]): number => groups.reduce((sum, { joins }) => sum + joins.length + 1, 0);
 
-export async function previewCombining(ctx: Context, ownerId: string, collectionId: string): Promise<CombinePreview> {
+export async function previewCombining(
+  ctx: Context,
+  ownerId: string,
+  collectionId: string,
+): Promise<CombinePreview> {
   await requireOwnCollection(ctx, ownerId, collectionId);
   const groups = pairTwins(await lookalikesIn(ctx.db, collectionId));
   return {
@@ -24,7 +28,9 @@ export async function previewCombining(ctx: Context, ownerId: string, collection
     groups: groups.slice(0, SHOWN_GROUPS).map(({ survivor, joins }) => ({
       id: survivor.id,
       title: survivor.title,
-      facts: [groupOf(survivor.details), numberLabel(survivor.details), conditionText(survivor)].filter(Boolean).join(' · '),
+      facts: [groupOf(survivor.details), numberLabel(survivor.details), conditionText(survivor)]
+        .filter(Boolean)
+        .join(' · '),
       items: joins.length + 1,
       pieces: survivor.quantity,
     })),

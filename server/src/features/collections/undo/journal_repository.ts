@@ -77,5 +77,7 @@ export async function forgetItems(db: Db, ownerId: string, ids: readonly string[
     delete from bulk_actions
     where owner_id = ${ownerId} and not undone and pockets is null and merge::text = 'null'
       and not exists (select from bulk_batches where action_id = bulk_actions.id and changes::text <> '[]')
-      and not exists (select from item_joins where action_id = bulk_actions.id and item_id <> all(${ids}::uuid[]))`.execute(db);
+      and not exists (select from item_joins where action_id = bulk_actions.id and item_id <> all(${ids}::uuid[]))`.execute(
+    db,
+  );
 }

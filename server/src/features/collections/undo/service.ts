@@ -35,11 +35,7 @@ function withTimeLeft(ctx: Context, facts: Partial<Facts>): Partial<Facts> {
   return Date.parse(facts.trashedAt) < earliest ? { trashedAt: new Date(earliest).toISOString() } : facts;
 }
 
-function revertChanges(
-  ctx: Context,
-  changes: Change[],
-  destinations: StoredCollection[],
-): Promise<Change[]> {
+function revertChanges(ctx: Context, changes: Change[], destinations: StoredCollection[]): Promise<Change[]> {
   const byId = new Map(changes.map((change) => [change.id, change]));
   return rewriteItems(ctx, [...byId.keys()], {
     reads: Object.keys(changes[0]?.after ?? {}) as Fact[],

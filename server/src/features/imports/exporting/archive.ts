@@ -1,7 +1,13 @@
 import { once } from 'node:events';
 import { Readable } from 'node:stream';
+import { MAX_POCKET, type Placement } from '@vitrine/domain/collections/pocket_rules';
 import { ZipFile } from 'yazl';
-import { listSalesIn, type StoredCollection } from '#features/collections/public.ts';
+import {
+  listSalesIn,
+  listValuesIn,
+  placedBetween,
+  type StoredCollection,
+} from '#features/collections/public.ts';
 import { readStoredPhoto } from '#features/media/public.ts';
 import type { Context } from '#platform/context.ts';
 import { ARCHIVE, type ArchivedCollection } from '../own_format.ts';
@@ -9,12 +15,24 @@ import { csvChunks } from './csv.ts';
 import { pagesOfRows, photoPath } from './rows.ts';
 
 function manifest(collections: StoredCollection[]): Buffer {
-  const archived = collections.map(({ name, description, chosenCategory, coverId }): ArchivedCollection => ({
-    name,
-    description,
-    category: chosenCategory,
-    cover: coverId && photoPath(coverId),
-  }));
+  const archived = collections.map(
+    ({
+      name,
+      description,
+      chosenCategory,
+      coverId,
+      view,
+      sort,
+      sortOrder,
+      pocketsPerPage,
+    }): ArchivedCollection => ({
+      name,
+      description,
+      category: chosenCategory,
+      cover: coverId && photoPath(coverId),
+      display: { view, sort, sortOrder, pocketsPerPage },
+    }),
+  );
   return Buffer.from(
     JSON.stringify({ format: ARCHIVE.format, version: ARCHIVE.version, collections: archived }, null, 2),
   );
@@ -41,11 +59,13 @@ export function archiveStream(ctx: Context, collections: StoredCollection[]): Re
     const photoIds = new Set(collections.flatMap(({ coverId }) => coverId ?? []));
     await add(ARCHIVE.manifest, [manifest(collections)], true);
     await add(ARCHIVE.items, csvChunks(pagesOfRows(ctx, collections, photoIds)), true);
-    const sales = await listSalesIn(
-      ctx.db,
-      collections.map(({ id }) => id),
-    );
+    const ids = collections.map(({ id }) => id);
+    const sales = await listSalesIn(ctx.db, ids);
+    await add(ARCHIVE.values, [Buffer.from(JSON.stringify(await listValuesIn(ctx.db, ids)))], true);
     await add(ARCHIVE.sales, [Buffer.from(JSON.stringify(sales, null, 2))], true);
+    const pockets: Placement[][] = [];
+    for (const id of ids) pockets.push(await placedBetween(ctx.db, id, 0, MAX_POCKET));
+    await add(ARCHIVE.pockets, [Buffer.from(JSON.stringify(pockets.flat()))], true);
     for (const id of photoIds) {
       const photo = await readStoredPhoto(ctx, id, 'large');
       if (photo) await add(photoPath(id), [photo], false);

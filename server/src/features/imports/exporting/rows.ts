@@ -4,7 +4,7 @@ import { TARGET_LABELS } from '@vitrine/domain/collections/imports';
 import type { OwnedItem } from '@vitrine/domain/collections/item_facts';
 import { listOwnFieldNames, pagesOfItems, type StoredCollection } from '#features/collections/public.ts';
 import type { Context } from '#platform/context.ts';
-import { EXPORTED, OWN_FIELD_PREFIX } from '../own_format.ts';
+import { EXPORTED, OWN_FIELD_PREFIX, stampText } from '../own_format.ts';
 
 export type Cell = string | number | null | undefined;
 
@@ -12,12 +12,13 @@ export const photoPath = (id: string): string => `photos/${id}.webp`;
 
 const units = (cents?: number | null): Cell => (cents == null ? null : cents / 100);
 
-function cellsOf(item: OwnedItem, collection: StoredCollection): Cell[] {
+function cellsOf(item: OwnedItem, collection: StoredCollection, at: string): Cell[] {
   const cells: Partial<Record<(typeof EXPORTED)[number], Cell>> = {
     ...item,
     ...item.details,
     ...item.private,
     collection: collection.name,
+    exported: stampText({ quantity: item.quantity, at }),
     category: CATEGORY_LABELS[item.category],
     condition: item.condition && CONDITION_LABELS[item.condition],
     grader: item.grade?.grader,
@@ -36,6 +37,7 @@ export async function* pagesOfRows(
   collections: StoredCollection[],
   photoIds?: Set<string>,
 ): AsyncGenerator<Cell[][]> {
+  const at = ctx.clock.now().toISOString();
   const ownNames = await listOwnFieldNames(
     ctx.db,
     collections.map(({ id }) => id),
@@ -53,7 +55,7 @@ export async function* pagesOfRows(
         for (const id of item.photoIds) photoIds?.add(id);
         const own = new Map(Object.entries(item.private.fields ?? {}));
         return [
-          ...cellsOf(item, collection),
+          ...cellsOf(item, collection, at),
           ...(photoIds ? [item.photoIds.map(photoPath).join(' ')] : []),
           ...ownNames.map((name) => own.get(name)),
         ];

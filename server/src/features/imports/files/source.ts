@@ -2,11 +2,12 @@ import { readFile, stat } from 'node:fs/promises';
 import { json } from 'node:stream/consumers';
 import { Readable } from 'node:stream';
 import { IMPORT_LIMITS } from '@vitrine/domain/collections/imports';
+import type { Placement } from '@vitrine/domain/collections/pocket_rules';
 import { fileTypeFromFile } from 'file-type';
 import { z } from 'zod';
 import { ApiError, invalid, tooLarge } from '#platform/http/errors.ts';
 import { rejectUnstorableText } from '#platform/http/storable_text.ts';
-import { ARCHIVE, ArchivedCollection, ArchivedSale } from '../own_format.ts';
+import { ARCHIVE, ArchivedCollection, ArchivedPocket, ArchivedSale, ArchivedValue } from '../own_format.ts';
 import { notASheet, readDelimited } from './delimited.ts';
 import type { ReadOptions, Sheet } from './sheet.ts';
 import { OPEN_DOCUMENT_CELLS, readOpenDocument } from './workbook/open_document.ts';
@@ -19,6 +20,8 @@ export interface Source {
     collections: ArchivedCollection[];
     photos: Map<string, ZipSpan>;
     sales: Map<string, ArchivedSale[]>;
+    values: Map<string, ArchivedValue[]>;
+    pockets: Map<string, Placement[]>;
   };
 }
 
@@ -37,15 +40,17 @@ async function readJson(zip: Zip, name: string, maxBytes: number): Promise<unkno
   return json(Readable.from([bytes])).catch(() => undefined);
 }
 
-/** By the exported id of their item. */
-async function readSales(zip: Zip): Promise<Map<string, ArchivedSale[]>> {
-  if (!zip.has(ARCHIVE.sales)) return new Map();
-  const sales = z
-    .array(ArchivedSale)
-    .safeParse(await readJson(zip, ARCHIVE.sales, IMPORT_LIMITS.sheetBytes)).data;
-  if (!sales) throw invalid('damaged_archive', `The archive's ${ARCHIVE.sales} is damaged. Export it again.`);
-  rejectUnstorableText(sales);
-  return Map.groupBy(sales, ({ itemId }) => itemId);
+/** A list that an older archive may lack, by the exported id of each entry's item. */
+async function readByItem<Entry extends { itemId: string }>(
+  zip: Zip,
+  name: string,
+  entry: z.ZodType<Entry>,
+): Promise<Map<string, Entry[]>> {
+  if (!zip.has(name)) return new Map();
+  const entries = z.array(entry).safeParse(await readJson(zip, name, IMPORT_LIMITS.sheetBytes)).data;
+  if (!entries) throw invalid('damaged_archive', `The archive's ${name} is damaged. Export it again.`);
+  rejectUnstorableText(entries);
+  return Map.groupBy(entries, ({ itemId }) => itemId);
 }
 
 async function readArchive(zip: Zip): Promise<Source> {
@@ -62,7 +67,13 @@ async function readArchive(zip: Zip): Promise<Source> {
   const sheet = readDelimited(await zip.read(ARCHIVE.items, IMPORT_LIMITS.workbookBytes));
   return {
     sheets: [sheet],
-    archive: { collections, photos: await zip.photoSpans(), sales: await readSales(zip) },
+    archive: {
+      collections,
+      photos: await zip.photoSpans(),
+      sales: await readByItem(zip, ARCHIVE.sales, ArchivedSale),
+      values: await readByItem(zip, ARCHIVE.values, ArchivedValue),
+      pockets: await readByItem(zip, ARCHIVE.pockets, ArchivedPocket),
+    },
   };
 }
 

@@ -1,25 +1,25 @@
-import type { ImportChoices, ImportPreview } from '@vitrine/domain/collections/imports';
-import type { OwnedItem } from '@vitrine/domain/collections/item_facts';
+import type { ImportPreview } from '@vitrine/domain/collections/imports';
+import { countOf } from '@vitrine/domain/core/wording';
 import type { CollectionSeed } from '#features/collections/public.ts';
-import { csvLines } from '../exporting/csv.ts';
 import type { Source } from '../files/source.ts';
 import type { ZipSpan } from '../files/zip.ts';
-import { BOM } from '../own_format.ts';
-import { draftOf, type Draft } from '../reading/draft.ts';
+import { tickedSets, type TickedSets } from '../lists/ticked_sets.ts';
 import { listName } from '../reading/list_name.ts';
 import { outlineRow } from '../reading/outline.ts';
-import { readTables } from '../reading/read_tables.ts';
-import type { Row } from '../reading/row.ts';
-import type { Table } from '../reading/table.ts';
+import { readTables, type Setting } from '../reading/read_tables.ts';
+import type { Reading } from '../reading/reading.ts';
+import type { SetsSought } from '../reading/sets.ts';
 import { Destinations, type Destination, type KnownCollection } from './destinations.ts';
-import { factsAfter, isSame, matchDrafts } from './matching.ts';
-import type { PlanFile } from './plan_file.ts';
+import { combineRepeats, Entry } from './entries.ts';
+import type { KnownItem } from './known_items.ts';
+import { matchEntries } from './matching.ts';
+import type { Addition, Steps } from './plan_file.ts';
 import { risingIds } from './rising_ids.ts';
+import { Tally } from './tally.ts';
+import { planUpdates } from './updates.ts';
+import { planValues } from './values.ts';
 
-export interface PlanRequest {
-  fileName: string;
-  marketCurrency: string;
-  choices: ImportChoices;
+export interface PlanRequest extends Setting {
   collections: KnownCollection[];
 }
 
@@ -27,120 +27,121 @@ export interface Plan {
   preview: ImportPreview;
   newCollections: (Omit<CollectionSeed, 'coverId'> & { cover?: ZipSpan })[];
   skippedCsv: string;
+  setsSought: SetsSought;
+  ticked: TickedSets;
 }
 
-interface Skip {
-  table: Table;
-  row: Row;
-  reason: string;
+function entriesOf(readings: Reading[], fileName: string, destinations: Destinations, tally: Tally): Entry[] {
+  const entries: Entry[] = [];
+  for (const reading of readings) {
+    const { table } = reading;
+    const sheetName = listName(table.name, fileName);
+    tally.rows += table.rows.length;
+    for (const row of table.rows) {
+      const outline = outlineRow(row, reading);
+      if (typeof outline === 'string') tally.skip(table, row, outline);
+      else {
+        tally.filePieces += outline.quantity ?? 1;
+        entries.push(new Entry(outline, reading, destinations.for(outline.binder ?? sheetName)));
+      }
+    }
+  }
+  return entries;
 }
 
-/** Each sheet's skipped rows under its own header, so that they can be corrected and imported. */
-function skippedCsv(skips: Skip[]): string {
-  const lines = [...Map.groupBy(skips, ({ table }) => table)].flatMap(([{ columns }, rows]) => [
-    ['Skipped row', 'Why skipped', ...columns.map(({ name }) => name)],
-    ...rows.map(({ row, reason }) => [
-      String(row.number),
-      reason,
-      ...columns.map(({ index }) => row.cells[index] ?? ''),
-    ]),
-  ]);
-  return BOM + csvLines(lines);
+function fromArchive(
+  { draft, destination }: Entry,
+  archive: NonNullable<Source['archive']>,
+): Partial<Addition> {
+  const { photos, exportedId = '' } = draft;
+  const extras = {
+    photos: photos.map((name) => archive.photos.get(name) ?? null),
+    sales: archive.sales.get(exportedId),
+    values: archive.values.get(exportedId),
+    pocket: destination.isNew ? archive.pockets.get(exportedId)?.[0]?.pocket : undefined,
+  };
+  // A row that was copied, id and all, must not repeat them.
+  archive.sales.delete(exportedId);
+  archive.pockets.delete(exportedId);
+  return extras;
+}
+
+function datedValue({ reading: { valuesOn }, facts }: Entry): Partial<Addition> | undefined {
+  const { valueCents, currency = null } = facts.private;
+  return valuesOn && valueCents ? { values: [{ on: valuesOn, valueCents, currency }] } : undefined;
+}
+
+function planItems(
+  rows: Entry[],
+  { archive }: Source,
+  known: KnownItem[],
+  tally: Tally,
+  steps?: Steps,
+): void {
+  const entries = combineRepeats(rows);
+  const matches = matchEntries(entries, known);
+  planUpdates(matches, tally, steps);
+  const nextId = risingIds();
+  let combined = 0;
+  for (const entry of entries) {
+    if (matches.has(entry)) continue;
+    tally.added++;
+    entry.destination.added++;
+    combined += entry.quantities.length - 1;
+    steps?.add(
+      Object.assign(
+        entry.said,
+        { id: nextId(), collectionId: entry.destination.id },
+        archive ? fromArchive(entry, archive) : datedValue(entry),
+      ),
+      entry.quantities.length,
+    );
+    entry.forget();
+  }
+  if (combined > 0)
+    tally.remarks.push(
+      `${countOf(combined, 'row repeats', 'rows repeat')} an earlier one in every fact, so their pieces are added up.`,
+    );
 }
 
 /** Works out what a file would do, and with `steps` writes that down. It changes nothing itself. */
-export function planImport(
-  { sheets, archive }: Source,
-  request: PlanRequest,
-  existing: OwnedItem[],
-  steps?: Pick<PlanFile, 'add' | 'change'>,
-): Plan {
-  const { readings, ...explained } = readTables(sheets, request);
+export function planImport(source: Source, request: PlanRequest, known: KnownItem[], steps?: Steps): Plan {
+  const { sheets, archive } = source;
+  const { readings, columns, questions, remarks } = readTables(sheets, request);
   const destinations = new Destinations(request.collections, request.choices);
   const archived = new Map(
     archive?.collections.filter(({ name }) => name).map((entry) => [destinations.for(entry.name), entry]),
   );
-  const itemsByCollection = Map.groupBy(existing, ({ collectionId }) => collectionId);
-  const counts = { rows: 0, filePieces: 0, added: 0, changed: 0, same: 0 };
-  const skips: Skip[] = [];
-  const toMatch = new Map<Destination, Map<Draft, Omit<Skip, 'reason'>>>();
-  const nextId = risingIds();
-
-  function add(draft: Draft | undefined, destination: Destination): void {
-    counts.added++;
-    destination.added++;
-    if (!draft) return;
-    const photos = archive && draft.photos.map((name) => archive.photos.get(name) ?? null);
-    steps?.add({
-      ...factsAfter(draft, request.marketCurrency),
-      id: nextId(),
-      collectionId: destination.id,
-      photos,
-      sales: archive?.sales.get(draft.exportedId ?? ''),
-    });
-    // A row that was copied, id and all, must not repeat the sales.
-    archive?.sales.delete(draft.exportedId ?? '');
+  const tally = new Tally();
+  const ticked = tickedSets(request.choices.valuesOnly ? [] : readings);
+  tally.remarks.push(...remarks, ...ticked.remarks);
+  const entries = entriesOf(readings, request.fileName, destinations, tally);
+  let used: Destination[];
+  if (request.choices.valuesOnly) {
+    const homes = new Set(planValues(entries, known, tally, steps).map(({ collectionId }) => collectionId));
+    used = request.collections
+      .filter(({ id }) => homes.has(id))
+      .map((home) => ({ ...home, isNew: false, added: 0 }));
+  } else {
+    planItems(entries, source, known, tally, steps);
+    // A new collection is not made for rows whose items are all somewhere else by now.
+    const listed = new Set(entries.map(({ destination }) => destination));
+    used = [...destinations.byName.values()].filter((one) => !one.isNew || one.added > 0 || !listed.has(one));
   }
-
-  for (const reading of readings) {
-    const { table } = reading;
-    const sheetName = listName(table.name, request.fileName);
-    for (const row of table.rows) {
-      counts.rows++;
-      const outline = outlineRow(row, reading);
-      if (typeof outline === 'string') {
-        skips.push({ table, row, reason: outline });
-        continue;
-      }
-      counts.filePieces += outline.quantity ?? 1;
-      const destination = destinations.for(outline.binder ?? sheetName);
-      if (itemsByCollection.has(destination.id)) {
-        const drafts = toMatch.get(destination) ?? new Map();
-        toMatch.set(destination, drafts.set(draftOf(outline, reading), { table, row }));
-      }
-      // A preview only counts a new item, and so need not read the rest of its row.
-      else add(steps && draftOf(outline, reading), destination);
-    }
-  }
-
-  for (const [destination, drafts] of toMatch) {
-    const matches = matchDrafts(
-      [...drafts.keys()],
-      itemsByCollection.get(destination.id) ?? [],
-      request.marketCurrency,
-    );
-    for (const [draft, origin] of drafts) {
-      const item = matches.get(draft);
-      const after = item && factsAfter(draft, request.marketCurrency, item);
-      if (!item || !after) add(draft, destination);
-      else if (isSame(after, item)) counts.same++;
-      else if (item.heldPieces > 0)
-        skips.push({ ...origin, reason: 'Listed in the marketplace, so it cannot change' });
-      else {
-        counts.changed++;
-        steps?.change({ ...after, id: item.id, whileQuantity: item.quantity });
-      }
-    }
-  }
-
-  const used = [...destinations.byName.values()];
   return {
     preview: {
-      ...counts,
-      ...explained,
+      ...tally.preview(),
+      columns,
+      questions,
       destinations: used,
       sameNamed: [...destinations.sameNamed],
-      skipped: skips.map(({ table, row, reason }) => ({
-        row: row.number,
-        reason,
-        sheet: table.name || undefined,
-      })),
     },
     newCollections: used
       .filter(({ isNew }) => isNew)
       .map((destination) => {
-        const { description = '', category = null, cover } = archived.get(destination) ?? {};
+        const { description = '', category = null, cover, display } = archived.get(destination) ?? {};
         return {
+          ...display,
           id: destination.id,
           name: destination.name,
           description,
@@ -148,6 +149,11 @@ export function planImport(
           cover: archive?.photos.get(cover ?? ''),
         };
       }),
-    skippedCsv: skippedCsv(skips),
+    skippedCsv: tally.skippedCsv(),
+    ticked,
+    setsSought: {
+      spellings: readings.flatMap(({ sets }) => sets?.spellings ?? []),
+      numbers: readings.find(({ sets }) => sets?.numbers.length)?.sets?.numbers ?? [],
+    },
   };
 }

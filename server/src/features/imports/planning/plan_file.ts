@@ -1,14 +1,39 @@
 import { closeSync, openSync, writeFileSync } from 'node:fs';
 import type { SaleFacts } from '@vitrine/domain/collections/sales';
 import type { Replacement, NewFacts } from '@vitrine/domain/collections/item_facts';
+import type { DatedValue } from '#features/collections/public.ts';
 import type { ZipSpan } from '../files/zip.ts';
+import type { RememberedRow, Said } from './known_items.ts';
 
-/** What one transaction writes. */
-export interface Batch {
+export interface Addition extends NewFacts, Said {
   /** A photo that the archive lacks is null. */
-  added: (NewFacts & { photos?: (ZipSpan | null)[]; sales?: SaleFacts[] })[];
-  changed: Replacement[];
+  photos?: (ZipSpan | null)[];
+  sales?: SaleFacts[];
+  pocket?: number;
+  values?: Omit<DatedValue, 'itemId'>[];
 }
+
+export interface ItemChange extends Replacement {
+  /** Of the rows that make the change. */
+  quantities?: number[];
+  /** The day of its value, where the file names one. */
+  valueOn?: string;
+  /** Set where nothing changes that a buyer sees. */
+  evenIfHeld?: boolean;
+  remembered?: RememberedRow[];
+}
+
+/** What one transaction writes. A run that release 0.1 began has none of the optional parts. */
+export interface Batch {
+  added: Addition[];
+  changed: ItemChange[];
+  /** Rows that change nothing. */
+  remembered?: RememberedRow[];
+  /** Rows that went into an added item beside its first. */
+  repeats?: number;
+}
+
+export type Steps = Pick<PlanFile, 'add' | 'change' | 'remember'>;
 
 const BATCH_ITEMS = 1000;
 /** Storing a photo takes about as long as this many items. */
@@ -25,12 +50,18 @@ export class PlanFile implements Disposable {
     this.#file = openSync(path, 'w');
   }
 
-  add(item: Batch['added'][number]): void {
+  add(item: Addition, rows: number): void {
+    this.#batch.repeats = (this.#batch.repeats ?? 0) + rows - 1;
     this.#batch.added.push(item);
     this.#weigh(1 + (item.sales?.length ?? 0) + (item.photos?.length ?? 0) * ITEMS_PER_PHOTO);
   }
 
-  change(item: Replacement): void {
+  remember(row: RememberedRow): void {
+    (this.#batch.remembered ??= []).push(row);
+    this.#weigh(1);
+  }
+
+  change(item: ItemChange): void {
     this.#batch.changed.push(item);
     this.#weigh(1);
   }

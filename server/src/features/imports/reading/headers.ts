@@ -24,6 +24,7 @@ const listed = Map.groupBy(
 export function headerKey(header: string): string {
   const words = folded(header.slice(0, LONGEST_HEADER))
     .replace(/\(.*?\)|\[.*?\]|^[a-z]{1,2}:/g, ' ')
+    .replace(/ as (?:of|at) .*/, '')
     .replace(/[-_]/g, ' ')
     .replace(IN_PENNIES, '')
     .replace(/ (?:in |en )?([a-z]{3}) *$/, (unit, code: string) =>

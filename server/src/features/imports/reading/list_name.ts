@@ -1,5 +1,7 @@
 const UNNAMED_SHEET = /^(sheet|tabelle|feuil|feuille|hoja|foglio|blad)? ?\d?$/i;
 
+export const capitalised = (name: string): string => name.replace(/^\p{Ll}/u, (first) => first.toUpperCase());
+
 /** What a list is called: as its sheet, unless nobody has named that. */
 export function listName(sheetName: string, fileName: string): string {
   if (!UNNAMED_SHEET.test(sheetName)) return sheetName;
@@ -15,10 +17,5 @@ export function setNameIn(sheetName: string, fileName: string): string {
   const name = listName(sheetName, fileName);
   const words = name.includes(' ') ? name : name.replaceAll('-', ' ');
   const bare = words.replace(/\b(?:master ?set|check ?list|set ?list|card ?list|tracker)\b| \(\d\)$/gi, '');
-  return (
-    bare
-      .replace(/\s+/g, ' ')
-      .replace(/^[ -]+|[ -]+$/g, '')
-      .replace(/^\p{Ll}/u, (first) => first.toUpperCase()) || name
-  );
+  return capitalised(bare.replace(/\s+/g, ' ').replace(/^[ -]+|[ -]+$/g, '')) || name;
 }

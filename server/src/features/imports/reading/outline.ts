@@ -1,3 +1,4 @@
+import { readStamp } from '../own_format.ts';
 import { FIRST_NAMES, LAST_NAMES } from '../vocabulary/headers.ts';
 import { NOT_OWNED } from '../vocabulary/values.ts';
 import { keyOf, keys } from '../vocabulary/words.ts';
@@ -66,7 +67,15 @@ export function outlineRow(row: Row, reading: Reading): Outline | string {
   // In our own export, 0 is an item that has sold out.
   if (quantity !== undefined && quantity < (exportedId ? 0 : 1)) return `Quantity ${quantity}`;
   const binder = own ? cells.take('collection', String) : cells.peek('collection');
-  const outline = { cells, title, exportedId, quantity, finish, binder };
+  const outline = {
+    cells,
+    title,
+    exportedId,
+    exported: cells.take('exported', readStamp),
+    quantity,
+    finish,
+    binder,
+  };
   return mayOverflow(row.cells) && !draftOf(outline, reading).fits
     ? 'Holds more text than an item can'
     : outline;

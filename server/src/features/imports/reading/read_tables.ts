@@ -22,6 +22,7 @@ import { settleSet, type KnownSets } from './sets.ts';
 import { remarkOnSpoiledCells } from './spoiled_cells.ts';
 import { columnFor, columnId, hasNames, itemRows, numberColumn, toTable, type Table } from './table.ts';
 import { settleTicks } from './ticks.ts';
+import { settleValueDate } from './value_date.ts';
 
 export interface Setting {
   fileName: string;
@@ -72,7 +73,8 @@ function settleRows(
     sets,
     countPattern: countsInNames(table, interview),
     ...settleConventions(table, setting.marketCurrency, interview),
-    kind: settleKind(table, sets?.kind ?? kind, interview),
+    valuesOn: settleValueDate(table, interview),
+    kind: setting.choices.valuesOnly ? kind : settleKind(table, sets?.kind ?? kind, interview),
   };
 }
 

@@ -1,3 +1,4 @@
+import type { ExportStamp } from '../own_format.ts';
 import type { Conventions } from './conventions.ts';
 import type { Layout, RowCells } from './row_cells.ts';
 import type { RunPrices } from './runs.ts';
@@ -18,6 +19,7 @@ export interface Reading extends Conventions, Layout {
   /** Finds the count at the end of a name. */
   countPattern?: RegExp;
   runPrices?: RunPrices;
+  valuesOn?: string;
   sets?: SetReading;
 }
 
@@ -26,6 +28,8 @@ export interface Outline {
   cells: RowCells;
   title: string;
   exportedId?: string;
+  /** When our own export was made, and how many pieces the item had then. */
+  exported?: ExportStamp;
   quantity?: number;
   finish?: string;
   binder?: string;

@@ -104,10 +104,8 @@ export class RowCells {
       });
   }
 
-  /** The columns that are filled in this row, and still say nothing. */
-  silentNames(): string[] {
-    const { columns } = this.#layout.table;
-    return columns.filter((column) => this.under(column) && !this.#speaks(column)).map(({ name }) => name);
+  filledNames(): string[] {
+    return this.#layout.table.columns.filter((column) => this.under(column)).map(({ name }) => name);
   }
 
   #speaks(column: Column): boolean {

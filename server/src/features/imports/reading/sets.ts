@@ -11,6 +11,7 @@ import { columnFor, hasNames, itemRows, numberColumn, type Table } from './table
 
 /** A checklist, as far as it names rows. */
 export interface KnownSet {
+  id: string;
   name: string;
   category: Category;
   game?: string;
@@ -22,11 +23,17 @@ export interface KnownSet {
 export interface KnownSets {
   /** The names of checklists that have the file's numbers, the likeliest first. */
   likely: string[];
-  bySpelling: Map<string, KnownSet>;
+  bySpelling: Map<string, KnownSet[]>;
+}
+
+/** What to look up among the collector's checklists: how the file spells its sets, or else some of its numbers. */
+export interface SetsSought {
+  spellings: string[];
+  numbers: string[];
 }
 
 /** For a table of numbers without names, and for one that is ticked off like a checklist. */
-export interface SetReading {
+export interface SetReading extends SetsSought {
   unnamed: boolean;
   ticked: boolean;
   /** The set of the rows that name none. */
@@ -53,30 +60,60 @@ function isTicked(table: Table): boolean {
   return lacking.length > (owned || wanted || isCountOfOwned(counts) ? 0 : Math.max(1, rows.length / 10));
 }
 
+const SAMPLED_NUMBERS = 40;
+
+/** Two games may share a code. Names settle which is meant, or else the collector does. */
+function chooseSet(
+  table: Table,
+  spelling: string,
+  sets: KnownSet[],
+  interview: Interview,
+): KnownSet | undefined {
+  const names = columnFor(table, 'title')?.sample;
+  const hasSomeName = (set: KnownSet): boolean =>
+    [...set.names.values()].some((name) => !name || names?.includes(name));
+  if (names) return sets.find(hasSomeName) ?? (sets.length === 1 ? sets[0] : undefined);
+  const labels = new Map(
+    sets.map(({ name, game, year }) => [name, `${name} (${game ?? year ?? 'another'})`]),
+  );
+  if (labels.size < 2) return sets[0];
+  const answer = interview.ask('code', `Which set is “${spelling}”?`, labels, spelling);
+  return sets.find(({ name }) => name === answer);
+}
+
 export function settleSet(
   table: Table,
   { fileName, knownSets }: { fileName: string; knownSets?: KnownSets },
   interview: Interview,
 ): SetReading | undefined {
-  if (table.own || !numberColumn(table)) return undefined;
-  const reading = {
-    unnamed: !hasNames(table),
-    ticked: isTicked(table),
-    known: knownSets?.bySpelling ?? new Map(),
-  };
-  if (!reading.unnamed && !reading.ticked) return undefined;
-  if (numberColumn(table)?.target === 'issue' && !reading.unnamed) return reading;
-  const [named] = GROUPS.flatMap((target) => columnFor(table, target)?.sample[0] ?? []);
-  if (named) return { ...reading, kind: knownSets?.bySpelling.get(named)?.category };
+  const numbered = numberColumn(table);
+  if (table.own || !numbered) return undefined;
+  const [unnamed, ticked] = [!hasNames(table), isTicked(table)];
+  if (!unnamed && !ticked) return undefined;
+  const group = GROUPS.map((target) => columnFor(table, target)).find((column) => column?.sample.length);
+  const asks = !group && (unnamed || numbered.target !== 'issue');
   const ownName = shorten(setNameIn(table.name, fileName), ITEM_LIMITS.title);
-  const answer = interview.ask(
-    'set',
-    reading.unnamed ? 'These rows have numbers but no names. Which set are they from?' : 'Which set is this?',
-    new Map([...(knownSets?.likely ?? []), ownName].map((name) => [name, name])),
-    table.name,
-  );
-  const known = knownSets?.bySpelling.get(answer ?? ownName);
-  return { ...reading, assumed: answer ?? ownName, kind: known?.category };
+  const { likely = [], bySpelling } = knownSets ?? {};
+  const offered = bySpelling?.get(ownName)?.length || !unnamed ? [ownName, ...likely] : [...likely, ownName];
+  const question = unnamed
+    ? 'These rows have numbers but no names. Which set are they from?'
+    : 'Which set is this?';
+  const assumed = asks
+    ? (interview.ask('set', question, new Map(offered.map((name) => [name, name])), table.name) ?? ownName)
+    : undefined;
+  const written = group
+    ? itemRows(table).map(({ cells }) => cells[group.index])
+    : [assumed, assumed && ownName];
+  const spellings = [...new Set(written)].flatMap((spelling) => spelling || []);
+  const known = new Map<string, KnownSet>();
+  for (const spelling of assumed ? [assumed] : spellings) {
+    const set = chooseSet(table, spelling, bySpelling?.get(spelling) ?? [], interview);
+    if (set) known.set(spelling, set);
+  }
+  const numbers = asks
+    ? [...new Set(numbered.sample.map((cell) => numberKey(cell)))].slice(-SAMPLED_NUMBERS)
+    : [];
+  return { unnamed, ticked, assumed, known, spellings, numbers, kind: [...known.values()][0]?.category };
 }
 
 export const setIn = (cells: RowCells, { assumed }: SetReading): string | undefined =>

@@ -1,0 +1,81 @@
+import { expect, test } from 'vitest';
+import { stall } from '#test/market.ts';
+import { ok, serverForFile } from '#test/server.ts';
+import { importFile, itemsOf } from './support.ts';
+
+const server = await serverForFile();
+const prices = (day, rows) =>
+  `Card Name,Set,Number,Condition,Qty,Market Price (As of ${day})\n${rows.join('\n')}`;
+const revalue = (owner, file) => importFile(server, owner, file, { valuesOnly: true });
+const history = async ({ id }) =>
+  (
+    await server.sql(
+      `select as_of || ' ' || value_cents as line from item_values where item_id = $1 order by 1`,
+      [id],
+    )
+  ).map(({ line }) => line);
+
+test('a newer export changes values and nothing else, on its own date, and can be undone', async () => {
+  const owner = await server.signUp();
+  const first = await importFile(
+    server,
+    owner,
+    prices('2026-03-15', ['Ember,Tides,4,NM,3,$5', 'Ember,Tides,4,LP,1,$3', 'Tug,Tides,5,NM,1,$1']),
+  );
+  const done = await revalue(
+    owner,
+    prices('2026-08-26', [
+      'Ember,Tides,004/102,Near Mint,9,$8',
+      'Ember,Tides,4,,1,$7',
+      'Tug,Tides,5,NM,1,$2',
+      'Tug,Tides,5,NM,1,$4',
+      'Kite,Tides,6,NM,1,$2',
+    ]),
+  );
+  expect(done).toMatchObject({ added: 0, changed: 1, collectionIds: first.collectionIds });
+  expect(done.skipped.map(({ row, reason }) => `${row} ${reason.split(':')[0]}`)).toEqual([
+    '3 Ambiguous',
+    '4 Ambiguous',
+    '5 Ambiguous',
+    '6 Matches none of your items',
+  ]);
+  const [ember, ...others] = first.items;
+  expect(done.items).toEqual([{ ...ember, private: { ...ember.private, valueCents: 800 } }, ...others]);
+  expect(await history(ember)).toEqual(['2026-03-15 500', '2026-08-26 800']);
+
+  const older = await revalue(owner, prices('2026-05-01', ['Ember,Tides,4,NM,1,$6']));
+  expect(older.items[0].private.valueCents).toBe(800);
+  expect(await history(ember)).toEqual(['2026-03-15 500', '2026-05-01 600', '2026-08-26 800']);
+  for (const { id } of [older, done]) await ok(owner.post(`/imports/${id}/undo`));
+  expect(await itemsOf(owner, first.collectionIds)).toEqual(first.items);
+  expect(await history(ember)).toEqual(['2026-03-15 500']);
+});
+
+test('a listed item and its spares get the value, and an archive keeps the history and the pockets', async () => {
+  const { seller, listing } = await stall(
+    server,
+    {},
+    { title: 'Ember', condition: 'near_mint', quantity: 3 },
+  );
+  const shelf = await seller.addCollection();
+  await revalue(seller, prices('2026-03-15', ['Ember,,,NM,1,$5']));
+  await ok(
+    seller.post('/items/bulk', { action: 'move', ids: [listing.itemId], collectionId: shelf.id, pieces: 1 }),
+  );
+  expect(await revalue(seller, prices('2026-08-26', ['Ember,,,NM,1,$8']))).toMatchObject({ itemsWritten: 2 });
+  const [spare] = await itemsOf(seller, [shelf.id]);
+  await ok(seller.put(`/collections/${shelf.id}/pockets`, { moves: [{ itemId: spare.id, pocket: 7 }] }));
+  await ok(seller.patch(`/collections/${shelf.id}`, { view: 'binder' }));
+
+  const heir = await server.signUp();
+  const { items, collectionIds } = await importFile(
+    server,
+    heir,
+    await ok(seller.get(`/collections/${shelf.id}/export?format=zip`)),
+  );
+  expect(await history(items[0])).toEqual(['2026-03-15 500', '2026-08-26 800']);
+  expect([items[0].pocket, (await ok(heir.get(`/collections/${collectionIds[0]}`))).view]).toEqual([
+    7,
+    'binder',
+  ]);
+});
