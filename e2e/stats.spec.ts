@@ -1,4 +1,4 @@
-import { button, expect, expectAccessible, shown, test } from './support/fixtures.ts';
+import { button, expect, expectAccessible, ok, shown, test } from './support/fixtures.ts';
 
 const chart = (page, name) => page.getByRole('group', { name });
 
@@ -54,4 +54,28 @@ test("a new collector is told what to do, and nobody opens another's stats", asy
   await expect(shown(page, 'Nothing to chart yet')).toBeVisible();
   await page.goto(`/app/stats?collectionId=${theirs.id}`);
   await expect(shown(page, 'Only its owner can')).toBeVisible();
+});
+
+test('a rise in value is charted, in Stats and on its item, and buying more is no gain', async ({
+  server,
+  open,
+}) => {
+  const owner = await server.signUp();
+  const { id } = await owner.addCollection();
+  const owl = await owner.addItem(id, {
+    title: 'Glass Owl',
+    quantity: 3,
+    private: { pricePaidCents: 100, valueCents: 325 },
+  });
+  await server.advance(2 * 24 * 3600);
+  await ok(owner.patch(`/items/${owl.id}`, { private: { valueCents: 500 } }));
+  await ok(owner.post(`/items/${owl.id}/sales`, { priceCents: 700 }));
+  await owner.addItem(id, { private: { valueCents: 9000 } });
+
+  const page = await open(owner, 'stats');
+  await expect(chart(page, 'Over time')).toContainText('+$5.25 from price changes');
+  await expect(chart(page, 'Profit on sales')).toContainText('+$6.00');
+  await expectAccessible(page);
+  await button(page, 'Glass Owl').click();
+  await expect(page.getByRole('img', { name: 'Its value went from $3.25 to $5.00.' })).toBeVisible();
 });

@@ -7,7 +7,7 @@ export const BREAKDOWNS = ['category', 'condition', 'set', 'year'] as const;
 export type Breakdown = (typeof BREAKDOWNS)[number];
 
 /** Cents by currency code. Two currencies are never added. */
-const Amounts = z.record(z.string(), z.number());
+export const Amounts = z.record(z.string(), z.number());
 export type Amounts = z.infer<typeof Amounts>;
 
 /** Of what is in stock. Amounts are multiplied by quantity. */

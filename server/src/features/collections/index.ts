@@ -16,6 +16,7 @@ import { trashSweeps } from './trash/service.ts';
 import { policies } from './policies.ts';
 import { routes as pocketRoutes } from './pockets/routes.ts';
 import { routes as favouriteRoutes } from './favourites/routes.ts';
+import { routes as valueRoutes } from './values/routes.ts';
 
 export const collectionsArea: Area = {
   policies,
@@ -30,6 +31,7 @@ export const collectionsArea: Area = {
     ...trashRoutes,
     ...saleRoutes,
     ...statsRoutes,
+    ...valueRoutes,
   ],
   sweeps: [...trashSweeps, forgetOldActions, sweepEmptied],
   listeners: [

@@ -11,6 +11,7 @@ import { useStats } from '@/hooks/collections/stats/use_stats';
 import { useCollection } from '@/hooks/collections/use_collections';
 import { useNavigate } from '@/hooks/use_navigate';
 import type { ScreenProps } from '@/types/screen_params';
+import { OverTime, PastSales } from '@/components/collections/stats/over_time';
 
 const SCOPES = [
   { value: false, label: 'This collection' },
@@ -35,6 +36,7 @@ export default function StatsScreen({ params }: ScreenProps<'Stats'>): ReactNode
             {stats.items > 0 ? (
               <>
                 <PaidAgainstValue stats={stats} />
+                <OverTime collectionId={id} />
                 <Breakdowns stats={stats} onOpen={openList} />
               </>
             ) : (
@@ -49,6 +51,7 @@ export default function StatsScreen({ params }: ScreenProps<'Stats'>): ReactNode
                 />
               </EmptyState>
             )}
+            {stats.items === 0 && <PastSales collectionId={id} />}
           </Scroll>
         )}
       </Loaded>

@@ -11,6 +11,7 @@ import { useCurrency } from '@/hooks/use_server_info';
 import { BORDER, space } from '@/theme/theme';
 import { createStyles } from '@/theme/use_theme';
 import { SaleList } from './sale_list';
+import { ItemValueChart } from '@/components/collections/stats/item_value_chart';
 
 export function PrivatePanel({ item, facts }: { item: Item; facts: PrivateFacts }): ReactNode {
   const styles = useStyles();
@@ -33,6 +34,7 @@ export function PrivatePanel({ item, facts }: { item: Item; facts: PrivateFacts 
       )}
       <FactRow label="Paid" value={money(facts.pricePaidCents)} />
       <FactRow label="Value" value={money(facts.valueCents)} />
+      {facts.valueCents !== undefined && <ItemValueChart itemId={item.id} currency={currency} />}
       <FactRow label="Acquired" value={facts.acquiredOn && formatDate(facts.acquiredOn)} />
       <FactRow label="Kept in" value={facts.location} />
       <FactRow label="Certificate" value={facts.certificate} />

@@ -4,6 +4,7 @@ import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import type { Slice } from '#platform/http/paging.ts';
 import type { StoredItem } from '../items/repository.ts';
+import { keptShare, moneyWentBack, piecesLeft } from './order_lines_sql.ts';
 
 export type StoredSale = Selectable<Tables['itemSales']>;
 
@@ -17,11 +18,6 @@ export async function insertSales(db: Db, sales: readonly StoredSale[]): Promise
       id uuid, "itemId" uuid, kind text, quantity integer, "soldOn" date, "priceCents" bigint, currency text, note text, "createdAt" timestamptz
     )`.execute(db);
 }
-
-const moneyWentBack = sql`(orders.status = 'refunded' or line.refund_cents is not null or orders.chargeback is not distinct from 'lost')`;
-/** The share of the price that the seller kept, after partial refunds and chargebacks. */
-const keptShare = sql`(1 - (greatest(orders.refunded_cents - orders.line_refund_cents, 0) + orders.part_disputed_cents)::numeric
-  / (orders.item_cents + orders.shipping_cents - orders.line_refund_cents))`;
 
 /** With the orders that took pieces: those paid, unless a refund gave the pieces back. */
 export async function listSales(
@@ -40,8 +36,7 @@ export async function listSales(
         case when not ${moneyWentBack} and orders.item_cents > 0 then round(line.price_cents * ${keptShare})::bigint end,
         currency, '', true
       from order_lines line join orders on orders.id = line.order_id
-      where line.item_id = ${id} and seller_id = ${ownerId} and (
-        status in ('paid', 'disputed', 'delivered') or tracking is not null or partner_shipped or line.refund_cents is not null)
+      where line.item_id = ${id} and seller_id = ${ownerId} and ${piecesLeft}
     ) sales ${after ? sql`where (sold_on, id) < (${after[0]}::date, ${after[1]}::uuid)` : sql``}
     order by sold_on desc, id desc limit ${take}`.execute(db);
   return rows.map((row) => ({ ...row, soldAt: row.soldAt?.toISOString() }));
