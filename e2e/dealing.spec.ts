@@ -93,6 +93,26 @@ test('two cards are traded for one and $5, after a counter', async ({ server, op
   }
   for (const page of [annPage, maraPage]) await receiveInto(page, 'Keepers');
   expect([await kept(ann), await kept(mara)]).toEqual([['Glass Owl'], ['Night Drifter', 'Star Moth']]);
+
+  for (const [page, stars] of [
+    [annPage, '4 stars'],
+    [maraPage, '5 stars'],
+  ]) {
+    await button(page, 'Write a review').click();
+    await button(page, stars, 'radio').click();
+    await field(page, 'How did it go?').fill(`Worth ${stars}.`);
+    await button(page, 'Send review').click();
+    await expect(button(page, 'Write a review')).toBeHidden();
+  }
+  await maraPage.goto(`/app/users/${mara.id}`);
+  await maraPage.getByRole('link', { name: /4\.0 \(1\)/ }).click();
+  await button(maraPage, 'Reply').click();
+  await field(maraPage, 'Your reply').fill('Any time.');
+  await button(maraPage, 'Send reply').click();
+  await expect(maraPage.getByRole('dialog')).toBeHidden();
+  await expect(shown(maraPage, 'Any time.')).toBeVisible();
+  await expectAccessible(maraPage);
+  expect((await ok(mara.get(`/users/${ann.id}/reputation`))).rating).toBe(5);
 });
 
 test('of two offers accepted for one last piece, the second is refused clearly', async ({ server, open }) => {

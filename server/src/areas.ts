@@ -11,6 +11,7 @@ import { listingsArea } from '#features/listings/public.ts';
 import { wantsArea } from '#features/wants/public.ts';
 import { ordersArea } from '#features/orders/public.ts';
 import { offersArea } from '#features/offers/public.ts';
+import { reviewsArea } from '#features/reviews/public.ts';
 import { postsArea } from '#features/posts/public.ts';
 import { commentsArea } from '#features/comments/public.ts';
 import { storiesArea } from '#features/stories/public.ts';
@@ -40,6 +41,7 @@ export const productAreas: readonly Area[] = [
   wantsArea,
   ordersArea,
   offersArea,
+  reviewsArea,
   postsArea,
   commentsArea,
   storiesArea,

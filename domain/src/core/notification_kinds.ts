@@ -26,6 +26,7 @@ export const NOTIFICATION_KINDS = {
   unsold: { link: '/listings/:id', mail: 'gathered', icon: 'timer-sand-complete', switch: ['Ended unsold', 'An auction that you ran or bid on ends without a sale'] },
   offer: { link: '/offers/:id', mail: 'gathered', icon: 'swap-horizontal', switch: ['Offers', 'One arrives, is answered or ends'] },
   order_note: { link: '/orders/:id', mail: 'gathered', icon: 'note-text-outline' },
+  review: { link: '/users/:id/reviews', mail: 'digest', icon: 'star-outline', switch: ['Reviews', 'Someone reviews you, or replies to your review'] },
   message: { link: '/chats/:id', mail: 'gathered', icon: 'message-outline', switch: ['Messages', 'They still reach your Inbox when this is off'] },
   new_follower: { link: '/users/:id', mail: 'digest', icon: 'account-plus-outline', switch: ['New followers', 'Someone follows you'] },
   collection_follow: { link: '/collections/:id', mail: 'digest', icon: 'bookmark-plus-outline', did: 'followed', switch: ['Collection followers', 'Someone follows a collection of yours'] },

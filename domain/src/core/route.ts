@@ -13,6 +13,7 @@ export const AREAS = [
   'wants',
   'orders',
   'offers',
+  'reviews',
   'posts',
   'comments',
   'stories',

@@ -4,6 +4,7 @@ import { Cents, Id, IdParams, pageOf, PageQuery } from '../core/common.ts';
 import { defineRoutes } from '../core/route.ts';
 import { Listing } from './listings.ts';
 import { MAX_PARCEL_LINES, MAX_TOTAL_CENTS } from './market_rules.ts';
+import { Country } from './payouts.ts';
 
 export const BASKET_FULL = `A basket holds at most ${MAX_PARCEL_LINES} pieces.`;
 
@@ -36,6 +37,9 @@ export type Basket = z.infer<typeof Basket>;
 export const ShopSettings = z.object({
   /** The postage for each piece after the first in a parcel. */
   furtherPieceCents: Cents.max(MAX_TOTAL_CENTS, 'That amount is too large.').nullable(),
+  shipsFrom: Country.nullable(),
+  /** Empty means anywhere. */
+  shipsTo: z.array(Country).max(250),
 });
 export type ShopSettings = z.infer<typeof ShopSettings>;
 

@@ -7,6 +7,7 @@ import type { ClientEvent, ServerEvent } from '../core/event.ts';
 import { PieceFacts } from '../collections/item_facts.ts';
 import { AUCTION_DAYS, MAX_TOTAL_CENTS, MIN_PRICE_CENTS } from './market_rules.ts';
 import { defineRoutes } from '../core/route.ts';
+import { Condition } from '../collections/conditions.ts';
 
 export const ListingType = z.enum(['auction', 'buy_now'], 'Choose Auction or Buy Now.');
 export type ListingType = z.infer<typeof ListingType>;
@@ -150,6 +151,13 @@ export type ListingFilters = z.output<typeof ListingFilters>;
 
 export const ListingQuery = PageQuery.extend({
   ...ListingFilters.shape,
+  /** However it is spelt. */
+  set: text(200).optional(),
+  condition: Condition.optional(),
+  /** A grader, or a grader and a grade: "PSA", "PSA 9". */
+  grade: text(81).optional(),
+  /** Only what meets one of the caller's wants. */
+  wanted: z.union([z.boolean(), z.stringbool()]).optional(),
   sort: ListingSort.default('newest'),
   order: z.enum(['asc', 'desc']).optional(),
   /** Sellers who ask for their own get drafts and ended listings too. */

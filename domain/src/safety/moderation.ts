@@ -14,6 +14,8 @@ export const TARGETS = {
   item: { noun: 'item', removal: 'It is deleted, and its listing is cancelled.' },
   checklist: { noun: 'checklist', removal: 'It is withdrawn. Those who already track it keep it.' },
   listing: { noun: 'listing', removal: 'It is cancelled and hidden. A paid order carries on.' },
+  review: { noun: 'review', removal: 'It is deleted with its reply, and leaves the rating.' },
+  review_reply: { noun: 'reply', removal: 'It is deleted. The review stays.' },
   post: { noun: 'post', removal: 'It is deleted.' },
   comment: { noun: 'comment', removal: 'It is deleted, with its replies.' },
   story: { noun: 'story', removal: 'It is deleted.' },

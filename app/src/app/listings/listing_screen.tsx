@@ -24,6 +24,8 @@ import { narrow } from '@/theme/theme';
 import type { ScreenProps } from '@/types/screen_params';
 import { PieceFactRows } from '@/components/listings/piece_facts';
 import { OfferButton } from '@/components/offers/offer_button';
+import { MoreFromSeller, ShipsTo } from '@/components/listings/about_seller';
+import { ReputationLine } from '@/components/reviews/reputation_line';
 
 function ListingDetail({ loaded }: { loaded: Listing }): ReactNode {
   const navigation = useNavigate();
@@ -54,26 +56,29 @@ function ListingDetail({ loaded }: { loaded: Listing }): ReactNode {
             </Text>
           </Column>
           <ListingPrice listing={listing} />
-          <Row>
-            <Column grow>
-              <ListRow
-                label={seller.handle}
-                labelLines={1}
-                hint="Seller"
-                leading={<Avatar user={seller} />}
-                style={styles.seller}
-                onPress={() => navigation.navigate('User', { id: seller.id })}
-              />
-            </Column>
-            {!isSeller && (
-              <Button
-                compact
-                variant="secondary"
-                label="Message seller"
-                onPress={() => navigation.navigate('NewMessage', { userId: seller.id, listingId: id })}
-              />
-            )}
-          </Row>
+          <Column gap="none">
+            <Row>
+              <Column grow>
+                <ListRow
+                  label={seller.handle}
+                  labelLines={1}
+                  hint="Seller"
+                  leading={<Avatar user={seller} />}
+                  style={styles.seller}
+                  onPress={() => navigation.navigate('User', { id: seller.id })}
+                />
+              </Column>
+              {!isSeller && (
+                <Button
+                  compact
+                  variant="secondary"
+                  label="Message seller"
+                  onPress={() => navigation.navigate('NewMessage', { userId: seller.id, listingId: id })}
+                />
+              )}
+            </Row>
+            <ReputationLine userId={seller.id} />
+          </Column>
           {!isSeller && listing.type === 'buy_now' && listing.status === 'active' && (
             <OfferButton ownerId={seller.id} itemIds={[listing.itemId]} />
           )}
@@ -82,6 +87,7 @@ function ListingDetail({ loaded }: { loaded: Listing }): ReactNode {
               label="Shipping"
               value={shippingCents > 0 ? formatMoney(shippingCents, currency) : 'Free'}
             />
+            <ShipsTo sellerId={seller.id} />
             <FactRow
               label="Reserve (only you see it)"
               value={reserveCents && formatMoney(reserveCents, currency)}
@@ -89,6 +95,7 @@ function ListingDetail({ loaded }: { loaded: Listing }): ReactNode {
             <PieceFactRows piece={listing} />
           </Column>
           {listing.notes ? <Text selectable>{listing.notes}</Text> : null}
+          {!isSeller && <MoreFromSeller listing={listing} />}
         </Column>
       </ScrollView>
     </Screen>

@@ -1,6 +1,6 @@
 import type { ListingQuery } from '@vitrine/domain/market/listings';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ListingTile } from '@/components/listings/listing_tile';
 import { TabPage } from '@/components/navigation/tab_page';
 import { SellingOff } from '@/components/payouts/selling_off';
@@ -13,6 +13,10 @@ import { usePaymentSetup } from '@/hooks/payouts/use_payouts';
 import { useRefetchOnFocus } from '@/hooks/listings/use_refetch_on_focus';
 import { useNavigate } from '@/hooks/use_navigate';
 import { space } from '@/theme/theme';
+import { MarketFilterBar, type MarketFilters } from '@/components/listings/market_filters';
+import { isFiltered } from '@/components/ui/controls/filter_bar';
+import { SearchBox } from '@/components/ui/forms/search_box';
+import { useDebounced } from '@/hooks/use_debounced';
 
 type Sort = Choice<Partial<ListingQuery>>;
 const ENDING_SOON: Sort = { label: 'Ending soon', value: { sort: 'ending_soon' } };
@@ -33,7 +37,14 @@ const HIGHEST: Sort = {
 export default function MarketplaceScreen(): ReactNode {
   const navigation = useNavigate();
   const [sort, setSort] = useState(ENDING_SOON.value);
-  const listings = useListings(sort);
+  const [typed, setTyped] = useState('');
+  const [filters, setFilters] = useState<MarketFilters>({});
+  const search = { ...filters, q: useDebounced(typed.trim()) || undefined };
+  const listings = useListings({ ...search, ...sort }, true);
+  const clear = (): void => {
+    setTyped('');
+    setFilters({});
+  };
   const isOff = usePaymentSetup().data?.processor === 'off';
   useRefetchOnFocus(listings.refetch);
   // Pressing Price again turns it round.
@@ -45,19 +56,28 @@ export default function MarketplaceScreen(): ReactNode {
         query={listings}
         columns={2}
         header={
-          <ChipChoice
-            label="Sort by"
-            labelHidden
-            choices={[ENDING_SOON, NEWEST, sort === HIGHEST.value ? HIGHEST : LOWEST]}
-            value={sort}
-            onChange={choose}
-            style={styles.sorts}
-          />
+          <View style={styles.header}>
+            <SearchBox label="Search listings" value={typed} onChange={setTyped} />
+            <View style={styles.filters}>
+              <MarketFilterBar filters={filters} onChange={setFilters} />
+            </View>
+            <ChipChoice
+              label="Sort by"
+              labelHidden
+              choices={[ENDING_SOON, NEWEST, sort === HIGHEST.value ? HIGHEST : LOWEST]}
+              value={sort}
+              onChange={choose}
+            />
+          </View>
         }
         render={(listing) => <ListingTile listing={listing} />}
         empty={
           isOff ? (
             <SellingOff />
+          ) : isFiltered(search) ? (
+            <EmptyState icon="magnify" title="No listing matches" message="Try fewer words or filters.">
+              <Button variant="secondary" label="Show all listings" onPress={clear} />
+            </EmptyState>
           ) : (
             <EmptyState
               icon="gavel"
@@ -77,4 +97,7 @@ export default function MarketplaceScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ sorts: { paddingVertical: space.sm } });
+const styles = StyleSheet.create({
+  header: { paddingTop: space.md, paddingBottom: space.xs },
+  filters: { marginHorizontal: -space.lg, marginBottom: -space.sm },
+});

@@ -9,6 +9,7 @@ import { payoutsArea } from '@/app/payouts/screens';
 import { listingsArea } from '@/app/listings/screens';
 import { ordersArea } from '@/app/orders/screens';
 import { offersArea } from '@/app/offers/screens';
+import { reviewsArea } from '@/app/reviews/screens';
 import { postsArea } from '@/app/posts/screens';
 import { commentsArea } from '@/app/comments/screens';
 import { storiesArea } from '@/app/stories/screens';
@@ -36,6 +37,7 @@ export const appAreas: AppArea[] = [
   listingsArea,
   ordersArea,
   offersArea,
+  reviewsArea,
   postsArea,
   commentsArea,
   storiesArea,

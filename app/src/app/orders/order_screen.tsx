@@ -21,6 +21,7 @@ import { CancelUnpaid } from '@/components/orders/cancel_buttons';
 import { OrderLines } from '@/components/orders/order_lines';
 import { OrderNoteForm, OrderNotes } from '@/components/orders/order_notes';
 import { handleOf } from '@/utils/handle_of';
+import { OrderReviews } from '@/components/reviews/order_reviews';
 
 function addressText({ name, line1, line2, city, region, postalCode, country }: Address): string {
   return [name, line1, line2, `${[city, region].filter(Boolean).join(', ')} ${postalCode}`.trim(), country]
@@ -44,6 +45,7 @@ function OrderDetail({ order }: { order: Order }): ReactNode {
       <OrderLines order={order} isSeller={isSeller} />
       {!isSeller && <BuyerActions order={order} />}
       {order.status === 'awaiting_payment' && <CancelUnpaid order={order} isSeller={isSeller} />}
+      {(order.status === 'delivered' || order.status === 'refunded') && <OrderReviews orderId={order.id} />}
       {order.shipTo && (
         <Column gap="sm">
           <SectionTitle>Ship to</SectionTitle>

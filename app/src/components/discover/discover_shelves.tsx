@@ -7,7 +7,7 @@ import { Loaded } from '@/components/ui/feedback/loaded';
 import { useShelves } from '@/hooks/discover/use_discover';
 import { useFollowedCollections } from '@/hooks/sharing/use_collection_follows';
 import { SuggestedCollectors } from './suggested_collectors';
-import { TitledShelf } from './titled_shelf';
+import { TitledShelf } from '@/components/ui/layout/titled_shelf';
 
 export function tileWithOwner(collection: Collection & { newItemCount?: number }): ReactNode {
   const { owner, newItemCount } = collection;

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { CountryField } from '@/components/payouts/country_field';
 import { FormText } from '@/components/ui/forms/form_text';
 import { Column, Row } from '@/components/ui/layout/layout';
+import { useReputation } from '@/hooks/reviews/use_reviews';
 
 export const BLANK_ADDRESS: Address = {
   name: '',
@@ -16,7 +17,14 @@ export const BLANK_ADDRESS: Address = {
   country: 'US',
 };
 
-export function AddressFields({ control }: { control: Control<Address> }): ReactNode {
+export function AddressFields({
+  control,
+  sellerId,
+}: {
+  control: Control<Address>;
+  sellerId: string;
+}): ReactNode {
+  const shipsTo = useReputation(sellerId).data?.shipsTo;
   return (
     <Column>
       {/* First, because it has a default that would go unseen below the fold. */}
@@ -24,7 +32,12 @@ export function AddressFields({ control }: { control: Control<Address> }): React
         control={control}
         name="country"
         render={({ field, fieldState }) => (
-          <CountryField value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+          <CountryField
+            among={shipsTo?.length ? shipsTo : undefined}
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
         )}
       />
       <FormText control={control} name="name" label="Full name" autoComplete="name" />

@@ -128,7 +128,7 @@ export function Checkout({ wanted }: { wanted: NewOrder }): ReactNode {
               </Row>
               <OrderTotals order={order} />
               <SectionTitle>Shipping address</SectionTitle>
-              <AddressFields control={form.control} />
+              <AddressFields control={form.control} sellerId={order.sellerId} />
               {order.lines.length > LINES_ABOVE_FORM && <OrderLines order={order} />}
               {isOpen && clientSecret && setup.data && (
                 <PaymentSheet

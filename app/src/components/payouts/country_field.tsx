@@ -8,6 +8,8 @@ export interface CountryFieldProps {
   onChange(code: string): void;
   /** Without it, every country. */
   among?: readonly string[];
+  label?: string;
+  placeholder?: string;
   hint?: string;
   error?: string;
 }

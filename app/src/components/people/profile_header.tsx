@@ -16,6 +16,7 @@ import { useNavigate } from '@/hooks/use_navigate';
 import { TOUCH_TARGET } from '@/theme/theme';
 import { FollowButton } from './follow_button';
 import { FoldedText } from '@/components/ui/folded_text';
+import { ReputationLine } from '@/components/reviews/reputation_line';
 
 function Count({ count, noun, onPress }: { count: number; noun: string; onPress(): void }): ReactNode {
   return (
@@ -108,6 +109,7 @@ export function ProfileHeader({ person, as }: { person: User; as?: 'visitor' }):
           </Row>
         </Column>
       </Row>
+      <ReputationLine userId={id} />
       {isMe ? !as && <OwnActions person={person} /> : <VisitorActions person={person} />}
     </Column>
   );

@@ -1,4 +1,5 @@
 import { basketRoutes, shopRoutes } from '@vitrine/domain/market/baskets';
+import { listingChoices } from '@vitrine/domain/market/listing_choices';
 import { listingRoutes } from '@vitrine/domain/market/listings';
 import { scopeOf } from '#features/collections/public.ts';
 import { handle } from '#platform/http/handler.ts';
@@ -7,6 +8,7 @@ import { placeBid } from './bidding.ts';
 import { cancelListing, createListing, editListing, listAtAskingPrices } from './selling.ts';
 import { getListing, listListings, markListing } from './service.ts';
 import { changeShop, findShop } from './shop_repository.ts';
+import { listChoices } from './browse_repository.ts';
 
 export const routes = [
   handle(basketRoutes.list, ({ ctx, viewer, query }) => listBaskets(ctx, viewer.id, query)),
@@ -19,6 +21,7 @@ export const routes = [
   handle(listingRoutes.list, ({ ctx, viewer, query }) =>
     listListings(ctx, scopeOf(viewer, query).viewerId, query),
   ),
+  handle(listingChoices, ({ ctx, viewer, query }) => listChoices(ctx.db, viewer?.id ?? null, query)),
   handle(listingRoutes.get, ({ ctx, viewer, params }) => getListing(ctx, viewer?.id ?? null, params.id)),
   handle(listingRoutes.create, ({ ctx, viewer, body }) => createListing(ctx, viewer.id, body)),
   handle(listingRoutes.createMany, ({ ctx, viewer, body }) => listAtAskingPrices(ctx, viewer.id, body)),

@@ -1,7 +1,7 @@
 import type { ShopSettings } from '@vitrine/domain/market/baskets';
 import type { Db } from '#platform/database/connection.ts';
 
-const UNSET: ShopSettings = { furtherPieceCents: null };
+const UNSET: ShopSettings = { furtherPieceCents: null, shipsFrom: null, shipsTo: [] };
 
 export async function findShop(db: Db, sellerId: string): Promise<ShopSettings> {
   return (

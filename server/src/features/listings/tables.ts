@@ -31,7 +31,12 @@ declare module '#platform/database/tables.ts' {
       createdAt: Date;
     };
     bids: { id: string; listingId: string; bidderId: string; amountCents: number; createdAt: Date };
-    shops: { sellerId: string; furtherPieceCents: number | null };
+    shops: {
+      sellerId: string;
+      furtherPieceCents: number | null;
+      shipsFrom: string | null;
+      shipsTo: Generated<string[]>;
+    };
     listingMarks: { userId: string; listingId: string; kind: MarkKind };
   }
 }

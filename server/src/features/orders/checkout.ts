@@ -1,8 +1,9 @@
 import type { NewOrder, Order } from '@vitrine/domain/market/orders';
+import { findShop } from '#features/listings/public.ts';
 import { explainProcessorError } from '#features/payouts/public.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
-import { found } from '#platform/http/errors.ts';
+import { found, invalidField } from '#platform/http/errors.ts';
 import { endCheckout } from './cancelling.ts';
 import { changeOrder, withOrder } from './changes.ts';
 import { tryCheckOrder } from './checking.ts';
@@ -55,10 +56,11 @@ export async function checkout(ctx: Context, buyerId: string, wanted: NewOrder):
   const checked = await settleEarlier(ctx, buyerId, wanted);
   const order = await transaction(ctx, async (ctx) => {
     const locked = await lockOrCreate(ctx, buyerId, wanted);
-    const takesAddress = wanted.shipTo && locked.status === 'awaiting_payment' && !isOverdue(ctx, locked);
-    return takesAddress
-      ? startIfReady(ctx, await changeOrder(ctx, locked, { shipTo: wanted.shipTo }))
-      : locked;
+    if (!wanted.shipTo || locked.status !== 'awaiting_payment' || isOverdue(ctx, locked)) return locked;
+    const { shipsTo } = await findShop(ctx.db, locked.sellerId);
+    if (shipsTo.length > 0 && !shipsTo.includes(wanted.shipTo.country))
+      throw invalidField('shipTo.country', `This seller ships only to ${shipsTo.join(', ')}.`);
+    return startIfReady(ctx, await changeOrder(ctx, locked, { shipTo: wanted.shipTo }));
   });
   await openPayment(ctx, order).catch((error) => explainProcessorError(ctx, error));
   return getOrder(ctx, buyerId, order.id, checked);

@@ -70,6 +70,7 @@ export async function takeStep(
     status,
     sellerAtFault: SELLERS_DOING.includes(step),
     deliverAt: status === 'shipped' ? ctx.clock.after(AUTO_DELIVERY_DAYS * DAY) : null,
+    closedAt: status === 'delivered' || status === 'refunded' ? now : null,
     checkAt: now,
   });
   if (step === 'pay') await takePieces(ctx, changed);

@@ -38,6 +38,7 @@ declare module '#platform/database/tables.ts' {
       chargeback: Order['chargeback'];
       partDisputedCents: Generated<number>;
       attempt: Generated<number>;
+      closedAt: Date | null;
       checkAt: Date | null;
       unshippedSince: Date | null;
       reminders: Generated<number>;
