@@ -8,7 +8,7 @@ import { LIMITED_PAUSE_MS, PAUSE_MS, post, type Stage, type Task } from './stage
 
 export const STOCK = 5000;
 const PIECE = { title: 'Stock', quantity: STOCK };
-const DETAILS = { carrier: 'USPS', tracking: '9400', reason: 'Bent', outcome: 'release' };
+const DETAILS = { carrier: 'USPS', tracking: '9400', reason: 'Bent', outcome: 'release', positions: [0] };
 /** Offers are limited for each pair, so trades go round many pairs. */
 const TRADERS = 10;
 
@@ -26,13 +26,8 @@ async function checkOut(stage: Stage, buyer: Collector, wanted: object): Promise
   return order;
 }
 
-async function finish(
-  stage: Stage,
-  { id, totalCents, lines }: Order,
-  [status, ...steps]: Ending,
-): Promise<void> {
-  const details = { ...DETAILS, itemIds: [lines[0]?.itemId] };
-  for (const [who, step] of steps) await post(stage, who, `/orders/${id}/${step}`, details);
+async function finish(stage: Stage, { id, totalCents }: Order, [status, ...steps]: Ending): Promise<void> {
+  for (const [who, step] of steps) await post(stage, who, `/orders/${id}/${step}`, DETAILS);
   if (totalCents > 0) stage.done.payments.push({ orderId: id, totalCents, status });
   await sleep(LIMITED_PAUSE_MS);
 }

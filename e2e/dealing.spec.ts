@@ -40,7 +40,7 @@ test('three $4 cards take one payment and one postage', async ({ server, open })
   await button(maraPage, 'Ash Warden and 2 more').click();
   await expect(button(maraPage, 'Glass Owl')).toContainText(/Blue box.*page 1, pocket 3/);
   await expectAccessible(maraPage);
-  await button(maraPage, 'Refund Frost Wing as missing').click();
+  await button(maraPage, 'Missing? Refund Frost Wing').click();
   await button(maraPage, 'Refund it').click();
   await expect(shown(page, 'Missing: $4.00 back to the buyer')).toBeVisible();
   await ship(maraPage);

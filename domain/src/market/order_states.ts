@@ -96,6 +96,6 @@ export function orderStanding(order: {
   totalCents: number;
   buyerReady: boolean;
 }): string {
-  if (order.status === 'awaiting_payment' && order.buyerReady) return 'Waiting for the other parcel';
+  if (order.status === 'awaiting_payment' && order.buyerReady) return 'Ready and waiting';
   return (order.totalCents === 0 && WITHOUT_MONEY[order.status]) || ORDER_STATUS_LABELS[order.status];
 }

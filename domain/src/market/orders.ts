@@ -58,6 +58,8 @@ const Place = z.object({
 
 /** One item of a parcel, as it was advertised. */
 export const OrderLine = PieceFacts.extend({
+  /** From 0. */
+  position: z.int(),
   itemId: Id,
   listingId: Id.nullable(),
   photoUrls: z.array(z.string()),
@@ -226,7 +228,7 @@ export const orderRoutes = defineRoutes('orders', {
     method: 'POST',
     path: '/orders/:id/missing',
     summary: 'Refund lines that the seller cannot find. They are not restocked',
-    body: z.object({ itemIds: z.array(Id).min(1).max(MAX_PARCEL_LINES) }),
+    body: z.object({ positions: z.array(z.int().min(0)).min(1).max(MAX_PARCEL_LINES) }),
     slow: true,
   },
   addToCollection: {

@@ -214,3 +214,12 @@ test('wanted pieces come first, and another’s wants only once they are public'
     nextCursor: null,
   });
 });
+
+test('an offer that came to nothing is no way to see a piece that has since been hidden', async () => {
+  const { mara, ann, moth, offer } = await traders(server);
+  const sent = await ok(answer(mara, await ok(offer({ get: [moth] })), 'decline'));
+  expect((await readOffer(ann, sent)).get[0].photoUrls).toHaveLength(1);
+  const vault = await mara.addCollection({ visibility: 'private' });
+  await ok(mara.patch(`/items/${moth.itemId}`, { collectionId: vault.id }));
+  expect((await readOffer(ann, sent)).get[0].photoUrls).toEqual([]);
+});

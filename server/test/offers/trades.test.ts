@@ -106,7 +106,7 @@ test('once one parcel has gone the other is owed, and a moderator records its de
   const { mara, ann, toAnn, toMara } = scene;
   await ok(step(ann, toMara, 'ship', SHIPMENT));
   expect((await step(mara, toAnn, 'cancel')).body.code).toBe('partner_shipped');
-  expect((await step(mara, toAnn, 'missing', { itemIds: [scene.owl.itemId] })).status).toBe(409);
+  expect((await step(mara, toAnn, 'missing', { positions: [0] })).status).toBe(409);
   await server.advance(7 * DAY - HOUR);
   expect((await readOrder(ann, toAnn)).status).toBe('paid');
   await server.advance(HOUR);

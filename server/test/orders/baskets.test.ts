@@ -145,11 +145,11 @@ test('a missing line is refunded once with the postage that it added, through a 
   const figure = { category: 'vinyl_figures', priceCents: 2000, shippingCents: 900 };
   const { seller, ann, stock, listingIds } = await shop(server, [...cards(), figure]);
   const order = await completeCheckout(ann, { listingIds });
-  const itemIds = [stock[3].itemId];
-  expect((await step(ann, order, 'missing', { itemIds })).status).toBe(403);
+  const positions = [3];
+  expect((await step(ann, order, 'missing', { positions })).status).toBe(403);
   const { faults } = standIn(server.ctx);
   faults.failAfter.add('POST /v1/refunds');
-  await Promise.all([1, 2].map(() => ok(step(seller, order, 'missing', { itemIds }))));
+  await Promise.all([1, 2].map(() => ok(step(seller, order, 'missing', { positions }))));
   faults.failAfter.clear();
   await server.advance(HOUR);
   expect(await readOrder(ann, order)).toMatchObject({ status: 'paid', refundedCents: 2450, feeCents: 96 });
@@ -169,8 +169,8 @@ test.each([
 ])('after a missing line, %s refunds the rest and restocks only what is there', async (name, left) => {
   const { seller, ann, stock, listingIds } = await shop(server, cards());
   const order = await completeCheckout(ann, { listingIds });
-  await ok(step(seller, order, 'missing', { itemIds: [stock[0].itemId] }));
-  const ended = await ok(step(seller, order, name, { itemIds: stock.map((piece) => piece.itemId) }));
+  await ok(step(seller, order, 'missing', { positions: [0] }));
+  const ended = await ok(step(seller, order, name, { positions: [0, 1, 2] }));
   expect(ended).toMatchObject({ status: 'refunded', refundedCents: 1650, sellerAtFault: true });
   expect(await quantities(seller, stock)).toEqual(left);
 });

@@ -72,7 +72,7 @@ const MOVES = {
     return [accepted, ...(await Promise.all(sides.map((side) => pay(side, { offerId: id }, n))))];
   },
   missing: ({ seller, order }, n) =>
-    order && seller.post(`/orders/${order.id}/missing`, { itemIds: [pick(order.items, n)] }),
+    order && seller.post(`/orders/${order.id}/missing`, { positions: [n % order.lines] }),
   ship: ({ seller, order }) => order && seller.post(`/orders/${order.id}/ship`, SHIPMENT),
   receive: ({ buyer, order }) => order && buyer.post(`/orders/${order.id}/receive`),
   dispute: ({ buyer, order }) => order && buyer.post(`/orders/${order.id}/dispute`, { reason: 'Bent' }),
@@ -105,7 +105,7 @@ async function look(itemIds) {
     [itemIds],
   );
   const orders = await server.sql(
-    `select orders.*, array_agg(item_id order by position) as items from orders join order_lines on order_id = id
+    `select orders.*, count(*)::integer as lines from orders join order_lines on order_id = id
     where item_id = any($1) group by id order by id desc`,
     [itemIds],
   );

@@ -15,10 +15,10 @@ import { OfferList } from '@/components/offers/offer_list';
 const SEGMENTS = choicesOf({
   notifications: 'Notifications',
   bids: 'My bids',
-  offers: 'Offers',
-  baskets: 'Baskets',
   purchases: 'Purchases',
   sold: 'Sold',
+  offers: 'Offers',
+  baskets: 'Baskets',
   saved: 'Saved',
   watching: 'Watching',
 });

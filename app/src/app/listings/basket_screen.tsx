@@ -48,11 +48,11 @@ function SellersPieces({ basket }: { basket: Basket }): ReactNode {
   );
 }
 
-export default function BasketScreen({ params: { sellerId } }: ScreenProps<'Basket'>): ReactNode {
+export default function BasketScreen({ params: { sellerId, show } }: ScreenProps<'Basket'>): ReactNode {
   const { navigate } = useNavigate();
   const query = useBasket(sellerId);
   const checkout = useMarketMutation(orderRoutes.checkout);
-  const [picking, setPicking] = useState(false);
+  const [picking, setPicking] = useState(show === 'more');
   useRefetchOnFocus(query.refetch);
 
   const checkOut = ({ listings }: Basket): void =>

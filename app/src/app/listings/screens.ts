@@ -5,7 +5,7 @@ declare module '@/types/screen_params' {
     Listing: { id: string };
     /** `again` is an ended listing, whose terms the new one starts from. */
     ListingEditor: { id?: string; itemId?: string; again?: string };
-    Basket: { sellerId: string };
+    Basket: { sellerId: string; show?: 'more' };
     Shop: undefined;
     /** `ids` are joined by commas. */
     ListSelected: { collectionId: string; ids: string };

@@ -53,7 +53,7 @@ export function PieceRow({ piece, count = 1, note, children }: Props): ReactNode
   const styles = useStyles();
   const [open, setOpen] = useState(false);
   return (
-    <Row gap="xs" style={styles.row}>
+    <Row style={styles.row}>
       <Tappable label={null} style={styles.piece} onPress={() => setOpen(true)}>
         <ItemPicture item={piece} edge={56} />
         <Column gap="none" grow>

@@ -80,9 +80,15 @@ export function OfferEditor({ to, start, counterTo }: Props): ReactNode {
     return (
       <>
         {quantity < available && (
-          <IconButton icon="plus" label={`One more ${title}`} onPress={() => setTo(quantity + 1)} />
+          <IconButton
+            repeatable
+            icon="plus"
+            label={`One more ${title}`}
+            onPress={() => setTo(quantity + 1)}
+          />
         )}
         <IconButton
+          repeatable={quantity > 1}
           icon={quantity > 1 ? 'minus' : 'close'}
           label={`${quantity > 1 ? 'One fewer' : 'Remove'} ${title}`}
           onPress={() => setTo(quantity - 1)}

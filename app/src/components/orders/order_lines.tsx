@@ -4,7 +4,6 @@ import { allowsLineRefund, awaitsShipping } from '@vitrine/domain/market/order_s
 import { orderRoutes, type Order, type OrderLine } from '@vitrine/domain/market/orders';
 import type { ReactNode } from 'react';
 import { PieceRow } from '@/components/listings/piece_row';
-import { IconButton } from '@/components/ui/controls/icon_button';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout/layout';
 import { SectionTitle } from '@/components/ui/layout/section_title';
@@ -12,6 +11,10 @@ import { Text } from '@/components/ui/text';
 import { announceError } from '@/hooks/feedback';
 import { useMarketMutation } from '@/hooks/listings/use_listings';
 import { confirm } from '@/hooks/use_confirm';
+import { StyleSheet } from 'react-native';
+import { Tappable } from '@/components/ui/controls/tappable';
+import { useOnline } from '@/hooks/use_online';
+import { TOUCH_TARGET } from '@/theme/theme';
 
 function placeText({ place }: OrderLine): string {
   if (!place) return '';
@@ -25,15 +28,19 @@ const inPackingOrder = (lines: OrderLine[]): OrderLine[] =>
 
 export function OrderLines({ order, isSeller }: { order: Order; isSeller?: boolean }): ReactNode {
   const refund = useMarketMutation(orderRoutes.refundLines);
+  const online = useOnline();
   const money = (cents: number): string => formatMoney(cents, order.currency);
   const isPacking = isSeller && awaitsShipping(order);
   const canRefund =
     isSeller && allowsLineRefund(order) && order.lines.filter((line) => line.refundCents === null).length > 1;
 
-  async function askToRefund({ itemId, title, priceCents }: OrderLine): Promise<void> {
+  async function askToRefund({ position, title, priceCents }: OrderLine): Promise<void> {
     const message = `The buyer gets ${money(priceCents)} back, with any postage that it added. It does not return to your collection.`;
     if (await confirm({ title: `Is “${title}” missing?`, message, action: 'Refund it', danger: true }))
-      refund.mutate({ params: { id: order.id }, body: { itemIds: [itemId] } }, { onError: announceError });
+      refund.mutate(
+        { params: { id: order.id }, body: { positions: [position] } },
+        { onError: announceError },
+      );
   }
 
   const noteOn = (line: OrderLine): ReactNode =>
@@ -55,18 +62,29 @@ export function OrderLines({ order, isSeller }: { order: Order; isSeller?: boole
     <Column gap="none">
       {isPacking && <SectionTitle>Packing list</SectionTitle>}
       {(isPacking ? inPackingOrder(order.lines) : order.lines).map((line) => (
-        <PieceRow key={line.itemId} piece={line} count={line.quantity} note={noteOn(line)}>
-          {!order.partnerId && <Text weight="bold">{money(line.priceCents)}</Text>}
-          {canRefund && line.refundCents === null && (
-            <IconButton
-              icon="cash-refund"
-              label={`Refund ${line.title} as missing`}
-              disabled={refund.isPending}
-              onPress={() => askToRefund(line)}
-            />
-          )}
+        <PieceRow key={line.position} piece={line} count={line.quantity} note={noteOn(line)}>
+          <Column gap="none" style={styles.end}>
+            {!order.partnerId && <Text weight="bold">{money(line.priceCents)}</Text>}
+            {canRefund && line.refundCents === null && (
+              <Tappable
+                label={`Missing? Refund ${line.title}`}
+                disabled={!online || refund.isPending}
+                style={styles.missing}
+                onPress={() => askToRefund(line)}
+              >
+                <Text size="small" weight="semibold" color="accent">
+                  Missing?
+                </Text>
+              </Tappable>
+            )}
+          </Column>
         </PieceRow>
       ))}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  end: { alignItems: 'flex-end' },
+  missing: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+});

@@ -1,5 +1,6 @@
 import { followListings } from '@vitrine/domain/market/listings';
 import { hideUser } from '#features/accounts/public.ts';
+import { followJoins } from '#features/collections/public.ts';
 import { userBlocked } from '#features/people/public.ts';
 import type { Area } from '#platform/area.ts';
 import { on } from '#platform/hooks.ts';
@@ -22,6 +23,7 @@ export const listingsArea: Area = {
   start: relayChanges,
   sweeps: [closeEndedAuctions, sendEndingAlerts],
   listeners: [
+    ...followJoins('listings', 'id'),
     on(hideUser, async (ctx, { userId }) => {
       await withdrawListingsOf(ctx, userId);
       await voidBidsOf(ctx, userId);

@@ -10,6 +10,7 @@ import { sweepRows } from '#platform/work/due_rows.ts';
 import { findPieces, type PieceRow } from './piece_repository.ts';
 import {
   claimDueOffers,
+  forgetPhotos,
   linesOf,
   lockOpenOffers,
   updateOffer,
@@ -32,6 +33,7 @@ export async function closeOffer(
   changes: Pick<StoredOffer, 'status'> & Partial<StoredOffer>,
 ): Promise<void> {
   await updateOffer(ctx.db, offer.id, { ...changes, checkAt: null });
+  if (changes.status !== 'accepted') await forgetPhotos(ctx.db, offer.id);
   await announceOffer(ctx, offer);
 }
 

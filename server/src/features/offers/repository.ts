@@ -1,6 +1,7 @@
 import type { Offer } from '@vitrine/domain/market/offers';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { userSummary, type UserSummaryRow } from '#features/accounts/public.ts';
+import { itemVisible } from '#features/collections/public.ts';
 import { knownWanted } from '#features/wants/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import { notSetAside } from '#platform/database/due_sql.ts';
@@ -21,6 +22,10 @@ const involves = (userId: string): RawBuilder<boolean> =>
   sql`(from_user_id = ${userId} or to_user_id = ${userId})`;
 
 function offerRows(db: Db, viewerId: string): SelectQueryBuilder<Tables, 'offers', OfferRow> {
+  // An offer that came to nothing has let go of its photos, and shows the item's for as long as the viewer may see it.
+  const photoIds = sql`coalesce(nullif(line.photo_ids, '{}'), (
+    select items.photo_ids from items join collections on collections.id = items.collection_id
+    where items.id = line.item_id and ${itemVisible({ viewerId, listed: true })}))`;
   const receiver = sql<string>`case line.side when 'get' then offers.from_user_id else offers.to_user_id end`;
   return db
     .selectFrom('offers')
@@ -31,7 +36,7 @@ function offerRows(db: Db, viewerId: string): SelectQueryBuilder<Tables, 'offers
       sql<OfferRow['lines']>`to_json(array(
         select json_build_object(
           'itemId', line.item_id, 'side', line.side, 'quantity', line.quantity, 'askingCents', line.asking_cents,
-          'facts', line.facts, 'photos', ${mediaLinks('line.photoIds')},
+          'facts', line.facts, 'photos', ${mediaLinks(photoIds)},
           'wanted', offers.status = 'open' and exists (select from items where items.id = line.item_id and ${knownWanted(viewerId, receiver)}))
         from offer_lines line where line.offer_id = offers.id order by line.position))`.as('lines'),
       sql<OfferRow['orders']>`to_json(array(
@@ -75,6 +80,10 @@ export async function insertOffer(db: Db, offer: StoredOffer, lines: StoredLine[
 
 export async function updateOffer(db: Db, id: string, changes: Partial<StoredOffer>): Promise<void> {
   await db.updateTable('offers').set(changes).where('id', '=', id).execute();
+}
+
+export async function forgetPhotos(db: Db, offerId: string): Promise<void> {
+  await db.updateTable('offerLines').set({ photoIds: [] }).where('offerId', '=', offerId).execute();
 }
 
 /** Those to which all of `userIds` are a party. */

@@ -1,4 +1,5 @@
 import { hideUser, purgeUser } from '#features/accounts/public.ts';
+import { followJoins } from '#features/collections/public.ts';
 import { auctionWon, listingWithdrawn } from '#features/listings/public.ts';
 import { sellerPayable, serveWebhook } from '#features/payouts/public.ts';
 import type { Area } from '#platform/area.ts';
@@ -15,6 +16,7 @@ export const ordersArea: Area = {
   routes,
   sweeps: [checkUnpaidOrders, checkOtherOrders],
   listeners: [
+    ...followJoins('orderLines', 'orderId', 'position'),
     on(auctionWon, (ctx, { listing, winnerId }) => orderForWinner(ctx, listing, winnerId)),
     on(listingWithdrawn, (ctx, { listingId }) => dropUnpaidOrderFor(ctx, listingId)),
     on(sellerPayable, (ctx, { userId }) => retryFailedPayouts(ctx.db, userId, ctx.clock.now())),

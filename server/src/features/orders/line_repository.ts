@@ -35,10 +35,10 @@ export async function markMissing(
 export async function markAdded(
   db: Db,
   orderId: string,
-  itemIds: string[],
+  positions: number[],
   addedIds: string[],
 ): Promise<void> {
   await sql`update order_lines set added_item_id = added.id
-    from unnest(${itemIds}::uuid[], ${addedIds}::uuid[]) as added (item_id, id)
-    where order_id = ${orderId} and order_lines.item_id = added.item_id`.execute(db);
+    from unnest(${positions}::integer[], ${addedIds}::uuid[]) as added (position, id)
+    where order_id = ${orderId} and order_lines.position = added.position`.execute(db);
 }

@@ -21,11 +21,11 @@ function costOf(order: StoredOrder, lines: StoredLine[]): number {
   return priceOf(lines) + parcelPostage(pieces, order.furtherPieceCents);
 }
 
-async function strikeOut(ctx: Context, order: StoredOrder, itemIds: Set<string>): Promise<unknown> {
+async function strikeOut(ctx: Context, order: StoredOrder, positions: Set<number>): Promise<unknown> {
   const lines = await linesOf(ctx.db, order.id);
-  if (lines.filter((line) => itemIds.has(line.itemId)).length < itemIds.size) throw notFound('line');
+  if (lines.filter((line) => positions.has(line.position)).length < positions.size) throw notFound('line');
   let left = lines.filter((line) => line.refundCents === null);
-  const missing = left.filter((line) => itemIds.has(line.itemId));
+  const missing = left.filter((line) => positions.has(line.position));
   if (missing.length === 0) return;
   if (order.partnerId)
     throw conflict('is_trade', 'A trade goes whole or not at all. Cancel it, and make a new offer.');
@@ -63,11 +63,11 @@ export async function refundLines(
   ctx: Context,
   userId: string,
   id: string,
-  itemIds: string[],
+  positions: number[],
 ): Promise<Order> {
   await withOrder(ctx, id, (ctx, order) => {
     requireSide(order, userId, 'seller');
-    return strikeOut(ctx, order, new Set(itemIds));
+    return strikeOut(ctx, order, new Set(positions));
   });
   return refreshOrder(ctx, userId, id);
 }

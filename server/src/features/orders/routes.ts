@@ -34,7 +34,7 @@ export const routes = [
   handle(orderRoutes.cancel, ({ ctx, viewer, params }) => cancelOrder(ctx, viewer.id, params.id), limited),
   handle(
     orderRoutes.refundLines,
-    ({ ctx, viewer, params, body }) => refundLines(ctx, viewer.id, params.id, body.itemIds),
+    ({ ctx, viewer, params, body }) => refundLines(ctx, viewer.id, params.id, body.positions),
     limited,
   ),
   handle(orderNoteRoutes.list, ({ ctx, viewer, params, query }) => listNotes(ctx, viewer, params.id, query)),

@@ -39,7 +39,7 @@ export function addToCollection(
     await markAdded(
       ctx.db,
       id,
-      lines.map((line) => line.itemId),
+      lines.map((line) => line.position),
       addedIds,
     );
     return getItem(ctx, { viewerId: userId }, found(addedIds[0], 'item'));

@@ -11,7 +11,7 @@ import type { StoredOrder } from './repository.ts';
 
 const LINES_IN_A_LIST = 10;
 
-type LineRow = Omit<StoredLine, 'orderId' | 'position' | 'photoIds' | 'shippingCents'> &
+type LineRow = Omit<StoredLine, 'orderId' | 'photoIds' | 'shippingCents'> &
   Pick<OrderLine, 'place'> & { photos: MediaLink[] };
 
 export interface OrderRow extends StoredOrder {
@@ -29,7 +29,7 @@ const inTrash = sql`(items.trashed_at is not null or collections.trashed_at is n
 function lineRows(viewerId: string, most: number | null): RawBuilder<LineRow[]> {
   return sql`to_json(array(
     select json_build_object(
-      'itemId', line.item_id, 'listingId', line.listing_id, 'facts', line.facts, 'photos', ${mediaLinks('line.photoIds')},
+      'position', line.position, 'itemId', line.item_id, 'listingId', line.listing_id, 'facts', line.facts, 'photos', ${mediaLinks('line.photoIds')},
       'quantity', line.quantity, 'priceCents', line.price_cents, 'refundCents', line.refund_cents,
       'addedItemId', case when orders.buyer_id = ${viewerId} and line.added_item_id is not null then (
         select items.id from ${shelved} where items.id = line.added_item_id and not ${inTrash}) end,

@@ -25,6 +25,7 @@ import { BinderView } from '@/components/collections/binder/binder_view';
 import { IconButton } from '@/components/ui/controls/icon_button';
 import { useCollectionLayout } from '@/hooks/collections/browsing/use_layout';
 import { useNavigate } from '@/hooks/use_navigate';
+import { ShopButtons } from '@/components/offers/shop_buttons';
 
 /** The link's order, else the owner's. Until that is known, the list is read in the likeliest. */
 function firstOrder(
@@ -70,6 +71,7 @@ function CollectionPage({ params }: ScreenProps<'Collection'>): ReactNode {
     const about = { collection, view, isOwner };
     const notes = (
       <>
+        {collection.mode === 'for_sale' && <ShopButtons ownerId={collection.ownerId} />}
         {isOwner && <UnsentItems collectionId={id} />}
         {isOwner && <MissingPhotos collectionId={id} browse={browse} />}
       </>
