@@ -42,14 +42,14 @@ test('the counts on Profile and Discover catch up without a reload', async ({ se
   await ok(mara.put(`/users/${kai.id}/follow`));
   const page = await open(kai, 'discover');
   await expect(button(page, 'Vault')).toBeVisible();
-  await button(page, 'Profile').click();
+  await button(page, 'Profile', 'link').click();
   await expect(page.getByRole('button', { name: /^1 follower/ })).toBeVisible();
 
   await ok(mara.delete(`/users/${kai.id}/follow`));
   await mara.addItem(collection.id);
-  await button(page, 'Discover').click();
+  await button(page, 'Discover', 'link').click();
   await expect(shown(page, '1 new')).toBeVisible();
-  await button(page, 'Profile').click();
+  await button(page, 'Profile', 'link').click();
   await expect(page.getByRole('button', { name: /^0 followers/ })).toBeVisible();
 });
 

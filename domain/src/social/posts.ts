@@ -18,9 +18,11 @@ export const Pickups = z.object({
   name: z.string(),
   mode: Mode,
   count: z.int(),
-  /** The newest few. `/posts/:id/items` lists them all. */
+  /** The owner's progress, counting what the viewer may see. */
+  set: z.object({ id: Id, name: z.string(), owned: z.int(), total: z.int() }).optional(),
+  /** Those that the viewer wants, then the newest. `/posts/:id/items` lists them all. */
   items: z.array(
-    Item.pick({ id: true, title: true, category: true, details: true, photoUrls: true, placeholders: true }),
+    Item.pick({ id: true, title: true, category: true, details: true, photoUrls: true, placeholders: true }).extend({ wanted: z.boolean() }),
   ),
 });
 export type Pickups = z.infer<typeof Pickups>;

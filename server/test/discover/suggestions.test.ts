@@ -58,3 +58,27 @@ test('an early member with the same interests is found among thousands of later 
     select uuidv7(), uuidv7(), 'later_' || n, 'Later', '{comics,other,vinyl_figures}', now() from generate_series(1, 3000) n`);
   expect((await suggested(await server.signUp('mara', MINE)))[0]).toBe('veteran: 3 shared interests');
 });
+
+test('sets that one tracks or owns suggest collectors and collections, by what is on public show', async () => {
+  const me = await server.signUp('mara', MINE);
+  await ok(me.post('/checklists', { name: 'Tides', category: 'trading_cards', range: '1-102' }));
+  async function show(collector, set, visibility = 'community') {
+    const { id } = await collector.addCollection({ name: `${collector.handle} ${visibility}`, visibility });
+    return collector.addItem(id, { details: { set, number: '4' } });
+  }
+  const person = (handle) => server.signUp(handle, UNLIKE);
+  await show(me, 'Embers', 'private');
+  await show(await person('tidal'), 'TIDES');
+  const followed = await show(await person('ember'), 'Embers');
+  const [secretive, seller, pest] = [await person('secretive'), await person('seller'), await person('pest')];
+  for (const visibility of ['private', 'link']) await show(secretive, 'Tides', visibility);
+  await ok(seller.delete(`/items/${(await show(seller, 'Tides')).id}`));
+  await show(pest, 'Tides');
+  await ok(pest.put(`/users/${me.id}/block`));
+
+  expect((await suggested(me)).filter((line) => line.includes('Also'))).toEqual(['ember: Also collects Embers', 'tidal: Also collects Tides']);
+  const collections = async () => (await ok(me.get('/suggestions/collections'))).collections.map(({ name, reason }) => `${name}: ${reason}`);
+  expect(await collections()).toEqual(['tidal community: Has Tides, which you track', 'ember community: Has Embers, which you collect']);
+  await ok(me.put(`/collections/${followed.collectionId}/follow`));
+  expect(await collections()).toHaveLength(1);
+});

@@ -134,3 +134,20 @@ test('any mix of posts, pickups and hidden cards pages in order, with none lost 
     expect(seen).toEqual(expected);
   }
 });
+
+test("a card has the set's progress in public pieces, and leads with what each viewer wants", async () => {
+  const { owner, fan, shelf } = await followed();
+  const category = 'trading_cards';
+  const { id } = await ok(owner.post('/checklists', { name: 'Tides', category, shared: true, range: '1-102' }));
+  const card = (number) => ({ title: 'Reef King', details: { set: 'Tides', number: String(number) } });
+  await owner.add(await owner.addCollection({ visibility: 'private' }), card(50));
+  const wanted = await owner.add(shelf, card(1));
+  for (let number = 2; number <= 14; number++) await owner.add(shelf, card(number));
+  await ok(fan.post('/wants', { ...card(1), category }));
+
+  const [{ id: postId, pickups }] = await feedOf(fan);
+  expect(pickups.set).toEqual({ id, name: 'Tides', owned: 14, total: 102 });
+  expect(pickups.items.slice(0, 2)).toMatchObject([{ id: wanted.id, wanted: true }, { wanted: false }]);
+  const others = await ok((await server.signUp()).get(`/posts/${postId}`));
+  expect(others.pickups.items.filter((item) => item.wanted)).toEqual([]);
+});

@@ -99,3 +99,13 @@ test.each([
     expect(replies.map(({ status }) => Math.floor(status / 100)).sort()).toEqual([2, 4]);
   }
 });
+
+test('an edit that moves an item into For Sale publishes only a price that it names', async () => {
+  const owner = await server.signUp();
+  const [shelf, shop] = [await owner.addCollection(), await owner.addCollection({ mode: 'for_sale' })];
+  for (const askingPriceCents of [undefined, 700]) {
+    const { id } = await owner.addItem(shelf.id, { askingPriceCents: 500 });
+    await ok(owner.patch(`/items/${id}`, { collectionId: shop.id, askingPriceCents }));
+    expect((await ok(server.nobody.get(`/items/${id}`))).askingPriceCents).toBe(askingPriceCents ?? null);
+  }
+});

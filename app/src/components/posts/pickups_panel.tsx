@@ -1,31 +1,34 @@
 import { KIND_SHAPES } from '@vitrine/domain/core/shapes';
 import { formatCount } from '@vitrine/domain/core/wording';
-import type { Pickups } from '@vitrine/domain/social/posts';
+import type { Pickups, Post } from '@vitrine/domain/social/posts';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ItemArt } from '@/components/collections/item_art';
 import { Tappable } from '@/components/ui/controls/tappable';
+import { ProgressBar } from '@/components/ui/feedback/progress_bar';
 import { Column, Row } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 import { useNavigate } from '@/hooks/use_navigate';
+import { lineControl } from '@/theme/line_control';
 import { ART_RADIUS, space, TOUCH_TARGET } from '@/theme/theme';
 import { createStyles } from '@/theme/use_theme';
 
 const PLACES = [0, 1, 2];
+const WANTED = 'You want this';
 
 interface Props {
-  postId: string;
+  post: Post;
   pickups: Pickups;
 }
 
-export function PickupsPanel({ postId, pickups: { count, items } }: Props): ReactNode {
+export function PickupsPanel({ post, pickups: { count, items, set } }: Props): ReactNode {
   const styles = useStyles();
   const navigation = useNavigate();
   const shown = items.slice(0, PLACES.length);
   const aspectRatio = Math.min(...shown.map(({ category }) => KIND_SHAPES[category]));
   const more = formatCount(count - shown.length);
   return (
-    <Column gap="sm" style={styles.panel}>
+    <Column gap="none" style={styles.panel}>
       <Row>
         {PLACES.map((place) => {
           const item = shown[place];
@@ -33,11 +36,12 @@ export function PickupsPanel({ postId, pickups: { count, items } }: Props): Reac
           return (
             <Tappable
               key={item.id}
-              label={item.photoUrls.length > 0 ? item.title : null}
+              label={item.photoUrls.length > 0 ? item.title + (item.wanted ? `, ${WANTED}` : '') : null}
               style={[styles.place, { aspectRatio }]}
               onPress={() => navigation.push('Item', { id: item.id })}
             >
               <ItemArt item={item} name={item.title} />
+{item.wanted && <Text size="caption" weight="bold" color="gold" maxFontSizeMultiplier={1.2} style={[styles.tag, styles.wanted]}>{WANTED}</Text>}
             </Tappable>
           );
         })}
@@ -45,7 +49,7 @@ export function PickupsPanel({ postId, pickups: { count, items } }: Props): Reac
           <Tappable
             label={`+${more} more`}
             style={styles.more}
-            onPress={() => navigation.navigate('Post', { id: postId })}
+            onPress={() => navigation.navigate('Post', { id: post.id })}
           >
             <Text size="small" weight="bold" color="gold" style={styles.tag}>
               +{more}
@@ -53,6 +57,15 @@ export function PickupsPanel({ postId, pickups: { count, items } }: Props): Reac
           </Tappable>
         )}
       </Row>
+      {set && (
+        <Tappable label={null} style={lineControl} onPress={() => navigation.push('Set', { id: set.id, userId: post.authorId })}>
+          <Text size="small" color="onCard" numberOfLines={1} style={styles.setName}>{set.name}</Text>
+          <Text size="small" color="onCard">{formatCount(set.owned)} of {formatCount(set.total)}</Text>
+          <Column aria-hidden grow style={styles.bar}>
+            <ProgressBar label={set.name} done={set.owned / (set.total || 1)} />
+          </Column>
+        </Tappable>
+      )}
     </Column>
   );
 }
@@ -70,5 +83,8 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'flex-end',
     padding: space.xs,
   },
+  wanted: { position: 'absolute', left: 0, bottom: space.xxl },
+  setName: { flexShrink: 1 },
+  bar: { minWidth: '30%' },
   tag: { paddingHorizontal: space.sm, paddingVertical: 2, backgroundColor: colors.card },
 }));

@@ -29,7 +29,7 @@ export function PostCard({ post, piecesFollow, onDeleted }: Props): ReactNode {
       ) : null}
       {/* Lists recycle cards, and the next post must not inherit this one's page, playback or like. */}
       <Fragment key={id}>
-        {pickups && !piecesFollow && <PickupsPanel postId={id} pickups={pickups} />}
+        {pickups && !piecesFollow && <PickupsPanel post={post} pickups={pickups} />}
         <PostPanel post={post} />
         <PostFooter post={post} />
       </Fragment>

@@ -61,6 +61,7 @@ type Ranked = Affinity & { id: string; score: number };
 export async function listSuggestions(
   db: Db,
   viewerId: string,
+  setsByOwner: Record<string, string[]>,
   { after, take }: Slice<SuggestionKey>,
 ): Promise<(PersonRow & Ranked)[]> {
   const { rows: ranked } = await sql<Ranked>`
@@ -71,14 +72,16 @@ export async function listSuggestions(
       where follower_id = ${viewerId} and ${personVisible(null, 'followeeId')} order by created_at desc
     ), affinities as materialized (
       select candidate.id,
+        array(select jsonb_array_elements_text(${JSON.stringify(setsByOwner)}::jsonb -> candidate.id::text)) as shared_sets,
         (select cardinality(${shared(sql`users.interests`, sql`me.interests`)}) from users where id = candidate.id) as shared_interests,
         ${shared(kindsKept(sql`owner_id = candidate.id and ${isPublic}`), sql`me.kinds`)} as shared_kinds,
         ${linkedHandles('followerId', 'followeeId')} as followed_by,
         ${linkedHandles('followeeId', 'followerId')} as also_follows
-      from me, (${candidates(viewerId)}) candidate
+      from me, (${candidates(viewerId)} union select unnest(${Object.keys(setsByOwner)}::uuid[])) candidate
     )
     select * from affinities, lateral (select
-      shared_interests * ${AFFINITY_POINTS.interest} + cardinality(shared_kinds) * ${AFFINITY_POINTS.kind}
+      cardinality(shared_sets) * ${AFFINITY_POINTS.set}
+      + shared_interests * ${AFFINITY_POINTS.interest} + cardinality(shared_kinds) * ${AFFINITY_POINTS.kind}
       + cardinality(followed_by) * ${AFFINITY_POINTS.followedBy} + cardinality(also_follows) * ${AFFINITY_POINTS.alsoFollows} as score
     ) points
     where ${after ? sql`(score, id) < (${sql.join(after)})` : sql`true`}

@@ -49,17 +49,13 @@ function visiblePosts(
       sql<PostRow['collection']>`(
         select ${collectionJson} from collections where collections.id = posts.tagged_collection_id and ${collectionVisible({ viewerId: tagViewerId })}
       )`.as('collection'),
-      pickupsOfPost.as('pickups'),
+      pickupsOfPost(viewerId).as('pickups'),
       commentPreview(viewerId, 'post', sql.ref('posts.id')).as('comments'),
       sql<number>`(select count(*) ${likes} and ${personVisible(viewerId, 'postLikes.userId')}
         and ${personVisible(sql.ref('posts.authorId'), 'postLikes.userId')})`.as('likeCount'),
       sql<boolean>`exists (select ${likes} and user_id = ${viewerId})`.as('likedByMe'),
     ])
     .where(postVisible(viewerId));
-}
-
-export function findPost(db: Db, viewerId: string, id: string): Promise<PostRow | undefined> {
-  return visiblePosts(db, viewerId).where('posts.id', '=', id).executeTakeFirst();
 }
 
 export function findPosts(db: Db, viewerId: string, ids: string[]): Promise<PostRow[]> {

@@ -16,6 +16,7 @@ import { newId } from '#platform/ids.ts';
 import { pageById, pageByKey } from '#platform/http/paging.ts';
 import { listFeedIds } from './feed_repository.ts';
 import { listPickups, type ArrivalKey } from './pickup_repository.ts';
+import { withSets } from './pickup_sets.ts';
 import * as posts from './repository.ts';
 import { postView } from './views.ts';
 import { withdrawMedia } from './withdrawal_repository.ts';
@@ -27,8 +28,13 @@ const POSTING: RateLimit = {
   message: 'You have posted a lot in the last hour. Try again later.',
 };
 
+async function readPosts(ctx: Context, viewerId: string, ids: string[]): Promise<posts.PostRow[]> {
+  return ids.length > 0 ? withSets(ctx, viewerId, await posts.findPosts(ctx.db, viewerId, ids)) : [];
+}
+
 export async function getPost(ctx: Context, viewerId: string, id: string): Promise<Post> {
-  return postView(ctx, found(await posts.findPost(ctx.db, viewerId, id), 'post'));
+  const [row] = await readPosts(ctx, viewerId, [id]);
+  return postView(ctx, found(row, 'post'));
 }
 
 /** Checks that what is tagged is the author's. Resolves to its photos, which a seller may have uploaded. */
@@ -71,7 +77,7 @@ export function createPost(ctx: Context, authorId: string, post: NewPost): Promi
 export function listFeed(ctx: Context, viewerId: string, query: PageQuery): Promise<Page<Post>> {
   return pageById(
     query,
-    async (slice) => posts.findPosts(ctx.db, viewerId, await listFeedIds(ctx.db, viewerId, slice)),
+    async (slice) => readPosts(ctx, viewerId, await listFeedIds(ctx.db, viewerId, slice)),
     (row) => postView(ctx, row),
   );
 }

@@ -42,11 +42,8 @@ export async function deleteFollowsOfOwner(db: Db, userId: string, ownerId: stri
     .execute();
 }
 
-/** Walks back from the newest item to the last one seen, so the cost follows the news and not the collection. */
 const newItemCount = sql<number>`(
-  select count(*) from items where collection_id = collections.id and ${itemInStock} and id > coalesce(
-    (select id from items where collection_id = collections.id and created_at <= follow.visited_at order by id desc limit 1),
-    '00000000-0000-0000-0000-000000000000')
+  select count(*) from items where collection_id = collections.id and ${itemInStock} and arrived_at > follow.visited_at
 )`;
 
 export function listFollowed(

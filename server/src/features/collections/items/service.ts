@@ -60,6 +60,8 @@ export function editItem(
       await lockCollections(ctx.db, ownerId, [current.collectionId, input.collectionId]);
       const target = await requireOwnCollection(ctx, ownerId, input.collectionId);
       if (target.mode !== 'for_sale') await refuseIfHeld(ctx.db, [current], 'move it out of For Sale');
+      // The caller was shown no price, and must not publish one unawares.
+      else if (current.mode !== 'for_sale') input.askingPriceCents ??= null;
     }
     const photos =
       photoUrls && (await claimMedia(ctx, ownerId, photoUrls, { alreadyHeld: current.photoIds }));

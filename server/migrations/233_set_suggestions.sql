@@ -1,0 +1,1 @@
+create index on set_stamps (piece_set, collection_id);
