@@ -61,3 +61,29 @@ test('the QR code opens whole on a small phone', async ({ server, open }) => {
   await button(page, 'QR code').click();
   await expect(page.getByRole('img', { name: 'QR code for Vault' })).toBeInViewport({ ratio: 1 });
 });
+
+test("viewing as a visitor carries on to the owner's profile", async ({ server, open }) => {
+  const { mara } = await linkFollowed(server);
+  const { id } = await mara.addCollection({ name: 'On show' });
+  const page = await open(mara, `collections/${id}?as=visitor`);
+  await button(page, `@${mara.handle}`).click();
+  await expect(shown(page, 'As a visitor sees you')).toBeVisible();
+  await expect(button(page, 'On show')).toBeVisible();
+  await expect(button(page, 'Vault')).toHaveCount(0);
+});
+
+test('a move asks before it shows a hidden asking price', async ({ server, open }) => {
+  const mara = await server.signUp('mara');
+  await mara.addCollection({ name: 'Doubles', mode: 'for_sale' });
+  const { id } = await mara.addItem((await mara.addCollection()).id, { askingPriceCents: 500 });
+  const publicPrice = async () => (await ok(server.nobody.get(`/items/${id}`))).askingPriceCents;
+  const page = await open(mara, `items/${id}`);
+  await button(page, 'Move').click();
+  await page.getByRole('button', { name: /^Move to/ }).click();
+  await button(page, 'Doubles', 'radio').click();
+  await button(page, 'Move 1 item').click();
+  await expect(shown(page, 'Show 1 asking price?')).toBeVisible();
+  expect(await publicPrice()).toBeNull();
+  await button(page, 'Move and show').click();
+  await expect.poll(publicPrice).toBe(500);
+});

@@ -61,7 +61,8 @@ test('a comment whose reply is lost keeps its text and is made once; the owner d
 }) => {
   const [mara, kai] = [await server.signUp('mara'), await server.signUp('kai')];
   const item = await mara.addItem((await mara.addCollection()).id);
-  const fan = await open(kai, `comments/item/${item.id}`);
+  const fan = await open(kai, `items/${item.id}`);
+  await button(fan, 'Write a comment').click();
   await field(fan, 'Write a comment').fill('Trade?');
   await expect(shown(fan, 'No comments yet')).toBeVisible();
   await fan.route(
@@ -100,7 +101,8 @@ test('likes share an alert that opens the piece, where the owner sees who; a fol
   await button(page, '3 people liked Reef King').click();
   await button(page, '3 likes').click();
   for (const { handle } of fans) await expect(shown(page, `@${handle}`)).toBeVisible();
-  await page.goto(`/app/collections/${id}/followers`);
+  await page.goto(`/app/collections/${id}`);
+  await button(page, '1 follower').click();
   await button(page, 'Remove').click();
   await button(page.getByRole('dialog'), 'Remove').click();
   await expect(shown(page, 'No followers yet')).toBeVisible();

@@ -116,6 +116,8 @@ export const SelectionSource = z.object({
   /** Items of two or more pieces. */
   withSpares: z.int(),
   spares: z.int(),
+  /** Items whose asking price shows nowhere now, and would in a For Sale collection. */
+  hiddenPrices: z.int(),
 });
 export type SelectionSource = z.infer<typeof SelectionSource>;
 

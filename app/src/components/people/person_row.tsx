@@ -5,12 +5,12 @@ import { Avatar } from '@/components/ui/avatar';
 import { Row } from '@/components/ui/layout/layout';
 import { ListRow } from '@/components/ui/layout/list_row';
 import { useMe } from '@/hooks/accounts/use_session';
-import { useNavigate } from '@/hooks/use_navigate';
+import { useOpenProfile } from '@/hooks/sharing/use_view_as';
 import { FollowButton } from './follow_button';
 
 /** `children` stand in place of the Follow button. */
 export function PersonRow({ person, children }: { person: User; children?: ReactNode }): ReactNode {
-  const navigation = useNavigate();
+  const openProfile = useOpenProfile();
   const isMe = useMe().id === person.id;
   return (
     <Row>
@@ -19,7 +19,7 @@ export function PersonRow({ person, children }: { person: User; children?: React
         hint={`@${person.handle}`}
         leading={<Avatar user={person} />}
         style={styles.person}
-        onPress={() => navigation.push('User', { id: person.id })}
+        onPress={() => openProfile(person.id)}
       />
       {children ?? (!isMe && <FollowButton key={person.id} compact person={person} />)}
     </Row>

@@ -91,7 +91,7 @@ export async function listPickedUp(
   await getPost(ctx, viewerId, id);
   return pageByKey(query, {
     key: z.tuple([z.iso.datetime().startsWith('2'), Id]),
-    fetch: (slice) => listPickups(ctx.db, id, slice),
+    fetch: (slice) => listPickups(ctx.db, viewerId, id, slice),
     keyOf: (row): ArrivalKey => [row.arrivedAt.toISOString(), row.id],
     view: (row) => itemView(ctx, viewerId, row),
   });

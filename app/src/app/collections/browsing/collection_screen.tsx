@@ -8,6 +8,7 @@ import { CollectionActions } from '@/components/collections/browsing/collection_
 import { CollectionCard } from '@/components/collections/browsing/collection_card';
 import { ItemBrowser } from '@/components/collections/browsing/item_browser';
 import { MissingPhotos } from '@/components/collections/browsing/missing_photos';
+import { CommentsLine } from '@/components/comments/comments_line';
 import { Button } from '@/components/ui/controls/button';
 import { EmptyState } from '@/components/ui/feedback/empty_state';
 import { Column } from '@/components/ui/layout/layout';
@@ -72,6 +73,7 @@ function CollectionPage({ params }: ScreenProps<'Collection'>): ReactNode {
     const notes = (
       <>
         {collection.mode === 'for_sale' && <ShopButtons ownerId={collection.ownerId} />}
+        {collection.visibility !== 'private' && <CommentsLine subject="collection" id={id} view={view} />}
         {isOwner && <UnsentItems collectionId={id} />}
         {isOwner && <MissingPhotos collectionId={id} browse={browse} />}
       </>

@@ -1,11 +1,13 @@
+import type { SelectionSource } from '@vitrine/domain/collections/bulk';
 import type { Collection } from '@vitrine/domain/collections/collections';
 import { countOf } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/controls/button';
+import { Loaded } from '@/components/ui/feedback/loaded';
 import { Text } from '@/components/ui/text';
-import { useAnnounceOutcome } from '@/hooks/collections/arranging/use_bulk';
+import { useAnnounceOutcome, useSelectionSummary } from '@/hooks/collections/arranging/use_bulk';
 import { useMergeCollection } from '@/hooks/collections/arranging/use_collection_changes';
-import { confirmWidening } from '@/hooks/collections/confirm_widening';
+import { confirmHiddenPrices, confirmWidening } from '@/hooks/collections/confirm_widening';
 import { useNavigate } from '@/hooks/use_navigate';
 import { CollectionSelect } from '../collection_select';
 import { ActionSheet } from './action_sheet';
@@ -23,10 +25,12 @@ export function MergeSheet({ source, onClose }: { source: Collection; onClose():
   const navigation = useNavigate();
   const merge = useMergeCollection();
   const announceOutcome = useAnnounceOutcome();
+  const summary = useSelectionSummary({ matching: { collectionId: source.id } });
   const [target, setTarget] = useState<Collection>();
 
-  async function mergeInto(into: Collection): Promise<void> {
+  async function mergeInto(into: Collection, sources: SelectionSource[]): Promise<void> {
     if (!(await confirmWidening(source, into, source.itemCount))) return;
+    if (!(await confirmHiddenPrices(sources, into))) return;
     const onSuccess = (): void => {
       onClose();
       navigation.replace('Collection', { id: into.id });
@@ -50,14 +54,14 @@ export function MergeSheet({ source, onClose }: { source: Collection; onClose():
         onChange={(_id, collection) => setTarget(collection)}
       />
       <Text size="small">{consequences(source, target)}</Text>
-      <Button
+      <Loaded query={summary}>{({ sources }) => <Button
         needsNetwork
         icon="call-merge"
         label="Merge"
         disabled={!target}
         busy={merge.isPending}
-        onPress={() => target && mergeInto(target)}
-      />
+        onPress={() => target && mergeInto(target, sources)}
+      />}</Loaded>
     </ActionSheet>
   );
 }

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/controls/button';
 import { Loaded } from '@/components/ui/feedback/loaded';
 import { RadioList } from '@/components/ui/forms/radio_list';
 import { useBulk, useSelectionSummary, type Bulk } from '@/hooks/collections/arranging/use_bulk';
-import { confirmWideningFrom } from '@/hooks/collections/confirm_widening';
+import { confirmHiddenPrices, confirmWideningFrom } from '@/hooks/collections/confirm_widening';
 import { CollectionSelect } from '../collection_select';
 import { ActionSheet, type BulkSheetProps } from './action_sheet';
 import { PieceStepper } from './piece_stepper';
@@ -38,7 +38,7 @@ function MoveForm({ sources, request, bulk }: FormProps): ReactNode {
       count: sparesOnly ? source.withSpares : source.items,
     }));
     const share: Partial<Move> = asksHowMany ? { pieces } : { sparesOnly };
-    if (await confirmWideningFrom(shown, target))
+    if ((await confirmWideningFrom(shown, target)) && (await confirmHiddenPrices(leaving, target)))
       bulk.apply({ ...request, ...share, action: 'move', collectionId: target.id });
   }
 

@@ -1,8 +1,8 @@
 import { VISIBILITY_LABELS, type Collection, type ViewQuery } from '@vitrine/domain/collections/collections';
-import { countOf } from '@vitrine/domain/core/wording';
 import { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { FollowCollectionButton } from '@/components/sharing/follow_collection_button';
+import { FollowerCount } from '@/components/sharing/follower_count';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/controls/button';
 import { Icon } from '@/components/ui/icon';
@@ -57,7 +57,7 @@ export function CollectionCard({ collection, isOwner, view, onAdd }: HeadingProp
           </Row>
           <FoldedText text={collection.description} />
           {visibility !== 'private' && (
-            <Text size="small">{countOf(collection.followerCount, 'follower')}</Text>
+            <FollowerCount collection={collection} isOwner={isOwner} />
           )}
         </Column>
       </Row>

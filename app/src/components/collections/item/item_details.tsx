@@ -8,6 +8,7 @@ import { ItemFacts } from './item_facts';
 import { ItemHeading } from './item_heading';
 import { ItemPlace } from './item_place';
 import { PrivatePanel } from './private_panel';
+import { CommentsLine } from '@/components/comments/comments_line';
 import { ItemReactions } from '@/components/sharing/item_reactions';
 import { Column } from '@/components/ui/layout/layout';
 import { narrow } from '@/theme/theme';
@@ -30,6 +31,7 @@ export function ItemDetails({ item, collection, view, neighbours }: Props): Reac
           <ItemHeading item={item} />
           <ItemReactions item={item} linkKey={view.key} />
           <ItemActions item={item} collection={collection} view={view} />
+          {collection?.visibility !== 'private' && <CommentsLine subject="item" id={item.id} view={view} />}
         </Column>
         {item.private && <UnsentItems itemId={item.id} />}
         <ItemFacts item={item} view={view} />

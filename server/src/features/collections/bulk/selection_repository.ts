@@ -100,7 +100,7 @@ export function summariseItems(db: Db, items: Chosen): Promise<SelectionSummary>
     .with('chosen', () =>
       items
         .clearSelect()
-        .select(['collectionId', 'category', 'quantity', 'tags'])
+        .select(['collectionId', 'category', 'quantity', 'tags', 'askingPriceCents'])
         .where('trashedAt', 'is', null),
     )
     .selectNoFrom([
@@ -108,6 +108,7 @@ export function summariseItems(db: Db, items: Chosen): Promise<SelectionSummary>
       sql<SelectionSummary['categories']>`array(select distinct category from chosen)`.as('categories'),
       sql<SelectionSummary['sources']>`to_json(array(select to_json(source) from (
         select id, visibility, count(*) as items, sum(quantity) as pieces,
+          count(asking_price_cents) filter (where mode <> 'for_sale') as "hiddenPrices",
           count(*) filter (where quantity > 1) as "withSpares", sum(greatest(quantity - 1, 0)) as spares
         from chosen join collections on id = collection_id group by id) source))`.as('sources'),
       sql<SelectionSummary['tags']>`to_json(array(select to_json(used) from (
