@@ -78,6 +78,7 @@ test('a move asks before it shows a hidden asking price', async ({ server, open 
   const { id } = await mara.addItem((await mara.addCollection()).id, { askingPriceCents: 500 });
   const publicPrice = async () => (await ok(server.nobody.get(`/items/${id}`))).askingPriceCents;
   const page = await open(mara, `items/${id}`);
+  await button(page, 'More').click();
   await button(page, 'Move').click();
   await page.getByRole('button', { name: /^Move to/ }).click();
   await button(page, 'Doubles', 'radio').click();

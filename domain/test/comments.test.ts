@@ -12,11 +12,11 @@ test.each([
   expect(mentionedHandles(text)).toEqual(handles);
 });
 
-test('cutting a text around its mentions loses none of it', () => {
+test('cutting a text around its mentions loses none of it', async () => {
   const text = fc.array(
     fc.oneof(fc.string({ unit: 'grapheme' }), fc.constantFrom('@', ' ', '@ann', '@Bob_2')),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(text, (pieces) => {
       const parts = splitMentions(pieces.join(''));
       expect(parts.map((part) => part.text).join('')).toBe(pieces.join(''));

@@ -16,7 +16,11 @@ const SLOW = { timeout: 60_000 };
 
 test('deadlines are scheduled on the phone, a tap opens its link, and signing out clears them', async () => {
   const at = new Date(Date.now() + 3_600_000);
-  const ahead = { at: at.toISOString(), text: '“Reef King” ends within 15 minutes.', link: '/settings/blocked' };
+  const ahead = {
+    at: at.toISOString(),
+    text: '“Reef King” ends within 15 minutes.',
+    link: '/settings/blocked',
+  };
   answerWith({ 'GET /me/reminders': { reminders: [{ ...ahead, at: '2020-01-01T00:00:00.000Z' }, ahead] } });
   await saveToken('token');
   await deviceStore.setItem('user', JSON.stringify(me));
@@ -25,7 +29,9 @@ test('deadlines are scheduled on the phone, a tap opens its link, and signing ou
   await waitFor(() => expect(Notifications.scheduleNotificationAsync).toHaveBeenCalled(), SLOW);
   expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
   const [[request], ...others] = jest.mocked(Notifications.scheduleNotificationAsync).mock.calls;
-  expect([request, ...others]).toMatchObject([{ content: { body: ahead.text }, trigger: { type: 'date', date: at } }]);
+  expect([request, ...others]).toMatchObject([
+    { content: { body: ahead.text }, trigger: { type: 'date', date: at } },
+  ]);
 
   const [[tap]] = jest.mocked(Notifications.addNotificationResponseReceivedListener).mock.calls;
   await act(() => tap({ notification: { request } } as never));

@@ -22,7 +22,14 @@ export const Pickups = z.object({
   set: z.object({ id: Id, name: z.string(), owned: z.int(), total: z.int() }).optional(),
   /** Those that the viewer wants, then the newest. `/posts/:id/items` lists them all. */
   items: z.array(
-    Item.pick({ id: true, title: true, category: true, details: true, photoUrls: true, placeholders: true }).extend({ wanted: z.boolean() }),
+    Item.pick({
+      id: true,
+      title: true,
+      category: true,
+      details: true,
+      photoUrls: true,
+      placeholders: true,
+    }).extend({ wanted: z.boolean() }),
   ),
 });
 export type Pickups = z.infer<typeof Pickups>;

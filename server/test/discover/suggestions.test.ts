@@ -76,9 +76,18 @@ test('sets that one tracks or owns suggest collectors and collections, by what i
   await show(pest, 'Tides');
   await ok(pest.put(`/users/${me.id}/block`));
 
-  expect((await suggested(me)).filter((line) => line.includes('Also'))).toEqual(['ember: Also collects Embers', 'tidal: Also collects Tides']);
-  const collections = async () => (await ok(me.get('/suggestions/collections'))).collections.map(({ name, reason }) => `${name}: ${reason}`);
-  expect(await collections()).toEqual(['tidal community: Has Tides, which you track', 'ember community: Has Embers, which you collect']);
+  expect((await suggested(me)).filter((line) => line.includes('Also'))).toEqual([
+    'ember: Also collects Embers',
+    'tidal: Also collects Tides',
+  ]);
+  const collections = async () =>
+    (await ok(me.get('/suggestions/collections'))).collections.map(
+      ({ name, reason }) => `${name}: ${reason}`,
+    );
+  expect(await collections()).toEqual([
+    'tidal community: Has Tides, which you track',
+    'ember community: Has Embers, which you collect',
+  ]);
   await ok(me.put(`/collections/${followed.collectionId}/follow`));
   expect(await collections()).toHaveLength(1);
 });

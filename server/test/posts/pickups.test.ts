@@ -115,7 +115,7 @@ test('any mix of posts, pickups and hidden cards pages in order, with none lost 
     fc.constantFrom('post', 'pickup', 'hidden', 'hidden', 'hidden'),
   );
   const expected = [];
-  for (const [owner, kind] of fc.sample(deed, { seed: 18, numRuns: 60 })) {
+  for (const [owner, kind] of await fc.sample(deed, { seed: 18, numRuns: 60 })) {
     if (kind === 'post') {
       expected.unshift((await ok(owner.post('/posts', { caption: 'Hello' }))).id);
       continue;
@@ -138,7 +138,9 @@ test('any mix of posts, pickups and hidden cards pages in order, with none lost 
 test("a card has the set's progress in public pieces, and leads with what each viewer wants", async () => {
   const { owner, fan, shelf } = await followed();
   const category = 'trading_cards';
-  const { id } = await ok(owner.post('/checklists', { name: 'Tides', category, shared: true, range: '1-102' }));
+  const { id } = await ok(
+    owner.post('/checklists', { name: 'Tides', category, shared: true, range: '1-102' }),
+  );
   const card = (number) => ({ title: 'Reef King', details: { set: 'Tides', number: String(number) } });
   await owner.add(await owner.addCollection({ visibility: 'private' }), card(50));
   const wanted = await owner.add(shelf, card(1));

@@ -25,7 +25,12 @@ export default function HomeScreen(): ReactNode {
       <PagedList
         query={{ ...feed, refetch }}
         header={<StoryTray />}
-        render={(post) => <><PostCard post={post} />{post === lastOfFew && <HomeSuggestions />}</>}
+        render={(post) => (
+          <>
+            <PostCard post={post} />
+            {post === lastOfFew && <HomeSuggestions />}
+          </>
+        )}
         empty={
           <>
             <EmptyState

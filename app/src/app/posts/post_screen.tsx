@@ -1,5 +1,6 @@
 import type { Post } from '@vitrine/domain/social/posts';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ItemTile } from '@/components/collections/item_tile';
 import { PostCard } from '@/components/posts/post_card';
 import { Loaded } from '@/components/ui/feedback/loaded';
@@ -7,6 +8,7 @@ import { PagedList } from '@/components/ui/layout/paged_list';
 import { Screen, Scroll } from '@/components/ui/layout/screen';
 import { usePickedUp, usePost } from '@/hooks/posts/use_posts';
 import { useNavigate } from '@/hooks/use_navigate';
+import { space } from '@/theme/theme';
 import type { ScreenProps } from '@/types/screen_params';
 
 function AllPickups({ post, card }: { post: Post; card: ReactElement }): ReactNode {
@@ -15,7 +17,7 @@ function AllPickups({ post, card }: { post: Post; card: ReactElement }): ReactNo
     <PagedList
       query={usePickedUp(post.id)}
       columns={3}
-      header={card}
+      header={<View style={styles.card}>{card}</View>}
       render={(item) => <ItemTile item={item} onPress={() => navigation.push('Item', { id: item.id })} />}
       empty={null}
     />
@@ -36,3 +38,5 @@ export default function PostScreen({ params }: ScreenProps<'Post'>): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingTop: space.lg } });

@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/layout/layout';
 import { Input } from '@/components/ui/forms/text_field';
 import { announceError } from '@/hooks/feedback';
 import { useLeaveGuard } from '@/hooks/use_leave_guard';
-import { raised } from '@/theme/theme';
+import { raised, space } from '@/theme/theme';
 import { createStyles } from '@/theme/use_theme';
 
 interface Props {
@@ -90,7 +90,7 @@ export function ComposerRow({
           blurOnSubmit={false}
           onChangeText={setTyped}
           onSubmitEditing={send}
-          style={[fieldStyles.box, styles.input]}
+          style={[fieldStyles.box, styles.input, multiline && styles.lines]}
         />
         <IconButton
           icon="send"
@@ -108,5 +108,6 @@ export function ComposerRow({
 const useStyles = createStyles((colors) => ({
   row: { width: '100%' },
   input: { flex: 1 },
+  lines: { paddingVertical: space.sm },
   send: { ...raised(colors.trim), backgroundColor: colors.primary },
 }));

@@ -5,7 +5,11 @@ import { Column } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
 import { TitledShelf } from './titled_shelf';
 
-export default function SuggestedCollections({ collections }: { collections: SuggestedCollection[] }): ReactNode {
+export default function SuggestedCollections({
+  collections,
+}: {
+  collections: SuggestedCollection[];
+}): ReactNode {
   return (
     <TitledShelf
       title="Collections with your sets"

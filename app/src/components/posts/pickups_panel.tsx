@@ -26,6 +26,7 @@ export function PickupsPanel({ post, pickups: { count, items, set } }: Props): R
   const navigation = useNavigate();
   const shown = items.slice(0, PLACES.length);
   const aspectRatio = Math.min(...shown.map(({ category }) => KIND_SHAPES[category]));
+  const hasMore = count > shown.length;
   const more = formatCount(count - shown.length);
   return (
     <Column gap="none" style={styles.panel}>
@@ -41,11 +42,21 @@ export function PickupsPanel({ post, pickups: { count, items, set } }: Props): R
               onPress={() => navigation.push('Item', { id: item.id })}
             >
               <ItemArt item={item} name={item.title} />
-{item.wanted && <Text size="caption" weight="bold" color="gold" maxFontSizeMultiplier={1.2} style={[styles.tag, styles.wanted]}>{WANTED}</Text>}
+              {item.wanted && (
+                <Text
+                  size="caption"
+                  weight="bold"
+                  color="gold"
+                  maxFontSizeMultiplier={1.2}
+                  style={[styles.tag, styles.wanted, hasMore && item === shown.at(-1) && styles.aboveMore]}
+                >
+                  {WANTED}
+                </Text>
+              )}
             </Tappable>
           );
         })}
-        {count > shown.length && (
+        {hasMore && (
           <Tappable
             label={`+${more} more`}
             style={styles.more}
@@ -58,9 +69,17 @@ export function PickupsPanel({ post, pickups: { count, items, set } }: Props): R
         )}
       </Row>
       {set && (
-        <Tappable label={null} style={lineControl} onPress={() => navigation.push('Set', { id: set.id, userId: post.authorId })}>
-          <Text size="small" color="onCard" numberOfLines={1} style={styles.setName}>{set.name}</Text>
-          <Text size="small" color="onCard">{formatCount(set.owned)} of {formatCount(set.total)}</Text>
+        <Tappable
+          label={null}
+          style={lineControl}
+          onPress={() => navigation.push('Set', { id: set.id, userId: post.authorId })}
+        >
+          <Text size="small" color="onCard" numberOfLines={1} style={styles.setName}>
+            {set.name}
+          </Text>
+          <Text size="small" color="onCard">
+            {formatCount(set.owned)} of {formatCount(set.total)}
+          </Text>
           <Column aria-hidden grow style={styles.bar}>
             <ProgressBar label={set.name} done={set.owned / (set.total || 1)} />
           </Column>
@@ -83,7 +102,8 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'flex-end',
     padding: space.xs,
   },
-  wanted: { position: 'absolute', left: 0, bottom: space.xxl },
+  wanted: { position: 'absolute', right: space.xs, bottom: space.xs, paddingHorizontal: space.xs },
+  aboveMore: { bottom: space.xxl },
   setName: { flexShrink: 1 },
   bar: { minWidth: '30%' },
   tag: { paddingHorizontal: space.sm, paddingVertical: 2, backgroundColor: colors.card },

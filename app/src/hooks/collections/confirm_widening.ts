@@ -25,7 +25,10 @@ export function confirmWidening(from: Audience, to: Audience, count: number): Pr
 }
 
 /** Asks first if a move would publish asking prices that even their owner cannot see now. */
-export async function confirmHiddenPrices(sources: readonly SelectionSource[], to: Pick<Collection, 'mode' | 'name'>): Promise<boolean> {
+export async function confirmHiddenPrices(
+  sources: readonly SelectionSource[],
+  to: Pick<Collection, 'mode' | 'name'>,
+): Promise<boolean> {
   const count = sources.reduce((sum, source) => sum + source.hiddenPrices, 0);
   if (to.mode !== 'for_sale' || count === 0) return true;
   return confirm({

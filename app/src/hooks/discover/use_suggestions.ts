@@ -1,4 +1,8 @@
-import { suggestionRoutes, type SuggestedCollection, type SuggestedUser } from '@vitrine/domain/social/suggestions';
+import {
+  suggestionRoutes,
+  type SuggestedCollection,
+  type SuggestedUser,
+} from '@vitrine/domain/social/suggestions';
 import { useApiPages, useApiQuery, type PagedQuery } from '@/hooks/use_api';
 
 export function useSuggestions(): PagedQuery<SuggestedUser> {

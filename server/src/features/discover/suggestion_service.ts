@@ -1,6 +1,11 @@
 import { groupOf } from '@vitrine/domain/collections/item_fields';
 import { Id, type Page, type PageQuery } from '@vitrine/domain/core/common';
-import { MAX_COUNTED_SETS, suggestionReason, type SuggestedCollection, type SuggestedUser } from '@vitrine/domain/social/suggestions';
+import {
+  MAX_COUNTED_SETS,
+  suggestionReason,
+  type SuggestedCollection,
+  type SuggestedUser,
+} from '@vitrine/domain/social/suggestions';
 import { z } from 'zod';
 import { collectionView, visibleCollections } from '#features/collections/public.ts';
 import { personView } from '#features/people/public.ts';
@@ -16,9 +21,14 @@ function setNames(matches: SetMatch[]): string[] {
   return [...new Set(matches.flatMap(({ name, details }) => name ?? groupOf(details ?? {}) ?? []))];
 }
 
-export async function suggestCollections(ctx: Context, viewerId: string): Promise<{ collections: SuggestedCollection[] }> {
+export async function suggestCollections(
+  ctx: Context,
+  viewerId: string,
+): Promise<{ collections: SuggestedCollection[] }> {
   const matches = Map.groupBy(await listSetMatches(ctx.db, viewerId), (match) => match.collectionId);
-  const mostInCommon = [...matches].sort(([, a], [, b]) => b.length - a.length).slice(0, SUGGESTED_COLLECTIONS);
+  const mostInCommon = [...matches]
+    .sort(([, a], [, b]) => b.length - a.length)
+    .slice(0, SUGGESTED_COLLECTIONS);
   const ids = mostInCommon.map(([id]) => id);
   const rows = await inOrder(visibleCollections(ctx.db, { viewerId, listed: true }), 'collections.id', ids);
   const collections = rows.map((row) => {
@@ -35,7 +45,9 @@ export async function suggestCollectors(
   query: PageQuery,
 ): Promise<Page<SuggestedUser>> {
   const matches = Map.groupBy(await listSetMatches(ctx.db, viewerId), (match) => match.ownerId);
-  const sets = Object.fromEntries([...matches].map(([id, theirs]) => [id, setNames(theirs).slice(0, MAX_COUNTED_SETS)]));
+  const sets = Object.fromEntries(
+    [...matches].map(([id, theirs]) => [id, setNames(theirs).slice(0, MAX_COUNTED_SETS)]),
+  );
   return pageByKey(query, {
     key: z.tuple([z.int32(), Id]),
     fetch: (slice) => listSuggestions(ctx.db, viewerId, sets, slice),

@@ -7,7 +7,10 @@ import type { Slice } from '#platform/http/paging.ts';
 import { isPickup, newestPickups } from './visibility_sql.ts';
 
 export interface PickupsRow extends Omit<Pickups, 'items'> {
-  items: (Omit<Pickups['items'][number], 'photoUrls' | 'placeholders'> & { photos: MediaLink[]; setKey: string })[];
+  items: (Omit<Pickups['items'][number], 'photoUrls' | 'placeholders'> & {
+    photos: MediaLink[];
+    setKey: string;
+  })[];
 }
 
 /** How many of a card's newest pieces are checked against the viewer's wants. */

@@ -6,7 +6,9 @@ import type { PostRow } from './repository.ts';
 export async function withSets(ctx: Context, viewerId: string, rows: PostRow[]): Promise<PostRow[]> {
   const typical = rows.map(({ pickups }) => {
     const inSets = pickups?.items.filter(({ setKey }) => setKey !== '') ?? [];
-    const [commonest] = [...Map.groupBy(inSets, ({ setKey }) => setKey).values()].sort((a, b) => b.length - a.length);
+    const [commonest] = [...Map.groupBy(inSets, ({ setKey }) => setKey).values()].sort(
+      (a, b) => b.length - a.length,
+    );
     return commonest?.[0]?.id ?? '';
   });
   const sets = await setsOfItems(ctx, { viewerId, listed: true }, typical.filter(Boolean));

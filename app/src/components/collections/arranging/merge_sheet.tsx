@@ -54,14 +54,18 @@ export function MergeSheet({ source, onClose }: { source: Collection; onClose():
         onChange={(_id, collection) => setTarget(collection)}
       />
       <Text size="small">{consequences(source, target)}</Text>
-      <Loaded query={summary}>{({ sources }) => <Button
-        needsNetwork
-        icon="call-merge"
-        label="Merge"
-        disabled={!target}
-        busy={merge.isPending}
-        onPress={() => target && mergeInto(target, sources)}
-      />}</Loaded>
+      <Loaded query={summary}>
+        {({ sources }) => (
+          <Button
+            needsNetwork
+            icon="call-merge"
+            label="Merge"
+            disabled={!target}
+            busy={merge.isPending}
+            onPress={() => target && mergeInto(target, sources)}
+          />
+        )}
+      </Loaded>
     </ActionSheet>
   );
 }

@@ -55,11 +55,12 @@ export function CollectionActions(props: Props): ReactNode {
       icon: 'chart-bar',
       onPress: () => navigation.push('Stats', { collectionId: id }),
     },
-    page !== undefined && collection.followerCount > 0 && {
-      label: 'Followers',
-      icon: 'account-multiple-outline',
-      onPress: () => navigation.push('CollectionFollowers', { id }),
-    },
+    page !== undefined &&
+      collection.followerCount > 0 && {
+        label: 'Followers',
+        icon: 'account-multiple-outline',
+        onPress: () => navigation.push('CollectionFollowers', { id }),
+      },
     {
       label: 'How it opens',
       hint: 'The view and order that visitors get first',

@@ -56,9 +56,7 @@ export function CollectionCard({ collection, isOwner, view, onAdd }: HeadingProp
             </Row>
           </Row>
           <FoldedText text={collection.description} />
-          {visibility !== 'private' && (
-            <FollowerCount collection={collection} isOwner={isOwner} />
-          )}
+          {visibility !== 'private' && <FollowerCount collection={collection} isOwner={isOwner} />}
         </Column>
       </Row>
       {isOwner ? (
