@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { CollectionTile } from '@/components/collections/collection_tile';
 import { Column } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
-import { TitledShelf } from './titled_shelf';
+import { TitledShelf } from '@/components/ui/layout/titled_shelf';
 
 export default function SuggestedCollections({
   collections,
