@@ -12,7 +12,7 @@ export function seededRandom(seed: number): () => number {
   };
 }
 
-const colour = (hue: number, saturation: number, lightness: number): string =>
+export const colour = (hue: number, saturation: number, lightness: number): string =>
   `hsl(${Math.round(hue) % 360},${saturation}%,${lightness}%)`;
 
 /** A mirrored creature of blocks, drawn in a square of 100. */
@@ -62,14 +62,5 @@ function piece(category: Category, random: () => number): string {
 export function drawArtwork(seed: number, category: Category = 'trading_cards', edge = 600): Promise<Buffer> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 600 600" width="${edge}" height="${edge}">
     <rect width="600" height="600" fill="#34302b"/>${piece(category, seededRandom(seed))}</svg>`;
-  return sharp(Buffer.from(svg)).jpeg({ quality: 88 }).toBuffer();
-}
-
-/** A made-up profile photo, as a JPEG. */
-export function drawAvatar(seed: number): Promise<Buffer> {
-  const random = seededRandom(seed);
-  const hue = random() * 360;
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-10 -10 120 120" width="360" height="360">
-    <rect x="-10" y="-10" width="120" height="120" fill="${colour(hue, 50, 32)}"/>${emblem(random, colour(hue + 30, 80, 80))}</svg>`;
   return sharp(Buffer.from(svg)).jpeg({ quality: 88 }).toBuffer();
 }

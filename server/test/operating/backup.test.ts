@@ -10,7 +10,7 @@ import { mediaKey } from '#features/media/file_keys.ts';
 import { videoCompression } from '#features/media/video_service.ts';
 import { Collector } from '#local/api_client.ts';
 import { drawArtwork } from '#local/artwork.ts';
-import { addSampleCommunity } from '#local/sample_community.ts';
+import { addSampleCommunity } from '#local/samples/community.ts';
 import { enqueue } from '#platform/work/jobs.ts';
 import { backUpTo, emptyTarget, everythingIn, restoreInto, serving } from '#test/operating.ts';
 import { newDataDir, ok, startTestServer } from '#test/server.ts';
@@ -42,7 +42,7 @@ describe('a backup of the sample community', () => {
 
   beforeAll(async () => {
     const server = await startTestServer();
-    const [handle] = (await addSampleCommunity(server.url)).split('@');
+    const [handle] = (await addSampleCommunity(server)).split('@');
     owner = await Collector.signUp(server.url, handle);
     item = await owner.addItem((await owner.addCollection()).id, { notes: 'Tab\t, \\N, \\. and\n日本語' });
     photo = await ok(owner.get(item.photoUrls[0]));

@@ -26,7 +26,7 @@ export function ReputationLine({ userId }: { userId: string }): ReactNode {
       <Icon name={rating === null ? 'star-outline' : 'star'} size={18} color="accent" label="Reviews" />
       <Text size="small" color="muted" style={styles.words}>
         {rating !== null && (
-          <Text size="small" weight="bold">{`${rating.toFixed(1)} (${ratingCount}) `}</Text>
+          <Text size="small" weight="bold">{`${rating.toFixed(1)} (${ratingCount}) · `}</Text>
         )}
         {recordOf(reputation).join(' · ')}
         {defaults > 0 && (

@@ -1,1 +1,2 @@
 export { sharingArea } from './index.ts';
+export { typefaceFor, type Typeface } from './pages/typeface.ts';

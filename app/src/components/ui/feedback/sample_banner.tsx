@@ -10,7 +10,14 @@ export function SampleBanner(): ReactNode {
   const styles = useStyles();
   if (!use(SampleData)) return null;
   return (
-    <Text size="caption" weight="semibold" centered maxFontSizeMultiplier={1.2} style={styles.banner}>
+    <Text
+      color="onGold"
+      size="caption"
+      weight="semibold"
+      centered
+      maxFontSizeMultiplier={1.2}
+      style={styles.banner}
+    >
       Sample data. All of it goes when the demo stops.
     </Text>
   );
