@@ -7,7 +7,8 @@ import { Collector, ok } from '../../server/src/local/api_client.ts';
 import { becomeSeller } from '../../server/src/local/market_client.ts';
 import { ROOT } from '../launcher/steps.mjs';
 import { drawBarcode } from '../scans/barcode_picture.ts';
-import { drawPage } from '../scans/pieces.ts';
+import { drawPage, drawPiece } from '../scans/pieces.ts';
+import { printedCard } from '../scans/printed_pieces.ts';
 
 async function importSheet(owner: Collector): Promise<void> {
   let run = await ok(owner.upload<Import>('/imports', 'Title,Quantity\nReef King,2\n', 'cards.csv'));
@@ -41,6 +42,10 @@ export async function exercise(origin: string): Promise<string> {
   }
   const scan = await ok(owner.upload<{ cuts: unknown[] }>('/scans', (await drawPage([1, 2, 3])).jpeg));
   assert.equal(scan.cuts.length, 3);
+  const named = await ok(
+    owner.upload('/items/identify', await drawPiece(printedCard({ name: 'Ash Warden' }))),
+  );
+  assert.match(JSON.stringify(named), /Ash Warden/);
   const barcode = await ok(owner.upload('/scans/barcode', await drawBarcode('EAN13', '4006381333931')));
   assert.match(JSON.stringify(barcode), /4006381333931/);
   await ok(

@@ -15,10 +15,10 @@ export const FRAMES = 6;
 const paint = (random: Random, light = 20 + random() * 60): string =>
   `hsl(${Math.floor(random() * 360)},${Math.floor(25 + random() * 55)}%,${Math.floor(light)}%)`;
 
-const rect = ([x, y, width, height]: Box, fill: string, radius = 0): string =>
+export const rect = ([x, y, width, height]: Box, fill: string, radius = 0): string =>
   `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${radius}" fill="${fill}"/>`;
 
-function painting(random: Random, [x, y, width, height]: Box, shapes: number): string {
+export function painting(random: Random, [x, y, width, height]: Box, shapes: number): string {
   const strokes = Array.from({ length: shapes }, (_, index) => {
     const [atX, atY, reach] = [random() * width, random() * height, width * (0.06 + 1.5 / (index + 3))];
     const point = (): string => `${atX + (random() - 0.5) * reach},${atY + (random() - 0.5) * reach}`;
@@ -73,7 +73,11 @@ const DRAWINGS: Record<PieceKind, (frame: Random, own: Random) => string> = {
     writing(frame, [30, 388, 240, 10], 8, '#444'),
 };
 
-function drawing(seed: number, kind: PieceKind): string {
+/** A seed, or a drawing that is ready. */
+type Piece = number | string;
+
+function drawing(seed: Piece, kind: PieceKind): string {
+  if (typeof seed === 'string') return seed;
   return DRAWINGS[kind](seededRandom(1_000_000 + (seed % FRAMES)), seededRandom(seed));
 }
 
@@ -83,7 +87,7 @@ function render(width: number, height: number, content: string, scale: number): 
 }
 
 /** A made-up piece, edge to edge. The same seed always gives the same one. */
-export function drawPiece(seed: number, kind: PieceKind = 'card', scale = 1.5): Promise<Buffer> {
+export function drawPiece(seed: Piece, kind: PieceKind = 'card', scale = 1.5): Promise<Buffer> {
   const [width, height] = SIZES[kind];
   return render(width, height, drawing(seed, kind), scale);
 }
@@ -97,7 +101,7 @@ interface PageOptions {
 
 /** A binder page in reading order, and each piece's outline. A null is an empty pocket. */
 export async function drawPage(
-  seeds: readonly (number | null)[],
+  seeds: readonly (Piece | null)[],
   { kind = 'card', columns = 3, scale = 1.5, ground = '#1d1c20' }: PageOptions = {},
 ): Promise<{ jpeg: Buffer; outlines: Quad[] }> {
   const [pieceWidth, pieceHeight] = SIZES[kind];

@@ -52,7 +52,7 @@ test('a match is offered, and nothing is written unasked', async () => {
   const requests = answerWith({ 'POST /items/matches': { matches: [match], unreadPhotos: 0 } });
   const [onIdentical, onDifferentCopy] = [jest.fn(), jest.fn()];
   await renderSignedIn(<OwnedMatch title="Reef King" {...{ onIdentical, onDifferentCopy }} />);
-  await screen.findByText('Good (LP) · Foil · ×3 in Doubles', {}, { timeout: 60_000 });
+  await screen.findByText('Good · Foil · ×3 in Doubles', {}, { timeout: 60_000 });
   await press('A different copy');
   expect(onDifferentCopy).toHaveBeenCalledWith(item);
   expect(onIdentical).not.toHaveBeenCalled();
@@ -81,6 +81,8 @@ test('only changed cuts are made again, and they keep their order', async () => 
     'Use 2 cuts',
   ])
     await press(name);
-  await waitFor(() => expect(onDone).toHaveBeenCalledWith(['/turned', '/cut/2']), { timeout: 60_000 });
+  await waitFor(() => expect(onDone).toHaveBeenCalledWith([{ url: '/turned' }, cuts[2]]), {
+    timeout: 60_000,
+  });
   expect(requests[0].params).toEqual({ outlines: writeOutlines([turnQuad(cuts[0].corners)]) });
 });

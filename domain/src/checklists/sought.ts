@@ -57,7 +57,11 @@ export function soughtSet({ name, game, code, aliases = [], year }: SetFacts): S
   };
 }
 
-const NUMBER_DETAIL: Partial<Record<Category, DetailKey>> = { comics: 'issue', vinyl_figures: 'boxNumber' };
+export const NUMBER_DETAIL: Partial<Record<Category, DetailKey>> = {
+  trading_cards: 'number',
+  comics: 'issue',
+  vinyl_figures: 'boxNumber',
+};
 
 export interface EntryFacts {
   title: string;

@@ -99,16 +99,18 @@ export function gridQuads(page: Quad, side: number): Quad[] {
   });
 }
 
-/** Row by row and left to right, also when the page is tilted. Quads are in pixels. */
-export function inReadingOrder<Entry>(entries: readonly Entry[], quadOf: (entry: Entry) => Quad): Entry[] {
+/** Gives a function that takes out of any point the tilt that these quads share. */
+export function levelled(quads: readonly Quad[]): (point: Point) => Point {
   // Four times the angle is the same whichever way up a cut is.
-  const turns = entries.map(quadOf).map(([a, b]) => 4 * Math.atan2(b[1] - a[1], b[0] - a[0]));
+  const turns = quads.map(([a, b]) => 4 * Math.atan2(b[1] - a[1], b[0] - a[0]));
   const total = (of: (turn: number) => number): number => turns.reduce((sum, turn) => sum + of(turn), 0);
   const tilt = Math.atan2(total(Math.sin), total(Math.cos)) / 4;
-  const level = ([x, y]: Point): Point => [
-    x * Math.cos(tilt) + y * Math.sin(tilt),
-    y * Math.cos(tilt) - x * Math.sin(tilt),
-  ];
+  return ([x, y]) => [x * Math.cos(tilt) + y * Math.sin(tilt), y * Math.cos(tilt) - x * Math.sin(tilt)];
+}
+
+/** Row by row and left to right, also when the page is tilted. Quads are in pixels. */
+export function inReadingOrder<Entry>(entries: readonly Entry[], quadOf: (entry: Entry) => Quad): Entry[] {
+  const level = levelled(entries.map(quadOf));
   const placed = entries.map((entry) => {
     const quad = mapQuad(quadOf(entry), level);
     const [x, y] = centreOf(quad);

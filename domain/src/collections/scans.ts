@@ -5,6 +5,7 @@ import { Item, ITEM_LIMITS } from './items.ts';
 import { MAX_PHOTO_BYTES, MediaUrl } from '../core/media.ts';
 import { areaOf, isConvex, type Quad } from './quads.ts';
 import { defineRoutes } from '../core/route.ts';
+import { Suggestion } from './suggestion.ts';
 
 export const SCAN_LIMITS = { pageEdge: 4096, cuts: 100, matches: 5 } as const;
 
@@ -72,7 +73,7 @@ export type MatchQuestion = z.output<typeof MatchQuestion>;
 export const Match = z.object({
   item: Item,
   verdict: z.enum(['owned', 'similar']),
-  by: z.enum(['picture', 'title', 'barcode']),
+  by: z.enum(['picture', 'title', 'barcode', 'print']),
   /** The item's photo that matched, or else its first. */
   photoUrl: z.string().nullable(),
   collectionName: z.string(),
@@ -83,10 +84,11 @@ export const Matches = z.object({
   matches: z.array(Match),
   /** How many of the asker's photos could not be searched yet, just after a large import. */
   unreadPhotos: z.int(),
+  named: Suggestion.optional(),
 });
 export type Matches = z.infer<typeof Matches>;
 
-const takesPhoto = {
+export const takesPhoto = {
   method: 'POST',
   access: 'member',
   upload: { maxBytes: MAX_PHOTO_BYTES },
@@ -106,6 +108,12 @@ export const scanRoutes = defineRoutes('scans', {
     ...takesPhoto,
     path: '/items/matches',
     summary: 'Your own items that a photo, a title or a barcode may be, best first',
+    query: z.object({
+      named: z
+        .union([z.boolean(), z.stringbool()])
+        .optional()
+        .describe('Also says what the piece in the photo is.'),
+    }),
     body: MatchQuestion,
     response: Matches,
   },

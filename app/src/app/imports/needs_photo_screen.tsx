@@ -1,32 +1,31 @@
-import { MAX_PHOTO_PAIRS } from '@vitrine/domain/collections/imports';
-import { countOf, formatCount } from '@vitrine/domain/core/wording';
+import { countOf } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
-import { PairRow, placeOf } from '@/components/imports/pair_row';
-import { CameraCapture } from '@/components/media/camera_capture';
+import { ShotRow, WaitingRow } from '@/components/imports/pair_row';
+import { PhotoSources } from '@/components/imports/photo_sources';
+import { RowChooser } from '@/components/imports/row_chooser';
 import { Button } from '@/components/ui/controls/button';
-import { ChipChoice, choicesOf } from '@/components/ui/controls/chip';
 import { EmptyState } from '@/components/ui/feedback/empty_state';
-import { Column, Row } from '@/components/ui/layout/layout';
 import { Loaded } from '@/components/ui/feedback/loaded';
+import { Column, Row } from '@/components/ui/layout/layout';
 import { Screen, Scroll } from '@/components/ui/layout/screen';
-import { Text } from '@/components/ui/text';
-import { addShots, dropShots } from '@/hooks/imports/photo_pairing';
+import { changeShots, dropShots } from '@/hooks/imports/photo_pairing';
+import { placedInOrder } from '@/hooks/imports/shot_placing';
+import { batchOf, useConfirmPairs } from '@/hooks/imports/use_confirm_pairs';
 import { usePairs } from '@/hooks/imports/use_pairs';
-import { askForPhotos } from '@/hooks/media/photos';
 import { useNavigate } from '@/hooks/use_navigate';
 import type { ScreenProps } from '@/types/screen_params';
 
-const SORTS = choicesOf({ added: 'File order', set: 'Set and number' });
 const SHOWN_AHEAD = 9;
 
 export default function NeedsPhotoScreen({ params: { collectionId } }: ScreenProps<'NeedsPhoto'>): ReactNode {
   const navigation = useNavigate();
   const pairs = usePairs(collectionId);
-  const { store, items, shots, batch, skippedIds, remaining, save } = pairs;
-  const [shooting, setShooting] = useState(false);
-  const spare = shots.slice(batch.length);
-  const next = items[shots.length];
-  const pick = async (): Promise<void> => addShots(store, await askForPhotos('library', MAX_PHOTO_PAIRS));
+  const { store, next, shots, skippedIds, remaining } = pairs;
+  const save = useConfirmPairs(store);
+  const [choosingKey, setChoosingKey] = useState<string>();
+  const choosing = shots.find(({ key }) => key === choosingKey);
+  const batch = batchOf(shots);
+  const loose = shots.filter(({ item }) => !item);
 
   const footer = batch.length > 0 && (
     <Button
@@ -44,7 +43,7 @@ export default function NeedsPhotoScreen({ params: { collectionId } }: ScreenPro
       <Loaded query={pairs.query}>
         {() => (
           <Scroll>
-            {items.length === 0 ? (
+            {next.length + shots.length === 0 ? (
               <EmptyState
                 icon="check-circle-outline"
                 title={
@@ -60,71 +59,38 @@ export default function NeedsPhotoScreen({ params: { collectionId } }: ScreenPro
                 />
               </EmptyState>
             ) : (
-              <Column gap="sm">
-                {remaining !== undefined && (
-                  <Text size="title" weight="bold">
-                    {formatCount(remaining)} to go
-                  </Text>
-                )}
-                <Text color="muted">Photograph them in this order. Each photo goes with the next item.</Text>
-                <ChipChoice
-                  label="Order"
-                  labelHidden
-                  choices={SORTS}
-                  value={pairs.sort}
-                  onChange={(sort) => store.setState({ sort })}
-                />
-                <Row gap="md" wrap>
-                  <Button
-                    grow
-                    compact
-                    variant="secondary"
-                    icon="camera-outline"
-                    label="Camera"
-                    onPress={() => setShooting(true)}
+              <PhotoSources pairs={pairs} />
+            )}
+            {shots.length > 0 && (
+              <Column gap="none" role="list" aria-label="Photos to confirm">
+                {shots.map((shot) => (
+                  <ShotRow
+                    key={shot.key}
+                    shot={shot}
+                    pairs={pairs}
+                    onChoose={() => setChoosingKey(shot.key)}
                   />
-                  <Button
-                    grow
-                    compact
-                    variant="secondary"
-                    icon="image-multiple-outline"
-                    label="Photos"
-                    aria-label="Choose photos"
-                    onPress={pick}
-                  />
-                </Row>
-                <Button
-                  compact
-                  variant="quiet"
-                  icon="view-grid-outline"
-                  label="Scan a binder page"
-                  needsNetwork
-                  onPress={() => navigation.navigate('ScanPage', { collectionId, target: 'needs_photo' })}
-                />
+                ))}
               </Column>
             )}
-            <Column gap="none">
-              {items.slice(0, batch.length + SHOWN_AHEAD).map((item, index) => (
-                <PairRow key={item.id} item={item} index={index} pairs={pairs} />
-              ))}
-            </Column>
-            {spare.length > 0 && (
+            {loose.length > 0 && (
               <Row spread wrap>
-                <Text color="muted">{countOf(spare.length, 'more photo')} in line</Text>
                 <Button
                   compact
                   variant="quiet"
-                  label="Discard"
-                  onPress={() =>
-                    dropShots(
-                      store,
-                      spare.map(({ key }) => key),
-                    )
-                  }
+                  label={`Give ${countOf(loose.length, 'photo')} the next ${loose.length > 1 ? 'rows' : 'row'}`}
+                  disabled={next.length === 0}
+                  onPress={() => changeShots(store, (all) => placedInOrder(all, next, () => true))}
                 />
+                <Button compact variant="quiet" label="Discard" onPress={() => dropShots(store, loose)} />
               </Row>
             )}
-            {skippedIds.length > 0 && batch.length === 0 && remaining !== 0 && (
+            <Column gap="none" role="list" aria-label="Next rows">
+              {next.slice(0, SHOWN_AHEAD).map((item) => (
+                <WaitingRow key={item.id} item={item} pairs={pairs} />
+              ))}
+            </Column>
+            {skippedIds.length > 0 && remaining !== 0 && (
               <Button
                 variant="quiet"
                 label={`Bring back ${countOf(skippedIds.length, 'skipped item')}`}
@@ -134,14 +100,7 @@ export default function NeedsPhotoScreen({ params: { collectionId } }: ScreenPro
           </Scroll>
         )}
       </Loaded>
-      {shooting && (
-        <CameraCapture
-          title={next ? [next.title, placeOf(next)].filter(Boolean).join(' · ') : 'This batch is full'}
-          count={shots.length}
-          onPhoto={(photo) => addShots(store, [photo])}
-          onDone={() => setShooting(false)}
-        />
-      )}
+      {choosing && <RowChooser shot={choosing} pairs={pairs} onClose={() => setChoosingKey(undefined)} />}
     </Screen>
   );
 }

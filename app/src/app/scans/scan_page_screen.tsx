@@ -1,4 +1,6 @@
+import { countOf } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { CollectionSelect } from '@/components/collections/collection_select';
 import { CutEditor } from '@/components/scans/cut_editor';
 import { PhotoButtons } from '@/components/scans/photo_buttons';
@@ -8,8 +10,10 @@ import { EmptyState } from '@/components/ui/feedback/empty_state';
 import { ProgressBar } from '@/components/ui/feedback/progress_bar';
 import { Screen, Scroll } from '@/components/ui/layout/screen';
 import { Tips, type Tip } from '@/components/ui/feedback/tips';
+import { runStore } from '@/hooks/scans/scan_run';
 import { useHandOverCuts } from '@/hooks/scans/use_hand_over_cuts';
 import { usePageScan } from '@/hooks/scans/use_page_scan';
+import { useNavigate } from '@/hooks/use_navigate';
 import type { ScreenProps } from '@/types/screen_params';
 import { isRefusal, messageOf } from '@/utils/request_error';
 
@@ -22,10 +26,24 @@ const TIPS: Tip[] = [
   { icon: 'flash-off', title: 'Shoot from above', text: 'Keep the flash off, and every corner in view.' },
   {
     icon: 'content-cut',
-    title: 'Each is cut out',
-    text: 'Straightened and in reading order. You can adjust any cut.',
+    title: 'Each is cut out and named',
+    text: 'From its print, your items and your checklists. You check them before they are added.',
   },
 ];
+
+function WaitingPieces({ collectionId }: { collectionId: string }): ReactNode {
+  const navigation = useNavigate();
+  const { length } = useStore(runStore(collectionId)).pieces;
+  return (
+    length > 0 && (
+      <Button
+        variant="secondary"
+        label={`Check ${countOf(length, 'scanned piece')}`}
+        onPress={() => navigation.popTo('CheckPieces', { collectionId })}
+      />
+    )
+  );
+}
 
 export default function ScanPageScreen({ params }: ScreenProps<'ScanPage'>): ReactNode {
   const [collectionId, setCollectionId] = useState(params.collectionId);
@@ -33,7 +51,11 @@ export default function ScanPageScreen({ params }: ScreenProps<'ScanPage'>): Rea
   const handOver = useHandOverCuts(params.target);
   if (scan.data && collectionId) {
     return (
-      <CutEditor page={scan.data} onRetake={scan.reset} onDone={(urls) => handOver(collectionId, urls)} />
+      <CutEditor
+        page={scan.data}
+        onRetake={scan.reset}
+        onDone={(cuts) => handOver(collectionId, { ...scan.data, cuts })}
+      />
     );
   }
   return (
@@ -44,6 +66,9 @@ export default function ScanPageScreen({ params }: ScreenProps<'ScanPage'>): Rea
     >
       <Scroll>
         {!params.collectionId && <CollectionSelect value={collectionId} onChange={setCollectionId} />}
+        {scan.isIdle && collectionId && params.target !== 'needs_photo' && (
+          <WaitingPieces collectionId={collectionId} />
+        )}
         {scan.isIdle && <Tips title="One photo, many items" tips={TIPS} />}
         {scan.isPending && (
           <>

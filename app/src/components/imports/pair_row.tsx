@@ -1,90 +1,91 @@
-import { groupOf, numberLabel } from '@vitrine/domain/collections/item_fields';
-import type { Item } from '@vitrine/domain/collections/items';
 import type { ReactNode } from 'react';
 import { ItemPicture } from '@/components/collections/item_picture';
+import { PIECE_WIDTH, PieceRow } from '@/components/scans/piece_row';
 import { Button } from '@/components/ui/controls/button';
+import { Chip, ChipRow } from '@/components/ui/controls/chip';
 import { IconButton } from '@/components/ui/controls/icon_button';
-import { Column, Row } from '@/components/ui/layout/layout';
+import { Row } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
-import { dropShots, swapWithNext, uploadShot } from '@/hooks/imports/photo_pairing';
+import { dropShots, moveShot, shootRow } from '@/hooks/imports/photo_pairing';
+import { freeRows, type PairedItem, type Shot } from '@/hooks/imports/shot_placing';
 import type { Pairs } from '@/hooks/imports/use_pairs';
 import { askForPhotos } from '@/hooks/media/photos';
-import { space } from '@/theme/theme';
-import { createStyles } from '@/theme/use_theme';
+import { placeOf } from '@/hooks/scans/identify';
+import { ShotStatus } from './shot_status';
 
-/** What tells an item from others of the same title: "Tides · #7 · Holo". */
-export function placeOf({ details }: Item): string {
-  return [groupOf(details), numberLabel(details), details.variant].filter(Boolean).join(' · ');
+export const fullNameOf = (item: PairedItem): string =>
+  [item.title, placeOf(item)].filter(Boolean).join(' · ');
+
+function Place({ item }: { item: PairedItem }): ReactNode {
+  return placeOf(item) ? (
+    <Text size="small" color="muted" numberOfLines={2}>
+      {placeOf(item)}
+    </Text>
+  ) : null;
 }
 
-export function PairRow({
-  item,
-  index,
-  pairs: { store, batch },
-}: {
-  item: Item;
-  index: number;
-  pairs: Pairs;
-}): ReactNode {
-  const styles = useStyles();
-  const shot = batch[index];
-  const picture = shot?.url ?? shot?.local?.uri;
-  const place = placeOf(item);
-
-  async function retry(): Promise<void> {
-    const photo = shot?.local ?? (await askForPhotos('library', 1))[0];
-    if (shot && photo) uploadShot(store, shot.key, photo);
-  }
-
+export function WaitingRow({ item, pairs: { store } }: { item: PairedItem; pairs: Pairs }): ReactNode {
+  const skip = (): void => store.setState(({ skippedIds }) => ({ skippedIds: [...skippedIds, item.id] }));
   return (
-    <Row gap="md" style={styles.row}>
-      <ItemPicture
-        item={{ category: item.category, photoUrls: picture ? [picture] : [] }}
-        edge={shot ? 88 : 48}
-      />
-      <Column gap="none" grow>
-        <Text weight="semibold" numberOfLines={2}>
-          {item.title}
-        </Text>
-        {place ? (
-          <Text size="small" color="muted" numberOfLines={1}>
-            {place}
-          </Text>
-        ) : null}
-        {shot && !shot.url && (
-          <Text size="small" color={shot.problem ? 'danger' : 'muted'}>
-            {shot.problem ?? 'Uploading'}
-          </Text>
-        )}
-        {shot && (
-          <Row gap="none" wrap>
-            {index < batch.length - 1 && (
-              <IconButton
-                icon="swap-vertical"
-                label={`Swap the photo of ${item.title} with the next`}
-                onPress={() => swapWithNext(store, index)}
-              />
-            )}
-            <IconButton
-              icon="image-remove"
-              label={`Remove the photo of ${item.title}`}
-              onPress={() => dropShots(store, [shot.key])}
-            />
-            {shot.problem && <Button compact variant="quiet" label="Retry" needsNetwork onPress={retry} />}
-          </Row>
-        )}
-      </Column>
-      <Button
-        compact
-        variant="quiet"
-        label="Skip"
-        aria-label={`Skip ${item.title}`}
-        onPress={() => store.setState(({ skippedIds }) => ({ skippedIds: [...skippedIds, item.id] }))}
-      />
-    </Row>
+    <PieceRow
+      title={item.title}
+      picture={<ItemPicture item={{ category: item.category, photoUrls: [] }} edge={PIECE_WIDTH} />}
+      trailing={
+        <Button compact variant="quiet" label="Skip" aria-label={`Skip ${item.title}`} onPress={skip} />
+      }
+    >
+      <Place item={item} />
+    </PieceRow>
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  row: { paddingVertical: space.sm, borderBottomWidth: 1, borderBottomColor: colors.field },
-}));
+export function ShotRow({
+  shot,
+  pairs,
+  onChoose,
+}: {
+  shot: Shot;
+  pairs: Pairs;
+  onChoose(): void;
+}): ReactNode {
+  const { item, read } = shot;
+  const photo = item ? `the photo of ${item.title}` : 'this photo';
+
+  async function retake(): Promise<void> {
+    const [taken] = await askForPhotos('camera', 1);
+    if (item && taken) await shootRow(pairs.store, item, taken);
+  }
+
+  const actions = (
+    <Row gap="none">
+      {item && <IconButton icon="camera-retake-outline" label={`Retake ${photo}`} onPress={retake} />}
+      {item && <IconButton icon="swap-vertical" label={`Move ${photo} to another row`} onPress={onChoose} />}
+      <IconButton
+        icon="image-remove"
+        label={`Remove ${photo}`}
+        onPress={() => dropShots(pairs.store, [shot])}
+      />
+    </Row>
+  );
+  const asks = !item && Boolean(read ?? shot.settled);
+  return (
+    <PieceRow
+      title={item?.title ?? (asks ? 'Which row?' : 'Finding its row')}
+      picture={shot.url ?? shot.local?.uri}
+      trailing={actions}
+    >
+      {item && <Place item={item} />}
+      <ShotStatus shot={shot} store={pairs.store} />
+      {asks && (
+        <ChipRow>
+          {freeRows(read?.rows ?? [], pairs.shots)
+            .slice(0, 3)
+            .map((row, at) => (
+              <Chip key={at} label={fullNameOf(row)} onPress={() => moveShot(pairs.store, shot.key, row)} />
+            ))}
+          <Chip icon="magnify" label="Choose its row" onPress={onChoose} />
+        </ChipRow>
+      )}
+    </PieceRow>
+  );
+}

@@ -1,3 +1,4 @@
+import type { Cut } from '@vitrine/domain/collections/scans';
 import { countOf } from '@vitrine/domain/core/wording';
 import { useReducer, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -18,6 +19,7 @@ import { PageCanvas } from './page_canvas';
 function hintFor({ cuts, selected, grid }: CutsState): string {
   if (grid) return 'Drag the four corners to those of the page.';
   if (selected !== null) return 'Drag a corner to move it.';
+  if (cuts.length === 1) return 'Taken as one piece. If there are more, lay a grid or add cuts.';
   return cuts.length > 0
     ? 'Tap a number to change that cut.'
     : 'Nothing was found. Lay a grid, or add a cut.';
@@ -26,7 +28,7 @@ function hintFor({ cuts, selected, grid }: CutsState): string {
 interface Props {
   page: ScannedPage;
   onRetake(): void;
-  onDone(urls: string[]): unknown;
+  onDone(cuts: Cut[]): unknown;
 }
 
 export function CutEditor({ page, onRetake, onDone }: Props): ReactNode {
@@ -36,9 +38,9 @@ export function CutEditor({ page, onRetake, onDone }: Props): ReactNode {
 
   async function keep(): Promise<void> {
     const { cuts } = state.cuts.length > 0 ? state : cutsReducer(state, { type: 'whole' });
-    const urls = await finish.mutateAsync(cuts);
+    const finished = await finish.mutateAsync(cuts);
     markSaved();
-    await onDone(urls);
+    await onDone(finished);
   }
 
   const footer = (

@@ -1,4 +1,6 @@
 import { conditionText } from '@vitrine/domain/collections/items';
+import { groupOf } from '@vitrine/domain/collections/item_fields';
+import type { Suggestion } from '@vitrine/domain/collections/suggestion';
 import type { Match, Matches } from '@vitrine/domain/collections/scans';
 import { countOf, formatCount } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
@@ -12,6 +14,7 @@ import { Text } from '@/components/ui/text';
 import { useNavigate } from '@/hooks/use_navigate';
 import { BORDER, space } from '@/theme/theme';
 import { useTheme } from '@/theme/use_theme';
+import { factsOf } from './named_row';
 import { PhotoInHand } from './photo_in_hand';
 import { SideBySide } from './side_by_side';
 
@@ -49,13 +52,39 @@ function MatchCard({ match, photoUrl }: { match: Match; photoUrl?: string }): Re
   );
 }
 
+function NamedPiece({ named }: { named: Suggestion }): ReactNode {
+  const needs = [
+    named.wanted && 'On your wants',
+    named.fillsGap && `Missing from your ${groupOf(named.details)} set`,
+  ];
+  return (
+    <Column gap="xs">
+      <Text size="title" weight="bold">
+        {named.sure ? named.title : `It may be ${named.title}`}
+      </Text>
+      {factsOf(named) ? <Text color="muted">{factsOf(named)}</Text> : null}
+      {needs.map(
+        (need) =>
+          need && (
+            <Row key={need} gap="xs">
+              <Icon name="star" size={18} color="accent" />
+              <Text weight="bold" color="accent" style={styles.place}>
+                {need}
+              </Text>
+            </Row>
+          ),
+      )}
+    </Column>
+  );
+}
+
 interface Props {
   answer: Matches;
   /** Left out when a barcode was asked about. */
   photoUrl?: string;
 }
 
-export function OwnAnswer({ answer: { matches, unreadPhotos }, photoUrl }: Props): ReactNode {
+export function OwnAnswer({ answer: { matches, unreadPhotos, named }, photoUrl }: Props): ReactNode {
   const owned = matches.filter((match) => match.verdict === 'owned');
   const cards = (verdict: Match['verdict']): ReactNode =>
     matches
@@ -71,6 +100,7 @@ export function OwnAnswer({ answer: { matches, unreadPhotos }, photoUrl }: Props
           </Text>
         </Row>
       )}
+      {owned.length === 0 && named && <NamedPiece named={named} />}
       {cards('owned')}
       {matches.length > owned.length && (
         <SectionTitle>{owned.length > 0 ? 'Also similar' : 'No sure match, but compare these'}</SectionTitle>
@@ -83,7 +113,7 @@ export function OwnAnswer({ answer: { matches, unreadPhotos }, photoUrl }: Props
           title="No match in your collections"
           message={
             photoUrl
-              ? 'Only items with a photo can be found this way. If you expected one, move closer and avoid glare.'
+              ? 'If you expected one, move closer and avoid glare.'
               : 'None of your items has this barcode. Try a photo of the front.'
           }
         />

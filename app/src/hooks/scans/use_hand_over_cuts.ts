@@ -1,15 +1,28 @@
-import { reviewUploadedPhotos } from '@/hooks/collections/adding/review_photos';
-import { pairUploadedPhotos } from '@/hooks/imports/photo_pairing';
+import { collectionRoutes } from '@vitrine/domain/collections/collections';
+import { cellsOnPage } from '@vitrine/domain/collections/page_cells';
+import { scaleQuad } from '@vitrine/domain/collections/quads';
+import type { Scan } from '@vitrine/domain/collections/scans';
+import { addShots, pairingStore } from '@/hooks/imports/photo_pairing';
 import { useNavigate } from '@/hooks/use_navigate';
+import { call } from '@/services/api/http';
+import { addPage, runStore } from './scan_run';
 
 /** Passes a page's cuts on, and takes the scanner off the stack. */
 export function useHandOverCuts(
   target: 'add' | 'needs_photo' = 'add',
-): (collectionId: string, urls: string[]) => Promise<void> {
+): (collectionId: string, page: Scan) => Promise<void> {
   const navigation = useNavigate();
-  return async (collectionId, urls) => {
-    const pairing = target === 'needs_photo';
-    await (pairing ? pairUploadedPhotos : reviewUploadedPhotos)(collectionId, urls);
-    navigation.popTo(pairing ? 'NeedsPhoto' : 'AddMany', { collectionId });
+  return async (collectionId, page) => {
+    const urls = page.cuts.map(({ url }) => url);
+    if (target === 'needs_photo') await addShots(pairingStore(collectionId), urls);
+    else {
+      const binder = await call(collectionRoutes.get, { params: { id: collectionId }, query: {} });
+      const quads = page.cuts.map(({ corners }) => scaleQuad(corners, page.width, page.height));
+      await addPage(runStore(collectionId), urls, {
+        ...binder,
+        cells: cellsOnPage(quads, page, binder.pocketsPerPage),
+      });
+    }
+    navigation.popTo(target === 'needs_photo' ? 'NeedsPhoto' : 'CheckPieces', { collectionId });
   };
 }

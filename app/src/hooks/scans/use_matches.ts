@@ -15,8 +15,8 @@ export type Sighting =
 
 async function findMatches(sighting: Sighting, signal: AbortSignal): Promise<Matches> {
   if (!('photo' in sighting)) return call(scanRoutes.match, { body: sighting }, { signal });
-  const file = await shrinkPhoto(sighting.photo, PHOTO_SIZES.medium);
-  return call(scanRoutes.match, { body: {} }, { signal, file });
+  const file = await shrinkPhoto(sighting.photo, PHOTO_SIZES.large);
+  return call(scanRoutes.match, { query: { named: true }, body: {} }, { signal, file });
 }
 
 /** Never answered from the cache: the item added a moment ago must count. */

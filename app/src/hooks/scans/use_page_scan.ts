@@ -1,6 +1,12 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { clampPoint, inReadingOrder, mapQuad, scaleQuad } from '@vitrine/domain/collections/quads';
-import { SCAN_LIMITS, scanRoutes, writeOutlines, type Scan } from '@vitrine/domain/collections/scans';
+import {
+  SCAN_LIMITS,
+  scanRoutes,
+  writeOutlines,
+  type Cut,
+  type Scan,
+} from '@vitrine/domain/collections/scans';
 import { useState } from 'react';
 import { uploadPhoto } from '@/hooks/media/photos';
 import { call } from '@/services/api/http';
@@ -36,8 +42,8 @@ export function orderedCuts({ width, height }: Scan, cuts: readonly DraftCut[]):
   return inReadingOrder(cuts, ({ corners }) => scaleQuad(corners, width, height));
 }
 
-/** Resolves to each cut's URL. The server keeps no page, so it is sent again if any cut was changed. */
-export function useFinishCuts(page: ScannedPage): UseMutationResult<string[], Error, DraftCut[]> {
+/** Resolves to the cuts in order. The server stores no page, so it is sent again if any cut was changed. */
+export function useFinishCuts(page: ScannedPage): UseMutationResult<Cut[], Error, DraftCut[]> {
   return useMutation({
     async mutationFn(cuts: DraftCut[]) {
       const changed = cuts.filter((cut) => !cut.url);
@@ -46,7 +52,9 @@ export function useFinishCuts(page: ScannedPage): UseMutationResult<string[], Er
         changed.length > 0
           ? (await call(scanRoutes.scan, { query: { outlines }, body: NO_BODY }, { file: page.file })).cuts
           : [];
-      return orderedCuts(page, cuts).flatMap((cut) => cut.url ?? remade[changed.indexOf(cut)]?.url ?? []);
+      return orderedCuts(page, cuts).flatMap((cut) =>
+        cut.url ? { corners: cut.corners, url: cut.url } : (remade[changed.indexOf(cut)] ?? []),
+      );
     },
   });
 }

@@ -3,6 +3,7 @@ import { textChances } from './models.ts';
 import { planesOf, type Picture } from './sampling.ts';
 
 const SIZE_STEP = 32;
+const MOST_ENLARGEMENT = 1.8;
 const LEAST_CHANCE = { pixel: 0.2, line: 0.4 };
 const LEAST_PIXELS = 12;
 /** The model marks a line's core. This is how far, in area over perimeter, the letters reach beyond it. */
@@ -59,7 +60,7 @@ function boxAround(points: readonly Point[]): Quad {
 /** The lines of text in a region, which is searched at about `pixels` pixels. Quads are in the picture's pixels. */
 export async function findLines(picture: Picture, region: Quad, pixels: number): Promise<Quad[]> {
   const size = sizeOf(region);
-  const scale = Math.sqrt(pixels / (size.width * size.height));
+  const scale = Math.min(MOST_ENLARGEMENT, Math.sqrt(pixels / (size.width * size.height)));
   const stepped = (length: number): number =>
     SIZE_STEP * Math.max(1, Math.round(Math.min(length * scale, 2 * Math.sqrt(pixels)) / SIZE_STEP));
   const [width, height] = [stepped(size.width), stepped(size.height)];

@@ -2,7 +2,7 @@ export { collectionsArea } from './index.ts';
 export { owned, requireOwnCollection, requireVisibleCollection } from './access.ts';
 export { countInCollection, findInCollection } from './finding/service.ts';
 export { allOf, exactThenTypos, textMatch } from './finding/text_search_sql.ts';
-export { listNeedingPhoto, pairPhotos } from './importing/pairing_service.ts';
+export { listNeedingPhoto, pairPhotos, unpairPhotos } from './importing/pairing_service.ts';
 export {
   insertItems,
   listOwnCollections,
@@ -17,7 +17,7 @@ export {
 } from './importing/repository.ts';
 export { createPrivateCollection, trashImported, type CollectionSeed } from './importing/service.ts';
 export { findItem, itemRows, visibleItems, type ItemRow } from './items/repository.ts';
-export { getItem } from './items/service.ts';
+export { createItem, editItem, getItem, trashItem } from './items/service.ts';
 export { itemView } from './items/views.ts';
 export {
   findCollection,
@@ -47,6 +47,7 @@ export { inBatches } from './bulk/rewriting.ts';
 export { waitForTurn } from './bulk/selection_repository.ts';
 export { followJoins, itemsJoined, itemsParted } from './twins/hooks.ts';
 export { reverted } from './undo/reverting.ts';
+export { addCopy } from './suggesting/service.ts';
 export { collectionView } from './views.ts';
 export {
   forgetValuesFrom,

@@ -7,10 +7,22 @@ import { defineResource } from '#platform/resources.ts';
 import { mediaFolder, mediaKey } from './file_keys.ts';
 import { damagedPhoto, readPhoto, type PhotoFile } from './photo_reading.ts';
 import { renderLargerSizes, renderThumb } from './photo_sizes.ts';
-import { finishFrom, insertMedia, leaseUnfinished, markFinished, type MediaRow } from './repository.ts';
+import {
+  finishFrom,
+  insertMedia,
+  leaseUnfinished,
+  markFinished,
+  putOffDiscarding,
+  type MediaRow,
+} from './repository.ts';
 import { requireStorageRoom } from './storage_limit.ts';
 
 export const UNATTACHED_LIFETIME = 7 * DAY;
+
+/** For photos that have just lost their last reference, in this transaction. */
+export function keepAsUploads(ctx: Context, ids: string[]): Promise<void> {
+  return putOffDiscarding(ctx.db, ids, ctx.clock.after(UNATTACHED_LIFETIME));
+}
 
 /** The upload as it came. It is never served, and is deleted once the larger sizes exist. */
 const SOURCE = 'source';

@@ -62,6 +62,14 @@ export async function discardUnattached(db: Db, uploaderId: string): Promise<voi
     .execute();
 }
 
+export async function putOffDiscarding(db: Db, ids: string[], discardAt: Date): Promise<void> {
+  await db
+    .updateTable('media')
+    .set({ discardAt })
+    .where(sql<boolean>`id = any(${ids}::uuid[]) and reference_count = 0`)
+    .execute();
+}
+
 /** Ends every URL given out so far. */
 export async function revokeMedia(db: Db, ids: string[]): Promise<void> {
   await sql`select revoke_media(${ids}::uuid[])`.execute(db);

@@ -12,7 +12,7 @@ export interface Asker {
 
 const MOST_ROWS = 200;
 
-function ownItems(
+export function ownItems(
   db: Db,
   { ownerId, exceptItemId }: Asker,
 ): SelectQueryBuilder<Tables, 'items' | 'collections', OwnItem> {
@@ -36,6 +36,17 @@ export async function photosInStock(db: Db, asker: Asker, mediaIds: string[]): P
     .where(sql<boolean>`photo.id = any(${mediaIds}::uuid[])`)
     .execute();
   return new Set(rows.map((row) => row.id));
+}
+
+export async function hasItemsWithoutPhoto(db: Db, ownerId: string): Promise<boolean> {
+  const one = ownItems(db, { ownerId }).clearSelect().select('items.id').limit(1);
+  return Boolean(await one.where(sql<boolean>`items.photo_ids = '{}'`).executeTakeFirst());
+}
+
+export function itemsWithIds(db: Db, asker: Asker, ids: string[]): Promise<OwnItem[]> {
+  return ownItems(db, asker)
+    .where(sql<boolean>`items.id = any(${ids}::uuid[])`)
+    .execute();
 }
 
 export function itemsWithPhotos(db: Db, asker: Asker, mediaIds: string[]): Promise<OwnItem[]> {

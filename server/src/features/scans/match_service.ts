@@ -2,6 +2,8 @@ import { compareBarcodes, formatBarcode, parseBarcode } from '@vitrine/domain/co
 import { groupOf, numberOf } from '@vitrine/domain/collections/item_fields';
 import { comparePieces } from '@vitrine/domain/collections/identity';
 import { SCAN_LIMITS, type Match, type Matches, type MatchQuestion } from '@vitrine/domain/collections/scans';
+import type { Identified } from '@vitrine/domain/collections/naming';
+import type { Suggestion } from '@vitrine/domain/collections/suggestion';
 import { itemView } from '#features/collections/public.ts';
 import { damagedPhoto } from '#features/media/public.ts';
 import type { Context } from '#platform/context.ts';
@@ -9,6 +11,7 @@ import { detailsOf, tallyFingerprints } from './fingerprint_repository.ts';
 import { catchUp } from './fingerprint_service.ts';
 import {
   itemsWithBarcode,
+  itemsWithIds,
   itemsWithPhotos,
   itemsWithTitle,
   photosInStock,
@@ -95,6 +98,22 @@ async function byBarcode(ctx: Context, asker: Asker, { barcode }: MatchQuestion)
   });
 }
 
+async function byPrint(
+  ctx: Context,
+  asker: Asker,
+  named: Suggestion,
+): Promise<{ found: Found[]; named: Suggestion }> {
+  const rows = await itemsWithIds(
+    ctx.db,
+    asker,
+    named.copies.map(({ item }) => item.id),
+  );
+  return {
+    named,
+    found: rows.map((row) => ({ row, verdict: named.sure ? 'owned' : 'similar', by: 'print' })),
+  };
+}
+
 function matchView(ctx: Context, { row, mediaId, verdict, by }: Found): Match {
   const item = itemView(ctx, row.ownerId, row);
   const photoUrl = item.photoUrls[mediaId ? row.photoIds.indexOf(mediaId) : 0] ?? null;
@@ -107,15 +126,17 @@ export async function findMatches(
   ownerId: string,
   question: MatchQuestion,
   photo?: AskedPhoto,
+  naming?: Promise<Identified>,
 ): Promise<Matches> {
   const asker = { ownerId, exceptItemId: question.exceptItemId };
-  const [pictured, coded, titled] = await Promise.all([
+  const [pictured, coded, titled, printed] = await Promise.all([
     photo && byPicture(ctx, asker, photo),
     byBarcode(ctx, asker, question),
     byTitle(ctx, asker, question),
+    naming?.then(({ suggestions: [named] }) => named && byPrint(ctx, asker, named)),
   ]);
   const { owned = [], similar = [] } = Object.groupBy(
-    [...(pictured?.found ?? []), ...coded, ...titled],
+    [...(pictured?.found ?? []), ...coded, ...titled, ...(printed?.found ?? [])],
     (found) => found.verdict,
   );
   const bestOfEach = [...Map.groupBy([...owned, ...similar], ({ row }) => row.id).values()].flatMap((all) =>
@@ -124,5 +145,6 @@ export async function findMatches(
   return {
     matches: bestOfEach.slice(0, SCAN_LIMITS.matches).map((found) => matchView(ctx, found)),
     unreadPhotos: pictured?.unread ?? 0,
+    named: printed?.named,
   };
 }

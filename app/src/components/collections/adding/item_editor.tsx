@@ -3,6 +3,7 @@ import { ITEM_LIMITS } from '@vitrine/domain/collections/items';
 import type { TypedItem } from '@vitrine/domain/collections/adding/typed_item';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { PhotoSuggestions } from '@/components/scans/photo_suggestions';
 import { Button } from '@/components/ui/controls/button';
 import { Field } from '@/components/ui/forms/field';
 import { FormText } from '@/components/ui/forms/form_text';
@@ -121,6 +122,7 @@ export function ItemEditor({ draft, onStartOver, onNext }: Props): ReactNode {
           autoCapitalize="words"
           autoComplete="off"
         />
+        <PhotoSuggestions draft={draft} form={form} />
         <ConditionField form={form} />
         {!original && !isDuplicate(draft) && (
           <DraftMatch draft={draft} form={form} onCounted={returnToCollection} />

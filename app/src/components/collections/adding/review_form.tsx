@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { PhotoSuggestions } from '@/components/scans/photo_suggestions';
 import { Button } from '@/components/ui/controls/button';
 import { FormText } from '@/components/ui/forms/form_text';
 import { IconButton } from '@/components/ui/controls/icon_button';
@@ -74,6 +75,7 @@ export function ReviewForm({
           submitBehavior="submit"
           onSubmitEditing={add}
         />
+        <PhotoSuggestions draft={draft} form={form} titleHasFocus />
         <DraftMatch draft={draft} form={form} onCounted={review.next} />
         <ConditionField form={form} />
         <GroupAndYear form={form} />

@@ -1,5 +1,5 @@
 import type { PairingSort } from '@vitrine/domain/collections/imports';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import type { Slice } from '#platform/http/paging.ts';
 import { itemRows, type ItemRow } from '../items/repository.ts';
@@ -34,17 +34,43 @@ export function listWithoutPhoto(
   ).execute();
 }
 
-/** Resolves to how many of the items got their photo. One that has it already counts. */
+export interface PhotoPair {
+  itemId: string;
+  photoId?: string;
+}
+
+const pairRows = (pairs: PhotoPair[]): RawBuilder<unknown> =>
+  sql`json_to_recordset(${JSON.stringify(pairs)}) as pair ("itemId" uuid, "photoId" uuid)`;
+
+/** Resolves to the items that got their photo. One that has it already counts. */
 export async function giveFirstPhotos(
   db: Db,
-  collectionId: string,
-  pairs: { itemId: string; photoId?: string }[],
+  { ownerId, collectionId }: { ownerId: string; collectionId?: string },
+  pairs: PhotoPair[],
   now: Date,
-): Promise<number> {
-  const { rows } = await sql`update items set photo_ids = array[pair."photoId"], updated_at = ${now}
-    from json_to_recordset(${JSON.stringify(pairs)}) as pair ("itemId" uuid, "photoId" uuid)
-    where id = pair."itemId" and collection_id = ${collectionId} and trashed_at is null
+): Promise<string[]> {
+  const { rows } = await sql<{
+    id: string;
+  }>`update items set photo_ids = array[pair."photoId"], updated_at = ${now}
+    from ${pairRows(pairs)}
+    where id = pair."itemId" and owner_id = ${ownerId} and trashed_at is null
+      and collection_id = coalesce(${collectionId ?? null}::uuid, collection_id)
       and (photo_ids = '{}' or photo_ids = array[pair."photoId"])
     returning id`.execute(db);
-  return rows.length;
+  return rows.map(({ id }) => id);
+}
+
+/** Resolves to the photos that came off. A held item keeps its own, which buyers have seen. */
+export async function takeOffPhotos(
+  db: Db,
+  ownerId: string,
+  pairs: PhotoPair[],
+  now: Date,
+): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    update items set photo_ids = array_remove(photo_ids, pair."photoId"), updated_at = ${now}
+    from ${pairRows(pairs)}
+    where id = pair."itemId" and owner_id = ${ownerId} and held_pieces = 0 and pair."photoId" = any(photo_ids)
+    returning pair."photoId" as id`.execute(db);
+  return rows.map(({ id }) => id);
 }

@@ -1,15 +1,16 @@
 import { Id, type Page, type PageQuery } from '@vitrine/domain/core/common';
 import type { PairingSort } from '@vitrine/domain/collections/imports';
 import type { Item } from '@vitrine/domain/collections/items';
+import { mediaIdOf } from '@vitrine/domain/core/media';
 import { z } from 'zod';
-import { claimMedia } from '#features/media/public.ts';
+import { claimMedia, keepAsUploads } from '#features/media/public.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { conflict } from '#platform/http/errors.ts';
 import { pageByKey } from '#platform/http/paging.ts';
 import { requireOwnCollection } from '../access.ts';
 import { itemView } from '../items/views.ts';
-import { giveFirstPhotos, listWithoutPhoto, type PairingKey } from './pairing_repository.ts';
+import { giveFirstPhotos, listWithoutPhoto, takeOffPhotos, type PairingKey } from './pairing_repository.ts';
 
 export async function listNeedingPhoto(
   ctx: Context,
@@ -26,24 +27,37 @@ export async function listNeedingPhoto(
   });
 }
 
+type Pairs = { itemId: string; url: string }[];
+
+/** With a `collectionId`, the items must still be in it. */
 export function pairPhotos(
   ctx: Context,
   ownerId: string,
-  collectionId: string,
-  pairs: { itemId: string; url: string }[],
+  collectionId: string | undefined,
+  pairs: Pairs,
 ): Promise<void> {
   return transaction(ctx, async (ctx) => {
-    await requireOwnCollection(ctx, ownerId, collectionId);
+    if (collectionId) await requireOwnCollection(ctx, ownerId, collectionId);
     const photos = await claimMedia(
       ctx,
       ownerId,
       pairs.map(({ url }) => url),
     );
     const paired = pairs.map(({ itemId }, index) => ({ itemId, photoId: photos[index]?.id }));
-    if ((await giveFirstPhotos(ctx.db, collectionId, paired, ctx.clock.now())) < pairs.length)
+    const given = await giveFirstPhotos(ctx.db, { ownerId, collectionId }, paired, ctx.clock.now());
+    if (given.length < pairs.length)
       throw conflict(
         'pair_outdated',
         'One of these items has since been moved, deleted or given a photo. Check the pairs again.',
+        { itemIds: pairs.map(({ itemId }) => itemId).filter((id) => !given.includes(id)) },
       );
   });
+}
+
+/** The photos become uploads again, so that they can be paired anew. Resolves to how many came off. */
+export async function unpairPhotos(ctx: Context, ownerId: string, pairs: Pairs): Promise<number> {
+  const paired = pairs.map(({ itemId, url }) => ({ itemId, photoId: mediaIdOf(url) }));
+  const freed = await takeOffPhotos(ctx.db, ownerId, paired, ctx.clock.now());
+  await keepAsUploads(ctx, freed);
+  return freed.length;
 }

@@ -1,7 +1,8 @@
-import { areaOf, boxQuad, partOf, turnQuad, type Quad } from '@vitrine/domain/collections/quads';
+import { areaOf, boxQuad, partOf, sizeOf, turnQuad, type Quad } from '@vitrine/domain/collections/quads';
 import { findLines } from '#adapters/text_reader/line_finding.ts';
 import type { Picture } from '#adapters/text_reader/sampling.ts';
 import { sharedArea } from '../vision/polygons.ts';
+import { cardNumberIn } from './clues/card_number.ts';
 import { stripsSuffice } from './clues/clues.ts';
 import { directionOf, directionOfPrint, facing, lengthOf, readEitherWay, reversed } from './direction.ts';
 import { frameAround, type Frame } from './frame.ts';
@@ -10,9 +11,12 @@ import type { Line, Reading } from './lines.ts';
 /** How finely a whole piece is searched for lines. Lettering as large as a comic's title shows only when coarse. */
 const PIXELS = { coarse: 70_000, card: 480_000, fine: 700_000 };
 /** How much print is read, in line heights. Time goes by this. */
-const LENGTH = { strips: 52, whole: 240 };
+const LENGTH = { strips: 48, corner: 16, whole: 240 };
 /** Where a card has its name, and its number. */
-const STRIPS = [boxQuad(0, 0, 1, 0.22), boxQuad(0, 0.82, 1, 1)];
+const STRIPS = [boxQuad(0, 0, 1, 0.24), boxQuad(0, 0.81, 1, 1)];
+const NARROWEST_FOR_NUMBER = 330;
+const NUMBER_CORNER = boxQuad(0, 0.79, 0.5, 1);
+const NUMBER_BANDS = [0.9, 0.885, 0.87, 0.855].map((y) => boxQuad(0.1, y - 0.016, 0.4, y + 0.016));
 
 async function readWithin(
   picture: Picture,
@@ -70,6 +74,17 @@ async function findInStrips(picture: Picture, card: Quad): Promise<Quad[]> {
   return found;
 }
 
+/** Small print on foil can escape the search. So the usual corner is searched more finely, and then read unsearched. */
+async function lookAgainForNumber(picture: Picture, card: Quad, frame: Frame): Promise<Line[]> {
+  const found = await findLines(picture, partOf(card, NUMBER_CORNER), PIXELS.fine * areaOf(NUMBER_CORNER));
+  const lines = await readWithin(picture, found, frame, LENGTH.corner);
+  for (const band of NUMBER_BANDS) {
+    if (cardNumberIn(lines)) break;
+    lines.push(...(await readWithin(picture, [partOf(card, band)], frame, LENGTH.corner)));
+  }
+  return lines.filter(({ text }) => /\d/.test(text));
+}
+
 /** A photo of one piece, which may fill only a part of it and lie any way up. */
 export function readPhoto(picture: Picture): Promise<Reading> {
   return readWhole(picture, boxQuad(0, 0, picture.width, picture.height), PIXELS.fine);
@@ -84,7 +99,10 @@ export async function readCut(picture: Picture, outline: Quad): Promise<Reading>
     found = await findInStrips(picture, card);
   }
   const direction = directionOf(card);
-  const lines = await readWithin(picture, found, frameAround([card], direction), LENGTH.strips);
+  const frame = frameAround([card], direction);
+  const lines = await readWithin(picture, found, frame, LENGTH.strips);
   if (!stripsSuffice(lines)) return readWhole(picture, outline, PIXELS.card);
+  if (!cardNumberIn(lines) && sizeOf(card).width > NARROWEST_FOR_NUMBER)
+    lines.push(...(await lookAgainForNumber(picture, card, frame)));
   return { lines, turns: turnsOf(outline, direction) };
 }

@@ -1,4 +1,5 @@
 import {
+  areaOf,
   centreOf,
   clampPoint,
   distance,
@@ -11,7 +12,9 @@ import {
 } from '@vitrine/domain/collections/quads';
 import { canBeCut, SCAN_LIMITS } from '@vitrine/domain/collections/scans';
 import { findCandidates, medianOf, withoutCollisions, type Candidate } from './candidates.ts';
+import { printedShare } from './edges.ts';
 import { fillGaps } from './gaps.ts';
+import { outlineOfPrint } from './outlines.ts';
 import { cardAround } from './panels.ts';
 import { imageOf, pixelsOf, type Picture } from './pixels.ts';
 import { sharedArea } from './polygons.ts';
@@ -133,7 +136,8 @@ export async function findPieces(photo: Picture): Promise<Quad[]> {
   const picture = await searchable(photo, PAGE_SEARCH.edge);
   const candidates = findCandidates(picture, PAGE_SEARCH.smallest);
   const chosen = choose(candidates);
-  if (chosen.length === 0) return [];
+  const whole = scaleQuad(WHOLE_PHOTO, picture.width, picture.height);
+  if (chosen.length === 0) return printedShare(picture, whole) > 0.1 ? [WHOLE_PHOTO] : [];
   if (areDetails(chosen, picture)) return [WHOLE_PHOTO];
   const cards = withOtherSizes(fillGaps(picture, chosen), candidates);
   const outlines = inReadingOrder(cards, (card) => card.quad).map((card) => tightened(card, candidates).quad);
@@ -160,5 +164,11 @@ export async function findSubject(photo: Picture): Promise<Quad | undefined> {
   const best = card && card.quality > GOOD_QUALITY ? card : subject;
   // People aim at what they photograph, so a patch off to one side is a detail of a picture that fills the photo.
   const isAside = best && offCentre(best) > Math.sqrt(best.area);
-  return best && !isAside ? asFractions(best.quad, picture) : undefined;
+  const outlined = isAside ? undefined : best;
+  if (outlined && (!outlined.lying || width > height)) return asFractions(outlined.quad, picture);
+  const print = outlineOfPrint(picture);
+  const printed = print ? areaOf(print) : 0;
+  // What lies across an upright photo, amid much more print, is a window or a face.
+  if (outlined && printed < 3 * outlined.area) return asFractions(outlined.quad, picture);
+  return print && printed < 0.6 * width * height ? asFractions(print, picture) : undefined;
 }

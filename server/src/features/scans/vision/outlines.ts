@@ -113,3 +113,21 @@ export function findOutlines(picture: Picture, smallestShare: number, alone: boo
     return quads;
   });
 }
+
+const STRONG_EDGE = 130;
+
+/** The outline of all strong edges together. It stands for a pale box on a pale table, whose own sides do not show. */
+export function outlineOfPrint(picture: Picture): Quad | undefined {
+  return withMemory((keep) => {
+    const [colour, edges, hull] = [matOf(picture, keep), keep(new cv.Mat()), keep(new cv.Mat())];
+    cv.GaussianBlur(colour, colour, new cv.Size(3, 3), 0);
+    cv.Canny(colour, edges, STRONG_EDGE, 1.5 * STRONG_EDGE);
+    const ends = Array.from({ length: picture.height }, (_, y) => {
+      const row = edges.data.subarray(y * picture.width, (y + 1) * picture.width);
+      return row.includes(255) ? [row.indexOf(255), y, row.lastIndexOf(255), y] : [];
+    }).flat();
+    if (ends.length < 8) return undefined;
+    const points = keep(cv.matFromArray(ends.length / 2, 1, cv.CV_32SC2, ends));
+    return quadAround(points, hull, 0.06 * picture.width * picture.height);
+  });
+}

@@ -20,7 +20,7 @@ export interface Typeface {
   letter(line: string, size: number, paragraph?: Direction): Lettering;
 }
 
-function typefaceOf(subsets: Font[]): Typeface {
+export function typefaceOf(subsets: Font[]): Typeface {
   const subsetWith = (character: string): Font | undefined =>
     subsets.find((font) => hasCharacter(font, character));
 

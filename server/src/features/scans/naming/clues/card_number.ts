@@ -1,7 +1,8 @@
 import type { Line } from '../lines.ts';
 import { bestFirst, firstMatch } from './words.ts';
 
-const FOOTER_FROM = 0.84;
+const FOOTER_FROM = 0.83;
+const LEGIBLE = 0.75;
 
 /** Small print confuses these letters with digits. */
 function withDigitsMended(text: string): string {
@@ -24,6 +25,8 @@ export function footerOf(lines: readonly Line[]): Line[] {
   return bestFirst(footer, ({ y }) => y).map((line) => ({ ...line, text: withDigitsMended(line.text) }));
 }
 
+const atLeftOf = (footer: readonly Line[]): Line[] => footer.filter(({ left }) => left < 0.25);
+
 const OF_TOTAL =
   /(?<![\d+-])((?:TG|GG|SV|RC|SH|SL|AR|\b[HU])?\d{1,3}[a-z]?) ?\/ ?((?:[A-Z]{1,2})?\d{2,3})(?!\d)/;
 const PROMO = /\b((?:SWSH|HGSS|SM|XY|BW|DP) ?\d{2,3})\b/;
@@ -34,32 +37,32 @@ const WITH_CODE = /\b([A-Z][A-Z\d]{1,4}-[A-Z]{0,3}\d{2,3})\b/;
 
 /** As it is printed, with its total if it has one. */
 export function cardNumberIn(lines: readonly Line[]): string | undefined {
-  const footer = footerOf(lines);
+  const footer = bestFirst(footerOf(lines), ({ confidence }) => confidence).filter(
+    ({ confidence }) => confidence > LEGIBLE,
+  );
   const [, number, total] = firstMatch(footer, OF_TOTAL) ?? [];
   if (number) return `${number}/${total}`;
   const other =
     firstMatch(footer, PROMO) ??
-    firstMatch(footer, AFTER_RARITY) ??
+    firstMatch(atLeftOf(footer), AFTER_RARITY) ??
     firstMatch(lines, WITH_CODE) ??
     firstMatch(footer, PLAIN);
   return (other?.[1] ?? other?.[2])?.replace(' ', '');
 }
 
 const CODE_AND_LANGUAGE =
-  /^(?:[A-J] ?)??([A-Z\d]{3})[^A-Za-z\d]{0,3}(EN|DE|FR|IT|ES|SP|PT|JP|KO|RU|CS|CT)(?![a-z])/;
+  /^(?:[A-J] ?)??([A-Z\d]{3})(?:[^A-Za-z\d]{1,3}|(?=..\b))(EN|DE|FR|IT|ES|SP|PT|JP|KO|RU|CS|CT)(?![a-z])/;
 
 /** As in "UMA · EN". */
 export function setMarkIn(lines: readonly Line[]): { code?: string; language?: string } {
-  const atLeft = footerOf(lines).filter(({ left, confidence }) => left < 0.14 && confidence > 0.8);
+  const atLeft = atLeftOf(footerOf(lines)).filter(({ confidence }) => confidence > LEGIBLE);
   const [, code, language] = firstMatch(atLeft, CODE_AND_LANGUAGE) ?? [];
   return { code, language };
 }
 
 /** Whatever in the footer may be a set's code, also where it has run into the marks beside it. */
 export function possibleCodesIn(lines: readonly Line[]): string[] {
-  const starts = footerOf(lines).flatMap(({ text, left }) =>
-    left < 0.14 ? text.split(/\W+/).slice(0, 2) : [],
-  );
+  const starts = atLeftOf(footerOf(lines)).flatMap(({ text }) => text.split(/\W+/).slice(0, 2));
   const codes = starts.flatMap((word) => /^[D-J]?([A-Z\d]{3})(?:[EI]?N)?$/.exec(word)?.[1] ?? []);
   const alone = footerOf(lines).flatMap(
     ({ text }) => /^([A-Z][A-Z\d]{2,4})(?: #?\d|$)/.exec(text)?.[1] ?? [],

@@ -1,3 +1,4 @@
+import { parseBarcode } from '@vitrine/domain/collections/barcodes';
 import { nameKey } from '@vitrine/domain/collections/identity_keys';
 import type { Line } from '../lines.ts';
 import { isBoxedFigure, readBoxedFigure } from './boxed_figure.ts';
@@ -5,8 +6,8 @@ import { footerOf, possibleCodesIn, setMarkIn } from './card_number.ts';
 import { isComic, readComic } from './comic.ts';
 import { gameIn, isGameCard, readGameCard } from './game_card.ts';
 import { readSlab } from './slab.ts';
-import { isSportsCard, looksLikeAPerson, readSportsCard } from './sports_card.ts';
-import { asTitle, bestFirst, isWordy, type Printed } from './words.ts';
+import { isSportsCard, readSportsCard } from './sports_card.ts';
+import { asTitle, bestFirst, isWordy, withoutBlanks, type Printed } from './words.ts';
 
 const MOST_NAMES = 5;
 const LEAST_CONFIDENCE = 0.5;
@@ -14,8 +15,10 @@ const LEAST_CONFIDENCE = 0.5;
 export interface Clues extends Printed {
   /** False where nothing marked the piece as of its kind, so that it may be of any. */
   isKindKnown: boolean;
+  isNameClear: boolean;
   /** The set's code, where it is printed in a way that leaves no doubt. */
   code?: string;
+  barcode?: string;
   possibleCodes: string[];
   footer: string[];
   /** Every line, as a key. */
@@ -38,9 +41,8 @@ function readByLayout(lines: readonly Line[]): Printed {
   const isMasthead = ({ y, height, left, right }: Line): boolean =>
     y < 0.4 && height > 0.11 && right - left > 0.55;
   if (words.length > 2 && words.some(isMasthead)) return readComic(lines);
-  return words.some(({ y, text }) => y > 0.65 && looksLikeAPerson(text))
-    ? readSportsCard(lines)
-    : readGameCard(lines);
+  const isNamedLow = readSportsCard(words.filter(({ y }) => y > 0.65)).details.player;
+  return isNamedLow && words.length < 9 ? readSportsCard(lines) : readGameCard(lines);
 }
 
 /** The model makes Chinese characters, or nothing clear, of the scripts that it does not know. */
@@ -69,17 +71,34 @@ export function cluesIn(read: readonly Line[]): Clues {
   const headings = bestFirst(lines.filter(isHeading), ({ height }) => height).map(({ text }) =>
     asTitle(text),
   );
+  const onCard = printed.category === 'trading_cards' && !printed.details.player ? lines : [];
   return {
     ...printed,
     names: [...new Set([...printed.names, ...headings])].slice(0, MOST_NAMES),
-    details: Object.fromEntries(Object.entries(printed.details).filter(([, value]) => value)),
+    details: withoutBlanks(printed.details),
     isKindKnown: known !== undefined,
-    code: setMarkIn(lines).code,
-    possibleCodes: possibleCodesIn(lines),
-    footer: footerOf(lines).map(({ text }) => text),
+    isNameClear: lines.some(
+      ({ text, confidence }) =>
+        confidence > 0.9 && nameKey(text).includes(nameKey(printed.names[0]).slice(0, 4)),
+    ),
+    code: setMarkIn(onCard).code,
+    possibleCodes: possibleCodesIn(onCard),
+    footer: footerOf(onCard).map(({ text }) => text),
     keys: lines.map(({ text }) => nameKey(text)),
     isOtherScript: isOtherScript(read),
   };
+}
+
+/** On a UPC, five more digits are a comic's issue, cover and printing. On a book's code they are its price. */
+export function withBarcode(clues: Clues, barcode: string): Clues {
+  const { main = '', addOn = '' } = parseBarcode(barcode) ?? {};
+  if (addOn.length < 5 || !main.startsWith('0')) return { ...clues, barcode };
+  const details = {
+    series: clues.names[0],
+    publisher: clues.details.publisher,
+    issue: String(Number(addOn.slice(0, 3))),
+  };
+  return { ...clues, barcode, details, category: 'comics', isKindKnown: true };
 }
 
 /** Whether the head and foot of a piece are enough to go on, or the rest must be read too. */

@@ -4,6 +4,7 @@ import { asTitle, bestFirst, firstMatch, isWordy, oneOf, withRowsJoined, type Pr
 const publisherOf = oneOf(
   `Marvel, Marvel Comics, Marvel Comics Group, DC, DC Comics, Image, Dark Horse, Dark Horse Comics, IDW, Vertigo,
   Valiant, Dynamite, Boom! Studios`,
+  0.8,
 );
 const COVER_MARK =
   /\bcomics?\b|approved|\bissue\b|variant|rated t|direct (edition|sales)|\$\d\.\d\d|^\d\d[¢c]$|^(\d+ )?(jan|feb|mar|apr|may|june?|july?|aug|sept?|oct|nov|dec)\.?( \d+)?$/i;

@@ -2,7 +2,7 @@ import type { Line } from '../lines.ts';
 import { cardNumberIn, footerOf, setMarkIn } from './card_number.ts';
 import { asTitle, bestFirst, isWordy, oneOf, withRowsJoined, yearIn, type Printed } from './words.ts';
 
-const HEAD_TO = 0.2;
+const HEAD_TO = 0.23;
 
 const GAMES = {
   'Magic: The Gathering':
@@ -33,8 +33,10 @@ function withoutTrimmings(text: string): string {
   return text
     .replace(/[^\p{Script=Latin}\d\p{P} ]+/gu, ' ')
     .replace(/^(BASIC|STAGE ?[12I]) ?/, '')
-    .replace(/( ?HP| \S{0,2})? ?\d{1,2}0\d?( ?HP)?\W*$| (HP|[LlIw][Vv]?\.\d+)\W*$|( [\dX@]+)+\W*$/, '')
-    .replace(/(?<=[a-z]{3})(V|VMAX|VMax|VSTAR|GX|EX)$/, ' $1')
+    .replace(/( ?HP ?| \S{0,2})\d{1,2}0\S?( ?HP)?\W*$/, '')
+    .replace(/ (HP|[LlIw][Vv]?\.\d+)\W*$|( [\dX@]+)+\W*$/, '')
+    .replace(/(?<=[a-z]{3})(V|VMAX|VMax|VSTAR|GX|EX|eX)$/, ' $1')
+    .replace(/ eX$/, ' ex')
     .replace(/^\W+|[^\p{L}\d!?.)]+$/gu, '');
 }
 

@@ -42,7 +42,7 @@ function stackedNames(lines: readonly Line[]): Line[] {
   });
 }
 
-export function looksLikeAPerson(text: string): boolean {
+function looksLikeAPerson(text: string): boolean {
   return /^\p{Lu}[\p{L}'’.-]+( \p{L}[\p{L}'’.-]+){1,2}$/u.test(text);
 }
 

@@ -21,12 +21,12 @@ export function likeness(first: string, second: string): number {
   return 1 - distance(first, second) / Math.max(1, first.length, second.length);
 }
 
-/** Finds which of some fixed wordings a text is, though a letter in four be misread. */
-export function oneOf(wordings: string): (text: string) => string | undefined {
+/** Finds which of some fixed wordings a text is, even if a letter or two are misread. */
+export function oneOf(wordings: string, leastLikeness = 0.75): (text: string) => string | undefined {
   const keyed = wordings.split(/,\s+/).map((wording) => ({ wording, key: nameKey(wording) }));
   return (text) => {
     const read = nameKey(text);
-    return keyed.find(({ key }) => likeness(key, read) >= (key.length > 4 ? 0.75 : 1))?.wording;
+    return keyed.find(({ key }) => likeness(key, read) >= (key.length > 4 ? leastLikeness : 1))?.wording;
   };
 }
 
@@ -100,4 +100,8 @@ export function yearIn(lines: readonly Line[]): number | undefined {
   // "©" is often read as a 0.
   const years = lines.flatMap(({ text }) => text.match(/(?<![1-9/#])(19[3-9]|20[0-3])\d(?![\d/])/g) ?? []);
   return years.length > 0 ? Math.max(...years.map(Number)) : undefined;
+}
+
+export function withoutBlanks(details: Details): Details {
+  return Object.fromEntries(Object.entries(details).filter(([, value]) => value));
 }
