@@ -6,6 +6,7 @@ import { pick } from '../core/records.ts';
 import { BULK_FACTS } from './item_facts.ts';
 import { ItemFilters } from './item_search.ts';
 import { ItemChanges, NewItem, Tags } from './items.ts';
+import type { ServerEvent } from '../core/event.ts';
 import { defineRoutes } from '../core/route.ts';
 
 export const MAX_BULK_IDS = 10_000;
@@ -141,6 +142,13 @@ export const CombinePreview = z.object({
   ),
 });
 export type CombinePreview = z.infer<typeof CombinePreview>;
+
+const BulkProgress = z.object({ done: z.int(), total: z.int() });
+/** To their owner, while thousands of items change. */
+export const bulkProgressed: ServerEvent<typeof BulkProgress> = {
+  name: 'bulk:progress',
+  payload: BulkProgress,
+};
 
 const write = { method: 'POST', access: 'member', lengthy: true } as const;
 

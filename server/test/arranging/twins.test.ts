@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { becomeSeller } from '#test/market.ts';
+import { becomeSeller, buy } from '#test/market.ts';
 import { ok, serverForFile } from '#test/server.ts';
 import { arranger, DAY, idsOf, refusal } from './support.ts';
 
@@ -60,6 +60,17 @@ test('spares that are moved back rejoin, and Undo parts them as they were', asyn
     { id: spare.id, quantity: 2, askingPriceCents: 500, tags: ['trade'] },
   ]);
   expect(await likedItems(item, spare)).toEqual([spare.id]);
+});
+
+test('a refund gives its piece to the item that the sold one has joined', async () => {
+  const { home, spare } = await withSpares();
+  await buy(fan, (await list(spare)).id);
+  await server.sweeper.runDue();
+  await move(spare, home);
+  const [order] = (await owner.read('/activity?segment=sold')).items;
+  await ok(owner.post(`/orders/${order.id}/cancel`));
+  await server.sweeper.runDue();
+  expect(await owner.counts(home)).toEqual([1, 4]);
 });
 
 test('only items that agree in every fact are combined, as previewed', async () => {

@@ -1,7 +1,8 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { piecesSoldOf } from '#features/collections/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { ItemPast, RememberedRow } from './planning/known_items.ts';
+import type { Addition } from './planning/plan_file.ts';
 
 export async function pastsOf(db: Db, ids: string[]): Promise<Map<string, ItemPast>> {
   const { rows } = await sql<ItemPast & { id: string }>`
@@ -45,6 +46,18 @@ export async function rememberRows(db: Db, rows: RememberedRow[]): Promise<void>
     select * from json_to_recordset(${JSON.stringify(rows)}) as given ("itemId" uuid, "rowKey" text, "collectionId" uuid, said json)
     where (select true from items where id = given."itemId")
     on conflict (item_id, row_key) do update set said = excluded.said`.execute(db);
+}
+
+/** A statement that remembers the rows of new items. */
+export function firstRowsOf(added: Addition[]): RawBuilder<unknown> {
+  const rows = added.map(({ id, collectionId, photos, photoIds, sales, pocket, values, ...said }) => ({
+    id,
+    collectionId,
+    said,
+  }));
+  return sql`insert into imported_rows (item_id, row_key, collection_id, said)
+    select id, id, "collectionId", said from json_to_recordset(${JSON.stringify(rows)}) as given (id uuid, "collectionId" uuid, said json)
+    returning 1`;
 }
 
 export async function forgetRows(db: Db, rows: Pick<RememberedRow, 'itemId' | 'rowKey'>[]): Promise<void> {

@@ -14,6 +14,7 @@ import { INVENTORY_POLICY, inventoryPage } from './exporting/inventory.ts';
 import { chooseExported, exportStream, type Exported } from './exporting/service.ts';
 import { addChecklistFile, addWantsFile } from './lists/service.ts';
 import * as imports from './service.ts';
+import { startImport } from './start_service.ts';
 import { previewUndo, undoImport } from './undo_service.ts';
 
 function asDownload(reply: FastifyReply, name: string, format: ExportFormat): void {
@@ -51,9 +52,7 @@ export const routes = [
   handle(importRoutes.preview, ({ ctx, viewer, params, body }) =>
     imports.previewImport(ctx, viewer.id, params.id, body),
   ),
-  handle(importRoutes.run, ({ ctx, viewer, params, body }) =>
-    imports.startImport(ctx, viewer.id, params.id, body),
-  ),
+  handle(importRoutes.run, ({ ctx, viewer, params, body }) => startImport(ctx, viewer.id, params.id, body)),
   handle(importRoutes.discard, ({ ctx, viewer, params }) => imports.discardImport(ctx, viewer.id, params.id)),
   handle(importRoutes.skippedRows, ({ ctx, viewer, params, reply }) => {
     asDownload(reply, 'skipped rows', 'csv');

@@ -1,19 +1,22 @@
+import { availableParallelism } from 'node:os';
 import { json } from 'node:stream/consumers';
 import { fileStore } from '#adapters/file_store.ts';
-import { listOwnCollections, refreshItemStatistics } from '#features/collections/public.ts';
+import { insertItems, listOwnCollections, refreshItemStatistics } from '#features/collections/public.ts';
 import { SECOND } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { afterCommit, transaction } from '#platform/database/transaction.ts';
 import { storeArchivedPhoto } from './archive_photos.ts';
 import { planKey, workFolder } from './file_keys.ts';
-import { rememberRows } from './memory_repository.ts';
+import { firstRowsOf, rememberRows } from './memory_repository.ts';
 import type { Batch } from './planning/plan_file.ts';
 import { leaseDueImport, lockProgress, updateImport, type ProgressRow } from './repository.ts';
 import type { StoredPlan } from './tables.ts';
-import { writeAdditions, writeChanges } from './writing.ts';
+import { awaitTurn, holdTurn } from './turns_repository.ts';
+import { completeAdditions, writeChanges } from './writing.ts';
 
 /** A batch that outlasts it may be tried twice, and still commits once. */
 const LEASE = 10 * SECOND;
+const MAX_SIDE_BY_SIDE = 4;
 const MAX_FAILURES = 5;
 /** Fewer items are read quickly by any query plan. */
 const MANY_ITEMS = 2000;
@@ -55,19 +58,34 @@ function ifStillDue(ctx: Context, run: ProgressRow, work: (ctx: Context) => Prom
   });
 }
 
-async function applyBatch(ctx: Context, run: ProgressRow, plan: StoredPlan): Promise<void> {
-  const batch = await readBatch(ctx, run, plan);
-  const photosLost = await storePhotos(ctx, run, batch);
-  const isLast = run.batchesDone + 1 >= plan.batchEnds.length;
-  // Before the import shows as done, which is when its owner opens the collection.
-  if (isLast && run.imported >= MANY_ITEMS) await refreshItemStatistics(ctx.db);
-  await ifStillDue(ctx, run, async (ctx) => {
-    const live = new Set((await listOwnCollections(ctx.db, run.ownerId)).map(({ id }) => id));
-    if (!plan.collectionIds.every((id) => live.has(id))) return endRun(ctx, run.id, 'failed');
+/** Another server, an undo or the failure of an earlier batch has made this one void. */
+class OutOfTurn extends Error {}
 
+interface Turn {
+  /** Resolves once the batch before holds its turn, so that there is something to wait for. */
+  earlierHeld?: Promise<void>;
+  onHeld(): void;
+  beforeDone?: Promise<unknown>;
+}
+
+/** Its rows are stored beside those of other batches. What follows from them, such as pockets, happens in file order. */
+async function applyBatch(ctx: Context, planned: ProgressRow, plan: StoredPlan, turn: Turn): Promise<void> {
+  const { id, ownerId, batchesDone: position } = planned;
+  const batch = await readBatch(ctx, planned, plan);
+  const photosLost = await storePhotos(ctx, planned, batch);
+  await turn.earlierHeld;
+  await transaction(ctx, async (ctx) => {
+    await holdTurn(ctx.db, id, position);
+    turn.onHeld();
+    await insertItems(ctx.db, ownerId, batch.added, ctx.clock.now(), {
+      beside: firstRowsOf(batch.added),
+      beforeTriggers: awaitTurn(id, position),
+    });
+    const run = await lockProgress(ctx.db, id);
+    if (run?.status !== 'running' || run.batchesDone !== position) throw new OutOfTurn();
     const changed = await writeChanges(ctx, run, batch.changed, new Date(plan.plannedAt));
     await rememberRows(ctx.db, batch.remembered ?? []);
-    await writeAdditions(ctx, run, batch.added);
+    await completeAdditions(ctx, run, batch.added);
     const quantities = [
       ...batch.added.map(({ quantity }) => quantity),
       ...changed.flatMap((change) => change.quantities ?? change.quantity),
@@ -79,18 +97,54 @@ async function applyBatch(ctx: Context, run: ProgressRow, plan: StoredPlan): Pro
       itemsWritten: run.itemsWritten + batch.added.length + changed.length,
       pieces: quantities.reduce((sum, quantity) => sum + quantity, run.pieces),
       photosLost: run.photosLost + photosLost,
-      dueAt: ctx.clock.now(),
     });
-    if (isLast) await endRun(ctx, run.id, 'done');
+    if (position + 1 < plan.batchEnds.length) return;
+    await turn.beforeDone;
+    await endRun(ctx, id, 'done');
   });
 }
 
-/** Writes one batch, with its progress, in one transaction. Imports take turns, and a restart goes on from the last. */
+async function applyBatches(ctx: Context, run: ProgressRow, plan: StoredPlan): Promise<void> {
+  const live = new Set((await listOwnCollections(ctx.db, run.ownerId)).map(({ id }) => id));
+  if (!plan.collectionIds.every((id) => live.has(id)))
+    return ifStillDue(ctx, run, (ctx) => endRun(ctx, run.id, 'failed'));
+  const left = plan.batchEnds.length - run.batchesDone;
+  const width = Math.min(
+    MAX_SIDE_BY_SIDE,
+    availableParallelism(),
+    Math.floor(ctx.config.DATABASE_POOL_SIZE / 4),
+  );
+  // The last round takes at most a third, so that statistics which are drawn beside it see most of the items.
+  const count = Math.max(1, Math.min(width, left * 3 <= plan.batchEnds.length ? left : left - 1));
+  // Before the import shows as done, which is when its owner opens the collection.
+  const beforeDone = count >= left && run.imported >= MANY_ITEMS ? refreshItemStatistics(ctx.db) : undefined;
+  const held = Array.from({ length: count }, () => Promise.withResolvers<void>());
+  const batches = held.map(({ resolve: onHeld, reject }, step) =>
+    applyBatch(ctx, { ...run, batchesDone: run.batchesDone + step }, plan, {
+      earlierHeld: held[step - 1]?.promise,
+      onHeld,
+      beforeDone,
+    }).catch((error: unknown) => {
+      reject(error);
+      throw error;
+    }),
+  );
+  for (const outcome of await Promise.allSettled([
+    ...batches,
+    ...held.map(({ promise }) => promise),
+    beforeDone,
+  ]))
+    if (outcome.status === 'rejected' && !(outcome.reason instanceof OutOfTurn)) throw outcome.reason;
+  const next = { ...run, batchesDone: run.batchesDone + count };
+  await ifStillDue(ctx, next, (ctx) => updateImport(ctx.db, run.id, { dueAt: ctx.clock.now() }));
+}
+
+/** Writes a few batches, each with its progress in one transaction. Imports take turns, and a restart goes on from the last. */
 export async function advanceImports(ctx: Context): Promise<number> {
   const run = await leaseDueImport(ctx.db, ctx.clock.now(), ctx.clock.after(LEASE));
   if (!run?.plan) return 0;
   try {
-    await applyBatch(ctx, run, run.plan);
+    await applyBatches(ctx, run, run.plan);
   } catch (err) {
     ctx.log.warn({ err, importId: run.id }, 'import batch failed');
     const failures = run.failures + 1;

@@ -8,22 +8,18 @@ import {
   type ImportSummary,
 } from '@vitrine/domain/collections/imports';
 import { fileStore } from '#adapters/file_store.ts';
-import { storeChecklists, trackChecklists } from '#features/checklists/public.ts';
-import { createPrivateCollection, type CollectionSeed } from '#features/collections/public.ts';
 import { DAY } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
-import { afterCommit, transaction } from '#platform/database/transaction.ts';
+import { transaction } from '#platform/database/transaction.ts';
 import { conflict, found } from '#platform/http/errors.ts';
 import type { Upload } from '#platform/http/upload.ts';
 import { newId } from '#platform/ids.ts';
 import { pageById } from '#platform/http/paging.ts';
-import { wakeSweep } from '#platform/work/sweeper.ts';
-import { storeArchivedPhoto } from './archive_photos.ts';
 import { importFolder, planKey, skippedKey, uploadKey } from './file_keys.ts';
-import type { FinishedPlan } from './planning/plan_task.ts';
+import type { FinishedPlan, PlanTask } from './planning/plan_task.ts';
 import { planUpload, scratchFile } from './planning/planner.ts';
+import { readyPlanOf } from './planning/ready_plan.ts';
 import * as imports from './repository.ts';
-import { advanceImports } from './run_service.ts';
 import { describeStays, hasSomethingToUndo } from './undo_repository.ts';
 import { importView, summaryView } from './views.ts';
 
@@ -38,7 +34,7 @@ export async function requireImport(
   return found(await imports.findImport(ctx.db, ownerId, id, lock), 'import');
 }
 
-async function requireWaiting(
+export async function requireWaiting(
   ctx: Context,
   ownerId: string,
   id: string,
@@ -62,11 +58,21 @@ export function listImports(ctx: Context, ownerId: string, query: PageQuery): Pr
   return pageById(query, (slice) => imports.listImports(ctx.db, ownerId, slice), summaryView);
 }
 
+/** Keeps what a preview has worked out, for its download and its run. */
+async function keepPreview(ctx: Context, id: string, plan: FinishedPlan, stepsPath: string): Promise<void> {
+  const readyPlan = readyPlanOf(ctx, plan);
+  await fileStore(ctx).put(skippedKey(id), Buffer.from(plan.skippedCsv));
+  if (readyPlan) await fileStore(ctx).put(planKey(id), createReadStream(stepsPath));
+  await imports.updateImport(ctx.db, id, { readyPlan });
+}
+
 export async function uploadImport(ctx: Context, ownerId: string, file: Upload): Promise<Import> {
-  const { preview, skippedCsv } = await planUpload(ctx, ownerId, {
+  await using steps = scratchFile(ctx);
+  const plan = await planUpload(ctx, ownerId, {
     uploadPath: file.path,
     fileName: file.name,
     choices: {},
+    stepsPath: steps.path,
   });
   const now = ctx.clock.now();
   // The row comes first, so that no file is ever without a row that ends it.
@@ -76,13 +82,13 @@ export async function uploadImport(ctx: Context, ownerId: string, file: Upload):
     fileName: file.name,
     fileBytes: file.bytes,
     status: 'preview',
-    preview,
+    preview: plan.preview,
     discardAt: ctx.clock.after(PREVIEW_LIFETIME),
     createdAt: now,
   });
   try {
     await fileStore(ctx).put(uploadKey(row.id), createReadStream(file.path));
-    await fileStore(ctx).put(skippedKey(row.id), Buffer.from(skippedCsv));
+    await keepPreview(ctx, row.id, plan, steps.path);
   } catch (error) {
     await removeImports(ctx, { id: row.id });
     throw error;
@@ -91,11 +97,10 @@ export async function uploadImport(ctx: Context, ownerId: string, file: Upload):
   return importView(row);
 }
 
-async function planAgain(
+export async function planAgain(
   ctx: Context,
   row: imports.ImportRow,
-  choices: ImportChoices,
-  stepsPath?: string,
+  how: Pick<PlanTask, 'choices' | 'stepsPath' | 'toRun'>,
 ): Promise<FinishedPlan> {
   await using upload = scratchFile(ctx);
   try {
@@ -108,9 +113,8 @@ async function planAgain(
   return await planUpload(ctx, row.ownerId, {
     uploadPath: upload.path,
     fileName: row.fileName,
-    choices,
+    ...how,
     hasIds: row.preview.columns.some(({ target }) => target === 'id'),
-    stepsPath,
   });
 }
 
@@ -120,81 +124,18 @@ export async function previewImport(
   id: string,
   choices: ImportChoices,
 ): Promise<Import> {
-  const { preview, skippedCsv } = await planAgain(ctx, await requireWaiting(ctx, ownerId, id), choices);
-  return transaction(ctx, async (ctx) => {
+  await using steps = scratchFile(ctx);
+  const plan = await planAgain(ctx, await requireWaiting(ctx, ownerId, id), {
+    choices,
+    stepsPath: steps.path,
+  });
+  const { preview } = plan;
+  return await transaction(ctx, async (ctx) => {
     const row = await requireWaiting(ctx, ownerId, id, true);
-    await fileStore(ctx).put(skippedKey(id), Buffer.from(skippedCsv));
+    await keepPreview(ctx, id, plan, steps.path);
     await imports.updateImport(ctx.db, id, { preview, choices });
     return importView({ ...row, preview, choices });
   });
-}
-
-export async function startImport(
-  ctx: Context,
-  ownerId: string,
-  id: string,
-  given: ImportChoices,
-): Promise<Import> {
-  const row = await requireWaiting(ctx, ownerId, id);
-  const choices = { ...row.choices, ...given };
-  const over = new Set(
-    (await imports.listRuns(ctx.db, ownerId)).flatMap((run) => (run.running ? [] : run.id)),
-  );
-  const plannedAt = ctx.clock.now().toISOString();
-  await using steps = scratchFile(ctx);
-  const { preview, skippedCsv, newCollections, batchEnds, ticked } = await planAgain(
-    ctx,
-    row,
-    choices,
-    steps.path,
-  );
-  const seeds: CollectionSeed[] = [];
-  for (const { cover, ...seed } of newCollections)
-    seeds.push({ ...seed, coverId: (await storeArchivedPhoto(ctx, row, cover)) ?? null });
-  const collectionIds = preview.destinations.map((destination) => destination.id);
-
-  const started = await transaction(ctx, async (ctx) => {
-    await requireWaiting(ctx, ownerId, id, true);
-    await imports.waitToStart(ctx.db, ownerId);
-    const rivals = (await imports.listRuns(ctx.db, ownerId)).filter(
-      (run) =>
-        !over.has(run.id) &&
-        (choices.updateSameNamed || run.collectionIds.some((used) => collectionIds.includes(used))),
-    );
-    if (rivals.some(({ running }) => running))
-      throw conflict(
-        'import_running',
-        'Another import into this collection is still running. Try again when it is done.',
-      );
-    if (rivals.length > 0) return undefined;
-    for (const seed of seeds) await createPrivateCollection(ctx, ownerId, seed);
-    const made = ticked.made.length > 0 ? await storeChecklists(ctx, ownerId, ticked.made) : [];
-    const madeChecklistIds = made.filter(({ tracked }) => !tracked).map((list) => list.id);
-    const checklistIds = [...made.map((list) => list.id), ...ticked.knownIds];
-    if (checklistIds.length > 0) await trackChecklists(ctx, ownerId, checklistIds);
-    const plan = {
-      batchEnds,
-      collectionIds,
-      createdIds: seeds.map((seed) => seed.id),
-      plannedAt,
-      checklistIds,
-      madeChecklistIds,
-    };
-    await fileStore(ctx).put(planKey(id), createReadStream(steps.path));
-    await fileStore(ctx).put(skippedKey(id), Buffer.from(skippedCsv));
-    await imports.updateImport(ctx.db, id, {
-      status: 'running',
-      choices,
-      preview,
-      plan,
-      dueAt: ctx.clock.now(),
-      discardAt: ctx.clock.after(IMPORT_LIMITS.undoDays * DAY),
-    });
-    await afterCommit(ctx, (ctx) => wakeSweep(ctx, advanceImports));
-    return getImport(ctx, ownerId, id);
-  });
-  // Another import wrote to these collections while this one was planned, so the plan is out of date.
-  return started ?? (await startImport(ctx, ownerId, id, given));
 }
 
 export async function readSkippedRows(ctx: Context, ownerId: string, id: string): Promise<Buffer> {

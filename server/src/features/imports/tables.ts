@@ -3,6 +3,7 @@ import type { STAY_REASONS } from '@vitrine/domain/collections/import_undo';
 import type { ColumnType, Generated, JSONColumnType } from 'kysely';
 import type { ItemFacts } from '@vitrine/domain/collections/item_facts';
 import type { Said } from './planning/known_items.ts';
+import type { ReadyPlan } from './planning/ready_plan.ts';
 
 export interface Stay {
   id: string;
@@ -39,6 +40,7 @@ declare module '#platform/database/tables.ts' {
       choices: Generated<ImportChoices>;
       preview: ImportPreview;
       plan: StoredPlan | null;
+      readyPlan: ReadyPlan | null;
       batchesDone: Generated<number>;
       failures: Generated<number>;
       imported: Generated<number>;

@@ -1,7 +1,6 @@
 import { ITEM_FACTS, type ItemFacts } from '@vitrine/domain/collections/item_facts';
 import { pick } from '@vitrine/domain/core/records';
 import {
-  insertItems,
   insertSales,
   insertValues,
   lockFacts,
@@ -47,19 +46,10 @@ async function dateValues(
       change.private.valueCents = item.private.valueCents;
 }
 
-export async function writeAdditions(ctx: Context, run: ProgressRow, added: Addition[]): Promise<void> {
+/** Writes what comes with items that have just been inserted. */
+export async function completeAdditions(ctx: Context, run: ProgressRow, added: Addition[]): Promise<void> {
   if (added.length === 0) return;
   const now = ctx.clock.now();
-  await insertItems(ctx.db, run.ownerId, added, now);
-  await rememberRows(
-    ctx.db,
-    added.map(({ id, collectionId, photos, photoIds, sales, pocket, values, ...said }) => ({
-      itemId: id,
-      rowKey: id,
-      collectionId,
-      said,
-    })),
-  );
   const sales = added.flatMap(({ id, sales = [] }) =>
     sales.map((sale) => ({ ...sale, id: newId(), itemId: id, createdAt: now })),
   );

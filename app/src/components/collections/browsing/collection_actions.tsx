@@ -9,6 +9,7 @@ import type { Layout } from '@/hooks/collections/browsing/use_layout';
 import { useSafetyActions } from '@/hooks/people/use_safety_actions';
 import { useNavigate } from '@/hooks/use_navigate';
 import { ActionSheet } from '../arranging/action_sheet';
+import { CombineSheet } from '../arranging/combine_sheet';
 import { MergeSheet } from '../arranging/merge_sheet';
 import { PresentationSheet } from '../binder/presentation_sheet';
 import type { SharedView } from '@/hooks/sharing/share_subject';
@@ -41,6 +42,7 @@ export function CollectionActions(props: Props): ReactNode {
   const { id, ownerId, mode, visibility, shareUrl } = collection;
   const safety = useSafetyActions({ targetKind: 'collection', targetId: id, userId: ownerId });
   const [merging, setMerging] = useState(false);
+  const [combining, setCombining] = useState(false);
   const togglePin = useTogglePin(collection);
   const trashing = useTrashCollection(collection, () => navigation.popTo('Tabs', { screen: 'Profile' }));
   const key = shareUrl?.split('?key=')[1];
@@ -97,6 +99,12 @@ export function CollectionActions(props: Props): ReactNode {
       needsNetwork: true,
       onPress: togglePin,
     },
+    {
+      label: 'Combine identical items',
+      icon: 'set-merge',
+      needsNetwork: true,
+      onPress: () => setCombining(true),
+    },
     { label: 'Merge into another', icon: 'call-merge', needsNetwork: true, onPress: () => setMerging(true) },
     { label: 'Recent changes', icon: 'history', onPress: () => navigation.navigate('RecentChanges') },
     {
@@ -124,6 +132,7 @@ export function CollectionActions(props: Props): ReactNode {
           onClose={() => setPresenting(false)}
         />
       )}
+      {combining && <CombineSheet id={id} onClose={() => setCombining(false)} />}
       {merging && <MergeSheet source={collection} onClose={() => setMerging(false)} />}
       {trashing.error && (
         <ActionSheet title="Not deleted" request={trashing} onClose={trashing.dismissError} />

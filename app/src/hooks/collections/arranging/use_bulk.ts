@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
+  bulkProgressed,
   bulkRoutes,
   type BulkAction,
   type BulkResult,
@@ -7,11 +8,12 @@ import {
   type SelectionSummary,
   type UndoResult,
 } from '@vitrine/domain/collections/bulk';
-import { countOf } from '@vitrine/domain/core/wording';
+import { countOf, formatCount } from '@vitrine/domain/core/wording';
 import { useEffect, useRef } from 'react';
 import { announce, announceError, announceSaved } from '@/hooks/feedback';
 import { useApiMutation } from '@/hooks/use_api';
 import { call } from '@/services/api/http';
+import { listen } from '@/services/api/socket';
 import { sendQueuedEditsFirst } from '../adding/queue';
 
 export function undoneText({ count, kept }: UndoResult): string {
@@ -25,6 +27,7 @@ export function useUndo(): { undo(id: string): void; pendingId: string | undefin
     undo: (id) =>
       void request
         .mutateAsync({ params: { id } })
+        .finally(followProgress())
         .then((result) => announceSaved(undoneText(result)), announceError),
     pendingId: request.isPending ? request.variables.params.id : undefined,
   };
@@ -41,6 +44,13 @@ export function useAnnounceDone(): (result: BulkResult) => void {
     announceSaved(description, undoId ? { label: 'Undo', onPress: () => takeBack(undoId) } : undefined);
 }
 
+/** In a note, which stays in sight on whichever screen comes next. Returns what ends it. */
+function followProgress(): () => void {
+  return listen(bulkProgressed, ({ done, total }) =>
+    announce(`Changing ${formatCount(done)} of ${countOf(total, 'item')}…`),
+  );
+}
+
 /** Resolves to whether the action succeeded. A failure is the caller's to show, unless it was closed meanwhile. */
 export function useAnnounceOutcome(): (action: Promise<BulkResult>) => Promise<boolean> {
   const announceDone = useAnnounceDone();
@@ -50,7 +60,7 @@ export function useAnnounceOutcome(): (action: Promise<BulkResult>) => Promise<b
     return () => void (onScreen.current = false);
   }, []);
   return (action) =>
-    action.then(
+    action.finally(followProgress()).then(
       (result) => {
         announceDone(result);
         return true;

@@ -17,6 +17,7 @@ const SHARED_COLUMNS = [
   'ownerId',
   'photoIds',
   'createdAt',
+  'fieldOrder',
   ...ITEM_FACTS.filter((fact) => fact !== 'quantity'),
 ];
 const sharedColumns = (table = ''): RawBuilder<unknown> =>
@@ -90,4 +91,9 @@ export async function splitItems(db: Db, changes: readonly Change[], now: Date):
 
 export async function deleteItems(db: Db, ids: readonly string[]): Promise<void> {
   await db.deleteFrom('items').where(among(ids)).execute();
+}
+
+export async function ownerOfItem(db: Db, id: string): Promise<string> {
+  return (await db.selectFrom('items').select('ownerId').where('id', '=', id).executeTakeFirstOrThrow())
+    .ownerId;
 }

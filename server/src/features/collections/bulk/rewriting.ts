@@ -4,6 +4,7 @@ import type { Context } from '#platform/context.ts';
 import { refuseIfHeld } from '../holds.ts';
 import type { StoredCollection } from '../repository.ts';
 import type { Change, Fact, Facts, ItemWith } from './facts.ts';
+import { reportProgress } from './progress.ts';
 import { readFacts, writeFacts } from './rewrite_repository.ts';
 
 /** Large enough to hide the round trips, and small enough that other requests get their turn. */
@@ -58,8 +59,15 @@ export async function planRewrite<Name extends Fact>(
   return changes;
 }
 
-export async function writeChanges(ctx: Context, changes: readonly Change[]): Promise<void> {
-  for (const batch of inBatches(changes)) await writeFacts(ctx.db, batch, ctx.clock.now());
+export async function writeChanges(
+  ctx: Context,
+  changes: readonly Change[],
+  write = writeFacts,
+): Promise<void> {
+  for (const [at, batch] of inBatches(changes).entries()) {
+    if (at > 0 && changes[0]) await reportProgress(ctx, changes[0].id, at * BATCH_SIZE, changes.length);
+    await write(ctx.db, batch, ctx.clock.now());
+  }
 }
 
 export async function rewriteItems<Name extends Fact>(

@@ -18,7 +18,7 @@ const GIVEN_TYPES = sql.raw(ITEM_FACTS.map((fact) => `"${fact}" ${FACT_SQL_TYPES
 
 function given(items: readonly IdentifiedFacts[]): RawBuilder<unknown> {
   return sql`json_to_recordset(${JSON.stringify(items)}) as given (
-    id uuid, "collectionId" uuid, "photoIds" uuid[], ${GIVEN_TYPES}
+    id uuid, "collectionId" uuid, "photoIds" uuid[], "fieldOrder" text[], ${GIVEN_TYPES}
   )`;
 }
 
@@ -74,15 +74,28 @@ export function listSalesIn(db: Db, collectionIds: string[]): Promise<(SaleFacts
     .execute();
 }
 
+/**
+ * `beside` is another write for the same statement. `beforeTriggers` is evaluated once the rows and their index entries
+ * are stored, which is most of the work, and before any trigger locks the collection.
+ */
 export async function insertItems(
   db: Db,
   ownerId: string,
   items: readonly NewFacts[],
   now: Date,
+  {
+    beside = sql`select`,
+    beforeTriggers = sql`true`,
+  }: { beside?: RawBuilder<unknown>; beforeTriggers?: RawBuilder<unknown> } = {},
 ): Promise<void> {
-  if (items.length === 0) return;
-  await sql`insert into items (id, owner_id, collection_id, photo_ids, created_at, updated_at, ${FACT_COLUMNS})
-    select id, ${ownerId}, "collectionId", coalesce("photoIds", '{}'), ${now}, ${now}, ${GIVEN_FACTS} from ${given(items)}`.execute(
+  await sql`
+    with added as (
+      insert into items (id, owner_id, collection_id, photo_ids, field_order, created_at, updated_at, ${FACT_COLUMNS})
+      select id, ${ownerId}, "collectionId", coalesce("photoIds", '{}'), "fieldOrder", ${now}, ${now}, ${GIVEN_FACTS}
+      from ${given(items.map((item) => ({ ...item, fieldOrder: Object.keys(item.private.fields ?? {}) })))}
+      returning 1
+    ), beside as (${beside})
+    select ${beforeTriggers} from (select count(*) from added) items_stored, (select count(*) from beside) others_stored`.execute(
     db,
   );
 }
@@ -155,5 +168,6 @@ export async function markTrashed(db: Db, ids: string[], now: Date): Promise<voi
 export function piecesSoldOf(item: string): RawBuilder<number> {
   const id = sql.ref(`${item}.id`);
   return sql`((select coalesce(sum(quantity), 0) from item_sales where item_id = ${id}) + (
-    select count(*) from listings where item_id = ${id} and status = 'sold'))`;
+    select coalesce(sum(line.quantity), 0) from order_lines line join orders on orders.id = order_id
+    where line.item_id = ${id} and line.refund_cents is null and (status in ('paid', 'disputed', 'delivered') or tracking is not null)))`;
 }

@@ -1,4 +1,4 @@
-import type { ImportPreview } from '@vitrine/domain/collections/imports';
+import type { ImportChoices, ImportPreview, ImportQuestion } from '@vitrine/domain/collections/imports';
 import { countOf } from '@vitrine/domain/core/wording';
 import type { CollectionSeed } from '#features/collections/public.ts';
 import type { Source } from '../files/source.ts';
@@ -21,6 +21,7 @@ import { planValues } from './values.ts';
 
 export interface PlanRequest extends Setting {
   collections: KnownCollection[];
+  isPreview?: boolean;
 }
 
 export interface Plan {
@@ -104,10 +105,18 @@ function planItems(
     );
 }
 
+/** Whether a run that follows this preview would plan the same, whatever happens to the owner's items meanwhile. */
+function restsOnFileAlone(choices: ImportChoices, readings: Reading[], questions: ImportQuestion[]): boolean {
+  const updates = choices.collectionId || choices.updateSameNamed || choices.valuesOnly;
+  return !updates && !readings.some(({ sets }) => sets) && questions.every(({ id }) => choices.answers?.[id]);
+}
+
 /** Works out what a file would do, and with `steps` writes that down. It changes nothing itself. */
-export function planImport(source: Source, request: PlanRequest, known: KnownItem[], steps?: Steps): Plan {
+export function planImport(source: Source, request: PlanRequest, known: KnownItem[], offered?: Steps): Plan {
   const { sheets, archive } = source;
   const { readings, columns, questions, remarks } = readTables(sheets, request);
+  const steps =
+    !request.isPreview || restsOnFileAlone(request.choices, readings, questions) ? offered : undefined;
   const destinations = new Destinations(request.collections, request.choices);
   const archived = new Map(
     archive?.collections.filter(({ name }) => name).map((entry) => [destinations.for(entry.name), entry]),

@@ -6,10 +6,11 @@ import { PlanFile } from './plan_file.ts';
 
 export interface PlanTask extends PlanRequest {
   uploadPath: string;
+  toRun?: boolean;
   /** The items that rows may match: a JSON array on each line. */
   existingPath: string;
-  /** Where to write the batches. A preview has none. */
-  stepsPath?: string;
+  /** Where to write the batches. */
+  stepsPath: string;
 }
 
 export type FinishedPlan = Plan & { batchEnds: number[] };
@@ -23,9 +24,9 @@ async function readExisting(path: string): Promise<KnownItem[]> {
 
 export async function planFile(task: PlanTask): Promise<FinishedPlan> {
   const source = await readSource(task.uploadPath, { encoding: task.choices.answers?.encoding });
-  using steps = task.stepsPath ? new PlanFile(task.stepsPath) : undefined;
+  using steps = new PlanFile(task.stepsPath);
   return {
-    ...planImport(source, task, await readExisting(task.existingPath), steps),
-    batchEnds: steps?.finish() ?? [],
+    ...planImport(source, { ...task, isPreview: !task.toRun }, await readExisting(task.existingPath), steps),
+    batchEnds: steps.finish(),
   };
 }

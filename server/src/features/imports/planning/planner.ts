@@ -24,7 +24,7 @@ async function* itemLines(ctx: Context, collectionIds: string[]): AsyncGenerator
     }
 }
 
-interface Upload extends Pick<PlanTask, 'uploadPath' | 'stepsPath' | 'fileName'> {
+interface Upload extends Pick<PlanTask, 'uploadPath' | 'stepsPath' | 'fileName' | 'toRun'> {
   choices: ImportChoices;
   /** Its rows have Vitrine IDs, whose items may be anywhere by now. */
   hasIds?: boolean;

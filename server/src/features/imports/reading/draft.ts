@@ -27,7 +27,9 @@ export interface Draft {
 const SHORT_TEXT = 40;
 
 function readTags(cell: string, own: boolean): string[] | undefined {
-  const tags = [...new Set(cell.split(own ? /\s+/ : /[,;|\n]|\s#/).map(normaliseTag))].filter(Boolean);
+  const tags = [...new Set(cell.split(own ? /\s+/ : /[,;|\n]|#(?=[\p{L}\p{N}])/u).map(normaliseTag))].filter(
+    Boolean,
+  );
   return tags.length <= ITEM_LIMITS.tags && tags.every((tag) => tag.length <= ITEM_LIMITS.tag)
     ? tags
     : undefined;

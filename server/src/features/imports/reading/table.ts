@@ -38,6 +38,8 @@ const NUMBERS: readonly Target[] = ['issue', 'number', 'boxNumber'];
 /** Digits that are no amount. */
 export const IDENTIFIERS = new Set<Target>([...NUMBERS, 'certificate', 'barcode']);
 
+/** No ditto, guard or word for a blank starts so. */
+const PLAIN_START = /^[1-9$a-ce-mo-z]/i;
 const SAMPLE_SIZE = 300;
 const filled = ({ cells }: Line): string[] => cells.filter(Boolean);
 
@@ -93,6 +95,7 @@ function withGroups(header: Line | undefined, above: Line | undefined): string[]
 
 /** Without the marks that only tell a spreadsheet, or a reader, how to take it. */
 function plainCell(cell: string, above = ''): string {
+  if (PLAIN_START.test(cell)) return cell;
   if (DITTO.test(cell)) return above;
   const text = cell.replace(KEPT_AS_TEXT, '$1$2');
   return BLANK.test(text) ? '' : text;
