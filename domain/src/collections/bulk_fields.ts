@@ -75,6 +75,7 @@ export function bulkFieldForm(field: BulkField, marketCurrency: string): z.ZodTy
   if (field === 'private.fields') return OwnField;
   const [group, key] = field.split('.') as [keyof BulkChanges, string?];
   const item = { ...blankItem('00000000-0000-0000-0000-000000000000'), title: '-' };
+  const form = itemForm(marketCurrency);
   return TypedField.transform(({ name, value }, ctx) => {
     const refuse = (message: string): never => {
       ctx.addIssue({ code: 'custom', message, path: ['value'] });
@@ -83,7 +84,7 @@ export function bulkFieldForm(field: BulkField, marketCurrency: string): z.ZodTy
     if (REQUIRED_FIELDS.includes(field) && !value.trim()) return refuse('This field cannot be left empty.');
     const plain = field === 'grade' ? { grader: name, grade: value } : value;
     const typed = key ? { ...(item[group] as object), [key]: value } : plain;
-    const read = itemForm(marketCurrency).safeParse({
+    const read = form.safeParse({
       ...item,
       category: 'other',
       condition: 'good',

@@ -19,14 +19,14 @@ interface Props extends Omit<SheetProps, 'children'> {
 }
 
 /** The sheet of an action on many items. A refusal takes the form's place, and the form keeps what was typed. */
-export function ActionSheet({ title, onClose, request, size = 0, children }: Props): ReactNode {
+export function ActionSheet({ title, onClose, request, size = 0, footer, children }: Props): ReactNode {
   const navigation = useNavigate();
   const openListing = (id: string): void => {
     onClose();
     navigation.navigate('Listing', { id });
   };
   return (
-    <Sheet open title={title} onClose={onClose}>
+    <Sheet open title={title} onClose={onClose} footer={!request.error && footer}>
       {children && <Column style={request.error && styles.hidden}>{children}</Column>}
       {request.busy && size >= LONG_JOB && (
         <Text role="status" size="small" color="muted" centered>
