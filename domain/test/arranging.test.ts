@@ -38,6 +38,7 @@ test.each([
 
 test('every field on offer gives a change that the server takes, and has a name', () => {
   const samples = {
+    year: '1999',
     category: 'toys',
     condition: 'good',
     'private.currency': 'EUR',

@@ -27,7 +27,13 @@ test('a row that is copied onto a blank item makes the same item', () => {
     tags: ['holo', 'c#'],
     notes: 'Two\nlines',
     askingPriceCents: 123_450,
-    private: { pricePaidCents: 120_000, valueCents: 50_000, currency: 'JPY', acquiredOn: '2021-04-03', location: 'Attic' },
+    private: {
+      pricePaidCents: 120_000,
+      valueCents: 50_000,
+      currency: 'JPY',
+      acquiredOn: '2021-04-03',
+      location: 'Attic',
+    },
   });
   const changes = read({}, Object.fromEntries(columns.map(({ id, text }) => [id, text(item)])));
   expect(withChanges(itemWith({}), CellChanges.parse(changes), 'USD')).toEqual(item);
@@ -40,7 +46,11 @@ test.each([
   [{}, { condition: 'n' }, { condition: 'near_mint' }],
   [{}, { condition: '' }, 'Use one of Mint, Near mint, Good, Fair, Poor.'],
   [{}, { grade: 'Authentic' }, { grade: { grader: '', grade: 'Authentic' } }],
-  [{ category: 'comics' }, { 'details.set': 'Tides', 'details.number': '4' }, { details: { series: 'Tides', issue: '4' } }],
+  [
+    { category: 'comics' },
+    { 'details.set': 'Tides', 'details.number': '4' },
+    { details: { series: 'Tides', issue: '4' } },
+  ],
   [euros, { 'private.valueCents': '30' }, { private: { valueCents: 3000 } }],
   [euros, { 'private.valueCents': '$30' }, 'This is in USD, but the item’s currency is EUR.'],
   [euros, { 'private.pricePaidCents': '$30' }, { private: { pricePaidCents: 3000, currency: 'USD' } }],

@@ -28,7 +28,9 @@ export const TOUCH_TARGET = 44;
 /** Forms and reading columns stay this narrow in a wide window. */
 export const NARROW_WIDTH = 560;
 /** The whole app stays this wide in a wider window. */
-export const PAGE_WIDTH = 1080;
+export const PAGE_WIDTH = 1920;
+/** From this width there is a rail in place of the tabs, and an item opens beside its list. */
+export const DESK_WIDTH = 1024;
 
 /** A control's square frame with its hard shadow. */
 export function raised(color: string): { borderWidth: number; borderColor: string; boxShadow: string } {

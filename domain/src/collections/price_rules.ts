@@ -16,11 +16,17 @@ export interface Priced {
   askingCents: number | null;
   valueCents: number | null;
   valueCurrency: string | null;
-  listing: { priceCents: number | null; shippingCents: number; currency: string; beingPurchased: boolean } | null;
+  listing: {
+    priceCents: number | null;
+    shippingCents: number;
+    currency: string;
+    beingPurchased: boolean;
+  } | null;
 }
 
 /** A Buy Now listing's price takes the place of the asking price. An auction has none. */
-export const shownPrice = ({ listing, askingCents }: Priced): number | null => listing?.priceCents ?? askingCents;
+export const shownPrice = ({ listing, askingCents }: Priced): number | null =>
+  listing?.priceCents ?? askingCents;
 
 /** By whole hundredths of a percent, so that 15% of 10.10 is exactly halfway between two cents. */
 const share = (cents: number, percent: number): number => (cents * Math.round(percent * 100)) / 10_000;

@@ -26,7 +26,14 @@ export type Pricing = z.output<typeof Pricing>;
 
 /** Why an item, or its listing, does not simply get the rule's price. */
 export const PriceException = z.enum([
-  'not_for_sale', 'no_price', 'no_value', 'other_currency', 'too_high', 'being_purchased', 'auction', 'listing_minimum',
+  'not_for_sale',
+  'no_price',
+  'no_value',
+  'other_currency',
+  'too_high',
+  'being_purchased',
+  'auction',
+  'listing_minimum',
 ]);
 export type PriceException = z.infer<typeof PriceException>;
 
@@ -40,7 +47,9 @@ export const PricePreview = z.object({
   beforeCents: z.number(),
   afterCents: z.number(),
   /** The first of them. */
-  items: z.array(z.object({ id: Id, title: z.string(), beforeCents: z.int().nullable(), afterCents: z.int() })),
+  items: z.array(
+    z.object({ id: Id, title: z.string(), beforeCents: z.int().nullable(), afterCents: z.int() }),
+  ),
   exceptions: z.array(z.object({ reason: PriceException, count: z.int(), titles: z.array(z.string()) })),
 });
 export type PricePreview = z.infer<typeof PricePreview>;

@@ -12,7 +12,8 @@ async function shop(items) {
   return {
     owner,
     added,
-    list: (at, terms) => ok(owner.post('/listings', { itemId: added[at].id, type: 'buy_now', shippingCents: 0, ...terms })),
+    list: (at, terms) =>
+      ok(owner.post('/listings', { itemId: added[at].id, type: 'buy_now', shippingCents: 0, ...terms })),
     preview: (rule) => ok(owner.post('/items/bulk/prices/preview', { matching, ...rule })),
     apply: (rule) => ok(owner.post('/items/bulk/prices', { matching, ...rule })),
     undo: ({ undoId }) => ok(owner.post(`/me/bulk-actions/${undoId}/undo`)),
@@ -44,7 +45,10 @@ test('a value in another currency never becomes a price', async () => {
   const valued = ['USD', 'JPY', 'XXX'].map((currency) => ({ private: { valueCents: 50_000, currency } }));
   const { preview, apply, prices } = await shop([...valued, {}]);
   const rule = { basis: { kind: 'of_value', percent: 80 }, rounding: 'ninety_nine' };
-  expect(reasons(await preview(rule))).toEqual([['no_value', 1], ['other_currency', 2]]);
+  expect(reasons(await preview(rule))).toEqual([
+    ['no_value', 1],
+    ['other_currency', 2],
+  ]);
   await apply(rule);
   expect(await prices()).toEqual([39_999, null, null, null]);
 });
@@ -57,13 +61,29 @@ test('Buy Now listings follow, there and back, except while they are being purch
   await list(2, { type: 'auction', startBidCents: 700, durationDays: 3 });
   await list(3, { priceCents: 150 });
   const late = await list(4, { priceCents: 1000 });
-  expect(reasons(await preview(change(-50)))).toEqual([['being_purchased', 1], ['auction', 1], ['listing_minimum', 1]]);
+  expect(reasons(await preview(change(-50)))).toEqual([
+    ['being_purchased', 1],
+    ['auction', 1],
+    ['listing_minimum', 1],
+  ]);
   const done = await apply(change(-50));
   expect(done.description).toBe('Priced 5 items and 3 listings');
-  expect(await prices()).toEqual([[1000, 1000], [500, 1000], [500, 700], [100, 100], [500, 500]]);
+  expect(await prices()).toEqual([
+    [1000, 1000],
+    [500, 1000],
+    [500, 700],
+    [100, 100],
+    [500, 500],
+  ]);
   await ok(buyer.post('/orders', { listingId: late.id }));
   expect(await undo(done)).toEqual({ count: 4, kept: 1 });
-  expect(await prices()).toEqual([[null, 2000], [1000, 1000], [1000, 700], [150, 150], [1000, 500]]);
+  expect(await prices()).toEqual([
+    [null, 2000],
+    [1000, 1000],
+    [1000, 700],
+    [150, 150],
+    [1000, 500],
+  ]);
 });
 
 test('a checkout that races with new prices charges what its listing says', async () => {
@@ -81,5 +101,8 @@ test('only one’s own items in For Sale collections are priced', async () => {
   expect((await ok(owner.post('/items/bulk/prices', { ids: [added[0].id], basis }))).count).toBe(0);
   const theirs = { ids: [other.added[0].id], basis };
   expect((await owner.post('/items/bulk/prices', theirs)).status).toBe(403);
-  expect(await ok(owner.post('/items/bulk/prices/preview', theirs))).toMatchObject({ items: [], exceptions: [] });
+  expect(await ok(owner.post('/items/bulk/prices/preview', theirs))).toMatchObject({
+    items: [],
+    exceptions: [],
+  });
 });

@@ -10,6 +10,7 @@ import { appAreas } from './areas';
 import { links } from './links';
 import { lazyScreen } from './screen_entry';
 import { Tabs } from './tabs';
+import { WithRail } from './with_rail';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -34,7 +35,7 @@ export function SignedIn(): ReactNode {
   };
   return (
     <NavigationContainer linking={links} theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} layout={(stack) => <WithRail {...stack} />}>
         <Stack.Screen name="Tabs" component={inGoodStanding(me) ? Tabs : StandingScreen} />
         {appAreas
           .flatMap((area) => area.screens)

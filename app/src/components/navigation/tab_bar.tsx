@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/layout/layout';
 import { Tappable } from '@/components/ui/controls/tappable';
 import { Text } from '@/components/ui/text';
 import { useNavigate } from '@/hooks/use_navigate';
-import { usePageWidth } from '@/hooks/use_page_width';
+import { useDesk, usePageWidth } from '@/hooks/use_page_width';
 import { BORDER, space } from '@/theme/theme';
 import { createStyles } from '@/theme/use_theme';
 import type { IconName } from '@/types/icon_name';
@@ -18,7 +18,7 @@ type TabName = keyof TabParams;
 /** From this width, labels stand beside their icons. */
 const WIDE_BAR = 760;
 
-const TAB_ICONS: Record<TabName, IconName> = {
+export const TAB_ICONS: Record<TabName, IconName> = {
   Home: 'home',
   Discover: 'compass',
   Marketplace: 'gavel',
@@ -32,6 +32,7 @@ export function TabBar({ active }: { active?: string }): ReactNode {
   const [creating, setCreating] = useState(false);
   const { bottom } = useSafeAreaInsets();
   const wide = usePageWidth() >= WIDE_BAR;
+  if (useDesk()) return <View style={{ height: bottom }} />;
 
   const tab = (name: TabName): ReactNode => (
     <Tappable

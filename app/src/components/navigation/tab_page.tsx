@@ -8,30 +8,18 @@ import { useUnreadMessages } from '@/hooks/chat/use_unread_messages';
 import { useUnreadCount } from '@/hooks/notifications/use_unread_count';
 import { useNavigate } from '@/hooks/use_navigate';
 import { usePageTitle } from '@/hooks/use_page_title';
-import { usePageWidth } from '@/hooks/use_page_width';
+import { useDesk, usePageWidth } from '@/hooks/use_page_width';
 import { space } from '@/theme/theme';
 import { createStyles } from '@/theme/use_theme';
 
 const TITLE_LETTER_WIDTH = 10.5;
 const ROOM_FOR_BUTTONS = 152;
 
-/** A tab's page: the greeting, with the tab's name on a thick underline. */
-export function TabPage({ name, children }: { name: string; children: ReactNode }): ReactNode {
-  const styles = useStyles();
+/** On a desk, the rail has these. */
+function Shortcuts(): ReactNode {
   const navigation = useNavigate();
-  const greeting = `Hello ${useMe().handle}!`;
-  const fits = greeting.length * TITLE_LETTER_WIDTH < usePageWidth() - ROOM_FOR_BUTTONS;
-  usePageTitle(name);
-  const header = (
+  return (
     <>
-      <View style={styles.greeting}>
-        <Text size={fits ? 'title' : 'body'} weight="bold" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-          {greeting}
-        </Text>
-        <Text role="heading" size="small" maxFontSizeMultiplier={1.4} style={styles.name}>
-          {name}
-        </Text>
-      </View>
       <IconButton
         icon="bell-outline"
         label="Activity"
@@ -45,6 +33,27 @@ export function TabPage({ name, children }: { name: string; children: ReactNode 
         onPress={() => navigation.navigate('Inbox')}
       />
       <IconButton icon="cog" label="Settings" onPress={() => navigation.navigate('Settings')} />
+    </>
+  );
+}
+
+/** A tab's page: the greeting, with the tab's name on a thick underline. */
+export function TabPage({ name, children }: { name: string; children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const greeting = `Hello ${useMe().handle}!`;
+  const fits = greeting.length * TITLE_LETTER_WIDTH < usePageWidth() - ROOM_FOR_BUTTONS;
+  usePageTitle(name);
+  const header = (
+    <>
+      <View style={styles.greeting}>
+        <Text size={fits ? 'title' : 'body'} weight="bold" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {greeting}
+        </Text>
+        <Text role="heading" size="small" maxFontSizeMultiplier={1.4} style={styles.name}>
+          {name}
+        </Text>
+      </View>
+      {!useDesk() && <Shortcuts />}
     </>
   );
   return (

@@ -18,15 +18,23 @@ export type ReadRow = { changes: CellChanges } | { problem: string; column: Colu
 
 /** By the start of its name, or a condition's "NM" or "LP". */
 function readChoice({ id, choices = {} }: Column, text: string): Read {
-  const typed = fold(text).trim().replace(/ ?\(.*\)$/, '').replaceAll('_', ' ');
+  const typed = fold(text)
+    .trim()
+    .replace(/ ?\(.*\)$/, '')
+    .replaceAll('_', ' ');
   const named = keysOf(choices).filter((value) => typed && fold(choices[value] ?? '').startsWith(typed));
-  const played = keysOf(PLAYED_CONDITIONS).find((value) => value in choices && PLAYED_CONDITIONS[value] === typed.toUpperCase());
+  const played = keysOf(PLAYED_CONDITIONS).find(
+    (value) => value in choices && PLAYED_CONDITIONS[value] === typed.toUpperCase(),
+  );
   const value = played ?? (named.length === 1 && named[0]);
-  return value ? { changes: { [id]: value } } : { problem: `Use one of ${Object.values(choices).join(', ')}.` };
+  return value
+    ? { changes: { [id]: value } }
+    : { problem: `Use one of ${Object.values(choices).join(', ')}.` };
 }
 
 const AMOUNTS = ['pricePaidCents', 'valueCents'] as const;
-const amountIn = ({ id }: Column): (typeof AMOUNTS)[number] | undefined => AMOUNTS.find((amount) => id === `private.${amount}`);
+const amountIn = ({ id }: Column): (typeof AMOUNTS)[number] | undefined =>
+  AMOUNTS.find((amount) => id === `private.${amount}`);
 
 function merged(first: CellChanges, second: CellChanges): CellChanges {
   return {
@@ -44,11 +52,14 @@ export function rowReader(marketCurrency: string): (item: Item, cells: readonly 
   function readField(field: BulkField | 'title', text: string): Read {
     if (field === 'title') {
       const title = FACTS.title.given.safeParse(text);
-      return title.success ? { changes: { title: title.data } } : { problem: title.error.issues[0]?.message ?? '' };
+      return title.success
+        ? { changes: { title: title.data } }
+        : { problem: title.error.issues[0]?.message ?? '' };
     }
     const form = forms.get(field) ?? bulkFieldForm(field, marketCurrency);
     forms.set(field, form);
-    const [, name = '', value = text] = (field === 'grade' && /^\s*(\p{L}+)(?:\s+|(?=\d))(\S.*)$/u.exec(text)) || [];
+    const [, name = '', value = text] =
+      (field === 'grade' && /^\s*(\p{L}+)(?:\s+|(?=\d))(\S.*)$/u.exec(text)) || [];
     const read = form.safeParse({ name, value });
     return read.success ? { changes: read.data } : { problem: read.error.issues[0]?.message ?? '' };
   }
@@ -56,7 +67,9 @@ export function rowReader(marketCurrency: string): (item: Item, cells: readonly 
   return (item, cells) => {
     const stored = item.private ?? {};
     // An item has one currency, so an amount that stays holds the other to it.
-    const oneStays = AMOUNTS.some((amount) => amount in stored && !cells.some(({ column }) => amountIn(column) === amount));
+    const oneStays = AMOUNTS.some(
+      (amount) => amount in stored && !cells.some(({ column }) => amountIn(column) === amount),
+    );
     let changes: CellChanges = {};
 
     function readAmount(amount: string, text: string): Read {
@@ -65,13 +78,18 @@ export function rowReader(marketCurrency: string): (item: Item, cells: readonly 
       const price = parseMoney(text, bound ?? stored.currency ?? marketCurrency, marketCurrency);
       if ('problem' in price) return price;
       const { cents, currency } = price;
-      if (bound && currency && currency !== bound) return { problem: `This is in ${currency}, but the item’s currency is ${bound}.` };
+      if (bound && currency && currency !== bound)
+        return { problem: `This is in ${currency}, but the item’s currency is ${bound}.` };
       return { changes: { private: { [amount]: cents, ...(currency && { currency }) } } };
     }
 
     for (const { column, text } of cells) {
       const amount = amountIn(column);
-      const read = amount ? readAmount(amount, text) : column.choices ? readChoice(column, text) : readField(fieldOf(column.id, item), text);
+      const read = amount
+        ? readAmount(amount, text)
+        : column.choices
+          ? readChoice(column, text)
+          : readField(fieldOf(column.id, item), text);
       if ('problem' in read) return { ...read, column };
       changes = merged(changes, read.changes);
     }

@@ -14,7 +14,13 @@ const ALIKE = {
   'details.set': ['set', 'series', 'line'],
   'details.number': ['number', 'issue', 'boxNumber'],
 } as const;
-const WITHOUT_COLUMN = ['details.series', 'details.line', 'details.issue', 'details.boxNumber', 'private.fields'] as const;
+const WITHOUT_COLUMN = [
+  'details.series',
+  'details.line',
+  'details.issue',
+  'details.boxNumber',
+  'private.fields',
+] as const;
 
 export type ColumnId = 'title' | Exclude<BulkField, (typeof WITHOUT_COLUMN)[number]>;
 
@@ -43,15 +49,24 @@ export function fieldOf(id: ColumnId, { category, details }: Item): BulkField | 
 
 function plainColumn(id: ColumnId): Column {
   const [group = '', key] = id.split('.');
-  const valueOf = (item: Item): unknown => (key ? Reflect.get(Reflect.get(item, group) ?? {}, key) : Reflect.get(item, group));
+  const valueOf = (item: Item): unknown =>
+    key ? Reflect.get(Reflect.get(item, group) ?? {}, key) : Reflect.get(item, group);
   const label = id === 'title' ? 'Title' : BULK_FIELD_LABELS[id];
   return { id, label, width: 140, text: (item) => [valueOf(item)].flat().join(', ') };
 }
 
-const money = (cents: number | null | undefined, currency = NO_CURRENCY): string => (cents == null ? '' : formatMoney(cents, currency));
+const money = (cents: number | null | undefined, currency = NO_CURRENCY): string =>
+  cents == null ? '' : formatMoney(cents, currency);
 
 export const USUAL_COLUMNS: readonly ColumnId[] = [
-  'title', 'details.set', 'details.number', 'condition', 'quantity', 'askingPriceCents', 'private.pricePaidCents', 'private.valueCents',
+  'title',
+  'details.set',
+  'details.number',
+  'condition',
+  'quantity',
+  'askingPriceCents',
+  'private.pricePaidCents',
+  'private.valueCents',
 ];
 
 /** A column for every fact that can be edited in bulk, the private ones last. */
@@ -60,22 +75,56 @@ export function tableColumns(marketCurrency: string): Column[] {
   const particular: Partial<Record<ColumnId, Partial<Column>>> = {
     title: { width: 170, sort: 'title' },
     'details.set': { width: 120, sort: 'set', text: ({ details }) => groupOf(details) ?? '' },
-    'details.number': { label: 'No.', width: 72, sort: 'number', text: ({ details }) => numberOf(details) ?? '' },
+    'details.number': {
+      label: 'No.',
+      width: 72,
+      sort: 'number',
+      text: ({ details }) => numberOf(details) ?? '',
+    },
     'details.variant': {},
     category: { width: 160, choices: CATEGORY_LABELS, text: ({ category }) => CATEGORY_LABELS[category] },
-    year: { width: 68, sort: 'year', numeric: true, text: ({ year }) => year?.toString().padStart(4, '0') ?? '' },
-    condition: { width: 104, sort: 'condition', choices: CONDITION_LABELS, text: ({ condition }) => (condition ? CONDITION_LABELS[condition] : '') },
+    year: {
+      width: 68,
+      sort: 'year',
+      numeric: true,
+      text: ({ year }) => year?.toString().padStart(4, '0') ?? '',
+    },
+    condition: {
+      width: 104,
+      sort: 'condition',
+      choices: CONDITION_LABELS,
+      text: ({ condition }) => (condition ? CONDITION_LABELS[condition] : ''),
+    },
     grade: { width: 96, text: gradeText },
     quantity: { label: 'Qty', width: 60, sort: 'quantity', numeric: true },
-    askingPriceCents: { ...amount, label: 'Asking', width: 100, sort: 'asking', text: (item) => money(item.askingPriceCents, marketCurrency) },
+    askingPriceCents: {
+      ...amount,
+      label: 'Asking',
+      width: 100,
+      sort: 'asking',
+      text: (item) => money(item.askingPriceCents, marketCurrency),
+    },
     notes: { width: 240 },
-    'private.pricePaidCents': { ...amount, label: 'Paid', sort: 'paid', text: (item) => money(item.private?.pricePaidCents, item.private?.currency) },
-    'private.valueCents': { ...amount, sort: 'value', text: (item) => money(item.private?.valueCents, item.private?.currency) },
+    'private.pricePaidCents': {
+      ...amount,
+      label: 'Paid',
+      sort: 'paid',
+      text: (item) => money(item.private?.pricePaidCents, item.private?.currency),
+    },
+    'private.valueCents': {
+      ...amount,
+      sort: 'value',
+      text: (item) => money(item.private?.valueCents, item.private?.currency),
+    },
     'private.location': { sort: 'location' },
-    'private.acquiredOn': { text: (item) => (item.private?.acquiredOn ? formatDate(item.private.acquiredOn) : '') },
+    'private.acquiredOn': {
+      text: (item) => (item.private?.acquiredOn ? formatDate(item.private.acquiredOn) : ''),
+    },
     'private.note': { width: 240 },
   };
-  const others = keysOf(BULK_FIELD_LABELS).filter((field) => !WITHOUT_COLUMN.some((left) => left === field)) as ColumnId[];
+  const others = keysOf(BULK_FIELD_LABELS).filter(
+    (field) => !WITHOUT_COLUMN.some((left) => left === field),
+  ) as ColumnId[];
   return [...new Set([...keysOf(particular), ...others])]
     .map((id) => ({ ...plainColumn(id), ...particular[id] }))
     .sort((a, b) => Number(isPrivateColumn(a)) - Number(isPrivateColumn(b)));

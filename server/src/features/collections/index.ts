@@ -6,6 +6,8 @@ import { followJoins } from './twins/hooks.ts';
 import { forgetOldActions } from './undo/journal.ts';
 import { routes as arrangingRoutes } from './bulk/routes.ts';
 import { routes as findingRoutes } from './finding/routes.ts';
+import { routes as pricingRoutes } from './pricing/routes.ts';
+import { routes as tableRoutes } from './table/routes.ts';
 import { routes as itemRoutes } from './items/routes.ts';
 import { routes } from './routes.ts';
 import { routes as saleRoutes } from './sales/routes.ts';
@@ -26,6 +28,8 @@ export const collectionsArea: Area = {
     ...findingRoutes,
     ...suggestingRoutes,
     ...arrangingRoutes,
+    ...pricingRoutes,
+    ...tableRoutes,
     ...pocketRoutes,
     ...favouriteRoutes,
     ...trashRoutes,

@@ -30,6 +30,7 @@ export { placeItems } from './pockets/placing.ts';
 export { itemPocket } from './pockets/pockets_sql.ts';
 export { placedBetween } from './pockets/repository.ts';
 export { getBinderPages, rearrangePockets } from './pockets/service.ts';
+export { itemsRepriced, type ListingPrice } from './pricing/hooks.ts';
 export { insertSales } from './sales/repository.ts';
 export { scopeOf, type DirectScope, type Scope } from './scope.ts';
 export { getCollection, listCollectionsOf } from './service.ts';

@@ -35,10 +35,7 @@ export function readStamp(cell: string): ExportStamp | undefined {
   return at ? { quantity: Number(quantity), at } : undefined;
 }
 
-/** A leading apostrophe makes a spreadsheet show a cell as text. One that is there already is doubled. */
-export const guardFormula = (cell: string): string =>
-  /^[=+\-@\t\r'＝＋－＠]/.test(cell) ? `'${cell}` : cell;
-export const unguardFormula = (cell: string): string => cell.replace(/^'(?=[=+\-@\t\r'＝＋－＠])/, '');
+export { guardFormula, unguardFormula } from '@vitrine/domain/core/formulas';
 
 export const ARCHIVE = {
   format: 'vitrine-archive',

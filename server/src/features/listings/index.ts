@@ -9,6 +9,7 @@ import { voidBidsOf } from './bidding.ts';
 import { closeEndedAuctions, sendEndingAlerts } from './closing.ts';
 import { withdrawListingsOf } from './lifecycle.ts';
 import { followOnly, relayChanges, stopFollowingSeller } from './rooms.ts';
+import { followItemPrices } from './repricing.ts';
 import { routes } from './routes.ts';
 import { policies } from './policies.ts';
 
@@ -23,6 +24,7 @@ export const listingsArea: Area = {
   start: relayChanges,
   sweeps: [closeEndedAuctions, sendEndingAlerts],
   listeners: [
+    followItemPrices,
     ...followJoins('listings', 'id'),
     on(hideUser, async (ctx, { userId }) => {
       await withdrawListingsOf(ctx, userId);

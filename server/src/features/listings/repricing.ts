@@ -5,5 +5,8 @@ import { announceChanges } from './rooms.ts';
 
 export const followItemPrices = on(itemsRepriced, async (ctx, { prices }) => {
   await setPrices(ctx.db, prices);
-  await announceChanges(ctx, prices.map(({ listingId }) => listingId));
+  await announceChanges(
+    ctx,
+    prices.map(({ listingId }) => listingId),
+  );
 });

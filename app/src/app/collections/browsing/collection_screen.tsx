@@ -9,6 +9,7 @@ import { CollectionCard } from '@/components/collections/browsing/collection_car
 import { ItemBrowser } from '@/components/collections/browsing/item_browser';
 import { MissingPhotos } from '@/components/collections/browsing/missing_photos';
 import { CommentsLine } from '@/components/comments/comments_line';
+import { WithItemBeside } from '@/components/collections/desk/with_item_beside';
 import { Button } from '@/components/ui/controls/button';
 import { EmptyState } from '@/components/ui/feedback/empty_state';
 import { Column } from '@/components/ui/layout/layout';
@@ -136,10 +137,12 @@ export default function CollectionScreen({ params }: ScreenProps<'Collection'>):
   const { sort, order } = firstOrder(params, useCollection(id, { key, as }).data);
   // A link to another collection, or to another view of this one, starts afresh.
   return (
-    <CollectionPage
-      key={[id, as, sort, order, ...CHOICE_FILTERS.map((filter) => params[filter])].join()}
-      params={params}
-    />
+    <WithItemBeside key={[id, as].join()} view={{ ...(key && { key }), ...(as && { as }) }}>
+      <CollectionPage
+        key={[id, as, sort, order, ...CHOICE_FILTERS.map((filter) => params[filter])].join()}
+        params={params}
+      />
+    </WithItemBeside>
   );
 }
 

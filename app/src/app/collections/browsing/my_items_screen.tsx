@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { BrowseScreen } from '@/components/collections/browsing/browse_screen';
 import { ItemBrowser } from '@/components/collections/browsing/item_browser';
+import { WithItemBeside } from '@/components/collections/desk/with_item_beside';
 import { Button } from '@/components/ui/controls/button';
 import { EmptyState } from '@/components/ui/feedback/empty_state';
 import { IconButton } from '@/components/ui/controls/icon_button';
@@ -16,31 +17,33 @@ export default function MyItemsScreen({ params }: ScreenProps<'MyItems'>): React
   const selection = useSelection(browse);
   const layout = useLayout({ rememberAs: 'all' });
   return (
-    <BrowseScreen
-      title="Your items"
-      selection={selection}
-      actions={
-        <IconButton
-          icon="image-search-outline"
-          label="Do I own this?"
-          onPress={() => navigation.navigate('OwnCheck')}
-        />
-      }
-    >
-      <ItemBrowser
-        browse={browse}
-        layout={layout}
+    <WithItemBeside>
+      <BrowseScreen
+        title="Your items"
         selection={selection}
-        empty={
-          <EmptyState
-            icon="treasure-chest"
-            title="Nothing here yet"
-            message="Items from all of your collections will be here."
-          >
-            <Button label="Add an item" onPress={() => navigation.navigate('ItemEditor', {})} />
-          </EmptyState>
+        actions={
+          <IconButton
+            icon="image-search-outline"
+            label="Do I own this?"
+            onPress={() => navigation.navigate('OwnCheck')}
+          />
         }
-      />
-    </BrowseScreen>
+      >
+        <ItemBrowser
+          browse={browse}
+          layout={layout}
+          selection={selection}
+          empty={
+            <EmptyState
+              icon="treasure-chest"
+              title="Nothing here yet"
+              message="Items from all of your collections will be here."
+            >
+              <Button label="Add an item" onPress={() => navigation.navigate('ItemEditor', {})} />
+            </EmptyState>
+          }
+        />
+      </BrowseScreen>
+    </WithItemBeside>
   );
 }

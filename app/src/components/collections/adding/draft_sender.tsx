@@ -12,7 +12,7 @@ import {
   useDrafts,
 } from '@/hooks/collections/adding/drafts';
 import { runQueue, useQueue } from '@/hooks/collections/adding/queue';
-import { showSavedItems } from '@/hooks/collections/cached_items';
+import { showSavedItem } from '@/hooks/collections/cached_items';
 import { useCollectionsOf } from '@/hooks/collections/use_collections';
 import { announce } from '@/hooks/feedback';
 import { useRefresh } from '@/hooks/use_api';
@@ -24,7 +24,7 @@ import { useServerInfo } from '@/hooks/use_server_info';
 export default function DraftSender(): ReactNode {
   const userId = useMe().id;
   const client = useQueryClient();
-  useEffect(() => runQueue((item) => showSavedItems(client, [item])), [client]);
+  useEffect(() => runQueue((item) => showSavedItem(client, item)), [client]);
   // Read before they are needed, so that a device that has only shown Home can still add items offline.
   useCollectionsOf(userId);
   useServerInfo();

@@ -2,10 +2,11 @@ import type { FlashListRef } from '@shopify/flash-list';
 import type { Collection } from '@vitrine/domain/collections/collections';
 import type { Item } from '@vitrine/domain/collections/items';
 import { KIND_SHAPES } from '@vitrine/domain/core/shapes';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { Suspense, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/controls/button';
 import { EmptyState } from '@/components/ui/feedback/empty_state';
+import { Skeleton } from '@/components/ui/feedback/skeleton';
 import { PagedList } from '@/components/ui/layout/paged_list';
 import { Sheet } from '@/components/ui/overlays/sheet';
 import type { Browse } from '@/hooks/collections/browsing/use_browse';
@@ -13,6 +14,8 @@ import type { Layout } from '@/hooks/collections/browsing/use_layout';
 import type { Selection } from '@/hooks/collections/browsing/use_selection';
 import { useNavigate } from '@/hooks/use_navigate';
 import { useOpenItem } from '@/hooks/collections/item/use_item_trail';
+import { useDesk } from '@/hooks/use_page_width';
+import { ItemTable } from '../desk/lazy_table';
 import { ItemTile } from '../item_tile';
 import { BrowseBar } from './browse_bar';
 import { FilterButtons, FilterPanel } from './filter_panel';
@@ -65,16 +68,20 @@ function ItemList({ browse, collection, selection, layout, top, empty }: Props):
   const isOwner = selection !== undefined;
   const priceInput = usePriceInputs(browse.query.data ?? [], list);
   const pricing = isOwner && collection?.mode === 'for_sale' && !selection.ids;
-  const { listProps, overlay } = usePinnedBar(
-    <View onLayout={({ nativeEvent }) => setTopHeight(nativeEvent.layout.height)}>{top}</View>,
-    topHeight,
+  const asTable = useDesk() && layout.view === 'list';
+  const bar = (
     <BrowseBar
       browse={browse}
       collection={collection}
       layout={layout}
       offersBinder={Boolean(collection?.itemCount) && !selection?.ids}
       onFilter={() => setFiltering(true)}
-    />,
+    />
+  );
+  const { listProps, overlay } = usePinnedBar(
+    <View onLayout={({ nativeEvent }) => setTopHeight(nativeEvent.layout.height)}>{top}</View>,
+    topHeight,
+    bar,
   );
 
   const showFirstResults = useEffectEvent(() => {
@@ -116,21 +123,29 @@ function ItemList({ browse, collection, selection, layout, top, empty }: Props):
 
   return (
     <View style={styles.browser}>
-      <PagedList
-        ref={list}
-        testID="items"
-        query={browse.query}
-        columns={columns}
-        render={render}
-        empty={noItems}
-        viewabilityConfig={AS_SOON_AS_SEEN}
-        onViewableItemsChanged={({ viewableItems }) => {
-          const indexes = viewableItems.map(({ index }) => index ?? 0);
-          if (indexes.length > 0) browse.watch(Math.min(...indexes), Math.max(...indexes));
-        }}
-        {...listProps}
-      />
-      {overlay}
+      {ItemTable && asTable && selection ? (
+        <Suspense fallback={<Skeleton />}>
+          <ItemTable {...{ browse, collection, selection, bar }} empty={noItems} onOpen={open} />
+        </Suspense>
+      ) : (
+        <>
+          <PagedList
+            ref={list}
+            testID="items"
+            query={browse.query}
+            columns={columns}
+            render={render}
+            empty={noItems}
+            viewabilityConfig={AS_SOON_AS_SEEN}
+            onViewableItemsChanged={({ viewableItems }) => {
+              const indexes = viewableItems.map(({ index }) => index ?? 0);
+              if (indexes.length > 0) browse.watch(Math.min(...indexes), Math.max(...indexes));
+            }}
+            {...listProps}
+          />
+          {overlay}
+        </>
+      )}
       <Sheet
         open={filtering}
         title="Sort and filter"

@@ -9,6 +9,7 @@ import { EditSheet } from '../arranging/edit_sheet';
 import { MoveSheet } from '../arranging/move_sheet';
 import { TagSheet } from '../arranging/tag_sheet';
 import { ToolButton } from '../arranging/tool_button';
+import { PriceSheet } from '../pricing/price_sheet';
 
 interface Props {
   /** Where the items are, when that is one collection. */
@@ -20,7 +21,7 @@ interface Props {
 export function SelectionActions({ collection, picked, onDone }: Props): ReactNode {
   const navigation = useNavigate();
   const trash = useBulk(onDone);
-  const [open, setOpen] = useState<'move' | 'tag' | 'edit'>();
+  const [open, setOpen] = useState<'move' | 'tag' | 'edit' | 'price'>();
   const disabled = picked.size === 0 || trash.busy;
   const sheet = { picked, onDone, onClose: () => setOpen(undefined) };
   const { ids = [] } = picked.request;
@@ -34,6 +35,9 @@ export function SelectionActions({ collection, picked, onDone }: Props): ReactNo
       />
       <ToolButton icon="tag-outline" label="Tag" disabled={disabled} onPress={() => setOpen('tag')} />
       <ToolButton icon="pencil-outline" label="Edit" disabled={disabled} onPress={() => setOpen('edit')} />
+      {collection?.mode !== 'display_only' && (
+        <ToolButton icon="cash-multiple" label="Price" disabled={disabled} onPress={() => setOpen('price')} />
+      )}
       {collection?.mode === 'for_sale' && (
         <ToolButton
           icon="cart-outline"
@@ -55,6 +59,7 @@ export function SelectionActions({ collection, picked, onDone }: Props): ReactNo
       {open === 'move' && <MoveSheet {...sheet} />}
       {open === 'tag' && <TagSheet {...sheet} />}
       {open === 'edit' && <EditSheet {...sheet} forSale={collection?.mode !== 'display_only'} />}
+      {open === 'price' && <PriceSheet {...sheet} />}
       {trash.error && (
         <ActionSheet
           title={`Delete ${countOf(picked.size, 'item')}`}

@@ -21,17 +21,31 @@ const EXCEPTIONS: Record<PriceException, string> = {
   listing_minimum: 'Raised to the lowest price that a listing can have',
 };
 
-export function PreviewedPrices({ preview, currency }: { preview: PricePreview; currency: string }): ReactNode {
+export function PreviewedPrices({
+  preview,
+  currency,
+}: {
+  preview: PricePreview;
+  currency: string;
+}): ReactNode {
   const styles = useStyles();
   const [more, setMore] = useState(false);
   const { count, listings, items, exceptions } = preview;
-  const line = (key: string, label: string, prices: { beforeCents: number | null; afterCents: number }): ReactNode => (
+  const line = (
+    key: string,
+    label: string,
+    prices: { beforeCents: number | null; afterCents: number },
+  ): ReactNode => (
     <Row key={key}>
-      <Text size="small" numberOfLines={1} style={styles.label}>{label}</Text>
+      <Text size="small" numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
       <Text size="small" color="muted">
         {prices.beforeCents === null ? 'No price' : formatMoney(prices.beforeCents, currency)} →
       </Text>
-      <Text size="small" weight="bold">{formatMoney(prices.afterCents, currency)}</Text>
+      <Text size="small" weight="bold">
+        {formatMoney(prices.afterCents, currency)}
+      </Text>
     </Row>
   );
   return (
@@ -43,9 +57,16 @@ export function PreviewedPrices({ preview, currency }: { preview: PricePreview; 
       </Text>
       {items.slice(0, more ? undefined : SHOWN_AT_FIRST).map((item) => line(item.id, item.title, item))}
       {!more && items.length > SHOWN_AT_FIRST && (
-        <Button compact variant="quiet" label={`Show ${items.length - SHOWN_AT_FIRST} more`} onPress={() => setMore(true)} />
+        <Button
+          compact
+          variant="quiet"
+          label={`Show ${items.length - SHOWN_AT_FIRST} more`}
+          onPress={() => setMore(true)}
+        />
       )}
-      {count > 1 && <Column style={styles.total}>{line('total', `All ${formatCount(count)} together`, preview)}</Column>}
+      {count > 1 && (
+        <Column style={styles.total}>{line('total', `All ${formatCount(count)} together`, preview)}</Column>
+      )}
       {exceptions.map(({ reason, count, titles }) => (
         <Text key={reason} size="small" color="muted">
           {`${EXCEPTIONS[reason]}: ${titles.join(', ')}${count > titles.length ? ` and ${formatCount(count - titles.length)} more` : ''}.`}

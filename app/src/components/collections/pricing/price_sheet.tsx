@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { priceForm, type TypedRule } from '@vitrine/domain/collections/price_form';
-import type { Rounding } from '@vitrine/domain/collections/pricing';
+import type { PriceRule, Rounding } from '@vitrine/domain/collections/pricing';
 import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
@@ -16,14 +16,26 @@ import { FieldPair, share } from '../adding/field_pair';
 import { ActionSheet, type BulkSheetProps } from '../arranging/action_sheet';
 import { PreviewedPrices } from './previewed_prices';
 
-const WAYS = choicesOf<TypedRule['way']>({ fixed: 'One price', up: 'Raise', down: 'Lower', of_value: 'From value' });
+const WAYS = choicesOf<TypedRule['way']>({
+  fixed: 'One price',
+  up: 'Raise',
+  down: 'Lower',
+  of_value: 'From value',
+});
 const PERCENT_LABELS = { up: 'Raise by %', down: 'Lower by %', of_value: '% of value' };
-const ROUNDINGS = choicesOf<Rounding>({ cent: '0.01', five_cents: '0.05', quarter: '0.25', half: '0.50', whole: '1.00', ninety_nine: 'End in .99' });
+const ROUNDINGS = choicesOf<Rounding>({
+  cent: '0.01',
+  five_cents: '0.05',
+  quarter: '0.25',
+  half: '0.50',
+  whole: '1.00',
+  ninety_nine: 'End in .99',
+});
 
 export function PriceSheet({ picked, onClose, onDone }: BulkSheetProps): ReactNode {
   const currency = useCurrency();
   const form = priceForm(currency);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit } = useForm<TypedRule, unknown, PriceRule>({
     resolver: zodResolver(form),
     mode: 'onChange',
     defaultValues: { way: 'fixed', price: '', percent: '', rounding: 'cent', floor: '' },
@@ -69,10 +81,19 @@ export function PriceSheet({ picked, onClose, onDone }: BulkSheetProps): ReactNo
             <FormText {...amount} name="percent" label={PERCENT_LABELS[way.value]} style={share.one} />
             <FormText {...amount} name="floor" label="Never below" placeholder={currency} style={share.one} />
           </FieldPair>
-          <ChipChoice label="Round to" choices={ROUNDINGS} value={rounding.value} onChange={rounding.onChange} />
+          <ChipChoice
+            label="Round to"
+            choices={ROUNDINGS}
+            value={rounding.value}
+            onChange={rounding.onChange}
+          />
         </>
       )}
-      {body && <Loaded query={preview}>{(prices) => <PreviewedPrices preview={prices} currency={currency} />}</Loaded>}
+      {body && (
+        <Loaded query={preview}>
+          {(prices) => <PreviewedPrices preview={prices} currency={currency} />}
+        </Loaded>
+      )}
     </ActionSheet>
   );
 }

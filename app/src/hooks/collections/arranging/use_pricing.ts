@@ -11,7 +11,8 @@ export function usePricePreview(body: Pricing | undefined): UseQueryResult<Price
   const settled = useDebounced(asked) === asked;
   return useQuery({
     queryKey: [pricingRoutes.previewPrices.path, asked],
-    queryFn: body && settled ? ({ signal }) => call(pricingRoutes.previewPrices, { body }, { signal }) : skipToken,
+    queryFn:
+      body && settled ? ({ signal }) => call(pricingRoutes.previewPrices, { body }, { signal }) : skipToken,
     gcTime: 0,
     staleTime: 0,
     persister: undefined,

@@ -8,7 +8,7 @@ import { useCurrency } from '@/hooks/use_server_info';
 import { call } from '@/services/api/http';
 import { messageOf } from '@/utils/request_error';
 import { sendQueuedEditsFirst } from '../adding/queue';
-import { showSavedItems } from '../cached_items';
+import { showSavedItem } from '../cached_items';
 
 interface Typed {
   text: string;
@@ -33,7 +33,7 @@ async function savePrice(client: QueryClient, item: Item, currency: string): Pro
   try {
     await sendQueuedEditsFirst([item.id]);
     const body = { askingPriceCents: amount.cents };
-    showSavedItems(client, [await call(itemRoutes.edit, { params: { id: item.id }, body })]);
+    showSavedItem(client, await call(itemRoutes.edit, { params: { id: item.id }, body }));
     if (typedFor(item.id) === sent) setTyped(item.id, undefined);
   } catch (error) {
     if (typedFor(item.id) === sent) setTyped(item.id, { text, error: messageOf(error) });

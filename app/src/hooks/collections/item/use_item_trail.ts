@@ -1,8 +1,9 @@
 import type { ViewQuery } from '@vitrine/domain/collections/collections';
 import type { Item } from '@vitrine/domain/collections/items';
-import { useEffect, useId, useState } from 'react';
+import { use, useEffect, useId, useState } from 'react';
 import { create } from 'zustand';
 import { useNavigate } from '@/hooks/use_navigate';
+import { Beside } from '../desk/beside';
 
 /** A list that an item was opened from. */
 export interface Trail {
@@ -18,12 +19,14 @@ let lastOpened: { itemId: string; trailId: string } | undefined;
 /** The way to open an item from a list. The item can then step through that list, for as long as it is mounted. */
 export function useOpenItem({ items, onReach }: Trail, { key, as }: ViewQuery = {}): (item: Item) => void {
   const navigation = useNavigate();
+  const beside = use(Beside);
   const trailId = useId();
   useEffect(() => useTrails.setState({ [trailId]: { items, onReach } }), [trailId, items, onReach]);
   useEffect(() => () => useTrails.setState(({ [trailId]: _gone, ...others }) => others, true), [trailId]);
   return ({ id }) => {
     lastOpened = { itemId: id, trailId };
-    navigation.push('Item', { id, ...(key && { key }), ...(as && { as }) });
+    if (beside) beside.open(lastOpened);
+    else navigation.push('Item', { id, ...(key && { key }), ...(as && { as }) });
   };
 }
 

@@ -1,6 +1,7 @@
 import type { Priced } from '@vitrine/domain/collections/price_rules';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
+import { among } from '../bulk/selection_repository.ts';
 
 export interface PricedItem extends Priced {
   id: string;
@@ -16,7 +17,7 @@ export async function lockListingsOf(db: Db, itemIds: readonly string[]): Promis
     order by listings.id for update of listings`.execute(db);
 }
 
-export async function readPrices(db: Db, which: Expression<SqlBool>): Promise<PricedItem[]> {
+export async function readPrices(db: Db, which: Expression<unknown> | string[]): Promise<PricedItem[]> {
   const { rows } = await sql<PricedItem>`
     select id, title, asking_price_cents as asking_cents, value_key as value_cents, private ->> 'currency' as value_currency,
       quantity > 0 and (select mode = 'for_sale' from collections where id = items.collection_id) as for_sale,
@@ -25,6 +26,8 @@ export async function readPrices(db: Db, which: Expression<SqlBool>): Promise<Pr
           'currency', currency, 'beingPurchased', being_purchased)
         from ${HELD_BY_LISTINGS} where holds.item_id = items.id
       ) end as listing
-    from items where ${which} order by id`.execute(db);
+    from items where ${Array.isArray(which) ? among(which) : sql`items.id in ${which}`} order by id`.execute(
+    db,
+  );
   return rows;
 }

@@ -1,6 +1,11 @@
 import type { BulkResult, UndoResult } from '@vitrine/domain/collections/bulk';
 import { newPrice, shownPrice, type NewPrice } from '@vitrine/domain/collections/price_rules';
-import { PREVIEWED_PRICES, PriceException, type PricePreview, type Pricing } from '@vitrine/domain/collections/pricing';
+import {
+  PREVIEWED_PRICES,
+  PriceException,
+  type PricePreview,
+  type Pricing,
+} from '@vitrine/domain/collections/pricing';
 import { countOf } from '@vitrine/domain/core/wording';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
@@ -9,7 +14,7 @@ import { requireOwnCollection } from '../access.ts';
 import type { Change } from '../bulk/facts.ts';
 import { writeChanges } from '../bulk/rewriting.ts';
 import { lockLiveItems } from '../bulk/selection.ts';
-import { among, selected } from '../bulk/selection_repository.ts';
+import { selected } from '../bulk/selection_repository.ts';
 import { record } from '../undo/journal.ts';
 import { itemsRepriced } from './hooks.ts';
 import { lockListingsOf, readPrices, type PricedItem } from './repository.ts';
@@ -20,8 +25,16 @@ const plan = (ctx: Context, items: PricedItem[], pricing: Pricing): Planned[] =>
   items.map((item) => ({ item, ...newPrice(item, pricing, ctx.config.CURRENCY) }));
 
 /** Nothing, where the prices are these already. */
-function changeOf({ id, askingCents, listing }: PricedItem, asking: number | null, buyNow?: number): Change[] {
-  const change: Change = { id, before: { askingPriceCents: askingCents }, after: { askingPriceCents: asking } };
+function changeOf(
+  { id, askingCents, listing }: PricedItem,
+  asking: number | null,
+  buyNow?: number,
+): Change[] {
+  const change: Change = {
+    id,
+    before: { askingPriceCents: askingCents },
+    after: { askingPriceCents: asking },
+  };
   if (buyNow && listing?.priceCents && listing.priceCents !== buyNow)
     change.listing = { id: listing.id, beforeCents: listing.priceCents, afterCents: buyNow };
   return change.listing || asking !== askingCents ? [change] : [];
@@ -34,12 +47,14 @@ const countListings = (changes: readonly Change[]): number => changes.filter(({ 
 
 async function lockPrices(ctx: Context, lockedIds: string[]): Promise<PricedItem[]> {
   await lockListingsOf(ctx.db, lockedIds);
-  return readPrices(ctx.db, among(lockedIds));
+  return readPrices(ctx.db, lockedIds);
 }
 
 async function writePrices(ctx: Context, changes: readonly Change[]): Promise<void> {
   await writeChanges(ctx, changes);
-  const prices = changes.flatMap(({ listing }) => (listing ? { listingId: listing.id, priceCents: listing.afterCents } : []));
+  const prices = changes.flatMap(({ listing }) =>
+    listing ? { listingId: listing.id, priceCents: listing.afterCents } : [],
+  );
   if (prices.length > 0) await runHook(ctx, itemsRepriced, { prices });
 }
 
@@ -53,7 +68,8 @@ export async function previewPrices(ctx: Context, ownerId: string, pricing: Pric
       beforeCents: listingFollows ? shownPrice(item) : item.askingCents,
       afterCents: cents,
     }));
-  const total = (price: 'beforeCents' | 'afterCents'): number => changing.reduce((sum, item) => sum + (item[price] ?? 0), 0);
+  const total = (price: 'beforeCents' | 'afterCents'): number =>
+    changing.reduce((sum, item) => sum + (item[price] ?? 0), 0);
   return {
     count: changing.length,
     listings: countListings(planned.flatMap(plannedChange)),
@@ -80,14 +96,22 @@ export function applyPrices(ctx: Context, ownerId: string, pricing: Pricing): Pr
 
 /** For locked items. A price that was changed again stays, and so does that of a listing which is being purchased. */
 export async function revertPrices(ctx: Context, done: readonly Change[]): Promise<UndoResult> {
-  const items = new Map((await lockPrices(ctx, done.map(({ id }) => id))).map((item) => [item.id, item]));
+  const items = new Map(
+    (
+      await lockPrices(
+        ctx,
+        done.map(({ id }) => id),
+      )
+    ).map((item) => [item.id, item]),
+  );
   let count = 0;
   const changes = done.flatMap(({ id, before, after, listing }) => {
     const item = items.get(id);
     if (!item) return [];
     const askingGoesBack = item.askingCents === after.askingPriceCents;
     // It may be a new listing by now, that took a sold one's place and its price.
-    const listingGoesBack = listing && item.listing?.priceCents === listing.afterCents && !item.listing.beingPurchased;
+    const listingGoesBack =
+      listing && item.listing?.priceCents === listing.afterCents && !item.listing.beingPurchased;
     if (askingGoesBack && (listingGoesBack || !listing || !item.listing)) count++;
     const asking = askingGoesBack ? (before.askingPriceCents ?? null) : item.askingCents;
     return changeOf(item, asking, listingGoesBack ? listing.beforeCents : undefined);

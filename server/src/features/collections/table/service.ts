@@ -11,7 +11,10 @@ import { rewriteItems } from '../bulk/rewriting.ts';
 import { lockLiveItems } from '../bulk/selection.ts';
 import { record } from '../undo/journal.ts';
 
-const labelsOf = ({ title, ...changes }: CellChanges): string[] => [...(title ? [FACTS.title.label] : []), ...changedFieldLabels(changes)];
+const labelsOf = ({ title, ...changes }: CellChanges): string[] => [
+  ...(title ? [FACTS.title.label] : []),
+  ...changedFieldLabels(changes),
+];
 
 export function editCells(ctx: Context, ownerId: string, edits: CellEdits): Promise<BulkResult> {
   const byId = new Map(edits.flatMap(({ ids, changes }) => ids.map((id) => [id, changes])));

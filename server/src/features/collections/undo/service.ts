@@ -10,6 +10,7 @@ import type { Change, Fact, Facts } from '../bulk/facts.ts';
 import { oldestUndoable } from './journal.ts';
 import { lockAction, takeChanges } from './journal_repository.ts';
 import { dropCarriedFollows } from '../merge/repository.ts';
+import { revertPrices } from '../pricing/service.ts';
 import { reverted } from './reverting.ts';
 import { findRejoins, joinItems, partItems } from '../twins/joining.ts';
 import { joinsOfAction } from '../twins/repository.ts';
@@ -64,6 +65,7 @@ export function undoAction(ctx: Context, ownerId: string, id: string): Promise<U
     const joins = await joinsOfAction(ctx.db, id);
     const itemIds = [...changes.map((change) => change.id), ...joins.map(({ itemId }) => itemId)];
     const { collectionIds } = await lockItems(ctx.db, selected(ctx.db, ownerId, { ids: itemIds }));
+    if (changes.some(({ listing }) => listing)) return revertPrices(ctx, changes);
     const involved = [...collectionIds, ...action.sources.map((source) => source.id)];
     let collections = await lockCollections(ctx.db, ownerId, involved);
     if (action.merge) {

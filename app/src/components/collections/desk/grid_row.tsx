@@ -1,0 +1,108 @@
+import type { Row } from '@tanstack/react-table';
+import type { Item } from '@vitrine/domain/collections/items';
+import { isPrivateColumn, type Column } from '@vitrine/domain/collections/table/columns';
+import { memo, type ReactNode } from 'react';
+import { Icon } from '@/components/ui/icon';
+import { KIND_ICONS } from '@/const/kind_icons';
+import { useUnsavedCells } from '@/hooks/collections/desk/unsaved_cells';
+import type { GridFeatures } from '@/hooks/collections/desk/use_grid';
+import { pictureSource } from '@/hooks/media/picture_source';
+import { itemNote } from '../browsing/item_note';
+import { ROW_HEIGHT } from './grid_styles';
+
+interface Props {
+  row: Row<GridFeatures, object>;
+  item: Item;
+  columns: readonly Column[];
+  search: string | undefined;
+  /** The first and last of its selected columns. */
+  from: number | undefined;
+  to: number | undefined;
+  /** The column of the cursor, the id that its cell has, and the editor in it. */
+  cursor: number | undefined;
+  cursorId: string;
+  editor: ReactNode;
+  /** Undefined unless items are being selected. */
+  picked: boolean | undefined;
+}
+
+function Picture({ item, picked }: Pick<Props, 'item' | 'picked'>): ReactNode {
+  if (picked !== undefined) return <Icon name={picked ? 'checkbox-marked' : 'checkbox-blank-outline'} />;
+  const [url] = item.photoUrls;
+  return url ? (
+    <img src={pictureSource(url, 'thumb').uri} alt="" decoding="async" />
+  ) : (
+    <Icon name={KIND_ICONS[item.category]} color="muted" />
+  );
+}
+
+export const GridRow = memo(function GridRow({
+  row,
+  item,
+  columns,
+  search,
+  from = -1,
+  to = -1,
+  cursor,
+  cursorId,
+  editor,
+  picked,
+}: Props): ReactNode {
+  const unsaved = useUnsavedCells(({ rows }) => rows.get(item.id));
+  const cells = row.getAllCells();
+  return (
+    <div role="row" aria-rowindex={row.index + 2} style={{ top: row.index * ROW_HEIGHT }}>
+      <div role="rowheader" className="picture">
+        <button
+          tabIndex={-1}
+          aria-label={`${picked === undefined ? 'Open' : 'Select'} ${item.title}`}
+          aria-pressed={picked}
+          value={row.index}
+        >
+          <Picture item={item} picked={picked} />
+        </button>
+      </div>
+      {columns.map((column, at) => {
+        const { typed, problem } = unsaved?.[column.id] ?? {};
+        const text = typed?.text ?? column.text(item);
+        const editing = at === cursor && editor;
+        const note = at === 0 && !editing && itemNote(item, { filters: { q: search }, sort: 'title' });
+        const listed =
+          column.id === 'askingPriceCents' &&
+          item.listing &&
+          `Listed at ${column.text({ ...item, askingPriceCents: item.listing.priceCents })}`;
+        const looks = {
+          numeric: column.numeric,
+          private: isPrivateColumn(column),
+          unsaved: typed,
+          cursor: at === cursor,
+          editing,
+          noted: note,
+        };
+        return (
+          <div
+            key={column.id}
+            id={at === cursor ? cursorId : undefined}
+            role="gridcell"
+            aria-selected={at >= from && at <= to}
+            aria-invalid={problem && !editing ? true : undefined}
+            title={problem ?? (listed || undefined)}
+            className={Object.entries(looks)
+              .flatMap(([name, applies]) => (applies ? name : []))
+              .join(' ')}
+            onMouseDown={editing ? undefined : cells[at]?.getSelectionStartHandler()}
+            onMouseEnter={cells[at]?.getSelectionExtendHandler()}
+          >
+            {listed && !editing && (
+              <span className="listed">
+                <Icon name="gavel" size={14} color="accent" label={listed} />
+              </span>
+            )}
+            {editing || text}
+            {note && <div>{note}</div>}
+          </div>
+        );
+      })}
+    </div>
+  );
+});

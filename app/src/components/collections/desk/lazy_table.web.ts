@@ -1,0 +1,3 @@
+import { lazy } from 'react';
+
+export const ItemTable = lazy(() => import('./item_table'));

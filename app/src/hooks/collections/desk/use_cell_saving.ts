@@ -1,0 +1,144 @@
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { bulkRoutes } from '@vitrine/domain/collections/bulk';
+import { withChanges } from '@vitrine/domain/collections/fact_merging';
+import type { Item } from '@vitrine/domain/collections/items';
+import { tableRoutes, type CellEdits } from '@vitrine/domain/collections/table/cell_edits';
+import { rowReader } from '@vitrine/domain/collections/table/cell_reading';
+import { countOf } from '@vitrine/domain/core/wording';
+import { useMemo, useRef, useState } from 'react';
+import { announceError } from '@/hooks/feedback';
+import { useApiMutation, useRefresh } from '@/hooks/use_api';
+import { useCurrency } from '@/hooks/use_server_info';
+import { isRefusal, messageOf } from '@/utils/request_error';
+import { sendQueuedEditsFirst } from '../adding/queue';
+import { changeCachedItems, ITEM_LISTS } from '../cached_items';
+import { settleTyped, showTyped, type TypedRow } from './unsaved_cells';
+
+const LONGEST_STRETCH_MS = 20;
+
+/** Rows with the same changes share an edit. A long paste is read in stretches, between which the page responds. */
+async function readEdits(
+  rows: readonly TypedRow[],
+  readRow: ReturnType<typeof rowReader>,
+): Promise<CellEdits> {
+  const edits = new Map<string, CellEdits[number]>();
+  let since = rows.length > 1 ? -Infinity : performance.now();
+  for (const { item, cells } of rows) {
+    if (performance.now() - since > LONGEST_STRETCH_MS) {
+      await new Promise((resolve) => setTimeout(resolve));
+      since = performance.now();
+    }
+    const read = readRow(item, cells);
+    if ('problem' in read) throw new Error(`${read.column.label} of “${item.title}”: ${read.problem}`);
+    const key = JSON.stringify(read.changes);
+    const edit = edits.get(key) ?? { ids: [], changes: read.changes };
+    edit.ids.push(item.id);
+    edits.set(key, edit);
+  }
+  return [...edits.values()];
+}
+
+function showEdits(client: QueryClient, edits: CellEdits, currency: string): void {
+  const byId = new Map<string, (item: Item) => Item>();
+  for (const { ids, changes } of edits) {
+    const change = (item: Item): Item => withChanges(item, changes, currency);
+    for (const id of ids) byId.set(id, change);
+  }
+  changeCachedItems(client, byId);
+}
+
+/** The lists are not read again, or a row would leave from under the cursor as its price is typed. */
+function refreshAround(client: QueryClient): void {
+  void client.invalidateQueries({ queryKey: ['collections'], refetchType: 'none' });
+  void client.refetchQueries({
+    queryKey: ['collections'],
+    type: 'active',
+    predicate: ({ queryKey }) => ITEM_LISTS.every(({ path }) => path !== queryKey[1]),
+  });
+}
+
+export interface CellSaving {
+  /** What was last done. */
+  said: string | undefined;
+  busy: boolean;
+  canUndo: boolean;
+  problemWith(row: TypedRow): string | undefined;
+  /** All or nothing, as one step of Undo. */
+  save(rows: TypedRow[]): void;
+  undo(): void;
+}
+
+/** Saves and undoes in the order asked, so that typing never waits for the server. */
+export function useCellSaving(): CellSaving {
+  const client = useQueryClient();
+  const currency = useCurrency();
+  const refresh = useRefresh();
+  const readRow = useMemo(() => rowReader(currency), [currency]);
+  const edit = useApiMutation(tableRoutes.editCells, [], sendQueuedEditsFirst);
+  const takeBack = useApiMutation(bulkRoutes.undo, []);
+  const work = useRef({
+    last: Promise.resolve(),
+    waiting: 0,
+    done: [] as { id: string; description: string }[],
+  });
+  const [status, setStatus] = useState({
+    said: undefined as string | undefined,
+    busy: false,
+    canUndo: false,
+  });
+
+  function inTurn(step: () => Promise<string | undefined>): void {
+    const queue = work.current;
+    queue.waiting++;
+    setStatus((before) => ({ ...before, busy: true }));
+    queue.last = queue.last.then(async () => {
+      const said = await step().catch((error: unknown) => void announceError(error));
+      const busy = --queue.waiting > 0;
+      setStatus({ said, busy, canUndo: queue.done.length > 0 });
+      if (!busy) refreshAround(client);
+    });
+  }
+
+  async function send(rows: TypedRow[]): Promise<string> {
+    try {
+      const edits = await readEdits(rows, readRow);
+      const { undoId, description } = await edit.mutateAsync({ body: { edits } });
+      if (undoId) work.current.done.push({ id: undoId, description });
+      showEdits(client, edits, currency);
+      // The cache tells its screens in a task of its own.
+      await new Promise((resolve) => setTimeout(resolve));
+      settleTyped(rows);
+      return description;
+    } catch (error) {
+      // What was typed stays. What was pasted is still on the clipboard.
+      settleTyped(rows, rows.length === 1 ? messageOf(error) : undefined);
+      throw new Error(`Not saved. ${messageOf(error)}`, { cause: error });
+    }
+  }
+
+  async function undoLast(): Promise<string> {
+    const last = work.current.done.at(-1);
+    if (!last) return 'Nothing to undo';
+    const { kept } = await takeBack.mutateAsync({ params: { id: last.id } }).catch((error: unknown) => {
+      if (isRefusal(error)) work.current.done.pop();
+      throw error;
+    });
+    work.current.done.pop();
+    await refresh('collections');
+    return `Undone: ${last.description}${kept > 0 ? `, but for ${countOf(kept, 'item')} changed since` : ''}`;
+  }
+
+  return {
+    ...status,
+    problemWith({ item, cells }) {
+      const read = readRow(item, cells);
+      return 'problem' in read ? read.problem : undefined;
+    },
+    save(rows) {
+      if (rows.length === 0) return;
+      showTyped(rows);
+      inTurn(() => send(rows));
+    },
+    undo: () => inTurn(undoLast),
+  };
+}
