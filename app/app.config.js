@@ -1,4 +1,4 @@
-const { withGradleProperties } = require('expo/config-plugins');
+const { withGradleProperties, withMainApplication } = require('expo/config-plugins');
 
 // What app.json cannot say: whatever depends on who builds the app, and for which server.
 const { EXPO_PUBLIC_SERVER_URL, EAS_BUILD_PROFILE, EAS_PROJECT_ID, APPLE_MERCHANT_ID } = process.env;
@@ -10,7 +10,7 @@ if (EAS_BUILD_PROFILE && EAS_BUILD_PROFILE !== 'development' && !linkHost)
   throw new Error("Set EXPO_PUBLIC_SERVER_URL to your server's https address. Phones refuse plain http.");
 
 /** Exactly one id, so that a page's pictures still open in the browser. */
-const publicPages = ['c', 'i', 'u'].map((kind) => ({
+const publicPages = ['c', 'i', 'u', 'app/lives'].map((kind) => ({
   scheme: 'https',
   host: linkHost,
   pathPattern: `/${kind}/${'.'.repeat(36)}`,
@@ -22,6 +22,22 @@ function withRoomToStore(config) {
   return withGradleProperties(config, (gradle) => {
     const others = gradle.modResults.filter((entry) => entry.key !== key);
     return { ...gradle, modResults: [...others, { type: 'property', key, value: '256' }] };
+  });
+}
+
+const LIVE_SOUND_AS_MEDIA = `
+    com.oney.WebRTCModule.WebRTCModuleOptions.getInstance().audioDeviceModule =
+      org.webrtc.audio.JavaAudioDeviceModule.builder(this)
+        .setAudioAttributes(android.media.AudioAttributes.Builder().setUsage(android.media.AudioAttributes.USAGE_MEDIA).build())
+        .createAudioDeviceModule()`;
+
+/** Android otherwise plays a live as a phone call. */
+function withLiveSoundAsMedia(config) {
+  return withMainApplication(config, (application) => {
+    const contents = application.modResults.contents
+      .replace(LIVE_SOUND_AS_MEDIA, '')
+      .replace('super.onCreate()', `$&${LIVE_SOUND_AS_MEDIA}`);
+    return { ...application, modResults: { ...application.modResults, contents } };
   });
 }
 
@@ -42,6 +58,7 @@ module.exports = ({ config }) =>
     },
     plugins: [
       ...config.plugins,
+      withLiveSoundAsMedia,
       ['@stripe/stripe-react-native', { merchantIdentifier: APPLE_MERCHANT_ID, enableGooglePay: true }],
     ],
     extra: EAS_PROJECT_ID ? { eas: { projectId: EAS_PROJECT_ID } } : undefined,

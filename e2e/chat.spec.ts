@@ -127,3 +127,74 @@ test('an alert opens its own chat, and the draft stays with the first', async ({
   await button(page, 'Back').click();
   await expect(field(page, 'Message')).toHaveValue('For Bo only');
 });
+
+test('a message that was pending when its sender was blocked says "Not sent", also in the inbox', async ({ server, open }) => {
+  const [ann, bo] = [await server.signUp('ann'), await server.signUp('bo')];
+  const { id } = await ok(ann.post('/conversations', { userId: bo.id }));
+  const page = await open(ann, `chats/${id}`);
+  await expect(shown(page, 'No messages yet')).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(shown(page, 'Offline')).toBeVisible();
+  await say(page, 'My address is on its way');
+  await expect(shown(page, 'Pending')).toBeVisible();
+  await ok(bo.put(`/users/${ann.id}/block`));
+  await page.context().setOffline(false);
+  await expect(shown(page, /^Not sent$/)).toBeVisible();
+
+  await page.goto('/app/inbox');
+  await button(page, 'Not sent').click();
+  await expect(shown(page, 'My address is on its way')).toBeVisible();
+  await button(page, 'Delete').click();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Not sent')).toBeHidden();
+});
+
+test('messages that have arrived can be read offline, though their chat was never opened', async ({ server, open }) => {
+  const [ann, bo, cy] = [await server.signUp('ann'), await server.signUp('bo'), await server.signUp('cy')];
+  async function write(sender, text) {
+    const { id } = await ok(sender.post('/conversations', { userId: ann.id }));
+    await ok(sender.post(`/conversations/${id}/messages`, { clientId: 'one', text }));
+    return id;
+  }
+  const earlier = await write(bo, 'Table nine');
+  // Another chat brings the screen's code, as the service worker otherwise would.
+  const other = await ok(ann.post('/conversations', { userId: (await server.signUp()).id }));
+  const page = await open(ann, `chats/${other.id}`);
+  await expect(field(page, 'Message')).toBeVisible();
+  await button(page, 'Back').click();
+  await page.getByRole('button', { name: /^Inbox/ }).click();
+  const fetched = (id) =>
+    page.waitForFunction(
+      (path) => performance.getEntriesByType('resource').some(({ name }) => name.includes(path)),
+      `${id}/messages`,
+    );
+  await fetched(earlier);
+  await fetched(await write(cy, 'Hall two'));
+  await expect(button(page, cy.handle)).toBeVisible();
+
+  await page.context().setOffline(true);
+  for (const [sender, text] of [[bo, 'Table nine'], [cy, 'Hall two']]) {
+    await button(page, sender.handle).click();
+    await expect(field(page, 'Message')).toBeVisible();
+    await expect(shown(page, text)).toBeVisible();
+    await button(page, 'Back').click();
+  }
+});
+
+test('the composer grows with a long message, keeps its lines, and shrinks once it is sent', async ({ server, open }) => {
+  const [ann, bo] = [await server.signUp('ann'), await server.signUp('bo')];
+  const { id } = await ok(ann.post('/conversations', { userId: bo.id }));
+  const page = await open(ann, `chats/${id}`);
+  const composer = field(page, 'Message');
+  const height = async () => (await composer.boundingBox()).height;
+  const [oneLine, opening] = [await height(), 'I have the whole first run, all in sleeves. '.repeat(3)];
+  await composer.fill(opening);
+  await composer.press('Shift+Enter');
+  await composer.pressSequentially('Ann');
+  await expect.poll(height).toBeGreaterThan(2 * oneLine);
+  await composer.press('Enter');
+  await expect.poll(height).toBe(oneLine);
+  await expect
+    .poll(async () => (await ok(bo.get(`/conversations/${id}/messages`))).items)
+    .toMatchObject([{ text: `${opening}\nAnn` }]);
+});

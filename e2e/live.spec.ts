@@ -1,5 +1,5 @@
 import { lacks } from '../server/test/support/programs.ts';
-import { button, expect, field, ok, shown, test } from './support/fixtures.ts';
+import { button, expect, expectAccessible, field, ok, shown, test } from './support/fixtures.ts';
 
 const decodedFrames = (page) =>
   page.getByLabel('Live video').evaluate((video) => video.getVideoPlaybackQuality().totalVideoFrames);
@@ -37,6 +37,36 @@ test("one browser goes live and another decodes its camera's frames", async ({ s
   await button(studio, 'End').click();
   await expect(studio).toHaveURL(/\/profile/);
   await expect(shown(viewer, 'This live has ended')).toBeVisible();
+});
+
+test('a host shares the link, reads a message under a LIVE bar, and ends the live from there', async ({ server, open }) => {
+  const [host, fan] = [await server.signUp('ink_ray'), await server.signUp('mara')];
+  const studio = await open(host, 'go-live');
+  await studio.context().grantPermissions(['clipboard-read', 'clipboard-write', 'camera', 'microphone']);
+  await button(studio, 'Start live').click();
+  await button(studio, 'Share this live').click();
+  await expect(shown(studio, 'Link copied.')).toBeVisible();
+  const link = new URL(await studio.evaluate(() => navigator.clipboard.readText()));
+  const viewer = await open(fan, link.pathname.replace('/app/', ''));
+  await expect(shown(studio, '1 watching')).toBeVisible();
+
+  const chat = await ok(fan.post('/conversations', { userId: host.id }));
+  const bar = button(studio, 'LIVE');
+  async function readMessage(text) {
+    await ok(fan.post(`/conversations/${chat.id}/messages`, { clientId: text, text }));
+    await button(studio, 'View').click();
+    await expect(shown(studio, text)).toBeVisible();
+    await expect(bar).toBeVisible();
+  }
+  await readMessage('Price?');
+  await expectAccessible(studio);
+  await bar.click();
+  await expect(bar).toBeHidden();
+  await readMessage('Deal?');
+  await button(studio, 'End').click();
+  await expect(shown(viewer, 'This live has ended')).toBeVisible();
+  await expect(bar).toBeHidden();
+  await expect(shown(studio, 'Deal?')).toBeVisible();
 });
 
 test('the relay cuts off a blocked viewer whose client ignores the app', async ({ server, open }) => {

@@ -41,10 +41,15 @@ test('a post is reported, its author suspended in their open app, and brought ba
   await expect(caseOf(queue, author)).toContainText(/Reprints, sold as real.*These are fakes/);
   await expectAccessible(queue);
   await button(caseOf(queue, author), 'Suspend').click();
-  await button(queue, 'Suspend only').click();
+  await button(queue, 'Suspend them').click();
+  await expect(shown(queue, 'Pick a reason, or write one.')).toBeVisible();
+  await button(queue, 'Fake', 'radio').click();
+  await expectAccessible(queue);
+  await button(queue, 'Suspend them').click();
   await expect(caseOf(queue, author)).toBeHidden();
 
   await expect(shown(authors, 'Your account is suspended')).toBeVisible();
+  await expect(shown(authors, /@\w+ over your post “Reprints, sold as real.”. Fakes/)).toBeVisible();
   await expectAccessible(authors);
   await button(authors, 'Export everything').click();
   await Promise.all([authors.waitForEvent('download'), button(authors, 'Download').click()]);
@@ -58,6 +63,23 @@ test('a post is reported, its author suspended in their open app, and brought ba
   expect((await ok(reader.get('/feed'))).items).toHaveLength(1);
   await button(queue, 'Log', 'tab').click();
   await expect(shown(queue, `Lifted @${author.handle}'s suspension`)).toBeVisible();
+});
+
+test('a host whose live is removed is told why, where the live was', async ({ server, open }) => {
+  const [host, fan] = [await server.signUp('ink_ray'), await server.signUp('mara')];
+  const { id } = await ok(host.post('/lives', { title: 'Mail day', canStream: false }));
+  const studio = await open(host, `lives/${id}`);
+  // A comment comes back by the socket, as the notice will.
+  await expect(async () => {
+    await field(studio, 'Comment').fill('Hello all');
+    await field(studio, 'Comment').press('Enter');
+    await expect(shown(studio, `${host.handle} Hello all`).first()).toBeVisible({ timeout: 3000 });
+  }).toPass();
+  const report = await ok(fan.post('/reports', { targetKind: 'live', targetId: id, reason: 'Adverts' }));
+  const decision = { action: 'remove', reason: 'It is spam.' };
+  await ok((await newModerator(server)).post(`/moderation/reports/${report.id}/decision`, decision));
+  await expect(shown(studio, 'A moderator removed your live “Mail day”. It is spam.').first()).toBeVisible();
+  await expect(shown(studio, 'You are off the air')).toBeVisible();
 });
 
 test('each other kind of content is reported from its own menu', async ({ server, open }) => {
@@ -105,6 +127,7 @@ test('a moderator removes a link-only collection, and refunds a disputed order',
 
   const queue = await open(await newModerator(server), 'moderation');
   await button(caseOf(queue, seller), 'Remove').click();
+  await button(queue, 'Stolen photo', 'radio').click();
   await button(queue, 'Remove for good').click();
   await expect.poll(async () => (await seller.get(`/collections/${collection.id}`)).status).toBe(404);
   await button(queue, 'Orders', 'tab').click();
@@ -112,6 +135,12 @@ test('a moderator removes a link-only collection, and refunds a disputed order',
   await button(queue, 'Refund $47.00').click();
   await expect(caseOf(queue, seller)).toBeHidden();
   expect((await ok(buyer.get(`/orders/${order.id}`))).status).toBe('refunded');
+
+  await button(queue, 'Log', 'tab').click();
+  await button(queue, 'Suspend').first().click();
+  await field(queue, 'What they are told').fill('A third time.');
+  await button(queue, 'Suspend them').click();
+  await expect.poll(async () => (await seller.get('/me/suspension')).body.reason).toBe('A third time.');
 });
 
 test('deletion waits for an unshipped sale, then hides the profile from search at once', async ({

@@ -1,13 +1,14 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
+import InCallManager from 'react-native-incall-manager';
 import GoLiveScreen from '@/app/live/go_live_screen';
 import { LiveStage } from '@/components/live/live_stage';
 import { StoryCapture } from '@/components/stories/story_capture';
 import { askForVideo } from '@/hooks/media/videos';
 import { answerWith, me, renderSignedIn } from './support/render';
 
-const mockPhone = { microphone: true, peers: [], track: { stop: jest.fn() }, recordAsync: jest.fn() };
+const mockPhone = { camera: true, microphone: true, peers: [], track: { stop: jest.fn() }, recordAsync: jest.fn() };
 
 jest.mock('expo-image-picker', () => ({
   VideoExportPreset: {},
@@ -28,10 +29,14 @@ jest.mock('expo-camera', () => {
     },
   };
 });
+jest.mock('react-native-incall-manager', () => ({ start: jest.fn(), stop: jest.fn() }));
 jest.mock('react-native-webrtc', () => ({
   RTCView: ({ streamURL }) => require('react').createElement('View', { testID: streamURL }),
   mediaDevices: {
-    getUserMedia: async () => ({ toURL: () => 'own-camera', getTracks: () => [mockPhone.track] }),
+    getUserMedia: async () => ({ toURL: () => 'own-camera', getTracks: () => [mockPhone.track], getVideoTracks: () => (mockPhone.camera ? [mockPhone.track] : []) }),
+  },
+  MediaStream: function (tracks) {
+    return { toURL: () => 'their-camera', getAudioTracks: () => tracks };
   },
   RTCPeerConnection: function () {
     const peer = {
@@ -51,6 +56,8 @@ const serverIn = (mode) => ({ 'GET /server': { mode }, 'GET /lives/relay': { ava
 
 beforeEach(() => {
   mockPhone.microphone = true;
+  mockPhone.camera = true;
+  mockPhone.peers = [];
   NativeModules.WebRTCModule = undefined;
 });
 
@@ -112,4 +119,29 @@ test('a development build publishes its camera, and frees it on leaving', async 
   await screen.unmount();
   await waitFor(() => expect(mockPhone.track.stop).toHaveBeenCalled(), patiently);
   expect(mockPhone.peers[0].close).toHaveBeenCalled();
+});
+
+test('a host whose phone gives sound but no camera is asked for it, and publishes nothing', async () => {
+  NativeModules.WebRTCModule = {};
+  mockPhone.camera = false;
+  answerWith(serverIn('lan'));
+  await renderSignedIn(<LiveStage live={{ id: 'l', source: 'camera', viewerCount: 0, viewerPeak: 0 }} isHost />);
+  await screen.findByText('No access to the camera', {}, patiently);
+  expect(mockPhone.peers).toEqual([]);
+});
+
+test("a viewer's iPhone plays the live as a video call, until they leave", async () => {
+  NativeModules.WebRTCModule = {};
+  answerWith({ ...serverIn('lan'), 'POST /lives/l/watch': { sdp: 'answer' } });
+  await renderSignedIn(<LiveStage live={{ id: 'l', source: 'camera', viewerCount: 1 }} isHost={false} />);
+  await waitFor(() => expect(mockPhone.peers[0].setRemoteDescription).toHaveBeenCalled(), patiently);
+  const sound = { kind: 'audio' };
+  await act(() => mockPhone.peers[0].ontrack({ track: sound }));
+  await screen.findByTestId('their-camera', {}, patiently);
+  expect(sound.enabled).toBe(true);
+
+  const calls = Platform.OS === 'ios' ? [[{ media: 'video' }]] : [];
+  expect([InCallManager.start.mock.calls, InCallManager.stop.mock.calls]).toEqual([calls, []]);
+  await screen.unmount();
+  await waitFor(() => expect(InCallManager.stop).toHaveBeenCalledTimes(calls.length), patiently);
 });

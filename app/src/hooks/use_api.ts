@@ -7,6 +7,7 @@ import {
   useQueryClient,
   type InfiniteData,
   type QueryKey,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
@@ -67,12 +68,12 @@ function allEntries<Entry>(data: InfiniteData<Page<Entry>, string | undefined>):
   return data.pages.flatMap((page) => page.items);
 }
 
-export function useApiPages<R extends Route>(
+/** How a list is fetched and where it is kept. */
+export function pagesOf<R extends Route>(
   route: R,
   input: RouteInput<R> | null,
-  options: ReadOptions = {},
-): PagedQuery<EntryOf<R>> {
-  return useInfiniteQuery({
+): Omit<UseInfiniteQueryOptions<Page<EntryOf<R>>, Error, never, QueryKey, string | undefined>, 'select' | 'staleTime'> {
+  return {
     queryKey: [...queryKeyOf(route, input), 'pages'],
     enabled: input !== null,
     initialPageParam: undefined as string | undefined,
@@ -83,6 +84,16 @@ export function useApiPages<R extends Route>(
       >;
     },
     getNextPageParam: (page) => page.nextCursor ?? undefined,
+  };
+}
+
+export function useApiPages<R extends Route>(
+  route: R,
+  input: RouteInput<R> | null,
+  options: ReadOptions = {},
+): PagedQuery<EntryOf<R>> {
+  return useInfiniteQuery({
+    ...pagesOf(route, input),
     select: allEntries<EntryOf<R>>,
     ...(readOptions(options) as object),
   });

@@ -21,3 +21,9 @@ export function namesOf(titles: readonly string[], count: number = titles.length
 export function isLongText(text: string): boolean {
   return text.length > 100 || text.split('\n').length > 2;
 }
+
+/** Its first 60 characters, on one line. */
+export function openingOf(text: string): string {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  return characters.slice(0, 60).join('') + (characters.length > 60 ? '…' : '');
+}

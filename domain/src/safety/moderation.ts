@@ -59,10 +59,12 @@ export const QueuedReport = Report.extend({
 });
 export type QueuedReport = z.infer<typeof QueuedReport>;
 
+export const MAX_STATED_REASON = 300;
+
 export const Decision = z.object({
   action: z.enum(['dismiss', 'remove', 'suspend', 'remove_and_suspend']),
   /** What the author is told. The reporter's own words could give them away, and are never passed on. */
-  reason: text(300).optional(),
+  reason: text(MAX_STATED_REASON).optional(),
 });
 export type Decision = z.output<typeof Decision>;
 

@@ -10,6 +10,8 @@ export const LIVE_LIMITS = { title: 80, chat: 200 } as const;
 export const LIVE_HEARTBEAT_MS = 5000;
 export const LIVE_ABSENCE_MS = 20_000;
 
+export const LIVE_LINK = '/app/lives/:id';
+
 export const LiveSession = z.object({
   id: Id,
   hostId: Id,

@@ -7,6 +7,7 @@ import { Frame, Scroll } from '@/components/ui/layout/screen';
 import { useMe } from '@/hooks/accounts/use_session';
 import { signOut } from '@/hooks/accounts/use_sign_out';
 import { useDeletionRequest } from '@/hooks/deletion/use_deletion';
+import { useSuspensionNotice } from '@/hooks/moderation/use_moderation';
 import { useNavigate } from '@/hooks/use_navigate';
 import { usePageTitle } from '@/hooks/use_page_title';
 
@@ -16,6 +17,8 @@ export default function StandingScreen(): ReactNode {
   const { handle, deletionRequested, payoutAccountId } = useMe();
   const purgeAt = useDeletionRequest().data?.purgeAt;
   const when = purgeAt ? `on ${format(purgeAt, 'd MMMM yyyy')}` : 'within 30 days';
+  const notice = useSuspensionNotice();
+  const why = notice ? ` over your ${notice.about}. ${notice.reason}\n\n` : '. ';
   usePageTitle('Your account');
   return (
     <Frame>
@@ -30,7 +33,7 @@ export default function StandingScreen(): ReactNode {
           <EmptyState
             icon="account-lock-outline"
             title="Your account is suspended"
-            message={`A moderator suspended @${handle}. Your profile and content are hidden, and your listings, bids and unpaid orders were cancelled. Paid orders carry on.`}
+            message={`A moderator suspended @${handle}${why}Your profile and content are hidden, and your listings, bids and unpaid orders were cancelled. Paid orders carry on.`}
           />
         )}
         <Column gap="none">

@@ -1,6 +1,8 @@
+import { openingOf } from '@vitrine/domain/core/wording';
 import type { Conversation } from '@vitrine/domain/social/chat';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { RefusedMessages } from '@/components/chat/refused_messages';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/controls/button';
@@ -15,13 +17,11 @@ import { useInbox } from '@/hooks/chat/use_chat';
 import { useNavigate } from '@/hooks/use_navigate';
 import { shortAge } from '@/utils/age';
 
-const PREVIEW_LENGTH = 60;
 const CARD_NAMES = { listing: 'A listing', item: 'An item', collection: 'A collection', offer: 'An offer' };
 
 function preview({ lastMessage: last, other }: Conversation): string | undefined {
   if (!last) return undefined;
-  const words = [...last.text.replace(/\s+/g, ' ')];
-  const said = words.slice(0, PREVIEW_LENGTH).join('') + (words.length > PREVIEW_LENGTH ? '…' : '');
+  const said = openingOf(last.text);
   return (
     (last.senderId === other.id ? '' : 'You: ') +
     (said || (last.cardKind ? CARD_NAMES[last.cardKind] : 'A photo'))
@@ -38,6 +38,7 @@ export default function InboxScreen(): ReactNode {
     >
       <PagedList
         query={useInbox()}
+        header={<RefusedMessages />}
         render={(conversation) => (
           <ListRow
             label={conversation.other.handle}

@@ -1,18 +1,17 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { countOf } from '@vitrine/domain/core/wording';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CommentComposer, LiveStage } from '@/components/live/live_stage';
 import { Button } from '@/components/ui/controls/button';
+import { IconButton } from '@/components/ui/controls/icon_button';
 import { EmptyState } from '@/components/ui/feedback/empty_state';
 import { Loaded, shownData } from '@/components/ui/feedback/loaded';
 import { MoreButton } from '@/components/ui/overlays/menu';
 import { Screen } from '@/components/ui/layout/screen';
 import { useMe } from '@/hooks/accounts/use_session';
-import { announce, announceError } from '@/hooks/feedback';
-import { useEndLive, useLiveSession } from '@/hooks/live/use_live_session';
+import { shareLive } from '@/hooks/live/share_live';
+import { useHosting } from '@/hooks/live/use_hosting';
+import { useLiveSession, useRemovalNotice } from '@/hooks/live/use_live_session';
 import { useSafetyActions } from '@/hooks/people/use_safety_actions';
-import { confirm } from '@/hooks/use_confirm';
 import { useNavigate } from '@/hooks/use_navigate';
 import { space } from '@/theme/theme';
 import type { ScreenProps } from '@/types/screen_params';
@@ -21,37 +20,29 @@ export default function LiveScreen({ params: { id } }: ScreenProps<'Live'>): Rea
   const navigation = useNavigate();
   const myId = useMe().id;
   const query = useLiveSession(id);
-  const ending = useEndLive();
   const live = shownData(query);
   const isHost = live?.hostId === myId;
-  // A host who cannot reach the server still leaves, and the live then ends by itself.
-  const onAir = live?.status === 'live' && !ending.isError;
+  const hosting = useHosting(id, isHost ? live : undefined);
+  const onAir = isHost ? hosting.onAir : live?.status === 'live';
+  const removal = useRemovalNotice(id);
   const safety = useSafetyActions({ targetKind: 'live', targetId: id, userId: live?.hostId ?? myId });
-  const end = (): void => ending.mutate({ params: { id } }, { onError: announceError });
 
-  usePreventRemove(isHost && onAir, async () => {
-    if (
-      await confirm({
-        title: 'End your live?',
-        message: 'Leaving ends it for everyone.',
-        action: 'End live',
-        cancel: 'Stay',
-      })
-    )
-      end();
-  });
-
-  const finalPeak = isHost && !onAir ? live.viewerPeak : undefined;
-  useEffect(() => {
-    if (finalPeak === undefined) return;
-    announce(`Your live has ended. Its peak was ${countOf(finalPeak, 'viewer')}.`);
-    navigation.popTo('Tabs', { screen: 'Profile' });
-  }, [finalPeak, navigation]);
-
-  const actions = isHost ? (
-    <Button compact variant="danger" label="End" busy={ending.isPending} onPress={end} style={styles.end} />
-  ) : (
-    live && <MoreButton label="Live options" title="Live" actions={safety} />
+  if (removal) {
+    return (
+      <Screen editor title="Live">
+        <EmptyState icon="shield-alert-outline" title="You are off the air" message={removal} />
+      </Screen>
+    );
+  }
+  const actions = live && (
+    <>
+      {onAir && <IconButton icon="share-variant-outline" label="Share this live" onPress={() => shareLive(live)} />}
+      {isHost ? (
+        <Button compact variant="danger" label="End" busy={hosting.ending} onPress={hosting.end} style={styles.end} />
+      ) : (
+        <MoreButton label="Live options" title="Live" actions={safety} />
+      )}
+    </>
   );
   return (
     <Screen

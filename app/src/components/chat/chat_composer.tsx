@@ -81,6 +81,7 @@ export function ChatComposer({ conversationId, cardParams, onCardDone }: Props):
       )}
       <ComposerRow
         guarded
+        multiline
         label="Message"
         maxLength={MAX_MESSAGE_LENGTH}
         mayBeEmpty={Boolean(card ?? photo)}

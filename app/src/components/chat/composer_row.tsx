@@ -1,13 +1,12 @@
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
-import { useFieldStyles } from '@/components/ui/forms/field';
 import { IconButton } from '@/components/ui/controls/icon_button';
 import { Row } from '@/components/ui/layout/layout';
-import { Input } from '@/components/ui/forms/text_field';
 import { announceError } from '@/hooks/feedback';
 import { useLeaveGuard } from '@/hooks/use_leave_guard';
-import { raised, space } from '@/theme/theme';
+import { raised } from '@/theme/theme';
 import { createStyles } from '@/theme/use_theme';
+import { GrowingInput } from './growing_input';
 
 interface Props {
   label: string;
@@ -18,7 +17,7 @@ interface Props {
   /** Asks before typed text is left behind. */
   guarded?: boolean;
   leading?: ReactNode;
-  /** Takes line breaks, and grows with its text. */
+  /** Takes line breaks. */
   multiline?: boolean;
   /** The field takes the focus each time this changes. */
   focusFor?: string;
@@ -27,9 +26,6 @@ interface Props {
   /** If it rejects, the text comes back. */
   onSend(text: string): Promise<unknown>;
 }
-
-const linesFor = (text: string): number =>
-  Math.min(5, text.split('\n').length + Math.floor(text.length / 32));
 
 export function ComposerRow({
   label,
@@ -43,7 +39,6 @@ export function ComposerRow({
   above,
   onSend,
 }: Props): ReactNode {
-  const fieldStyles = useFieldStyles();
   const styles = useStyles();
   const [typed, setTyped] = useState('');
   // An attachment stays until its message is queued, and a second tap must not send it again.
@@ -77,21 +72,7 @@ export function ComposerRow({
       {above?.(typed, retype)}
       <Row style={styles.row}>
         {leading}
-        <Input
-          ref={input}
-          multiline={multiline}
-          numberOfLines={multiline ? linesFor(typed) : undefined}
-          aria-label={label}
-          placeholder={label}
-          value={typed}
-          maxLength={maxLength}
-          enterKeyHint="send"
-          submitBehavior="submit"
-          blurOnSubmit={false}
-          onChangeText={setTyped}
-          onSubmitEditing={send}
-          style={[fieldStyles.box, styles.input, multiline && styles.lines]}
-        />
+        <GrowingInput ref={input} label={label} value={typed} maxLength={maxLength} takesLineBreaks={multiline} onChangeText={setTyped} onSend={send} />
         <IconButton
           icon="send"
           label="Send"
@@ -106,8 +87,6 @@ export function ComposerRow({
 }
 
 const useStyles = createStyles((colors) => ({
-  row: { width: '100%' },
-  input: { flex: 1 },
-  lines: { paddingVertical: space.sm },
+  row: { width: '100%', alignItems: 'flex-end' },
   send: { ...raised(colors.trim), backgroundColor: colors.primary },
 }));

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PermissionDenied } from '@/components/media/permission_denied';
@@ -18,6 +19,7 @@ interface Props {
 
 export function LivePicture({ liveId, isHost, onRetry }: Props): ReactNode {
   const styles = useStyles();
+  const inFront = useIsFocused();
   const { stream, connected, error } = useLiveStream(liveId, isHost);
   if (error && /NotAllowed|Security/.test((error as Error).name))
     return <PermissionDenied permission="camera" onRetry={onRetry} />;
@@ -30,7 +32,7 @@ export function LivePicture({ liveId, isHost, onRetry }: Props): ReactNode {
   }
   return (
     <View style={[StyleSheet.absoluteFill, styles.stage]}>
-      {stream && <StreamView stream={stream} muted={isHost} />}
+      {stream && <StreamView stream={stream} muted={isHost || !inFront} isOwn={isHost} />}
       {!connected && (
         <Text role="status" weight="semibold" color="onCard" style={styles.status}>
           Connecting…

@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { lazy, Suspense, type ReactNode } from 'react';
+import { lazy, Suspense, useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 // Importing the package throws in Expo Go, where no stream is ever shown.
@@ -7,13 +7,21 @@ const NativeVideo = lazy(async () => ({ default: (await import('react-native-web
 
 export interface StreamViewProps {
   stream: MediaStream;
-  /** The host's own preview. A phone never plays its own microphone back. */
   muted: boolean;
+  /** The host's own preview. A phone never plays its own microphone back. */
+  isOwn: boolean;
 }
 
-export function StreamView({ stream }: StreamViewProps): ReactNode {
+function setAudible(stream: MediaStream, audible: boolean): void {
+  for (const track of stream.getAudioTracks()) track.enabled = audible;
+}
+
+export function StreamView({ stream, muted, isOwn }: StreamViewProps): ReactNode {
   // Nobody touches the screen during a live, and a phone that locks itself stops its camera.
   useKeepAwake();
+  useEffect(() => {
+    if (!isOwn) setAudible(stream, !muted);
+  }, [stream, muted, isOwn]);
   const url = (stream as MediaStream & { toURL(): string }).toURL();
   return (
     <Suspense>

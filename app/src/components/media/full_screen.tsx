@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OnAirBar } from '@/components/live/on_air_bar';
 import { IconButton } from '@/components/ui/controls/icon_button';
 import { Layer } from '@/components/ui/overlays/layer';
 import { Column, Row } from '@/components/ui/layout/layout';
@@ -27,6 +28,7 @@ export function FullScreen({ title, onClose, controls, children }: Props): React
         gap="none"
         style={[styles.stage, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
+        <OnAirBar />
         <Row gap="xs" style={styles.header}>
           <IconButton icon="close" label="Close" color="onCard" onPress={onClose} />
           <Text role="heading" size="title" weight="bold" color="onCard" numberOfLines={1}>

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { lazy, Suspense, useEffect, useId, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { create } from 'zustand';
 import { Icon } from '@/components/ui/icon';
 import { Photo } from '@/components/ui/photo';
 import { Tappable } from '@/components/ui/controls/tappable';
@@ -10,18 +11,24 @@ import type { VideoProps } from './video_surface';
 
 const VideoSurface = lazy(() => import('./video_surface'));
 
+/** The one player that may sound. */
+const useTapped = create<string | null>(() => null);
+
 interface Props extends VideoProps {
   posterUrl?: string | null;
   autoPlay?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-/** A poster until it is tapped. It stops when another screen covers it. */
+/** A poster until it is tapped. It stops when another starts, or another screen covers it. */
 export function VideoPlayer({ posterUrl, autoPlay = false, style, ...video }: Props): ReactNode {
   const styles = useStyles();
-  const [playing, setPlaying] = useState(autoPlay);
+  const id = useId();
+  const playing = useTapped((tapped) => tapped === id) || autoPlay;
   const inFront = useIsFocused();
-  if (playing && !inFront && !autoPlay) setPlaying(false);
+  useEffect(() => {
+    if (!inFront && useTapped.getState() === id) useTapped.setState(null, true);
+  }, [inFront, id]);
   return (
     <View style={[styles.stage, style]}>
       {playing && inFront ? (
@@ -29,7 +36,7 @@ export function VideoPlayer({ posterUrl, autoPlay = false, style, ...video }: Pr
           <VideoSurface {...video} />
         </Suspense>
       ) : (
-        <Tappable label="Play video" onPress={() => setPlaying(true)} style={styles.poster}>
+        <Tappable label="Play video" onPress={() => useTapped.setState(id, true)} style={styles.poster}>
           {posterUrl ? <Photo url={posterUrl} size="medium" style={StyleSheet.absoluteFill} /> : null}
           <View style={styles.play}>
             <Icon name="play" size={40} color="gold" />

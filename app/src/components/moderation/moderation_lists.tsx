@@ -66,7 +66,7 @@ export function ModerationRecord(): ReactNode {
   return (
     <PagedList
       query={useModerationRecord()}
-      render={(entry) => <RecordRow entry={entry} />}
+      render={(entry) => <RecordRow key={entry.id} entry={entry} />}
       empty={
         <EmptyState
           icon="history"

@@ -1,39 +1,24 @@
-import { targetNoun, type Decision, type QueuedReport, TARGETS } from '@vitrine/domain/safety/moderation';
+import { targetNoun, type QueuedReport } from '@vitrine/domain/safety/moderation';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/controls/button';
-import { Menu } from '@/components/ui/overlays/menu';
 import { announceError, announceSaved } from '@/hooks/feedback';
 import { useDecideReport } from '@/hooks/moderation/use_moderation';
-import { confirm } from '@/hooks/use_confirm';
 import { useNavigate } from '@/hooks/use_navigate';
 import { CaseCard } from './case_card';
+import { PenaltySheet, type Penalty } from './penalty_sheet';
 import { ReportedContent } from './reported_content';
-
-const DONE: Record<Decision['action'], string> = {
-  dismiss: 'Dismissed.',
-  remove: 'Removed.',
-  suspend: 'Suspended.',
-  remove_and_suspend: 'Removed and suspended.',
-};
 
 export function ReportCard({ report }: { report: QueuedReport }): ReactNode {
   const { id, targetKind, targetId, author, reporter } = report;
   const { navigate } = useNavigate();
   const decision = useDecideReport();
-  const [suspending, setSuspending] = useState(false);
+  const [penalty, setPenalty] = useState<Penalty>();
   const noun = targetNoun(targetKind);
 
-  async function decide(action: Decision['action']): Promise<void> {
-    const warning = {
-      title: `Remove this ${noun}?`,
-      message: `${TARGETS[targetKind].removal} Nobody can undo this.`,
-      action: 'Remove for good',
-      danger: true,
-    };
-    if ((action === 'remove' || action === 'remove_and_suspend') && !(await confirm(warning))) return;
-    await decision
-      .mutateAsync({ params: { id }, body: { action } })
-      .then(() => announceSaved(DONE[action]), announceError);
+  function dismiss(): Promise<void> {
+    return decision
+      .mutateAsync({ params: { id }, body: { action: 'dismiss' } })
+      .then(() => announceSaved('Dismissed.'), announceError);
   }
 
   const each = { grow: true, compact: true, needsNetwork: true, disabled: decision.isPending };
@@ -45,10 +30,10 @@ export function ReportCard({ report }: { report: QueuedReport }): ReactNode {
       complaint={report.reason}
       actions={
         <>
-          <Button {...each} variant="secondary" label="Dismiss" onPress={() => decide('dismiss')} />
-          <Button {...each} variant="danger" label="Remove" onPress={() => decide('remove')} />
+          <Button {...each} variant="secondary" label="Dismiss" onPress={dismiss} />
+          <Button {...each} variant="danger" label="Remove" onPress={() => setPenalty('remove')} />
           {!report.authorSuspended && (
-            <Button {...each} variant="danger" label="Suspend" onPress={() => setSuspending(true)} />
+            <Button {...each} variant="danger" label="Suspend" onPress={() => setPenalty('suspend')} />
           )}
         </>
       }
@@ -62,26 +47,9 @@ export function ReportCard({ report }: { report: QueuedReport }): ReactNode {
           onPress={() => navigate('Live', { id: targetId })}
         />
       )}
-      <Menu
-        open={suspending}
-        title={`Suspend @${author.handle}`}
-        onClose={() => setSuspending(false)}
-        actions={[
-          {
-            label: 'Suspend only',
-            hint: 'Hides all their content until you lift it, and cancels their listings, bids and unpaid orders.',
-            icon: 'account-lock-outline',
-            onPress: () => void decide('suspend'),
-          },
-          {
-            label: 'Suspend and remove',
-            hint: `The same, and this ${noun} does not come back.`,
-            icon: 'trash-can-outline',
-            danger: true,
-            onPress: () => void decide('remove_and_suspend'),
-          },
-        ]}
-      />
+      {penalty && (
+        <PenaltySheet penalty={penalty} reportId={id} handle={author.handle} targetKind={targetKind} onClose={() => setPenalty(undefined)} />
+      )}
     </CaseCard>
   );
 }

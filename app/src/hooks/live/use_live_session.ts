@@ -1,4 +1,5 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { notificationCreated } from '@vitrine/domain/core/notifications';
 import {
   joinLive,
   leaveLive,
@@ -12,7 +13,7 @@ import {
   type LiveSession,
 } from '@vitrine/domain/social/live';
 import { useEffect, useState } from 'react';
-import { queryKeyOf, useApiMutation, useApiQuery, type ApiMutation } from '@/hooks/use_api';
+import { queryKeyOf, useApiQuery } from '@/hooks/use_api';
 import { useServerEvent } from '@/hooks/use_server_event';
 import { send, whenConnected } from '@/services/api/socket';
 import { isRefusal } from '@/utils/request_error';
@@ -54,8 +55,13 @@ function keyOf(id: string): readonly unknown[] {
   return queryKeyOf(liveRoutes.get, { params: { id } });
 }
 
-export function useEndLive(): ApiMutation<typeof liveRoutes.end> {
-  return useApiMutation(liveRoutes.end);
+/** What a host is told when a moderator removes the live that they have open. */
+export function useRemovalNotice(liveId: string): string | undefined {
+  const [notice, setNotice] = useState<string>();
+  useServerEvent(notificationCreated, ({ kind, refId, text }) => {
+    if (kind === 'removed' && refId === liveId) setNotice(text);
+  });
+  return notice;
 }
 
 /** Newest first. */

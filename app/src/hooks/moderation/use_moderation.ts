@@ -3,10 +3,12 @@ import {
   moderationRoutes,
   type ModerationAction,
   type QueuedReport,
+  type SuspensionNotice,
 } from '@vitrine/domain/safety/moderation';
 import { orderRoutes, type Order } from '@vitrine/domain/market/orders';
 import { AREAS } from '@vitrine/domain/core/route';
-import { useApiMutation, useApiPages, type ApiMutation, type PagedQuery } from '@/hooks/use_api';
+import { useMe } from '@/hooks/accounts/use_session';
+import { useApiMutation, useApiPages, useApiQuery, type ApiMutation, type PagedQuery } from '@/hooks/use_api';
 
 /** Other moderators work on the same lists. */
 const fresh = { staleTime: 0 };
@@ -41,4 +43,8 @@ export function useLiftSuspension(): ApiMutation<typeof moderationRoutes.lift> {
 
 export function useModerationRecord(): PagedQuery<ModerationAction> {
   return useApiPages(moderationRoutes.record, {}, fresh);
+}
+
+export function useSuspensionNotice(): SuspensionNotice | undefined {
+  return useApiQuery(moderationRoutes.notice, useMe().suspended ? {} : null, fresh).data;
 }

@@ -1,7 +1,7 @@
 import { liveRoutes } from '@vitrine/domain/social/live';
 import { isRefusal } from '@/utils/request_error';
 import { call } from '@/services/api/http';
-import { loadWebRtc } from './webrtc';
+import { loadWebRtc, playAloud } from './webrtc';
 
 const RETRY_MS = 1000;
 const LOST_STATES = ['disconnected', 'failed', 'closed'];
@@ -56,6 +56,8 @@ async function stayConnected(
 export async function publishCamera(liveId: string, watcher: StreamWatcher): Promise<void> {
   const camera = await (await loadWebRtc()).mediaDevices.getUserMedia(CAMERA);
   try {
+    // Where a browser refuses, a phone leaves out the one track that it may not have.
+    if (camera.getVideoTracks().length === 0) throw Object.assign(new Error('The camera was denied.'), { name: 'NotAllowedError' });
     watcher.onStream(camera);
     await stayConnected('publish', liveId, watcher, (peer) => {
       for (const track of camera.getTracks())
@@ -68,6 +70,7 @@ export async function publishCamera(liveId: string, watcher: StreamWatcher): Pro
 
 export async function watchStream(liveId: string, watcher: StreamWatcher): Promise<void> {
   const { MediaStream } = await loadWebRtc();
+  const restoreSound = playAloud();
   await stayConnected('watch', liveId, watcher, (peer) => {
     const tracks: MediaStreamTrack[] = [];
     for (const kind of ['video', 'audio']) peer.addTransceiver(kind, { direction: 'recvonly' });
@@ -75,5 +78,5 @@ export async function watchStream(liveId: string, watcher: StreamWatcher): Promi
       tracks.push(track);
       watcher.onStream(new MediaStream(tracks));
     };
-  });
+  }).finally(restoreSound);
 }

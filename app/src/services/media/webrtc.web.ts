@@ -7,3 +7,8 @@ export function hasWebRtc(): boolean {
 export async function loadWebRtc(): Promise<WebRtc> {
   return { RTCPeerConnection, MediaStream, mediaDevices: navigator.mediaDevices };
 }
+
+/** A browser chooses the output itself. */
+export function playAloud(): () => void {
+  return () => undefined;
+}

@@ -1,5 +1,6 @@
 import type { Page, PageQuery } from '@vitrine/domain/core/common';
-import { LIVE_ABSENCE_MS, liveChanged, type LiveSession, type NewLive } from '@vitrine/domain/social/live';
+import { fillPath } from '@vitrine/domain/core/route';
+import { LIVE_ABSENCE_MS, LIVE_LINK, liveChanged, type LiveSession, type NewLive } from '@vitrine/domain/social/live';
 import { liveRelay } from '#adapters/live_relay.ts';
 import { userSummaryView } from '#features/accounts/public.ts';
 import { lockPair } from '#features/people/public.ts';
@@ -27,7 +28,7 @@ function liveView(ctx: Context, { absentAt, ...row }: lives.LiveRow): LiveSessio
     ...row,
     host: userSummaryView(ctx, row.host),
     startedAt: row.startedAt.toISOString(),
-    shareUrl: `${ctx.origin()}/app/lives/${row.id}`,
+    shareUrl: ctx.origin() + fillPath(LIVE_LINK, row),
   };
 }
 

@@ -1,10 +1,11 @@
+import { LIVE_LINK } from '@vitrine/domain/social/live';
 import { publicPageRoutes } from '@vitrine/domain/social/public_pages';
 import type { FastifyInstance } from 'fastify';
 import type { Config } from '../startup/config.ts';
 
 /** Exactly one id, so that a page's pictures still open in the browser. */
-const PAGES = Object.values(publicPageRoutes).map(({ page }) => ({
-  '/': page.path.replace(':id', '?'.repeat(36)),
+const PAGES = [...Object.values(publicPageRoutes).map(({ page }) => page.path), LIVE_LINK].map((path) => ({
+  '/': path.replace(':id', '?'.repeat(36)),
 }));
 
 /** Tells iOS and Android which app may open this server's public pages. Without its settings, none may. */

@@ -6,6 +6,7 @@ import { useNavigate } from '@/hooks/use_navigate';
 import { usePageTitle } from '@/hooks/use_page_title';
 import { BORDER, narrow, space } from '@/theme/theme';
 import { createStyles } from '@/theme/use_theme';
+import { OnAirBar } from '@/components/live/on_air_bar';
 import { IconButton } from '@/components/ui/controls/icon_button';
 import { AboveKeyboard, FieldScroll } from '@/components/ui/forms/keyboard';
 import { Column, Row } from './layout';
@@ -34,6 +35,7 @@ export function Frame({ header, footer, bottom, children }: FrameProps): ReactNo
   return (
     <View style={[styles.page, { paddingTop: insets.top }]}>
       <AboveKeyboard>
+        <OnAirBar />
         <SampleBanner />
         {header && (
           <Row gap="none" style={styles.header}>
