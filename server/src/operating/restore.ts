@@ -11,7 +11,7 @@ import type { Config } from '#platform/startup/config.ts';
 import { openDataDir } from '#platform/startup/data_dir.ts';
 import { migrate, migrationNames } from '#platform/database/migrate.ts';
 import { StartupError } from '#platform/startup/startup_error.ts';
-import { checkArchive, FILES, readArchive, tableEntry, type Manifest } from './archive.ts';
+import { checkArchive, FILES, readArchive, tableEntry, type Entry, type Manifest } from './archive.ts';
 import { connect } from './connection.ts';
 import type { Connection } from './dump_repository.ts';
 import * as dump from './dump_repository.ts';
@@ -46,24 +46,34 @@ async function requireKnown({ migrations }: Manifest, file: string): Promise<voi
   if (newer) throw new StartupError(`${file} comes from a later release (it has ${newer}). Upgrade Vitrine.`);
 }
 
-/** Builds the schema that the backup had, loads it, and then migrates it, all in one transaction. Resolves to how many accounts it deleted again. */
+/** Builds the schema that the backup had, and loads its rows and files as they were. Call it in a transaction. */
+export async function loadAsStored(
+  connection: Connection,
+  manifest: Manifest,
+  entries: AsyncIterable<Entry>,
+  put: FileStore['put'],
+): Promise<void> {
+  const tables = new Map(manifest.tables.map((table) => [tableEntry(table.name), table]));
+  await migrate(connection.db, manifest.migrations);
+  await dump.replaceRows(connection, async () => {
+    for await (const { name, content } of entries) {
+      const table = tables.get(name);
+      if (table) await pipeline(content, createGunzip(), dump.writeTable(connection, table));
+      else if (name.startsWith(FILES)) await put(name.slice(FILES.length), Readable.from(content));
+    }
+  });
+  await dump.restoreSequencesAndJobs(connection.db, manifest);
+}
+
+/** Loads the backup and brings it up to date, in one transaction. Resolves to how many accounts it deleted again. */
 function load(
   config: Config,
   { db, client }: Connection,
   { file, manifest, deletions }: { file: string; manifest: Manifest; deletions: Deletions },
   put: FileStore['put'],
 ): Promise<number> {
-  const tables = new Map(manifest.tables.map((table) => [tableEntry(table.name), table]));
   return db.transaction().execute(async (db) => {
-    await migrate(db, manifest.migrations);
-    await dump.replaceRows({ db, client }, async () => {
-      for await (const { name, content } of readArchive(file, config.BACKUP_PASSPHRASE)) {
-        const table = tables.get(name);
-        if (table) await pipeline(content, createGunzip(), dump.writeTable({ db, client }, table));
-        else if (name.startsWith(FILES)) await put(name.slice(FILES.length), Readable.from(content));
-      }
-    });
-    await dump.restoreSequencesAndJobs(db, manifest);
+    await loadAsStored({ db, client }, manifest, readArchive(file, config.BACKUP_PASSPHRASE), put);
     await migrate(db);
     await dump.renewCredentials(db);
     await updateInstallation(db, { store: placeOf(config) });

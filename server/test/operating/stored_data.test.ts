@@ -3,15 +3,9 @@ import { readFile } from 'node:fs/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { emptyTarget, restoreInto, ROOT } from '#test/operating.ts';
 import { ok, query, startTestServer } from '#test/server.ts';
+import { lasting, MEDIA_URL } from '../upgrade/old_release.ts';
 
 const STORED = `${ROOT}/server/test/fixtures/stored`;
-const MEDIA_URL = /\/media\/[^"]+/g;
-
-/** A port and a signature differ from run to run, and a video's name changes once it is compressed. */
-function lasting(reply) {
-  const written = JSON.stringify(reply).replaceAll(/localhost:\d+/g, 'localhost');
-  return JSON.parse(written.replaceAll(MEDIA_URL, (url) => url.split('/')[2]));
-}
 
 test.each(readdirSync(STORED))('what release %s stored opens whole', async (release) => {
   const { handle, replies } = JSON.parse(await readFile(`${STORED}/${release}/replies.json`, 'utf8'));
