@@ -95,6 +95,7 @@ export async function startServer(config: Config, logTo?: DestinationStream): Pr
     boss: createBoss(sidePool),
     io: createRealtime(app.server, eventBus, onDatabaseError),
     listeners: fromAreas((area) => area.listeners),
+    policies: Object.assign({}, ...areas.map((area) => area.policies)),
     resources: new Map(),
   };
   attachFileStore(ctx, files);

@@ -4,6 +4,7 @@ import type { Server } from 'socket.io';
 import type { Clock } from './clock.ts';
 import type { Config } from './startup/config.ts';
 import type { Db } from './database/connection.ts';
+import type { TablePolicy } from './database/policies.ts';
 
 /** Something that each running server has one of: an adapter, a worker pool, a cache. */
 export type Resources = Map<object, { value: unknown; close(): unknown }>;
@@ -26,6 +27,7 @@ export interface Context {
   boss: PgBoss;
   io: Server;
   listeners: readonly Listener[];
+  policies: Record<string, TablePolicy>;
   resources: Resources;
   /** Set inside a transaction: its parent context, and what waits for its commit. */
   pending?: { outside: Context; effects: ((ctx: Context) => unknown)[] };

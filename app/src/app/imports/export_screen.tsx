@@ -18,7 +18,7 @@ const KINDS: Choice<ExportKind>[] = [
     value: 'zip',
     icon: 'folder-zip-outline',
     label: 'Archive with photos',
-    hint: 'A ZIP to keep as a backup. Importing it brings everything back.',
+    hint: 'A ZIP to keep as a backup. Importing it brings your collections back.',
   },
   {
     value: 'xlsx',
@@ -61,6 +61,7 @@ export default function ExportScreen({ params: { collectionId } }: ScreenProps<'
           <Column grow>
             <Text size="small" color="muted">
               Exports include your private details, such as what you paid and where you keep things.
+              {!collectionId && kind === 'zip' && ' This archive also holds a copy of your Trash, posts, chats and orders.'}
             </Text>
           </Column>
         </Row>

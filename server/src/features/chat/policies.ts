@@ -12,7 +12,7 @@ export const policies: Policies = {
     onItemDeletion: { kept: 'A card is looked up when read, and drops out.' },
     onAccountDeletion: 'cascade',
     onBlock: 'hidden',
-    inExport: { by: ['senderId', 'recipientId'], omit: ['linkKey'] },
+    inExport: { by: ['senderId', 'recipientId'], omit: ['linkKey'], from: 'senderId' },
     looseIds: { cardId: ['listings', 'items', 'collections'] },
   },
 };

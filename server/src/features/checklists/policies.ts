@@ -11,7 +11,7 @@ const partOfChecklist = {
 export const policies: Policies = {
   checklists: { ...partOfChecklist, inExport: { by: ['makerId'] } },
   checklistRevisions: partOfChecklist,
-  checklistEntries: partOfChecklist,
+  checklistEntries: { ...partOfChecklist, inExport: { under: 'checklists', on: 'checklistId' } },
   checklistTrackers: {
     onItemDeletion: 'unrelated',
     onAccountDeletion: 'cascade',

@@ -6,4 +6,5 @@ export { damagedPhoto, readPhoto, type Photo } from './photo_reading.ts';
 export { keepAsUploads, readStoredPhoto, storePhoto } from './photo_service.ts';
 export { revokeMedia } from './repository.ts';
 export { claimMedia, claimPhotoId } from './service.ts';
+export { storedVideos } from './stored_videos.ts';
 export { attachmentView } from './views.ts';

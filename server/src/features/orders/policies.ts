@@ -9,7 +9,7 @@ const RECORD = {
 export const policies: Policies = {
   orders: {
     ...RECORD,
-    inExport: { by: ['buyerId', 'sellerId'], omit: ['clientSecret', 'shipTo'] },
+    inExport: { by: ['buyerId', 'sellerId'], omit: ['clientSecret'], onlyFor: ['shipTo', 'buyerId'] },
     looseIds: { offerId: ['offers'], partnerId: ['orders'], buyerId: ['users'], sellerId: ['users'] },
   },
   orderLines: {

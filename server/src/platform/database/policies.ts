@@ -10,11 +10,18 @@ type OnDeletion = 'cascade' | 'unrelated' | { removedBy: string } | { kept: stri
 /** `hidden`: every read goes through `personVisible`. `removed`: by a listener. `unrelated`: no other user reads them. */
 type OnBlock = 'hidden' | 'removed' | 'unrelated' | { kept: string };
 
+export interface ExportedRows<Column> {
+  omit?: Column[];
+  /** A column that only one party gets, with the column that names that party. */
+  onlyFor?: [secret: Column, party: Column];
+  /** A row is left out while the person whom this column names is hidden from the user. */
+  from?: Column;
+}
+
 /** The rows whose `by` columns name the user are theirs to take away. `archive`: they are in the collections' archive.
  * `under`: the rows whose `on` column names such a row of that table. */
 type InExport<Column> =
-  | { by: Column[]; omit?: Column[] }
-  | { under: keyof Tables; on: Column; omit?: Column[] }
+  | (ExportedRows<Column> & ({ by: Column[] } | { under: keyof Tables; on: Column }))
   | 'archive'
   | { leftOut: string };
 

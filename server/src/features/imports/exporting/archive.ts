@@ -11,6 +11,7 @@ import {
 import { readStoredPhoto } from '#features/media/public.ts';
 import type { Context } from '#platform/context.ts';
 import { ARCHIVE, type ArchivedCollection } from '../own_format.ts';
+import { accountFiles } from './account.ts';
 import { csvChunks } from './csv.ts';
 import { pagesOfRows, photoPath } from './rows.ts';
 
@@ -39,7 +40,7 @@ function manifest(collections: StoredCollection[]): Buffer {
 }
 
 /** Adds one file after another, each as the download takes it, so that one photo at most is in memory. */
-export function archiveStream(ctx: Context, collections: StoredCollection[]): Readable {
+export function archiveStream(ctx: Context, collections: StoredCollection[], accountId?: string): Readable {
   const zip = new ZipFile();
   const output = zip.outputStream as Readable;
   const abandoned = new AbortController();
@@ -66,6 +67,8 @@ export function archiveStream(ctx: Context, collections: StoredCollection[]): Re
     const pockets: Placement[][] = [];
     for (const id of ids) pockets.push(await placedBetween(ctx.db, id, 0, MAX_POCKET));
     await add(ARCHIVE.pockets, [Buffer.from(JSON.stringify(pockets.flat()))], true);
+    for await (const { name, content, compress } of accountId ? accountFiles(ctx, accountId, photoIds) : [])
+      await add(name, content, compress);
     for (const id of photoIds) {
       const photo = await readStoredPhoto(ctx, id, 'large');
       if (photo) await add(photoPath(id), [photo], false);

@@ -12,6 +12,8 @@ import { pagesOfRows } from './rows.ts';
 export interface Exported {
   name: string;
   collections: StoredCollection[];
+  /** With it, an archive holds the rest of the account too. */
+  accountId?: string;
 }
 
 /** One collection or, without an id, all of the owner's. */
@@ -21,17 +23,17 @@ export async function chooseExported(
   collectionId?: string,
 ): Promise<Exported> {
   if (!collectionId)
-    return { name: 'All collections', collections: await listOwnCollections(ctx.db, ownerId) };
+    return { name: 'All collections', collections: await listOwnCollections(ctx.db, ownerId), accountId: ownerId };
   const collection = await requireOwnCollection(ctx, ownerId, collectionId);
   return { name: collection.name, collections: [collection] };
 }
 
 export async function exportStream(
   ctx: Context,
-  { collections }: Exported,
+  { collections, accountId }: Exported,
   format: ExportFormat,
 ): Promise<Readable> {
-  if (format === 'zip') return (await import('./archive.ts')).archiveStream(ctx, collections);
+  if (format === 'zip') return (await import('./archive.ts')).archiveStream(ctx, collections, accountId);
   const pages = pagesOfRows(ctx, collections);
   return format === 'xlsx'
     ? (await import('./xlsx.ts')).xlsxStream(pages)
