@@ -32,7 +32,7 @@ test('someone who is leaving takes their posts, chats, orders and Trash, with th
   await write(ann, seller, 'Is it mint?');
   await write(seller, ann, 'It is.');
   await write(seller, bob, 'Not hers');
-  const [kept, dropped] = [await ann.addCollection(), await ann.addCollection({ name: 'Old box' })];
+  const [kept, dropped] = await Promise.all(['Binder', 'Old box'].map((name) => ann.addCollection({ name, visibility: 'private' })));
   const trashed = await ann.addItem(kept.id, { title: 'Ash Moth', private: { note: 'From Dad' } });
   await ann.addItem(kept.id, { title: 'Still here' });
   await ann.addItem(dropped.id, { title: 'Dune Coil' });

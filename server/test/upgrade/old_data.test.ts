@@ -22,7 +22,7 @@ test('everything is there, under the same sessions and photo URLs', async () => 
   const urls = new Set(JSON.stringify(replies).match(MEDIA_URL));
   expect(urls.size).toBeGreaterThan(2);
   for (const url of urls) expect((await ok(server.nobody.get(url))).length).toBeGreaterThan(0);
-  expect((await read('/search?q=harpy')).items).toMatchObject([{ title: 'Night Harpy' }]);
+  expect((await read('/me/items?q=harpy')).items).toMatchObject([{ title: 'Night Harpy' }]);
 });
 
 test('its bulk changes can be undone, and its Trash restored', async () => {

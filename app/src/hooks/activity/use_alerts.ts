@@ -34,6 +34,8 @@ export function useAlerts(): void {
     const inFront = navigator?.getCurrentRoute() as { name: string; params?: { id?: string } } | undefined;
     // Checkout turns into the paid order, or says that it has ended.
     if (inFront?.name.endsWith('Checkout') && alert.kind === 'order_update') return;
+    // The whole app changes, and says why.
+    if (alert.kind === 'standing') return;
     // An open chat or order already shows the news; a lost lead is worth saying anywhere.
     if (inFront?.params?.id !== alert.refId)
       announce(alert.text, { label: 'View', onPress: () => open(alert) });
