@@ -128,7 +128,10 @@ test('an alert opens its own chat, and the draft stays with the first', async ({
   await expect(field(page, 'Message')).toHaveValue('For Bo only');
 });
 
-test('a message that was pending when its sender was blocked says "Not sent", also in the inbox', async ({ server, open }) => {
+test('a message that was pending when its sender was blocked says "Not sent", also in the inbox', async ({
+  server,
+  open,
+}) => {
   const [ann, bo] = [await server.signUp('ann'), await server.signUp('bo')];
   const { id } = await ok(ann.post('/conversations', { userId: bo.id }));
   const page = await open(ann, `chats/${id}`);
@@ -149,7 +152,10 @@ test('a message that was pending when its sender was blocked says "Not sent", al
   await expect(button(page, 'Not sent')).toBeHidden();
 });
 
-test('messages that have arrived can be read offline, though their chat was never opened', async ({ server, open }) => {
+test('messages that have arrived can be read offline, though their chat was never opened', async ({
+  server,
+  open,
+}) => {
   const [ann, bo, cy] = [await server.signUp('ann'), await server.signUp('bo'), await server.signUp('cy')];
   async function write(sender, text) {
     const { id } = await ok(sender.post('/conversations', { userId: ann.id }));
@@ -173,7 +179,10 @@ test('messages that have arrived can be read offline, though their chat was neve
   await expect(button(page, cy.handle)).toBeVisible();
 
   await page.context().setOffline(true);
-  for (const [sender, text] of [[bo, 'Table nine'], [cy, 'Hall two']]) {
+  for (const [sender, text] of [
+    [bo, 'Table nine'],
+    [cy, 'Hall two'],
+  ]) {
     await button(page, sender.handle).click();
     await expect(field(page, 'Message')).toBeVisible();
     await expect(shown(page, text)).toBeVisible();
@@ -181,7 +190,10 @@ test('messages that have arrived can be read offline, though their chat was neve
   }
 });
 
-test('the composer grows with a long message, keeps its lines, and shrinks once it is sent', async ({ server, open }) => {
+test('the composer grows with a long message, keeps its lines, and shrinks once it is sent', async ({
+  server,
+  open,
+}) => {
   const [ann, bo] = [await server.signUp('ann'), await server.signUp('bo')];
   const { id } = await ok(ann.post('/conversations', { userId: bo.id }));
   const page = await open(ann, `chats/${id}`);

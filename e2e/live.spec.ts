@@ -39,7 +39,10 @@ test("one browser goes live and another decodes its camera's frames", async ({ s
   await expect(shown(viewer, 'This live has ended')).toBeVisible();
 });
 
-test('a host shares the link, reads a message under a LIVE bar, and ends the live from there', async ({ server, open }) => {
+test('a host shares the link, reads a message under a LIVE bar, and ends the live from there', async ({
+  server,
+  open,
+}) => {
   const [host, fan] = [await server.signUp('ink_ray'), await server.signUp('mara')];
   const studio = await open(host, 'go-live');
   await studio.context().grantPermissions(['clipboard-read', 'clipboard-write', 'camera', 'microphone']);

@@ -37,7 +37,14 @@ test('a browser that release 0.1 left with unsent drafts and messages sends them
     const withPhoto = { condition: 'good', photoUrls: { length: 1 } };
     await expect
       .poll(() => list(`/collections/${ids.binder}/items?q=fair`))
-      .toMatchObject([{ ...withPhoto, title: 'Fair find', tags: ['holo'], private: { pricePaidCents: 450, currency: 'EUR' } }]);
+      .toMatchObject([
+        {
+          ...withPhoto,
+          title: 'Fair find',
+          tags: ['holo'],
+          private: { pricePaidCents: 450, currency: 'EUR' },
+        },
+      ]);
 
     await page.goto(`/app/item-editor?collectionId=${ids.binder}`);
     await expect(field(page, 'Title')).toHaveValue('Half typed');

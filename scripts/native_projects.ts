@@ -63,4 +63,7 @@ assert.match(manifest, /autoVerify="true".*android:host="vitrine\.example\.org" 
 assert.match(manifest, /android:allowBackup="false"/);
 assert.match(read('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=256$/m);
 assert.match(read('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml'), /<monochrome /);
-assert.match(read('android/app/src/main/java/org/example/vitrine/MainApplication.kt'), /super\.onCreate\(\).*USAGE_MEDIA/s);
+assert.match(
+  read('android/app/src/main/java/org/example/vitrine/MainApplication.kt'),
+  /super\.onCreate\(\).*USAGE_MEDIA/s,
+);

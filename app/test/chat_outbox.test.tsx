@@ -53,9 +53,15 @@ test('a refused message is kept with its reason, and does not hold up the next',
   const stop = runOutbox(me.id, ({ text }) => delivered.push(text));
   await queueMessage(me.id, { conversationId: 'c', text: 'This one?', itemId: 'i' });
   await queueMessage(me.id, { conversationId: 'c', text: 'Hello?' });
-  await waitFor(() => expect(useOutbox.getState().queue).toMatchObject([{ refusal: expect.stringContaining('no longer available') }]), {
-    timeout: 60_000,
-  });
+  await waitFor(
+    () =>
+      expect(useOutbox.getState().queue).toMatchObject([
+        { refusal: expect.stringContaining('no longer available') },
+      ]),
+    {
+      timeout: 60_000,
+    },
+  );
   expect(delivered).toEqual(['Hello?']);
   stop();
 });

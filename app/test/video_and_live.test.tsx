@@ -8,7 +8,13 @@ import { StoryCapture } from '@/components/stories/story_capture';
 import { askForVideo } from '@/hooks/media/videos';
 import { answerWith, me, renderSignedIn } from './support/render';
 
-const mockPhone = { camera: true, microphone: true, peers: [], track: { stop: jest.fn() }, recordAsync: jest.fn() };
+const mockPhone = {
+  camera: true,
+  microphone: true,
+  peers: [],
+  track: { stop: jest.fn() },
+  recordAsync: jest.fn(),
+};
 
 jest.mock('expo-image-picker', () => ({
   VideoExportPreset: {},
@@ -33,7 +39,11 @@ jest.mock('react-native-incall-manager', () => ({ start: jest.fn(), stop: jest.f
 jest.mock('react-native-webrtc', () => ({
   RTCView: ({ streamURL }) => require('react').createElement('View', { testID: streamURL }),
   mediaDevices: {
-    getUserMedia: async () => ({ toURL: () => 'own-camera', getTracks: () => [mockPhone.track], getVideoTracks: () => (mockPhone.camera ? [mockPhone.track] : []) }),
+    getUserMedia: async () => ({
+      toURL: () => 'own-camera',
+      getTracks: () => [mockPhone.track],
+      getVideoTracks: () => (mockPhone.camera ? [mockPhone.track] : []),
+    }),
   },
   MediaStream: function (tracks) {
     return { toURL: () => 'their-camera', getAudioTracks: () => tracks };
@@ -125,7 +135,9 @@ test('a host whose phone gives sound but no camera is asked for it, and publishe
   NativeModules.WebRTCModule = {};
   mockPhone.camera = false;
   answerWith(serverIn('lan'));
-  await renderSignedIn(<LiveStage live={{ id: 'l', source: 'camera', viewerCount: 0, viewerPeak: 0 }} isHost />);
+  await renderSignedIn(
+    <LiveStage live={{ id: 'l', source: 'camera', viewerCount: 0, viewerPeak: 0 }} isHost />,
+  );
   await screen.findByText('No access to the camera', {}, patiently);
   expect(mockPhone.peers).toEqual([]);
 });

@@ -72,7 +72,10 @@ function allEntries<Entry>(data: InfiniteData<Page<Entry>, string | undefined>):
 export function pagesOf<R extends Route>(
   route: R,
   input: RouteInput<R> | null,
-): Omit<UseInfiniteQueryOptions<Page<EntryOf<R>>, Error, never, QueryKey, string | undefined>, 'select' | 'staleTime'> {
+): Omit<
+  UseInfiniteQueryOptions<Page<EntryOf<R>>, Error, never, QueryKey, string | undefined>,
+  'select' | 'staleTime'
+> {
   return {
     queryKey: [...queryKeyOf(route, input), 'pages'],
     enabled: input !== null,

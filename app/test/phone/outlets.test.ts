@@ -34,7 +34,10 @@ test('the share menu gets the link where this platform reads it, and closing it 
 test('a picture is shared as a local file, which replaces an earlier one of its name', async () => {
   await savePicture('https://vitrine.example.org/picture.jpg', 'mara.jpg');
   expect(File.downloadFileAsync.mock.lastCall[2]).toEqual({ idempotent: true });
-  expect(shareAsync).toHaveBeenCalledWith('file:///cache/mara.jpg', { mimeType: 'image/jpeg', UTI: 'public.jpeg' });
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/mara.jpg', {
+    mimeType: 'image/jpeg',
+    UTI: 'public.jpeg',
+  });
 });
 
 test.each([

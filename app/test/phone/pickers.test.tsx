@@ -39,7 +39,14 @@ describe('the system pickers', () => {
     ImagePicker.launchImageLibraryAsync.mockResolvedValue({
       canceled: false,
       assets: [
-        { uri: 'file:///a.heic', width: 3024, height: 4032, type: 'image', fileName: 'IMG_1.HEIC', mimeType: 'image/heic' },
+        {
+          uri: 'file:///a.heic',
+          width: 3024,
+          height: 4032,
+          type: 'image',
+          fileName: 'IMG_1.HEIC',
+          mimeType: 'image/heic',
+        },
         { uri: 'file:///b.jpg', width: 640, height: 480, type: null, fileName: null, assetId: null },
       ],
     });
@@ -55,7 +62,11 @@ describe('the system pickers', () => {
   test('give nothing when the person backs out', async () => {
     ImagePicker.requestCameraPermissionsAsync.mockResolvedValue(GRANTED);
     ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue(GRANTED);
-    for (const picker of [ImagePicker.launchCameraAsync, ImagePicker.launchImageLibraryAsync, getDocumentAsync])
+    for (const picker of [
+      ImagePicker.launchCameraAsync,
+      ImagePicker.launchImageLibraryAsync,
+      getDocumentAsync,
+    ])
       picker.mockResolvedValue(BACKED_OUT);
     const chosen = [choosePhotos('camera', 1), choosePhotos('library', 1), chooseVideo(), chooseDocument()];
     expect(await Promise.all(chosen)).toEqual([[], [], null, undefined]);
@@ -85,7 +96,8 @@ describe('the system pickers', () => {
 
 test('the camera recovers from a denial, a failed start and a failed shot, and shoots only when ready', async () => {
   const onPhoto = jest.fn();
-  const press = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }, patiently));
+  const press = async (name) =>
+    fireEvent.press(await screen.findByRole('button', { name, disabled: false }, patiently));
   const viewfinder = async () => (await screen.findByTestId('viewfinder', {}, patiently)).props;
   mockCamera.permission = DENIED;
   await renderSignedIn(<CameraCapture onPhoto={onPhoto} onDone={jest.fn()} />);

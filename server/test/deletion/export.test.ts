@@ -32,7 +32,9 @@ test('someone who is leaving takes their posts, chats, orders and Trash, with th
   await write(ann, seller, 'Is it mint?');
   await write(seller, ann, 'It is.');
   await write(seller, bob, 'Not hers');
-  const [kept, dropped] = await Promise.all(['Binder', 'Old box'].map((name) => ann.addCollection({ name, visibility: 'private' })));
+  const [kept, dropped] = await Promise.all(
+    ['Binder', 'Old box'].map((name) => ann.addCollection({ name, visibility: 'private' })),
+  );
   const trashed = await ann.addItem(kept.id, { title: 'Ash Moth', private: { note: 'From Dad' } });
   await ann.addItem(kept.id, { title: 'Still here' });
   await ann.addItem(dropped.id, { title: 'Dune Coil' });
@@ -49,8 +51,12 @@ test('someone who is leaving takes their posts, chats, orders and Trash, with th
     'trash/collections.json': [{ name: 'Old box' }],
     'trash/items.json': [{ title: 'Ash Moth', private: { note: 'From Dad' } }, { title: 'Dune Coil' }],
   });
-  expect(files['account/people.json'].map(({ handle }) => handle).sort()).toEqual([ann.handle, seller.handle].sort());
-  const named = ['trash/items.json', 'account/orderLines.json'].map((name) => `photos/${files[name][0].photoIds[0]}.webp`);
+  expect(files['account/people.json'].map(({ handle }) => handle).sort()).toEqual(
+    [ann.handle, seller.handle].sort(),
+  );
+  const named = ['trash/items.json', 'account/orderLines.json'].map(
+    (name) => `photos/${files[name][0].photoIds[0]}.webp`,
+  );
   expect(Object.keys(files)).toEqual(expect.arrayContaining([...named, `videos/${url.split('/')[2]}.mp4`]));
 
   const again = await ok(bob.upload('/imports', await ok(ann.get('/me/export?format=zip')), 'all.zip'));
@@ -66,7 +72,9 @@ test('an export shows no more than the app: no buyer’s address or secret, and 
   const files = await exportOf(seller);
   expect(files['account/orders.json']).toHaveLength(1);
   const everything = JSON.stringify(files);
-  expect([TEST_ADDRESS.line1, clientSecret, 'Before the block'].filter((text) => everything.includes(text))).toEqual([]);
+  expect(
+    [TEST_ADDRESS.line1, clientSecret, 'Before the block'].filter((text) => everything.includes(text)),
+  ).toEqual([]);
 });
 
 test('a table of many batches comes whole and in order', async () => {

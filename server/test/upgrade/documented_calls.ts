@@ -1,7 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { ApiClient } from '#local/api_client.ts';
 
-const SHIP_TO = { name: 'Bo Lee', line1: '1 Main St', city: 'Salem', region: 'OR', postalCode: '97301', country: 'US' };
+const SHIP_TO = {
+  name: 'Bo Lee',
+  line1: '1 Main St',
+  city: 'Salem',
+  region: 'OR',
+  postalCode: '97301',
+  country: 'US',
+};
 
 /**
  * A program written to release 0.1's docs. It leaves one of every kind of thing behind, much of it unfinished, and
@@ -33,20 +40,34 @@ export async function makeDocumentedCalls(origin, { photo, clip }) {
   const { url } = await ann.upload('/media', photo);
   const card = { category: 'trading_cards', condition: 'near_mint', photoUrls: [url] };
   const add = (title, more = {}) =>
-    ann('POST /items', { ...card, collectionId: doubles.id, title, ...more }, { 'idempotency-key': encodeURI(title) });
+    ann(
+      'POST /items',
+      { ...card, collectionId: doubles.id, title, ...more },
+      { 'idempotency-key': encodeURI(title) },
+    );
   const drifter = await add('Tide Drifter #2', { quantity: 4, details: { set: 'Tides' } });
   await add('Tide Drifter #2', { quantity: 4, details: { set: 'Tides' } });
   await add('Tide Drifter #2', { quantity: 5 });
   const prized = await add('リーフ King #12', {
     collectionId: binder.id,
     tags: ['foil'],
-    private: { pricePaidCents: 1250, valueCents: 4000, currency: 'EUR', acquiredOn: '2019-02-28', location: 'Box 2' },
+    private: {
+      pricePaidCents: 1250,
+      valueCents: 4000,
+      currency: 'EUR',
+      acquiredOn: '2019-02-28',
+      location: 'Box 2',
+    },
   });
   await ann('POST /collections', { name: 'doubles', mode: 'for_sale' });
   await ann(`GET /collections/${doubles.id}/items?q=tide&sort=title`);
   await ann(`GET /items/${drifter.id}?as=visitor`);
   for (const query of ['', key]) await bob(`GET /items/${prized.id}${query}`);
-  for (const path of [`users/${ann.id}/follow`, `collections/${binder.id}/follow${key}`, `items/${drifter.id}/like`])
+  for (const path of [
+    `users/${ann.id}/follow`,
+    `collections/${binder.id}/follow${key}`,
+    `items/${drifter.id}/like`,
+  ])
     await bob(`PUT /${path}`);
   await bob('GET /search?q=drfiter');
   await ann('POST /items/matches', { title: 'Tide Drifter #2', details: { set: 'Tides' } });
@@ -56,7 +77,12 @@ export async function makeDocumentedCalls(origin, { photo, clip }) {
   await ann(`DELETE /sales/${sale.id}`);
   await ann(`POST /items/${drifter.id}/sales`, { kind: 'traded', soldOn: '2024-03-13' });
   const matching = { collectionId: doubles.id, set: 'Tides' };
-  const spares = await ann('POST /items/bulk', { action: 'move', matching, collectionId: binder.id, sparesOnly: true });
+  const spares = await ann('POST /items/bulk', {
+    action: 'move',
+    matching,
+    collectionId: binder.id,
+    sparesOnly: true,
+  });
   const edit = await ann('POST /items/bulk', {
     action: 'edit',
     ids: [prized.id],
@@ -76,11 +102,13 @@ export async function makeDocumentedCalls(origin, { photo, clip }) {
   await ann(`POST /imports/${imported.id}/run`, {});
   calls.at(-1).body = null;
   while ((await ann.client.get(`/imports/${imported.id}`)).body.status === 'running') await sleep(100);
-  for (const format of ['csv', 'xlsx', 'zip']) await ann(`GET /collections/${binder.id}/export?format=${format}`);
+  for (const format of ['csv', 'xlsx', 'zip'])
+    await ann(`GET /collections/${binder.id}/export?format=${format}`);
 
   await ann('POST /payouts/link', { country: 'US' });
   await ann('POST /local/payouts/complete');
-  const list = async (title, terms) => ann('POST /listings', { itemId: (await add(title)).id, shippingCents: 400, ...terms });
+  const list = async (title, terms) =>
+    ann('POST /listings', { itemId: (await add(title)).id, shippingCents: 400, ...terms });
   const auction = await list('Ember Wyvern', { type: 'auction', startBidCents: 1000, durationDays: 3 });
   for (const amountCents of [900, 1200]) await bob(`POST /listings/${auction.id}/bids`, { amountCents });
   const orders = {};
@@ -99,12 +127,33 @@ export async function makeDocumentedCalls(origin, { photo, clip }) {
     media: [{ url: video.url, kind: 'video' }],
     taggedItemIds: [drifter.id],
   });
-  const story = await ann('POST /stories', { mediaUrl: (await ann.upload('/media', photo)).url, kind: 'photo' });
+  const story = await ann('POST /stories', {
+    mediaUrl: (await ann.upload('/media', photo)).url,
+    kind: 'photo',
+  });
   await bob('POST /reports', { targetKind: 'story', targetId: story.id, reason: 'Not her photo' });
   const chat = await bob('POST /conversations', { userId: ann.id });
-  await bob(`POST /conversations/${chat.id}/messages`, { clientId: 'one', text: 'Still for sale?', itemId: drifter.id });
+  await bob(`POST /conversations/${chat.id}/messages`, {
+    clientId: 'one',
+    text: 'Still for sale?',
+    itemId: drifter.id,
+  });
 
-  const things = { ann, bob, doubles, binder, box, drifter, prized, trashed, imported, previewed, auction, post, chat };
+  const things = {
+    ann,
+    bob,
+    doubles,
+    binder,
+    box,
+    drifter,
+    prized,
+    trashed,
+    imported,
+    previewed,
+    auction,
+    post,
+    chat,
+  };
   return {
     calls,
     tokens: { ann: ann.client.token, bob: bob.client.token },
@@ -117,8 +166,18 @@ export async function makeDocumentedCalls(origin, { photo, clip }) {
 /** What shows Ann everything that the calls left. */
 export function pathsToRead({ ids, orders }) {
   return [
-    ...['/me', '/me/stats', '/me/bulk-actions', '/trash', '/stories', '/notifications', '/activity?segment=sold'],
-    ...[ids.doubles, ids.binder].flatMap((id) => ['', '/items', '/stats'].map((part) => `/collections/${id}${part}`)),
+    ...[
+      '/me',
+      '/me/stats',
+      '/me/bulk-actions',
+      '/trash',
+      '/stories',
+      '/notifications',
+      '/activity?segment=sold',
+    ],
+    ...[ids.doubles, ids.binder].flatMap((id) =>
+      ['', '/items', '/stats'].map((part) => `/collections/${id}${part}`),
+    ),
     ...Object.values(orders).map((id) => `/orders/${id}`),
     `/users/${ids.ann}/collections`,
     `/items/${ids.drifter}/sales`,

@@ -70,7 +70,11 @@ try {
   const photo = await drawArtwork(1, 'trading_cards', 120);
   writeFileSync(`${folder}/photo.jpg`, photo);
   const world = await makeDocumentedCalls(server.url, { photo, clip: readFileSync(`${fixtures}/clip.mp4`) });
-  const page = await browser.newPage({ baseURL: server.url, viewport: PHONE_VIEWPORT, serviceWorkers: 'block' });
+  const page = await browser.newPage({
+    baseURL: server.url,
+    viewport: PHONE_VIEWPORT,
+    serviceWorkers: 'block',
+  });
   await leaveUnsentWork(page, world, photo);
   keep('browser.json', await page.evaluate(readBrowserStorage));
 
@@ -78,7 +82,9 @@ try {
   const replies = {};
   for (const path of pathsToRead(world)) replies[path] = await ok(ann.get(path));
   const { paths } = await ok(ann.get('/openapi.json'));
-  const routes = Object.entries(paths).flatMap(([path, methods]) => Object.keys(methods).map((method) => [method, path]));
+  const routes = Object.entries(paths).flatMap(([path, methods]) =>
+    Object.keys(methods).map((method) => [method, path]),
+  );
   keep('world.json', { ...world, replies, routes });
   execFileSync(process.execPath, [`${release}/server/src/cli.ts`, 'backup', `${folder}/backup.tar`], {
     env: { ...process.env, DATA_DIR: server.dataDir },

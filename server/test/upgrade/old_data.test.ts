@@ -13,7 +13,8 @@ const server = await serverForFile(settings);
 const { ids, undoIds, orders, tokens, replies } = oldWorld;
 const [ann, bob] = [tokens.ann, tokens.bob].map((token) => new ApiClient(server.url, token));
 const read = (path) => ok(ann.get(path));
-const titlesIn = async (id) => (await read(`/collections/${id}/items?sort=title`)).items.map(({ title }) => title);
+const titlesIn = async (id) =>
+  (await read(`/collections/${id}/items?sort=title`)).items.map(({ title }) => title);
 
 test('everything is there, under the same sessions and photo URLs', async () => {
   const now = {};
@@ -28,8 +29,14 @@ test('everything is there, under the same sessions and photo URLs', async () => 
 test('its bulk changes can be undone, and its Trash restored', async () => {
   for (const id of Object.values(undoIds).reverse()) await ok(ann.post(`/me/bulk-actions/${id}/undo`));
   expect(await read(`/items/${ids.drifter}`)).toMatchObject({ quantity: 3, collectionId: ids.doubles });
-  expect(await read(`/items/${ids.prized}`)).toMatchObject({ year: null, private: { location: 'Box 2', valueCents: 4000 } });
-  expect([await titlesIn(ids.binder), await titlesIn(ids.box)]).toEqual([['リーフ King #12'], ['Frost Golem']]);
+  expect(await read(`/items/${ids.prized}`)).toMatchObject({
+    year: null,
+    private: { location: 'Box 2', valueCents: 4000 },
+  });
+  expect([await titlesIn(ids.binder), await titlesIn(ids.box)]).toEqual([
+    ['リーフ King #12'],
+    ['Frost Golem'],
+  ]);
   await ok(ann.post('/items/bulk', { action: 'restore', ids: [ids.trashed] }));
   expect(await titlesIn(ids.doubles)).toContain('Ash Moth');
 });
@@ -50,7 +57,12 @@ test('its checkout is paid, its auction is won, and every order is delivered and
   await ok(bob.post(`/orders/${orders.paid}/receive`));
   await server.advance(15 * DAY);
   const finished = { status: 'delivered', payoutStatus: 'released' };
-  expect(await activity(ann, 'sold')).toMatchObject([{ ...finished, title: 'Ember Wyvern', totalCents: 1600 }, finished, finished, finished]);
+  expect(await activity(ann, 'sold')).toMatchObject([
+    { ...finished, title: 'Ember Wyvern', totalCents: 1600 },
+    finished,
+    finished,
+    finished,
+  ]);
   expect(await titlesIn(ids.doubles)).toEqual(['Ash Moth', 'Tide Drifter #2']);
 });
 

@@ -50,7 +50,10 @@ export default function DeleteAccountScreen(): ReactNode {
       <Scroll>
         <Column gap="sm">
           <SectionTitle>Take a copy first</SectionTitle>
-          <Text>An export holds your collections, Trash, posts, chats and orders, with their photos and private details.</Text>
+          <Text>
+            An export holds your collections, Trash, posts, chats and orders, with their photos and private
+            details.
+          </Text>
           <Button icon="download" label="Export everything" onPress={() => navigate('Export', {})} />
         </Column>
         {Object.entries(WHAT_HAPPENS).map(([when, what]) => (

@@ -61,7 +61,9 @@ export default function ExportScreen({ params: { collectionId } }: ScreenProps<'
           <Column grow>
             <Text size="small" color="muted">
               Exports include your private details, such as what you paid and where you keep things.
-              {!collectionId && kind === 'zip' && ' This archive also holds a copy of your Trash, posts, chats and orders.'}
+              {!collectionId &&
+                kind === 'zip' &&
+                ' This archive also holds a copy of your Trash, posts, chats and orders.'}
             </Text>
           </Column>
         </Row>

@@ -36,9 +36,18 @@ export default function LiveScreen({ params: { id } }: ScreenProps<'Live'>): Rea
   }
   const actions = live && (
     <>
-      {onAir && <IconButton icon="share-variant-outline" label="Share this live" onPress={() => shareLive(live)} />}
+      {onAir && (
+        <IconButton icon="share-variant-outline" label="Share this live" onPress={() => shareLive(live)} />
+      )}
       {isHost ? (
-        <Button compact variant="danger" label="End" busy={hosting.ending} onPress={hosting.end} style={styles.end} />
+        <Button
+          compact
+          variant="danger"
+          label="End"
+          busy={hosting.ending}
+          onPress={hosting.end}
+          style={styles.end}
+        />
       ) : (
         <MoreButton label="Live options" title="Live" actions={safety} />
       )}

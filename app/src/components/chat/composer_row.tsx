@@ -72,7 +72,15 @@ export function ComposerRow({
       {above?.(typed, retype)}
       <Row style={styles.row}>
         {leading}
-        <GrowingInput ref={input} label={label} value={typed} maxLength={maxLength} takesLineBreaks={multiline} onChangeText={setTyped} onSend={send} />
+        <GrowingInput
+          ref={input}
+          label={label}
+          value={typed}
+          maxLength={maxLength}
+          takesLineBreaks={multiline}
+          onChangeText={setTyped}
+          onSend={send}
+        />
         <IconButton
           icon="send"
           label="Send"

@@ -31,7 +31,11 @@ export function GrowingInput({ ref, label, takesLineBreaks, onSend, ...input }: 
   useLayoutEffect(() => fitToContent(ref.current), [ref, input.value]);
 
   function sendOnEnter(event: TextInputKeyPressEvent): void {
-    const { key, shiftKey, isComposing } = event.nativeEvent as { key: string; shiftKey?: boolean; isComposing?: boolean };
+    const { key, shiftKey, isComposing } = event.nativeEvent as {
+      key: string;
+      shiftKey?: boolean;
+      isComposing?: boolean;
+    };
     if (key !== 'Enter' || shiftKey || isComposing) return;
     event.preventDefault();
     onSend();
@@ -40,10 +44,31 @@ export function GrowingInput({ ref, label, takesLineBreaks, onSend, ...input }: 
   const keys: InputProps =
     Platform.OS === 'web'
       ? { numberOfLines: 1, enterKeyHint: 'send', onKeyPress: sendOnEnter }
-      : { ...(!takesLineBreaks && { enterKeyHint: 'send', submitBehavior: 'submit', onSubmitEditing: onSend }) };
-  return <Input multiline ref={ref} aria-label={label} placeholder={label} style={[fieldStyles.box, styles.input]} {...keys} {...input} />;
+      : {
+          ...(!takesLineBreaks && {
+            enterKeyHint: 'send',
+            submitBehavior: 'submit',
+            onSubmitEditing: onSend,
+          }),
+        };
+  return (
+    <Input
+      multiline
+      ref={ref}
+      aria-label={label}
+      placeholder={label}
+      style={[fieldStyles.box, styles.input]}
+      {...keys}
+      {...input}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
-  input: { flex: 1, lineHeight, maxHeight: MOST_LINES * lineHeight + 2 * space.md, paddingVertical: space.sm },
+  input: {
+    flex: 1,
+    lineHeight,
+    maxHeight: MOST_LINES * lineHeight + 2 * space.md,
+    paddingVertical: space.sm,
+  },
 });

@@ -34,7 +34,18 @@ export function OnAirBar(): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   bar: { backgroundColor: colors.danger },
-  target: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.md },
+  target: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+  },
   status: { flex: 1 },
-  end: { paddingVertical: space.xs, paddingHorizontal: space.md, borderWidth: BORDER, borderColor: colors.onDanger },
+  end: {
+    paddingVertical: space.xs,
+    paddingHorizontal: space.md,
+    borderWidth: BORDER,
+    borderColor: colors.onDanger,
+  },
 }));

@@ -1,4 +1,9 @@
-import { COMMON_REASONS, MAX_STATED_REASON, TARGETS, type TargetKind } from '@vitrine/domain/safety/moderation';
+import {
+  COMMON_REASONS,
+  MAX_STATED_REASON,
+  TARGETS,
+  type TargetKind,
+} from '@vitrine/domain/safety/moderation';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/controls/button';
 import { ChipChoice } from '@/components/ui/controls/chip';
@@ -25,7 +30,8 @@ interface Props {
 
 const REASONS = Object.entries(COMMON_REASONS).map(([label, value]) => ({ label, value: String(value) }));
 const DONE = { remove: 'Removed.', suspend: 'Suspended.', remove_and_suspend: 'Removed and suspended.' };
-const SUSPENSION = 'Hides all their content until you lift it, and cancels their listings, bids and unpaid orders.';
+const SUSPENSION =
+  'Hides all their content until you lift it, and cancels their listings, bids and unpaid orders.';
 
 function PenaltyForm({ penalty, reportId, handle, targetKind, onClose }: Props): ReactNode {
   const decision = useDecideReport();
@@ -70,14 +76,21 @@ function PenaltyForm({ penalty, reportId, handle, targetKind, onClose }: Props):
         onChangeText={changeReason}
       />
       {targetKind && <ToggleRow label={words.also} hint={words.alsoEffect} value={both} onChange={setBoth} />}
-      <Button needsNetwork variant="danger" label={both ? 'Remove and suspend' : words.verb} busy={decision.isPending} onPress={decide} />
+      <Button
+        needsNetwork
+        variant="danger"
+        label={both ? 'Remove and suspend' : words.verb}
+        busy={decision.isPending}
+        onPress={decide}
+      />
     </Column>
   );
 }
 
 export function PenaltySheet(props: Props): ReactNode {
   const { penalty, handle, targetKind, onClose } = props;
-  const title = penalty === 'remove' && targetKind ? `Remove this ${TARGETS[targetKind].noun}` : `Suspend @${handle}`;
+  const title =
+    penalty === 'remove' && targetKind ? `Remove this ${TARGETS[targetKind].noun}` : `Suspend @${handle}`;
   return (
     <Sheet open title={title} onClose={onClose}>
       <PenaltyForm {...props} />

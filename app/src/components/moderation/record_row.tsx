@@ -28,16 +28,25 @@ export function RecordRow({ entry }: { entry: ModerationAction }): ReactNode {
   const { canSuspend, reportId, subject } = entry;
   return (
     <Row style={styles.row}>
-<Column grow gap="none">
-      <Text weight="semibold">{describe(entry)}</Text>
-      {entry.reason ? <Text size="small">“{entry.reason}”</Text> : null}
-      <Text size="small" color="muted">
-        By {handleOf(entry.moderator)} · {format(entry.createdAt, 'd MMM yyyy, HH:mm')}
-      </Text>
-    </Column>
-{canSuspend && <Button compact needsNetwork variant="danger" label="Suspend" onPress={() => setSuspending(true)} />}
-{suspending && reportId && subject && <PenaltySheet penalty="suspend" reportId={reportId} handle={subject.handle} onClose={() => setSuspending(false)} />}
-</Row>
+      <Column grow gap="none">
+        <Text weight="semibold">{describe(entry)}</Text>
+        {entry.reason ? <Text size="small">“{entry.reason}”</Text> : null}
+        <Text size="small" color="muted">
+          By {handleOf(entry.moderator)} · {format(entry.createdAt, 'd MMM yyyy, HH:mm')}
+        </Text>
+      </Column>
+      {canSuspend && (
+        <Button compact needsNetwork variant="danger" label="Suspend" onPress={() => setSuspending(true)} />
+      )}
+      {suspending && reportId && subject && (
+        <PenaltySheet
+          penalty="suspend"
+          reportId={reportId}
+          handle={subject.handle}
+          onClose={() => setSuspending(false)}
+        />
+      )}
+    </Row>
   );
 }
 

@@ -48,7 +48,13 @@ export function ReportCard({ report }: { report: QueuedReport }): ReactNode {
         />
       )}
       {penalty && (
-        <PenaltySheet penalty={penalty} reportId={id} handle={author.handle} targetKind={targetKind} onClose={() => setPenalty(undefined)} />
+        <PenaltySheet
+          penalty={penalty}
+          reportId={id}
+          handle={author.handle}
+          targetKind={targetKind}
+          onClose={() => setPenalty(undefined)}
+        />
       )}
     </CaseCard>
   );

@@ -13,7 +13,10 @@ async function saveChat(client: QueryClient, id: string): Promise<void> {
   await client.cancelQueries({ queryKey: messages.queryKey });
   await Promise.all([
     client.prefetchInfiniteQuery({ ...messages, ...anew }),
-    client.prefetchQuery({ queryKey: queryKeyOf(chatRoutes.get, input), queryFn: () => call(chatRoutes.get, input) }),
+    client.prefetchQuery({
+      queryKey: queryKeyOf(chatRoutes.get, input),
+      queryFn: () => call(chatRoutes.get, input),
+    }),
   ]);
 }
 
@@ -28,5 +31,8 @@ export async function saveForOffline(client: QueryClient, conversationIds: strin
 /** For what arrived while the app was closed. */
 export async function saveUnreadForOffline(client: QueryClient): Promise<void> {
   const inbox = await call(chatRoutes.inbox, {}).catch(() => undefined);
-  await saveForOffline(client, inbox?.items.flatMap(({ id, unreadCount }) => (unreadCount > 0 ? id : [])) ?? []);
+  await saveForOffline(
+    client,
+    inbox?.items.flatMap(({ id, unreadCount }) => (unreadCount > 0 ? id : [])) ?? [],
+  );
 }

@@ -58,7 +58,11 @@ function deliver({ conversationId: id, ...body }: QueuedMessage['message']): Pro
 }
 
 /** Sends one message at a time, so that they arrive in order, until the returned function is called. */
-export function runOutbox(userId: string, onDelivered: (message: Message) => void, onRefused?: (queued: QueuedMessage) => void): () => void {
+export function runOutbox(
+  userId: string,
+  onDelivered: (message: Message) => void,
+  onRefused?: (queued: QueuedMessage) => void,
+): () => void {
   let state: 'loading' | 'idle' | 'sending' | 'stopped' = 'loading';
   const isStopped = (): boolean => state === 'stopped';
 
@@ -70,7 +74,8 @@ export function runOutbox(userId: string, onDelivered: (message: Message) => voi
       return true;
     } catch (error) {
       if (isStopped() || !isRefusal(error) || error.status === 401) return false;
-      const refusal = error.status === 404 ? 'This chat, or what you attached, is no longer available.' : messageOf(error);
+      const refusal =
+        error.status === 404 ? 'This chat, or what you attached, is no longer available.' : messageOf(error);
       await keep(userId, { ...queued, refusal });
       onRefused?.(queued);
       return true;

@@ -41,7 +41,15 @@ export function useChatSync(): void {
   );
   const catchUp = useEffectEvent(() => void refresh('chat').then(() => saveUnreadForOffline(client)));
   useServerEvent(messageArrived, takeIn);
-  useEffect(() => runOutbox(userId, (message) => onDelivered(message), (queued) => onRefused(queued)), [userId]);
+  useEffect(
+    () =>
+      runOutbox(
+        userId,
+        (message) => onDelivered(message),
+        (queued) => onRefused(queued),
+      ),
+    [userId],
+  );
   useEffect(() => whenConnected(() => catchUp()), []);
   useClearedOnSignOut({
     describeUnsent() {

@@ -14,7 +14,12 @@ interface Hosting {
   end(): void;
 }
 
-const LEAVING = { title: 'End your live?', message: 'Leaving ends it for everyone.', action: 'End live', cancel: 'Stay' };
+const LEAVING = {
+  title: 'End your live?',
+  message: 'Leaving ends it for everyone.',
+  action: 'End live',
+  cancel: 'Stay',
+};
 
 /** Keeps a host from broadcasting unawares. `own` is undefined for a viewer. */
 export function useHosting(id: string, own: LiveSession | undefined): Hosting {
@@ -38,7 +43,8 @@ export function useHosting(id: string, own: LiveSession | undefined): Hosting {
 
   const finalPeak = onAir ? undefined : own?.viewerPeak;
   useEffect(() => {
-    if (finalPeak !== undefined) announce(`Your live has ended. Its peak was ${countOf(finalPeak, 'viewer')}.`);
+    if (finalPeak !== undefined)
+      announce(`Your live has ended. Its peak was ${countOf(finalPeak, 'viewer')}.`);
   }, [finalPeak]);
   useEffect(() => {
     if (finalPeak !== undefined && inFront) navigation.popTo('Tabs', { screen: 'Profile' });

@@ -57,7 +57,8 @@ export async function publishCamera(liveId: string, watcher: StreamWatcher): Pro
   const camera = await (await loadWebRtc()).mediaDevices.getUserMedia(CAMERA);
   try {
     // Where a browser refuses, a phone leaves out the one track that it may not have.
-    if (camera.getVideoTracks().length === 0) throw Object.assign(new Error('The camera was denied.'), { name: 'NotAllowedError' });
+    if (camera.getVideoTracks().length === 0)
+      throw Object.assign(new Error('The camera was denied.'), { name: 'NotAllowedError' });
     watcher.onStream(camera);
     await stayConnected('publish', liveId, watcher, (peer) => {
       for (const track of camera.getTracks())

@@ -1,6 +1,12 @@
 import type { Page, PageQuery } from '@vitrine/domain/core/common';
 import { fillPath } from '@vitrine/domain/core/route';
-import { LIVE_ABSENCE_MS, LIVE_LINK, liveChanged, type LiveSession, type NewLive } from '@vitrine/domain/social/live';
+import {
+  LIVE_ABSENCE_MS,
+  LIVE_LINK,
+  liveChanged,
+  type LiveSession,
+  type NewLive,
+} from '@vitrine/domain/social/live';
 import { liveRelay } from '#adapters/live_relay.ts';
 import { userSummaryView } from '#features/accounts/public.ts';
 import { lockPair } from '#features/people/public.ts';

@@ -19,6 +19,7 @@ export async function storedVideos(ctx: Context, ids: string[]): Promise<StoredV
   return videos.map(({ id, compressed, videoType }) => ({
     id,
     extension: (!compressed && EXTENSIONS[videoType ?? '']) || 'mp4',
-    open: () => fileStore(ctx).stream(mediaKey(id, compressed ? VIDEO_FILES.compressed : VIDEO_FILES.original)),
+    open: () =>
+      fileStore(ctx).stream(mediaKey(id, compressed ? VIDEO_FILES.compressed : VIDEO_FILES.original)),
   }));
 }

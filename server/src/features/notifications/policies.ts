@@ -12,7 +12,7 @@ export const policies: Policies = {
     onItemDeletion: { kept: 'An alert holds no private fact.' },
     onAccountDeletion: 'cascade',
     onBlock: 'hidden',
-    inExport: { by: ['userId'], omit: ['linkKey'], from: 'actorId' },
+    inExport: { leftOut: 'They repeat other records, and can point at what is hidden now.' },
     looseIds: { refId: ['varies'], groupId: ['notifications'] },
   },
   notificationActors: {

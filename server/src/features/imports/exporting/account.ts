@@ -1,7 +1,15 @@
 import { getAccount } from '#features/accounts/public.ts';
 import { storedVideos } from '#features/media/public.ts';
 import type { Context } from '#platform/context.ts';
-import { batchesOf, columnsOf, listNamed, selectionOf, trashOf, type Row, type Selection } from './account_repository.ts';
+import {
+  batchesOf,
+  columnsOf,
+  listNamed,
+  selectionOf,
+  trashOf,
+  type Row,
+  type Selection,
+} from './account_repository.ts';
 
 interface AccountFile {
   name: string;
@@ -15,7 +23,12 @@ interface Named {
   people: Set<string>;
 }
 
-async function* jsonOf(ctx: Context, userId: string, selection: Selection, named: Named): AsyncIterable<string> {
+async function* jsonOf(
+  ctx: Context,
+  userId: string,
+  selection: Selection,
+  named: Named,
+): AsyncIterable<string> {
   const { table, omit, onlyFor } = selection;
   const columns = await columnsOf(ctx.db, table);
   const exported = columns.filter(({ name, isComputed }) => !isComputed && !omit?.includes(name));
@@ -44,7 +57,11 @@ async function* jsonOf(ctx: Context, userId: string, selection: Selection, named
  * All of an account but its collections: what each table's policy exports, and the Trash. Each file must be read before
  * the next is asked for. The photos that they name are added to `photoIds`, for the archive to store.
  */
-export async function* accountFiles(ctx: Context, userId: string, photoIds: Set<string>): AsyncIterable<AccountFile> {
+export async function* accountFiles(
+  ctx: Context,
+  userId: string,
+  photoIds: Set<string>,
+): AsyncIterable<AccountFile> {
   const user = await getAccount(ctx, userId);
   const named: Named = { media: new Set(), people: new Set() };
   const folders = {
@@ -53,10 +70,18 @@ export async function* accountFiles(ctx: Context, userId: string, photoIds: Set<
   };
   for (const [folder, selections] of Object.entries(folders)) {
     for (const selection of selections)
-      yield { name: `${folder}/${selection.table}.json`, content: jsonOf(ctx, userId, selection, named), compress: true };
+      yield {
+        name: `${folder}/${selection.table}.json`,
+        content: jsonOf(ctx, userId, selection, named),
+        compress: true,
+      };
   }
   const people = await listNamed(ctx.db, userId, [...named.people]);
-  yield { name: 'account/people.json', content: [Buffer.from(JSON.stringify(people, null, 2))], compress: true };
+  yield {
+    name: 'account/people.json',
+    content: [Buffer.from(JSON.stringify(people, null, 2))],
+    compress: true,
+  };
   for (const { id, extension, open } of await storedVideos(ctx, [...named.media])) {
     named.media.delete(id);
     yield { name: `videos/${id}.${extension}`, content: await open(), compress: false };

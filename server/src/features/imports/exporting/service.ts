@@ -23,7 +23,11 @@ export async function chooseExported(
   collectionId?: string,
 ): Promise<Exported> {
   if (!collectionId)
-    return { name: 'All collections', collections: await listOwnCollections(ctx.db, ownerId), accountId: ownerId };
+    return {
+      name: 'All collections',
+      collections: await listOwnCollections(ctx.db, ownerId),
+      accountId: ownerId,
+    };
   const collection = await requireOwnCollection(ctx, ownerId, collectionId);
   return { name: collection.name, collections: [collection] };
 }
