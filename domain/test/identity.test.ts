@@ -25,6 +25,7 @@ test.each([
   [{ set: 'Base-Set 2' }, { set: 'Base Set' }, 'different'],
   [{ set: 'Base Set (Unlimited)' }, { set: 'Pokemon Base' }, 'same'],
   [{ set: 'SV: 151' }, { set: '151' }, 'same'],
+  [{ set: 'Pokemon Scarlet & Violet 151' }, { set: '151' }, 'same'],
   [{ set: 'Sun and Moon' }, { set: 'Sun & Moon' }, 'same'],
   [{ set: '1987 Topps' }, { set: 'Topps', year: 1987 }, 'same'],
   [{ set: 'Topps', year: 1988 }, { set: 'Topps', year: 1987 }, 'different'],

@@ -10,10 +10,11 @@ declare
   rest text;
 begin
   -- Looking around is slow, so a plain pattern goes first.
-  if trimmed ~ '^(pokemon|mtg|magic|funko|pop!|the)|[:(-]| and |base.set' then
+  if trimmed ~ '^(pokemon|mtg|magic|funko|pop!|the)|[:(-]| and |base.set|151' then
     trimmed := regexp_replace(trimmed,
       '^(pokemon( tcg)?|mtg|magic:? the gathering|(funko )?pop!|funko( pop)?|the)[ :-]+(?=[^ :-])'
-      '|^(sv|swsh|sm|xy|bw|me)[0-9]*(: *| - )(?=.)| and |\((unlimited|shadowless|1st edition)[^)]*\)|(?<=base)[ -]set', ' ', 'g');
+      '|^(sv|swsh|sm|xy|bw|me)[0-9]*(: *| - )(?=.)| and |\((unlimited|shadowless|1st edition)[^)]*\)|(?<=base)[ -]set'
+      '|scarlet (&|and) violet(?=[ :-]+151)', ' ', 'g');
   end if;
   if trimmed ~ '[0-9]{4}' and trimmed ~ dated then
     rest := squash(regexp_replace(trimmed, dated, ''));

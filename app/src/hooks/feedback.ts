@@ -7,9 +7,20 @@ export interface ToastAction {
   onPress(): void;
 }
 
+const ACTION_MS = 8000;
+let actionOfferedUntil = 0;
+
 /** A short note at the top of the screen, with one action such as Undo. */
 export function announce(message: string, action?: ToastAction): void {
-  Toast.show({ type: 'note', text1: message, visibilityTime: action ? 8000 : 3000, props: { action } });
+  actionOfferedUntil = action ? Date.now() + ACTION_MS : 0;
+  Toast.show({ type: 'note', text1: message, visibilityTime: action ? ACTION_MS : 3000, props: { action } });
+}
+
+/** For a side effect of what was just done, whose own Undo it must not cover. */
+export function announceNext(message: string, action?: ToastAction): void {
+  const wait = actionOfferedUntil - Date.now();
+  if (wait > 0) setTimeout(() => announce(message, action), wait);
+  else announce(message, action);
 }
 
 /** For a save whose result is on the screen, where a note would only cover it. */

@@ -36,12 +36,16 @@ export interface SoughtPiece {
   byName: boolean;
 }
 
+/** Shops file these under the set that they came in. Their numbers have letters of their own. */
+const SUBSET = / (trainer gallery|galarian gallery|shiny vault)$/i;
+
 export function soughtSet({ name, game, code, aliases = [], year }: SetFacts): SoughtSet {
   const key = setKey(name);
   const { bare, year: dated } = splitSetKey(key);
   const spellings = [
     name,
     ...aliases,
+    name.replace(SUBSET, ''),
     ...(code ? [code, `${name} ${code}`, `${code} ${name}`] : []),
     ...(key && game ? [`${game} ${name}`, `${name} ${game}`] : []),
     ...(key && year && !dated ? [`${name} ${year}`] : []),

@@ -80,9 +80,6 @@ function yearsClash(first: Identity, second: Identity): boolean {
   return from !== null && to !== null && Math.abs(from - to) > (comics ? 1 : 0);
 }
 
-/** What another collector's piece can be to the viewer. */
-export type Mark = 'owned' | 'wanted';
-
 export type Likeness = 'same' | 'compatible' | 'different';
 
 /** `compatible` means that nothing tells them apart, but one lacks a set, number or aside which the other has. */

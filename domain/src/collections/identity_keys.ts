@@ -12,7 +12,7 @@ function squash(folded: string): string {
 
 /** What shops and price guides put around a set's name: its game, its era, its print run. */
 const SET_TRIMMINGS =
-  /^(pokemon( tcg)?|mtg|magic:? the gathering|(funko )?pop!|funko( pop)?|the)[ :-]+(?=[^ :-])|^(sv|swsh|sm|xy|bw|me)[0-9]*(: *| - )(?=.)| and |\((unlimited|shadowless|1st edition)[^)]*\)|(?<=base)[ -]set/g;
+  /^(pokemon( tcg)?|mtg|magic:? the gathering|(funko )?pop!|funko( pop)?|the)[ :-]+(?=[^ :-])|^(sv|swsh|sm|xy|bw|me)[0-9]*(: *| - )(?=.)| and |\((unlimited|shadowless|1st edition)[^)]*\)|(?<=base)[ -]set|scarlet (&|and) violet(?=[ :-]+151)/g;
 const SET_YEAR = /(?<![a-z0-9])(?:18[5-9]|19[0-9]|20[0-4])[0-9](?:[-/][0-9]{2,4})?(?![a-z0-9])/;
 
 /** "SV: 151" is "151". A year goes last, so that "1987 Topps" and "Topps (1987)" are both "topps@1987". */

@@ -29,10 +29,10 @@ export const KIND_DETAILS: Record<Category, readonly DetailKey[]> = {
   trading_cards: ['game', 'set', 'number', 'variant', 'language'],
   comics: ['series', 'issue', 'variant', 'publisher'],
   vinyl_figures: ['line', 'boxNumber', 'variant', 'exclusive', 'boxCondition'],
-  sports_memorabilia: ['player', 'team', 'signedBy', 'authenticator'],
-  games: ['maker', 'edition', 'completeness'],
-  toys: ['maker', 'edition', 'completeness'],
-  other: [],
+  sports_memorabilia: ['player', 'team', 'signedBy', 'authenticator', 'set', 'number'],
+  games: ['maker', 'edition', 'completeness', 'set', 'number'],
+  toys: ['maker', 'edition', 'completeness', 'set', 'number'],
+  other: ['set', 'number'],
 };
 
 export type Details = Partial<Record<DetailKey, string>>;

@@ -41,6 +41,9 @@ export const ItemFilters = z.object({
   needsPhoto: Flag,
   /** Sold-out items in place of those in stock. For the owner only. */
   sold: Flag,
+  /** For a visitor: only the pieces that they want, or that they do not own. */
+  wanted: Flag,
+  lacking: Flag,
 });
 export type ItemFilters = z.output<typeof ItemFilters>;
 
@@ -57,6 +60,9 @@ export const CHOICE_FILTERS = [
 export type ChoiceFilter = (typeof CHOICE_FILTERS)[number];
 export const FLAG_FILTERS = ['graded', 'duplicates', 'listed', 'needsPhoto', 'sold'] as const;
 export type FlagFilter = (typeof FLAG_FILTERS)[number];
+export const VISITOR_FILTERS = ['wanted', 'lacking'] as const;
+export const SWITCH_FILTERS = [...VISITOR_FILTERS, ...FLAG_FILTERS];
+export type SwitchFilter = (typeof SWITCH_FILTERS)[number];
 
 export function chosenValues(filters: ItemFilters, filter: ChoiceFilter): string[] {
   return [filters[filter] ?? []].flat().filter(Boolean).map(String);

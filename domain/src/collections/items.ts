@@ -11,6 +11,11 @@ import { MAX_POCKET } from './pocket_rules.ts';
 export { PrivateChanges, PrivateFacts } from './item_facts.ts';
 export { Grade, ITEM_LIMITS, normaliseTag, Tags } from './item_values.ts';
 
+/** What another collector's piece is to the viewer. */
+export const Mark = z.enum(['owned', 'wanted']);
+export type Mark = z.infer<typeof Mark>;
+export const MARK_LABELS: Record<Mark, string> = { owned: 'You own this', wanted: 'You want this' };
+
 export const Item = z.object({
   id: Id,
   ownerId: Id,
@@ -25,6 +30,7 @@ export const Item = z.object({
   pocket: z.int().nullable(),
   /** The order of the owner's own fields, which an object does not keep for names that are numbers. */
   fieldOrder: z.array(z.string()).optional(),
+  mark: Mark.optional(),
   createdAt: Timestamp,
 });
 export type Item = z.infer<typeof Item>;

@@ -71,7 +71,7 @@ export const Me = PublicUser.extend({
   /** Whether search engines may list this person's public pages. */
   indexable: z.boolean(),
   /** Whether their wants show on their profile and public page. */
-  wantsPublic: z.boolean(),
+  wantsPublic: z.boolean().default(false),
 });
 export type Me = z.infer<typeof Me>;
 

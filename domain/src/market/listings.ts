@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { Mark } from '../collections/items.ts';
 import { UserSummary } from '../core/accounts.ts';
 import { Category } from '../core/categories.ts';
 import { ViewQuery } from '../collections/collections.ts';
@@ -55,6 +56,7 @@ export const Listing = PieceFacts.extend({
   inBasket: z.boolean(),
   saved: z.boolean(),
   watching: z.boolean(),
+  mark: Mark.optional(),
   /** The viewer's highest bid. */
   myBidCents: z.int().nullable(),
   /** Its order, for the buyer and the seller. */

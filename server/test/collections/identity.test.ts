@@ -16,7 +16,7 @@ const title = spelling('The |Reef|King|Tides|Base Set|#4|# SV01| // |♀|(Gold)|
 const details = fc.record(
   {
     set: spelling(
-      'Pokemon |Pokémon TCG|The |SV|SV03: |XY - |Pop! |Funko |Tides|Base Set| and |1987|2023-24|2099|(Unlimited)',
+      'Pokemon |Pokémon TCG|The |SV|SV03: |XY - |Pop! |Funko |Scarlet & Violet 151|Tides|Base Set| and |1987|2023-24|2099|(Unlimited)',
     ),
     number,
     issue: number,

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useListingAction } from '@/components/listings/listing_action';
 import { ListingHeaderActions } from '@/components/listings/listing_header_actions';
+import { MarkBadge } from '@/components/collections/mark_badge';
 import { ListingPrice } from '@/components/listings/listing_price';
 import { PhotoCarousel } from '@/components/media/photo_viewer';
 import { Avatar } from '@/components/ui/avatar';
@@ -55,6 +56,11 @@ function ListingDetail({ loaded }: { loaded: Listing }): ReactNode {
                 .join(' · ')}
             </Text>
           </Column>
+          {listing.mark && (
+            <Row>
+              <MarkBadge mark={listing.mark} />
+            </Row>
+          )}
           <ListingPrice listing={listing} />
           <Column gap="none">
             <Row>

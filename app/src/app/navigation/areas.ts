@@ -5,6 +5,8 @@ import { arrangingArea } from '@/app/collections/arranging/screens';
 import { addingArea } from '@/app/collections/adding/screens';
 import { itemArea } from '@/app/collections/item/screens';
 import { statsArea } from '@/app/collections/stats/screens';
+import { checklistsArea } from '@/app/checklists/screens';
+import { wantsArea } from '@/app/wants/screens';
 import { payoutsArea } from '@/app/payouts/screens';
 import { listingsArea } from '@/app/listings/screens';
 import { ordersArea } from '@/app/orders/screens';
@@ -33,6 +35,8 @@ export const appAreas: AppArea[] = [
   addingArea,
   itemArea,
   statsArea,
+  checklistsArea,
+  wantsArea,
   payoutsArea,
   listingsArea,
   ordersArea,

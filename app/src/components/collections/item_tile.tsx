@@ -11,6 +11,7 @@ import { useCurrency } from '@/hooks/use_server_info';
 import { space } from '@/theme/theme';
 import { createStyles } from '@/theme/use_theme';
 import { ItemArt } from './item_art';
+import { MarkBadge } from './mark_badge';
 
 export function PriceBadge({ item }: { item: Item }): ReactNode {
   const currency = useCurrency();
@@ -59,7 +60,12 @@ export function ItemTile({ item, selected, ...tile }: Props): ReactNode {
           </Text>
         )
       }
-      badges={<PriceBadge item={item} />}
+      badges={
+        <>
+          <PriceBadge item={item} />
+          <MarkBadge mark={item.mark} />
+        </>
+      }
       style={selected && styles.selected}
       {...selectableProps(selected)}
       {...tile}

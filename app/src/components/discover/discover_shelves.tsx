@@ -1,6 +1,7 @@
 import type { Collection } from '@vitrine/domain/collections/collections';
 import { formatCount } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
+import { SharedChecklists } from '@/components/checklists/shared_checklists';
 import { CollectionTile } from '@/components/collections/collection_tile';
 import { EmptyState } from '@/components/ui/feedback/empty_state';
 import { Loaded } from '@/components/ui/feedback/loaded';
@@ -35,6 +36,7 @@ export function DiscoverShelves(): ReactNode {
           />
         )}
       </Loaded>
+      <SharedChecklists />
       <Loaded query={useShelves()} skeleton="tiles">
         {({ fresh, popular }) => (
           <>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ItemTile } from '@/components/collections/item_tile';
 import { ListingTile } from '@/components/listings/listing_tile';
 import { PersonRow } from '@/components/people/person_row';
+import { SharedChecklists } from '@/components/checklists/shared_checklists';
 import { Button } from '@/components/ui/controls/button';
 import { EmptyState } from '@/components/ui/feedback/empty_state';
 import { Column, Row } from '@/components/ui/layout/layout';
@@ -85,13 +86,18 @@ export function SearchResultList({ search }: { search: SearchFilters }): ReactNo
     <Loaded query={query} skeleton="tiles">
       {(results) => {
         const kinds = (only ? [only] : KINDS).filter((kind) => results[kind].length > 0);
-        if (kinds.length > 0) return kinds.map((kind) => section(kind, results));
-        return (
+        const nothing = kinds.length === 0 && (
           <EmptyState
             icon="magnify"
             title="Nothing matches"
             message="Try fewer words, or take a filter off."
           />
+        );
+        return (
+          <>
+            {kinds.map((kind) => section(kind, results))}
+            {search.q && !only ? <SharedChecklists q={search.q} otherwise={nothing} /> : nothing}
+          </>
         );
       }}
     </Loaded>

@@ -2,6 +2,7 @@ import { VISIBILITY_LABELS } from '@vitrine/domain/collections/collections';
 import type { Import } from '@vitrine/domain/collections/imports';
 import { countOf, formatCount } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
+import { KnownSets } from '@/components/checklists/known_sets';
 import { Button } from '@/components/ui/controls/button';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout/layout';
@@ -69,6 +70,7 @@ export function ImportOutcome({ file }: { file: Import }): ReactNode {
           {running && <ProgressBar label="Importing" done={file.progress} />}
           <Text color="muted">{message}</Text>
         </Column>
+        {landed.length > 0 && <KnownSets />}
         {landed.map(({ id, name, visibility, added }) => (
           <Column key={id} style={styles.collection}>
             <Column gap="none">

@@ -4,7 +4,7 @@ import { useChecklistFile, useWantsFile } from '@/hooks/imports/use_list_files';
 import { FileButton } from './file_button';
 
 export function ChecklistFileButton({ onDone }: { onDone(checklists: Checklist[]): void }): ReactNode {
-  return <FileButton label="Choose a file" {...useChecklistFile()} onDone={onDone} />;
+  return <FileButton label="From a file" variant="secondary" {...useChecklistFile()} onDone={onDone} />;
 }
 
 export function WantsFileButton({ onDone }: { onDone?(): void }): ReactNode {

@@ -4,6 +4,7 @@ import { formatMoney } from '@vitrine/domain/core/money';
 import { countOf } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { ItemArt } from '@/components/collections/item_art';
+import { MarkBadge } from '@/components/collections/mark_badge';
 import { Badge } from '@/components/ui/badge';
 import { PieceTile } from '@/components/ui/layout/piece_tile';
 import { useLiveListing } from '@/hooks/listings/use_live_listing';
@@ -27,11 +28,14 @@ export function ListingTile({ listing: loaded }: { listing: Listing }): ReactNod
       caption={listingCaption(listing)}
       note={isActive && listing.endsAt && <Countdown until={listing.endsAt} size="caption" color="text" />}
       badges={
-        <Badge
-          strong={isActive}
-          icon={listing.type === 'auction' ? 'gavel' : 'cart'}
-          label={formatMoney(presentPrice(listing), listing.currency)}
-        />
+        <>
+          <Badge
+            strong={isActive}
+            icon={listing.type === 'auction' ? 'gavel' : 'cart'}
+            label={formatMoney(presentPrice(listing), listing.currency)}
+          />
+          <MarkBadge mark={listing.mark} />
+        </>
       }
       onPress={() => navigation.push('Listing', { id: listing.id })}
     >

@@ -7,13 +7,24 @@ import { choicesOf } from '@/components/ui/controls/chip';
 import { Column } from '@/components/ui/layout/layout';
 import { Loaded } from '@/components/ui/feedback/loaded';
 import { Segments } from '@/components/ui/controls/segments';
+import { ProfileSets } from '@/components/wants/profile_sets';
 import { usePerson } from '@/hooks/people/use_people';
 import { space } from '@/theme/theme';
 import { ProfileHeader } from './profile_header';
 import { FavouritePieces } from '@/components/collections/favourite_pieces';
 
-const TABS = { collections: CollectionShelves, posts: ProfilePosts, listings: ProfileListings };
-const TAB_CHOICES = choicesOf({ collections: 'Collections', posts: 'Posts', listings: 'Listings' });
+const TABS = {
+  collections: CollectionShelves,
+  sets: ProfileSets,
+  posts: ProfilePosts,
+  listings: ProfileListings,
+};
+const TAB_CHOICES = choicesOf({
+  collections: 'Collections',
+  sets: 'Sets',
+  posts: 'Posts',
+  listings: 'Listings',
+});
 
 export function ProfileView({ userId, as }: { userId: string; as?: 'visitor' }): ReactNode {
   const [tab, setTab] = useState<keyof typeof TABS>('collections');

@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { listFileRoutes } from '@vitrine/domain/checklists/files';
+import { listExportRoutes } from '@vitrine/domain/checklists/routes';
 import {
   EXPORT_TYPES,
   exportFileName,
@@ -11,6 +12,7 @@ import { listNeedingPhoto, pairPhotos } from '#features/collections/public.ts';
 import type { Context } from '#platform/context.ts';
 import { handle } from '#platform/http/handler.ts';
 import { INVENTORY_POLICY, inventoryPage } from './exporting/inventory.ts';
+import { checklistCsv, wantsCsv } from './exporting/lists.ts';
 import { chooseExported, exportStream, type Exported } from './exporting/service.ts';
 import { addChecklistFile, addWantsFile } from './lists/service.ts';
 import * as imports from './service.ts';
@@ -44,6 +46,15 @@ function sendInventory(ctx: Context, reply: FastifyReply, exported: Exported, ha
 }
 
 export const routes = [
+  handle(listExportRoutes.checklist, async ({ ctx, viewer, params, query, reply }) => {
+    const csv = await checklistCsv(ctx, viewer.id, params.id, query);
+    asDownload(reply, 'checklist', 'csv');
+    return csv;
+  }),
+  handle(listExportRoutes.wants, ({ ctx, viewer, reply }) => {
+    asDownload(reply, 'wants', 'csv');
+    return wantsCsv(ctx, viewer.id);
+  }),
   handle(importRoutes.upload, ({ ctx, viewer, file }) => imports.uploadImport(ctx, viewer.id, file)),
   handle(listFileRoutes.checklists, ({ ctx, viewer, file }) => addChecklistFile(ctx, viewer.id, file)),
   handle(listFileRoutes.wants, ({ ctx, viewer, file }) => addWantsFile(ctx, viewer.id, file)),

@@ -1,3 +1,4 @@
+import type { Mark } from '@vitrine/domain/collections/items';
 import { PIECE_FACTS, type PieceFacts } from '@vitrine/domain/collections/item_facts';
 import {
   sql,
@@ -8,7 +9,7 @@ import {
   type Updateable,
 } from 'kysely';
 import { userSummary, type UserSummaryRow } from '#features/accounts/public.ts';
-import { collectionVisible } from '#features/collections/public.ts';
+import { collectionVisible, markFor } from '#features/collections/public.ts';
 import { personVisible } from '#features/people/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
@@ -24,6 +25,7 @@ export interface ListingRow extends StoredListing {
   seller: UserSummaryRow;
   saved: boolean;
   watching: boolean;
+  mark: Mark | null;
   myBidCents: number | null;
   inBasket: boolean;
   /** Its order, if the viewer is a party to that. */
@@ -71,6 +73,7 @@ export function visibleListings(db: Db, viewerId: string | null): ListingsQuery 
       userSummary('listings.sellerId').as('seller'),
       marked('saved').as('saved'),
       marked('watching').as('watching'),
+      markFor(viewerId).as('mark'),
       marked('basket').as('inBasket'),
       sql<
         number | null

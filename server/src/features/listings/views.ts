@@ -42,6 +42,7 @@ export function listingView(ctx: Context, viewerId: string | null, row: ListingR
     inBasket: row.inBasket,
     saved: row.saved,
     watching: row.watching,
+    mark: row.mark ?? undefined,
     myBidCents: row.myBidCents,
     orderId: row.ownOrderId,
     createdAt: row.createdAt.toISOString(),

@@ -4,6 +4,7 @@ import type { TypedItem } from '@vitrine/domain/collections/adding/typed_item';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { PhotoSuggestions } from '@/components/scans/photo_suggestions';
+import { EntrySuggestions } from '@/components/checklists/entry_suggestions';
 import { Button } from '@/components/ui/controls/button';
 import { Field } from '@/components/ui/forms/field';
 import { FormText } from '@/components/ui/forms/form_text';
@@ -123,6 +124,7 @@ export function ItemEditor({ draft, onStartOver, onNext }: Props): ReactNode {
           autoComplete="off"
         />
         <PhotoSuggestions draft={draft} form={form} />
+        <EntrySuggestions form={form} />
         <ConditionField form={form} />
         {!original && !isDuplicate(draft) && (
           <DraftMatch draft={draft} form={form} onCounted={returnToCollection} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { PhotoSuggestions } from '@/components/scans/photo_suggestions';
+import { EntrySuggestions } from '@/components/checklists/entry_suggestions';
 import { Button } from '@/components/ui/controls/button';
 import { FormText } from '@/components/ui/forms/form_text';
 import { IconButton } from '@/components/ui/controls/icon_button';
@@ -77,6 +78,7 @@ export function ReviewForm({
         />
         <PhotoSuggestions draft={draft} form={form} titleHasFocus />
         <DraftMatch draft={draft} form={form} onCounted={review.next} />
+        <EntrySuggestions form={form} />
         <ConditionField form={form} />
         <GroupAndYear form={form} />
         <KindField form={form} />

@@ -1,5 +1,5 @@
 import type { Collection } from '@vitrine/domain/collections/collections';
-import { CHOICE_FILTERS, chosenValues, FLAG_FILTERS } from '@vitrine/domain/collections/item_search';
+import { CHOICE_FILTERS, chosenValues, SWITCH_FILTERS } from '@vitrine/domain/collections/item_search';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { BarcodeButton } from '@/components/scans/barcode_button';
@@ -25,7 +25,7 @@ function ActiveFilters({ browse }: { browse: Browse }): ReactNode {
       onPress: () => browse.toggleChoice(filter, value),
     })),
   );
-  const flags = FLAG_FILTERS.filter((flag) => browse.filters[flag]).map((flag) => ({
+  const flags = SWITCH_FILTERS.filter((flag) => browse.filters[flag]).map((flag) => ({
     label: FLAG_LABELS[flag],
     onPress: () => browse.toggleFlag(flag),
   }));

@@ -1,6 +1,6 @@
 import { CATEGORY_LABELS, type Category } from '@vitrine/domain/core/categories';
 import { CONDITION_LABELS, type Condition } from '@vitrine/domain/collections/conditions';
-import type { ChoiceFilter, FlagFilter } from '@vitrine/domain/collections/item_search';
+import type { ChoiceFilter, SwitchFilter } from '@vitrine/domain/collections/item_search';
 
 export const CHOICE_LABELS: Record<ChoiceFilter, string> = {
   category: 'Kind',
@@ -13,7 +13,9 @@ export const CHOICE_LABELS: Record<ChoiceFilter, string> = {
   tag: 'Tag',
 };
 
-export const FLAG_LABELS: Record<FlagFilter, string> = {
+export const FLAG_LABELS: Record<SwitchFilter, string> = {
+  wanted: 'I want',
+  lacking: 'I lack',
   graded: 'Graded',
   duplicates: 'Duplicates',
   listed: 'Listed',

@@ -1,4 +1,10 @@
-import { CHOICE_FILTERS, FLAG_FILTERS, ItemSort, SORTS } from '@vitrine/domain/collections/item_search';
+import {
+  CHOICE_FILTERS,
+  FLAG_FILTERS,
+  ItemSort,
+  SORTS,
+  VISITOR_FILTERS,
+} from '@vitrine/domain/collections/item_search';
 import { countOf, formatCount } from '@vitrine/domain/core/wording';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/controls/button';
@@ -49,6 +55,16 @@ export function FilterPanel({ browse, isOwner }: { browse: Browse; isOwner: bool
           <>
             <Field label="Show only">
               <ChipRow>
+                {!isOwner &&
+                  VISITOR_FILTERS.map((flag) => (
+                    <Chip
+                      key={flag}
+                      role="checkbox"
+                      label={FLAG_LABELS[flag]}
+                      selected={browse.filters[flag] === true}
+                      onPress={() => browse.toggleFlag(flag)}
+                    />
+                  ))}
                 {flags.map((flag) => (
                   <Chip
                     key={flag}

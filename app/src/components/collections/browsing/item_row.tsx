@@ -1,5 +1,5 @@
 import { groupOf, numberOf } from '@vitrine/domain/collections/item_fields';
-import { conditionText, type Item } from '@vitrine/domain/collections/items';
+import { conditionText, MARK_LABELS, type Item } from '@vitrine/domain/collections/items';
 import type { ReactNode } from 'react';
 import { Column, Row } from '@/components/ui/layout/layout';
 import { Tappable } from '@/components/ui/controls/tappable';
@@ -32,7 +32,7 @@ export function ItemRow({ item, selected, priceInput, note, ...press }: Props): 
           <Text size="caption" color="muted" numberOfLines={1}>
             {facts.filter(Boolean).join(' · ')}
           </Text>
-          <Note>{note}</Note>
+          <Note>{note ?? (item.mark && MARK_LABELS[item.mark])}</Note>
         </Column>
         {item.quantity > 1 && (
           <Text size="small" weight="bold">

@@ -11,6 +11,7 @@ import { PrivatePanel } from './private_panel';
 import { CommentsLine } from '@/components/comments/comments_line';
 import { ItemReactions } from '@/components/sharing/item_reactions';
 import { Column } from '@/components/ui/layout/layout';
+import { ItemWants } from '@/components/wants/item_wants';
 import { narrow } from '@/theme/theme';
 import type { Neighbours } from '@/hooks/collections/item/use_item_trail';
 import { ItemStage } from './item_stage';
@@ -33,6 +34,7 @@ export function ItemDetails({ item, collection, view, neighbours }: Props): Reac
           <ItemActions item={item} collection={collection} view={view} />
           {collection?.visibility !== 'private' && <CommentsLine subject="item" id={item.id} view={view} />}
         </Column>
+        {!view.as && <ItemWants item={item} linkKey={view.key} />}
         {item.private && <UnsentItems itemId={item.id} />}
         <ItemFacts item={item} view={view} />
         {item.private && <PrivatePanel item={item} facts={item.private} />}

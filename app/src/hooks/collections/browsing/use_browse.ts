@@ -3,13 +3,13 @@ import type { ViewQuery } from '@vitrine/domain/collections/collections';
 import {
   CHOICE_FILTERS,
   chosenValues,
-  FLAG_FILTERS,
+  SWITCH_FILTERS,
   ItemFilters,
   itemSearchRoutes,
   SORTS,
   type ChoiceFilter,
   type Facets,
-  type FlagFilter,
+  type SwitchFilter,
   type ItemCount,
   type ItemSort,
   type SortOrder,
@@ -46,7 +46,7 @@ export interface Browse extends WindowedPages<Item> {
   setText(text: string): void;
   setSort(sort: ItemSort, order?: SortOrder): void;
   toggleChoice(filter: ChoiceFilter, value: string): void;
-  toggleFlag(filter: FlagFilter): void;
+  toggleFlag(filter: SwitchFilter): void;
   clearFilters(): void;
 }
 
@@ -71,7 +71,7 @@ export function useBrowse(source: Source, start: Start = {}): Browse {
   const filters = { ...chosen, q: useDebounced(text.trim(), 150) || undefined };
   const filterCount =
     CHOICE_FILTERS.flatMap((filter) => chosenValues(chosen, filter)).length +
-    FLAG_FILTERS.filter((filter) => chosen[filter]).length;
+    SWITCH_FILTERS.filter((filter) => chosen[filter]).length;
   const narrowed = filterCount > 0 || filters.q !== undefined;
 
   const route = source.collectionId ? itemSearchRoutes.inCollection : itemSearchRoutes.own;

@@ -39,13 +39,14 @@ export async function untrackedSets(
   const progress = await withProgress(ctx, { viewerId: ownerId }, ownerId, lists);
 
   const known: Checklist[] = [];
-  const covered = new Set<string>();
+  const [offered, covered] = [new Set<string>(), new Set<string>()];
   for (const [at, { category, setKeys, pieceYear, tracked }] of lists.entries()) {
     const checklist = progress[at];
     if (!checklist?.owned) continue;
     const year = category === 'trading_cards' ? pieceYear : null;
     const [name = '', ...aliases] = setKeys.map((key) => `${category} ${key} ${year}`);
-    if (!tracked && !covered.has(name)) known.push(checklist);
+    if (!tracked && !offered.has(name)) known.push(checklist);
+    offered.add(name);
     for (const key of [name, ...aliases]) covered.add(key);
     for (const key of setKeys) covered.add(`${category} ${key}`);
   }

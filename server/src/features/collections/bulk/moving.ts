@@ -11,6 +11,7 @@ import type { Done } from '../undo/journal.ts';
 import { splitItems } from './rewrite_repository.ts';
 import { inBatches, rewriteItems } from './rewriting.ts';
 import { lockLiveItems } from './selection.ts';
+import { whollySpareAmong } from './selection_repository.ts';
 
 function piecesToMove({ title, quantity }: ItemWith<'quantity'>, { pieces, sparesOnly }: Move): number {
   if (pieces && pieces > quantity) {
@@ -25,6 +26,8 @@ export async function moveItems(ctx: Context, ownerId: string, move: Move): Prom
   const { collectionId } = move;
   const { ids, homes } = await lockLiveItems(ctx, ownerId, move, collectionId);
   const target = await requireOwnCollection(ctx, ownerId, collectionId);
+  const whollySpare = move.sparesOnly ? await whollySpareAmong(ctx.db, ids) : undefined;
+  const wholeSpares = new Map<string, number>();
   const splits: Change[] = [];
   const held: Holdable[] = [];
   const whole = await rewriteItems(ctx, ids, {
@@ -33,7 +36,8 @@ export async function moveItems(ctx: Context, ownerId: string, move: Move): Prom
     skipListed: move.skipListed,
     destinations: [target],
     next(item) {
-      const pieces = piecesToMove(item, move);
+      if (whollySpare?.has(item.id)) wholeSpares.set(item.id, item.quantity);
+      const pieces = wholeSpares.get(item.id) ?? piecesToMove(item, move);
       if (pieces === item.quantity) return { collectionId };
       if (pieces <= 0 || item.collectionId === collectionId) return null;
       if (item.quantity - pieces < item.heldPieces) held.push(item);
@@ -47,10 +51,10 @@ export async function moveItems(ctx: Context, ownerId: string, move: Move): Prom
   if (!move.skipListed) await refuseIfHeld(ctx.db, held, 'move so many pieces');
   for (const batch of inBatches(splits)) await splitItems(ctx.db, batch, ctx.clock.now());
 
-  const pieces = splits.reduce((sum, { split }) => sum + (split?.pieces ?? 0), 0);
+  const changes = [...whole, ...splits];
+  const pieces = changes.reduce((sum, { id, split }) => sum + (split?.pieces ?? wholeSpares.get(id) ?? 0), 0);
   const what =
     pieces > 0 ? countOf(pieces, move.sparesOnly ? 'spare' : 'piece') : countOf(whole.length, 'item');
-  const changes = [...whole, ...splits];
   const left = new Set(changes.map(({ before }) => before.collectionId));
   return {
     description: `Moved ${what} to ${target.name}`,

@@ -3,6 +3,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import { matchingItemIds } from '../finding/repository.ts';
+import { isWhollySpare } from '../identity/twins_sql.ts';
 import type { StoredCollection } from '../repository.ts';
 import { trashedItemMatches } from '../trash/repository.ts';
 import { itemVisible } from '../visibility_sql.ts';
@@ -95,12 +96,18 @@ export async function countVisibleItems(db: Db, viewerId: string, ids: readonly 
   return count;
 }
 
+export async function whollySpareAmong(db: Db, ids: readonly string[]): Promise<Set<string>> {
+  const rows = await db.selectFrom('items').select('id').where(among(ids)).where(isWhollySpare).execute();
+  return new Set(rows.map(({ id }) => id));
+}
+
 export function summariseItems(db: Db, items: Chosen): Promise<SelectionSummary> {
   return db
     .with('chosen', () =>
       items
         .clearSelect()
         .select(['collectionId', 'category', 'quantity', 'tags', 'askingPriceCents'])
+        .select(sql`greatest(quantity - (not ${isWhollySpare})::integer, 0)`.as('spares'))
         .where('trashedAt', 'is', null),
     )
     .selectNoFrom([
@@ -109,7 +116,7 @@ export function summariseItems(db: Db, items: Chosen): Promise<SelectionSummary>
       sql<SelectionSummary['sources']>`to_json(array(select to_json(source) from (
         select id, visibility, count(*) as items, sum(quantity) as pieces,
           count(asking_price_cents) filter (where mode <> 'for_sale') as "hiddenPrices",
-          count(*) filter (where quantity > 1) as "withSpares", sum(greatest(quantity - 1, 0)) as spares
+          count(*) filter (where spares > 0) as "withSpares", sum(spares) as spares
         from chosen join collections on id = collection_id group by id) source))`.as('sources'),
       sql<SelectionSummary['tags']>`to_json(array(select to_json(used) from (
         select tag, count(*) from chosen, unnest(tags) as tag

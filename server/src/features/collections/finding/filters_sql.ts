@@ -9,6 +9,7 @@ import {
 import { normaliseTag } from '@vitrine/domain/collections/items';
 import { mayHaveTypo } from '@vitrine/domain/collections/text_search';
 import { sql, type RawBuilder } from 'kysely';
+import { narrowedFor, type Visitor } from '../identity/marks_sql.ts';
 import { isDuplicate } from '../identity/twins_sql.ts';
 import { collectionVisible } from '../visibility_sql.ts';
 import { allOf, textMatch } from './text_search_sql.ts';
@@ -19,6 +20,7 @@ export interface Place {
   /** Without it, all of the owner's collections. */
   collectionId?: string;
   asOwner: boolean;
+  visitor?: Visitor;
 }
 
 export const CHOICE_VALUES: Record<ChoiceFilter, RawBuilder<unknown>> = {
@@ -41,12 +43,12 @@ export const FLAG_TESTS: Record<FlagFilter, RawBuilder<boolean>> = {
 };
 
 /** Every row of the place that its viewer may see. */
-export function inPlace({ ownerId, collectionId, asOwner }: Place): RawBuilder<boolean> {
+export function inPlace({ ownerId, collectionId, asOwner, visitor }: Place): RawBuilder<boolean> {
   const shelf = collectionId
     ? sql`items.collection_id = ${collectionId}`
     : sql`items.owner_id = ${ownerId} and items.collection_id in (
         select id from collections where owner_id = ${ownerId} and ${collectionVisible({ viewerId: ownerId })})`;
-  return sql`(${shelf} and items.trashed_at is null${asOwner ? sql`` : sql` and items.quantity > 0`})`;
+  return sql`(${shelf} and items.trashed_at is null${asOwner ? sql`` : sql` and items.quantity > 0${narrowedFor(visitor)}`})`;
 }
 
 function choiceTest(filter: ChoiceFilter, values: string[]): RawBuilder<boolean> {

@@ -60,9 +60,13 @@ export function listKeys(
 }
 
 /** In the order given, less any that left the collection since its key was read. */
-export async function readItems(db: Db, { collectionId }: Place, ids: string[]): Promise<ShownItem[]> {
+export async function readItems(
+  db: Db,
+  { collectionId, visitor }: Place,
+  ids: string[],
+): Promise<ShownItem[]> {
   if (ids.length === 0) return [];
-  const rows = await shownItems(db, ids);
+  const rows = await shownItems(db, ids, visitor?.id);
   const stayed = rows.filter((row) => !collectionId || row.collectionId === collectionId);
   const byId = new Map(stayed.map((row) => [row.id, row]));
   return ids.flatMap((id) => byId.get(id) ?? []);

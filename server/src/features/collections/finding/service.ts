@@ -57,7 +57,7 @@ async function collectionPlace(
   ctx: Context,
   scope: DirectScope,
   id: string,
-  { sold, sort }: ItemFilters & { sort?: ItemSort },
+  { sold, sort, wanted, lacking }: ItemFilters & { sort?: ItemSort },
 ): Promise<Place> {
   const { ownerId } = found(await findVisibleOwner(ctx.db, { ...scope, collectionId: id }), 'collection');
   const asOwner = ownerId === scope.viewerId;
@@ -66,7 +66,12 @@ async function collectionPlace(
       'not_owner',
       'Only its owner can see a collection by cost, value, place or what was sold.',
     );
-  return { ownerId, collectionId: id, asOwner };
+  return {
+    ownerId,
+    collectionId: id,
+    asOwner,
+    visitor: asOwner ? undefined : { id: scope.viewerId, wanted, lacking },
+  };
 }
 
 async function findItems(ctx: Context, place: Place, query: ItemQuery): Promise<Page<Item>> {

@@ -1,4 +1,4 @@
-import type { Mark } from '@vitrine/domain/collections/identity';
+import type { Mark } from '@vitrine/domain/collections/items';
 import { sql, type RawBuilder } from 'kysely';
 import { hasTwin } from './twins_sql.ts';
 
@@ -14,4 +14,16 @@ export function markFor(viewerId: Viewer | null): RawBuilder<Mark | null> {
   if (!viewerId) return sql`null`;
   return sql`case when items.owner_id = ${viewerId} then null
     when ${wantedBy(viewerId)} then 'wanted' when ${hasTwin(viewerId)} then 'owned' end`;
+}
+
+export interface Visitor {
+  id: string | null;
+  wanted?: boolean;
+  lacking?: boolean;
+}
+
+/** A visitor's filters, each after an `and`. Someone who is not signed in wants nothing and lacks all. */
+export function narrowedFor({ id, wanted, lacking }: Visitor = { id: null }): RawBuilder<unknown> {
+  if (!id) return wanted ? sql` and false` : sql``;
+  return sql`${wanted ? sql` and ${wantedBy(id)}` : sql``}${lacking ? sql` and not ${hasTwin(id)}` : sql``}`;
 }

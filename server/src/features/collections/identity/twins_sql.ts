@@ -32,9 +32,9 @@ const merit = (row: 'items' | 'twin'): RawBuilder<unknown> => sql`(
 
 /**
  * Whether all of an item is spare, because its collection has a better copy, or an older one as good.
- * Never a graded piece, nor one without a number that differs in any detail, such as its edition.
+ * Never a graded piece, one known by its title alone, or one with no number that differs in any detail.
  */
-export const isWhollySpare = sql<boolean>`(items.grade is null and ${hasTwin(
+export const isWhollySpare = sql<boolean>`(items.grade is null and items.piece_set <> '' and ${hasTwin(
   sql`items.owner_id`,
   sql`twin.collection_id = items.collection_id and ${merit('twin')} < ${merit('items')}
     and (items.piece_number <> '' or twin.details = items.details)`,

@@ -1,12 +1,13 @@
 import type { Mode } from '@vitrine/domain/collections/collections';
 import { ITEM_FACTS } from '@vitrine/domain/collections/item_facts';
-import type { Item } from '@vitrine/domain/collections/items';
+import type { Item, Mark } from '@vitrine/domain/collections/items';
 import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type Updateable } from 'kysely';
 import { batchedRead } from '#platform/database/batched_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
 import { prepared } from '#platform/database/prepared_sql.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import { mediaLinks, type MediaLink } from '#platform/database/media_links_sql.ts';
+import { markFor } from '../identity/marks_sql.ts';
 import type { Scope } from '../scope.ts';
 import { itemVisible } from '../visibility_sql.ts';
 import { arrivalIn } from './arrival_sql.ts';
@@ -35,6 +36,7 @@ export interface ItemRow extends StoredItem {
   pocket: number | null;
   photos: MediaLink[];
   listing: Item['listing'];
+  mark?: Mark | null;
 }
 
 const holdingListing = sql<Item['listing']>`case when items.held_pieces > 0 then (
@@ -58,23 +60,28 @@ const shownColumns = STORED_COLUMNS.filter(
   (column) => !['photoIds', 'heldPieces', 'trashedAt'].includes(column),
 ).map((column) => sql`${sql.ref(`items.${column}`)} as "${sql.raw(column)}"`);
 
+type ShownPage = { items: (Omit<ShownItem, 'createdAt'> & { createdAt: string })[] | null };
+type PageQuestion = { ids: string; visitorId?: string | null };
+
 /** A page arrives as one JSON value, which parses several times faster than its thousand fields would. */
-const shownItemsOf = batchedRead<
-  { ids: string },
-  { items: (Omit<ShownItem, 'createdAt'> & { createdAt: string })[] | null }
->(
-  (asked) => sql`
+function pageReader(marked: boolean): (db: Db, asked: PageQuestion) => Promise<ShownPage | undefined> {
+  return batchedRead(
+    (asked) => sql`
     select json_agg(shown) as items from (
       select ${sql.join(shownColumns)}, collections.mode, ${itemPocket} as pocket,
         ${mediaLinks('items.photoIds')} as photos, ${holdingListing} as listing
-      from items join collections on collections.id = items.collection_id
+        ${marked ? sql`, ${markFor(sql`visitor.id`)} as mark` : sql``}
+      from ${marked ? sql`(select ${asked('visitorId')}::uuid as id offset 0) visitor,` : sql``}
+        items join collections on collections.id = items.collection_id
       where items.id = any(string_to_array(${asked('ids')}, ',')::uuid[])
     ) as shown`,
-);
+  );
+}
+const [readPlain, readMarked] = [pageReader(false), pageReader(true)];
 
-/** For ids that have passed an access check. In no order. */
-export async function shownItems(db: Db, ids: string[]): Promise<ShownItem[]> {
-  const page = await shownItemsOf(db, { ids: ids.join() });
+/** For ids that have passed an access check. In no order. A visitor's come with their marks. */
+export async function shownItems(db: Db, ids: string[], visitorId?: string | null): Promise<ShownItem[]> {
+  const page = await (visitorId ? readMarked : readPlain)(db, { ids: ids.join(), visitorId });
   return (page?.items ?? []).map((item) => Object.assign(item, { createdAt: new Date(item.createdAt) }));
 }
 
@@ -82,13 +89,16 @@ export function visibleItems(
   db: Db,
   scope: Scope,
 ): SelectQueryBuilder<Tables, 'items' | 'collections', ItemRow> {
-  return itemRows(db).where(itemVisible(scope));
+  return itemRows(db).select(markFor(scope.viewerId).as('mark')).where(itemVisible(scope));
 }
 
 export async function findItem(db: Db, scope: Scope, id: string, lock = false): Promise<ItemRow | undefined> {
-  const query = visibleItems(db, scope).where('items.id', '=', id);
-  if (!lock) return query.modifyEnd(prepared).executeTakeFirst();
-  const locking = query.forUpdate('items').modifyEnd(prepared);
+  if (!lock) return visibleItems(db, scope).where('items.id', '=', id).modifyEnd(prepared).executeTakeFirst();
+  const locking = itemRows(db)
+    .where(itemVisible(scope))
+    .where('items.id', '=', id)
+    .forUpdate('items')
+    .modifyEnd(prepared);
   // An item that was moved while this waited for its lock is found only by a second look.
   return (await locking.executeTakeFirst()) ?? locking.executeTakeFirst();
 }

@@ -29,6 +29,7 @@ export function itemView(ctx: Context, viewerId: string | null, row: ShownItem):
     placeholders: row.photos.map((photo) => photo.placeholder),
     askingPriceCents: row.mode === 'for_sale' ? row.askingPriceCents : null,
     pocket: row.pocket,
+    mark: row.mark ?? undefined,
     createdAt: row.createdAt.toISOString(),
   });
 }

@@ -25,7 +25,7 @@ export async function getBinderPages(
   const { pocketsPerPage } = await requireVisibleCollection(ctx, scope, id);
   const first = firstPocketOf(page, pocketsPerPage);
   const last = first + pages * pocketsPerPage - 1;
-  const rows = await shownItems(ctx.db, await idsAround(ctx.db, id, first, last));
+  const rows = await shownItems(ctx.db, await idsAround(ctx.db, id, first, last), scope.viewerId);
   const isBeyond = ({ pocket }: Item): boolean => Number(pocket) < first || Number(pocket) > last;
   const all = rows
     .filter((row) => row.collectionId === id && row.pocket !== null)
