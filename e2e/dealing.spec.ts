@@ -1,4 +1,4 @@
-import { becomeSeller, stockShop } from '../server/src/local/market_client.ts';
+import { becomeSeller, completeCheckout, stockShop } from '../server/src/local/market_client.ts';
 import { button, drawArtwork, expect, expectAccessible, field, ok, shown, test } from './support/fixtures.ts';
 import { fillAddress, receiveInto, ship } from './support/market.ts';
 
@@ -131,4 +131,53 @@ test('of two offers accepted for one last piece, the second is refused clearly',
   await expectAccessible(page);
   await accept('$9.00');
   await expect(shown(page, '“Glass Owl” is promised in another accepted offer')).toBeVisible();
+});
+
+test('a moderator sees what was traded and the notes, and records a default', async ({ server, open }) => {
+  const [mara, ann] = [
+    await dealer(server, 'mara', ['Glass Owl'], { notes: 'Pack fresh' }),
+    await dealer(server, 'ann', ['Star Moth']),
+  ];
+  const { id: offerId } = await ok(
+    ann.post('/offers', { toUserId: mara.id, get: mara.stock, give: ann.stock, cashCents: 0 }),
+  );
+  await ok(mara.post(`/offers/${offerId}/accept`));
+  const [owed, sent] = [await completeCheckout(ann, { offerId }), await completeCheckout(mara, { offerId })];
+  await ok(ann.post(`/orders/${sent.id}/ship`, { carrier: 'USPS', tracking: '9400' }));
+  await ok(ann.post(`/orders/${owed.id}/notes`, { text: 'Mine went on Monday' }));
+  await server.advance(7 * 24 * 3600);
+
+  const page = await open(await newModerator(server), 'moderation');
+  await button(page, 'Orders', 'tab').click();
+  await expect(shown(page, 'Mine went on Monday')).toBeVisible();
+  await button(page, 'Glass Owl').click();
+  await expect(shown(page, 'Pack fresh')).toBeVisible();
+  await expectAccessible(page);
+  await page.keyboard.press('Escape');
+  for (const choice of ['Record the default', 'Suspend the seller'])
+    await button(page, choice, 'switch').click();
+  await expectAccessible(page);
+  await button(page, 'Call it off').click();
+  await button(page, 'Yes, call it off').click();
+  await expect(shown(page, 'Settled.')).toBeVisible();
+  expect((await ok(mara.get('/me'))).suspended).toBe(true);
+});
+
+test('a basket is filled from a collection, at the seller’s postage for further pieces', async ({
+  server,
+  open,
+}) => {
+  const mara = await dealer(server, 'mara', THREE, { priceCents: 400 });
+  const settings = await open(mara, 'settings/postage');
+  await field(settings, 'Postage for each further piece').fill('0,25');
+  await button(settings, 'Save').click();
+  await expect(shown(settings, /saved\./i)).toBeVisible();
+  const { collectionId } = await ok(mara.get(`/items/${mara.stock[0].itemId}`));
+  const page = await open(await server.signUp(), `collections/${collectionId}`);
+  await expect(button(page, 'Make an offer')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Fill a basket').click();
+  for (const title of THREE) await button(page, title, 'checkbox').click();
+  await expect(button(page, 'Check out 3 for $17.00')).toBeVisible();
+  await expectAccessible(page);
 });

@@ -31,8 +31,9 @@ alter table orders
   add partner_id uuid,
   add partner_shipped boolean not null default false,
   add further_piece_cents integer,
-  -- The sum of its lines' refunds, which the processor is then brought up to.
   add line_refund_cents integer not null default 0,
+  -- What the processor's refunds are brought up to: those of its lines, on top of any made before them.
+  add refund_due_cents integer not null default 0,
   -- When the seller's days to ship began to count. Null unless it is paid and unshipped.
   add unshipped_since timestamptz,
   add reminders integer not null default 0,

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { refundByHand } from '#local/payments/dashboard.ts';
 import { standIn } from '#local/payments/stand_in.ts';
 import {
   activity,
@@ -14,7 +15,7 @@ import {
   shop,
   step,
 } from '#test/market.ts';
-import { ok, serverForFile } from '#test/server.ts';
+import { ok, serverForFile, startTestServer } from '#test/server.ts';
 
 const server = await serverForFile({ LOG_LEVEL: 'silent' });
 const cards = (priceCents = 400) => ['Ash', 'Frost', 'Owl'].map((title) => ({ title, priceCents }));
@@ -193,4 +194,25 @@ test('a kept listing is followed by another, with its savers and baskets, until 
   ]);
   await buy(bob, saved[0].id);
   expect(await readItem(seller, piece)).toMatchObject({ quantity: 0, listing: null });
+});
+
+test('a missing line is refunded on top of what the operator refunded earlier', async () => {
+  const { seller, ann, listingIds } = await shop(server, cards());
+  const order = await completeCheckout(ann, { listingIds });
+  await refundByHand(server.ctx, order.paymentIntentId, 450);
+  await ok(step(ann, order, 'refresh'));
+  expect((await ok(step(seller, order, 'missing', { positions: [0] }))).refundedCents).toBe(850);
+});
+
+test('followers hear of each listing that a basket locks, on another server too', async ({
+  onTestFinished,
+}) => {
+  const second = await startTestServer({ DATABASE_URL: server.settings.DATABASE_URL });
+  onTestFinished(() => second.stop());
+  const { ann, bob, listingIds } = await shop(server, cards());
+  const socket = await second.connect(bob);
+  await socket.emitWithAck('listings:follow', { ids: [listingIds[2]] });
+  const heard = new Promise((resolve) => socket.once('listing:changed', resolve));
+  await ok(ann.post('/orders', { listingIds }));
+  expect(await heard).toEqual({ listingId: listingIds[2] });
 });

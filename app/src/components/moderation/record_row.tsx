@@ -18,7 +18,7 @@ function describe({ action, targetKind, subject }: ModerationAction): string {
     suspend: `Suspended ${whom}`,
     lift: `Lifted ${whom}'s suspension`,
     refund: `Refunded ${what}`,
-    release: `Paid out ${what}`,
+    release: `Settled ${what} in their favour`,
   }[action];
 }
 

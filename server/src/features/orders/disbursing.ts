@@ -39,8 +39,9 @@ const refundable = (order: StoredOrder): number => orderTotal(order) - order.par
 function refundNews(order: StoredOrder, { cents }: Refunds): Outcome | undefined {
   if (cents === order.refundedCents) return undefined;
   const changes = { refundedCents: cents };
-  if (order.refundStatus || cents < order.refundedCents || cents <= order.lineRefundCents) return { changes };
+  if (order.refundStatus || cents < order.refundedCents) return { changes };
   if (cents < refundable(order)) {
+    if (cents <= order.refundDueCents) return { changes };
     const amount = formatMoney(cents, order.currency);
     return { changes, tell: ['both', `was refunded in part: ${amount}. Its payout shrinks in proportion.`] };
   }
@@ -91,7 +92,7 @@ async function refundMissingLines(
   paymentId: string,
   refunds: Refunds,
 ): Promise<Outcome | undefined> {
-  const cents = Math.min(order.lineRefundCents, refundable(order)) - refunds.cents;
+  const cents = Math.min(order.refundDueCents, refundable(order)) - refunds.cents;
   if (!owesLineRefund(order) || cents <= 0 || isFrozen(order) || order.chargeback === 'part_open')
     return undefined;
   return (await processor(ctx))

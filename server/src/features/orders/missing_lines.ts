@@ -41,9 +41,12 @@ async function strikeOut(ctx: Context, order: StoredOrder, positions: Set<number
     refunded += refundCents;
   }
   if (left.length === 0) return takeStep(ctx, order, 'withdraw');
-  const lineRefundCents = order.lineRefundCents + refunded;
-  if (lineRefundCents === orderTotal(order))
-    throw conflict('nothing_left', 'That is all of this order’s money. Cancel the order instead.');
+  const refundDueCents = Math.max(order.refundDueCents, order.refundedCents) + refunded;
+  if (refundDueCents >= orderTotal(order))
+    throw conflict(
+      'nothing_left',
+      'That is all that is left of this order’s money. Cancel the order instead.',
+    );
   const names = namesOf(missing.map((line) => line.facts.title));
   await alert(
     ctx,
@@ -52,7 +55,8 @@ async function strikeOut(ctx: Context, order: StoredOrder, positions: Set<number
     `comes without ${names}. You get ${formatMoney(refunded, order.currency)} back.`,
   );
   return changeOrder(ctx, order, {
-    lineRefundCents,
+    refundDueCents,
+    lineRefundCents: order.lineRefundCents + refunded,
     feeCents: platformFee(priceOf(left)),
     checkAt: ctx.clock.now(),
   });

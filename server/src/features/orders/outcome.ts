@@ -21,7 +21,7 @@ const MONEY_COLUMNS = [
   'paidOutCents',
   'refundStatus',
   'refundedCents',
-  'lineRefundCents',
+  'refundDueCents',
   'chargeback',
 ] as const;
 

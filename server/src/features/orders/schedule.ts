@@ -24,7 +24,7 @@ export const unshippedDay = ({ unshippedSince }: StoredOrder, days: number): Dat
   unshippedSince && new Date(unshippedSince.getTime() + days * DAY);
 
 export const owesLineRefund = (order: StoredOrder): boolean =>
-  !order.refundStatus && order.refundedCents < order.lineRefundCents;
+  !order.refundStatus && order.refundedCents < order.refundDueCents;
 
 const isMoneyOwed = (order: StoredOrder): boolean =>
   ['pending', 'failed'].includes(order.refundStatus ?? '') ||

@@ -19,6 +19,7 @@ declare module '#platform/database/tables.ts' {
       furtherPieceCents: number | null;
       feeCents: number;
       lineRefundCents: Generated<number>;
+      refundDueCents: Generated<number>;
       currency: string;
       status: OrderStatus;
       shipTo: Address | null;

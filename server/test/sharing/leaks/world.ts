@@ -126,6 +126,10 @@ export async function createWorld(server) {
     }
     await ok(owner.delete(`/items/${(await hiddenItem(shop.id, 'trashed', photoUrl)).id}`));
 
+    hidden(await ok(confidant.post(`/orders/${order.id}/notes`, { text: word('ordernote') })));
+    const terms = { toUserId: owner.id, get: [{ itemId: items[0].id }], cashCents: cents(4_321_987) };
+    hidden(await ok(confidant.post('/offers', terms)));
+
     const chat = hidden(await ok(owner.post('/conversations', { userId: confidant.id })));
     const message = { clientId: 'one', text: word('message'), imageUrl: await hiddenPhoto() };
     hidden(await ok(owner.post(`/conversations/${chat.id}/messages`, message)));
