@@ -103,8 +103,9 @@ export const CHECKS: Check[] = [
   },
   {
     name: 'Each message is stored once',
-    problems: (site, done) => mismatches(site, 'select id from messages', done.messageIds),
-    spoil: onOneRow('delete from messages', 'messages'),
+    problems: (site, done) =>
+      mismatches(site, 'select id from messages where card_kind is null', done.messageIds),
+    spoil: onOneRow('delete from messages', 'messages', 'card_kind is null'),
   },
   {
     name: 'Each payment is charged once',

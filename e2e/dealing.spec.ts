@@ -1,6 +1,7 @@
 import { becomeSeller, completeCheckout, stockShop } from '../server/src/local/market_client.ts';
 import { button, drawArtwork, expect, expectAccessible, field, ok, shown, test } from './support/fixtures.ts';
 import { fillAddress, receiveInto, ship } from './support/market.ts';
+import { newModerator } from './support/moderation.ts';
 
 async function dealer(server, name, titles, facts = {}) {
   const who = await becomeSeller(await server.signUp(name));

@@ -151,6 +151,8 @@ test('every cent charged is held, paid out, refunded or our fee, no piece is sol
         reached.add(order.status).add(`${order.status} ${kindOf(order)}`);
         if (order.line_refund_cents > 0) reached.add('a missing line');
       }
+      // Or each later story would wait for these to be polled every week.
+      await server.sql('update orders set check_at = null');
     }),
     { seed: 7, numRuns: 12, endOnFailure: true },
   );
