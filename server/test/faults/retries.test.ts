@@ -43,5 +43,5 @@ test('a batched read refuses a value that did not come through `asked`', async (
   const sound = batchedRead((asked) => sql`select ${asked('word')} as word`);
   const unsound = batchedRead((asked) => sql`select ${asked('word')} || ${'!'} as word`);
   expect(await sound(server.ctx.db, { word: 'holo' })).toEqual({ word: 'holo' });
-  expect(() => unsound(server.ctx.db, { word: 'holo' })).toThrow('through `asked`');
+  await expect(unsound(server.ctx.db, { word: 'holo' })).rejects.toThrow('through `asked`');
 });

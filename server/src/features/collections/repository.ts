@@ -1,12 +1,13 @@
 import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type Updateable } from 'kysely';
 import { userSummary, type UserSummaryRow } from '#features/accounts/public.ts';
 import { personVisible } from '#features/people/public.ts';
+import { batchedRead } from '#platform/database/batched_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
 import { prepared } from '#platform/database/prepared_sql.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import { mediaLink, mediaLinks, type MediaLink } from '#platform/database/media_links_sql.ts';
 import type { Slice } from '#platform/http/paging.ts';
-import type { Scope } from './scope.ts';
+import type { DirectScope, Scope } from './scope.ts';
 import { collectionVisible, followAdmits, itemInStock } from './visibility_sql.ts';
 import { pocketCount } from './pockets/pockets_sql.ts';
 
@@ -129,3 +130,13 @@ export async function showsPhoto(db: Db, collectionId: string, photoId: string):
     .executeTakeFirst();
   return item !== undefined;
 }
+
+/** The owner and mode of a collection that the viewer may open. */
+export const findVisibleOwner = batchedRead<
+  DirectScope & { collectionId: string },
+  Pick<StoredCollection, 'ownerId' | 'mode'>
+>(
+  (asked) => sql`
+    select owner_id as "ownerId", mode from collections where id = ${asked('collectionId')}::uuid
+    and ${collectionVisible({ viewerId: sql`${asked('viewerId')}::uuid`, key: asked('key') })}`,
+);

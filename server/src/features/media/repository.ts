@@ -1,4 +1,5 @@
 import { sql, type Insertable, type Selectable } from 'kysely';
+import { batched } from '#platform/database/batched_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
 import { isDue } from '#platform/database/due_sql.ts';
 import { prepared } from '#platform/database/prepared_sql.ts';
@@ -11,13 +12,18 @@ export function insertMedia(db: Db, media: Insertable<Tables['media']>): Promise
 }
 
 /** Leaves out what is due to be discarded. */
-export function findMedia(db: Db, ids: string[], now: Date): Promise<MediaRow[]> {
-  return db
+const mediaByIds = batched(async (db, asked: readonly string[][]) => {
+  const rows = await db
     .selectFrom('media')
     .selectAll()
-    .where(sql<boolean>`id = any(${ids}::uuid[]) and (discard_at is null or discard_at > ${now})`)
+    .where(sql<boolean>`id = any(${asked.flat()}::uuid[])`)
     .modifyEnd(prepared)
     .execute();
+  return asked.map((ids) => rows.filter(({ id }) => ids.includes(id)));
+});
+
+export async function findMedia(db: Db, ids: string[], now: Date): Promise<MediaRow[]> {
+  return (await mediaByIds(db, ids)).filter(({ discardAt }) => discardAt === null || discardAt > now);
 }
 
 /** Takes the photos whose larger sizes are due, and puts their deadline off in case this server dies. */

@@ -1,10 +1,23 @@
 import DataLoader from 'dataloader';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
 import type { Db } from './connection.ts';
 import { prepared } from './prepared_sql.ts';
 
 /** Small enough that a rush still spreads over several connections. */
 const MAX_BATCH = 16;
+
+/** Calls that arrive together on one pool or transaction become one, which answers them in their order. */
+export function batched<Asked, Answer>(
+  answerAll: (db: Db, asked: readonly Asked[]) => Promise<Answer[]>,
+): (db: Db, asked: Asked) => Promise<Answer> {
+  const loaders = new WeakMap<Db, DataLoader<Asked, Answer>>();
+  const options = { cache: false, maxBatchSize: MAX_BATCH, batchScheduleFn: setImmediate };
+  return (db, asked) => {
+    const loader = loaders.get(db) ?? new DataLoader<Asked, Answer>((all) => answerAll(db, all), options);
+    loaders.set(db, loader);
+    return loader.load(asked);
+  };
+}
 
 type Question = Record<string, string | null | undefined>;
 
@@ -19,23 +32,13 @@ export function batchedRead<Asked extends Question, Row>(
   const all = sql`
     select (select to_json(found) from (${one}) as found) as found
     from jsonb_array_elements($1) with ordinality as asked (fields, turn) order by asked.turn ${prepared}`;
-  const loaders = new WeakMap<Db, DataLoader<Asked, Row | undefined>>();
-
-  function createLoader(db: Db): DataLoader<Asked, Row | undefined> {
-    const compiled = all.compile(db);
+  let compiled: CompiledQuery | undefined;
+  return batched(async (db, questions: readonly Asked[]) => {
+    compiled ??= all.compile(db);
     if (compiled.parameters.length > 0)
       throw new Error('A batched read takes every value through `asked`, or as `sql.lit`.');
-    const loader = new DataLoader<Asked, Row | undefined>(
-      async (questions) => {
-        const parameters = [JSON.stringify(questions)];
-        const { rows } = await db.executeQuery<{ found: Row | null }>({ ...compiled, parameters });
-        return rows.map(({ found }) => found ?? undefined);
-      },
-      { cache: false, maxBatchSize: MAX_BATCH, batchScheduleFn: setImmediate },
-    );
-    loaders.set(db, loader);
-    return loader;
-  }
-
-  return (db, asked) => (loaders.get(db) ?? createLoader(db)).load(asked);
+    const parameters = [JSON.stringify(questions)];
+    const { rows } = await db.executeQuery<{ found: Row | null }>({ ...compiled, parameters });
+    return rows.map(({ found }) => found ?? undefined);
+  });
 }

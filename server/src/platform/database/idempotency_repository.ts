@@ -1,4 +1,5 @@
 import { sql, type Selectable } from 'kysely';
+import { batched } from './batched_sql.ts';
 import type { Db } from './connection.ts';
 import { prepared } from './prepared_sql.ts';
 import type { Tables } from './tables.ts';
@@ -7,19 +8,17 @@ type Stored = Selectable<Tables['idempotencyKeys']>;
 export type KeyOwner = Pick<Stored, 'authId' | 'key'>;
 
 /** Waits for a transaction that holds the same key. False when the key is taken. */
-export async function claimKey(
-  db: Db,
-  claim: KeyOwner & Pick<Stored, 'fingerprint' | 'expiresAt'>,
-): Promise<boolean> {
-  const inserted = await db
-    .insertInto('idempotencyKeys')
-    .values(claim)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('key')
-    .modifyEnd(prepared)
-    .executeTakeFirst();
-  return inserted !== undefined;
-}
+export const claimKey = batched(
+  async (db, claims: readonly (KeyOwner & Pick<Stored, 'fingerprint' | 'expiresAt'>)[]) => {
+    const { rows } = await sql<Stored>`
+    insert into idempotency_keys (auth_id, key, fingerprint, expires_at)
+    select * from json_to_recordset(${JSON.stringify(claims)}) as claim ("authId" uuid, key text, fingerprint text, "expiresAt" timestamptz)
+    order by key on conflict do nothing returning auth_id, key, fingerprint ${prepared}`.execute(db);
+    const won = new Set(rows.map(({ authId, key, fingerprint }) => authId + fingerprint + key));
+    // Of two claims to one key, only the first has it.
+    return claims.map(({ authId, key, fingerprint }) => won.delete(authId + fingerprint + key));
+  },
+);
 
 export function findKey(db: Db, owner: KeyOwner): Promise<Stored | undefined> {
   return db

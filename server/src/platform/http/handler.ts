@@ -32,16 +32,14 @@ type Result<R> = R extends { response: z.ZodType }
     ? unknown
     : void;
 
-interface Options<Called> {
-  /** Names a row that a rush of these writes would all lock, so that they queue. */
-  queueKey?(call: Called): string;
+interface Options {
   /** Limits how often one account may call. */
   rateLimit?: RateLimit;
-  /** Its only write is its last statement, which is all or nothing without a transaction. */
-  writesLast?: true;
+  /** One account's calls never read what each other write, so a rush of them can share a transaction. */
+  sharesCommit?: true;
 }
 
-export interface RouteHandler extends Options<never> {
+export interface RouteHandler extends Options {
   route: Route;
   run(call: never): unknown;
 }
@@ -50,7 +48,7 @@ export interface RouteHandler extends Options<never> {
 export function handle<R extends Route>(
   route: R,
   run: (call: Call<R>) => Result<R> | Promise<Result<R>>,
-  options: Options<Call<R>> = {},
+  options: Options = {},
 ): RouteHandler {
   return { route, run, ...options };
 }

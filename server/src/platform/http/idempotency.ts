@@ -9,8 +9,8 @@ import {
   storeReply,
   type KeyOwner,
 } from '../database/idempotency_repository.ts';
-import { transaction } from '../database/transaction.ts';
 import { ApiError, conflict, invalid } from './errors.ts';
+import type { Runner } from './runner.ts';
 
 /** Long enough for a phone that was put away with work queued. */
 const KEPT_FOR = 90 * DAY;
@@ -61,10 +61,10 @@ async function attempt(ctx: Context, write: KeyedWrite): Promise<string | null> 
  * The key, the write and its reply commit together, so no crash can part them. A slow write cannot
  * hold a transaction, and holds a lease instead. A refusal is not stored: it changed nothing.
  */
-export async function writeOnce(ctx: Context, write: KeyedWrite, slow: boolean): Promise<string> {
+export async function writeOnce(ctx: Context, write: KeyedWrite, atomically: Runner): Promise<string> {
   const deadline = ctx.clock.after(WAIT_FOR_FIRST);
   do {
-    const reply = await (slow ? attempt(ctx, write) : transaction(ctx, (ctx) => attempt(ctx, write)));
+    const reply = await atomically((ctx) => attempt(ctx, write));
     if (reply !== null) return reply;
     await sleep(100);
   } while (ctx.clock.now() < deadline);

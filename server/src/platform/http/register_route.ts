@@ -2,13 +2,10 @@ import { hash } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import type { Route } from '@vitrine/domain/core/route';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { enforceRateLimit } from './rate_limit.ts';
 import type { Context } from '../context.ts';
-import { transaction } from '../database/transaction.ts';
 import { invalid, invalidInput, unauthenticated } from './errors.ts';
-import { withinFairShare } from '../work/fair_share.ts';
-import { runQueued } from '../work/queue.ts';
 import { checkAccess, type Authenticate, type Session } from './viewer.ts';
 import type { RouteHandler } from './handler.ts';
 import { writeOnce } from './idempotency.ts';
@@ -16,9 +13,8 @@ import { describeRoute } from './openapi.ts';
 import { rejectUnstorableText } from './storable_text.ts';
 import { underWay } from './under_way.ts';
 import { receiveUpload } from './upload.ts';
-
-/** Enough that one can do its checks while another holds the lock. */
-const QUEUED_WRITES_AT_ONCE = 6;
+import { runnerFor } from './runner.ts';
+import { jsonWriter } from './reply_json.ts';
 
 function parse(schema: z.ZodType | undefined, sent: unknown): unknown {
   if (!schema) return undefined;
@@ -43,12 +39,7 @@ export function registerRoute(
   handler: RouteHandler,
 ): void {
   const { route } = handler;
-  // As it is under an Idempotency-Key, so that sending one never changes what a write does.
-  const needsTransaction =
-    route.method !== 'GET' && route.access !== 'anyone' && !route.slow && !handler.writesLast;
-  const holdsConnection = route.lengthy ?? (route.method !== 'GET' && !route.slow);
-  // Compiled at its first use, to keep start-up short.
-  let shapeReply: z.ZodType | undefined;
+  const toJson = route.response ? jsonWriter(route.response) : () => '';
 
   async function identify(request: FastifyRequest): Promise<Session | undefined> {
     const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
@@ -73,20 +64,12 @@ export function registerRoute(
       takesFile && route.upload ? await receiveUpload(ctx, request, route.upload.maxBytes) : undefined;
     const call = { ctx, session, viewer: session?.user ?? null, ...input, file, request, reply };
     const run = async (ctx: Context): Promise<unknown> => handler.run({ ...call, ctx } as never);
-    const runToJson = async (ctx: Context): Promise<string> => {
-      const result = await run(ctx);
-      shapeReply ??= route.response && z.compile(route.response);
-      return shapeReply ? JSON.stringify(shapeReply.parse(result)) : '';
-    };
+    const runToJson = async (ctx: Context): Promise<string> => toJson(await run(ctx));
     const answer = (): Promise<string> => {
-      if (!key || !session || route.access === 'anyone')
-        return needsTransaction ? transaction(ctx, runToJson) : runToJson(ctx);
+      const runner = runnerFor(ctx, handler, session);
+      if (!key || !session || route.access === 'anyone') return runner(runToJson);
       const fingerprint = hash('sha256', JSON.stringify([route.method, route.path, input, file?.bytes]));
-      return writeOnce(
-        ctx,
-        { owner: { authId: session.authId, key }, fingerprint, run: runToJson },
-        route.slow ?? false,
-      );
+      return writeOnce(ctx, { owner: { authId: session.authId, key }, fingerprint, run: runToJson }, runner);
     };
 
     try {
@@ -94,12 +77,7 @@ export function registerRoute(
         reply.type(route.produces);
         return await run(ctx);
       }
-      const row = handler.queueKey?.(call as never);
-      const inTurn = (): Promise<string> =>
-        row ? runQueued(ctx, row, QUEUED_WRITES_AT_ONCE, answer) : answer();
-      const json = await (session && holdsConnection
-        ? withinFairShare(ctx, session.authId, route, inTurn)
-        : inTurn());
+      const json = await answer();
       reply.header('cache-control', 'no-store');
       if (!route.response) return reply.code(204).send();
       return reply

@@ -16,7 +16,7 @@ import {
   FLAG_TESTS,
   hasWords,
   inPlace,
-  nothingAsTyped,
+  needsTypos,
   passesFilters,
   type Place,
 } from './filters_sql.ts';
@@ -26,7 +26,7 @@ import { ITEM_CURRENCY, TOTALS } from './totals_sql.ts';
 /** Settles first whether typos are allowed for, so that the count itself can use the text indexes. */
 async function searched(db: Db, place: Place, filters: ItemFilters): Promise<RawBuilder<boolean>> {
   const { typos } = mayHaveTypo(filters.q ?? '')
-    ? await db.selectNoFrom(nothingAsTyped(place, filters).as('typos')).executeTakeFirstOrThrow()
+    ? await db.selectNoFrom(needsTypos(place, filters).as('typos')).executeTakeFirstOrThrow()
     : { typos: false };
   return allOf([inPlace(place), hasWords(place, filters.q, typos)]);
 }

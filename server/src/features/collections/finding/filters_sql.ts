@@ -13,6 +13,7 @@ import { narrowedFor, type Visitor } from '../identity/marks_sql.ts';
 import { isDuplicate } from '../identity/twins_sql.ts';
 import { collectionVisible } from '../visibility_sql.ts';
 import { allOf, textMatch } from './text_search_sql.ts';
+import { typoProbes } from './typo_probes.ts';
 
 /** Where to look. Whoever makes one has checked that the viewer may see it. */
 export interface Place {
@@ -84,16 +85,20 @@ export function hasWords({ ownerId, asOwner }: Place, search = '', typos = false
   return sql`(items.owner_id = ${ownerId} and ${textMatch('items.searchText', search, options)})`;
 }
 
-/** Whether the search, as typed, finds nothing in the place. Only then are typos allowed for. */
-export function nothingAsTyped(place: Place, { q, sold }: ItemFilters): RawBuilder<boolean> {
+/** Typos are allowed for only when the search finds nothing as typed, and each of its words has a near spelling. */
+export function needsTypos(place: Place, { q, sold }: ItemFilters): RawBuilder<boolean> {
   const asTyped = allOf([inPlace(place), passesFilters({ sold }), hasWords(place, q)]);
   // Materialised, or the planner would expect an early hit and read the table in place of the index.
-  return sql`not exists (with hits as materialized (select from items where ${asTyped}) select from hits)`;
+  const findsNothing = sql<boolean>`not exists (with hits as materialized (select from items where ${asTyped}) select from hits)`;
+  const probes = typoProbes(q ?? '').map(
+    (patterns) => sql<boolean>`(select owner_has_text(${place.ownerId}, ${patterns}, ${place.asOwner}))`,
+  );
+  return allOf([findsNothing, ...probes]);
 }
 
 /** The search with its tolerance of typos, as one condition. */
 export function matchesSearch(place: Place, filters: ItemFilters): RawBuilder<boolean> {
   const asTyped = hasWords(place, filters.q);
   if (!mayHaveTypo(filters.q ?? '')) return asTyped;
-  return sql`(${asTyped} or (${nothingAsTyped(place, filters)} and ${hasWords(place, filters.q, true)}))`;
+  return sql`(${asTyped} or (${needsTypos(place, filters)} and ${hasWords(place, filters.q, true)}))`;
 }

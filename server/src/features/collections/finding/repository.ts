@@ -1,20 +1,9 @@
 import type { ItemFilters } from '@vitrine/domain/collections/item_search';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { batchedRead } from '#platform/database/batched_sql.ts';
 import type { Db } from '#platform/database/connection.ts';
 import type { Tables } from '#platform/database/tables.ts';
 import type { Slice } from '#platform/http/paging.ts';
-import { shownItems, type ShownItem } from '../items/repository.ts';
-import type { DirectScope } from '../scope.ts';
-import { collectionVisible } from '../visibility_sql.ts';
-import {
-  hasWords,
-  inPlace,
-  matchesSearch,
-  nothingAsTyped,
-  passesFilters,
-  type Place,
-} from './filters_sql.ts';
+import { hasWords, inPlace, matchesSearch, needsTypos, passesFilters, type Place } from './filters_sql.ts';
 import { pageKeys, SORT_VALUES, sortedRows, type Ordering, type SortKey } from './ordering_sql.ts';
 import { allOf, exactThenTypos } from './text_search_sql.ts';
 
@@ -30,13 +19,6 @@ export async function allIdsInOrder(
   return rows.map(({ id }) => id);
 }
 
-/** The owner of a collection that the viewer may open. */
-export const findVisibleOwner = batchedRead<DirectScope & { collectionId: string }, { ownerId: string }>(
-  (asked) => sql`
-    select owner_id as "ownerId" from collections where id = ${asked('collectionId')}::uuid
-    and ${collectionVisible({ viewerId: sql`${asked('viewerId')}::uuid`, key: asked('key') })}`,
-);
-
 /** Only the keys: this query must be planned for each search, so it is kept small. */
 export function listKeys(
   db: Db,
@@ -50,26 +32,13 @@ export function listKeys(
       inPlace(place),
       passesFilters(query),
       hasWords(place, query.q, typos),
-      ...(typos ? [nothingAsTyped(place, query)] : []),
+      ...(typos ? [needsTypos(place, query)] : []),
     ]);
     const { rows } = await sql<{ keys: SortKey[] | null }>`
       select json_agg(json_build_array(value, id) order by run, value ${direction}, id ${direction}) as keys
       from ${pageKeys(matches, query, slice)} as page`.execute(db);
     return rows[0]?.keys ?? [];
   });
-}
-
-/** In the order given, less any that left the collection since its key was read. */
-export async function readItems(
-  db: Db,
-  { collectionId, visitor }: Place,
-  ids: string[],
-): Promise<ShownItem[]> {
-  if (ids.length === 0) return [];
-  const rows = await shownItems(db, ids, visitor?.id);
-  const stayed = rows.filter((row) => !collectionId || row.collectionId === collectionId);
-  const byId = new Map(stayed.map((row) => [row.id, row]));
-  return ids.flatMap((id) => byId.get(id) ?? []);
 }
 
 /**

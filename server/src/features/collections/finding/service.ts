@@ -19,14 +19,17 @@ import type { Context } from '#platform/context.ts';
 import { forbidden, found, invalid } from '#platform/http/errors.ts';
 import { pageByKey } from '#platform/http/paging.ts';
 import { requireOwnCollection } from '../access.ts';
+import { shownItems } from '../items/page_repository.ts';
+import { viewItems } from '../items/page_views.ts';
 import { itemView } from '../items/views.ts';
+import { findVisibleOwner } from '../repository.ts';
 import type { DirectScope } from '../scope.ts';
 import { outlineCopyPart } from './copy_repository.ts';
 import { countFacets, countItems } from './count_repository.ts';
 import type { Place } from './filters_sql.ts';
 import { readIndexPart } from './index_repository.ts';
 import type { SortKey, SortValue } from './ordering_sql.ts';
-import { findVisibleOwner, listKeys, matchingItemIds, readItems } from './repository.ts';
+import { listKeys, matchingItemIds } from './repository.ts';
 
 const cursorOf = (value: z.ZodType<SortValue>): z.ZodType<SortKey> => z.tuple([value, Id]);
 
@@ -83,8 +86,17 @@ async function findItems(ctx: Context, place: Place, query: ItemQuery): Promise<
     keyOf: (key) => key,
     view: ([, id]) => id,
   });
-  const rows = await readItems(ctx.db, place, ids);
-  return { items: rows.map((row) => itemView(ctx, place.asOwner ? place.ownerId : null, row)), nextCursor };
+  const items = await viewItems(
+    ctx,
+    place.ownerId,
+    place.asOwner ? place.ownerId : (place.visitor?.id ?? null),
+    ids,
+  );
+  // One may have left the collection since its key was read.
+  return {
+    items: items.filter((item) => !place.collectionId || item.collectionId === place.collectionId),
+    nextCursor,
+  };
 }
 
 export async function findInCollection(
@@ -160,6 +172,6 @@ export async function getIndexPart(
 export async function getCopyPart(ctx: Context, ownerId: string, query: CopyQuery): Promise<CopyPart> {
   const { ids, version, nextCursor } = await outlineCopyPart(ctx.db, ownerId, query);
   if (version === query.have) return { version, nextCursor, items: null };
-  const rows = await readItems(ctx.db, ownPlace(ownerId), ids);
+  const rows = (await shownItems(ctx.db, ids)).sort((a, b) => (a.id < b.id ? -1 : 1));
   return { version, nextCursor, items: rows.map((row) => itemView(ctx, ownerId, row)) };
 }

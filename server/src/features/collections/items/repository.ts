@@ -1,8 +1,7 @@
 import type { Mode } from '@vitrine/domain/collections/collections';
 import { ITEM_FACTS } from '@vitrine/domain/collections/item_facts';
 import type { Item, Mark } from '@vitrine/domain/collections/items';
-import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type Updateable } from 'kysely';
-import { batchedRead } from '#platform/database/batched_sql.ts';
+import { sql, type Selectable, type SelectQueryBuilder, type Updateable } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import { prepared } from '#platform/database/prepared_sql.ts';
 import type { Tables } from '#platform/database/tables.ts';
@@ -11,10 +10,10 @@ import { markFor } from '../identity/marks_sql.ts';
 import type { Scope } from '../scope.ts';
 import { itemVisible } from '../visibility_sql.ts';
 import { arrivalIn } from './arrival_sql.ts';
-import { itemPocket, takePocket } from '../pockets/pockets_sql.ts';
+import { itemPocket } from '../pockets/pockets_sql.ts';
 
 /** Leaves out the columns that exist only to be searched or sorted. */
-const STORED_COLUMNS = [
+export const STORED_COLUMNS = [
   'id',
   'ownerId',
   'collectionId',
@@ -25,10 +24,9 @@ const STORED_COLUMNS = [
   'trashedAt',
   'createdAt',
 ] as const;
-const storedColumns = STORED_COLUMNS.map((column) => `items.${column}` as const);
+export const storedColumns = STORED_COLUMNS.map((column) => `items.${column}` as const);
 
 export type StoredItem = Pick<Selectable<Tables['items']>, (typeof STORED_COLUMNS)[number]>;
-export type NewItemRow = Insertable<Tables['items']>;
 export type ItemRowChanges = Updateable<Tables['items']>;
 
 export interface ItemRow extends StoredItem {
@@ -39,7 +37,7 @@ export interface ItemRow extends StoredItem {
   mark?: Mark | null;
 }
 
-const holdingListing = sql<Item['listing']>`case when items.held_pieces > 0 then (
+export const holdingListing = sql<Item['listing']>`case when items.held_pieces > 0 then (
   select json_build_object('id', id, 'type', type, 'priceCents', coalesce(current_bid_cents, start_bid_cents, price_cents))
   from holds join listings on listings.id = holds.holder_id where holds.item_id = items.id and holds.holder_kind = 'listing'
 ) end`;
@@ -52,37 +50,6 @@ export function itemRows(db: Db): SelectQueryBuilder<Tables, 'items' | 'collecti
     .select(storedColumns)
     .select(itemPocket.as('pocket'))
     .select(['collections.mode', mediaLinks('items.photoIds').as('photos'), holdingListing.as('listing')]);
-}
-
-export type ShownItem = Omit<ItemRow, 'photoIds' | 'heldPieces' | 'trashedAt'>;
-
-const shownColumns = STORED_COLUMNS.filter(
-  (column) => !['photoIds', 'heldPieces', 'trashedAt'].includes(column),
-).map((column) => sql`${sql.ref(`items.${column}`)} as "${sql.raw(column)}"`);
-
-type ShownPage = { items: (Omit<ShownItem, 'createdAt'> & { createdAt: string })[] | null };
-type PageQuestion = { ids: string; visitorId?: string | null };
-
-/** A page arrives as one JSON value, which parses several times faster than its thousand fields would. */
-function pageReader(marked: boolean): (db: Db, asked: PageQuestion) => Promise<ShownPage | undefined> {
-  return batchedRead(
-    (asked) => sql`
-    select json_agg(shown) as items from (
-      select ${sql.join(shownColumns)}, collections.mode, ${itemPocket} as pocket,
-        ${mediaLinks('items.photoIds')} as photos, ${holdingListing} as listing
-        ${marked ? sql`, ${markFor(sql`visitor.id`)} as mark` : sql``}
-      from ${marked ? sql`(select ${asked('visitorId')}::uuid as id offset 0) visitor,` : sql``}
-        items join collections on collections.id = items.collection_id
-      where items.id = any(string_to_array(${asked('ids')}, ',')::uuid[])
-    ) as shown`,
-  );
-}
-const [readPlain, readMarked] = [pageReader(false), pageReader(true)];
-
-/** For ids that have passed an access check. In no order. A visitor's come with their marks. */
-export async function shownItems(db: Db, ids: string[], visitorId?: string | null): Promise<ShownItem[]> {
-  const page = await (visitorId ? readMarked : readPlain)(db, { ids: ids.join(), visitorId });
-  return (page?.items ?? []).map((item) => Object.assign(item, { createdAt: new Date(item.createdAt) }));
 }
 
 export function visibleItems(
@@ -101,20 +68,6 @@ export async function findItem(db: Db, scope: Scope, id: string, lock = false): 
     .modifyEnd(prepared);
   // An item that was moved while this waited for its lock is found only by a second look.
   return (await locking.executeTakeFirst()) ?? locking.executeTakeFirst();
-}
-
-export function insertItem(
-  db: Db,
-  item: NewItemRow,
-  pocket: number | null = null,
-): Promise<StoredItem & { pocket: number }> {
-  return db
-    .insertInto('items')
-    .values(item)
-    .returning(storedColumns)
-    .returning(takePocket(pocket).as('pocket'))
-    .modifyEnd(prepared)
-    .executeTakeFirstOrThrow();
 }
 
 export async function updateItem(db: Db, id: string, changes: ItemRowChanges): Promise<void> {

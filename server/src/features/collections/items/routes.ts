@@ -5,8 +5,7 @@ import * as items from './service.ts';
 
 export const routes = [
   handle(itemRoutes.create, ({ ctx, viewer, body }) => items.createItem(ctx, viewer.id, body), {
-    writesLast: true,
-    queueKey: ({ viewer, body }) => `${viewer.id} ${body.collectionId}`,
+    sharesCommit: true,
   }),
   handle(itemRoutes.get, ({ ctx, viewer, params, query }) =>
     items.getItem(ctx, scopeOf(viewer, query), params.id),

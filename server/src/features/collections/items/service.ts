@@ -12,7 +12,9 @@ import { lockCollections } from '../bulk/selection_repository.ts';
 import { refuseIfHeld, requireHeldToStay } from '../holds.ts';
 import type { Scope } from '../scope.ts';
 import { mergeFacts, mergePrivate } from '@vitrine/domain/collections/fact_merging';
-import { findItem, insertItem, updateItem, type ItemRow } from './repository.ts';
+import { findVisibleOwner } from '../repository.ts';
+import { insertItem } from './insert_repository.ts';
+import { findItem, updateItem, type ItemRow } from './repository.ts';
 import { itemView } from './views.ts';
 
 export async function getItem(ctx: Context, scope: Scope, id: string): Promise<Item> {
@@ -23,15 +25,15 @@ export async function lockOwnItem(ctx: Context, ownerId: string, id: string): Pr
   return owned(await findItem(ctx.db, { viewerId: ownerId }, id, true), ownerId, 'item');
 }
 
-/** One statement and no transaction: the collection's counts are locked for as short a time as can be. */
+/** Each step is batched, so that a rush of new items takes the round trips of one. */
 export async function createItem(
   ctx: Context,
   ownerId: string,
-  { photoUrls, pocket, ...input }: NewItemInPocket,
+  { photoUrls, ...input }: NewItemInPocket,
 ): Promise<Item> {
-  const { mode } = await requireOwnCollection(ctx, ownerId, input.collectionId);
+  const collection = await findVisibleOwner(ctx.db, { viewerId: ownerId, collectionId: input.collectionId });
+  const { mode } = owned(collection, ownerId, 'collection');
   const photos = await claimMedia(ctx, ownerId, photoUrls);
-  const now = ctx.clock.now();
   const item = {
     ...input,
     id: newId(),
@@ -40,10 +42,9 @@ export async function createItem(
     fieldOrder: fieldOrderIn(input),
     details: mergeFacts({}, input.details),
     private: mergePrivate({}, input.private, ctx.config.CURRENCY),
-    createdAt: now,
-    updatedAt: now,
+    createdAt: ctx.clock.now(),
   };
-  const stored = await insertItem(ctx.db, item, pocket);
+  const stored = await insertItem(ctx.db, item);
   return itemView(ctx, ownerId, { ...stored, mode, photos, listing: null });
 }
 

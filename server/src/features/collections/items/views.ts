@@ -4,7 +4,7 @@ import { ownFieldsOf } from '@vitrine/domain/collections/own_fields';
 import { pick } from '@vitrine/domain/core/records';
 import type { Context } from '#platform/context.ts';
 import { mediaUrl } from '#platform/http/media_urls.ts';
-import type { ShownItem } from './repository.ts';
+import type { ShownItem } from './page_repository.ts';
 
 function ownersFacts(row: ShownItem): ItemFacts & Pick<Item, 'fieldOrder'> {
   const facts = pick(row, ITEM_FACTS);

@@ -4,8 +4,7 @@ import { firstPocketOf } from '@vitrine/domain/collections/pocket_rules';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { lockOwnCollection, requireVisibleCollection } from '../access.ts';
-import { shownItems } from '../items/repository.ts';
-import { itemView } from '../items/views.ts';
+import { viewItems } from '../items/page_views.ts';
 import type { StoredCollection } from '../repository.ts';
 import type { Scope } from '../scope.ts';
 import { record } from '../undo/journal.ts';
@@ -22,15 +21,14 @@ export async function getBinderPages(
   page: number,
   pages = 1,
 ): Promise<BinderPages> {
-  const { pocketsPerPage } = await requireVisibleCollection(ctx, scope, id);
+  const { ownerId, pocketsPerPage } = await requireVisibleCollection(ctx, scope, id);
   const first = firstPocketOf(page, pocketsPerPage);
   const last = first + pages * pocketsPerPage - 1;
-  const rows = await shownItems(ctx.db, await idsAround(ctx.db, id, first, last), scope.viewerId);
+  const rows = await viewItems(ctx, ownerId, scope.viewerId, await idsAround(ctx.db, id, first, last));
   const isBeyond = ({ pocket }: Item): boolean => Number(pocket) < first || Number(pocket) > last;
   const all = rows
     .filter((row) => row.collectionId === id && row.pocket !== null)
-    .sort((one, other) => Number(one.pocket) - Number(other.pocket))
-    .map((row) => itemView(ctx, scope.viewerId, row));
+    .sort((one, other) => Number(one.pocket) - Number(other.pocket));
   return { items: all.filter((item) => !isBeyond(item)), neighbours: all.filter(isBeyond) };
 }
 
