@@ -149,3 +149,14 @@ test('someone who came by link hears of an answer until the link is renewed, and
   await ok(owner.post(`${paths.collection}/link`));
   expect(await alertsOf(ann)).toEqual([]);
 });
+
+test('comments follow an item into its twin, and back with their replies on Undo', async () => {
+  const { owner, ann, shelf, paths } = await showcase(server);
+  const twin = `/items/${(await owner.addItem(shelf.id, { title: 'Reef King' })).id}`;
+  await say(ann, paths.item, 'On the first');
+  const second = await say(ann, twin, 'On the second');
+  const { undoId } = await ok(owner.post(`${paths.collection}/combine`));
+  await say(owner, paths.item, 'Answer', second);
+  await ok(owner.post(`/me/bulk-actions/${undoId}/undo`));
+  expect([await threadAt(ann, paths.item), await threadAt(ann, twin)]).toEqual([['On the first'], ['On the second', 'Answer']]);
+});

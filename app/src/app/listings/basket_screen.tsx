@@ -1,5 +1,5 @@
 import { formatMoney } from '@vitrine/domain/core/money';
-import type { Basket } from '@vitrine/domain/market/baskets';
+import { basketRoutes, type Basket } from '@vitrine/domain/market/baskets';
 import { presentPrice } from '@vitrine/domain/market/market_rules';
 import { orderRoutes } from '@vitrine/domain/market/orders';
 import { useState, type ReactNode } from 'react';
@@ -14,7 +14,7 @@ import { Column } from '@/components/ui/layout/layout';
 import { Screen, Scroll } from '@/components/ui/layout/screen';
 import { useBasket, useBasketChange } from '@/hooks/listings/use_basket';
 import { useListings, useMarketMutation } from '@/hooks/listings/use_listings';
-import { useRefetchOnFocus } from '@/hooks/listings/use_refetch_on_focus';
+import { useRefreshOnFocus } from '@/hooks/use_refresh_on_focus';
 import { useDebounced } from '@/hooks/use_debounced';
 import { useNavigate } from '@/hooks/use_navigate';
 import type { ScreenProps } from '@/types/screen_params';
@@ -48,12 +48,14 @@ function SellersPieces({ basket }: { basket: Basket }): ReactNode {
   );
 }
 
+const SHOWN = [basketRoutes.get];
+
 export default function BasketScreen({ params: { sellerId, show } }: ScreenProps<'Basket'>): ReactNode {
   const { navigate } = useNavigate();
   const query = useBasket(sellerId);
   const checkout = useMarketMutation(orderRoutes.checkout);
   const [picking, setPicking] = useState(show === 'more');
-  useRefetchOnFocus(query.refetch);
+  useRefreshOnFocus(SHOWN);
 
   const checkOut = ({ listings }: Basket): void =>
     checkout.mutate(

@@ -1,4 +1,4 @@
-import type { ListingQuery } from '@vitrine/domain/market/listings';
+import { listingRoutes, type ListingQuery } from '@vitrine/domain/market/listings';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListingTile } from '@/components/listings/listing_tile';
@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/feedback/empty_state';
 import { PagedList } from '@/components/ui/layout/paged_list';
 import { useListings } from '@/hooks/listings/use_listings';
 import { usePaymentSetup } from '@/hooks/payouts/use_payouts';
-import { useRefetchOnFocus } from '@/hooks/listings/use_refetch_on_focus';
+import { useRefreshOnFocus } from '@/hooks/use_refresh_on_focus';
 import { useNavigate } from '@/hooks/use_navigate';
 import { space } from '@/theme/theme';
 import { MarketFilterBar, type MarketFilters } from '@/components/listings/market_filters';
@@ -34,6 +34,8 @@ const HIGHEST: Sort = {
   value: { sort: 'price', order: 'desc' },
 };
 
+const SHOWN = [listingRoutes.list];
+
 export default function MarketplaceScreen(): ReactNode {
   const navigation = useNavigate();
   const [sort, setSort] = useState(ENDING_SOON.value);
@@ -46,7 +48,7 @@ export default function MarketplaceScreen(): ReactNode {
     setFilters({});
   };
   const isOff = usePaymentSetup().data?.processor === 'off';
-  useRefetchOnFocus(listings.refetch);
+  useRefreshOnFocus(SHOWN);
   // Pressing Price again turns it round.
   const choose = (chosen: Sort['value']): void =>
     setSort(chosen === sort && chosen.sort === 'price' ? (sort.order ? LOWEST : HIGHEST).value : chosen);

@@ -21,10 +21,12 @@ interface Props {
   /** Which of the collections to offer. */
   only?(collection: Collection): boolean;
   label?: string;
+  /** Nothing is being put into it. */
+  justLooking?: boolean;
 }
 
 /** Picks one of the signed-in collector's collections, or makes a new one on the spot. */
-export function CollectionSelect({ value, onChange, error, only, label = 'Collection' }: Props): ReactNode {
+export function CollectionSelect({ value, onChange, error, only, label = 'Collection', justLooking }: Props): ReactNode {
   const query = useCollectionsOf(useMe().id);
   const [creating, setCreating] = useState(false);
   const offered = (query.data ?? []).filter((collection) => only?.(collection) ?? true);
@@ -34,6 +36,7 @@ export function CollectionSelect({ value, onChange, error, only, label = 'Collec
     icon: VISIBILITY_ICONS[visibility],
     hint: `${MODE_LABELS[mode]} · ${VISIBILITY_LABELS[visibility]} · ${countOf(itemCount, 'item')}`,
   }));
+  const announces = offered.some(({ id, pickups, visibility }) => id === value && pickups && visibility === 'community');
 
   function choose(id: string): void {
     const chosen = offered.find((collection) => collection.id === id);
@@ -57,6 +60,7 @@ export function CollectionSelect({ value, onChange, error, only, label = 'Collec
         <SelectField
           label={label}
           value={value}
+          hint={announces && !justLooking ? 'Followers will see what you add, on their Home.' : undefined}
           error={error ?? (query.error && !query.data ? messageOf(query.error) : undefined)}
           choices={[...choices, { value: NEW, label: 'New collection', icon: 'plus' }]}
           onChange={choose}

@@ -77,7 +77,7 @@ export function TagField({ value, onChange, startIn }: Props): ReactNode {
       </ChipRow>
       {picking ? (
         <Column>
-          <CollectionSelect value={collectionId} onChange={setCollectionId} />
+          <CollectionSelect justLooking value={collectionId} onChange={setCollectionId} />
           {collectionId && <ItemChoices collectionId={collectionId} onPick={pick} />}
         </Column>
       ) : (
