@@ -19,6 +19,7 @@ const binder = {
   pieces: 4,
   withSpares: 1,
   spares: 3,
+  hiddenPrices: 0,
 };
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 

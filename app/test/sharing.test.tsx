@@ -13,7 +13,10 @@ const collection = {
   visibility: 'link',
   shareUrl: 'https://example.org/c/shelf?key=abc',
 };
-const share = (target) => renderSignedIn(<ShareOptions target={target} onDone={() => null} />);
+const share = (target, showsCode = false) =>
+  renderSignedIn(
+    <ShareOptions target={target} showsCode={showsCode} onShowCode={() => null} onDone={() => null} />,
+  );
 
 test("the share menu gets an item's own page, with the collection's key", async () => {
   const menu = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
@@ -27,8 +30,7 @@ test("the share menu gets an item's own page, with the collection's key", async 
 });
 
 test('the table sign has the code, and the name as text', async () => {
-  await share({ collection });
-  await fireEvent.press(await screen.findByText('QR code'));
+  await share({ collection }, true);
   await fireEvent.press(await screen.findByText('Print a table sign'));
   await waitFor(() => expect(Print.printAsync).toHaveBeenCalled());
   expect(Print.printAsync.mock.calls[0][0].html).toMatch(

@@ -158,5 +158,8 @@ test('comments follow an item into its twin, and back with their replies on Undo
   const { undoId } = await ok(owner.post(`${paths.collection}/combine`));
   await say(owner, paths.item, 'Answer', second);
   await ok(owner.post(`/me/bulk-actions/${undoId}/undo`));
-  expect([await threadAt(ann, paths.item), await threadAt(ann, twin)]).toEqual([['On the first'], ['On the second', 'Answer']]);
+  expect([await threadAt(ann, paths.item), await threadAt(ann, twin)]).toEqual([
+    ['On the first'],
+    ['On the second', 'Answer'],
+  ]);
 });

@@ -26,7 +26,14 @@ interface Props {
 }
 
 /** Picks one of the signed-in collector's collections, or makes a new one on the spot. */
-export function CollectionSelect({ value, onChange, error, only, label = 'Collection', justLooking }: Props): ReactNode {
+export function CollectionSelect({
+  value,
+  onChange,
+  error,
+  only,
+  label = 'Collection',
+  justLooking,
+}: Props): ReactNode {
   const query = useCollectionsOf(useMe().id);
   const [creating, setCreating] = useState(false);
   const offered = (query.data ?? []).filter((collection) => only?.(collection) ?? true);
@@ -36,7 +43,9 @@ export function CollectionSelect({ value, onChange, error, only, label = 'Collec
     icon: VISIBILITY_ICONS[visibility],
     hint: `${MODE_LABELS[mode]} · ${VISIBILITY_LABELS[visibility]} · ${countOf(itemCount, 'item')}`,
   }));
-  const announces = offered.some(({ id, pickups, visibility }) => id === value && pickups && visibility === 'community');
+  const announces = offered.some(
+    ({ id, pickups, visibility }) => id === value && pickups && visibility === 'community',
+  );
 
   function choose(id: string): void {
     const chosen = offered.find((collection) => collection.id === id);

@@ -72,7 +72,7 @@ export function PickupsPanel({ post, pickups: { count, items, set } }: Props): R
         <Tappable
           label={null}
           style={lineControl}
-          onPress={() => navigation.push('User', { id: post.authorId })}
+          onPress={() => navigation.push('Set', { id: set.id, userId: post.authorId })}
         >
           <Text size="small" color="onCard" numberOfLines={1} style={styles.setName}>
             {set.name}

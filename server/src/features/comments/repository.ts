@@ -104,5 +104,7 @@ export async function deleteComment(db: Db, id: string): Promise<void> {
 /** Brings along the replies that these items' comments got while they were on another item. */
 export async function reuniteThreads(db: Db, itemIds: string[]): Promise<void> {
   await sql`update comments reply set item_id = parent.item_id from comments parent
-    where parent.item_id = any(${itemIds}) and reply.parent_id = parent.id and reply.item_id <> parent.item_id`.execute(db);
+    where parent.item_id = any(${itemIds}) and reply.parent_id = parent.id and reply.item_id <> parent.item_id`.execute(
+    db,
+  );
 }

@@ -118,7 +118,9 @@ export async function createWorld(server) {
         await owner.addCollection({ name: word(visibility + 'name'), visibility, coverUrl: photoUrl }),
       );
       const item = await hiddenItem(collection.id, visibility, photoUrl);
-      const text = `${word('comment')} ${everyone.map(({ handle }) => `@${handle}`).join(' ')}`;
+      // The Public one is not yet hidden, so a mention there would rightly be heard.
+      const named = visibility === 'community' ? [] : everyone;
+      const text = `${word('comment')} ${named.map(({ handle }) => `@${handle}`).join(' ')}`;
       for (const subject of [`/items/${item.id}`, `/collections/${collection.id}`])
         markers.add((await ok(owner.post(`${subject}/comments`, { text }))).id);
       if (visibility === 'link') markers.add(new URL(collection.shareUrl).searchParams.get('key'));
