@@ -182,3 +182,24 @@ test('a basket is filled from a collection, at the seller’s postage for furthe
   await expect(button(page, 'Check out 3 for $17.00')).toBeVisible();
   await expectAccessible(page);
 });
+
+test('Take all fills a basket, or an offer at the asking prices where some are not listed', async ({
+  server,
+  open,
+}) => {
+  const titles = ['Kelp Sprite', 'Dune Golem', 'Moss Giant'];
+  await dealer(server, 'mara', titles, { priceCents: 400 });
+  await dealer(server, 'kai', titles.slice(0, 2), { askingPriceCents: 350, quantity: 2 });
+  const ann = await server.signUp('ann');
+  for (const title of titles) await ok(ann.post('/wants', { title, category: 'trading_cards' }));
+  const page = await open(ann, 'wants');
+  await expect(button(page, 'Take all 3')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Take all 3').click();
+  await expect(button(page, 'Check out 3 for $16.50')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Take all 2').click();
+  await expect(field(page, 'Money you offer')).toHaveValue('7.00');
+  await expect(shown(page, 'You want this')).toHaveCount(2);
+  await expectAccessible(page);
+});

@@ -1,18 +1,6 @@
-import pg from 'pg';
 import { becomeSeller, buy, listNewItem } from '../server/src/local/market_client.ts';
 import { button, expect, expectAccessible, field, ok, shown, test } from './support/fixtures.ts';
-
-async function sql(server, statement, values) {
-  const database = new pg.Client(server.databaseUrl);
-  await database.connect();
-  await database.query(statement, values).finally(() => database.end());
-}
-
-async function newModerator(server) {
-  const moderator = await server.signUp('keeper');
-  await sql(server, "update users set role = 'moderator' where id = $1", [moderator.id]);
-  return moderator;
-}
+import { newModerator, sql } from './support/moderation.ts';
 
 // The queue is oldest first, so an earlier test's reports would push this one's off the screen.
 test.beforeEach(({ server }) => sql(server, "update reports set status = 'dismissed' where status = 'open'"));

@@ -1,30 +1,15 @@
 import { countOf, formatCount } from '@vitrine/domain/core/wording';
 import { wantRoutes, type SellerMatch, type WanterMatch } from '@vitrine/domain/market/wants';
 import type { ReactElement, ReactNode } from 'react';
-import { Button } from '@/components/ui/controls/button';
 import { EmptyState } from '@/components/ui/feedback/empty_state';
 import { PagedList } from '@/components/ui/layout/paged_list';
 import { useApiPages } from '@/hooks/use_api';
-import { useNavigate } from '@/hooks/use_navigate';
 import { MatchCard } from './match_card';
+import { OfferWantedButton, TakeWantedButtons } from '@/components/offers/match_buttons';
 
 const A_PAGE = { limit: 10 };
 /** Others' shelves change without this app hearing of it. */
 const ALWAYS_FRESH = { staleTime: 0 };
-
-function MessageButton({ userId }: { userId: string }): ReactNode {
-  const navigation = useNavigate();
-  return (
-    <Button
-      grow
-      needsNetwork
-      variant="secondary"
-      icon="message-outline"
-      label="Message"
-      onPress={() => navigation.navigate('NewMessage', { userId })}
-    />
-  );
-}
 
 function SellerCard({ match, outOf }: { match: SellerMatch; outOf: number }): ReactNode {
   const { seller, count, inReturn } = match;
@@ -35,7 +20,7 @@ function SellerCard({ match, outOf }: { match: SellerMatch; outOf: number }): Re
       headline={`${formatCount(count)} of your ${formatCount(Math.max(count, outOf))}`}
       bothWays={`Wants ${formatCount(inReturn)} of your spares`}
     >
-      <MessageButton userId={seller.id} />
+      <TakeWantedButtons match={match} />
     </MatchCard>
   );
 }
@@ -49,7 +34,7 @@ function WanterCard({ match }: { match: WanterMatch }): ReactNode {
       headline={`Wants ${formatCount(count)} of yours`}
       bothWays={`Sells ${countOf(inReturn, 'piece')} that you want`}
     >
-      <MessageButton userId={collector.id} />
+      <OfferWantedButton match={match} />
     </MatchCard>
   );
 }
