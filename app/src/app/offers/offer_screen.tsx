@@ -18,6 +18,7 @@ import { useMe } from '@/hooks/accounts/use_session';
 import { useOffer } from '@/hooks/offers/use_offers';
 import { useNavigate } from '@/hooks/use_navigate';
 import type { ScreenProps } from '@/types/screen_params';
+import { ReputationLine } from '@/components/reviews/reputation_line';
 
 const WHAT_NEXT: Record<OfferStatus, string> = {
   open: 'Nothing is set aside until it is accepted.',
@@ -46,6 +47,7 @@ function OfferDetail({ offer, myId }: { offer: Offer; myId: string }): ReactNode
           leading={<Avatar user={other} />}
           onPress={() => navigate('User', { id: other.id })}
         />
+        <ReputationLine userId={other.id} />
         {offer.orders.map((order) => (
           <ListRow
             key={order.id}

@@ -23,6 +23,7 @@ import { messageOf } from '@/utils/request_error';
 import { OfferParcel } from './offer_parcel';
 import { OfferSums } from './offer_sums';
 import { PiecePicker } from './piece_picker';
+import { ReputationLine } from '@/components/reviews/reputation_line';
 
 const SIDES = { get: 'Add from their For Sale collections', give: 'Add from your For Sale collections' };
 const PAYERS = [
@@ -179,6 +180,7 @@ export function OfferEditor({ to, start, counterTo }: Props): ReactNode {
               )}
             </FieldPair>
             <OfferSums {...terms} currency={currency} condition=" if they accept" />
+            <ReputationLine userId={to.id} />
           </Scroll>
         )}
       </Loaded>

@@ -45,12 +45,18 @@ export function OfferParcel({ side, pieces, currency, controls }: Props): ReactN
           count={piece.quantity}
           note={<WantedBadge piece={piece} side={side} />}
         >
-          <Text weight="bold">{askingText(piece, currency, piece.quantity)}</Text>
-          {controls?.(piece)}
+          <Row wrap gap="none" style={styles.end}>
+            <Text weight="bold">{askingText(piece, currency, piece.quantity)}</Text>
+            <Row gap="none">{controls?.(piece)}</Row>
+          </Row>
         </PieceRow>
       ))}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ heading: { alignItems: 'baseline' } });
+const styles = StyleSheet.create({
+  heading: { alignItems: 'baseline' },
+  // Room for a price and one control. With two, they go under it.
+  end: { maxWidth: 116, justifyContent: 'center' },
+});
