@@ -10,10 +10,11 @@ import { policies } from './policies.ts';
 import { routes } from './routes.ts';
 import { requireChecklist } from './service.ts';
 import { untrackAll } from './tracking/service.ts';
+import { binderOrderRoute } from './binder_order.ts';
 
 export const checklistsArea: Area = {
   policies,
-  routes,
+  routes: [...routes, binderOrderRoute],
   listeners: [
     on(purgeUser, async (ctx, { userId }) => {
       await untrackAll(ctx, userId);

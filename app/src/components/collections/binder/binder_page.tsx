@@ -29,7 +29,7 @@ export const BinderPage = memo(function BinderPage({
 }: PageProps & { page: number }): ReactNode {
   const styles = useStyles();
   const currency = useCurrency();
-  const query = useBinderPage(collectionId, view, page);
+  const query = useBinderPage(collectionId, view, page, shared.geometry.perPage);
   const items = shownData(query)?.items;
   const { perPage, pages, page: size } = shared.geometry;
   const pockets = Array.from({ length: perPage }, (_, at) => firstPocketOf(page, perPage) + at);

@@ -72,6 +72,9 @@ const useStyles = createStyles((colors) => ({
   sleeve: { borderRadius: ART_RADIUS, overflow: 'hidden' },
   loading: { backgroundColor: colors.field },
   empty: { borderWidth: 1, borderColor: colors.seam },
-  picked: { boxShadow: `0 0 0 2px ${colors.binder}, 0 0 0 5px ${colors.gold}`, transform: [{ scale: 0.92 }] },
+  picked: {
+    boxShadow: `0 0 0 2px ${colors.binder}, 0 0 0 5px ${colors.gold}`,
+    transform: [{ scale: 0.9 }, { rotate: '-3deg' }],
+  },
   price: { marginTop: 2 },
 }));

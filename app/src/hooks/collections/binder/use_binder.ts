@@ -1,10 +1,14 @@
-import { useQueries } from '@tanstack/react-query';
+import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import type { ViewQuery } from '@vitrine/domain/collections/collections';
 import type { Item } from '@vitrine/domain/collections/items';
-import { pocketRoutes } from '@vitrine/domain/collections/pockets';
+import { pocketRoutes, type BinderPages } from '@vitrine/domain/collections/pockets';
 import type { RouteInput } from '@vitrine/domain/core/route';
-import { queryKeyOf, useApiQuery } from '@/hooks/use_api';
+import { answeredWith, queryKeyOf, useApiQuery } from '@/hooks/use_api';
 import { call } from '@/services/api/http';
+import { pageOfPocket } from '@vitrine/domain/collections/pocket_rules';
+import { useMemo } from 'react';
+import { useStoredCopy } from '../browsing/use_stored_copy';
+import { useUnanswered } from '../browsing/use_unanswered';
 
 const route = pocketRoutes.page;
 
@@ -13,12 +17,22 @@ export const pageInput = (id: string, { key, as }: ViewQuery, page?: number): Ro
   query: { key, as, page },
 });
 
+/** With no signal, one's own binder is read from the device's copy of one's items. */
 export function useBinderPage(
   id: string,
   view: ViewQuery,
   page: number,
-): ReturnType<typeof useApiQuery<typeof route>> {
-  return useApiQuery(route, pageInput(id, view, page));
+  perPage: number,
+): UseQueryResult<BinderPages> {
+  const query = useApiQuery(route, pageInput(id, view, page));
+  const copy = useStoredCopy(useUnanswered(query) && !view.as);
+  const stored = useMemo(
+    () => copy?.entries.flatMap(({ item }) => (item.collectionId === id ? item : [])),
+    [copy, id],
+  );
+  if (!stored?.length) return query;
+  const items = stored.filter(({ pocket }) => pocket !== null && pageOfPocket(pocket, perPage) === page);
+  return answeredWith(query, { items, neighbours: [] });
 }
 
 function inPocketOrder(pages: { data?: Record<'items' | 'neighbours', Item[]> }[]): Item[] {

@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { checklistOrderRoute, type ChecklistOrder } from '@vitrine/domain/checklists/binder_order';
 import { bulkRoutes, type BulkResult } from '@vitrine/domain/collections/bulk';
 import type { Collection } from '@vitrine/domain/collections/collections';
 import { inserted, pageOfPocket, swapped, type Placement } from '@vitrine/domain/collections/pocket_rules';
@@ -13,10 +14,12 @@ import { isRefusal } from '@/utils/request_error';
 import { undoneText } from '../arranging/use_bulk';
 
 export type Drop = Placement & { action: 'swap' | 'insert' };
-export type Step = Drop | Rearrangement | { action: 'undo' };
+type Change = Drop | Rearrangement | (ChecklistOrder & { action: 'checklist' });
+export type Step = Change | { action: 'undo' };
 
-function send(id: string, step: Drop | Rearrangement): Promise<BulkResult> {
+function send(id: string, step: Change): Promise<BulkResult> {
   const params = { id };
+  if (step.action === 'checklist') return call(checklistOrderRoute, { params, body: step });
   if (step.action === 'swap') return call(pocketRoutes.move, { params, body: { moves: [step] } });
   return call(pocketRoutes.rearrange, { params, body: step as Rearrangement });
 }
