@@ -70,6 +70,12 @@ test('a binder is arranged with a gap, and a visitor and the public page see jus
   await expect(button(visitor, 'Arrange')).toHaveCount(0);
   await expectAccessible(visitor);
   await visitor.goto(shareUrl);
+  const pictures = visitor.getByRole('list', { name: 'Page 1' }).getByRole('img');
+  for (const [at, name] of ['C', 'Empty pocket', 'B', 'A'].entries())
+    await expect(pictures.nth(at)).toHaveAccessibleName(name);
+  await expectAccessible(visitor);
+  await visitor.getByRole('link', { name: 'Next page' }).click();
+  await expect(visitor.getByRole('img').first()).toHaveAccessibleName('D');
 });
 
 test('a binder is arranged by keyboard, across pages, and each step is undone', async ({ server, open }) => {

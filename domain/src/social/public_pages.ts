@@ -13,6 +13,11 @@ export const PublicPageQuery = z.object({
   tag: typed(40),
   sort: typed(20),
   order: typed(4),
+  view: typed(10),
+  /** Of the binder. */
+  page: typed(10),
+  /** On a collector's page: a checklist, to show their progress in it. */
+  set: typed(40),
   cursor: typed(2000),
 });
 export type PublicPageQuery = Partial<z.output<typeof PublicPageQuery>>;
@@ -35,7 +40,7 @@ function routesUnder(prefix: string, thing: string) {
       path: `${prefix}/:id/share.jpg`,
       summary: `The share picture of ${thing}`,
       params: z.object({ id: Id }),
-      query: KeyQuery.extend({ tag: PublicPageQuery.shape.tag }),
+      query: PublicPageQuery.omit({ q: true, cursor: true }).extend(KeyQuery.shape),
       produces: 'image/jpeg',
     },
     photo: {

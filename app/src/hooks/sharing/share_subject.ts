@@ -13,7 +13,7 @@ export type ShareTarget =
       /** What the collection is narrowed to or sorted by, for a link that shows just that. */
       view?: SharedView;
     }
-  | { user: UserSummary };
+  | { user: UserSummary; set?: { id: string; name: string } };
 
 export interface ShareSubject {
   title: string;
@@ -29,7 +29,9 @@ export interface ShareSubject {
 export function shareSubject(target: ShareTarget): ShareSubject | null {
   if ('user' in target) {
     const { id, displayName, handle } = target.user;
-    return { title: displayName, handle, url: absoluteUrl(publicPath('user', id)) };
+    const { set } = target;
+    const path = publicPath('user', id) + (set ? `?set=${set.id}` : '');
+    return { title: set?.name ?? displayName, handle, url: absoluteUrl(path) };
   }
   const { collection, item, view = {} } = target;
   if (!collection.shareUrl) return null;

@@ -14,6 +14,6 @@ export { storeChecklists, type LoadedSet } from './making/loading.ts';
 export { deleteChecklistsOf, editChecklist } from './making/service.ts';
 export { setsOfItems, setsShownBy } from './progress.ts';
 export { listTrusted as listTrustedChecklists, type ChecklistRow } from './repository.ts';
-export { getChecklist, listAllEntries, openSheet } from './service.ts';
+export { getChecklist, listAllEntries, listEntries, openSheet } from './service.ts';
 export type { StoredEntry } from './tables.ts';
 export { trackChecklists } from './tracking/service.ts';

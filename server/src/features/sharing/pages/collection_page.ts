@@ -1,46 +1,29 @@
-import { groupOf, numberLabel } from '@vitrine/domain/collections/item_fields';
-import { conditionText, type Item } from '@vitrine/domain/collections/items';
-import { ItemSort, SortOrder, SORTS, type ItemQuery } from '@vitrine/domain/collections/item_search';
-import { formatMoney } from '@vitrine/domain/core/money';
+import type { Collection } from '@vitrine/domain/collections/collections';
 import type { PublicPageQuery } from '@vitrine/domain/social/public_pages';
 import { countOf } from '@vitrine/domain/core/wording';
 import { findInCollection, getCollection } from '#features/collections/public.ts';
 import type { Context } from '#platform/context.ts';
+import { binderSpread } from './binder.ts';
+import { setsAndWants } from './collecting.ts';
+import { publicView, type PublicView } from './collection_view.ts';
 import type { PublicPage } from './document.ts';
-import { html, type Markup } from './markup.ts';
+import { html, type Content, type Markup } from './markup.ts';
 import {
-  modeBadge,
+  avatar,
+  folded,
+  followButton,
   notice,
-  ownerLink,
   pageLink,
   pageTurner,
-  picture,
-  tileGrid,
+  showcase,
   type Address,
-  type Tile,
 } from './parts.ts';
-import { collectionSubject, narrowedSubject, outsider, photoIdsIn } from './subjects.ts';
+import { pieceList } from './pieces.ts';
+import { collectionSubject, narrowedSubject, outsider } from './subjects.ts';
 
 const TILES_PER_PAGE = 24;
 
-function itemTile(item: Item, currency: string, key?: string): Tile {
-  const cents = item.listing?.priceCents ?? item.askingPriceCents;
-  return {
-    kind: 'item',
-    id: item.id,
-    key,
-    category: item.category,
-    photoIds: photoIdsIn(item.photoUrls).slice(0, 1),
-    placard: [groupOf(item.details), numberLabel(item.details)].filter(Boolean).join(' '),
-    title: item.title,
-    caption: [conditionText(item), item.year, item.quantity > 1 && `×${item.quantity}`]
-      .filter(Boolean)
-      .join(' · '),
-    badge: cents !== null && html`<span class="badge strong">${formatMoney(cents, currency)}</span>`,
-  };
-}
-
-function searchForm({ kind, id, key }: Address, { q, ...view }: PublicPageQuery): Markup {
+function searchForm({ kind, id, key }: Address, { q, page, ...view }: PublicPageQuery): Markup {
   const kept = Object.entries({ ...view, key }).map(
     ([name, value]) => value && html`<input type="hidden" name="${name}" value="${value}" />`,
   );
@@ -57,49 +40,71 @@ function searchForm({ kind, id, key }: Address, { q, ...view }: PublicPageQuery)
   </form>`;
 }
 
-/** A sort that is unknown, or is by something private, gives way to the usual order. */
-function publicView({
-  q,
-  tag,
-  ...asked
-}: PublicPageQuery): Pick<PublicPageQuery, 'q' | 'tag'> & Pick<ItemQuery, 'sort' | 'order'> {
-  const sort = ItemSort.safeParse(asked.sort ?? 'added').data;
-  if (!sort || SORTS[sort].ownerOnly) return { q, tag };
-  return { q, tag, sort: asked.sort ? sort : undefined, order: SortOrder.safeParse(asked.order).data };
+async function pieces(
+  ctx: Context,
+  collection: Collection,
+  address: Address,
+  { view, page, ordering, asked }: PublicView,
+  cursor: string | undefined,
+): Promise<Content> {
+  const showing = { currency: ctx.config.CURRENCY, key: address.key };
+  if (view === 'binder')
+    return binderSpread(ctx, collection, page, showing, (to) =>
+      pageLink(address, { ...asked, page: String(to) }),
+    );
+  const { q, tag } = asked;
+  const query = { q, tag, ...ordering, cursor, limit: TILES_PER_PAGE };
+  const { items, nextCursor } = await findInCollection(ctx, outsider(address.key), collection.id, query);
+  const narrowing = [q && `Matching “${q}”`, tag && `Tagged #${tag}`].filter(Boolean).join(' · ');
+  const empty = narrowing
+    ? notice('Nothing matches', 'Try other words, or show everything.')
+    : notice('Nothing here yet', 'Follow this collection in the app to see what arrives.');
+  return [
+    narrowing &&
+      html`<p class="row">
+        <strong>${narrowing}</strong><a href="${pageLink(address)}">Show everything</a>
+      </p>`,
+    items.length > 0
+      ? pieceList(items, `${view === 'list' ? 'rows' : 'pieces'} of-${collection.category}`, showing)
+      : empty,
+    pageTurner(address, { ...asked, cursor }, nextCursor),
+  ];
 }
 
 export async function collectionPage(ctx: Context, id: string, query: PublicPageQuery): Promise<PublicPage> {
-  const scope = outsider(query.key);
-  const view = publicView(query);
-  const { cursor } = query;
-  const collection = await getCollection(ctx, scope, id);
-  const { items, nextCursor } = await findInCollection(ctx, scope, id, {
-    ...view,
-    cursor,
-    limit: TILES_PER_PAGE,
-  });
+  const collection = await getCollection(ctx, outsider(query.key), id);
+  const { owner, itemCount, pieceCount, followerCount } = collection;
   const subject = collectionSubject(collection, query.key);
-  const narrowed = Boolean(view.q || view.tag);
-  const empty = narrowed
-    ? notice('Nothing matches', 'Try other words, or show everything.')
-    : notice('Nothing here yet', 'Follow this collection in the app to see what arrives.');
-  const content = html`
-    <section class="card">
-      ${picture(subject)}
-      <div class="stack tight">
-        <h1>${collection.name}</h1>
-        <p class="row small">${modeBadge(collection.mode)}<span>by ${ownerLink(collection.owner)}</span></p>
-        <p class="prose small">${collection.description}</p>
-      </div>
-    </section>
-    <p class="bar small">
-      ${subject.facts} · ${countOf(collection.pieceCount, 'piece')} ·
-      ${countOf(collection.followerCount, 'follower')}
-    </p>
-    ${collection.itemCount > 0 && searchForm(subject, view)}
-    ${narrowed && html`<p class="row">${view.tag && html`<b>Tagged #${view.tag}</b>`}<a href="${pageLink(subject)}">Show everything</a></p>`}
-    ${items.length > 0 ? tileGrid(items.map((item) => itemTile(item, ctx.config.CURRENCY, subject.key))) : empty}
-    ${pageTurner(subject, { ...view, cursor }, nextCursor)}
-  `;
-  return { subject: await narrowedSubject(ctx, subject, view.tag), view: { ...view, q: undefined }, content };
+  const view = publicView(collection, query);
+  const [shown, collecting] = await Promise.all([
+    pieces(ctx, collection, subject, view, query.cursor),
+    setsAndWants(ctx, owner.id, collection, subject.key),
+  ]);
+  const facts = [
+    subject.badge,
+    subject.facts,
+    pieceCount > itemCount && countOf(pieceCount, 'piece'),
+    followerCount > 0 && countOf(followerCount, 'follower'),
+  ];
+  const description = folded(collection.description);
+  const search = itemCount > 0 && searchForm(subject, view.asked);
+  // On a phone, nobody would find these under a long grid.
+  const runsLong = view.view !== 'binder' && itemCount > TILES_PER_PAGE / 2;
+  const content = showcase({
+    heading: html`<h1>${collection.name}</h1>
+      <a class="byline plain" href="${pageLink({ kind: 'user', id: owner.id })}">
+        ${avatar(owner)}
+        <span
+          ><strong>@${owner.handle}</strong
+          ><small class="muted">${facts.filter(Boolean).join(' · ')}</small></span
+        > </a
+      >${runsLong && [description, search]}`,
+    pieces: shown,
+    about: [!runsLong && description, collecting, followButton(subject), !runsLong && search],
+  });
+  return {
+    subject: await narrowedSubject(ctx, subject, query.tag),
+    view: { ...view.asked, q: undefined },
+    content,
+  };
 }

@@ -2,10 +2,11 @@ import { hash } from 'node:crypto';
 import { sharePictureUrl } from '@vitrine/domain/social/sharing';
 import type { PublicPageQuery } from '@vitrine/domain/social/public_pages';
 import { html, Markup, type Content } from './markup.ts';
-import { pageLink, withQuery } from './parts.ts';
-import { SHARE_PICTURE } from './share_picture.ts';
+import { appLink, pageLink } from './parts.ts';
+import { SHARE_PICTURE } from './share/picture.ts';
 import { STYLES } from './styles.ts';
 import type { Subject } from './subjects.ts';
+import { SCHEMES } from '@vitrine/domain/core/palette';
 
 /** No script at all, and no style but the one sheet. */
 export const CONTENT_SECURITY_POLICY = [
@@ -19,7 +20,6 @@ export const CONTENT_SECURITY_POLICY = [
 ].join('; ');
 
 const STYLE_SHEET = new Markup(`<style>${STYLES}</style>`);
-const APP_FOLDERS = { collection: 'collections', item: 'items', user: 'users' };
 const PREVIEW_LENGTH = 200;
 
 export interface PublicPage {
@@ -29,7 +29,7 @@ export interface PublicPage {
   content: Content;
 }
 
-function frame(title: string, head: Content, appLink: string, content: Content): string {
+function frame(title: string, head: Content, inApp: string, content: Content): string {
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -40,10 +40,7 @@ function frame(title: string, head: Content, appLink: string, content: Content):
       </head>
       <body>
         <header>
-          <div>
-            <a class="brand" href="/app/">Vitrine</a
-            ><a class="button primary" href="${appLink}">Open in the app</a>
-          </div>
+          <a class="brand" href="/app/">Vitrine</a><a class="button" href="${inApp}">Open in the app</a>
         </header>
         <main>${content}</main>
         <footer>Vitrine is where collectors keep, show and sell what they love.</footer>
@@ -58,7 +55,7 @@ export function renderPage(
   { subject, view, content }: PublicPage,
   indexable: boolean,
 ): string {
-  const { kind, id, key, title, facts, badge, owner, description } = subject;
+  const { kind, title, facts, badge, owner, description } = subject;
   const byline = [facts, badge, `@${owner.handle}`].filter(Boolean).join(' · ');
   const summary = [...`${byline}. ${description}`.trim()].slice(0, PREVIEW_LENGTH).join('');
   const openGraph = {
@@ -67,7 +64,7 @@ export function renderPage(
     title,
     description: summary,
     url: origin + pageLink(subject, view),
-    image: sharePictureUrl(origin + pageLink(subject, { tag: view?.tag })),
+    image: sharePictureUrl(origin + pageLink(subject, view)),
     'image:width': SHARE_PICTURE.width,
     'image:height': SHARE_PICTURE.height,
     'image:alt': `${title}: ${byline}`,
@@ -80,7 +77,7 @@ export function renderPage(
       />`,
     Object.entries(openGraph).map(([name, value]) => html`<meta property="og:${name}" content="${value}" />`),
   ];
-  return frame(title, head, withQuery(`/app/${APP_FOLDERS[kind]}/${id}`, { ...view, key }), content);
+  return frame(title, head, appLink(subject, view), content);
 }
 
 /** The same for what is hidden and what never was. */
@@ -95,3 +92,9 @@ export const MISSING_PAGE = frame(
     </p>
   </div>`,
 );
+
+/** A browser in which the app has been given a theme says so in a cookie. Any other follows its system. */
+export function inChosenTheme(page: string, appearance: string | undefined): string {
+  const scheme = SCHEMES.find((name) => name === appearance);
+  return scheme ? page.replace('<html ', `<html class="${scheme}" `) : page;
+}

@@ -5,7 +5,7 @@ import { defineResource } from '#platform/resources.ts';
 
 const ASCII = String.fromCodePoint(...Array.from({ length: 95 }, (_, index) => 32 + index));
 /** Enough for most pages, at half the bytes of the Latin file. */
-export const BASIC_CHARACTERS = `${ASCII}·×’–€£é`;
+export const BASIC_CHARACTERS = `${ASCII}·×’“”…–€£é`;
 
 export function readFontFile(weight: FontWeight, subset: 'latin' | 'latin-ext'): Promise<Buffer> {
   const file = `@fontsource/vend-sans/files/vend-sans-${subset}-${weight}-normal.woff2`;

@@ -1,6 +1,6 @@
-import { DETAIL_KEYS, DETAIL_LABELS } from '@vitrine/domain/collections/item_fields';
+import { DETAIL_KEYS, DETAIL_LABELS, numberLabel } from '@vitrine/domain/collections/item_fields';
 import type { Item } from '@vitrine/domain/collections/items';
-import { formatMoney } from '@vitrine/domain/core/money';
+import { pageOfPocket, pocketLabel } from '@vitrine/domain/collections/pocket_rules';
 import type { PublicPageQuery } from '@vitrine/domain/social/public_pages';
 import { RARITY_LABELS, rarityOf, type Reactions } from '@vitrine/domain/social/sharing';
 import { getCollection, getItem } from '#features/collections/public.ts';
@@ -8,33 +8,36 @@ import type { Context } from '#platform/context.ts';
 import { getReactions } from '../reaction_service.ts';
 import type { PublicPage } from './document.ts';
 import { html, type Content, type Markup } from './markup.ts';
-import { ownerLink, pageLink, photoLink, picture, type Address } from './parts.ts';
+import { ownerLink, pageLink, photoLink, type Address } from './parts.ts';
 import { itemSubject, outsider, photoIdsIn, type Subject } from './subjects.ts';
+import { placard, priceText } from './pieces.ts';
 
 function photos(item: Item, subject: Subject): Markup {
   const [first, ...more] = photoIdsIn(item.photoUrls).map(
     (photoId, index) =>
-      html`<a class="picture" href="${photoLink(subject, photoId, 'large')}"
+      html`<a href="${photoLink(subject, photoId, 'large')}"
         ><img
+          class="${index > 0 && 'art'}"
           fetchpriority="${index === 0 ? 'high' : 'low'}"
           alt="${item.title}, photo ${index + 1}"
           src="${photoLink(subject, photoId, index === 0 ? 'medium' : 'thumb')}"
       /></a>`,
   );
   return html`<div class="stack stage">
-    ${first ?? picture(subject)}${more.length > 0 && html`<div class="more-photos">${more}</div>`}
+    ${first ?? placard(item.category, numberLabel(item.details), item.title)}${more.length > 0 && html`<div class="more-photos">${more}</div>`}
   </div>`;
 }
 
-function offer({ listing, askingPriceCents }: Item, currency: string): Content {
-  const cents = listing?.priceCents ?? askingPriceCents;
-  if (cents === null) return null;
+function offer(item: Item, currency: string): Content {
+  const { listing } = item;
+  const price = priceText(item, currency);
+  if (!price) return null;
   const action = listing
     ? html`<a class="button primary" href="/app/listings/${listing.id}"
         >${listing.type === 'auction' ? 'Bid in the app' : 'Buy in the app'}</a
       >`
     : html`<span class="muted">Asking price</span>`;
-  return html`<p class="row"><span class="price">${formatMoney(cents, currency)}</span>${action}</p>`;
+  return html`<p class="row"><span class="price">${price}</span>${action}</p>`;
 }
 
 function factList(item: Item, { likeCount, rarityVotes }: Reactions): Markup {
@@ -66,6 +69,8 @@ export async function itemPage(ctx: Context, id: string, { key }: PublicPageQuer
   ]);
   const subject = itemSubject(item, collection, key);
   const home: Address = { kind: 'collection', id: collection.id, key: subject.key };
+  const pocket = item.pocket ?? 0;
+  const page = String(pageOfPocket(pocket, collection.pocketsPerPage));
   const content = html`<div class="stack split ${item.category}">
     ${photos(item, subject)}
     <div class="stack">
@@ -73,6 +78,11 @@ export async function itemPage(ctx: Context, id: string, { key }: PublicPageQuer
         <h1>${item.title}</h1>
         <p class="muted">${subject.facts}</p>
         <p>In <a href="${pageLink(home)}">${collection.name}</a>, by ${ownerLink(collection.owner)}</p>
+        <p class="small">
+          <a href="${pageLink(home, { view: 'binder', page })}"
+            >On ${pocketLabel(pocket, collection.pocketsPerPage)}</a
+          >
+        </p>
       </div>
       ${offer(item, ctx.config.CURRENCY)}${factList(item, reactions)}
       ${item.notes && html`<p class="prose">${item.notes}</p>`}

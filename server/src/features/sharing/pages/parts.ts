@@ -1,6 +1,7 @@
-import { CATEGORY_LABELS, type Category } from '@vitrine/domain/core/categories';
+import type { UserSummary } from '@vitrine/domain/core/accounts';
+import { isLongText } from '@vitrine/domain/core/wording';
 import { MODE_LABELS, publicPath, type Mode } from '@vitrine/domain/collections/collections';
-import type { PhotoSize } from '@vitrine/domain/core/media';
+import { mediaIdOf, type PhotoSize } from '@vitrine/domain/core/media';
 import { publicPageRoutes, type PageKind, type PublicPageQuery } from '@vitrine/domain/social/public_pages';
 import { fillPath } from '@vitrine/domain/core/route';
 import { html, type Content, type Markup } from './markup.ts';
@@ -35,45 +36,40 @@ export function ownerLink({ id, handle }: { id: string; handle: string }): Marku
   return html`<a href="${pageLink({ kind: 'user', id })}">@${handle}</a>`;
 }
 
-export interface Pictured extends Address {
-  category: Category;
-  photoIds: string[];
-  /** Shown when there is no photo, in place of the kind's name. */
-  placard?: string;
+export function avatar({ id, handle, avatarUrl }: UserSummary): Markup {
+  const photoId = avatarUrl && mediaIdOf(avatarUrl);
+  return photoId
+    ? html`<img class="avatar" alt="" src="${photoLink({ kind: 'user', id }, photoId, 'thumb')}" />`
+    : html`<span class="avatar" aria-hidden="true">${handle.charAt(0).toUpperCase()}</span>`;
 }
 
-/** One photo, a mosaic of several, or the kind's name. The text beside it says what it shows. */
-export function picture(pictured: Pictured, urgent = false): Markup {
-  const timing = urgent ? html`fetchpriority="high"` : html`loading="lazy"`;
-  const photos = pictured.photoIds.map(
-    (photoId) => html`<img alt="" ${timing} src="${photoLink(pictured, photoId, 'thumb')}" />`,
-  );
-  return html`<div class="picture ${photos.length > 1 && 'mosaic'}">
-    ${photos.length > 0 ? photos : html`<span>${pictured.placard || CATEGORY_LABELS[pictured.category]}</span>`}
+/** A long text shows two lines until it is pressed. */
+export function folded(text: string): Content {
+  const prose = html`<span class="prose">${text}</span>`;
+  return text && (isLongText(text) ? html`<details><summary>${prose}</summary></details>` : prose);
+}
+
+/** The pieces come straight after the heading on a phone, and stand beside all the words in a wide window. */
+export function showcase({
+  heading,
+  pieces,
+  about,
+}: Record<'heading' | 'pieces' | 'about', Content>): Markup {
+  return html`<div class="stack show">
+    <div class="stack tight">${heading}</div>
+    <div class="stack">${pieces}</div>
+    <div class="stack">${about}</div>
   </div>`;
 }
 
-export interface Tile extends Pictured {
-  title: string;
-  caption: string;
-  badge: Content;
+const APP_FOLDERS = { collection: 'collections', item: 'items', user: 'users' };
+
+export function appLink({ kind, id, key }: Address, view: PublicPageQuery = {}): string {
+  return withQuery(`/app/${APP_FOLDERS[kind]}/${id}`, { ...view, key });
 }
 
-const TILES_IN_FIRST_SCREEN = 4;
-
-export function tileGrid(tiles: Tile[]): Markup {
-  const cells = tiles.map(
-    (tile, index) =>
-      html`<li>
-        <a class="tile ${tile.category}" href="${pageLink(tile)}"
-          >${picture(tile, index < TILES_IN_FIRST_SCREEN)}<b>${tile.title}</b
-          ><small>${tile.caption}</small>${tile.badge}</a
-        >
-      </li>`,
-  );
-  return html`<ul class="tiles">
-    ${cells}
-  </ul>`;
+export function followButton(address: Address): Markup {
+  return html`<a class="button primary" href="${appLink(address)}">Follow in the app</a>`;
 }
 
 export function pageTurner(address: Address, query: PublicPageQuery, nextCursor: string | null): Content {

@@ -2,18 +2,20 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { Id } from '@vitrine/domain/core/common';
 import { publicPageRoutes, typefaceRoutes, type PageKind } from '@vitrine/domain/social/public_pages';
+import { parseCookie } from 'cookie';
 import type { FastifyReply } from 'fastify';
 import { getAccount } from '#features/accounts/public.ts';
 import { readStoredPhoto } from '#features/media/public.ts';
 import { ApiError, found, notFound } from '#platform/http/errors.ts';
 import { handle, type Call, type RouteHandler } from '#platform/http/handler.ts';
 import { collectionPage } from './collection_page.ts';
-import { CONTENT_SECURITY_POLICY, MISSING_PAGE, renderPage } from './document.ts';
+import { CONTENT_SECURITY_POLICY, inChosenTheme, MISSING_PAGE, renderPage } from './document.ts';
 import { basicFonts, readFontFile } from './font_files.ts';
 import { itemPage } from './item_page.ts';
 import { refuseIfBlocked } from './page_viewer.ts';
-import { sharePicture, sharePictureVersion } from './share_picture.ts';
-import { loadShownPhotos, loadSubject } from './subjects.ts';
+import { sharePicture, sharePictureVersion } from './share/picture.ts';
+import { POSTERS } from './share/posters.ts';
+import { loadShownPhotos } from './subjects.ts';
 import { userPage } from './user_page.ts';
 
 type PageCall = Call<(typeof publicPageRoutes)[PageKind]['page']>;
@@ -37,7 +39,8 @@ async function renderOrRefuse(kind: PageKind, call: PageCall): Promise<string> {
 }
 
 async function sendPage(kind: PageKind, call: PageCall): Promise<string | Buffer> {
-  const page = await renderOrRefuse(kind, call);
+  const { appearance } = parseCookie(call.request.headers.cookie ?? '');
+  const page = inChosenTheme(await renderOrRefuse(kind, call), appearance);
   call.reply.headers({
     'content-security-policy': CONTENT_SECURITY_POLICY,
     'cache-control': 'private, no-cache',
@@ -66,9 +69,9 @@ function routesOf(kind: PageKind): RouteHandler[] {
   return [
     handle(routes.page, (call) => sendPage(kind, call)),
     handle(routes.sharePicture, async (call) => {
-      const subject = await loadSubject(call.ctx, kind, call.params.id, call.query);
-      await refuseIfBlocked(call, subject.owner.id);
-      return sendPicture(call.reply, sharePictureVersion(subject), () => sharePicture(call.ctx, subject));
+      const poster = await POSTERS[kind](call.ctx, call.params.id, call.query);
+      await refuseIfBlocked(call, poster.owner.id);
+      return sendPicture(call.reply, sharePictureVersion(poster), () => sharePicture(call.ctx, poster));
     }),
     handle(routes.photo, async (call) => {
       const { id, photoId, size } = call.params;

@@ -5,14 +5,7 @@ import { mediaIdOf } from '@vitrine/domain/core/media';
 import type { User } from '@vitrine/domain/social/people';
 import type { PageKind } from '@vitrine/domain/social/public_pages';
 import { countOf } from '@vitrine/domain/core/wording';
-import {
-  countInCollection,
-  findInCollection,
-  getCollection,
-  getItem,
-  listCollectionsOf,
-  type DirectScope,
-} from '#features/collections/public.ts';
+import { countInCollection, getCollection, getItem, type DirectScope } from '#features/collections/public.ts';
 import { getPerson } from '#features/people/public.ts';
 import type { Context } from '#platform/context.ts';
 
@@ -27,8 +20,6 @@ export interface Subject {
   description: string;
   badge?: string;
   category: Category;
-  /** Up to four, for the share picture. */
-  photoIds: string[];
   /** Set when it takes a key to see it. */
   key?: string;
 }
@@ -53,7 +44,6 @@ export function collectionSubject(collection: Collection, key?: string): Subject
     description,
     badge: MODE_LABELS[mode],
     category,
-    photoIds: coverPhotoIds(collection),
     key: visibility === 'link' ? key : undefined,
   };
 }
@@ -67,11 +57,9 @@ export async function narrowedSubject(
   if (!tag) return subject;
   const scope = outsider(subject.key);
   const count = await countInCollection(ctx, scope, subject.id, { tag });
-  const { items } = await findInCollection(ctx, scope, subject.id, { tag, limit: 12 });
   return {
     ...subject,
     facts: `${countOf(count.items, 'item')}${count.items > 0 ? ` tagged #${tag}` : ''}`,
-    photoIds: photoIdsIn(items.flatMap((item) => item.photoUrls.slice(0, 1))).slice(0, 4),
   };
 }
 
@@ -84,16 +72,10 @@ export function itemSubject(item: Item, collection: Collection, key?: string): S
     facts: [CATEGORY_LABELS[item.category], conditionText(item), item.year].filter(Boolean).join(' · '),
     description: item.notes,
     category: item.category,
-    photoIds: photoIdsIn(item.photoUrls).slice(0, 1),
   };
 }
 
 export function userSubject(person: User, collections: Collection[]): Subject {
-  const covers = collections.map(coverPhotoIds);
-  const oneOfEachFirst = [
-    ...covers.flatMap((ids) => ids.slice(0, 1)),
-    ...covers.flatMap((ids) => ids.slice(1)),
-  ];
   return {
     kind: 'user',
     id: person.id,
@@ -102,26 +84,7 @@ export function userSubject(person: User, collections: Collection[]): Subject {
     facts: countOf(person.followerCount, 'follower'),
     description: person.bio,
     category: collections[0]?.category ?? person.interests[0] ?? 'other',
-    photoIds: oneOfEachFirst.slice(0, 4),
   };
-}
-
-export async function loadSubject(
-  ctx: Context,
-  kind: PageKind,
-  id: string,
-  { key, tag }: { key?: string; tag?: string },
-): Promise<Subject> {
-  const scope = outsider(key);
-  if (kind === 'collection')
-    return narrowedSubject(ctx, collectionSubject(await getCollection(ctx, scope, id), key), tag);
-  if (kind === 'user')
-    return userSubject(
-      await getPerson(ctx, null, id),
-      (await listCollectionsOf(ctx, scope, id, { limit: 4 })).items,
-    );
-  const item = await getItem(ctx, scope, id);
-  return itemSubject(item, await getCollection(ctx, scope, item.collectionId), key);
 }
 
 /** The photos that may be fetched under a page's address. */
