@@ -49,7 +49,7 @@ export async function listWorthChanges(db: Db, { place, utcOffset }: Period): Pr
     with held as materialized (
       select id, quantity, private ->> 'currency' as currency,
         (private ->> 'pricePaidCents')::bigint as paid, (private ->> 'valueCents')::bigint as value,
-        coalesce((private ->> 'acquiredOn')::date, ${dayOf('createdAt', utcOffset)}) as came_on
+        case when private ->> 'acquiredOn' >= '0001' then (private ->> 'acquiredOn')::date else ${dayOf('createdAt', utcOffset)} end as came_on
       from items where ${inPlace(place)}
     ), gone as materialized (
       select item_id, left_on, pieces from ${departures(place.ownerId, utcOffset)} departure
