@@ -96,7 +96,7 @@ test.each([true, false])(
         .addWorksheet('Teams')
         .addRows([all[0], all[2], all[1]].map((card) => [card[3], ...card.slice(0, 3)]));
       workbook.addWorksheet('Master').addRows(all);
-    }
+    } else workbook.addWorksheet('Teams').addRows(all.map((card) => [card[3], card[1], card[2]]));
     const user = await server.signUp();
     await importFile(server, user, 'Player,Set,Year,Card Number\nAl Reed,Harbor Chrome,2023,1');
     expect(

@@ -62,7 +62,7 @@ export async function planRewrite<Name extends Fact>(
 export async function writeChanges(
   ctx: Context,
   changes: readonly Change[],
-  write = writeFacts,
+  write: typeof writeFacts = writeFacts,
 ): Promise<void> {
   for (const [at, batch] of inBatches(changes).entries()) {
     if (at > 0 && changes[0]) await reportProgress(ctx, changes[0].id, at * BATCH_SIZE, changes.length);

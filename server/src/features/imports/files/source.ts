@@ -25,6 +25,8 @@ export interface Source {
   };
 }
 
+/** Apple's Numbers puts a sheet of its own in front of what it exports. */
+const NUMBERS_PREFACE = /^This document was exported from Numbers/;
 const MAX_MANIFEST_BYTES = 10 * 1024 * 1024;
 const Versioned = z.object({ format: z.literal(ARCHIVE.format), version: z.int() });
 const Manifest = z.object({ collections: z.array(ArchivedCollection) });
@@ -98,7 +100,8 @@ export async function readSource(path: string, options: ReadOptions = {}): Promi
   const read = zip.has('xl/workbook.xml') ? readWorkbook : zip.has(OPEN_DOCUMENT_CELLS) && readOpenDocument;
   if (!read) throw notASheet();
   try {
-    return { sheets: await read(zip, options.maxRows) };
+    const sheets = await read(zip, options.maxRows);
+    return { sheets: sheets.filter(({ lines }) => !NUMBERS_PREFACE.test(lines[0]?.cells.join('') ?? '')) };
   } catch (error) {
     if (error instanceof ApiError) throw error;
     throw invalid('damaged_sheet', 'This workbook is damaged. Open it, and save it again as XLSX or CSV.');

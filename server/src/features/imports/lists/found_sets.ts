@@ -5,6 +5,7 @@ import { formatCount } from '@vitrine/domain/core/wording';
 import type { LoadedSet } from '#features/checklists/public.ts';
 import { tooLarge } from '#platform/http/errors.ts';
 import { shorten } from '../reading/cells.ts';
+import { folded, keyOf } from '../vocabulary/words.ts';
 
 export type SetHeading = Omit<LoadedSet, 'entries'>;
 
@@ -59,7 +60,7 @@ export class FoundSets {
 
   #open(heading: SetHeading): { set: LoadedSet; seen: Set<string> } {
     const { name, code, game, category, aliases = [] } = heading;
-    const key = `${name}\n${code}\n${game}\n${category}`;
+    const key = folded(`${name}\n${keyOf(code ?? '')}\n${game}\n${category}`);
     let found = this.#sets.get(key);
     if (!found) {
       const texts = {

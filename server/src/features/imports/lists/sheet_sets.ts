@@ -2,7 +2,7 @@ import type { NewEntry } from '@vitrine/domain/checklists/checklists';
 import type { Target } from '@vitrine/domain/collections/imports';
 import type { Sheet } from '../files/sheet.ts';
 import { unguardFormula } from '../own_format.ts';
-import { readKind, readQuantity, readYear } from '../reading/cells.ts';
+import { plainIdentifier, readKind, readQuantity, readYear } from '../reading/cells.ts';
 import { Interview } from '../reading/interview.ts';
 import { evidentKind } from '../reading/kind.ts';
 import { capitalised, setNameIn } from '../reading/list_name.ts';
@@ -13,7 +13,7 @@ import { isSpoiled } from '../reading/spoiled_cells.ts';
 import { columnFor, itemRows, numberColumn, toTable, type Column, type Table } from '../reading/table.ts';
 import { withGameApart } from '../vocabulary/games.ts';
 import { SET_CODES } from '../vocabulary/headers.ts';
-import { keys } from '../vocabulary/words.ts';
+import { keyOf, keys } from '../vocabulary/words.ts';
 import { invalid } from '#platform/http/errors.ts';
 import { readBareList, type Listed } from './bare_lists.ts';
 import type { FoundSets, SetHeading } from './found_sets.ts';
@@ -33,7 +33,8 @@ export function headingFromName(sheetName: string, fileName: string): SetHeading
   const { name, game = withGameApart(setNameIn('', fileName)).game } = withGameApart(
     setNameIn(sheetName, fileName),
   );
-  return { category: 'trading_cards', game, name: capitalised(name) };
+  const [, code, rest = name] = /^([A-Z]{2,4}\d+(?:\.\d)?) - (.+)/.exec(name) ?? [];
+  return { category: 'trading_cards', game, name: capitalised(rest), aliases: code ? [code] : [] };
 }
 
 function readHeaded(table: Table, fileName: string): Omit<List, 'sheet'> {
@@ -55,7 +56,7 @@ function readHeaded(table: Table, fileName: string): Omit<List, 'sheet'> {
     ['variant', 'language', 'year', 'game', 'category'] as const
   ).map((target) => targeted(target) ?? keyed([target]));
   // A code that differs on every row is the card's own.
-  const codesSets = code && new Set(code.sample).size <= new Set(set?.sample ?? ['']).size * 1.2;
+  const codesSets = code && new Set(code.sample.map(keyOf)).size <= new Set(set?.sample ?? ['']).size * 1.2;
 
   function listedOf(row: Row): List['listed'][number] {
     const cell = (column?: Column): string | undefined =>
@@ -73,7 +74,7 @@ function readHeaded(table: Table, fileName: string): Omit<List, 'sheet'> {
         `A spreadsheet has turned the number in row ${row.number} into “${entry.number}”. Use the file as it was downloaded, or format that column as text.`,
       );
     return {
-      entry,
+      entry: { ...entry, number: entry.number && plainIdentifier(entry.number) },
       section: cell(set),
       facts: {
         category: (category && readKind(cell(category) ?? '')) ?? kind,
@@ -99,6 +100,13 @@ function readList(sheet: Sheet, fileName: string): List {
   };
 }
 
+/** In a sheet by teams, the column before the numbers may be the team, and no set. */
+function isByTeamAlone(list: List, lists: List[]): boolean {
+  if (!/^teams?(?: sets?)?$/i.test(list.sheet) || lists.length === 1) return false;
+  const elsewhere = new Set(lists.flatMap((other) => (other === list ? [] : other.listed.map(({ section }) => section))));
+  return !list.listed.some(({ section = '' }) => BASE.test(section) || elsewhere.has(section));
+}
+
 /** A workbook may list its cards by section, again by team, and once more in a master list, which is then enough. */
 function withoutRepeats(lists: List[]): List[] {
   const jumps = ({ listed }: List): number =>
@@ -118,21 +126,20 @@ function withoutRepeats(lists: List[]): List[] {
 
 /**
  * "Base" and the inserts beside it are parts of the product that the file is named after, which is what collectors
- * write as the set. A part that uses the base's numbers again needs its own name too.
+ * write as the set. A part that uses another's numbers again needs its own name too.
  */
-function partsOfProduct(listed: Listed[], product: SetHeading): Map<string | undefined, Partial<SetHeading>> {
-  const sections = Map.groupBy(listed, ({ section }) => section ?? '');
-  const base = [...sections].find(([section]) => BASE.test(section))?.[1];
+function partsOfProduct(listed: Listed[], product: SetHeading, inWorkbook: boolean): Map<string, Partial<SetHeading>> {
+  const sections = [...Map.groupBy(listed, ({ section }) => section ?? '')].filter(([section]) => section);
+  const rank = ([section]: [string, Listed[]]): number => (BASE.test(section) ? 0 : /^base/i.test(section) ? 1 : 2);
   const year = readYear(product.name);
-  if (!base || !year) return new Map();
-  const taken = new Set(base.map(({ entry }) => entry.number));
+  if (!year || !(inWorkbook || sections.some(([section]) => BASE.test(section)))) return new Map();
+  const taken = new Set<string | undefined>();
   return new Map(
-    [...sections].map(([section, cards]) => {
+    sections.sort((a, b) => rank(a) - rank(b)).map(([section, cards]) => {
       const fullName = `${product.name} ${section}`;
-      const standsApart = cards !== base && cards.some(({ entry }) => taken.has(entry.number));
-      const names = standsApart
-        ? [fullName]
-        : [fullName, product.name, `${product.name} ${product.game ?? ''}`];
+      const standsApart = cards.some(({ entry }) => taken.has(entry.number));
+      for (const { entry } of cards) taken.add(entry.number);
+      const names = standsApart ? [fullName] : [fullName, product.name, `${product.name} ${product.game ?? ''}`];
       const aliases = [...names, ...names.map((name) => name.replace(/\d{4}(?:[- ]\d\d)? /, ''))];
       return [section, { year, aliases, code: standsApart ? fullName : product.name }];
     }),
@@ -142,20 +149,17 @@ function partsOfProduct(listed: Listed[], product: SetHeading): Map<string | und
 export function readSheetSets(sheets: Sheet[], fileName: string, found: FoundSets): void {
   const all = sheets.map((sheet) => readList(sheet, fileName)).filter(({ listed }) => listed.length > 0);
   // Beside numbered lists, a sheet without numbers holds notes.
-  const numbered = all.filter(
-    ({ listed }) => listed.filter(({ entry }) => entry.number).length * 2 > listed.length,
-  );
-  const lists = withoutRepeats(numbered.length > 0 ? numbered : all);
-  const parts = partsOfProduct(
-    lists.flatMap(({ listed }) => listed),
-    headingFromName('', fileName),
-  );
-  for (const { sheet, listed } of lists) {
-    const own = headingFromName(lists.length > 1 ? sheet : '', fileName);
-    for (const { section, entry, facts } of listed)
-      found.add(
-        { ...own, ...facts, game: facts?.game ?? own.game, name: section ?? own.name, ...parts.get(section) },
-        entry,
-      );
+  const numbered = all.filter(({ listed }) => listed.filter(({ entry }) => entry.number).length * 2 > listed.length);
+  const lists = withoutRepeats(numbered.length > 0 ? numbered.filter((list) => !isByTeamAlone(list, numbered)) : all);
+  const product = headingFromName('', fileName);
+  const cards = lists.flatMap(({ sheet, listed }) => {
+    const own = lists.length > 1 ? headingFromName(sheet, fileName) : product;
+    return listed.map((card) => ({ ...card, own }));
+  });
+  const parts = partsOfProduct(cards, product, sheets.length > 1 || !lists[0]?.hasSetColumn);
+  const isBase = ({ section = '' }: Listed): number => Number(parts.has(section) && BASE.test(section));
+  for (const { own, section, entry, facts } of cards.sort((a, b) => isBase(b) - isBase(a))) {
+    const named = section ? { name: section, aliases: [], ...parts.get(section) } : {};
+    found.add({ ...own, ...facts, game: facts?.game ?? own.game, ...named }, entry);
   }
 }

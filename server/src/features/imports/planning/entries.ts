@@ -3,6 +3,7 @@ import { ITEM_LIMITS } from '@vitrine/domain/collections/items';
 import { draftOf, type Draft } from '../reading/draft.ts';
 import type { Outline, Reading } from '../reading/reading.ts';
 import { numberIn } from '../reading/sets.ts';
+import { keyOf } from '../vocabulary/words.ts';
 import type { Destination } from './destinations.ts';
 import type { Said } from './known_items.ts';
 
@@ -76,17 +77,17 @@ export class Entry {
 /** Our own export has a row for each item, and a row that counts finishes keeps those counts as text. */
 const mayCombine = ({ reading }: Entry): boolean => !reading.table.own && reading.finishes.length === 0;
 
-/** Rows that agree in every fact become one entry, in the place of the first. */
+/** Rows that agree in every fact, whatever its letter case, become one entry, in the place of the first. */
 export function combineRepeats(entries: Entry[]): Entry[] {
   const repeats = new Set<Entry>();
   const namesakes = Map.groupBy(entries.filter(mayCombine), ({ outline: { title, cells } }) =>
-    [title, numberIn(cells), cells.peek('set')].join('\n'),
+    keyOf([title, numberIn(cells), cells.peek('set')].join('#')),
   );
   for (const group of namesakes.values()) {
     if (group.length === 1) continue;
     const firsts = new Map<string, { entry: Entry; pieces: number }>();
     for (const entry of group) {
-      const key = entry.destination.id + JSON.stringify(entry.facts);
+      const key = entry.destination.id + JSON.stringify(entry.facts).normalize('NFKC').toLowerCase().replaceAll('."', '"');
       const first = firsts.get(key);
       entry.forget();
       if (first && first.pieces + entry.pieces <= ITEM_LIMITS.quantity) {

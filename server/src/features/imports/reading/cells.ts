@@ -11,7 +11,7 @@ export type DecimalMark = '.' | ',';
 const OUR_KINDS = meanings<Category>(CATEGORY_LABELS);
 const LONGEST_NUMBER = 40;
 
-export const isNumeric = (cell = ''): boolean => /\d/.test(cell) && !/\p{L}/u.test(cell);
+export const isNumeric = (cell = ''): boolean => /\p{Nd}/u.test(cell) && !/\p{L}/u.test(cell);
 
 /** Never cuts a character in two. */
 export function cutAt(text: string, max: number): string {
@@ -28,6 +28,10 @@ function plainNumber(cell: string): string {
     ? String(Number(Number(cell).toFixed(2)))
     : cell.normalize('NFKC');
 }
+
+/** Scripts write whole numbers as "12.0". */
+export const plainIdentifier = (cell: string): string =>
+  /^(?!\w+$)[\p{Nd}.E+]+$/iu.test(cell) ? plainNumber(cell).replace(/^(\d+)\.0$/, '$1') : cell;
 
 /** A spreadsheet that has lost a date's format shows its count of days. */
 export function readDate(cell: string, order?: DateOrder): string | undefined {

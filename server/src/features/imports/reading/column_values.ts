@@ -10,7 +10,7 @@ import {
   RARITIES,
 } from '../vocabulary/values.ts';
 import { folded, keyOf, keys } from '../vocabulary/words.ts';
-import { readAmount, readCurrency, readDate, readFlag, readKind, readYear } from './cells.ts';
+import { plainIdentifier, readAmount, readCurrency, readDate, readFlag, readKind, readYear } from './cells.ts';
 import { conditionOfWords } from './conditions.ts';
 import { copiesIn, countBeforeRemark } from './copies.ts';
 import { lookLikeCounts } from './counted_list.ts';
@@ -42,7 +42,7 @@ const holdsRuns = most((cell) => numbersInRun(cell) ?? /^#?\d{1,4}$/.test(cell))
 /** As a set numbers its pieces: "7", "007/102", "TG12". An app's product ids are longer. */
 export const holdsSetNumbers = (column: Column): boolean =>
   /^(?:(?:card|local)?id|index|n)?$/.test(column.key) &&
-  share(column, (cell) => /^#?[A-Z]{0,4}-?\d{1,3}[a-z]?(?:\/\w+)?$/.test(cell)) > 0.9 &&
+  share(column, (cell) => /^#?[A-Z]{0,4}-?\d{1,3}[a-z]?(?:\/\w+)?$/.test(plainIdentifier(cell))) > 0.9 &&
   variety(column) * 4 > column.sample.length;
 
 /** What a column's values must look like for its header to be believed. */

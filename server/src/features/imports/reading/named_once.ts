@@ -19,7 +19,7 @@ function carryDown(rows: Row[], [named, ...companions]: [Column, ...Column[]], b
     if (!head || head === row || !row.cells[by.index]) continue;
     for (const { index } of [named, ...companions])
       if (!row.cells[index]) put(row.cells, index, head.cells[index] ?? '');
-    if (!head.cells[by.index]) head.notAnItem = 'A section heading';
+    if (!head.cells[by.index] && head.cells.filter(Boolean).length <= 1 + companions.length) head.notAnItem = 'A section heading';
   }
 }
 

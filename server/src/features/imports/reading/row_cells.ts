@@ -1,6 +1,6 @@
 import type { Target } from '@vitrine/domain/collections/imports';
 import { OWN_FIELD_PREFIX } from '../own_format.ts';
-import { shorten } from './cells.ts';
+import { plainIdentifier, shorten } from './cells.ts';
 import { isOwnPrice } from './column_values.ts';
 import type { OwnField } from './own_fields.ts';
 import type { Row } from './row.ts';
@@ -65,8 +65,7 @@ export class RowCells {
     const cell = column && this.under(column);
     if (!cell || !(IDENTIFIERS.has(target) || target === 'year')) return cell;
     if (target !== 'year' && isSpoiled(cell)) return undefined;
-    // Scripts write whole numbers as "12.0".
-    return this.#layout.table.own || !cell.endsWith('.0') ? cell : cell.replace(/^(\d+)\.0$/, '$1');
+    return this.#layout.table.own ? cell : plainIdentifier(cell);
   }
 
   /** A cell that `read` cannot understand is left over. */

@@ -4,7 +4,7 @@ import { keyOf } from '../vocabulary/words.ts';
 import type { Interview } from './interview.ts';
 import { IDENTIFIERS, itemRows, type Table } from './table.ts';
 
-const ROUNDED = /^\d(?:[.,]\d+)?E\+\d+$/i;
+const ROUNDED = /^\d(?:[.,]\d+)?E\+(?!0?[0-3]$)\d+$/i;
 const FULL_DATE = /^(?:(?:19|20)\d\d[-/][01]?\d[-/][0-3]?\d|[0-3]?\d[-/.][0-3]?\d[-/.](?:19|20)?\d\d)$/;
 /** In capitals, "MAR-1" is a card's number: a spreadsheet writes "Mar-01". */
 const WITH_MONTH = /^(?:\d\d?(?:-|\. ?)(\p{L}\p{Ll}{2,3})\.?(?:-\d\d)?|(\p{L}\p{Ll}{2,3})\.?[- ]\d\d)$/u;

@@ -74,6 +74,15 @@ function layoutFault(line: Line, headers: string[]): string | undefined {
   return repeats > 0 && repeats * 2 > filled(line).length ? 'Repeats the header' : undefined;
 }
 
+/** Above a numbered list with no header, what starts with words is its title. */
+function markTitles(rows: Row[]): void {
+  const top = rows.slice(0, HEADER_SEARCH_LINES);
+  const isNumbered = (row: Row): boolean => isNumeric(row.cells[0]) && filled(row).length > 1;
+  const list = top.slice(Math.max(0, top.findIndex(isNumbered)));
+  if (list.length < top.length / 2 || !list.every(isNumbered)) return;
+  for (const row of top.slice(0, -list.length)) if (/\p{L}{4}/u.test(row.cells[0] ?? '')) row.notAnItem ??= 'A title';
+}
+
 function sampleOf(rows: Row[], index: number): string[] {
   const cells: string[] = [];
   for (const row of rows) if (!row.notAnItem && row.cells[index]) cells.push(row.cells[index]);
@@ -112,6 +121,7 @@ export function toTable({ lines: read, ...sheet }: Sheet): Table {
   const headers = withGroups(lines[headerAt], own ? undefined : lines[headerAt - 1]);
   const lowered = lines[headerAt]?.cells.map((header) => header.toLowerCase()) ?? [];
   const rows: Row[] = lines.slice(headerAt + 1);
+  if (headerAt < 0) markTitles(rows);
   const idIndex = lowered.indexOf(ID_HEADER.toLowerCase());
   let width = headers.length;
   for (const [position, row] of rows.entries()) {

@@ -3,7 +3,7 @@ import type { Interview } from './interview.ts';
 import type { Table } from './table.ts';
 
 const DATE =
-  /\d{4}-\d\d-\d\d|\d\d?[./-]\d\d?[./-]\d{2,4}|\d\d? \p{L}{3,9}\.? \d{4}|\p{L}{3,9}\.? \d\d?,? \d{4}/u;
+  /\d{4}[-_ /]\d\d[-_ /]\d\d|\d\d?[./-]\d\d?[./-]\d{2,4}|\d\d? \p{L}{3,9}\.? \d{4}|\p{L}{3,9}\.? \d\d?,? \d{4}/u;
 const DATES_PRICES = /\b(?:as of|as at|prices|values|stand)\b/i;
 
 /** The day that a header such as "Market price (as of 2026-08-26)" gives its values, or a line above it does. */
@@ -14,7 +14,7 @@ export function settleValueDate(table: Table, interview: Interview): string | un
     [...headers, DATES_PRICES.test(table.caption) ? table.caption : ''].join('\n'),
   )?.[0];
   if (!written) return undefined;
-  const parsed = parseDate(written);
+  const parsed = parseDate(written.replace(/^(\d{4}).(\d\d)./, '$1-$2-'));
   if ('date' in parsed) return parsed.date;
   if (!parsed.readings) return undefined;
   const { month_first, day_first } = parsed.readings;
