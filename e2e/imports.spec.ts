@@ -47,7 +47,8 @@ test('a collector imports a sheet, pairs photos, exports, and undoes', async ({ 
   await button(page, 'Add photos').click();
   await pickFiles(page, button(page, 'Choose photos'), [await drawArtwork(1), await drawArtwork(2)]);
   await page.getByRole('button', { name: 'Skip Dune Coil' }).click();
-  await page.getByRole('button', { name: /^Swap the photo of Tide Drifter/ }).click();
+  await page.getByRole('button', { name: /^Move the photo of Tide Drifter/ }).click();
+  await shown(page, /swaps photos/).click();
   await expect(button(page, 'Confirm 2 pairs')).toBeEnabled();
   await page.reload();
   await button(page, 'Confirm 2 pairs').click();

@@ -63,3 +63,30 @@ test('identical items are combined after a preview, and Undo parts them', async 
   await button(page, 'Undo').click();
   await expect(page.getByTestId('item-tile')).toHaveCount(3);
 });
+
+test('a ticked sheet leads to what is missing', async ({ server, open }) => {
+  const page = await open(await server.signUp(), 'import');
+  await chooseFile(page, '1;Reef King;TRUE\n2;Dune Golem;\n3;Ash Warden;TRUE');
+  await button(page, 'Yes, I own the ticked ones', 'radio').click();
+  await page.getByLabel('Or type its name').fill('Tides');
+  await page.keyboard.press('Enter');
+  await expect(shown(page, 'You will track “Tides”, with 1 piece missing.')).toBeVisible();
+  await button(page, 'Trading cards', 'radio').click();
+  await button(page, 'Import 2 items').click();
+  await button(page, 'See what is missing').click();
+  await expect(shown(page, 'Dune Golem')).toBeVisible();
+});
+
+test('an import says that it is done after its screen was left', async ({ server, open }) => {
+  const page = await open(await server.signUp(), 'import');
+  await chooseFile(page, 'Card Name,Qty\nEmber,3');
+  await expect(button(page, 'Import 1 item')).toBeEnabled();
+  const left = Promise.withResolvers<void>();
+  await page.route(/\/imports\/[\w-]+$/, (route) => left.promise.then(() => route.continue()));
+  await button(page, 'Import 1 item').click();
+  await expect(shown(page, /You can leave this screen/)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Choose a file')).toBeVisible();
+  left.resolve();
+  await expect(shown(page, 'The import of binder.csv is done')).toBeVisible();
+});

@@ -33,7 +33,7 @@ export const TARGET_LABELS = {
   owned: 'Owned?',
   wanted: 'Wish list?',
   id: 'Vitrine ID',
-  exported: 'When exported',
+  exported: 'Quantity when exported',
   photos: 'Photos',
 } as const;
 export type Target = keyof typeof TARGET_LABELS;

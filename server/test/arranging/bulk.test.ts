@@ -34,7 +34,11 @@ describe('choosing items', () => {
     await fill(server, from, 4500);
     const move = { action: 'move', matching: { collectionId: from.id }, collectionId: to.id };
     const spares = await ok(owner.bulk({ ...move, sparesOnly: true }));
+    const socket = await server.connect(owner);
     const rest = await ok(owner.bulk(move));
+    await expect
+      .poll(() => socket.received.filter(({ event }) => event === 'bulk:progress').map(({ payload }) => payload))
+      .toEqual([2000, 4000].map((done) => ({ done, total: 4500 })));
     expect([await owner.counts(from), await owner.counts(to)]).toEqual([
       [0, 0],
       [4500, 6750],

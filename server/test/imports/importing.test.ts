@@ -43,6 +43,13 @@ test('an import lands in a new private collection, and accounts for every row', 
   expect(new Set(refusals.map(({ status }) => status))).toEqual(new Set([404]));
 });
 
+test('a run finds another name if the previewed one has been taken', async () => {
+  const owner = await server.signUp();
+  const { id } = await ok(upload(owner, FILE));
+  await owner.addCollection({ name: 'Binder' });
+  expect((await finish(server, owner, id)).destinations).toMatchObject([{ name: 'binder (2)', added: 3 }]);
+});
+
 test('a chosen mapping replaces the proposal, and a wrong one is refused', async () => {
   const owner = await server.signUp();
   const { items } = await importFile(server, owner, FILE, { mapping: { Set: 'title' } });

@@ -10,7 +10,7 @@ export function read(content, choices = {}) {
   const items = [];
   const source = { sheets: [readDelimited(Buffer.from(content), choices.answers)] };
   const request = { fileName: 'list.csv', marketCurrency: 'USD', choices, collections: [] };
-  const add = ({ id, collectionId, exportedId, exportedAt, countsRows, ...facts }) => items.push(facts);
+  const add = ({ id, collectionId, exportedId, exportStamp, countsRows, ...facts }) => items.push(facts);
   return { ...planImport(source, request, [], { add }).preview, items };
 }
 

@@ -10,7 +10,7 @@ export function Recounts({ file: { recounted, recounts } }: { file: Import }): R
   if (recounted === 0) return null;
   return (
     <Column gap="xs">
-      <SectionTitle>{countOf(recounted, 'quantity changes', 'quantities change')}</SectionTitle>
+      <SectionTitle>{`A new quantity for ${countOf(recounted, 'item')}`}</SectionTitle>
       <NamedItems
         total={recounted}
         items={recounts.map(({ id, title, from, to }) => ({

@@ -55,6 +55,7 @@ export function ImportOutcome({ file }: { file: Import }): ReactNode {
   const undo = useUndoImport(file.id);
   const [title, message] = wordsFor(file);
   const running = file.status === 'running';
+  const [setId, anotherSet] = file.checklistIds;
   const landed = running || file.undone ? [] : file.destinations;
   return (
     <Screen title="Import">
@@ -71,6 +72,9 @@ export function ImportOutcome({ file }: { file: Import }): ReactNode {
           <Text color="muted">{message}</Text>
         </Column>
         {landed.length > 0 && <KnownSets />}
+        {landed.length > 0 && setId && (
+          <Button variant="secondary" icon="format-list-checks" label="See what is missing" onPress={() => (anotherSet ? navigation.navigate('Sets') : navigation.navigate('Set', { id: setId, show: 'missing' }))} />
+        )}
         {landed.map(({ id, name, visibility, added }) => (
           <Column key={id} style={styles.collection}>
             <Column gap="none">

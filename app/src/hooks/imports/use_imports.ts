@@ -1,5 +1,7 @@
 import {
+  QueryObserver,
   useMutation,
+  type QueryClient,
   useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
@@ -11,12 +13,12 @@ import {
   type ImportChoices,
   type ImportSummary,
 } from '@vitrine/domain/collections/imports';
-import { countOf } from '@vitrine/domain/core/wording';
-import { useEffect, useState } from 'react';
-import { announceError, announceSaved } from '@/hooks/feedback';
+import { useEffect } from 'react';
+import { announce, announceError, feelSaved } from '@/hooks/feedback';
 import { queryKeyOf, useApiPages, useApiQuery, useRefresh, type PagedQuery } from '@/hooks/use_api';
 import { confirm } from '@/hooks/use_confirm';
 import { call } from '@/services/api/http';
+import { isRefusal } from '@/utils/request_error';
 import { undoEffects } from './undo_wording';
 import { useFileUpload, type FileUpload } from './use_file_upload';
 
@@ -28,6 +30,7 @@ function useShow(): (result: Import) => void {
   return (result) => {
     client.setQueryData(queryKeyOf(importRoutes.get, { params: { id: result.id } }), result);
     void refresh(importRoutes.list);
+    if (result.status === 'running') follow(client, result.id);
   };
 }
 
@@ -35,17 +38,36 @@ export function useRecentImports(): PagedQuery<ImportSummary> {
   return useApiPages(importRoutes.list, { query: { limit: 10 } }, { staleTime: 0 });
 }
 
-/** Follows a running import, and refreshes the collections once it has ended. */
+const OUTDATED_AREAS = ['imports', 'collections', 'checklists', 'wants'] as const;
+const followed = new Set<string>();
+
+/** Follows a running import to its end, also after its screen is left, and then says that it has ended. */
+function follow(client: QueryClient, id: string): void {
+  if (followed.has(id)) return;
+  followed.add(id);
+  const input = { params: { id } };
+  const observer = new QueryObserver(client, {
+    queryKey: queryKeyOf(importRoutes.get, input),
+    queryFn: () => call(importRoutes.get, input),
+    refetchInterval: POLL_MS,
+  });
+  const stop = observer.subscribe(({ data, error }) => {
+    if (data?.status === 'running' && !isRefusal(error)) return;
+    stop();
+    followed.delete(id);
+    for (const area of OUTDATED_AREAS) void client.invalidateQueries({ queryKey: [area] });
+    if (data && !error && observer.getCurrentQuery().getObserversCount() === 0)
+      announce(`The import of ${data.fileName} ${data.status === 'done' ? 'is done' : 'stopped early'}`);
+  });
+}
+
 export function useImport(id: string): UseQueryResult<Import> {
   const client = useQueryClient();
-  const [running, setRunning] = useState(false);
-  const query = useApiQuery(importRoutes.get, { params: { id } }, { refetchInterval: running && POLL_MS });
-  const status = query.data?.status;
-  if (running !== (status === 'running')) setRunning(!running);
+  const query = useApiQuery(importRoutes.get, { params: { id } });
+  const running = query.data?.status === 'running';
   useEffect(() => {
-    if (status === 'done' || status === 'failed')
-      void client.invalidateQueries({ queryKey: ['collections'] });
-  }, [status, client]);
+    if (running) follow(client, id);
+  }, [running, client, id]);
   return query;
 }
 
@@ -87,11 +109,8 @@ export function useUndoImport(id: string): UseMutationResult<void, Error, void> 
         return;
       const result = await call(importRoutes.undo, { params: { id } });
       show(result);
-      void refresh('collections');
-      const { count } = result.staying;
-      announceSaved(
-        count > 0 ? `Undone, but ${countOf(count, 'item stays', 'items stay')}` : 'Import undone',
-      );
+      void refresh(...OUTDATED_AREAS);
+      feelSaved();
     },
     onError: (error: Error) => announceError(error),
   });

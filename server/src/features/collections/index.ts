@@ -41,6 +41,7 @@ export const collectionsArea: Area = {
   listeners: [
     on(erasingItems, (ctx, { ownerId, itemIds }) => forgetErased(ctx, ownerId, itemIds)),
     ...followJoins('itemSales', 'id'),
+    ...followJoins('favourites', 'ownerId'),
     ...followJoins('itemJoins', 'id'),
   ],
 };

@@ -47,6 +47,7 @@ export async function searchIds(
   // `case` keeps the access check, which costs more, for rows whose text matches.
   const matches = sql`case when ${textMatch(text, q, { typos, ofItem })} then ${allowed} end`;
   const words = wordQuery(q, typos);
+  const inIndex = table === 'items' ? sql`trashed_at is null` : sql`true`;
 
   const recent = await sql<Candidate>`
     select id, ${name} as name from (select * from ${rows} order by id desc limit ${RECENT_ROWS}) as ${rows}
@@ -56,7 +57,7 @@ export async function searchIds(
     recent.rows.length < limit && words !== ''
       ? await sql<Candidate>`
           with found as materialized (
-            select id, ${name} as name from ${rows} where search_words(${text}) @@ ${words}::tsquery and ${matches}
+            select id, ${name} as name from ${rows} where search_words(${text}) @@ ${words}::tsquery and ${inIndex} and ${matches}
           ) select * from found limit ${CANDIDATES}`.execute(db)
       : { rows: [] };
 

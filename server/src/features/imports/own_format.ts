@@ -24,15 +24,16 @@ export const ID_HEADER = TARGET_LABELS.id;
 
 export interface ExportStamp {
   quantity: number;
-  at: string;
+  /** Tells one state of the item from another. */
+  text: string;
 }
 
 /** In words, so that a spreadsheet leaves it alone. */
-export const stampText = ({ quantity, at }: ExportStamp): string => `${quantity} as of ${at}`;
+export const stampText = (quantity: number, edited: Date): string => `${quantity}, edited ${edited.toISOString()}`;
 
 export function readStamp(cell: string): ExportStamp | undefined {
-  const [, quantity, at] = /^(\d{1,7}) as of ([\dTZ:.-]{10,30})$/.exec(cell) ?? [];
-  return at ? { quantity: Number(quantity), at } : undefined;
+  const quantity = /^(\d{1,7}), edited [\dTZ:.-]{24}$/.exec(cell)?.[1];
+  return quantity ? { quantity: Number(quantity), text: cell } : undefined;
 }
 
 export { guardFormula, unguardFormula } from '@vitrine/domain/core/formulas';

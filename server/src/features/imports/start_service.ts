@@ -1,6 +1,5 @@
 import { createReadStream } from 'node:fs';
-import type { Import, ImportChoices } from '@vitrine/domain/collections/imports';
-import { IMPORT_LIMITS } from '@vitrine/domain/collections/imports';
+import { IMPORT_LIMITS, type Import, type ImportChoices } from '@vitrine/domain/collections/imports';
 import { fileStore } from '#adapters/file_store.ts';
 import { storeChecklists, trackChecklists } from '#features/checklists/public.ts';
 import { createPrivateCollection, type CollectionSeed } from '#features/collections/public.ts';
@@ -8,6 +7,7 @@ import { DAY } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { afterCommit, transaction } from '#platform/database/transaction.ts';
 import { conflict } from '#platform/http/errors.ts';
+import { newId } from '#platform/ids.ts';
 import { wakeSweep } from '#platform/work/sweeper.ts';
 import { storeArchivedPhoto } from './archive_photos.ts';
 import { planKey, skippedKey } from './file_keys.ts';
@@ -24,10 +24,12 @@ async function trackTicked(
   ownerId: string,
   ticked: TickedSets,
 ): Promise<Pick<StoredPlan, 'checklistIds' | 'madeChecklistIds'>> {
+  // Ids rise with time, which tells a new checklist from one that was only updated.
+  const before = newId();
   const stored = ticked.made.length > 0 ? await storeChecklists(ctx, ownerId, ticked.made) : [];
   const checklistIds = [...stored.map(({ id }) => id), ...ticked.knownIds];
   if (checklistIds.length > 0) await trackChecklists(ctx, ownerId, checklistIds);
-  return { checklistIds, madeChecklistIds: stored.filter(({ tracked }) => !tracked).map(({ id }) => id) };
+  return { checklistIds, madeChecklistIds: checklistIds.filter((id) => id > before) };
 }
 
 /** Resolves to a test, for the moment of starting, of whether another import has written to the same collections since now. */

@@ -30,6 +30,13 @@ export function CombineSheet({ id, onClose }: { id: string; onClose(): void }): 
         <Text size="small" color="muted">
           {RULE} Their pieces are added up, and their photos, tags and likes are kept.
         </Text>
+        <Button
+          needsNetwork
+          icon="set-merge"
+          label={`Combine ${countOf(items, 'item')} into ${formatCount(into)}`}
+          busy={combine.isPending || preview.isFetching}
+          onPress={start}
+        />
         <NamedItems
           total={into}
           onLeave={onClose}
@@ -38,13 +45,6 @@ export function CombineSheet({ id, onClose }: { id: string; onClose(): void }): 
             hint: group.facts,
             figure: `${countOf(group.items, 'item')} → ×${formatCount(group.pieces)}`,
           }))}
-        />
-        <Button
-          needsNetwork
-          icon="set-merge"
-          label={`Combine ${countOf(items, 'item')} into ${formatCount(into)}`}
-          busy={combine.isPending || preview.isFetching}
-          onPress={start}
         />
       </Column>
     );

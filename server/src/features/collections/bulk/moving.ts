@@ -9,7 +9,7 @@ import type { Change, ItemWith } from './facts.ts';
 import { findRejoins } from '../twins/joining.ts';
 import type { Done } from '../undo/journal.ts';
 import { splitItems } from './rewrite_repository.ts';
-import { inBatches, rewriteItems } from './rewriting.ts';
+import { rewriteItems, writeChanges } from './rewriting.ts';
 import { lockLiveItems } from './selection.ts';
 import { whollySpareAmong } from './selection_repository.ts';
 
@@ -49,7 +49,7 @@ export async function moveItems(ctx: Context, ownerId: string, move: Move): Prom
     },
   });
   if (!move.skipListed) await refuseIfHeld(ctx.db, held, 'move so many pieces');
-  for (const batch of inBatches(splits)) await splitItems(ctx.db, batch, ctx.clock.now());
+  await writeChanges(ctx, splits, splitItems);
 
   const changes = [...whole, ...splits];
   const pieces = changes.reduce((sum, { id, split }) => sum + (split?.pieces ?? wholeSpares.get(id) ?? 0), 0);

@@ -37,10 +37,10 @@ export function listOwnCollections(db: Db, ownerId: string): Promise<StoredColle
 export async function* pagesOfItems(
   db: Db,
   collectionId: string,
-): AsyncGenerator<(OwnedItem & { photo: MediaLink | null })[]> {
+): AsyncGenerator<(OwnedItem & { updatedAt: Date; photo: MediaLink | null })[]> {
   const query = db
     .selectFrom('items')
-    .select([...ITEM_FACTS, 'id', 'collectionId', 'photoIds', 'heldPieces'])
+    .select([...ITEM_FACTS, 'id', 'collectionId', 'photoIds', 'heldPieces', 'updatedAt'])
     .select(mediaLink('firstPhotoId').as('photo'))
     .crossJoinLateral(sql`(select photo_ids[1] as first_photo_id)`.as('first'))
     .where('collectionId', '=', collectionId)

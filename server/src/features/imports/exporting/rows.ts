@@ -12,13 +12,13 @@ export const photoPath = (id: string): string => `photos/${id}.webp`;
 
 const units = (cents?: number | null): Cell => (cents == null ? null : cents / 100);
 
-function cellsOf(item: OwnedItem, collection: StoredCollection, at: string): Cell[] {
+function cellsOf(item: OwnedItem & { updatedAt: Date }, collection: StoredCollection): Cell[] {
   const cells: Partial<Record<(typeof EXPORTED)[number], Cell>> = {
     ...item,
     ...item.details,
     ...item.private,
     collection: collection.name,
-    exported: stampText({ quantity: item.quantity, at }),
+    exported: stampText(item.quantity, item.updatedAt),
     category: CATEGORY_LABELS[item.category],
     condition: item.condition && CONDITION_LABELS[item.condition],
     grader: item.grade?.grader,
@@ -37,7 +37,6 @@ export async function* pagesOfRows(
   collections: StoredCollection[],
   photoIds?: Set<string>,
 ): AsyncGenerator<Cell[][]> {
-  const at = ctx.clock.now().toISOString();
   const ownNames = await listOwnFieldNames(
     ctx.db,
     collections.map(({ id }) => id),
@@ -55,7 +54,7 @@ export async function* pagesOfRows(
         for (const id of item.photoIds) photoIds?.add(id);
         const own = new Map(Object.entries(item.private.fields ?? {}));
         return [
-          ...cellsOf(item, collection, at),
+          ...cellsOf(item, collection),
           ...(photoIds ? [item.photoIds.map(photoPath).join(' ')] : []),
           ...ownNames.map((name) => own.get(name)),
         ];

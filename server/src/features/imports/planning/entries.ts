@@ -60,7 +60,7 @@ export class Entry {
   get said(): Said {
     const { exportedId, exported, quantity } = this.outline;
     const countsRows = (quantity === undefined && this.quantities.length > 1) || undefined;
-    return { ...this.facts, quantity: this.pieces, exportedId, exportedAt: exported?.at, countsRows };
+    return { ...this.facts, quantity: this.pieces, exportedId, exportStamp: exported?.text, countsRows };
   }
 
   /** Lets go of what was read, which a large file could not all keep. */

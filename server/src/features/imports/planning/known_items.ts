@@ -3,7 +3,7 @@ import type { ItemFacts, OwnedItem } from '@vitrine/domain/collections/item_fact
 /** A row as it was read, with the answers given. */
 export interface Said extends ItemFacts {
   exportedId?: string;
-  exportedAt?: string;
+  exportStamp?: string;
   /** Its quantity is the number of its rows, so that a single row next time means one. */
   countsRows?: boolean;
 }

@@ -95,7 +95,7 @@ function matchByIds(matcher: Matcher, entries: Entry[], items: KnownItem[]): voi
     // A row that was copied, id and all, is a new item.
     byId.delete(exportedId);
     const last = item?.rows.find(
-      ({ said }) => said.exportedId === exportedId && said.exportedAt === exported?.at,
+      ({ said }) => said.exportedId === exportedId && said.exportStamp === exported?.text,
     );
     if (item) matcher.take(entry, { item, last, byId: true });
   }

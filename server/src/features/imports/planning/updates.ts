@@ -23,7 +23,7 @@ function rowToRemember(entry: Entry, match: Match, changesItem: boolean): Rememb
   return [
     {
       itemId: item.id,
-      rowKey: last?.rowKey ?? (byId ? `${exportedId} ${exported?.at ?? ''}` : item.id),
+      rowKey: last?.rowKey ?? (byId ? `${exportedId} ${exported?.text ?? ''}` : item.id),
       collectionId: last?.collectionId ?? item.collectionId,
       said: { ...entry.said, ...facts },
     },

@@ -31,7 +31,7 @@ export function askEncoding(codePages: CodePage[], interview: Interview, chosen?
     ({ id, cells }, index) =>
       index === 0 ||
       id === chosen ||
-      (!/[\ufffd\x80-\x9f]/.test(cells.join()) &&
+      (!/[\ufffd\x80-\x9f\ue000-\uf8ff]/.test(cells.join()) &&
         codePages.findIndex((other) => other.cells.join() === cells.join()) === index),
   );
   const labelOf = ({ id, name, cells }: CodePage): string =>

@@ -28,7 +28,7 @@ export interface Outline {
   cells: RowCells;
   title: string;
   exportedId?: string;
-  /** When our own export was made, and how many pieces the item had then. */
+  /** The item as it was when our own export was made. */
   exported?: ExportStamp;
   quantity?: number;
   finish?: string;

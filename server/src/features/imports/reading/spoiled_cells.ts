@@ -59,7 +59,7 @@ export function remarkOnSpoiledCells(table: Table, interview: Interview): void {
     const harm = ROUNDED.test(rows[0]?.cells[index] ?? '') ? 'rounded' : 'made dates of';
     interview.remark(
       `A spreadsheet has ${harm} ${countOf(rows.length, 'cell')} under “${name}”: ${named.join(', ')}` +
-        `${rows.length > NAMED_CELLS ? ' and more' : ''}. A new item keeps that text in a private field, and one that you have stays as it is.`,
+        `${rows.length > NAMED_CELLS ? ' and more' : ''}. They are kept only as private text, and overwrite nothing.`,
       table.name,
     );
   }
