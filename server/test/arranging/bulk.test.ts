@@ -37,7 +37,9 @@ describe('choosing items', () => {
     const socket = await server.connect(owner);
     const rest = await ok(owner.bulk(move));
     await expect
-      .poll(() => socket.received.filter(({ event }) => event === 'bulk:progress').map(({ payload }) => payload))
+      .poll(() =>
+        socket.received.filter(({ event }) => event === 'bulk:progress').map(({ payload }) => payload),
+      )
       .toEqual([2000, 4000].map((done) => ({ done, total: 4500 })));
     expect([await owner.counts(from), await owner.counts(to)]).toEqual([
       [0, 0],
@@ -116,7 +118,17 @@ describe('choosing items', () => {
     ];
     expect(await ok(owner.post('/items/bulk/summary', { ids: idsOf(items) }))).toEqual({
       items: 2,
-      sources: [{ id: hidden.id, visibility: 'private', items: 2, pieces: 5, withSpares: 1, spares: 3 }],
+      sources: [
+        {
+          id: hidden.id,
+          visibility: 'private',
+          hiddenPrices: 0,
+          items: 2,
+          pieces: 5,
+          withSpares: 1,
+          spares: 3,
+        },
+      ],
       categories: ['trading_cards'],
       tags: [
         { tag: 'slab', count: 2 },
@@ -142,6 +154,7 @@ describe('editing', () => {
     expect(await owner.item(item)).toEqual({
       ...item,
       ...changes,
+      fieldOrder: ['Artist', 'Box'],
       details: { set: 'Orbit', number: '2' },
       private: { note: 'Gift', pricePaidCents: 450, currency: 'USD', fields: { Artist: 'Okafor', Box: '3' } },
     });
@@ -201,7 +214,8 @@ describe('moving some of the pieces', () => {
       await me.addCollection(),
       await me.addCollection({ name: 'Doubles', mode: 'for_sale' }),
     ];
-    for (const quantity of [1, 2, 5]) await me.add(binder, { ...facts, quantity });
+    for (const quantity of [1, 2, 5])
+      await me.add(binder, { ...facts, quantity, details: { number: quantity } });
     const { pieces, totals } = await me.read('/me/items/count');
     const moved = await ok(
       me.bulk({

@@ -10,7 +10,8 @@ import { ok, serverForFile } from '#test/server.ts';
 import { importFile, itemsOf } from './support.ts';
 
 const server = await serverForFile();
-const factsOf = ({ id, ownerId, collectionId, photoUrls, placeholders, createdAt, ...facts }) => facts;
+const factsOf = ({ id, ownerId, collectionId, photoUrls, placeholders, createdAt, fieldOrder, ...facts }) =>
+  facts;
 const solid = (background) =>
   sharp({ create: { width: 40, height: 40, channels: 3, background } })
     .png()

@@ -216,12 +216,25 @@ test('wants are read from a list, and from the wished-for rows of a collection',
 test('exported checklists and wants are read back as they were', async () => {
   const [user, heir] = [await server.signUp(), await server.signUp()];
   const heading = { name: 'Lune', category: 'comics', code: 'LU', year: 1999 };
-  const made = await ok(user.post('/checklists', { ...heading, entries: [{ number: '001', name: '+1 Night', variant: 'B' }, { number: 2 }] }));
+  const made = await ok(
+    user.post('/checklists', {
+      ...heading,
+      entries: [{ number: '001', name: '+1 Night', variant: 'B' }, { number: 2 }],
+    }),
+  );
   const [copy] = await load(heir, await ok(user.get(`/checklists/${made.id}/export?variants=true`)));
   expect(copy).toMatchObject(heading);
   expect(await entries(heir, copy)).toEqual(await entries(user, made));
 
-  const want = { title: 'Ember', category: 'trading_cards', year: 1999, details: { game: 'Reefs', set: 'Tides', number: '4', variant: 'Holo' }, maxCents: 250, leastCondition: 'good', note: 'Centred' };
+  const want = {
+    title: 'Ember',
+    category: 'trading_cards',
+    year: 1999,
+    details: { game: 'Reefs', set: 'Tides', number: '4', variant: 'Holo' },
+    maxCents: 250,
+    leastCondition: 'good',
+    note: 'Centred',
+  };
   await ok(user.post('/wants', want));
   await ok(heir.upload('/wants/files', await ok(user.get('/wants/export')), 'wants.csv'));
   expect((await ok(heir.get('/wants'))).items).toMatchObject([want]);

@@ -107,12 +107,15 @@ test.each([
   ['numbers from a script', '1.0;Ember;x\n2.0;Tug;\n3.0;Kite;'],
   ['full-width digits', '１;Ember;x\n2;Tug;\n3;Kite;'],
 ])('a ticked list keeps its numbers under %s', (_how, file) => {
-  expect(read(file, { answers: { ticks: 'owned' } }).items).toMatchObject([{ title: 'Ember', details: { number: '1' } }]);
+  expect(read(file, { answers: { ticks: 'owned' } }).items).toMatchObject([
+    { title: 'Ember', details: { number: '1' } },
+  ]);
 });
 
 test('rows that repeat are one item, in any letter case', () => {
   const file = String(fixture('same-row-again.csv'));
-  for (const saved of [file, file.replace('tid', 'TID')]) expect(pieces(saved)).toEqual(['Ember Drake ×4', 'Ember Drake ×1']);
+  for (const saved of [file, file.replace('tid', 'TID')])
+    expect(pieces(saved)).toEqual(['Ember Drake ×4', 'Ember Drake ×1']);
 });
 
 test('rows with numbers and no names go by their set', () => {

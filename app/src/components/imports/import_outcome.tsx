@@ -73,7 +73,16 @@ export function ImportOutcome({ file }: { file: Import }): ReactNode {
         </Column>
         {landed.length > 0 && <KnownSets />}
         {landed.length > 0 && setId && (
-          <Button variant="secondary" icon="format-list-checks" label="See what is missing" onPress={() => (anotherSet ? navigation.navigate('Sets') : navigation.navigate('Set', { id: setId, show: 'missing' }))} />
+          <Button
+            variant="secondary"
+            icon="format-list-checks"
+            label="See what is missing"
+            onPress={() =>
+              anotherSet
+                ? navigation.navigate('Sets')
+                : navigation.navigate('Set', { id: setId, show: 'missing' })
+            }
+          />
         )}
         {landed.map(({ id, name, visibility, added }) => (
           <Column key={id} style={styles.collection}>

@@ -29,7 +29,8 @@ export interface ExportStamp {
 }
 
 /** In words, so that a spreadsheet leaves it alone. */
-export const stampText = (quantity: number, edited: Date): string => `${quantity}, edited ${edited.toISOString()}`;
+export const stampText = (quantity: number, edited: Date): string =>
+  `${quantity}, edited ${edited.toISOString()}`;
 
 export function readStamp(cell: string): ExportStamp | undefined {
   const quantity = /^(\d{1,7}), edited [\dTZ:.-]{24}$/.exec(cell)?.[1];

@@ -57,8 +57,9 @@ export async function* pagesOfItems(
 
 export async function listOwnFieldNames(db: Db, collectionIds: string[]): Promise<string[]> {
   const { rows } = await sql<{ name: string }>`
-    select distinct jsonb_object_keys(private -> 'fields') as name from items
-    where collection_id = any(${collectionIds}) and trashed_at is null order by 1`.execute(db);
+    select name from items, jsonb_object_keys(private -> 'fields') as name
+    where collection_id = any(${collectionIds}) and trashed_at is null
+    group by name order by max(array_position(field_order, name)), name`.execute(db);
   return rows.map(({ name }) => name);
 }
 

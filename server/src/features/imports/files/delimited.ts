@@ -22,7 +22,9 @@ function separatorOf(text: string): string {
   const lines = text.trim().split(/[\r\n]+/, SAMPLE.lines);
   // "1 Jace, the Mind Sculptor"
   if (isCountedList(lines) && !lines.some((line) => /[;|]|,\S/.test(line))) return '\t';
-  const guesses = lines.map((line) => Papa.parse<string[]>(line.replaceAll('**', ''), { delimitersToGuess: SEPARATORS }));
+  const guesses = lines.map((line) =>
+    Papa.parse<string[]>(line.replaceAll('**', ''), { delimitersToGuess: SEPARATORS }),
+  );
   const split = guesses.filter(({ data }) => (data[0]?.length ?? 0) > 1);
   // In a plain list of names, a stray comma belongs to its name.
   if (split[0] !== guesses[0] && split.length * 3 < guesses.length) return '\t';

@@ -103,7 +103,9 @@ function readList(sheet: Sheet, fileName: string): List {
 /** In a sheet by teams, the column before the numbers may be the team, and no set. */
 function isByTeamAlone(list: List, lists: List[]): boolean {
   if (!/^teams?(?: sets?)?$/i.test(list.sheet) || lists.length === 1) return false;
-  const elsewhere = new Set(lists.flatMap((other) => (other === list ? [] : other.listed.map(({ section }) => section))));
+  const elsewhere = new Set(
+    lists.flatMap((other) => (other === list ? [] : other.listed.map(({ section }) => section))),
+  );
   return !list.listed.some(({ section = '' }) => BASE.test(section) || elsewhere.has(section));
 }
 
@@ -128,29 +130,42 @@ function withoutRepeats(lists: List[]): List[] {
  * "Base" and the inserts beside it are parts of the product that the file is named after, which is what collectors
  * write as the set. A part that uses another's numbers again needs its own name too.
  */
-function partsOfProduct(listed: Listed[], product: SetHeading, inWorkbook: boolean): Map<string, Partial<SetHeading>> {
+function partsOfProduct(
+  listed: Listed[],
+  product: SetHeading,
+  inWorkbook: boolean,
+): Map<string, Partial<SetHeading>> {
   const sections = [...Map.groupBy(listed, ({ section }) => section ?? '')].filter(([section]) => section);
-  const rank = ([section]: [string, Listed[]]): number => (BASE.test(section) ? 0 : /^base/i.test(section) ? 1 : 2);
+  const rank = ([section]: [string, Listed[]]): number =>
+    BASE.test(section) ? 0 : /^base/i.test(section) ? 1 : 2;
   const year = readYear(product.name);
   if (!year || !(inWorkbook || sections.some(([section]) => BASE.test(section)))) return new Map();
   const taken = new Set<string | undefined>();
   return new Map(
-    sections.sort((a, b) => rank(a) - rank(b)).map(([section, cards]) => {
-      const fullName = `${product.name} ${section}`;
-      const standsApart = cards.some(({ entry }) => taken.has(entry.number));
-      for (const { entry } of cards) taken.add(entry.number);
-      const names = standsApart ? [fullName] : [fullName, product.name, `${product.name} ${product.game ?? ''}`];
-      const aliases = [...names, ...names.map((name) => name.replace(/\d{4}(?:[- ]\d\d)? /, ''))];
-      return [section, { year, aliases, code: standsApart ? fullName : product.name }];
-    }),
+    sections
+      .sort((a, b) => rank(a) - rank(b))
+      .map(([section, cards]) => {
+        const fullName = `${product.name} ${section}`;
+        const standsApart = cards.some(({ entry }) => taken.has(entry.number));
+        for (const { entry } of cards) taken.add(entry.number);
+        const names = standsApart
+          ? [fullName]
+          : [fullName, product.name, `${product.name} ${product.game ?? ''}`];
+        const aliases = [...names, ...names.map((name) => name.replace(/\d{4}(?:[- ]\d\d)? /, ''))];
+        return [section, { year, aliases, code: standsApart ? fullName : product.name }];
+      }),
   );
 }
 
 export function readSheetSets(sheets: Sheet[], fileName: string, found: FoundSets): void {
   const all = sheets.map((sheet) => readList(sheet, fileName)).filter(({ listed }) => listed.length > 0);
   // Beside numbered lists, a sheet without numbers holds notes.
-  const numbered = all.filter(({ listed }) => listed.filter(({ entry }) => entry.number).length * 2 > listed.length);
-  const lists = withoutRepeats(numbered.length > 0 ? numbered.filter((list) => !isByTeamAlone(list, numbered)) : all);
+  const numbered = all.filter(
+    ({ listed }) => listed.filter(({ entry }) => entry.number).length * 2 > listed.length,
+  );
+  const lists = withoutRepeats(
+    numbered.length > 0 ? numbered.filter((list) => !isByTeamAlone(list, numbered)) : all,
+  );
   const product = headingFromName('', fileName);
   const cards = lists.flatMap(({ sheet, listed }) => {
     const own = lists.length > 1 ? headingFromName(sheet, fileName) : product;

@@ -87,7 +87,9 @@ export function combineRepeats(entries: Entry[]): Entry[] {
     if (group.length === 1) continue;
     const firsts = new Map<string, { entry: Entry; pieces: number }>();
     for (const entry of group) {
-      const key = entry.destination.id + JSON.stringify(entry.facts).normalize('NFKC').toLowerCase().replaceAll('."', '"');
+      const key =
+        entry.destination.id +
+        JSON.stringify(entry.facts).normalize('NFKC').toLowerCase().replaceAll('."', '"');
       const first = firsts.get(key);
       entry.forget();
       if (first && first.pieces + entry.pieces <= ITEM_LIMITS.quantity) {

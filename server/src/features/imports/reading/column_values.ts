@@ -10,7 +10,15 @@ import {
   RARITIES,
 } from '../vocabulary/values.ts';
 import { folded, keyOf, keys } from '../vocabulary/words.ts';
-import { plainIdentifier, readAmount, readCurrency, readDate, readFlag, readKind, readYear } from './cells.ts';
+import {
+  plainIdentifier,
+  readAmount,
+  readCurrency,
+  readDate,
+  readFlag,
+  readKind,
+  readYear,
+} from './cells.ts';
 import { conditionOfWords } from './conditions.ts';
 import { copiesIn, countBeforeRemark } from './copies.ts';
 import { lookLikeCounts } from './counted_list.ts';

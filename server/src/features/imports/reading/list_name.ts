@@ -16,6 +16,9 @@ export function listName(sheetName: string, fileName: string): string {
 export function setNameIn(sheetName: string, fileName: string): string {
   const name = listName(sheetName, fileName);
   const words = name.includes(' ') ? name : name.replaceAll('-', ' ');
-  const bare = words.replace(/\b(?:master ?set|check ?list(?: \w$)?|set ?list|card ?list|tracker)\b| \(\d\)$/gi, '');
+  const bare = words.replace(
+    /\b(?:master ?set|check ?list(?: \w$)?|set ?list|card ?list|tracker)\b| \(\d\)$/gi,
+    '',
+  );
   return capitalised(bare.replace(/\s+/g, ' ').replace(/^[ -]+|[ -]+$/g, '')) || name;
 }

@@ -19,7 +19,8 @@ function carryDown(rows: Row[], [named, ...companions]: [Column, ...Column[]], b
     if (!head || head === row || !row.cells[by.index]) continue;
     for (const { index } of [named, ...companions])
       if (!row.cells[index]) put(row.cells, index, head.cells[index] ?? '');
-    if (!head.cells[by.index] && head.cells.filter(Boolean).length <= 1 + companions.length) head.notAnItem = 'A section heading';
+    if (!head.cells[by.index] && head.cells.filter(Boolean).length <= 1 + companions.length)
+      head.notAnItem = 'A section heading';
   }
 }
 
@@ -27,7 +28,7 @@ function carryDown(rows: Row[], [named, ...companions]: [Column, ...Column[]], b
 export function fillNamedOnce(table: Table, interview: Interview): void {
   const rows = itemRows(table);
   const [title, issue] = [columnFor(table, 'title'), columnFor(table, 'issue')];
-  const series = columnFor(table, 'series') ?? title;
+  const series = columnFor(table, 'series') ?? columnFor(table, 'set') ?? title;
   if (series && issue) {
     const publishers = table.columns.filter(({ target }) => target === 'publisher');
     if (isNamedOnce(rows, series)) carryDown(rows, [series, ...publishers], issue);

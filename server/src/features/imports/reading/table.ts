@@ -80,7 +80,8 @@ function markTitles(rows: Row[]): void {
   const isNumbered = (row: Row): boolean => isNumeric(row.cells[0]) && filled(row).length > 1;
   const list = top.slice(Math.max(0, top.findIndex(isNumbered)));
   if (list.length < top.length / 2 || !list.every(isNumbered)) return;
-  for (const row of top.slice(0, -list.length)) if (/\p{L}{4}/u.test(row.cells[0] ?? '')) row.notAnItem ??= 'A title';
+  for (const row of top.slice(0, -list.length))
+    if (/\p{L}{4}/u.test(row.cells[0] ?? '')) row.notAnItem ??= 'A title';
 }
 
 function sampleOf(rows: Row[], index: number): string[] {
