@@ -18,6 +18,8 @@ import { CreateMenu } from './create_menu';
 import { TAB_ICONS } from './tab_bar';
 
 const SCREEN_ICONS = {
+  Sets: 'format-list-checks',
+  Wants: 'star-outline',
   Activity: 'bell-outline',
   Inbox: 'message-outline',
   Settings: 'cog',
@@ -35,7 +37,8 @@ export default function Rail({ open }: { open: string[] }): ReactNode {
   const insets = useSafeAreaInsets();
   const [creating, setCreating] = useState(false);
   const unread: Partial<Record<Place, number>> = { Activity: useUnreadCount(), Inbox: useUnreadMessages() };
-  const active = open.filter((name) => name in ICONS).at(-1);
+  // Home lies under every screen that a link opened, and is not where that one belongs.
+  const active = open.filter((name) => name in ICONS && (name !== 'Home' || open.length === 1)).at(-1);
 
   function go(place: Place): void {
     if (isTab(place)) navigation.navigate('Tabs', { screen: place }, { pop: true });

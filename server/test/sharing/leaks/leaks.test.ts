@@ -40,7 +40,9 @@ function changed(earlier, later) {
 /** The replies for an id that never was, once for each hidden id. */
 function asIfHidden(replies) {
   // As a cursor, an id is only a place in time.
-  const unused = replies.filter(({ request }) => request.includes(UNUSED_ID) && !request.includes('cursor='));
+  const unused = replies.filter(
+    ({ request }) => request.includes(UNUSED_ID) && !/(cursor|until)=/.test(request),
+  );
   return hiddenIds.flatMap((id) =>
     unused.map((reply) => ({ ...reply, request: reply.request.replaceAll(UNUSED_ID, id) })),
   );

@@ -24,7 +24,11 @@ export function itemNote(item: Item, { filters, sort }: Pick<Browse, 'filters' |
   const parts = new Set(fields.map(({ label, value }) => `${label}: ${value}`));
   return (
     <Text size="caption" weight="semibold" color="accent" numberOfLines={2}>
-      {fields.some(({ locked }) => locked) && <Icon name="lock" size={12} color="accent" />}
+      {fields.some(({ locked }) => locked) && (
+        <>
+          <Icon name="lock" size={12} color="accent" />{' '}
+        </>
+      )}
       {[...parts].join(' · ')}
     </Text>
   );

@@ -70,7 +70,7 @@ export const GridRow = memo(function GridRow({
         const listed =
           column.id === 'askingPriceCents' &&
           item.listing &&
-          `Listed at ${column.text({ ...item, askingPriceCents: item.listing.priceCents })}`;
+          column.text({ ...item, askingPriceCents: item.listing.priceCents });
         const looks = {
           numeric: column.numeric,
           private: isPrivateColumn(column),
@@ -86,7 +86,7 @@ export const GridRow = memo(function GridRow({
             role="gridcell"
             aria-selected={at >= from && at <= to}
             aria-invalid={problem && !editing ? true : undefined}
-            title={problem ?? (listed || undefined)}
+            title={problem ?? (listed ? `Listed at ${listed}` : undefined)}
             className={Object.entries(looks)
               .flatMap(([name, applies]) => (applies ? name : []))
               .join(' ')}
@@ -95,10 +95,10 @@ export const GridRow = memo(function GridRow({
           >
             {listed && !editing && (
               <span className="listed">
-                <Icon name="gavel" size={14} color="accent" label={listed} />
+                <Icon name="gavel" size={14} color="accent" label={`Listed at ${listed}`} />
               </span>
             )}
-            {editing || text}
+            {editing || text || (listed && <span className="unsaved">{listed}</span>)}
             {note && <div>{note}</div>}
           </div>
         );

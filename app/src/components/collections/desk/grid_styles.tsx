@@ -20,7 +20,8 @@ export function GridStyles(): ReactNode {
       .grid [role=row] > * { padding: 0 ${space.sm}px; overflow: hidden; white-space: nowrap; text-overflow: ellipsis;
         background: ${colors.background}; border-bottom: 1px solid ${colors.rule}; cursor: cell; }
       .grid [role=row] > :nth-child(-n+2) { position: sticky; left: 0; z-index: 1; }
-      .grid [role=row] > :nth-child(2) { left: ${PICTURE_WIDTH}px; font-family: ${fontFamily(fonts.bold)}; }
+      .grid [role=row] > :nth-child(2) { left: ${PICTURE_WIDTH}px; font-family: ${fontFamily(fonts.bold)};
+        border-right: 1px solid ${colors.rule}; }
       .grid [role=rowgroup].head { position: sticky; top: 0; z-index: 3; height: ${ROW_HEIGHT}px; font-family: ${fontFamily(fonts.bold)}; }
       .grid .head [role=row] > * { border-bottom: ${BORDER}px solid ${colors.line}; cursor: default; }
       .grid button, .grid .label { display: flex; align-items: center; gap: 2px; width: 100%; height: 100%; padding: 0; border: 0;
