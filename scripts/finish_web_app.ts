@@ -1,4 +1,5 @@
-import { copyFile, glob, readFile, writeFile } from 'node:fs/promises';
+import { hash } from 'node:crypto';
+import { copyFile, glob, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
@@ -6,6 +7,15 @@ import { WEB_APP_DIR } from '../server/src/platform/package_files.ts';
 
 const appDir = path.resolve(import.meta.dirname, '../app');
 const built = (pattern: string): Promise<string[]> => Array.fromAsync(glob(pattern, { cwd: WEB_APP_DIR }));
+
+// The first bundle names each screen's shared chunks, a thousand times in all, and their long digests do not compress.
+const shortened = (text: string): string =>
+  text.replace(/__shared-[0-9a-f-]+\.js/g, (name) => `${hash('sha256', name).slice(0, 10)}.js`);
+for (const file of await built('**/*.{html,js}')) {
+  const source = path.join(WEB_APP_DIR, file);
+  await writeFile(source, shortened(await readFile(source, 'utf8')));
+  await rename(source, shortened(source));
+}
 
 // Compressed once here, so that the server never does it per request.
 for (const file of await built('**/*.{js,wasm}')) {

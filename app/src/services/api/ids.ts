@@ -1,4 +1,4 @@
-import { getRandomBytes } from 'expo-crypto';
+import { getRandomBytes } from '@/services/device/random_bytes';
 
 /** Unlike `randomUUID`, this also works on a page served over plain HTTP. */
 export function randomKey(): string {

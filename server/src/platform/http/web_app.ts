@@ -23,7 +23,7 @@ function contentSecurityPolicy(config: Config): string {
 }
 
 const BUILT_FILE = /\.(js|css|json|map|wasm|woff2|ttf|png|svg|ico)$/;
-const HASHED_NAME = /[-.][0-9a-f]{32}\./;
+const HASHED_NAME = /^_expo\/static\/|[-.][0-9a-f]{32}\./;
 
 export async function serveWebApp(app: FastifyInstance, config: Config): Promise<void> {
   const policy = contentSecurityPolicy(config);
