@@ -63,20 +63,18 @@ test('an item that was never opened opens from its collection when the server ca
   await expect(button(page, 'Zoom in on photo 1 of 3').locator('img[src*="/thumb"]')).toBeVisible();
 });
 
-test('the photos step by arrow and by key, and Enter zooms in on the one in view', async ({
+test('the photos step by thumbnail and by key, and Enter zooms in on the one in view', async ({
   server,
   open,
 }) => {
   const { owner, path } = await showcase(server);
   const page = await open(owner, path);
   const photo = (number) => button(page, `Zoom in on photo ${number} of 3`);
-  await button(page, 'Previous photo').click();
+  await button(page, 'Photo 3', 'radio').click();
   await expect(photo(3)).toBeInViewport({ ratio: 0.9 });
-  await photo(3).focus();
-  await page.keyboard.press('ArrowRight');
-  await page.keyboard.press('ArrowRight');
+  await page.keyboard.press('ArrowLeft');
   await expect(photo(2)).toBeInViewport({ ratio: 0.9 });
-  await page.keyboard.press('Enter');
+  await photo(2).press('Enter');
   await expect(page.getByRole('heading', { name: 'Photo 2 of 3' })).toBeVisible();
 });
 

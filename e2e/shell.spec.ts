@@ -48,10 +48,10 @@ test('a grid gains columns in a wide window, and no tab is cut short in a narrow
     page
       .getByTestId('item-tile')
       .evaluateAll((tiles) => new Set(tiles.map((tile) => Math.round(tile.getBoundingClientRect().x))).size);
-  await expect.poll(columns).toBe(5);
+  await expect.poll(columns).toBe(6);
 
   await page.setViewportSize({ width: 320, height: 600 });
-  await expect.poll(columns).toBe(2);
+  await expect.poll(columns).toBe(3);
   const label = button(page, 'Marketplace', 'link').getByText('Marketplace');
   expect(await label.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
 });

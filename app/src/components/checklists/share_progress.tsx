@@ -47,7 +47,7 @@ function PublicProgress({ list, onDone }: { list: Checklist; onDone(): void }): 
             {shown && (
               <Suspense fallback={<Skeleton />}>
                 <ShareOptions
-                  target={{ user }}
+                  target={{ user, set: list }}
                   showsCode={showsCode}
                   onShowCode={() => setShowsCode(true)}
                   onDone={onDone}

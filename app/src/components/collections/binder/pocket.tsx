@@ -1,9 +1,10 @@
-import { priceOf, type Item } from '@vitrine/domain/collections/items';
+import { MARK_LABELS, priceOf, type Item } from '@vitrine/domain/collections/items';
 import { pocketLabel } from '@vitrine/domain/collections/pocket_rules';
 import { formatMoney } from '@vitrine/domain/core/money';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Tappable } from '@/components/ui/controls/tappable';
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { ART_RADIUS } from '@/theme/theme';
 import { createStyles } from '@/theme/use_theme';
@@ -39,7 +40,13 @@ export function Pocket({ pocket, item, loading, currency, picked, geometry, onPr
   return (
     <Tappable
       testID="pocket"
-      label={[item?.title ?? 'Empty', price, pocketLabel(pocket, perPage), picked && 'picked']
+      label={[
+        item?.title ?? 'Empty',
+        price,
+        item?.mark && MARK_LABELS[item.mark],
+        pocketLabel(pocket, perPage),
+        picked && 'picked',
+      ]
         .filter(Boolean)
         .join(', ')}
       onPress={() => onPress(pocket, item)}
@@ -50,6 +57,11 @@ export function Pocket({ pocket, item, loading, currency, picked, geometry, onPr
           <ItemArt eager item={item} name={item.title} size={size.width > THUMB_WIDTH ? 'medium' : 'thumb'} />
         )}
       </View>
+      {item?.mark && (
+        <View style={[styles.mark, styles[item.mark]]}>
+          <Icon name={item.mark === 'wanted' ? 'star' : 'check'} size={14} color="onGold" />
+        </View>
+      )}
       {price && (
         <Text
           size="caption"
@@ -76,5 +88,8 @@ const useStyles = createStyles((colors) => ({
     boxShadow: `0 0 0 2px ${colors.binder}, 0 0 0 5px ${colors.gold}`,
     transform: [{ scale: 0.9 }, { rotate: '-3deg' }],
   },
+  mark: { position: 'absolute', top: -3, right: -3, padding: 2, borderRadius: 999 },
+  wanted: { backgroundColor: colors.gold },
+  owned: { backgroundColor: colors.success },
   price: { marginTop: 2 },
 }));

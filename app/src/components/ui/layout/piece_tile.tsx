@@ -11,7 +11,7 @@ export interface PieceTileProps extends Omit<TappableProps, 'children' | 'label'
   shape?: number;
   title: string;
   caption?: string;
-  /** At the title's end, such as "×3". */
+  /** At the caption's end, such as "×3". */
   mark?: ReactNode;
   /** Under the caption, such as a price. */
   badges?: ReactNode;
@@ -43,17 +43,15 @@ export function PieceTile({
   return (
     <Tappable label={null} {...rest}>
       <View style={[styles.art, { aspectRatio: shape }]}>{children}</View>
+      <Text size="small" weight="bold" numberOfLines={1}>
+        {title}
+      </Text>
       <Row gap="xs">
-        <Text size="small" weight="bold" numberOfLines={1} style={styles.title}>
-          {title}
+        <Text size="caption" color="muted" numberOfLines={1} style={styles.caption}>
+          {caption}
         </Text>
         {mark}
       </Row>
-      {caption ? (
-        <Text size="caption" color="muted" numberOfLines={1}>
-          {caption}
-        </Text>
-      ) : null}
       <Row wrap gap="xs" style={styles.badges}>
         {badges}
         <Note>{note}</Note>
@@ -64,6 +62,6 @@ export function PieceTile({
 
 const styles = StyleSheet.create({
   art: { marginBottom: space.xs, borderRadius: ART_RADIUS, overflow: 'hidden' },
-  title: { flex: 1 },
+  caption: { flex: 1 },
   badges: { marginTop: 2 },
 });
