@@ -126,6 +126,7 @@ export function OfferEditor({ to, start, counterTo }: Props): ReactNode {
       <Loaded query={{ ...quote, data: terms }}>
         {(terms) => (
           <Scroll>
+            <ReputationLine userId={to.id} />
             {keysOf(SIDES).map((side) => (
               <Column key={side} gap="sm">
                 <OfferParcel
@@ -180,7 +181,6 @@ export function OfferEditor({ to, start, counterTo }: Props): ReactNode {
               )}
             </FieldPair>
             <OfferSums {...terms} currency={currency} condition=" if they accept" />
-            <ReputationLine userId={to.id} />
           </Scroll>
         )}
       </Loaded>
