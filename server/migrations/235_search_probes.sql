@@ -6,8 +6,8 @@ declare
   pattern text;
 begin
   foreach pattern in array patterns loop
-    if exists (select from items where owner_id = owner and search_text like pattern) then return true; end if;
-    if private_too and exists (select from items where owner_id = owner and private_text <> '' and private_text like pattern)
+    if exists (select from items where owner_id = owner and trashed_at is null and search_text like pattern) then return true; end if;
+    if private_too and exists (select from items where owner_id = owner and trashed_at is null and private_text <> '' and private_text like pattern)
     then return true; end if;
   end loop;
   return false;
