@@ -1,6 +1,6 @@
 import { startServerProcess } from '../scripts/server_process.ts';
 import { ApiClient, Collector } from '../server/src/local/api_client.ts';
-import { becomeSeller, listNewItem } from '../server/src/local/market_client.ts';
+import { becomeSeller, buy, listNewItem } from '../server/src/local/market_client.ts';
 import { startMailpit } from '../server/test/support/mailpit.ts';
 import { lacks } from '../server/test/support/programs.ts';
 import { button, expect, expectAccessible, field, ok, shown, test } from './support/fixtures.ts';
@@ -116,6 +116,17 @@ test('someone who signs in by phone is offered an email', async ({ server, open 
   const page = await open(person, 'activity');
   await button(page, 'Add an email').click();
   await expect(page).toHaveURL(/settings\/sign-in\/email/);
+});
+
+test('a sale whose order was opened in the app is not mailed', async ({ server, open }) => {
+  const [seller, buyer] = [await becomeSeller(await server.signUp('mara')), await server.signUp('kai')];
+  const sell = async (title) => buy(buyer, (await listNewItem(seller, {}, { title })).id);
+  const [opened, missed] = [await sell('Reef King'), await sell('Dune Golem')];
+  const page = await open(seller, `orders/${opened.id}`);
+  await Promise.all([page.waitForResponse('**/notifications/seen'), page.reload()]);
+  await server.advance(601);
+  const { items } = await ok(seller.get('/local/outbox'));
+  expect(items.map(({ text }) => text.match(/orders\/\S+/g))).toEqual([[`orders/${missed.id}`]]);
 });
 
 test('an absent winner gets one mail, whose link opens the order (needs Mailpit)', async ({ open }) => {

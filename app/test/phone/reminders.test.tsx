@@ -12,6 +12,9 @@ jest.mock('expo-linking', () => ({
   addEventListener: () => ({ remove() {} }),
 }));
 
+// So that what the app puts off cannot outlive the test.
+jest.useFakeTimers({ advanceTimers: true });
+
 const SLOW = { timeout: 60_000 };
 
 test('deadlines are scheduled on the phone, a tap opens its link, and signing out clears them', async () => {
