@@ -55,6 +55,7 @@ test("one collector's gaps meet another's spares", async ({ server, open }) => {
     await button(shop, name).click();
   for (const name of ['Doubles', 'Spares only, keep one']) await button(shop, name, 'radio').click();
   await button(shop, 'Move 14 spares').click();
+  await button(shop, 'Move and show').click();
 
   await expect(shown(page, `@${mara.handle} is selling 14 pieces that you want.`)).toBeVisible();
   await button(page, 'See my wants').click();
@@ -159,8 +160,8 @@ test('the editor fills from a checklist, and adding the piece closes its want', 
   const { name: set } = await makeList(me, { entries: ENTRIES, year: 1999 });
   await ok(me.post('/wants', piece(set, 13)));
   const page = await open(me, `item-editor?collectionId=${(await me.addCollection()).id}`);
-  await field(page, 'Set').fill(set);
   await button(page, 'More details').click();
+  await field(page, 'Set').fill(set);
   await field(page, 'Number').fill('1');
   await expect(field(page, 'Title')).toHaveValue('Reef King');
   await field(page, 'Number').fill('12');

@@ -120,4 +120,5 @@ alter table items
 
 -- Each serves both "do I own it?" and "who has it?".
 create index items_by_piece on items (piece_set, piece_number, owner_id) where trashed_at is null and quantity > 0 and piece_set <> '';
-create index items_by_name on items (piece_name, owner_id) where trashed_at is null and quantity > 0;
+-- The last test is always true. It keeps a planner with no statistics from reading this whole index for a number.
+create index items_by_name on items (piece_name, owner_id, piece_number) where trashed_at is null and quantity > 0 and piece_name is not null;

@@ -213,3 +213,16 @@ test('500 pieces cause one alert for each person, and putting them on sale again
   expect(await me.alerts()).toHaveLength(2);
   expect([...(await blocked.alerts()), ...(await seller.alerts())]).toEqual([]);
 });
+
+test('a want learns the other names of its set when the set is tracked or spelt', async () => {
+  const [me, seller] = await pair();
+  const list = await seller.makeList({ code: 'LATE', shared: true });
+  for (const number of [1, 2]) await me.want(card(list.name, number));
+  await seller.add(seller.shop, card('late', 1));
+  expect(await sellers(me)).toEqual([]);
+  await ok(me.put(`/checklists/${list.id}/track`));
+  expect(await sellers(me)).toEqual([[seller.id, 1, 0]]);
+  await ok(me.put(`/checklists/${list.id}/spellings`, { spellings: ['Blue binder'] }));
+  await me.add(me.binder, card('Blue binder', 2));
+  expect(await me.wanted()).toEqual(['Reef King']);
+});

@@ -1,10 +1,10 @@
 import { useSetsUpkeep } from '@/hooks/checklists/use_sets_upkeep';
-import { useAllWants, useClosedWantNotes } from '@/hooks/wants/use_wants';
+import { useAllWants, useWantNews } from '@/hooks/wants/use_wants';
 
 /** Reads sets and wants ahead of a visit, so that they open with no signal. */
 export default function WantsKeeper(): null {
   useSetsUpkeep();
   useAllWants();
-  useClosedWantNotes();
+  useWantNews();
   return null;
 }

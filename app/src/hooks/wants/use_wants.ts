@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { notificationCreated } from '@vitrine/domain/core/notifications';
 import type { Route } from '@vitrine/domain/core/route';
 import { countOf } from '@vitrine/domain/core/wording';
 import { wantRoutes, wantsClosed, type Want } from '@vitrine/domain/market/wants';
@@ -15,9 +16,10 @@ export function useWantWrite<R extends Route>(route: R): ApiMutation<R> {
   return useApiMutation(route, ['wants', 'checklists', 'collections', 'listings', 'discover']);
 }
 
-export function useClosedWantNotes(): void {
+export function useWantNews(): void {
   const refresh = useRefresh();
   const reopen = useWantWrite(wantRoutes.reopen);
+  useServerEvent(notificationCreated, ({ kind }) => void (kind === 'wanted' && refresh('wants', 'checklists')));
   useServerEvent(wantsClosed, ({ ids, title }) => {
     void refresh('wants', 'checklists');
     announceNext(

@@ -52,7 +52,7 @@ export const entriesOfItem = ((): RawBuilder<unknown> => {
     from checklist_entries entry where ${entryInList} and ${byIndex} and ${itemFitsEntry}`;
   return sql`lateral (
     ${found(sql`items.piece_number <> '' and entry.piece_number = items.piece_number`)} union all
-    ${found(sql`entry.piece_name = items.piece_name and '' in (items.piece_number, entry.piece_number)`)}
+    ${found(sql`items.piece_name <> '' and entry.piece_name = items.piece_name and '' in (items.piece_number, entry.piece_number)`)}
   ) as filled`;
 })();
 

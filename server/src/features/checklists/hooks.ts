@@ -1,5 +1,4 @@
 import { defineHook } from '#platform/hooks.ts';
-import type { ChecklistRow } from './repository.ts';
 
-/** A collector has said what their items call a set. */
-export const setSpelt = defineHook<{ userId: string; list: ChecklistRow }>('setSpelt');
+/** A collector knows these sets by new names: they have tracked them, or said what their items call one. */
+export const setsNamed = defineHook<{ userId: string; ids: readonly string[] }>('setsNamed');

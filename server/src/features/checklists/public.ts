@@ -9,7 +9,7 @@ export {
   type Sheet,
 } from './entry_repository.ts';
 export { joinListing, offersOf, onSaleTo, salePrice } from './for_sale_sql.ts';
-export { setSpelt } from './hooks.ts';
+export { setsNamed } from './hooks.ts';
 export { storeChecklists, type LoadedSet } from './making/loading.ts';
 export { deleteChecklistsOf, editChecklist } from './making/service.ts';
 export { setsOfItems, setsShownBy } from './progress.ts';

@@ -1,4 +1,4 @@
-import { setSpelt } from '#features/checklists/public.ts';
+import { setsNamed } from '#features/checklists/public.ts';
 import type { Area } from '#platform/area.ts';
 import { on } from '#platform/hooks.ts';
 import { policies } from './policies.ts';
@@ -9,6 +9,6 @@ import { forgetClosedWants, tellOfClosedWants, tellWanters } from './sweeps.ts';
 export const wantsArea: Area = {
   policies,
   routes,
-  listeners: [on(setSpelt, (ctx, { userId, list }) => respellWants(ctx.db, userId, list))],
+  listeners: [on(setsNamed, (ctx, { userId, ids }) => respellWants(ctx.db, userId, ids))],
   sweeps: [tellWanters, tellOfClosedWants, forgetClosedWants],
 };

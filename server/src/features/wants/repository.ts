@@ -1,9 +1,8 @@
-import type { SoughtSet } from '@vitrine/domain/checklists/sought';
 import { identityOf, type Described } from '@vitrine/domain/collections/identity';
 import { nameKey } from '@vitrine/domain/collections/identity_keys';
-import type { Category } from '@vitrine/domain/core/categories';
 import type { WantTerms } from '@vitrine/domain/market/wants';
 import { sql, type Selectable } from 'kysely';
+import { checklistsFor, entryInList } from '#features/checklists/public.ts';
 import { personVisible } from '#features/people/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import { isDue } from '#platform/database/due_sql.ts';
@@ -59,16 +58,16 @@ export async function insertWants(
   return ids;
 }
 
-/** Gives the wants of a set its present spellings. */
-export async function respellWants(
-  db: Db,
-  userId: string,
-  { category, setKeys, bareKey }: SoughtSet & { category: Category },
-): Promise<void> {
-  const { rows } = await sql<{ id: string }>`update wants set set_keys = ${setKeys}, bare_key = ${bareKey}
-    where user_id = ${userId} and category = ${category} and set_keys[1] = ${setKeys[0] ?? ''} returning id`.execute(
-    db,
-  );
+/** The wants for entries of these checklists take on all the names of their set. */
+export async function respellWants(db: Db, userId: string, checklistIds: readonly string[]): Promise<void> {
+  const { rows } = await sql<{ id: string }>`
+    update wants set set_keys = list.set_keys, bare_key = list.bare_key from ${checklistsFor(userId)}
+    where list.id = any(${checklistIds}::uuid[]) and wants.user_id = ${userId} and wants.category = list.category
+      and wants.set_keys[1] = any(list.set_keys) and wants.set_keys <> list.set_keys
+      and wants.set_keys[1] is distinct from list.bare_key and coalesce(wants.piece_year = list.piece_year, true)
+      and exists (select from checklist_entries entry where ${entryInList} and entry.piece_number = wants.piece_number
+        and names_agree(entry.piece_name, wants.piece_name) offset 0)
+    returning wants.id`.execute(db);
   await insertKeys(
     db,
     rows.map(({ id }) => id),

@@ -9,7 +9,7 @@ import { countOf } from '@vitrine/domain/core/wording';
 import type { Context } from '#platform/context.ts';
 import { conflict, found, notFound } from '#platform/http/errors.ts';
 import { runHook } from '#platform/hooks.ts';
-import { setSpelt } from '../hooks.ts';
+import { setsNamed } from '../hooks.ts';
 import { dropUnused } from '../making/repository.ts';
 import { findChecklists } from '../repository.ts';
 import { getChecklist, requireChecklist } from '../service.ts';
@@ -25,6 +25,7 @@ export async function trackChecklists(ctx: Context, userId: string, ids: readonl
       'too_many',
       `You can track ${countOf(CHECKLIST_LIMITS.tracked, 'set')}. Stop tracking some first.`,
     );
+  await runHook(ctx, setsNamed, { userId, ids });
 }
 
 export async function untrackChecklist(ctx: Context, userId: string, checklistId: string): Promise<void> {
@@ -44,7 +45,7 @@ export async function spellChecklist(
   await trackChecklists(ctx, userId, [id]);
   const setKeys = spellings.map((spelling) => setKey(spelling)).filter(Boolean);
   await trackers.updateTracker(ctx.db, userId, id, { spellings: [...new Set(spellings)], setKeys });
-  await runHook(ctx, setSpelt, { userId, list: await requireChecklist(ctx, userId, id) });
+  await runHook(ctx, setsNamed, { userId, ids: [id] });
   return getChecklist(ctx, userId, id);
 }
 
