@@ -10,7 +10,9 @@ const tides = (owned) => ({
   ...{ id: 'tides', name: 'Tides', category: 'trading_cards', maker: null, tracked: true, spellings: [] },
   ...{ owned, total: 3, withVariants: { owned, total: 3 } },
 });
-const missing = { 'GET /checklists/tides/text': { entries: [{ number: '3', name: 'Ash <Warden>', variant: '' }] } };
+const missing = {
+  'GET /checklists/tides/text': { entries: [{ number: '3', name: 'Ash <Warden>', variant: '' }] },
+};
 const keep = (...sets) => keepMissingLists(me.id, sets, new AbortController().signal);
 
 test('a missing list that was never opened shows and prints from the device', async () => {

@@ -50,7 +50,9 @@ async function populate(server) {
   await ok(owner.upload('/imports', CSV, 'one.csv'));
   const imported = await ok(owner.upload('/imports', 'Title\nReef King\n', 'two.csv'));
   await ok(owner.post(`/imports/${imported.id}/run`, {}));
-  const set = await ok(owner.post('/checklists', { name: 'Tides', category: 'toys', range: '1-3', shared: true }));
+  const set = await ok(
+    owner.post('/checklists', { name: 'Tides', category: 'toys', range: '1-3', shared: true }),
+  );
   await ok(owner.post(`/checklists/${set.id}/want-missing`));
   await ok(owner.patch('/me', { wantsPublic: true }));
   await server.sweeper.runDue();
@@ -92,7 +94,15 @@ export async function createWorld(server) {
     /** The ids that a name such as `listingId` or `stories` most likely means, and otherwise all of them. */
     idsFor(name) {
       const table =
-        { ids: 'item', photoId: 'medi', entryId: 'checklist_e', checklists: 'checklists', c: 'coll', i: 'item', u: 'user' }[name] ?? name.slice(0, 4);
+        {
+          ids: 'item',
+          photoId: 'medi',
+          entryId: 'checklist_e',
+          checklists: 'checklists',
+          c: 'coll',
+          i: 'item',
+          u: 'user',
+        }[name] ?? name.slice(0, 4);
       const likely = Object.keys(ids).flatMap((known) => (known.startsWith(table) ? ids[known] : []));
       return likely.length > 0 ? likely : Object.values(ids).flatMap((some) => some.slice(0, 2));
     },

@@ -21,11 +21,21 @@ test('an exported checklist loads as it was, and its missing list leaves out wha
 });
 
 test('exported wants import as they were, and a second time add nothing', async () => {
-  await me.want({ ...card('Tides', 2, { variant: 'Holo', language: 'German' }), year: 1999, maxCents: 450, leastCondition: 'good', note: '+ sleeve' });
+  await me.want({
+    ...card('Tides', 2, { variant: 'Holo', language: 'German' }),
+    year: 1999,
+    maxCents: 450,
+    leastCondition: 'good',
+    note: '+ sleeve',
+  });
   await me.want({ title: 'First Flight', category: 'comics', details: { series: 'Night Owl', issue: '1' } });
   const file = await me.read('/wants/export');
   for (const client of [other, other, me]) await ok(client.upload('/wants/files', file, 'wants.csv'));
-  const stated = async (client) => (await client.list('/wants')).map(({ id, createdAt, ...want }) => ({ ...want, details: wantDetailsText(want) }));
+  const stated = async (client) =>
+    (await client.list('/wants')).map(({ id, createdAt, ...want }) => ({
+      ...want,
+      details: wantDetailsText(want),
+    }));
   expect(await stated(me)).toHaveLength(2);
   expect(await stated(other)).toEqual(await stated(me));
 });

@@ -19,7 +19,10 @@ export function useWantWrite<R extends Route>(route: R): ApiMutation<R> {
 export function useWantNews(): void {
   const refresh = useRefresh();
   const reopen = useWantWrite(wantRoutes.reopen);
-  useServerEvent(notificationCreated, ({ kind }) => void (kind === 'wanted' && refresh('wants', 'checklists')));
+  useServerEvent(
+    notificationCreated,
+    ({ kind }) => void (kind === 'wanted' && refresh('wants', 'checklists')),
+  );
   useServerEvent(wantsClosed, ({ ids, title }) => {
     void refresh('wants', 'checklists');
     announceNext(

@@ -80,6 +80,12 @@ export async function createWorld(server) {
   const live = await ok(owner.post('/lives', { title: 'Mail day', canStream: false }));
   await ok(owner.post(`/lives/${live.id}/end`));
 
+  const makeChecklist = (name, shared) =>
+    ok(owner.post('/checklists', { name, shared, category: 'toys', range: '1-2' }));
+  const checklist = await makeChecklist('Harbour', true);
+  const want = await ok(owner.post('/wants', { title: 'Tin boat', category: 'toys' }));
+  await ok(owner.patch('/me', { wantsPublic: true }));
+
   /** Adds only what no outsider may learn of, so nothing that they are told may change. */
   async function plantSecrets() {
     for (const [index, { id }] of items.entries()) {
@@ -132,6 +138,9 @@ export async function createWorld(server) {
     const terms = { toUserId: owner.id, get: [{ itemId: items[0].id }], cashCents: cents(4_321_987) };
     hidden(await ok(confidant.post('/offers', terms)));
 
+    hidden(await makeChecklist(word('checklist'), false));
+    await ok(owner.patch(`/wants/${want.id}`, { maxCents: cents(3_219_876), note: word('wantnote') }));
+
     const chat = hidden(await ok(owner.post('/conversations', { userId: confidant.id })));
     const message = { clientId: 'one', text: word('message'), imageUrl: await hiddenPhoto() };
     hidden(await ok(owner.post(`/conversations/${chat.id}/messages`, message)));
@@ -153,6 +162,7 @@ export async function createWorld(server) {
     pickups.id,
     story.id,
     live.id,
+    checklist.id,
   ];
   return {
     owner,
