@@ -13,7 +13,8 @@ function modelFile(name: string): Promise<Buffer> {
 async function loadModel(name: string): Promise<(planes: Planes) => Promise<Float32Array>> {
   const session = await onnx.InferenceSession.create(await modelFile(name), {
     intraOpNumThreads: 1,
-    // Nearly every input has another size, so there is no pattern to remember.
+    // Nearly every input has another size, so memory kept for the next would only pile up.
+    enableCpuMemArena: false,
     enableMemPattern: false,
     logSeverityLevel: 3,
   });

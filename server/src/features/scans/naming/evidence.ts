@@ -45,7 +45,7 @@ function nameEvidence({ name, set, category }: Identity, { names }: Clues): numb
     known.map((key) => nameFit(key, nameKey(read)) * (at ? LESSER_NAME : 1)),
   );
   const best = Math.max(0, ...fits);
-  return best < 0.5 ? 0.25 : best;
+  return best < 0.6 ? 0.25 : best;
 }
 
 /** For "118/189" read as "118189" or "1181189": how few letters of the footer are wrong. */
@@ -72,7 +72,7 @@ function numberEvidence(
   if (read === number) return { number: CONFIRMS, total: ofTotal };
   const slips = total ? slipsInFooter(number, total, clues.footer) : Infinity;
   if (!read || slips === 0) return { number: [CONFIRMS, CONFIRMS, 2][slips] ?? 0, total: 0 };
-  return { number: slips <= 2 ? -slips / 2 : -3, total: Math.min(0, ofTotal) };
+  return { number: slips <= 2 ? -slips / 2 : -3, total: slips <= 1 ? ofTotal : Math.min(0, ofTotal) };
 }
 
 function setEvidence({ code }: Printing, { set, category }: Identity, clues: Clues): number {

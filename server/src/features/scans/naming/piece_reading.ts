@@ -9,7 +9,7 @@ import { frameAround, type Frame } from './frame.ts';
 import type { Line, Reading } from './lines.ts';
 
 /** How finely a whole piece is searched for lines. Lettering as large as a comic's title shows only when coarse. */
-const PIXELS = { coarse: 70_000, card: 480_000, fine: 700_000 };
+const PIXELS = { coarse: 70_000, middle: 220_000, card: 480_000, fine: 700_000 };
 /** How much print is read, in line heights. Time goes by this. */
 const LENGTH = { strips: 48, corner: 16, whole: 240 };
 /** Where a card has its name, and its number. */
@@ -61,8 +61,10 @@ async function readWhole(picture: Picture, region: Quad, pixels: number): Promis
   if (found.length === 0) return { lines: [], turns: 0 };
   const direction = await directionOfPrint(picture, found);
   const { surroundings } = frameAround(found, direction);
-  if (areaOf(surroundings) < 0.6 * areaOf(region))
-    found = together(await findLines(picture, surroundings, pixels), found);
+  // Straightened and at another size, lines show that did not at first.
+  const fillsRegion = areaOf(surroundings) > 0.6 * areaOf(region);
+  if (!fillsRegion) found = together(await findLines(picture, surroundings, pixels), found);
+  found = together(found, await findLines(picture, surroundings, PIXELS.middle));
   const lines = await readWithin(picture, found, frameAround(found, direction), LENGTH.whole);
   return { lines, turns: turnsOf(region, direction) };
 }
