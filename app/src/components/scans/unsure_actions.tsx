@@ -25,7 +25,7 @@ export function UnsureActions({ store, unsure }: { store: RunStore; unsure: RunP
       store,
       unsure.map(({ key }) => key),
     );
-    navigate('AddMany', { collectionId });
+    navigate('AddMany', { collectionId }, { pop: true });
   }
 
   return (
