@@ -4,6 +4,7 @@ import { chmod, mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { runningSocketDir, socketUrl } from '../server/src/platform/database/own_postgres.ts';
 import { freePort } from '../server/src/platform/startup/free_port.ts';
+import { MEMORY_SETTINGS } from './launcher/steps.mjs';
 
 const MAIN = path.resolve(import.meta.dirname, '../server/src/main.ts');
 
@@ -24,7 +25,7 @@ export async function startServerProcess(
   if (!settings.DATA_DIR) await chmod(dataDir, 0o711);
   const port = settings.PORT ?? String(await freePort());
   const child = spawn(program, args, {
-    env: { PATH: process.env.PATH, ...settings, PORT: port, DATA_DIR: dataDir },
+    env: { PATH: process.env.PATH, ...MEMORY_SETTINGS, ...settings, PORT: port, DATA_DIR: dataDir },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');

@@ -38,12 +38,18 @@ export function unlessFresh(title, folder, digest, work) {
   writeFileSync(stamp, digest);
 }
 
+/** Left alone, glibc keeps the memory of large pictures after they are freed. */
+export const MEMORY_SETTINGS = { MALLOC_MMAP_THRESHOLD_: '1048576' };
+
 /**
  * Runs a script on the PATH's Node, and ends when it does.
  * @type {(script: string, args: string[]) => void}
  */
 export function handOver(script, args) {
-  const child = spawn('node', [path.join(ROOT, script), ...args], { stdio: 'inherit' });
+  const child = spawn('node', [path.join(ROOT, script), ...args], {
+    stdio: 'inherit',
+    env: { ...MEMORY_SETTINGS, ...process.env },
+  });
   for (const signal of /** @type {const} */ (['SIGINT', 'SIGTERM', 'SIGHUP']))
     process.on(signal, () => child.kill(signal));
   child.on('exit', (code) => process.exit(code ?? 1));

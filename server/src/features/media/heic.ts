@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import readExif from 'exif-reader';
 import sharp from 'sharp';
-import { shrunkTo } from './ordinary_file.ts';
+import { describedAs, shrunkTo } from './ordinary_file.ts';
 
 interface Libheif {
   HeifDecoder: new () => { decode(file: Uint8Array): { handle: unknown; is_primary(): boolean }[] };
@@ -13,7 +13,6 @@ interface Libheif {
 }
 
 const DISPLAY_P3 = 12;
-const PROFILE_BYTES_PER_SEGMENT = 65_000;
 
 /** The boxes that describe the pictures, which come after the file's type and before its pixels. */
 function descriptionOf(file: Buffer): Buffer {
@@ -40,18 +39,6 @@ async function namedProfile(description: Buffer): Promise<Buffer | undefined> {
   return (await sharp(await dot.withIccProfile('p3').png().toBuffer()).metadata()).icc;
 }
 
-/** sharp can only convert to a profile. These pixels are in it already, so it is written into the file as it is. */
-function withProfile(jpeg: Buffer, profile: Buffer): Buffer {
-  const count = Math.ceil(profile.length / PROFILE_BYTES_PER_SEGMENT);
-  const segments = Array.from({ length: count }, (_, index) => {
-    const part = profile.subarray(index * PROFILE_BYTES_PER_SEGMENT, (index + 1) * PROFILE_BYTES_PER_SEGMENT);
-    const head = Buffer.from([0xff, 0xe2, 0, 0, ...Buffer.from('ICC_PROFILE\0'), index + 1, count]);
-    head.writeUInt16BE(head.length - 2 + part.length, 2);
-    return [head, part];
-  });
-  return Buffer.concat([jpeg.subarray(0, 2), ...segments.flat(), jpeg.subarray(2)]);
-}
-
 /** Gives a JPEG. The pixels are shrunk straight from the decoder's memory, which is freed when its thread ends. */
 export async function convertHeic(file: Buffer, longEdge: number): Promise<Buffer> {
   const libheif = createRequire(import.meta.url)('libheif-js/wasm-bundle') as Libheif;
@@ -67,10 +54,5 @@ export async function convertHeic(file: Buffer, longEdge: number): Promise<Buffe
   const plain = await pixels.flatten({ background: 'white' }).jpeg({ quality: 95 }).toBuffer();
 
   const [description, { icc, exif }] = [descriptionOf(file), await sharp(file).metadata()];
-  const profile = icc ?? (await namedProfile(description));
-  const jpeg = profile ? withProfile(plain, profile) : plain;
-  const orientation = turnLeftToDo(description, exif);
-  return orientation === 1
-    ? jpeg
-    : sharp(jpeg).withMetadata({ orientation }).jpeg({ quality: 95 }).toBuffer();
+  return describedAs(plain, icc ?? (await namedProfile(description)), turnLeftToDo(description, exif));
 }

@@ -8,10 +8,8 @@ import { defineResource } from '#platform/resources.ts';
 import { FairQueue } from '#platform/work/fair_queue.ts';
 import type { Conversion } from './conversion_worker.ts';
 import { asOrdinaryFile, fitWithin } from './ordinary_file.ts';
-import { photoFormatOf, readHeader, type PhotoFormat, type PhotoHeader } from './photo_header.ts';
+import { DECODING_BYTES, photoFormatOf, readHeader, type PhotoHeader } from './photo_header.ts';
 
-/** What all large decodes together may hold: one progressive JPEG of the largest size. */
-const DECODING_BYTES = 6 * MAX_PHOTO_PIXELS;
 /** So that Node's other threads stay free for everyone's files and ordinary photos. */
 const MOST_LARGE_DECODES = 2;
 const THREAD_BYTES = 100_000_000;
@@ -47,7 +45,7 @@ export function notAPhoto(file: PhotoFile, code = 'not_a_photo'): ApiError {
 
 const bytesOf = async (file: PhotoFile): Promise<Buffer> => ('path' in file ? readFile(file.path) : file);
 
-async function inspect(file: PhotoFile): Promise<PhotoHeader & { format: PhotoFormat }> {
+async function inspect(file: PhotoFile): Promise<PhotoHeader> {
   const bytes = await bytesOf(file);
   const format = await photoFormatOf(bytes);
   if (!format) throw notAPhoto(file);
@@ -57,11 +55,11 @@ async function inspect(file: PhotoFile): Promise<PhotoHeader & { format: PhotoFo
     throw tooLarge(
       `${nameOf(file)} has more than ${Math.floor(mostPixels / 1e6)} megapixels. Save it smaller.`,
     );
-  return { ...header, format };
+  return header;
 }
 
 /** Each has a thread of its own, since WebAssembly gives memory back only when its thread ends. */
-async function convertInThread(name: 'heic' | 'bmp', conversion: Conversion): Promise<Buffer> {
+async function convertInThread(name: string, conversion: Conversion): Promise<Buffer> {
   const filename = new URL('./conversion_worker.ts', import.meta.url).href;
   const thread = new Piscina<Conversion, Uint8Array>({ filename, minThreads: 0, maxThreads: 1 });
   return Buffer.from(await thread.run(conversion, { name }).finally(() => thread.destroy()));
@@ -77,20 +75,19 @@ export async function readPhoto(
   file: PhotoFile,
   longEdge: number,
 ): Promise<Photo> {
-  const { format, width, height, hasAlpha, bytesPerPixel } = await inspect(file);
+  const { conversion, width, height, hasAlpha, bytesPerPixel } = await inspect(file);
   const held = width * height * bytesPerPixel;
-  const needsThread = format === 'heic' || format === 'bmp';
-  if (!needsThread && width * height <= ORDINARY.pixels && held <= ORDINARY.bytes)
+  if (!conversion && width * height <= ORDINARY.pixels && held <= ORDINARY.bytes)
     return { bytes: await bytesOf(file), width, height };
 
   async function convert(): Promise<Photo> {
-    const bytes = needsThread
-      ? await convertInThread(format, { bytes: await bytesOf(file), longEdge })
+    const bytes = conversion
+      ? await convertInThread(conversion, { bytes: await bytesOf(file), longEdge })
       : await asOrdinaryFile(fitWithin(await bytesOf(file), longEdge), hasAlpha);
     const { width, height } = await inspect(bytes);
     return { bytes, width, height };
   }
-  const cost = Math.max(held + (needsThread ? THREAD_BYTES : 0), DECODING_BYTES / MOST_LARGE_DECODES);
+  const cost = Math.max(held + (conversion ? THREAD_BYTES : 0), DECODING_BYTES / MOST_LARGE_DECODES);
   return largeDecodes(ctx)
     .run(userId, convert, cost)
     .catch(() => Promise.reject(damagedPhoto(file)));

@@ -70,9 +70,13 @@ export const barcodeWorkers = defineWorkers<typeof BarcodeTasks>(
   1,
 );
 
+/** A reader takes and frees blocks of a few megabytes all the time, so the allocator should keep those. */
+const READER_SETTINGS = { MALLOC_MMAP_THRESHOLD_: '16777216', MALLOC_TRIM_THRESHOLD_: '67108864' };
+
 /** Processes, since the ONNX runtime's binding can be loaded by only one thread of each. */
 export const textReaders = defineWorkers<typeof TextTasks>(
   new URL('./text_worker.ts', import.meta.url),
   Math.min(2, VISION_THREADS),
-  (options) => new Tinypool({ ...options, runtime: 'child_process', serialization: 'advanced' }),
+  (options) =>
+    new Tinypool({ ...options, runtime: 'child_process', serialization: 'advanced', env: READER_SETTINGS }),
 );
