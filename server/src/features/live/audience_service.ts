@@ -16,6 +16,7 @@ import { defineResource } from '#platform/resources.ts';
 import { newId } from '#platform/ids.ts';
 import { emit, userRoom } from '#platform/realtime/realtime.ts';
 import * as audience from './audience_repository.ts';
+import { tellAudience } from './broadcast.ts';
 import { runningLiveOf, updateLive } from './repository.ts';
 import { getLive, getRunningLive } from './service.ts';
 
@@ -42,8 +43,7 @@ export async function announceCounts(ctx: Context): Promise<number> {
   for (const liveId of [...recountDue(ctx)]) {
     recountDue(ctx).delete(liveId);
     const counts = await audience.recountViewers(ctx.db, liveId);
-    const present = await audience.listAudience(ctx.db, liveId, null);
-    if (counts) await emit(ctx, present.map(userRoom), liveViewersChanged, { liveId, ...counts });
+    if (counts) await tellAudience(ctx, { liveId }, liveViewersChanged, { liveId, ...counts });
   }
   return 0;
 }
@@ -124,6 +124,6 @@ export async function comment(ctx: Context, { liveId, userId }: Peer, text: stri
   await enforceRateLimit(ctx, COMMENTING, userId);
   if (userId !== hostId) await enforceRateLimit(ctx, chatPace(viewerCount), liveId);
   const said = { id: newId(), liveId, text, author: await getPerson(ctx, userId, userId) };
-  await emit(ctx, (await audience.listAudience(ctx.db, liveId, userId)).map(userRoom), liveCommented, said);
+  await tellAudience(ctx, { liveId, speakerId: userId }, liveCommented, said);
   return said;
 }
