@@ -26,6 +26,12 @@ test('everything is there, under the same sessions and photo URLs', async () => 
   expect((await read('/me/items?q=harpy')).items).toMatchObject([{ title: 'Night Harpy' }]);
 });
 
+test('a write that is retried across the upgrade adds nothing', async () => {
+  const { collectionId, title, category, condition, photoUrls } = oldWorld.calls.find(({ name }) => name === 'POST /items').body;
+  const sent = { collectionId, title, category, condition, photoUrls, quantity: 4, details: { set: 'Tides' } };
+  expect((await ok(ann.post('/items', sent, { 'idempotency-key': encodeURI(title) }))).id).toBe(ids.drifter);
+});
+
 test('its bulk changes can be undone, and its Trash restored', async () => {
   for (const id of Object.values(undoIds).reverse()) await ok(ann.post(`/me/bulk-actions/${id}/undo`));
   expect(await read(`/items/${ids.drifter}`)).toMatchObject({ quantity: 3, collectionId: ids.doubles });

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, SECOND } from '../clock.ts';
 import type { Context } from '../context.ts';
@@ -25,11 +26,21 @@ interface KeyedWrite {
   run(ctx: Context): Promise<string>;
 }
 
+function withKeysSorted(_key: string, value: unknown): unknown {
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
+  return Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)));
+}
+
+/** It is stored, so it must not change when a later release orders a schema's fields differently. */
+export function fingerprintOf(request: unknown[]): string {
+  return hash('sha256', JSON.stringify(request, withKeysSorted));
+}
+
 async function attempt(ctx: Context, write: KeyedWrite): Promise<string | null> {
   const { owner, fingerprint } = write;
   if (!(await claimKey(ctx.db, { ...owner, fingerprint, expiresAt: ctx.clock.after(LEASE) }))) {
     const first = await findKey(ctx.db, owner);
-    if (first && first.fingerprint !== fingerprint) {
+    if (first?.fingerprint && first.fingerprint !== fingerprint) {
       throw invalid(
         'idempotency_key_reused',
         'This Idempotency-Key was already used for a different request.',

@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import type { Route } from '@vitrine/domain/core/route';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
@@ -8,7 +7,7 @@ import type { Context } from '../context.ts';
 import { invalid, invalidInput, unauthenticated } from './errors.ts';
 import { checkAccess, type Authenticate, type Session } from './viewer.ts';
 import type { RouteHandler } from './handler.ts';
-import { writeOnce } from './idempotency.ts';
+import { fingerprintOf, writeOnce } from './idempotency.ts';
 import { describeRoute } from './openapi.ts';
 import { rejectUnstorableText } from './storable_text.ts';
 import { underWay } from './under_way.ts';
@@ -68,7 +67,7 @@ export function registerRoute(
     const answer = (): Promise<string> => {
       const runner = runnerFor(ctx, handler, session);
       if (!key || !session || route.access === 'anyone') return runner(runToJson);
-      const fingerprint = hash('sha256', JSON.stringify([route.method, route.path, input, file?.bytes]));
+      const fingerprint = fingerprintOf([route.method, route.path, input, file?.bytes]);
       return writeOnce(ctx, { owner: { authId: session.authId, key }, fingerprint, run: runToJson }, runner);
     };
 
