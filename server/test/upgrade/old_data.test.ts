@@ -27,8 +27,18 @@ test('everything is there, under the same sessions and photo URLs', async () => 
 });
 
 test('a write that is retried across the upgrade adds nothing', async () => {
-  const { collectionId, title, category, condition, photoUrls } = oldWorld.calls.find(({ name }) => name === 'POST /items').body;
-  const sent = { collectionId, title, category, condition, photoUrls, quantity: 4, details: { set: 'Tides' } };
+  const { collectionId, title, category, condition, photoUrls } = oldWorld.calls.find(
+    ({ name }) => name === 'POST /items',
+  ).body;
+  const sent = {
+    collectionId,
+    title,
+    category,
+    condition,
+    photoUrls,
+    quantity: 4,
+    details: { set: 'Tides' },
+  };
   expect((await ok(ann.post('/items', sent, { 'idempotency-key': encodeURI(title) }))).id).toBe(ids.drifter);
 });
 

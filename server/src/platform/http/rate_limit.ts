@@ -24,7 +24,9 @@ function inTurn<Result>(ctx: Context, key: string, count: () => Promise<Result>)
 export async function enforceRateLimit(ctx: Context, rateLimit: RateLimit, subject: string): Promise<void> {
   const now = ctx.clock.now();
   const key = keyOf(ctx, rateLimit, subject);
-  const { uses, resetsAt } = await inTurn(ctx, key, () => countUse(ctx.db, key, now, ctx.clock.after(rateLimit.windowMs)));
+  const { uses, resetsAt } = await inTurn(ctx, key, () =>
+    countUse(ctx.db, key, now, ctx.clock.after(rateLimit.windowMs)),
+  );
   if (uses > rateLimit.limit) {
     const retryAfterSeconds = Math.ceil((resetsAt.getTime() - now.getTime()) / 1000);
     throw new ApiError(429, 'too_often', rateLimit.message, { retryAfterSeconds });
