@@ -73,7 +73,7 @@ describe.each([
     [{ q: 'night wing #2' }, []],
     [{ q: 'night', category: 'toys' }, []],
     [{ q: 'night', mode: 'display_only' }, []],
-    [{ category: 'comics' }, ['collections: Copper Age keys', ...COMIC]],
+    [{ category: 'comics' }, ['people: ink_ray', 'collections: Copper Age keys', ...COMIC]],
     [{ mode: 'for_sale' }, ['collections: Copper Age keys', ...COMIC]],
     [{ type: 'buy_now', minCents: 4200, maxCents: 4200 }, [COMIC[1]]],
     [{ q: 'night', type: 'auction' }, []],

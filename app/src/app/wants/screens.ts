@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { createElement, lazy, useEffect, useState, type ReactNode } from 'react';
 import { screen, type AppArea } from '@/app/navigation/screen_entry';
 
 declare module '@/types/screen_params' {
@@ -9,14 +9,21 @@ declare module '@/types/screen_params' {
 }
 
 const AFTER_FIRST_SCREEN_MS = 2500;
+const WantsKeeper = lazy(() => import('@/components/wants/wants_keeper'));
+
+function WantsKeeperLater(): ReactNode {
+  const [due, setDue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setDue(true), AFTER_FIRST_SCREEN_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return due && createElement(WantsKeeper);
+}
 
 export const wantsArea: AppArea = {
   screens: [
     screen('Wants', 'wants', () => import('./wants_screen')),
     screen('SetSellers', 'sets/:id/sellers', () => import('./set_sellers_screen')),
   ],
-  Background: lazy(async () => {
-    await new Promise((resume) => setTimeout(resume, AFTER_FIRST_SCREEN_MS));
-    return import('@/components/wants/wants_keeper');
-  }),
+  Background: WantsKeeperLater,
 };
