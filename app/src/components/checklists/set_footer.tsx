@@ -1,4 +1,3 @@
-import type { Checklist, SetSummary } from '@vitrine/domain/checklists/checklists';
 import { trackingRoutes } from '@vitrine/domain/checklists/routes';
 import { countOf } from '@vitrine/domain/core/wording';
 import { wantRoutes } from '@vitrine/domain/market/wants';
@@ -13,6 +12,7 @@ import { announceError, announceSaved } from '@/hooks/feedback';
 import { useApiMutation } from '@/hooks/use_api';
 import { useNavigate } from '@/hooks/use_navigate';
 import { useWantWrite } from '@/hooks/wants/use_wants';
+import type { OwnSetProps } from './set_heading';
 
 const REPORT = { onError: announceError };
 
@@ -69,15 +69,7 @@ export function TickButton({ onStart }: { onStart(into: Destination): void }): R
   );
 }
 
-export function WantMissingButton({
-  list,
-  summary,
-  variants,
-}: {
-  list: Checklist;
-  summary?: SetSummary;
-  variants: boolean;
-}): ReactNode {
+export function WantMissingButton({ list, summary, variants }: OwnSetProps): ReactNode {
   const navigation = useNavigate();
   const [want, unwant] = [useWantWrite(wantRoutes.wantMissing), useWantWrite(wantRoutes.removeMany)];
   if (summary && summary.wanted === summary.missing)

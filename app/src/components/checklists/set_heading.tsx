@@ -60,16 +60,14 @@ export function SetProgress({ list, withVariants, onVariants }: ProgressProps): 
   );
 }
 
-/** What there is to tell the collector about their own set. */
-export function SetNews({
-  list,
-  summary,
-  variants,
-}: {
+export interface OwnSetProps {
   list: Checklist;
   summary?: SetSummary;
   variants: boolean;
-}): ReactNode {
+}
+
+/** What there is to tell the collector about their own set. */
+export function SetNews({ list, summary, variants }: OwnSetProps): ReactNode {
   const navigation = useNavigate();
   const share = useShareChecklist(list);
   const unshared = list.maker?.id === useMe().id && !list.shared;
