@@ -18,7 +18,7 @@ import { useMe } from '@/hooks/accounts/use_session';
 import { useBrowse } from '@/hooks/collections/browsing/use_browse';
 import { useSelection } from '@/hooks/collections/browsing/use_selection';
 import { useCollection } from '@/hooks/collections/use_collections';
-import { space } from '@/theme/theme';
+import { narrow, space } from '@/theme/theme';
 import type { ScreenProps } from '@/types/screen_params';
 import type { Collection } from '@vitrine/domain/collections/collections';
 import { askedPage, pageCountOf } from '@vitrine/domain/collections/pocket_rules';
@@ -26,7 +26,6 @@ import { BinderHeading } from '@/components/collections/binder/binder_heading';
 import { BinderView } from '@/components/collections/binder/binder_view';
 import { IconButton } from '@/components/ui/controls/icon_button';
 import { useCollectionLayout } from '@/hooks/collections/browsing/use_layout';
-import { useNavigate } from '@/hooks/use_navigate';
 import { ShopButtons } from '@/components/offers/shop_buttons';
 
 /** The link's order, else the owner's. Until that is known, the list is read in the likeliest. */
@@ -42,7 +41,6 @@ function firstOrder(
 function CollectionPage({ params }: ScreenProps<'Collection'>): ReactNode {
   const { id, key, as } = params;
   const view = useMemo(() => ({ key, as }), [key, as]);
-  const navigation = useNavigate();
   const query = useCollection(id, view);
   const shown = shownData(query);
   const browse = useBrowse({ collectionId: id, key, as }, { ...params, ...firstOrder(params, shown) });
@@ -51,7 +49,10 @@ function CollectionPage({ params }: ScreenProps<'Collection'>): ReactNode {
   const ownSelection = useSelection(browse);
   const selection = isOwner ? ownSelection : undefined;
   const layout = useCollectionLayout(shown, browse, { isOwner, asked: params.view });
-  const page = shown && layout.view === 'binder' ? askedPage(params.page, pageCountOf(shown)) : undefined;
+  // Not in the link: changing that would draw every open screen again at each turn.
+  const [turned, setTurned] = useState({ params, page: params.page });
+  const lastAsked = turned.params === params ? turned.page : params.page;
+  const page = shown && layout.view === 'binder' ? askedPage(lastAsked, pageCountOf(shown)) : undefined;
 
   const empty = isOwner ? (
     <EmptyState
@@ -88,14 +89,14 @@ function CollectionPage({ params }: ScreenProps<'Collection'>): ReactNode {
           layout={layout}
           heading={heading}
           page={page}
-          onTurn={(to) => navigation.setParams({ page: String(to) })}
+          onTurn={(to) => setTurned({ params, page: String(to) })}
         >
           {notes}
         </BinderView>
       );
     }
     const top = (
-      <Column style={styles.top}>
+      <Column gap="sm" style={styles.top}>
         {heading}
         {notes}
       </Column>
@@ -146,4 +147,4 @@ export default function CollectionScreen({ params }: ScreenProps<'Collection'>):
   );
 }
 
-const styles = StyleSheet.create({ top: { paddingTop: space.lg, paddingBottom: space.xs } });
+const styles = StyleSheet.create({ top: { ...narrow, paddingTop: space.lg, paddingBottom: space.xs } });

@@ -40,7 +40,7 @@ export function ArrangeAllSheet({ collection, onChoose, onClose }: Props): React
           />
           {SORTS[order.sort].ownerOnly && visibility !== 'private' && (
             <Text size="small" color="muted">
-              Visitors will see this order, but no amounts.
+              Visitors will see this order, but not the private details behind it.
             </Text>
           )}
           <Button

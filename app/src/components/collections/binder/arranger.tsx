@@ -117,7 +117,11 @@ export function Arranger({
           {picked ? prompt(picked) : (said ?? 'Drag an item, or choose it and then its new pocket.')}
         </Text>
       </Column>
-      <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+      <View
+        testID="binder-room"
+        style={styles.room}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+      >
         {room.width > 0 && (
           <DragBoard
             width={room.width}

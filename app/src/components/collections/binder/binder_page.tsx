@@ -1,23 +1,19 @@
 import type { ViewQuery } from '@vitrine/domain/collections/collections';
-import type { Item } from '@vitrine/domain/collections/items';
 import { firstPocketOf } from '@vitrine/domain/collections/pocket_rules';
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Loaded, shownData } from '@/components/ui/feedback/loaded';
 import { useBinderPage } from '@/hooks/collections/binder/use_binder';
 import { useCurrency } from '@/hooks/use_server_info';
 import { BORDER, space } from '@/theme/theme';
 import { createStyles } from '@/theme/use_theme';
-import type { BinderGeometry } from '@/utils/binder_geometry';
-import { Pocket } from './pocket';
+import { Pocket, type SharedByPockets } from './pocket';
 
-export interface PageProps {
+export interface PageProps extends SharedByPockets {
   collectionId: string;
   view: ViewQuery;
-  geometry: BinderGeometry;
   /** The pocket that is picked, or null for none. Given only while arranging, when empty pockets can be pressed too. */
   picked?: number | null;
-  onPress(pocket: number, item: Item | undefined): void;
 }
 
 export const BinderPage = memo(function BinderPage({
@@ -30,22 +26,30 @@ export const BinderPage = memo(function BinderPage({
   const styles = useStyles();
   const currency = useCurrency();
   const query = useBinderPage(collectionId, view, page, shared.geometry.perPage);
-  const items = shownData(query)?.items;
+  const loaded = shownData(query)?.items;
+  // Pictures are drawn in slices, between the frames of a turn.
+  const items = useDeferredValue(loaded ?? null, null);
   const { perPage, pages, page: size } = shared.geometry;
   const pockets = Array.from({ length: perPage }, (_, at) => firstPocketOf(page, perPage) + at);
-  const failed = !items && (query.error !== null || query.isPaused);
+  const failed = !loaded && (query.error !== null || query.isPaused);
   return (
     <View role="group" aria-label={`Page ${page}`} aria-busy={!items && !failed} style={[size, styles.page]}>
-      <View style={[styles.sheet, pages === 2 && page % 2 === 1 ? styles.left : styles.right]} />
+      <View
+        style={[
+          styles.sheet,
+          pages === 2 && page % 2 === 1 ? styles.left : styles.right,
+          !items && styles.loading,
+        ]}
+      />
       {failed ? (
         <Loaded query={query}>{() => null}</Loaded>
       ) : (
+        items &&
         pockets.map((pocket) => (
           <Pocket
             key={pocket}
             pocket={pocket}
             item={items?.find((item) => item.pocket === pocket)}
-            loading={!items}
             currency={currency}
             picked={picked === undefined ? undefined : picked === pocket}
             {...shared}
@@ -66,6 +70,7 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.trim,
     backgroundColor: colors.binder,
   },
+  loading: { backgroundColor: colors.field },
   left: { borderTopLeftRadius: space.lg, borderBottomLeftRadius: space.lg, right: 1 },
   right: { borderTopRightRadius: space.lg, borderBottomRightRadius: space.lg, left: 1 },
 }));

@@ -8,33 +8,31 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { ART_RADIUS } from '@/theme/theme';
 import { createStyles } from '@/theme/use_theme';
-import { pocketCorner } from '@/utils/binder_geometry';
+import { pocketCorner, type BinderGeometry } from '@/utils/binder_geometry';
 import { ItemArt } from '../item_art';
-import type { PageProps } from './binder_page';
 
 /** Wider than this, a thumbnail would look soft. */
 const THUMB_WIDTH = 200;
 
-interface Props extends Pick<PageProps, 'geometry' | 'onPress'> {
+export interface SharedByPockets {
+  geometry: BinderGeometry;
+  onPress(pocket: number, item: Item | undefined): void;
+}
+
+interface Props extends SharedByPockets {
   pocket: number;
   item: Item | undefined;
-  loading: boolean;
   currency: string;
   /** Given only while arranging. */
   picked: boolean | undefined;
 }
 
-export function Pocket({ pocket, item, loading, currency, picked, geometry, onPress }: Props): ReactNode {
+export function Pocket({ pocket, item, currency, picked, geometry, onPress }: Props): ReactNode {
   const styles = useStyles();
   const { perPage, pocket: size, artHeight } = geometry;
   const place = [styles.place, size, pocketCorner(geometry, pocket)];
-  const sleeve = [
-    styles.sleeve,
-    { height: artHeight },
-    !item && (loading ? styles.loading : styles.empty),
-    picked && styles.picked,
-  ];
-  if (loading || (!item && picked === undefined)) return <View style={[place, sleeve]} />;
+  const sleeve = [styles.sleeve, { height: artHeight }, !item && styles.empty, picked && styles.picked];
+  if (!item && picked === undefined) return <View style={[place, sleeve]} />;
   const cents = item ? priceOf(item) : null;
   const price = cents === null ? undefined : formatMoney(cents, currency);
   return (
@@ -82,7 +80,6 @@ export function Pocket({ pocket, item, loading, currency, picked, geometry, onPr
 const useStyles = createStyles((colors) => ({
   place: { position: 'absolute' },
   sleeve: { borderRadius: ART_RADIUS, overflow: 'hidden' },
-  loading: { backgroundColor: colors.field },
   empty: { borderWidth: 1, borderColor: colors.seam },
   picked: {
     boxShadow: `0 0 0 2px ${colors.binder}, 0 0 0 5px ${colors.gold}`,

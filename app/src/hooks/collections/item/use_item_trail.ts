@@ -1,6 +1,6 @@
 import type { ViewQuery } from '@vitrine/domain/collections/collections';
 import type { Item } from '@vitrine/domain/collections/items';
-import { use, useEffect, useId, useState } from 'react';
+import { use, useCallback, useEffect, useId, useState } from 'react';
 import { create } from 'zustand';
 import { useNavigate } from '@/hooks/use_navigate';
 import { Beside } from '../desk/beside';
@@ -23,11 +23,11 @@ export function useOpenItem({ items, onReach }: Trail, { key, as }: ViewQuery = 
   const trailId = useId();
   useEffect(() => useTrails.setState({ [trailId]: { items, onReach } }), [trailId, items, onReach]);
   useEffect(() => () => useTrails.setState(({ [trailId]: _gone, ...others }) => others, true), [trailId]);
-  return ({ id }) => {
+  return useCallback(({ id }) => {
     lastOpened = { itemId: id, trailId };
     if (beside) beside.open(lastOpened);
     else navigation.push('Item', { id, ...(key && { key }), ...(as && { as }) });
-  };
+  }, [trailId, beside, navigation, key, as]);
 }
 
 export interface Neighbours extends Record<'previous' | 'listed' | 'next', Item | undefined> {
