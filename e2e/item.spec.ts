@@ -60,7 +60,7 @@ test('an item that was never opened opens from its collection when the server ca
   await page.route(new RegExp(`^${server.url}/items/|/medium`), (route) => route.abort());
   await button(page, item.title).click();
   await expect(shown(page, 'Case 2')).toBeVisible();
-  await expect(button(page, 'Zoom in on photo 1 of 3').locator('img[src*="/thumb"]')).toBeVisible();
+  await expect(button(page, 'Zoom in on photo 1 of 3').locator('img[src*="/thumb"]').first()).toBeVisible();
 });
 
 test('the photos step by thumbnail and by key, and Enter zooms in on the one in view', async ({

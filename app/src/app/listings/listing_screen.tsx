@@ -1,5 +1,5 @@
 import { CATEGORY_LABELS } from '@vitrine/domain/core/categories';
-import { CONDITION_LABELS } from '@vitrine/domain/collections/conditions';
+import { conditionLabel } from '@vitrine/domain/collections/played_conditions';
 import { LISTING_TYPE_LABELS, type Listing } from '@vitrine/domain/market/listings';
 import { formatMoney } from '@vitrine/domain/core/money';
 import type { ReactNode } from 'react';
@@ -51,7 +51,11 @@ function ListingDetail({ loaded }: { loaded: Listing }): ReactNode {
               {listing.title}
             </Text>
             <Text size="small" color="muted">
-              {[CATEGORY_LABELS[listing.category], condition && CONDITION_LABELS[condition], listing.year]
+              {[
+                CATEGORY_LABELS[listing.category],
+                condition && conditionLabel(condition, listing),
+                listing.year,
+              ]
                 .filter(Boolean)
                 .join(' · ')}
             </Text>

@@ -6,6 +6,7 @@ import { Tappable } from '@/components/ui/controls/tappable';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout/layout';
 import { Text } from '@/components/ui/text';
+import { useMe } from '@/hooks/accounts/use_session';
 import { useOpenItem } from '@/hooks/collections/item/use_item_trail';
 import { useCollectionsOf } from '@/hooks/collections/use_collections';
 import { useFavourites } from '@/hooks/collections/use_favourites';
@@ -20,27 +21,32 @@ export function FavouritePieces({ userId, as }: { userId: string; as?: 'visitor'
   const items = useFavourites(userId, as);
   const open = useOpenItem({ items }, { as });
   const hidden = useCollectionsOf(userId, as).data?.filter(({ visibility }) => visibility !== 'community');
-  const across = usePageWidth() > NARROW_WIDTH ? MAX_FAVOURITES : items.length === 4 ? 4 : 3;
+  const isWide = usePageWidth() > NARROW_WIDTH;
+  // On their own profile, collectors are on the way to their collections, which two rows would push off a phone.
+  const isBrief = useMe().id === userId && !as && !isWide && items.length > 4;
+  const across = isWide || isBrief ? MAX_FAVOURITES : items.length === 4 ? 4 : 3;
   if (items.length === 0) return null;
   return (
     <Row wrap gap="none" role="group" aria-label="Favourite pieces" style={styles.showcase}>
       {items.map((item) => (
         <Tappable
           key={item.id}
-          label={null}
+          label={isBrief ? item.title : null}
           onPress={() => open(item)}
           style={[styles.piece, { width: `${Math.floor(1000 / across) / 10}%` }]}
         >
-          <View style={styles.art}>
+          <View aria-hidden style={styles.art}>
             <ItemArt item={item} />
           </View>
           <Row gap="xs" style={styles.label}>
             {hidden?.some(({ id }) => id === item.collectionId) && (
               <Icon name="lock" size={12} color="gold" label="Only you see this" />
             )}
-            <Text size="caption" color="onCard" numberOfLines={1} style={styles.title}>
-              {item.title}
-            </Text>
+            {!isBrief && (
+              <Text size="caption" color="onCard" numberOfLines={1} style={styles.title}>
+                {item.title}
+              </Text>
+            )}
           </Row>
         </Tappable>
       ))}
@@ -51,6 +57,8 @@ export function FavouritePieces({ userId, as }: { userId: string; as?: 'visitor'
 const useStyles = createStyles((colors) => ({
   showcase: {
     justifyContent: 'center',
+    maxWidth: 840,
+    marginTop: space.sm,
     padding: 6,
     borderWidth: BORDER,
     borderRadius: space.md,

@@ -1,11 +1,11 @@
 import type { Category } from '@vitrine/domain/core/categories';
 import type { PhotoSize } from '@vitrine/domain/core/media';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Photo } from '@/components/ui/photo';
 import { KIND_ICONS } from '@/const/kind_icons';
-import { createStyles, useTheme } from '@/theme/use_theme';
+import { useTheme } from '@/theme/use_theme';
 
 interface Props {
   item: { category: Category; photoUrls: readonly string[]; placeholders?: readonly string[] };
@@ -19,11 +19,9 @@ interface Props {
 /** An item's first photo, whole, or else its kind's icon. */
 export function ItemPicture({ item, size, edge, children }: Props): ReactNode {
   const { kindColors } = useTheme();
-  const styles = useStyles();
   const [url] = item.photoUrls;
   const frame = edge ? { width: edge, height: edge } : styles.fill;
-  if (url)
-    return <Photo url={url} size={size} placeholder={item.placeholders?.[0]} style={[frame, styles.mount]} />;
+  if (url) return <Photo url={url} size={size} placeholder={item.placeholders?.[0]} style={frame} />;
   return (
     <View style={[frame, styles.centre, { backgroundColor: kindColors[item.category].edge }]}>
       <Icon
@@ -36,8 +34,7 @@ export function ItemPicture({ item, size, edge, children }: Props): ReactNode {
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   fill: { width: '100%', height: '100%' },
-  mount: { backgroundColor: colors.mount },
   centre: { alignItems: 'center', justifyContent: 'center' },
-}));
+});

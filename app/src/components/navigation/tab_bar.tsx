@@ -42,7 +42,7 @@ export function TabBar({ active }: { active?: string }): ReactNode {
       onPress={() => navigation.navigate('Tabs', { screen: name }, { pop: true })}
       style={[styles.tab, wide && styles.wideTab, name === 'Marketplace' && styles.longTab]}
     >
-      <Icon name={TAB_ICONS[name]} size={26} color={name === active ? 'trim' : 'text'} />
+      <Icon name={TAB_ICONS[name]} size={26} color={name === active ? 'accent' : 'text'} />
       <Text
         size={wide ? 'body' : 'caption'}
         weight={name === active ? 'bold' : 'regular'}

@@ -65,5 +65,5 @@ export function TabPage({ name, children }: { name: string; children: ReactNode 
 
 const useStyles = createStyles((colors) => ({
   greeting: { flex: 1, alignSelf: 'flex-end', paddingTop: space.sm, paddingLeft: space.md },
-  name: { alignSelf: 'flex-start', marginLeft: space.md, borderBottomWidth: 6, borderColor: colors.line },
+  name: { alignSelf: 'flex-start', marginLeft: space.md, borderBottomWidth: 6, borderColor: colors.primary },
 }));

@@ -30,7 +30,7 @@ export function PickupsPanel({ post, pickups: { count, items, set } }: Props): R
   const more = formatCount(count - shown.length);
   return (
     <Column gap="none" style={styles.panel}>
-      <Row>
+      <Row style={styles.places}>
         {PLACES.map((place) => {
           const item = shown[place];
           if (!item) return <View key={place} style={styles.place} />;
@@ -38,18 +38,14 @@ export function PickupsPanel({ post, pickups: { count, items, set } }: Props): R
             <Tappable
               key={item.id}
               label={item.photoUrls.length > 0 ? item.title + (item.wanted ? `, ${WANTED}` : '') : null}
-              style={[styles.place, { aspectRatio }]}
+              style={styles.place}
               onPress={() => navigation.push('Item', { id: item.id })}
             >
-              <ItemArt item={item} name={item.title} />
+              <View style={[styles.art, { aspectRatio }]}>
+                <ItemArt item={item} name={item.title} />
+              </View>
               {item.wanted && (
-                <Text
-                  size="caption"
-                  weight="bold"
-                  color="gold"
-                  maxFontSizeMultiplier={1.2}
-                  style={[styles.tag, styles.wanted, hasMore && item === shown.at(-1) && styles.aboveMore]}
-                >
+                <Text size="caption" weight="bold" color="gold" centered maxFontSizeMultiplier={1.2}>
                   {WANTED}
                 </Text>
               )}
@@ -91,19 +87,18 @@ export function PickupsPanel({ post, pickups: { count, items, set } }: Props): R
 
 const useStyles = createStyles((colors) => ({
   panel: { paddingHorizontal: space.md },
-  place: { flex: 1, borderRadius: ART_RADIUS, overflow: 'hidden' },
+  places: { alignItems: 'flex-start' },
+  place: { flex: 1, gap: space.xs },
+  art: { borderRadius: ART_RADIUS, overflow: 'hidden' },
   more: {
     position: 'absolute',
     right: 0,
-    bottom: 0,
+    top: 0,
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     alignItems: 'flex-end',
-    justifyContent: 'flex-end',
     padding: space.xs,
   },
-  wanted: { position: 'absolute', right: space.xs, bottom: space.xs, paddingHorizontal: space.xs },
-  aboveMore: { bottom: space.xxl },
   setName: { flexShrink: 1 },
   bar: { minWidth: '30%' },
   tag: { paddingHorizontal: space.sm, paddingVertical: 2, backgroundColor: colors.card },

@@ -1,7 +1,7 @@
 import type { Collection, ViewQuery } from '@vitrine/domain/collections/collections';
 import type { Item } from '@vitrine/domain/collections/items';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { UnsentItems } from '@/components/collections/adding/unsent_items';
 import { ItemActions } from './item_actions';
 import { ItemFacts } from './item_facts';
@@ -12,9 +12,12 @@ import { CommentsLine } from '@/components/comments/comments_line';
 import { ItemReactions } from '@/components/sharing/item_reactions';
 import { Column } from '@/components/ui/layout/layout';
 import { ItemWants } from '@/components/wants/item_wants';
+import { usePageWidth } from '@/hooks/use_page_width';
 import { narrow } from '@/theme/theme';
 import type { Neighbours } from '@/hooks/collections/item/use_item_trail';
 import { ItemStage } from './item_stage';
+
+const SIDE_BY_SIDE_FROM = 900;
 
 interface Props {
   item: Item;
@@ -24,17 +27,24 @@ interface Props {
 }
 
 export function ItemDetails({ item, collection, view, neighbours }: Props): ReactNode {
+  const width = usePageWidth();
+  const sideBySide = width >= SIDE_BY_SIDE_FROM;
   return (
-    <ScrollView>
-      <ItemStage item={item} neighbours={neighbours} />
-      <Column key={item.id} padded style={narrow}>
+    <ScrollView contentContainerStyle={sideBySide && styles.halves}>
+      <ItemStage
+        item={item}
+        neighbours={neighbours}
+        width={sideBySide ? width / 2 : width}
+        tall={sideBySide}
+      />
+      <Column key={item.id} padded grow={sideBySide} style={!sideBySide && narrow}>
         <Column gap="xs">
           <ItemHeading item={item} />
           <ItemReactions item={item} linkKey={view.key} />
           <ItemActions item={item} collection={collection} view={view} />
-          {collection?.visibility !== 'private' && <CommentsLine subject="item" id={item.id} view={view} />}
         </Column>
         {!view.as && <ItemWants item={item} linkKey={view.key} />}
+        {collection?.visibility !== 'private' && <CommentsLine subject="item" id={item.id} view={view} />}
         {item.private && <UnsentItems itemId={item.id} />}
         <ItemFacts item={item} view={view} />
         {item.private && <PrivatePanel item={item} facts={item.private} />}
@@ -45,3 +55,5 @@ export function ItemDetails({ item, collection, view, neighbours }: Props): Reac
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({ halves: { flexDirection: 'row', alignItems: 'flex-start' } });

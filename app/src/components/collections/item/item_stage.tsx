@@ -9,20 +9,26 @@ import { Row } from '@/components/ui/layout/layout';
 import { Pager } from '@/components/ui/layout/pager';
 import { Photo } from '@/components/ui/photo';
 import type { Neighbours } from '@/hooks/collections/item/use_item_trail';
-import { usePageWidth } from '@/hooks/use_page_width';
 import { BORDER, space, TOUCH_TARGET } from '@/theme/theme';
 import { createStyles, useTheme } from '@/theme/use_theme';
 import { FlippingPhoto } from './flipping_photo';
 
-const SHARE_OF_WINDOW = 0.42;
+const SHARE_OF_WINDOW = { tall: 0.72, usual: 0.42 };
 const PLACARD_HEIGHT = 160;
 
+interface Props {
+  item: Item;
+  neighbours?: Neighbours;
+  width: number;
+  /** No words need room beneath it. */
+  tall: boolean;
+}
+
 /** An item's photos on its kind's colour. A swipe brings the next item of its list or, with no list, its next photo. */
-export function ItemStage({ item, neighbours }: { item: Item; neighbours?: Neighbours }): ReactNode {
+export function ItemStage({ item, neighbours, width, tall }: Props): ReactNode {
   const styles = useStyles();
   const { fill, edge } = useTheme().kindColors[item.category];
-  const width = usePageWidth();
-  const photoHeight = Math.round(useWindowDimensions().height * SHARE_OF_WINDOW);
+  const photoHeight = Math.round(useWindowDimensions().height * SHARE_OF_WINDOW[tall ? 'tall' : 'usual']);
   const [chosen, setChosen] = useState({ id: item.id, photo: 0, swipes: 0 });
   const [zoomed, setZoomed] = useState(false);
   if (chosen.id !== item.id) setChosen({ id: item.id, photo: 0, swipes: 0 });

@@ -23,11 +23,14 @@ export function useOpenItem({ items, onReach }: Trail, { key, as }: ViewQuery = 
   const trailId = useId();
   useEffect(() => useTrails.setState({ [trailId]: { items, onReach } }), [trailId, items, onReach]);
   useEffect(() => () => useTrails.setState(({ [trailId]: _gone, ...others }) => others, true), [trailId]);
-  return useCallback(({ id }) => {
-    lastOpened = { itemId: id, trailId };
-    if (beside) beside.open(lastOpened);
-    else navigation.push('Item', { id, ...(key && { key }), ...(as && { as }) });
-  }, [trailId, beside, navigation, key, as]);
+  return useCallback(
+    ({ id }) => {
+      lastOpened = { itemId: id, trailId };
+      if (beside) beside.open(lastOpened);
+      else navigation.push('Item', { id, ...(key && { key }), ...(as && { as }) });
+    },
+    [trailId, beside, navigation, key, as],
+  );
 }
 
 export interface Neighbours extends Record<'previous' | 'listed' | 'next', Item | undefined> {
