@@ -1,2 +1,1 @@
 export { chatArea } from './index.ts';
-export { getMessage, removeMessage } from './message_service.ts';

@@ -1,13 +1,6 @@
 export { checklistsArea } from './index.ts';
-export { checklistsFor, entriesOfItem, entryInList } from './checklist_sql.ts';
-export {
-  entriesOf,
-  linesOf,
-  listUnwantedEntries,
-  offersOfLine,
-  placesInChecklist,
-  type Sheet,
-} from './entry_repository.ts';
+export { checklistsFor, entryInList } from './checklist_sql.ts';
+export { entriesOf, linesOf, listUnwantedEntries, offersOfLine, type Sheet } from './entry_repository.ts';
 export { joinListing, offersOf, onSaleTo, salePrice } from './for_sale_sql.ts';
 export { setsNamed } from './hooks.ts';
 export { storeChecklists, type LoadedSet } from './making/loading.ts';

@@ -1,2 +1,1 @@
 export { storiesArea } from './index.ts';
-export { getStory, removeStory } from './service.ts';

@@ -1,4 +1,4 @@
 export { wantsArea } from './index.ts';
-export { areWanted, countOpenWants } from './repository.ts';
-export { addWants, listAllWants, publicWantsOf, removeWants } from './service.ts';
+export { areWanted } from './repository.ts';
+export { addWants, listAllWants, publicWantsOf } from './service.ts';
 export { knownWanted } from './wanted_sql.ts';

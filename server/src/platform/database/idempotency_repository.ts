@@ -53,11 +53,6 @@ export async function releaseKey(db: Db, owner: KeyOwner): Promise<void> {
     .execute();
 }
 
-/** Deleting a row does this by itself, where its table has `erase_replies_with`. */
-export async function eraseRepliesShowing(db: Db, ids: readonly string[]): Promise<void> {
-  await sql`select erase_replies_showing(${ids})`.execute(db);
-}
-
 export async function deleteKeysOf(db: Db, authId: string): Promise<void> {
   await db.deleteFrom('idempotencyKeys').where('authId', '=', authId).execute();
 }

@@ -1,9 +1,6 @@
 import { CONDITIONS } from '@vitrine/domain/collections/conditions';
 import { sql, type RawBuilder } from 'kysely';
 
-/** What the conditions below read of `items`, for a query that stands in for the table. */
-export const TWIN_COLUMNS = sql`id, owner_id, title, piece_set, piece_number, piece_name`;
-
 /** Whether the owner has another item, `twin`, that is the same piece as the row of `items`. */
 export function hasTwin(
   ownerId: RawBuilder<unknown> | string,

@@ -3,7 +3,7 @@ import { FIRST_NAMES, LAST_NAMES } from '../vocabulary/headers.ts';
 import { NOT_OWNED } from '../vocabulary/values.ts';
 import { keyOf, keys } from '../vocabulary/words.ts';
 import { readDate, readFlag } from './cells.ts';
-import { readCopies } from './copies.ts';
+import { readCopies } from './row_copies.ts';
 import { withCountApart } from './counted_names.ts';
 import { draftOf } from './draft.ts';
 import { mayOverflow } from './own_fields.ts';

@@ -3,7 +3,7 @@ import { formatCount } from '@vitrine/domain/core/wording';
 import { isBounce, sendMail } from '#adapters/mail.ts';
 import type { Context } from '#platform/context.ts';
 import { findRecipient } from './settings_repository.ts';
-import { unsubscribeUrl } from './unsubscribe.ts';
+import { unsubscribeUrl } from './unsubscribe_link.ts';
 
 export type News = Pick<Notification, 'id' | 'text' | 'link'>;
 

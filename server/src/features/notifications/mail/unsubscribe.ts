@@ -2,24 +2,13 @@ import type { MailList } from '@vitrine/domain/core/notifications';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '#platform/context.ts';
 import { noticePage } from '#platform/http/notice_page.ts';
-import { isSigned, sign } from '#platform/signing.ts';
+import { isSigned } from '#platform/signing.ts';
 import { findRecipient } from './settings_repository.ts';
 import { changeMailSettings } from './settings_service.ts';
-
-interface Subscription {
-  userId: string;
-  list: MailList;
-}
+import { signed, type Subscription } from './unsubscribe_link.ts';
 
 const LIST_NAMES: Record<MailList, string> = { alerts: 'alerts by email', digest: 'the weekly digest' };
 const SETTINGS_LINK = '<a href="/app/settings/notifications">Open notification settings</a>';
-
-const signed = ({ userId, list }: Subscription): string => `unsubscribe:${JSON.stringify([userId, list])}`;
-
-export function unsubscribeUrl(ctx: Context, subscription: Subscription): string {
-  const { userId, list } = subscription;
-  return `${ctx.origin()}/unsubscribe/${list}/${userId}/${sign(ctx, signed(subscription))}`;
-}
 
 /** RFC 8058: a POST needs no session and no question. A GET only asks, since mail scanners follow links. */
 export function serveUnsubscribe(app: FastifyInstance, ctx: Context): void {

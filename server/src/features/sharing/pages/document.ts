@@ -3,7 +3,7 @@ import { sharePictureUrl } from '@vitrine/domain/social/sharing';
 import type { PublicPageQuery } from '@vitrine/domain/social/public_pages';
 import { html, Markup, type Content } from './markup.ts';
 import { appLink, pageLink } from './parts.ts';
-import { SHARE_PICTURE } from './share/picture.ts';
+import { SHARE_PICTURE } from './share/size.ts';
 import { STYLES } from './styles.ts';
 import type { Subject } from './subjects.ts';
 import { SCHEMES } from '@vitrine/domain/core/palette';

@@ -9,8 +9,7 @@ import { typefaceFor, type Typeface } from '../typeface.ts';
 import { drawFrame } from './frame.ts';
 import type { Poster } from './posters.ts';
 import { LINE_HEIGHT, oneLine, rectangle, setText, write } from './shapes.ts';
-
-export const SHARE_PICTURE = { width: 1200, height: 630 };
+import { SHARE_PICTURE } from './size.ts';
 
 const { card, onCard, field, gold, trim } = PALETTES.light;
 const MARGIN = 48;
