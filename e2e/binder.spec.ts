@@ -166,3 +166,15 @@ test('an item flips, and steps through its binder past empty pages with the next
   await button(page, 'Back').click();
   await expect(pocket(page, 'C', 2, 12)).toBeVisible();
 });
+
+test('a binder follows a checklist, with gaps for what is missing', async ({ server, open }) => {
+  const { owner, path, items, stored } = await binderOf(server, 'AB');
+  await ok(owner.patch(`/items/${items[1].id}`, { details: { set: 'Tides', number: '3' } }));
+  await ok(owner.post('/checklists', { name: 'Tides', category: 'trading_cards', range: '1-3' }));
+  const page = await open(owner, `${path}/arrange`);
+  await button(page, 'Arrange all').click();
+  await button(page, 'By a checklist', 'tab').click();
+  await button(page, 'Arrange 2 items').click();
+  await expect(pocket(page, 'B', 3)).toBeVisible();
+  expect(await stored()).toBe('..B.A');
+});
