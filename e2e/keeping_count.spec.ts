@@ -1,9 +1,9 @@
 import iconv from 'iconv-lite';
 import { button, expect, expectAccessible, ok, pickFiles, shown, test } from './support/fixtures.ts';
 
-const chooseFile = (page, content) =>
+const chooseFile = (page, content, name = 'binder.csv') =>
   pickFiles(page, button(page, 'Choose a file'), [Buffer.from(content)], {
-    name: 'binder.csv',
+    name,
     mimeType: 'text/csv',
   });
 
@@ -89,4 +89,20 @@ test('an import says that it is done after its screen was left', async ({ server
   await expect(button(page, 'Choose a file')).toBeVisible();
   left.resolve();
   await expect(shown(page, 'The import of binder.csv is done')).toBeVisible();
+});
+
+test('a newer export under another name asks where it goes, and updates in one tap', async ({
+  server,
+  open,
+}) => {
+  const collector = await server.signUp();
+  const { collectionId } = await imported(collector, 'Card Name,Qty\nEmber,3\nReef King,1');
+  const page = await open(collector, 'import');
+  await chooseFile(page, 'Card Name,Qty\nEmber,3\nReef King,1\nDune Coil,1', 'export (2).csv');
+  await expect(shown(page, /Most of these are in “binder” already/)).toBeInViewport();
+  await expect(button(page, 'Choose where it goes first')).toBeDisabled();
+  await button(page, 'Update “binder”', 'radio').click();
+  await button(page, 'Import 1 item').click();
+  await expect(button(page, 'Open collection')).toBeVisible();
+  expect((await ok(collector.get(`/collections/${collectionId}`))).itemCount).toBe(3);
 });

@@ -102,6 +102,8 @@ export const ImportPreview = z.object({
   ),
   /** The owner's collections that have a name which the file uses. */
   sameNamed: z.array(z.string()),
+  /** The owner's collection that has most of the file's items already, going by a sample of its rows. */
+  mostlyIn: z.object({ id: Id, name: z.string() }).optional(),
 });
 export type ImportPreview = z.infer<typeof ImportPreview>;
 

@@ -196,3 +196,19 @@ test('a change that release 0.1 recorded is still undone', async () => {
   await ok(owner.post(`/imports/${id}/undo`));
   expect(await owner.item(item)).toEqual(item);
 });
+
+test('a preview names the collection that has most of the file already, whatever the file is called', async () => {
+  const collector = await arranger(server);
+  const cards = (from, count) =>
+    ['Card Name,Set,Number', ...Array.from({ length: count }, (_, at) => `Ember,Tides,${from + at}`)].join(
+      '\n',
+    );
+  const mostlyIn = async (user, file) => (await ok(upload(user, file, 'export (2).csv'))).mostlyIn;
+  const [id] = (await importFile(server, collector, cards(1, 100))).collectionIds;
+
+  expect(await mostlyIn(collector, cards(21, 100))).toEqual({ id, name: 'binder' });
+  expect(await mostlyIn(collector, cards(81, 100))).toBeUndefined();
+  expect(await mostlyIn(owner, cards(1, 100))).toBeUndefined();
+  await ok(collector.delete(`/collections/${id}`));
+  expect(await mostlyIn(collector, cards(1, 100))).toBeUndefined();
+});

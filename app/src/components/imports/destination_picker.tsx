@@ -9,51 +9,62 @@ import { Column, Row } from '@/components/ui/layout/layout';
 import { SectionTitle } from '@/components/ui/layout/section_title';
 import { Text } from '@/components/ui/text';
 import { VISIBILITY_ICONS } from '@/const/visibility_icons';
+import { Remarks } from './remarks';
 
-export type Landing = 'new' | 'same_named' | 'picked' | 'values';
+export type Landing = 'new' | 'same_named' | 'mostly_in' | 'picked' | 'values';
 
 const SHOWN = 12;
 
-export function changeSummary({ changed, added, same }: Import): string {
-  return `${formatCount(changed)} changed, ${formatCount(added)} new, ${formatCount(same)} the same`;
+export function changeSummary({ changed, added, same, choices }: Import): string {
+  const additions = choices.valuesOnly ? '' : ` ${formatCount(added)} new,`;
+  return `${formatCount(changed)} changed,${additions} ${formatCount(same)} the same`;
 }
 
 interface Props {
   file: Import;
-  landing: Landing;
+  landing: Landing | undefined;
   collectionId: ImportChoices['collectionId'];
   onChange(landing: Landing, collectionId?: string): void;
 }
 
-export function DestinationPicker({ file, landing, collectionId, onChange }: Props): ReactNode {
-  const { destinations, sameNamed } = file;
-  const choices: Choice<Landing>[] = [
-    {
-      value: 'new',
-      label: landing === 'new' && destinations.length > 1 ? 'New collections' : 'New collection',
-    },
-    ...(sameNamed.length > 0
-      ? [
-          {
-            value: 'same_named' as const,
-            label: sameNamed.length === 1 ? `Update “${sameNamed[0]}”` : `Update ${sameNamed.length} of mine`,
-          },
-        ]
-      : []),
-    { value: 'picked', label: 'One of mine' },
-    ...(landing === 'values' || file.columns.some(({ target }) => target === 'value')
-      ? [{ value: 'values' as const, label: 'Values only' }]
-      : []),
+function landingsFor(file: Import, landing: Landing | undefined): Choice<Landing>[] {
+  const { destinations, sameNamed, mostlyIn, columns } = file;
+  const several = landing === 'new' && destinations.length > 1;
+  const landings: Choice<Landing>[] = [
+    { value: 'new', label: several ? 'New collections' : 'New collection' },
   ];
+  if (sameNamed.length > 0)
+    landings.push({
+      value: 'same_named',
+      label: sameNamed.length === 1 ? `Update “${sameNamed[0]}”` : `Update ${sameNamed.length} of mine`,
+    });
+  if (mostlyIn && !sameNamed.includes(mostlyIn.name))
+    landings.push({ value: 'mostly_in', label: `Update “${mostlyIn.name}”` });
+  landings.push({ value: 'picked', label: 'One of mine' });
+  if (landing === 'values' || columns.some(({ target }) => target === 'value'))
+    landings.push({ value: 'values', label: 'Values only' });
+  return landings;
+}
+
+export function DestinationPicker({ file, landing, collectionId, onChange }: Props): ReactNode {
+  const { mostlyIn } = file;
+  const destinations = landing ? file.destinations : [];
   return (
     <Column gap="sm">
       <SectionTitle>Where it goes</SectionTitle>
+      {mostlyIn && (
+        <Remarks
+          remarks={[
+            `Most of these are in “${mostlyIn.name}” already. A new collection would count them twice.`,
+          ]}
+        />
+      )}
       <ChipChoice
         label="Where it goes"
         labelHidden
-        choices={choices}
+        choices={landingsFor(file, landing)}
         value={landing}
-        onChange={(chosen) => onChange(chosen)}
+        onChange={(chosen) => onChange(chosen, chosen === 'mostly_in' ? mostlyIn?.id : undefined)}
       />
       {landing === 'picked' ? (
         <CollectionSelect value={collectionId} onChange={(id) => onChange('picked', id)} />

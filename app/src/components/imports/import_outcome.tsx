@@ -56,7 +56,9 @@ export function ImportOutcome({ file }: { file: Import }): ReactNode {
   const [title, message] = wordsFor(file);
   const running = file.status === 'running';
   const [setId, anotherSet] = file.checklistIds;
-  const landed = running || file.undone ? [] : file.destinations;
+  const stands = !running && !file.undone;
+  const { valuesOnly } = file.choices;
+  const landed = stands && !valuesOnly ? file.destinations : [];
   return (
     <Screen title="Import">
       <Scroll>
@@ -71,6 +73,9 @@ export function ImportOutcome({ file }: { file: Import }): ReactNode {
           {running && <ProgressBar label="Importing" done={file.progress} />}
           <Text color="muted">{message}</Text>
         </Column>
+        {stands && valuesOnly && (
+          <Button icon="chart-bar" label="See what moved" onPress={() => navigation.push('Stats', {})} />
+        )}
         {landed.length > 0 && <KnownSets />}
         {landed.length > 0 && setId && (
           <Button
@@ -91,7 +96,7 @@ export function ImportOutcome({ file }: { file: Import }): ReactNode {
                 {name}
               </Text>
               <Text size="small" color="muted">
-                {file.status === 'done' && `${countOf(added, 'new item')} · `}
+                {file.status === 'done' && added > 0 && `${countOf(added, 'new item')} · `}
                 {visibility === 'private' ? 'Private until you share it' : VISIBILITY_LABELS[visibility]}
               </Text>
             </Column>

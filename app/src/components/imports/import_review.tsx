@@ -18,16 +18,27 @@ import { QuestionBox } from './question_box';
 import { Remarks } from './remarks';
 import { SkippedRows } from './skipped_rows';
 
-function landingOf({ collectionId, updateSameNamed, valuesOnly }: ImportChoices): Landing {
+/** A file of items that the owner has already gets no default, since a new collection would double them. */
+function landingOf({ choices, mostlyIn }: Import): Landing | undefined {
+  const { collectionId, updateSameNamed, valuesOnly } = choices;
   if (valuesOnly) return 'values';
-  return collectionId ? 'picked' : updateSameNamed ? 'same_named' : 'new';
+  if (collectionId) return 'picked';
+  if (updateSameNamed) return 'same_named';
+  return mostlyIn ? undefined : 'new';
+}
+
+function obstacleOf(landing: Landing | undefined, choices: ImportChoices, count: number): string | undefined {
+  if (!landing) return 'Choose where it goes first';
+  if (landing === 'picked' && !choices.collectionId) return 'Choose a collection first';
+  return count === 0 ? 'Nothing to import' : undefined;
 }
 
 export function ImportReview({ file }: { file: Import }): ReactNode {
   const preview = useImportStep('preview', file.id);
   const run = useImportStep('run', file.id);
   const [choices, setChoices] = useState(file.choices);
-  const [landing, setLanding] = useState(landingOf(choices));
+  const [landing, setLanding] = useState(landingOf(file));
+  const [asksWhereFirst] = useState(landing === undefined);
   const { mapping = {}, answers = {} } = choices;
 
   function choose(changes: ImportChoices): void {
@@ -68,11 +79,7 @@ export function ImportReview({ file }: { file: Import }): ReactNode {
   const obstacle =
     open > 0
       ? `Answer ${open === 1 ? 'the question' : `${open} questions`} first`
-      : landing === 'picked' && !choices.collectionId
-        ? 'Choose a collection first'
-        : count === 0
-          ? 'Nothing to import'
-          : undefined;
+      : obstacleOf(landing, choices, count);
   const error = run.error ?? preview.error;
   const footer = (
     <Column grow gap="xs">
@@ -94,6 +101,13 @@ export function ImportReview({ file }: { file: Import }): ReactNode {
     </Column>
   );
 
+  const destination = (
+    <>
+      <DestinationPicker file={file} landing={landing} collectionId={choices.collectionId} onChange={land} />
+      <Recounts file={file} />
+    </>
+  );
+
   return (
     <Screen title="Import" footer={footer}>
       <Scroll>
@@ -106,6 +120,7 @@ export function ImportReview({ file }: { file: Import }): ReactNode {
             choose({ answers: { ...answers, [id]: answer }, ...(id === 'encoding' && { mapping: {} }) })
           }
         />
+        {asksWhereFirst && destination}
         <Remarks remarks={file.remarks} />
         <Column gap="xs">
           <SectionTitle>Check the columns</SectionTitle>
@@ -114,13 +129,7 @@ export function ImportReview({ file }: { file: Import }): ReactNode {
             Only you see what has a lock.
           </Text>
         </Column>
-        <DestinationPicker
-          file={file}
-          landing={landing}
-          collectionId={choices.collectionId}
-          onChange={land}
-        />
-        <Recounts file={file} />
+        {!asksWhereFirst && destination}
         <SkippedRows file={file} />
       </Scroll>
     </Screen>

@@ -6,7 +6,7 @@ import type { ImportRow } from './repository.ts';
 export async function listWaitingUpdates(db: Db, ownerId: string): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
     select id from imports where owner_id = ${ownerId} and status = 'preview' and (
-      preview::jsonb @? '$ ? (exists(@."sameNamed"[*]) || @.destinations[*]."isNew" == false || @.columns[*].target == "id")'
+      preview::jsonb @? '$ ? (exists(@."sameNamed"[*]) || exists(@."mostlyIn") || @.destinations[*]."isNew" == false || @.columns[*].target == "id")'
       or choices::jsonb @> '{"valuesOnly": true}'
       or exists (
         select from imports earlier where earlier.owner_id = imports.owner_id and earlier.plan is not null
@@ -18,7 +18,7 @@ export async function listWaitingUpdates(db: Db, ownerId: string): Promise<strin
 /** Drops what the previews of started imports quote from their files. Resolves to those that still did. */
 export async function dropQuotes(db: Db, ownerId: string): Promise<Pick<ImportRow, 'id' | 'preview'>[]> {
   const { rows } = await sql<Pick<ImportRow, 'id' | 'preview'>>`
-    update imports set preview = (preview::jsonb || '{"columns": [], "questions": [], "remarks": [], "recounts": []}')::json
+    update imports set preview = (preview::jsonb - 'mostlyIn' || '{"columns": [], "questions": [], "remarks": [], "recounts": []}')::json
     where owner_id = ${ownerId} and plan is not null and json_array_length(preview -> 'columns') > 0
     returning id, preview`.execute(db);
   return rows;

@@ -13,6 +13,7 @@ import { Destinations, type Destination, type KnownCollection } from './destinat
 import { combineRepeats, Entry } from './entries.ts';
 import type { KnownItem } from './known_items.ts';
 import { matchEntries } from './matching.ts';
+import type { SampledRow } from './overlap_repository.ts';
 import type { Addition, Steps } from './plan_file.ts';
 import { risingIds } from './rising_ids.ts';
 import { Tally } from './tally.ts';
@@ -30,6 +31,17 @@ export interface Plan {
   skippedCsv: string;
   setsSought: SetsSought;
   ticked: TickedSets;
+  /** Rows from all through the file: enough to tell whether the owner has its items already. */
+  sample: SampledRow[];
+}
+
+const SAMPLE_SIZE = 40;
+
+function sampleOf(entries: Entry[]): SampledRow[] {
+  const step = Math.ceil(entries.length / SAMPLE_SIZE);
+  return entries
+    .filter((_, at) => at % step === 0)
+    .map(({ facts: { title, details } }) => ({ title, details }));
 }
 
 function entriesOf(readings: Reading[], fileName: string, destinations: Destinations, tally: Tally): Entry[] {
@@ -160,6 +172,7 @@ export function planImport(source: Source, request: PlanRequest, known: KnownIte
       }),
     skippedCsv: tally.skippedCsv(),
     ticked,
+    sample: sampleOf(entries),
     setsSought: {
       spellings: readings.flatMap(({ sets }) => sets?.spellings ?? []),
       numbers: readings.find(({ sets }) => sets?.numbers.length)?.sets?.numbers ?? [],

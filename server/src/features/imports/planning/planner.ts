@@ -6,6 +6,7 @@ import { scratchPath } from '#platform/http/upload.ts';
 import { findKnownSets } from '../lists/known_sets.ts';
 import { homesOfImported, pastsOf } from '../memory_repository.ts';
 import { inWorker } from '../workers.ts';
+import { collectionWithMostOf } from './overlap_repository.ts';
 import type { FinishedPlan, PlanTask } from './plan_task.ts';
 
 export function scratchFile(ctx: Context): AsyncDisposable & { path: string } {
@@ -64,8 +65,10 @@ export async function planUpload(ctx: Context, ownerId: string, upload: Upload):
   await using existing = scratchFile(ctx);
   await writeFile(existing.path, itemLines(ctx, updatable));
   const task = { ...upload, collections, existingPath: existing.path, marketCurrency: ctx.config.CURRENCY };
-  const plan = await inWorker(ctx, 'planFile', task);
+  const first = await inWorker(ctx, 'planFile', task);
   // Only a reading of the file shows which checklists it needs.
-  const knownSets = await findKnownSets(ctx, ownerId, plan.setsSought);
-  return knownSets ? await inWorker(ctx, 'planFile', { ...task, knownSets }) : plan;
+  const knownSets = await findKnownSets(ctx, ownerId, first.setsSought);
+  const plan = knownSets ? await inWorker(ctx, 'planFile', { ...task, knownSets }) : first;
+  const mostlyIn = await collectionWithMostOf(ctx.db, ownerId, plan.sample);
+  return { ...plan, preview: { ...plan.preview, mostlyIn } };
 }
