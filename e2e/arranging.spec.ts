@@ -247,3 +247,43 @@ test('a visitor sees the shelves as their owner ordered and pinned them', async 
     'Ember',
   ]);
 });
+
+test('a long change shows its progress on the next screen, until its result', async ({ server, open }) => {
+  const owner = await server.signUp();
+  const binder = await owner.addCollection({ name: 'Binder' });
+  await fillCollection(server.databaseUrl, binder, 2100, [await owner.addPhoto()]);
+  const page = await open(owner, `collections/${binder.id}`);
+  await page.clock.install();
+  const reply = Promise.withResolvers();
+  await page.route(/items\/bulk$/, async (route) => {
+    const [response] = await Promise.all([route.fetch(), reply.promise]);
+    await route.fulfill({ response });
+  });
+  await selectAll(page, '2,100');
+  await button(page, 'Tag').click();
+  await field(page, 'Add tags').fill('counted');
+  await button(page, 'Save tags').click();
+  const progress = shown(page, 'Changing 2,000 of 2,100 items…');
+  await expect(progress).toBeVisible();
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await button(page, 'Close').click();
+  await button(page, 'Home', 'link').click();
+  await page.clock.fastForward(20_000);
+  await expect(progress).toBeVisible();
+  reply.resolve(undefined);
+  await expect(shown(page, 'Changed the tags of 2,100 items')).toBeVisible();
+});
+
+test('after a lost reply the same button tries again, and says what was done', async ({ server, open }) => {
+  const { owner, path } = await binderOf(server);
+  const page = await open(owner, path);
+  await page.route(/items\/bulk$/, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await selectAll(page, 2);
+  await button(page, 'Tag').click();
+  await field(page, 'Add tags').fill('counted');
+  await button(page, 'Save tags').click();
+  await expect(shown(page, 'cannot be reached')).toBeInViewport();
+  await button(page, 'Save tags').click();
+  await expect(shown(page, 'Changed the tags of 2 items')).toBeVisible();
+});

@@ -1,4 +1,4 @@
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { tick } from '@/services/device/haptics';
 import { messageOf } from '@/utils/request_error';
 
@@ -9,11 +9,17 @@ export interface ToastAction {
 
 const ACTION_MS = 8000;
 let actionOfferedUntil = 0;
+let latest: ToastShowParams | undefined;
+
+function show(note: ToastShowParams): void {
+  latest = note;
+  Toast.show({ type: 'note', ...note });
+}
 
 /** A short note at the top of the screen, with one action such as Undo. */
 export function announce(message: string, action?: ToastAction): void {
   actionOfferedUntil = action ? Date.now() + ACTION_MS : 0;
-  Toast.show({ type: 'note', text1: message, visibilityTime: action ? ACTION_MS : 3000, props: { action } });
+  show({ text1: message, visibilityTime: action ? ACTION_MS : 3000, props: { action } });
 }
 
 /** For a side effect of what was just done, whose own Undo it must not cover. */
@@ -21,6 +27,15 @@ export function announceNext(message: string, action?: ToastAction): void {
   const wait = actionOfferedUntil - Date.now();
   if (wait > 0) setTimeout(() => announce(message, action), wait);
   else announce(message, action);
+}
+
+/** A note that stays while work goes on. Returns what takes it away, unless another has replaced it. */
+export function announceWork(message: string): () => void {
+  const note = { text1: message, autoHide: false };
+  show(note);
+  return () => {
+    if (latest === note) dismissNote();
+  };
 }
 
 /** For a save whose result is on the screen, where a note would only cover it. */
@@ -32,7 +47,7 @@ export function announceSaved(message: string, action?: ToastAction): void {
 }
 
 export function announceError(error: unknown): void {
-  Toast.show({ type: 'note', text1: messageOf(error), visibilityTime: 6000, props: { failed: true } });
+  show({ text1: messageOf(error), visibilityTime: 6000, props: { failed: true } });
 }
 
 export function dismissNote(): void {

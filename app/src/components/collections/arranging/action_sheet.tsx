@@ -6,6 +6,7 @@ import { Sheet, type SheetProps } from '@/components/ui/overlays/sheet';
 import { Text } from '@/components/ui/text';
 import type { Picked } from '@/hooks/collections/arranging/use_picks';
 import { useNavigate } from '@/hooks/use_navigate';
+import { isRefusal } from '@/utils/request_error';
 import { Refusal } from './refusal';
 
 /** From this many items on, the wait is worth a word. */
@@ -25,20 +26,22 @@ export function ActionSheet({ title, onClose, request, size = 0, footer, childre
     onClose();
     navigation.navigate('Listing', { id });
   };
+  // After any other failure the same button is the way to try again.
+  const refused = isRefusal(request.error);
   return (
-    <Sheet open title={title} onClose={onClose} footer={!request.error && footer}>
-      {children && <Column style={request.error && styles.hidden}>{children}</Column>}
-      {request.busy && size >= LONG_JOB && (
-        <Text role="status" size="small" color="muted" centered>
-          This many items take a while. It finishes even if you leave.
-        </Text>
-      )}
+    <Sheet open title={title} onClose={onClose} footer={!refused && footer}>
       <Refusal
         error={request.error}
         onOpenListing={openListing}
         onSkipListed={size > 1 ? request.retryWithoutListed : undefined}
       />
-      {children && request.error && <Button variant="quiet" label="Go back" onPress={request.dismissError} />}
+      {children && <Column style={refused && styles.hidden}>{children}</Column>}
+      {request.busy && size >= LONG_JOB && (
+        <Text role="status" size="small" color="muted" centered>
+          This many items take a while. It finishes even if you leave.
+        </Text>
+      )}
+      {children && refused && <Button variant="quiet" label="Go back" onPress={request.dismissError} />}
     </Sheet>
   );
 }

@@ -10,11 +10,14 @@ import {
 } from '@vitrine/domain/collections/bulk';
 import { countOf, formatCount } from '@vitrine/domain/core/wording';
 import { useEffect, useRef } from 'react';
-import { announce, announceError, announceSaved } from '@/hooks/feedback';
+import { announce, announceError, announceSaved, announceWork } from '@/hooks/feedback';
 import { useApiMutation } from '@/hooks/use_api';
 import { call } from '@/services/api/http';
 import { listen } from '@/services/api/socket';
 import { sendQueuedEditsFirst } from '../adding/queue';
+
+/** A change that ends sooner needs no word before its result. */
+const QUICK_MS = 1000;
 
 export function undoneText({ count, kept }: UndoResult): string {
   if (kept === 0) return 'Undone';
@@ -46,9 +49,19 @@ export function useAnnounceDone(): (result: BulkResult) => void {
 
 /** In a note, which stays in sight on whichever screen comes next. Returns what ends it. */
 function followProgress(): () => void {
-  return listen(bulkProgressed, ({ done, total }) =>
-    announce(`Changing ${formatCount(done)} of ${countOf(total, 'item')}…`),
-  );
+  let message = 'Working on your change…';
+  let endNote: (() => void) | undefined;
+  const show = (): void => void (endNote = announceWork(message));
+  const timer = setTimeout(show, QUICK_MS);
+  const stopListening = listen(bulkProgressed, ({ done, total }) => {
+    message = `Changing ${formatCount(done)} of ${countOf(total, 'item')}…`;
+    if (endNote) show();
+  });
+  return () => {
+    clearTimeout(timer);
+    stopListening();
+    endNote?.();
+  };
 }
 
 /** Resolves to whether the action succeeded. A failure is the caller's to show, unless it was closed meanwhile. */
