@@ -130,3 +130,17 @@ test('"Do I own this?" finds a row with no photo, and says what is wanted and mi
   await expect(shown(page, 'Missing from your Tides set')).toBeVisible(READING);
   await expect(shown(page, 'On your wants')).toBeVisible();
 });
+
+test('pages that are chosen together are cut one after another', async ({ server, open }) => {
+  const { mara, id } = await collectorOfTides(server);
+  const page = await open(mara, `scan?collectionId=${id}`);
+  const pageOf = async (cards) => (await drawPage(cards.map((card) => card && printedCard(card)))).jpeg;
+  await pickFiles(page, button(page, 'Choose photo'), [
+    await pageOf(TIDES),
+    await pageOf(TIDES.with(4, null)),
+  ]);
+  await button(page, 'Use 9 cuts').click(READING);
+  await button(page, 'Use 8 cuts').click(READING);
+  await button(page, 'Next page').click();
+  await expect(button(page, 'Check 17 scanned pieces')).toBeVisible();
+});

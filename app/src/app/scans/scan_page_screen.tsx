@@ -14,14 +14,17 @@ import { runStore } from '@/hooks/scans/scan_run';
 import { useHandOverCuts } from '@/hooks/scans/use_hand_over_cuts';
 import { usePageScan } from '@/hooks/scans/use_page_scan';
 import { useNavigate } from '@/hooks/use_navigate';
+import type { LocalPhoto } from '@/types/local_file';
 import type { ScreenProps } from '@/types/screen_params';
 import { isRefusal, messageOf } from '@/utils/request_error';
+
+const PAGES_AT_ONCE = 50;
 
 const TIPS: Tip[] = [
   {
     icon: 'view-grid-outline',
     title: 'Lay them flat',
-    text: 'A binder page, or cards and comics on a plain table.',
+    text: 'A binder page, or cards and comics on a plain table. You can choose several photos.',
   },
   { icon: 'flash-off', title: 'Shoot from above', text: 'Keep the flash off, and every corner in view.' },
   {
@@ -49,12 +52,23 @@ export default function ScanPageScreen({ params }: ScreenProps<'ScanPage'>): Rea
   const [collectionId, setCollectionId] = useState(params.collectionId);
   const { scan, sent } = usePageScan();
   const handOver = useHandOverCuts(params.target);
+  const [waiting, setWaiting] = useState<LocalPhoto[]>([]);
+
+  function scanFirstOf([photo, ...rest]: LocalPhoto[]): void {
+    setWaiting(rest);
+    if (photo) scan.mutate(photo);
+  }
+
   if (scan.data && collectionId) {
     return (
       <CutEditor
         page={scan.data}
         onRetake={scan.reset}
-        onDone={(cuts) => handOver(collectionId, { ...scan.data, cuts })}
+        onDone={(cuts) =>
+          handOver(collectionId, { ...scan.data, cuts }, waiting.length === 0).then(() =>
+            scanFirstOf(waiting),
+          )
+        }
       />
     );
   }
@@ -62,7 +76,13 @@ export default function ScanPageScreen({ params }: ScreenProps<'ScanPage'>): Rea
     <Screen
       editor
       title="Scan a page"
-      footer={<PhotoButtons disabled={scan.isPending || !collectionId} onPhoto={scan.mutate} />}
+      footer={
+        <PhotoButtons
+          disabled={scan.isPending || !collectionId}
+          most={PAGES_AT_ONCE}
+          onPhoto={(photo, further) => scanFirstOf([photo, ...further, ...waiting])}
+        />
+      }
     >
       <Scroll>
         {!params.collectionId && <CollectionSelect value={collectionId} onChange={setCollectionId} />}
@@ -95,6 +115,15 @@ export default function ScanPageScreen({ params }: ScreenProps<'ScanPage'>): Rea
               />
             )}
           </EmptyState>
+        )}
+        {waiting.length > 0 && (
+          <Button
+            needsNetwork
+            variant="secondary"
+            label={`Skip to the next page (${waiting.length} left)`}
+            disabled={scan.isPending}
+            onPress={() => scanFirstOf(waiting)}
+          />
         )}
       </Scroll>
     </Screen>

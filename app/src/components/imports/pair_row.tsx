@@ -81,7 +81,12 @@ export function ShotRow({
           {freeRows(read?.rows ?? [], pairs.shots)
             .slice(0, 3)
             .map((row, at) => (
-              <Chip key={at} label={fullNameOf(row)} onPress={() => moveShot(pairs.store, shot.key, row)} />
+              <Chip
+                key={at}
+                label={(row.title === read?.title && placeOf(row)) || fullNameOf(row)}
+                spoken={fullNameOf(row)}
+                onPress={() => moveShot(pairs.store, shot.key, row)}
+              />
             ))}
           <Chip icon="magnify" label="Choose its row" onPress={onChoose} />
         </ChipRow>

@@ -3,17 +3,19 @@ import { Button } from '@/components/ui/controls/button';
 import { askForPhotos } from '@/hooks/media/photos';
 import type { LocalPhoto } from '@/types/local_file';
 
-/** A footer that gets one photo from the library, or from the system's camera at its full size. */
+/** A footer that gets photos from the library, or one from the system's camera at its full size. */
 export function PhotoButtons({
   onPhoto,
+  most = 1,
   disabled,
 }: {
-  onPhoto(photo: LocalPhoto): void;
+  onPhoto(photo: LocalPhoto, further: LocalPhoto[]): void;
+  most?: number;
   disabled?: boolean;
 }): ReactNode {
   async function ask(source: 'camera' | 'library'): Promise<void> {
-    const [photo] = await askForPhotos(source, 1);
-    if (photo) onPhoto(photo);
+    const [photo, ...further] = await askForPhotos(source, source === 'library' ? most : 1);
+    if (photo) onPhoto(photo, further);
   }
   return (
     <>

@@ -7,12 +7,12 @@ import { useNavigate } from '@/hooks/use_navigate';
 import { call } from '@/services/api/http';
 import { addPage, runStore } from './scan_run';
 
-/** Passes a page's cuts on, and takes the scanner off the stack. */
+/** Passes a page's cuts on, and after the last page takes the scanner off the stack. */
 export function useHandOverCuts(
   target: 'add' | 'needs_photo' = 'add',
-): (collectionId: string, page: Scan) => Promise<void> {
+): (collectionId: string, page: Scan, isLast: boolean) => Promise<void> {
   const navigation = useNavigate();
-  return async (collectionId, page) => {
+  return async (collectionId, page, isLast) => {
     const urls = page.cuts.map(({ url }) => url);
     if (target === 'needs_photo') await addShots(pairingStore(collectionId), urls);
     else {
@@ -23,6 +23,6 @@ export function useHandOverCuts(
         cells: cellsOnPage(quads, page, binder.pocketsPerPage),
       });
     }
-    navigation.popTo(target === 'needs_photo' ? 'NeedsPhoto' : 'CheckPieces', { collectionId });
+    if (isLast) navigation.popTo(target === 'needs_photo' ? 'NeedsPhoto' : 'CheckPieces', { collectionId });
   };
 }

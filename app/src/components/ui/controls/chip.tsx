@@ -49,7 +49,7 @@ export function Chip({
         style={[styles.pill, { backgroundColor: selected ? colors.primary : (fill ?? colors.background) }]}
       >
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text size="small" weight="semibold" color={color} numberOfLines={1}>
+        <Text size="small" weight="semibold" color={color} numberOfLines={2} style={styles.label}>
           {label}
         </Text>
         {aside && <Text size="caption" color={selected ? color : 'muted'}>{` ${aside}`}</Text>}
@@ -117,11 +117,12 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     paddingVertical: BORDER,
   },
+  label: { flexShrink: 1 },
   pill: {
     justifyContent: 'center',
     borderWidth: BORDER,
     borderColor: colors.line,
-    borderRadius: 999,
+    borderRadius: 18,
     paddingHorizontal: 10,
     paddingVertical: space.xs,
   },
