@@ -18,6 +18,13 @@ export function CreateMenu(sheet: { open: boolean; onClose(): void }): ReactNode
       onPress: () => navigate('AddMany', {}),
     },
     {
+      label: 'Import a spreadsheet',
+      hint: 'Your own sheet, or another app’s export',
+      icon: 'file-table-outline',
+      needsNetwork: true,
+      onPress: () => navigate('Import', {}),
+    },
+    {
       label: 'Collection',
       hint: 'For Sale or Display Only',
       icon: 'treasure-chest',

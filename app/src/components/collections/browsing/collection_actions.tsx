@@ -36,7 +36,7 @@ function sharedView({ collection, browse: { filters, sort, order }, page }: Prop
 }
 
 export function CollectionActions(props: Props): ReactNode {
-  const { collection, isOwner, layout, page } = props;
+  const { collection, isOwner, layout } = props;
   const [presenting, setPresenting] = useState(false);
   const navigation = useNavigate();
   const { id, ownerId, mode, visibility, shareUrl } = collection;
@@ -46,18 +46,20 @@ export function CollectionActions(props: Props): ReactNode {
   const togglePin = useTogglePin(collection);
   const trashing = useTrashCollection(collection, () => navigation.popTo('Tabs', { screen: 'Profile' }));
   const key = shareUrl?.split('?key=')[1];
+  // Neither a binder nor a desk's table has the heading that holds these.
+  const mayLackHeading = layout.view !== 'grid';
   const ownerActions: (MenuAction | false)[] = [
-    page !== undefined && {
+    mayLackHeading && {
       label: 'Edit',
       icon: 'pencil',
       onPress: () => navigation.navigate('CollectionEditor', { id }),
     },
-    page !== undefined && {
+    mayLackHeading && {
       label: 'Stats',
       icon: 'chart-bar',
       onPress: () => navigation.push('Stats', { collectionId: id }),
     },
-    page !== undefined &&
+    mayLackHeading &&
       collection.followerCount > 0 && {
         label: 'Followers',
         icon: 'account-multiple-outline',
