@@ -5,13 +5,13 @@ const partOfChecklist = {
   onItemDeletion: 'unrelated',
   onAccountDeletion: forTrackers,
   onBlock: forTrackers,
-  inExport: { leftOut: 'A checklist is exported from its own screen, as a sheet that can be loaded again.' },
 } as const;
+const ofOwn = { under: 'checklists', on: 'checklistId' } as const;
 
 export const policies: Policies = {
   checklists: { ...partOfChecklist, inExport: { by: ['makerId'] } },
-  checklistRevisions: partOfChecklist,
-  checklistEntries: { ...partOfChecklist, inExport: { under: 'checklists', on: 'checklistId' } },
+  checklistRevisions: { ...partOfChecklist, inExport: { ...ofOwn, omit: ['setKeys', 'bareKey', 'pieceGame', 'pieceYear'] } },
+  checklistEntries: { ...partOfChecklist, inExport: { ...ofOwn, omit: ['pieceNumber', 'pieceName', 'pieceVariant', 'otherVariants', 'pieceLanguage', 'byName'] } },
   checklistTrackers: {
     onItemDeletion: 'unrelated',
     onAccountDeletion: 'cascade',
