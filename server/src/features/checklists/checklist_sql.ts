@@ -1,5 +1,5 @@
 import { sql, type Expression, type RawBuilder } from 'kysely';
-import { collectionVisible, itemInStock, type Scope } from '#features/collections/public.ts';
+import { collectionVisible, itemInStock, itemRecord, type Scope } from '#features/collections/public.ts';
 import { personVisible } from '#features/people/public.ts';
 
 type Person = Expression<unknown> | string | null;
@@ -41,18 +41,21 @@ export const entryInList = sql<boolean>`(entry.checklist_id = list.id
 export const entrySlot = sql<string>`coalesce(nullif(entry.piece_number, ''), '=' || entry.piece_name)`;
 
 /** Whether a row of `items` is the piece of `entry` in `list`, in any variant. */
-export const itemFitsEntry = sql<boolean>`(piece_fits(entry, items) and set_fits(
+export const itemFitsEntry = sql<boolean>`(piece_fits(entry, ${itemRecord}) and set_fits(
   list.category, list.set_keys, list.bare_key, list.piece_game,
-  case when list.piece_year is not null then coalesce(entry.year, list.piece_year) end, items))`;
+  case when list.piece_year is not null then coalesce(entry.year, list.piece_year) end, ${itemRecord}))`;
 
 /** A lateral table, `filled`, of the entries of `list` whose piece a row of `items` is. `exact` ones have its variant too. */
 export const entriesOfItem = ((): RawBuilder<unknown> => {
   const found = (byIndex: RawBuilder<unknown>): RawBuilder<unknown> => sql`
-    select entry.id, entry.position, ${entrySlot} as slot, printing_fits(entry, items) as exact
+    select entry.id, entry.position, ${entrySlot} as slot, printing_fits(entry, ${itemRecord}) as exact
     from checklist_entries entry where ${entryInList} and ${byIndex} and ${itemFitsEntry}`;
+  // Asked once for each list, it spares most items their second look-up.
+  const lacksNumber = sql`(items.piece_number = '' or exists (
+    select from checklist_entries where checklist_id = list.id and piece_number = '' offset 0))`;
   return sql`lateral (
     ${found(sql`items.piece_number <> '' and entry.piece_number = items.piece_number`)} union all
-    ${found(sql`items.piece_name <> '' and entry.piece_name = items.piece_name and '' in (items.piece_number, entry.piece_number)`)}
+    ${found(sql`${lacksNumber} and items.piece_name <> '' and entry.piece_name = items.piece_name and '' in (items.piece_number, entry.piece_number)`)}
   ) as filled`;
 })();
 

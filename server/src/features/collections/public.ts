@@ -59,5 +59,5 @@ export {
 } from './values/recording_repository.ts';
 export { eraseAll, erasingItems } from './trash/erasing.ts';
 export { collectionVisible, followAdmits, itemInStock, itemVisible } from './visibility_sql.ts';
-export { markFor, wantedBy } from './identity/marks_sql.ts';
+export { markFor, itemRecord, wantedBy } from './identity/marks_sql.ts';
 export { CHOICE_VALUES } from './finding/filters_sql.ts';

@@ -4,9 +4,12 @@ import { hasTwin } from './twins_sql.ts';
 
 type Viewer = RawBuilder<unknown> | string;
 
+/** A row of `items` as a function's argument. In a subquery, plain `items` is copied whole for each field that is read. */
+export const itemRecord = sql`row(items.*)::items`;
+
 /** Whether a row of `items` is the piece of one of the viewer's open wants. Only they may be told. */
 export function wantedBy(viewerId: Viewer): RawBuilder<boolean> {
-  return sql`exists (select from wants_met_by(items, ${viewerId}))`;
+  return sql`exists (select from wants_met_by(${itemRecord}, ${viewerId}))`;
 }
 
 /** What another collector's row of `items` is to the viewer. */
