@@ -88,6 +88,9 @@ create function names_agree(a text, b text) returns boolean language sql immutab
 return a = b or strpos(a, b) > 0 or strpos(b, a) > 0
   or (left(a, 2) = left(b, 2) and right(a, 3) = right(b, 3) and abs(length(a) - length(b)) <= 3);
 
+create function may_be_translated(language text, game text, piece_set text) returns boolean language sql immutable parallel safe
+return language not in ('', 'en') and piece_set <> '' and (piece_set !~ '^[a-z].{0,2}$' or game <> '');
+
 create function title_repeats_set(title text, piece_set text) returns boolean language sql immutable parallel safe
 return split_part(set_key(split_part(title, '#', 1)), '@', 1) = split_part(piece_set, '@', 1);
 

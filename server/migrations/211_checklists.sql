@@ -96,7 +96,8 @@ $$;
 create function piece_fits(sought anyelement, item items) returns boolean language sql immutable parallel safe as $$
   select case when sought.piece_number <> '' and item.piece_number <> ''
     then item.piece_number = sought.piece_number
-      and (names_agree(item.piece_name, sought.piece_name) or title_repeats_set(item.title, item.piece_set))
+      and (names_agree(item.piece_name, sought.piece_name) or title_repeats_set(item.title, item.piece_set)
+        or may_be_translated(piece_language(item.details), piece_game(item.details), item.piece_set))
     else item.piece_name = sought.piece_name and (sought.piece_number = '' or sought.by_name) end
 $$;
 

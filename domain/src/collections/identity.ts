@@ -66,6 +66,14 @@ export function namesAgree(first: string, second: string): boolean {
   return ends(a) === ends(b) && Math.abs(a.length - b.length) <= 3;
 }
 
+/**
+ * Whether set and number are enough, since the title may be in the piece's own language. A short code with no game is
+ * not: two games may share it, and then only the names tell them apart.
+ */
+export function mayBeTranslated({ language, game, set }: Identity): boolean {
+  return !['', 'en'].includes(language) && set !== '' && (!/^[a-z].{0,2}$/u.test(set) || game !== '');
+}
+
 const clash = (first?: string, second?: string): boolean => Boolean(first && second && first !== second);
 
 /** A piece that says nothing of its variant or language is the ordinary one. */
@@ -86,6 +94,7 @@ export type Likeness = 'same' | 'compatible' | 'different';
 export function compareIdentities(first: Identity, second: Identity): Likeness {
   const [a, b] = [splitSetKey(first.set), splitSetKey(second.set)];
   const numbered = first.set && first.number && second.set && second.number;
+  const translated = mayBeTranslated(first) && mayBeTranslated(second);
   if (
     clash(first.category, second.category) ||
     clash(first.game, second.game) ||
@@ -94,7 +103,7 @@ export function compareIdentities(first: Identity, second: Identity): Likeness {
     clash(first.aside, second.aside) ||
     printing(first) !== printing(second) ||
     yearsClash(first, second) ||
-    !(numbered ? namesAgree(first.name, second.name) : first.name === second.name)
+    !(numbered ? translated || namesAgree(first.name, second.name) : first.name === second.name)
   )
     return 'different';
   const sameSet =

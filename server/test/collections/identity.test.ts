@@ -1,4 +1,4 @@
-import { identityOf, namesAgree } from '@vitrine/domain/collections/identity';
+import { identityOf, mayBeTranslated, namesAgree } from '@vitrine/domain/collections/identity';
 import { LANGUAGE_CODES, nameKey } from '@vitrine/domain/collections/identity_keys';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -33,7 +33,8 @@ test('the database reads an identity exactly as the domain does', async () => {
     await createDatabase(),
     `select piece_game(details) as game, keys.*, piece_variant(details, title) as variant, piece_language(details) as language,
        case when keys.set <> '' and number <> '' and title_repeats_set(title, keys.set) then '' else name_key(title) end as name,
-       names_agree(name_key(title), name_key(other)) as agree
+       names_agree(name_key(title), name_key(other)) as agree,
+       may_be_translated(piece_language(details), piece_game(details), keys.set) as translated
      from jsonb_to_recordset($1) as piece (title text, other text, details jsonb),
        lateral (select coalesce(set_key(details ->> 'set'), '') as set, piece_number(details, title) as number) keys`,
     [JSON.stringify(pieces)],
@@ -44,6 +45,7 @@ test('the database reads an identity exactly as the domain does', async () => {
       ...{ piece, game, set, number, name },
       variant: variant || 'normal',
       language: language || 'en',
+      translated: mayBeTranslated(identityOf(piece)),
       agree: namesAgree(nameKey(piece.title), nameKey(piece.other)),
     });
   }

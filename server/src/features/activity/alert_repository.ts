@@ -1,7 +1,7 @@
 import { kindsMailed, SUBJECT_KINDS } from '@vitrine/domain/core/notification_kinds';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { visibleSubject, type SubjectRow } from '#features/comments/public.ts';
-import { actorVisible, type NotificationRow } from '#features/notifications/public.ts';
+import { newsVisible, type NotificationRow } from '#features/notifications/public.ts';
 import { personVisible } from '#features/people/public.ts';
 import { commentExcerpt, commentVisible } from '#features/posts/public.ts';
 import type { Db } from '#platform/database/connection.ts';
@@ -29,7 +29,7 @@ const visibleActors = (userId: string): RawBuilder<unknown> => sql`
 /** An alert of reactions lasts as long as the user can open its subject and see someone who reacted. */
 function visibleAlerts(db: Db, userId: string): SelectQueryBuilder<Tables, 'notifications', object> {
   return db.selectFrom('notifications').where('userId', '=', userId).where(sql<boolean>`case
-    when group_id is null then ${actorVisible(userId)}
+    when group_id is null then ${newsVisible(userId)}
     else ${subjectOfAlert(userId)} is not null and (select true ${visibleActors(userId)} limit 1)
   end`);
 }

@@ -78,7 +78,7 @@ function wantOfLine({ scope, variants = true }: Sheet): RawBuilder<string | null
     where want_keys.user_id = ${scope.viewerId} and want_keys.key = any(array(
         select want_key(set_key, entry.piece_number, entry.piece_name) from unnest(list.set_keys) set_key))
       and wants.closed_at is null and wants.category = list.category and wants.set_keys && list.set_keys
-      and coalesce(wants.piece_year = coalesce(entry.year, list.piece_year), true) and names_agree(wants.piece_name, entry.piece_name)
+      and coalesce(wants.piece_year = coalesce(entry.year, list.piece_year), true) and want_names(wants, entry.piece_name)
       and (wants.piece_variant = entry.piece_variant or ${!variants}
         or (wants.piece_variant = '' and entry.piece_variant <> all(wants.other_variants)))
     limit 1)`;

@@ -13,7 +13,7 @@ export const policies: Policies = {
     onAccountDeletion: 'cascade',
     onBlock: 'hidden',
     inExport: { leftOut: 'They repeat other records, and can point at what is hidden now.' },
-    looseIds: { refId: ['varies'], groupId: ['notifications'] },
+    looseIds: { refId: ['varies'], groupId: ['notifications'], itemIds: ['items'] },
   },
   notificationActors: {
     onItemDeletion: { kept: 'It holds only ids, and is not shown without its subject.' },

@@ -6,8 +6,12 @@ import type { Tables } from '#platform/database/tables.ts';
 
 export type NotificationRow = Selectable<Tables['notifications']>;
 
-export function actorVisible(userId: Expression<string> | string): RawBuilder<boolean> {
-  return sql`(notifications.actor_id is null or ${personVisible(userId, 'notifications.actorId')})`;
+/** Whether the user may still see the person and the pieces that a row of `notifications` tells of. */
+export function newsVisible(userId: Expression<string> | string): RawBuilder<boolean> {
+  return sql`((notifications.actor_id is null or ${personVisible(userId, 'notifications.actorId')})
+    and (notifications.item_ids is null or exists (
+      select from items told where told.id = any(notifications.item_ids) and (
+        select mode = 'for_sale' and coalesce(home.trashed_at, told.trashed_at) is null from collections home where home.id = told.collection_id))))`;
 }
 
 /**
@@ -24,8 +28,8 @@ export async function insertUnlessMuted(
       where user_id = ${row.userId} and kind = ${row.kind} and ref_id = ${row.refId} and text = ${row.text} and not read
       returning mail_at, created_at > ${row.createdAt}::timestamptz - interval '1 day' as is_recent
     )
-    insert into notifications (id, user_id, actor_id, kind, ref_id, text, created_at, mail_at)
-    select ${row.id}, id, ${row.actorId}, ${row.kind}, ${row.refId}, ${row.text}, ${row.createdAt},
+    insert into notifications (id, user_id, actor_id, kind, ref_id, text, created_at, item_ids, mail_at)
+    select ${row.id}, id, ${row.actorId}, ${row.kind}, ${row.refId}, ${row.text}, ${row.createdAt}, ${row.itemIds ?? null},
       (select case when count(*) = 0 then ${row.mailAt} else min(mail_at) end from twin where is_recent)
     from users
     where id = ${row.userId} and not exists (select from muted_notifications where user_id = users.id and kind = ${row.kind})

@@ -13,6 +13,8 @@ import * as notifications from './repository.ts';
 type Alert = Pick<Notification, 'userId' | 'kind' | 'refId' | 'text'> & {
   /** The person whom the text names. The alert is hidden and purged with them. */
   actorId?: string;
+  /** The pieces for sale that it tells of. It is hidden, and not mailed, while none of them is in a For Sale collection. */
+  itemIds?: string[];
 };
 
 export function notificationView(row: notifications.NotificationRow): Notification {

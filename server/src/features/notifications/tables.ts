@@ -13,6 +13,7 @@ declare module '#platform/database/tables.ts' {
       read: Generated<boolean>;
       groupId: string | null;
       subject: SubjectKind | null;
+      itemIds: string[] | null;
       linkKey: string | null;
       mailAt: Date | null;
       mailTries: Generated<number>;

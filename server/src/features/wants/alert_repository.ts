@@ -1,3 +1,4 @@
+import { WANT_LIMITS } from '@vitrine/domain/market/wants';
 import { sql } from 'kysely';
 import { joinListing, onSaleTo, salePrice } from '#features/checklists/public.ts';
 import { personVisible } from '#features/people/public.ts';
@@ -25,6 +26,8 @@ export interface News {
   userId: string;
   count: number;
   title: string;
+  /** The first of them. */
+  itemIds: string[];
   /** Whether they have heard of this seller's pieces since `lately`. */
   toldLately: boolean;
 }
@@ -47,7 +50,8 @@ export async function recordNews(
     ), recorded as (
       insert into want_alerts (want_id, seller_id, told_at) select id, ${sellerId}, ${now} from met
     )
-    select user_id, count(distinct item_id), min(title) as title, user_id = any(array(
+    select user_id, count(distinct item_id), min(title) as title,
+      to_json((array_agg(distinct item_id))[:${sql.lit(WANT_LIMITS.picks)}]) as item_ids, user_id = any(array(
       select distinct wants.user_id from want_alerts join wants on wants.id = want_id where seller_id = ${sellerId} and told_at > ${lately}
     )) as told_lately
     from met group by user_id`.execute(db);

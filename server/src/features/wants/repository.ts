@@ -66,7 +66,7 @@ export async function respellWants(db: Db, userId: string, checklistIds: readonl
       and wants.set_keys[1] = any(list.set_keys) and wants.set_keys <> list.set_keys
       and wants.set_keys[1] is distinct from list.bare_key and coalesce(wants.piece_year = list.piece_year, true)
       and exists (select from checklist_entries entry where ${entryInList} and entry.piece_number = wants.piece_number
-        and names_agree(entry.piece_name, wants.piece_name) offset 0)
+        and want_names(wants, entry.piece_name) offset 0)
     returning wants.id`.execute(db);
   await insertKeys(
     db,

@@ -7,7 +7,7 @@ import {
   type SoughtSet,
 } from '@vitrine/domain/checklists/sought';
 import { mergeFacts } from '@vitrine/domain/collections/fact_merging';
-import { identityOf, namesAgree, type Identity } from '@vitrine/domain/collections/identity';
+import { identityOf, mayBeTranslated, namesAgree, type Identity } from '@vitrine/domain/collections/identity';
 import { groupOf, type Details } from '@vitrine/domain/collections/item_fields';
 import { pick } from '@vitrine/domain/core/records';
 import type { NewWant, WantTerms } from '@vitrine/domain/market/wants';
@@ -82,11 +82,12 @@ async function setFinder(
   const listsOf = new Map(
     keys.map((key) => [key, lists.filter((list) => list.setKeys.includes(key) && list.bareKey !== key)]),
   );
-  return ({ category, game, set, number, name }) => {
+  return (identity) => {
+    const { category, game, set, number, name } = identity;
     const having = (listsOf.get(set) ?? []).filter((list) => {
       const slot = slotOf(list.id, number, name);
       const has = number
-        ? byNumber.get(slot)?.some(({ pieceName }) => namesAgree(pieceName, name))
+        ? byNumber.get(slot)?.some(({ pieceName }) => namesAgree(pieceName, name) || mayBeTranslated(identity))
         : names.has(slot);
       return has && list.category === category && (!game || [game, ''].includes(list.pieceGame));
     });

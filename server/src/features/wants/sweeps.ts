@@ -21,13 +21,14 @@ export function tellWanters(ctx: Context): Promise<number> {
     const fresh = news.filter(({ toldLately }) => !toldLately);
     if (fresh.length === 0) return 1;
     const { handle } = await getAccount(ctx, sellerId);
-    for (const { userId, count, title } of fresh) {
+    for (const { userId, count, title, itemIds } of fresh) {
       const what = count === 1 ? `${title}, which you want` : `${countOf(count, 'piece')} that you want`;
       await notify(ctx, {
         userId,
         kind: 'wanted',
         refId: sellerId,
         actorId: sellerId,
+        itemIds,
         text: `@${handle} is selling ${what}.`,
       });
     }

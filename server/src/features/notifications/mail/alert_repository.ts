@@ -1,7 +1,7 @@
 import { kindsMailed } from '@vitrine/domain/core/notification_kinds';
 import { sql } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
-import { actorVisible, type NotificationRow } from '../repository.ts';
+import { newsVisible, type NotificationRow } from '../repository.ts';
 
 export type LeasedAlert = NotificationRow & { visible: boolean };
 
@@ -20,7 +20,7 @@ export async function leaseDueAlerts(db: Db, now: Date, limit: number): Promise<
     where (user_id, ${isUrgent}) in (
         select user_id, urgent from due where pg_try_advisory_xact_lock(hashtextextended('mail:' || user_id, 0)))
       and not read and mail_at is not null and (mail_at <= ${now} or mail_tries = 0)
-    returning *, ${actorVisible(sql.ref('notifications.userId'))} as visible`.execute(db);
+    returning *, ${newsVisible(sql.ref('notifications.userId'))} as visible`.execute(db);
   return rows;
 }
 
