@@ -91,7 +91,14 @@ test('a table of many batches comes whole and in order', async () => {
 test('the export has the names and entries of one’s own checklists, and of no tracked one', async () => {
   const [ann, bob] = [await server.signUp(), await server.signUp()];
   const make = (who, name) =>
-    ok(who.post('/checklists', { name, category: 'toys', shared: true, entries: [{ number: '4', name: `${name} King` }] }));
+    ok(
+      who.post('/checklists', {
+        name,
+        category: 'toys',
+        shared: true,
+        entries: [{ number: '4', name: `${name} King` }],
+      }),
+    );
   await make(ann, 'Reef');
   await ok(ann.put(`/checklists/${(await make(bob, 'Dune')).id}/track`));
   expect(await exportOf(ann)).toMatchObject({

@@ -227,7 +227,8 @@ test('an offer that came to nothing is no way to see a piece that has since been
 test('a listing that a deal took over returns at the price set meanwhile, and the deal keeps its own', async () => {
   const { mara, owl, offer } = await traders(server);
   const deal = await ok(answer(mara, await ok(offer()), 'accept'));
-  const price = (cents) => ok(mara.post('/items/bulk/prices', { ids: [owl.itemId], basis: { kind: 'fixed', cents } }));
+  const price = (cents) =>
+    ok(mara.post('/items/bulk/prices', { ids: [owl.itemId], basis: { kind: 'fixed', cents } }));
   await price(5000);
   await ok(mara.post(`/me/bulk-actions/${(await price(100)).undoId}/undo`));
   expect((await readOffer(mara, deal)).orders).toEqual(deal.orders);

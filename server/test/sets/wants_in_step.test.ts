@@ -28,7 +28,10 @@ test('a want for one more copy outlives moving, combining and correcting those a
 test('a closed want follows its piece through an undone edit, a combining and its collection’s trashing', async () => {
   const [me, set] = [await collector(server), newSetName()];
   await me.want(card(set, 1));
-  const [first, second] = [await me.add(me.binder, card('Other', 1)), await me.add(me.binder, card('Other', 1))];
+  const [first, second] = [
+    await me.add(me.binder, card('Other', 1)),
+    await me.add(me.binder, card('Other', 1)),
+  ];
   const refile = ({ id }) => ok(me.bulk({ ids: [id], action: 'edit', changes: { details: { set } } }));
   const edit = await refile(second);
   expect(await me.wanted()).toEqual([]);
@@ -57,6 +60,16 @@ test('an alert is neither shown nor mailed once its piece is hidden', async () =
   await server.advance(3600);
   expect([await me.alerts(), await me.list('/local/outbox')]).toEqual([[], []]);
   expect(await me.read('/notifications/unread')).toEqual({ count: 0 });
+});
+
+test('a piece that replaces a withdrawn one in the same sitting gets its own alert', async () => {
+  const [me, seller, set] = [await collector(server), await collector(server), newSetName()];
+  for (const number of [1, 2]) await me.want(card(set, number));
+  const { id } = await seller.add(seller.shop, card(set, 1));
+  expect(await me.alerts()).toHaveLength(1);
+  await ok(seller.delete(`/items/${id}`));
+  await seller.add(seller.shop, card(set, 2));
+  expect(await me.alerts()).toEqual([`@${seller.handle} is selling Dune Golem, which you want.`]);
 });
 
 test('set and number are enough for a piece that is not in English, but for a bare code', async () => {

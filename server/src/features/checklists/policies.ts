@@ -10,8 +10,17 @@ const ofOwn = { under: 'checklists', on: 'checklistId' } as const;
 
 export const policies: Policies = {
   checklists: { ...partOfChecklist, inExport: { by: ['makerId'] } },
-  checklistRevisions: { ...partOfChecklist, inExport: { ...ofOwn, omit: ['setKeys', 'bareKey', 'pieceGame', 'pieceYear'] } },
-  checklistEntries: { ...partOfChecklist, inExport: { ...ofOwn, omit: ['pieceNumber', 'pieceName', 'pieceVariant', 'otherVariants', 'pieceLanguage', 'byName'] } },
+  checklistRevisions: {
+    ...partOfChecklist,
+    inExport: { ...ofOwn, omit: ['setKeys', 'bareKey', 'pieceGame', 'pieceYear'] },
+  },
+  checklistEntries: {
+    ...partOfChecklist,
+    inExport: {
+      ...ofOwn,
+      omit: ['pieceNumber', 'pieceName', 'pieceVariant', 'otherVariants', 'pieceLanguage', 'byName'],
+    },
+  },
   checklistTrackers: {
     onItemDeletion: 'unrelated',
     onAccountDeletion: 'cascade',

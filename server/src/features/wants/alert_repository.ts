@@ -1,6 +1,7 @@
 import { WANT_LIMITS } from '@vitrine/domain/market/wants';
 import { sql } from 'kysely';
 import { joinListing, onSaleTo, salePrice } from '#features/checklists/public.ts';
+import { newsVisible } from '#features/notifications/public.ts';
 import { personVisible } from '#features/people/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import { affordable, goodEnough } from './wanted_sql.ts';
@@ -28,7 +29,7 @@ export interface News {
   title: string;
   /** The first of them. */
   itemIds: string[];
-  /** Whether they have heard of this seller's pieces since `lately`. */
+  /** Whether they have heard of this seller's pieces since `lately`, in an alert that still shows. */
   toldLately: boolean;
 }
 
@@ -53,7 +54,10 @@ export async function recordNews(
     select user_id, count(distinct item_id), min(title) as title,
       to_json((array_agg(distinct item_id))[:${sql.lit(WANT_LIMITS.picks)}]) as item_ids, user_id = any(array(
       select distinct wants.user_id from want_alerts join wants on wants.id = want_id where seller_id = ${sellerId} and told_at > ${lately}
-    )) as told_lately
+    )) and (
+      select ${newsVisible(sql.ref('met.userId'))} from notifications
+      where notifications.user_id = met.user_id and kind = 'wanted' and ref_id = ${sellerId} order by id desc limit 1
+    ) is true as told_lately
     from met group by user_id`.execute(db);
   return rows;
 }

@@ -87,7 +87,9 @@ async function setFinder(
     const having = (listsOf.get(set) ?? []).filter((list) => {
       const slot = slotOf(list.id, number, name);
       const has = number
-        ? byNumber.get(slot)?.some(({ pieceName }) => namesAgree(pieceName, name) || mayBeTranslated(identity))
+        ? byNumber
+            .get(slot)
+            ?.some(({ pieceName }) => namesAgree(pieceName, name) || mayBeTranslated(identity))
         : names.has(slot);
       return has && list.category === category && (!game || [game, ''].includes(list.pieceGame));
     });
