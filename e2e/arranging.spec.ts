@@ -272,7 +272,7 @@ test('a long change shows its progress on the next screen, until its result', as
   await page.clock.fastForward(20_000);
   await expect(progress).toBeVisible();
   reply.resolve(undefined);
-  await expect(shown(page, 'Changed the tags of 2,100 items')).toBeVisible();
+  await expect(shown(page, 'Added #counted to 2,100 items')).toBeVisible();
 });
 
 test('after a lost reply the same button tries again, and says what was done', async ({ server, open }) => {
@@ -285,5 +285,5 @@ test('after a lost reply the same button tries again, and says what was done', a
   await button(page, 'Save tags').click();
   await expect(shown(page, 'cannot be reached')).toBeInViewport();
   await button(page, 'Save tags').click();
-  await expect(shown(page, 'Changed the tags of 2 items')).toBeVisible();
+  await expect(shown(page, 'Added #counted to 2 items')).toBeVisible();
 });
