@@ -47,6 +47,8 @@ export const Offer = z.object({
   /** Paid by whoever pays the money. */
   shippingCents: z.int(),
   currency: z.string(),
+  /** The pieces that keep an open offer from being accepted, each with what it lacks, such as "a photo". */
+  incomplete: z.array(z.object({ itemId: Id, ownerId: Id, title: z.string(), lacks: z.string() })),
   /** Why it ended by itself. */
   endReason: z.string().nullable(),
   /** The offer that answered this one. */

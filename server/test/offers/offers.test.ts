@@ -182,10 +182,14 @@ test('accepting needs a photo, a condition and payouts, and waits while they are
   } = await traders(server);
   await server.sql(`update items set photo_ids = '{}', condition = null where id = $1`, [ash.itemId]);
   const sent = await ok(mara.post('/offers', { toUserId: ann.id, get: [ash], cashCents: 300 }));
+  expect(sent.incomplete).toEqual([
+    { itemId: ash.itemId, ownerId: ann.id, title: 'Ash', lacks: 'a photo and a condition' },
+  ]);
   expect((await answer(ann, sent, 'accept')).body.code).toBe('payouts_required');
   await becomeSeller(ann);
   expect((await answer(ann, sent, 'accept')).body.message).toBe('“Ash” needs a photo and a condition first.');
   await ok(ann.patch(`/items/${ash.itemId}`, { condition: 'good', photoUrls: [await ann.addPhoto()] }));
+  expect((await ok(mara.get(`/offers/${sent.id}`))).incomplete).toEqual([]);
   await ok(answer(ann, sent, 'accept'));
   expect((await ok(mara.post('/orders', { offerId: sent.id }))).lines).toMatchObject([{ condition: 'good' }]);
 });

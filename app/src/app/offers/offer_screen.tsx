@@ -3,6 +3,7 @@ import { offerStanding, termsFor } from '@vitrine/domain/market/offer_wording';
 import type { Offer, OfferStatus } from '@vitrine/domain/market/offers';
 import { orderStanding } from '@vitrine/domain/market/order_states';
 import type { ReactNode } from 'react';
+import { IncompletePieces } from '@/components/offers/incomplete_pieces';
 import { OfferAnswers } from '@/components/offers/offer_answers';
 import { OfferParcel } from '@/components/offers/offer_parcel';
 import { OfferSums } from '@/components/offers/offer_sums';
@@ -40,6 +41,7 @@ function OfferDetail({ offer, myId }: { offer: Offer; myId: string }): ReactNode
       <StatusPanel title={offerStanding(myId, offer)} until={status === 'open' && offer.expiresAt}>
         {offer.endReason ?? WHAT_NEXT[status]}
       </StatusPanel>
+      <IncompletePieces offer={offer} myId={myId} />
       <Column gap="none">
         <ListRow
           label={`@${other.handle}`}

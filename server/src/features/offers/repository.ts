@@ -1,5 +1,5 @@
 import type { Offer } from '@vitrine/domain/market/offers';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { userSummary, type UserSummaryRow } from '#features/accounts/public.ts';
 import { itemVisible } from '#features/collections/public.ts';
 import { knownWanted } from '#features/wants/public.ts';
@@ -16,6 +16,8 @@ export interface OfferRow extends StoredOffer, Pick<Offer, 'orders'> {
   from: UserSummaryRow;
   to: UserSummaryRow;
   lines: (Omit<StoredLine, 'offerId' | 'position' | 'photoIds'> & { photos: MediaLink[]; wanted: boolean })[];
+  /** An open offer's items as they are now. */
+  present: (Pick<Selectable<Tables['items']>, 'ownerId' | 'title' | 'photoIds' | 'condition'> & { itemId: string })[];
 }
 
 const involves = (userId: string): RawBuilder<boolean> =>
@@ -39,6 +41,12 @@ function offerRows(db: Db, viewerId: string): SelectQueryBuilder<Tables, 'offers
           'facts', line.facts, 'photos', ${mediaLinks(photoIds)},
           'wanted', offers.status = 'open' and exists (select from items where items.id = line.item_id and ${knownWanted(viewerId, receiver)}))
         from offer_lines line where line.offer_id = offers.id order by line.position))`.as('lines'),
+      sql<OfferRow['present']>`to_json(array(
+        select json_build_object(
+          'itemId', items.id, 'ownerId', items.owner_id, 'title', line.facts ->> 'title',
+          'photoIds', items.photo_ids, 'condition', items.condition)
+        from offer_lines line join items on items.id = line.item_id
+        where line.offer_id = offers.id and offers.status = 'open' order by line.position))`.as('present'),
       sql<OfferRow['orders']>`to_json(array(
         select json_build_object(
           'id', orders.id, 'buyerId', buyer_id, 'status', orders.status, 'totalCents', item_cents + orders.shipping_cents,

@@ -1,6 +1,7 @@
 import { pieceFactsOf } from '@vitrine/domain/collections/item_facts';
 import type { Offer, OfferPiece, OfferSide } from '@vitrine/domain/market/offers';
 import { userSummaryView } from '#features/accounts/public.ts';
+import { lacksToSell } from '#features/listings/public.ts';
 import type { Context } from '#platform/context.ts';
 import { mediaUrl } from '#platform/http/media_urls.ts';
 import type { OfferRow } from './repository.ts';
@@ -12,7 +13,7 @@ export function pieceView(
   return { ...pieceFactsOf(facts), ...piece, photoUrls: photos.map((photo) => mediaUrl(ctx, photo)) };
 }
 
-export function offerView(ctx: Context, row: OfferRow): Offer {
+export function offerView(ctx: Context, { present, ...row }: OfferRow): Offer {
   const pieces = (side: OfferSide): OfferPiece[] =>
     row.lines.filter((line) => line.side === side).map((line) => pieceView(ctx, line));
   return {
@@ -21,6 +22,9 @@ export function offerView(ctx: Context, row: OfferRow): Offer {
     to: userSummaryView(ctx, row.to),
     get: pieces('get'),
     give: pieces('give'),
+    incomplete: present
+      .map(({ itemId, ownerId, title, ...item }) => ({ itemId, ownerId, title, lacks: lacksToSell(item) }))
+      .filter(({ lacks }) => lacks),
     orderIds: row.orders.map((order) => order.id),
     expiresAt: row.expiresAt.toISOString(),
     createdAt: row.createdAt.toISOString(),
