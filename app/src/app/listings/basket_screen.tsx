@@ -5,6 +5,7 @@ import { orderRoutes } from '@vitrine/domain/market/orders';
 import { useState, type ReactNode } from 'react';
 import { BasketContents } from '@/components/listings/basket_contents';
 import { PickRow, SearchedList } from '@/components/listings/picking';
+import { OfferButton } from '@/components/offers/offer_button';
 import { Button } from '@/components/ui/controls/button';
 import { Segments } from '@/components/ui/controls/segments';
 import { EmptyState } from '@/components/ui/feedback/empty_state';
@@ -41,8 +42,10 @@ function SellersPieces({ basket }: { basket: Basket }): ReactNode {
         <EmptyState
           icon="tag-outline"
           title="Nothing listed"
-          message="This seller has no Buy Now listings just now."
-        />
+          message="This seller has no Buy Now listings just now. An offer can name any piece in their For Sale collections."
+        >
+          <OfferButton ownerId={basket.id} />
+        </EmptyState>
       }
     />
   );

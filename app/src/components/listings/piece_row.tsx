@@ -17,7 +17,9 @@ import { PieceFactRows } from './piece_facts';
 export type Piece = PieceFacts & { photoUrls: string[] };
 
 export const pieceCaption = (piece: PieceFacts): string =>
-  [groupOf(piece.details), numberOf(piece.details), conditionText(piece)].filter(Boolean).join(' · ');
+  [groupOf(piece.details), numberOf(piece.details), piece.details.variant, conditionText(piece)]
+    .filter(Boolean)
+    .join(' · ');
 
 function Advertised({ piece }: { piece: Piece }): ReactNode {
   const { category, condition, photoUrls, year, notes } = piece;

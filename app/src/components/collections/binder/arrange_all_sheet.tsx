@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function ArrangeAllSheet({ collection, onChoose, onClose }: Props): ReactNode {
-  const [order, setOrder] = useState<Order>({ sort: 'number', sortOrder: 'asc' });
+  const [order, setOrder] = useState<Order>({ sort: 'set', sortOrder: 'asc' });
   const { pocketCount, itemCount, visibility } = collection;
   const [way, setWay] = useState<'sort' | 'checklist'>('sort');
   const label = `Arrange ${countOf(itemCount, 'item')}`;

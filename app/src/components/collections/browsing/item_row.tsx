@@ -19,7 +19,13 @@ interface Props extends ItemPress {
 
 export function ItemRow({ item, selected, priceInput, note, ...press }: Props): ReactNode {
   const styles = useStyles();
-  const facts = [groupOf(item.details), numberOf(item.details), conditionText(item), item.year];
+  const facts = [
+    groupOf(item.details),
+    numberOf(item.details),
+    item.details.variant,
+    conditionText(item),
+    item.year,
+  ];
   return (
     <Row testID="item-row" style={styles.row}>
       <Tappable label={null} style={styles.target} {...selectableProps(selected)} {...press}>
@@ -29,7 +35,7 @@ export function ItemRow({ item, selected, priceInput, note, ...press }: Props): 
           <Text size="small" weight="bold" numberOfLines={2}>
             {item.title}
           </Text>
-          <Text size="caption" color="muted" numberOfLines={1}>
+          <Text size="caption" color="muted" numberOfLines={2}>
             {facts.filter(Boolean).join(' · ')}
           </Text>
           <Note>{note ?? (item.mark && MARK_LABELS[item.mark])}</Note>
