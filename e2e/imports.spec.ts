@@ -105,7 +105,7 @@ test('the camera names each next item, and its shots pair in order', async ({ se
 
   const page = await open(collector, `collections/${id}`, { permissions: ['camera'] });
   await expect(page.getByTestId('item-tile').filter({ hasText: '#8' })).toContainText('Tides');
-  expect(String(await ok(server.nobody.get(`/c/${id}`)))).toContain('Tides #8');
+  expect(String(await ok(server.nobody.get(`/c/${id}`)))).toContain('<strong>#8</strong> Tides');
   await button(page, '3 items need a photo').click();
   await button(page, 'Camera').click();
   for (const next of ['Ember · Tides · #7', 'Ember · Tides · #8']) {

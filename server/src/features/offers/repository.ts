@@ -17,7 +17,9 @@ export interface OfferRow extends StoredOffer, Pick<Offer, 'orders'> {
   to: UserSummaryRow;
   lines: (Omit<StoredLine, 'offerId' | 'position' | 'photoIds'> & { photos: MediaLink[]; wanted: boolean })[];
   /** An open offer's items as they are now. */
-  present: (Pick<Selectable<Tables['items']>, 'ownerId' | 'title' | 'photoIds' | 'condition'> & { itemId: string })[];
+  present: (Pick<Selectable<Tables['items']>, 'ownerId' | 'title' | 'photoIds' | 'condition'> & {
+    itemId: string;
+  })[];
 }
 
 const involves = (userId: string): RawBuilder<boolean> =>
