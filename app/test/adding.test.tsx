@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { blankItem } from '@vitrine/domain/collections/adding/typed_item';
 import { Camera } from 'expo-camera';
 import { disk } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
@@ -105,6 +106,33 @@ test('a queued item outlives a restart, and its photo goes up again from the doc
   expect(writes.map(({ data }) => JSON.parse(data).photoUrls)).toEqual([[mediaUrl(1)], [mediaUrl(2)]]);
   expect(new Set(writes.map(({ headers }) => headers['Idempotency-Key'])).size).toBe(1);
   expect(await storedDrafts()).toEqual([]);
+});
+
+test('a queued edit that release 0.1 stored is sent, in its turn', async () => {
+  const itemId = '01900000-0000-7000-8000-00000000000d';
+  for (const [order, title] of [
+    [2, 'second'],
+    [1, 'first'],
+  ]) {
+    const values = { ...blankItem(collection.id), title };
+    const draft = {
+      id: title,
+      order,
+      slot: `edit/${itemId}`,
+      values,
+      photos: [],
+      touched: true,
+      frozen: true,
+      original: { itemId, values, photoIds: [] },
+      write: { kind: 'edit', itemId, changes: { title }, withPhotos: false },
+    };
+    await AsyncStorage.setItem(`account/${me.id}/drafts/${title}`, JSON.stringify({ version: 1, draft }));
+  }
+  const requests = answerWith({ ...listed(), [`PATCH /items/${itemId}`]: { id: itemId } });
+  await launch();
+  await waitFor(async () => expect(await storedDrafts()).toEqual([]), { timeout: 60_000 });
+  const sent = requests.filter(({ url }) => url === `/items/${itemId}`);
+  expect(sent.map(({ data }) => JSON.parse(data).title)).toEqual(['first', 'second']);
 });
 
 test('records that this version cannot read are left alone', async () => {

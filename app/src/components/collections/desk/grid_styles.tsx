@@ -19,9 +19,9 @@ export function GridStyles(): ReactNode {
       .grid [role=row] { display: grid; grid-template-columns: var(--columns); position: absolute; width: 100%; height: ${ROW_HEIGHT}px; }
       .grid [role=row] > * { padding: 0 ${space.sm}px; overflow: hidden; white-space: nowrap; text-overflow: ellipsis;
         background: ${colors.background}; border-bottom: 1px solid ${colors.rule}; cursor: cell; }
-      .grid [role=row] > :nth-child(-n+2) { position: sticky; left: 0; z-index: 1; }
-      .grid [role=row] > :nth-child(2) { left: ${PICTURE_WIDTH}px; font-family: ${fontFamily(fonts.bold)};
-        border-right: 1px solid ${colors.rule}; }
+      .grid.overflowing [role=row] > :nth-child(-n+2) { position: sticky; left: 0; z-index: 1; }
+      .grid.overflowing [role=row] > :nth-child(2) { left: ${PICTURE_WIDTH}px; border-right: 1px solid ${colors.rule}; }
+      .grid [role=row] > :nth-child(2) { font-family: ${fontFamily(fonts.bold)}; }
       .grid [role=rowgroup].head { position: sticky; top: 0; z-index: 3; height: ${ROW_HEIGHT}px; font-family: ${fontFamily(fonts.bold)}; }
       .grid .head [role=row] > * { border-bottom: ${BORDER}px solid ${colors.line}; cursor: default; }
       .grid button, .grid .label { display: flex; align-items: center; gap: 2px; width: 100%; height: 100%; padding: 0; border: 0;
@@ -40,8 +40,7 @@ export function GridStyles(): ReactNode {
       .grid:focus-within .cursor { box-shadow: inset 0 0 0 ${BORDER}px ${colors.accent}; }
       .grid .unsaved { color: ${colors.muted}; }
       .grid [aria-invalid=true] { color: ${colors.danger}; text-decoration: underline wavy; }
-      .grid [role=row] > .editing { overflow: visible; z-index: 2; }
-      .grid [role=row] > .editing:not(:nth-child(2)) { position: relative; }
+      .grid [role=row] > .editing { position: relative; overflow: visible; z-index: 2 !important; }
       .grid input { width: 100%; padding: 0; border: 0; background: none; color: inherit; font: inherit; line-height: normal; text-align: inherit; user-select: text; }
       .grid [role=alert] { position: absolute; top: 100%; left: 0; width: max-content; max-width: 260px; padding: ${space.sm}px;
         white-space: normal; line-height: 1.3; text-align: left; background: ${colors.danger}; color: ${colors.onDanger}; }

@@ -21,6 +21,7 @@ import type { Grid } from '@/hooks/collections/desk/use_grid';
 import { useGridKeys } from '@/hooks/collections/desk/use_grid_keys';
 import { useVisibleRows } from '@/hooks/collections/desk/use_visible_rows';
 import { useDebounced } from '@/hooks/use_debounced';
+import { usePageWidth } from '@/hooks/use_page_width';
 import { CellEditor, type Step } from './cell_editor';
 import { GridHead } from './grid_head';
 import { GridRow } from './grid_row';
@@ -115,14 +116,17 @@ export function ItemGrid({
     grid,
     query,
     actions,
+    firstInView: first,
     onEdit: edit,
     onOpen: press,
     onPick: (item) => selection.toggle(item.id),
     onUndo: saving.undo,
   });
+  const leastWidth = columns.reduce((sum, { width }) => sum + width, PICTURE_WIDTH);
+  const overflowing = leastWidth > usePageWidth();
   const widths = {
     '--columns': `${PICTURE_WIDTH}px ${columns.map(({ width }, at) => `minmax(${width}px, ${at === 0 ? 2 * width : width}fr)`).join(' ')}`,
-    '--width': `${columns.reduce((sum, { width }) => sum + width, PICTURE_WIDTH)}px`,
+    '--width': `${leastWidth}px`,
   };
   const { rows } = grid.table.getRowModel();
   return (
@@ -134,7 +138,7 @@ export function ItemGrid({
       aria-rowcount={total === undefined ? -1 : total + 1}
       aria-activedescendant={cursor && cursorId}
       tabIndex={0}
-      className="grid"
+      className={overflowing ? 'grid overflowing' : 'grid'}
       style={widths as CSSProperties}
       onKeyDown={pressKey}
       onFocus={({ target }) =>

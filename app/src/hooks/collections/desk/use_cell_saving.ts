@@ -9,12 +9,15 @@ import { useMemo, useRef, useState } from 'react';
 import { announceError } from '@/hooks/feedback';
 import { useApiMutation, useRefresh } from '@/hooks/use_api';
 import { useCurrency } from '@/hooks/use_server_info';
+import { nextTask } from '@/utils/next_task';
 import { isRefusal, messageOf } from '@/utils/request_error';
 import { sendQueuedEditsFirst } from '../adding/queue';
 import { changeCachedItems, ITEM_LISTS } from '../cached_items';
 import { settleTyped, showTyped, type TypedRow } from './unsaved_cells';
 
-const LONGEST_STRETCH_MS = 20;
+const LONGEST_STRETCH_MS = 10;
+const ROWS_IN_A_STRETCH = 500;
+const QUIET_MS = 700;
 
 /** Rows with the same changes share an edit. A long paste is read in stretches, between which the page responds. */
 async function readEdits(
@@ -25,7 +28,7 @@ async function readEdits(
   let since = rows.length > 1 ? -Infinity : performance.now();
   for (const { item, cells } of rows) {
     if (performance.now() - since > LONGEST_STRETCH_MS) {
-      await new Promise((resolve) => setTimeout(resolve));
+      await nextTask();
       since = performance.now();
     }
     const read = readRow(item, cells);
@@ -38,13 +41,15 @@ async function readEdits(
   return [...edits.values()];
 }
 
-function showEdits(client: QueryClient, edits: CellEdits, currency: string): void {
-  const byId = new Map<string, (item: Item) => Item>();
-  for (const { ids, changes } of edits) {
+async function showEdits(client: QueryClient, edits: CellEdits, currency: string): Promise<void> {
+  const byId = edits.flatMap(({ ids, changes }) => {
     const change = (item: Item): Item => withChanges(item, changes, currency);
-    for (const id of ids) byId.set(id, change);
+    return ids.map((id) => [id, change] as const);
+  });
+  while (byId.length > 0) {
+    changeCachedItems(client, new Map(byId.splice(0, ROWS_IN_A_STRETCH)));
+    await nextTask();
   }
-  changeCachedItems(client, byId);
 }
 
 /** The lists are not read again, or a row would leave from under the cursor as its price is typed. */
@@ -81,6 +86,7 @@ export function useCellSaving(): CellSaving {
     waiting: 0,
     done: [] as { id: string; description: string }[],
   });
+  const quiet = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [status, setStatus] = useState({
     said: undefined as string | undefined,
     busy: false,
@@ -90,28 +96,27 @@ export function useCellSaving(): CellSaving {
   function inTurn(step: () => Promise<string | undefined>): void {
     const queue = work.current;
     queue.waiting++;
+    clearTimeout(quiet.current);
     setStatus((before) => ({ ...before, busy: true }));
     queue.last = queue.last.then(async () => {
       const said = await step().catch((error: unknown) => void announceError(error));
       const busy = --queue.waiting > 0;
       setStatus({ said, busy, canUndo: queue.done.length > 0 });
-      if (!busy) refreshAround(client);
+      if (!busy) quiet.current = setTimeout(() => refreshAround(client), QUIET_MS);
     });
   }
 
-  async function send(rows: TypedRow[]): Promise<string> {
+  async function send(rows: TypedRow[], shown: TypedRow[]): Promise<string> {
     try {
       const edits = await readEdits(rows, readRow);
       const { undoId, description } = await edit.mutateAsync({ body: { edits } });
       if (undoId) work.current.done.push({ id: undoId, description });
-      showEdits(client, edits, currency);
-      // The cache tells its screens in a task of its own.
-      await new Promise((resolve) => setTimeout(resolve));
-      settleTyped(rows);
+      await showEdits(client, edits, currency);
+      settleTyped(shown);
       return description;
     } catch (error) {
       // What was typed stays. What was pasted is still on the clipboard.
-      settleTyped(rows, rows.length === 1 ? messageOf(error) : undefined);
+      settleTyped(shown, rows.length === 1 ? messageOf(error) : undefined);
       throw new Error(`Not saved. ${messageOf(error)}`, { cause: error });
     }
   }
@@ -136,8 +141,9 @@ export function useCellSaving(): CellSaving {
     },
     save(rows) {
       if (rows.length === 0) return;
-      showTyped(rows);
-      inTurn(() => send(rows));
+      const shown = rows.slice(0, ROWS_IN_A_STRETCH);
+      showTyped(shown);
+      inTurn(() => send(rows, shown));
     },
     undo: () => inTurn(undoLast),
   };

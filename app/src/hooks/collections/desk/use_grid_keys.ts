@@ -29,6 +29,7 @@ interface Controls {
   grid: Grid;
   query: PagedQuery<Item>;
   actions: RangeActions | undefined;
+  firstInView: number;
   /** With `text`, that takes the place of what the cell holds. */
   onEdit(text?: string): void;
   onOpen(item: Item): void;
@@ -42,6 +43,7 @@ export function useGridKeys({
   grid,
   query,
   actions,
+  firstInView,
   ...on
 }: Controls): (event: KeyboardEvent) => void {
   const presses = useRef(0);
@@ -79,7 +81,8 @@ export function useGridKeys({
     const key = modified ? `Mod+${event.key.length > 1 ? event.key : event.key.toLowerCase()}` : event.key;
     if (key === 'Mod+z' && !event.shiftKey) return on.onUndo;
     const step = STEPS[key];
-    if (!cursor || !corner || !item || !actions) return step && (() => select({ row: 0, column: 0 }));
+    if (!cursor || !corner || !item || !actions)
+      return step && (() => select({ row: firstInView, column: 0 }));
     if (step) {
       const from = event.shiftKey ? corner : cursor;
       const column = from.column + step[1];

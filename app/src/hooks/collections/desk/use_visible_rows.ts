@@ -1,7 +1,7 @@
 import { defaultRangeExtractor, useVirtualizer } from '@tanstack/react-virtual';
 import { useCallback, useEffect, useEffectEvent, type RefObject } from 'react';
 import type { Browse } from '../browsing/use_browse';
-import type { Grid } from './use_grid';
+import type { Grid, Place } from './use_grid';
 
 const READ_AHEAD = 30;
 
@@ -9,6 +9,22 @@ interface VisibleRows {
   /** Those on screen, and the cursor's, which may hold an editor. */
   drawn: number[];
   first: number;
+}
+
+const clamp = (value: number, least: number, most: number): number => Math.max(least, Math.min(value, most));
+
+/** Scrolls a cell clear of the header and the pinned title, with a row to spare below it for a message. */
+function reveal(view: HTMLElement, { row, column }: Place, rowHeight: number): void {
+  const [picture, ...headers] = view.querySelectorAll<HTMLElement>('[role=columnheader]');
+  const [title, cell] = [headers[0], headers[column]];
+  if (!picture || !title || !cell) return;
+  const pinned = picture.offsetWidth + title.offsetWidth;
+  view.scrollTo({
+    top: clamp(view.scrollTop, (row + 3) * rowHeight - view.clientHeight, row * rowHeight),
+    left:
+      column &&
+      clamp(view.scrollLeft, cell.offsetLeft + cell.offsetWidth - view.clientWidth, cell.offsetLeft - pinned),
+  });
 }
 
 /** Keeps the selection in view, and reads the list as far as it is scrolled. */
@@ -26,8 +42,8 @@ export function useVisibleRows(
     estimateSize: () => rowHeight,
     overscan: 4,
     scrollMargin: rowHeight,
-    scrollPaddingStart: rowHeight,
-    scrollPaddingEnd: rowHeight,
+    // Drawing new rows and painting them are then two short tasks, and not one long one.
+    useFlushSync: false,
     rangeExtractor: useCallback(
       (range: Parameters<typeof defaultRangeExtractor>[0]) =>
         [...new Set(defaultRangeExtractor(range).concat(cursorRow ?? []))].sort((a, b) => a - b),
@@ -42,19 +58,14 @@ export function useVisibleRows(
   const needsMore = hasNextPage && !isError && !isFetching && last + READ_AHEAD >= items.length;
   useEffect(() => void (needsMore && fetchNextPage({ cancelRefetch: false })), [needsMore, fetchNextPage]);
 
-  const showCorner = useEffectEvent(() => {
-    if (!corner) return;
-    virtualizer.scrollToIndex(corner.row);
-    const head = element.current?.querySelectorAll<HTMLElement>('[role=columnheader]') ?? [];
-    const [view, title, cell] = [element.current, head[1], head[corner.column + 1]];
-    if (!view || !title || !cell) return;
-    const [least, most] = [
-      cell.offsetLeft + cell.offsetWidth - view.clientWidth,
-      cell.offsetLeft - title.offsetWidth - (head[0]?.offsetWidth ?? 0),
-    ];
-    view.scrollTo({ left: cell === title ? 0 : Math.max(least, Math.min(view.scrollLeft, most)) });
-  });
-  useEffect(() => showCorner(), [corner?.row, corner?.column]);
+  const { row, column } = corner ?? {};
+  useEffect(() => {
+    if (row === undefined || column === undefined) return undefined;
+    const frame = requestAnimationFrame(
+      () => element.current && reveal(element.current, { row, column }, rowHeight),
+    );
+    return () => cancelAnimationFrame(frame);
+  }, [element, row, column, rowHeight]);
 
   const startOver = useEffectEvent(() => {
     table.resetCellSelection(true);
