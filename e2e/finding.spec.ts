@@ -55,7 +55,7 @@ test('an owner searches, filters and sorts, and sees what visitors get', async (
 
 test('asking prices are typed down the list, which is remembered', async ({ server, open }) => {
   const { owner, path, items } = await smallShelf(server);
-  const page = await open(owner, path);
+  const page = await open(owner, `${path}?sort=added`);
   await button(page, 'Tiles or list').click();
   await button(page, 'List', 'radio').click();
   await field(page, 'Asking price for Reef King #1').click();

@@ -31,6 +31,7 @@ test('the edits of one item arrive in order, and show while they wait', async ({
   const { page, gateway, stored } = await itemScreen({ server, open });
   gateway.down = true;
   await retitle(page, 'Reef King', 'first');
+  await expect(page).toHaveURL(/\/items\//);
   await page.reload();
   await retitle(page, 'first', 'second');
   await expect(shown(page, '2 unsent changes')).toBeVisible();

@@ -56,6 +56,8 @@ test('the stats show a loss, and chart it by year', async () => {
   answerWith({
     'GET /me/stats': {
       ...tally,
+      spares: 1,
+      comparedPaidCents: { USD: 4000 },
       gainCents: { USD: -1000 },
       itemsWith: { paid: 1, value: 1, both: 1 },
       by: { category: [], condition: [], set: [], year: [{ ...tally, value: '1986' }] },
