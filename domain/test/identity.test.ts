@@ -34,6 +34,8 @@ test.each([
   [{ variant: 'Reverse Holo' }, { variant: 'Normal' }, 'different'],
   [{ variant: 'Reverse Holo' }, { variant: 'Holo' }, 'different'],
   [{ language: 'de' }, { language: 'German' }, 'same'],
+  [{ language: 'de', title: 'Riffkönig' }, { language: 'German' }, 'same'],
+  [{ language: 'de', title: 'Riffkönig', set: 'LTR' }, { language: 'de', set: 'LTR' }, 'different'],
   [{ language: 'Japanese' }, { language: 'English' }, 'different'],
   [{ game: 'MTG' }, { game: 'Magic: The Gathering' }, 'same'],
   [{ game: 'Pokémon TCG' }, { game: 'Magic' }, 'different'],

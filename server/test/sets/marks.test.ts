@@ -45,3 +45,12 @@ test('two items of one piece are duplicates, and the lesser is a spare', async (
   expect(moved.description).toBe(`Moved 1 spare to ${me.shop.name}`);
   expect(idsOf(await me.itemsIn(me.shop))).toEqual([worn.id]);
 });
+
+test('two German copies are duplicates, whichever language their titles are in', async () => {
+  const [me, set] = [await collector(server), newSetName()];
+  const german = card(set, 1, { language: 'German' });
+  const first = await me.add(me.binder, german);
+  const second = await me.add(me.binder, { ...german, title: 'Riffkönig' });
+  await me.add(me.binder, card(set, 1));
+  expect(idsOf(await me.list('/me/items?duplicates=true'))).toEqual(idsOf(second, first));
+});

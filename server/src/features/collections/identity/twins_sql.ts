@@ -1,6 +1,11 @@
 import { CONDITIONS } from '@vitrine/domain/collections/conditions';
 import { sql, type RawBuilder } from 'kysely';
 
+function translated(row: 'items' | 'twin'): RawBuilder<boolean> {
+  const details = sql.ref(`${row}.details`);
+  return sql`may_be_translated(piece_language(${details}), piece_game(${details}), ${sql.ref(`${row}.pieceSet`)})`;
+}
+
 /** Whether the owner has another item, `twin`, that is the same piece as the row of `items`. */
 export function hasTwin(
   ownerId: RawBuilder<unknown> | string,
@@ -16,7 +21,8 @@ export function hasTwin(
     and (twin.piece_set = items.piece_set or same_set(twin.owner_id, twin.piece_set, items.piece_set))`;
   const byNumber = sql`twin.piece_set = items.piece_set and twin.piece_set <> '' and items.piece_number <> ''
     and (names_agree(twin.piece_name, items.piece_name)
-      or title_repeats_set(twin.title, twin.piece_set) or title_repeats_set(items.title, items.piece_set))`;
+      or title_repeats_set(twin.title, twin.piece_set) or title_repeats_set(items.title, items.piece_set)
+      or (${translated('twin')} and ${translated('items')}))`;
   return sql`(${found(byNumber)} or ${found(byName)})`;
 }
 
