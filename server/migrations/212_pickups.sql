@@ -2,7 +2,9 @@ alter table collections add pickups boolean not null default true;
 
 alter table items
   add moved_at timestamptz,
-  add arrived_at timestamptz not null generated always as (coalesce(moved_at, created_at)) stored,
+  -- The last two never count. They are here because an update that touches no generated column makes PostgreSQL 18
+  -- parse every generated column's expression again for each row, and keep them all in memory.
+  add arrived_at timestamptz not null generated always as (coalesce(moved_at, created_at, updated_at, trashed_at)) stored,
   -- Where it was before, so that going back there, as in an Undo, is no news.
   add former_collection_id uuid,
   add former_moved_at timestamptz;
