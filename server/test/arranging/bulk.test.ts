@@ -40,7 +40,12 @@ describe('choosing items', () => {
       .poll(() =>
         socket.received.filter(({ event }) => event === 'bulk:progress').map(({ payload }) => payload),
       )
-      .toEqual([2000, 4000].map((done) => ({ done, total: 4500 })));
+      .toEqual([
+        { done: 2000, total: 4500 },
+        { done: 4000, total: 4500 },
+        // Half of them then rejoin their spares.
+        { done: 2000, total: 2250 },
+      ]);
     expect([await owner.counts(from), await owner.counts(to)]).toEqual([
       [0, 0],
       [4500, 6750],

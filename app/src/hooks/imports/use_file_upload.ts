@@ -1,5 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
+import { announceError } from '@/hooks/feedback';
+import { useOnScreen } from '@/hooks/use_on_screen';
 import { chooseDocument } from '@/services/device/document_source';
 
 export interface Chosen {
@@ -17,6 +19,7 @@ export interface FileUpload<Result> {
 /** Opens the picker, and hands the file to `send`, which goes on if the screen is left. */
 export function useFileUpload<Result>(send: (chosen: Chosen) => Promise<Result>): FileUpload<Result> {
   const [sent, setSent] = useState<number | null>(null);
+  const onScreen = useOnScreen();
   const upload = useMutation({
     async mutationFn() {
       const file = await chooseDocument();
@@ -24,6 +27,7 @@ export function useFileUpload<Result>(send: (chosen: Chosen) => Promise<Result>)
       setSent(0);
       return send({ file, onProgress: setSent });
     },
+    onError: (error) => onScreen.current || announceError(error),
     onSettled: () => setSent(null),
   });
   return { upload, sent };

@@ -17,8 +17,10 @@ import { useEffect } from 'react';
 import { announce, announceError, feelSaved } from '@/hooks/feedback';
 import { queryKeyOf, useApiPages, useApiQuery, useRefresh, type PagedQuery } from '@/hooks/use_api';
 import { confirm } from '@/hooks/use_confirm';
+import { useOnScreen } from '@/hooks/use_on_screen';
 import { call } from '@/services/api/http';
 import { isRefusal } from '@/utils/request_error';
+import { withReadingNote } from './reading_note';
 import { undoEffects } from './undo_wording';
 import { useFileUpload, type FileUpload } from './use_file_upload';
 
@@ -73,16 +75,20 @@ export function useImport(id: string): UseQueryResult<Import> {
 
 export function useUploadImport(collectionId?: string): FileUpload<Import> {
   const show = useShow();
+  const onScreen = useOnScreen();
   return useFileUpload(async ({ file, onProgress }) => {
     if (file.bytes > IMPORT_LIMITS.sheetBytes && !/\.zip$/i.test(file.name))
       throw new Error(
         `The sheet is larger than ${IMPORT_LIMITS.sheetBytes / 2 ** 20} MB. Split it, and import each part.`,
       );
-    const proposal = await call(importRoutes.upload, {}, { file, onProgress });
+    const proposal = await withReadingNote(call(importRoutes.upload, {}, { file, onProgress }));
     const result = collectionId
-      ? await call(importRoutes.preview, { params: { id: proposal.id }, body: { collectionId } })
+      ? await withReadingNote(
+          call(importRoutes.preview, { params: { id: proposal.id }, body: { collectionId } }),
+        )
       : proposal;
     show(result);
+    if (!onScreen.current) announce(`${result.fileName} is read, and waits under Recent imports`);
     return result;
   });
 }
@@ -92,10 +98,12 @@ export function useImportStep(
   step: 'preview' | 'run',
   id: string,
 ): UseMutationResult<Import, Error, ImportChoices> {
+  const onScreen = useOnScreen();
   return useMutation({
     scope: { id: `import/${id}` },
-    mutationFn: (body: ImportChoices) => call(importRoutes[step], { params: { id }, body }),
+    mutationFn: (body: ImportChoices) => withReadingNote(call(importRoutes[step], { params: { id }, body })),
     onSuccess: useShow(),
+    onError: (error) => onScreen.current || announceError(error),
   });
 }
 

@@ -1,5 +1,6 @@
 import type { ErrorBody } from '@vitrine/domain/core/common';
 import { ApiError } from '#platform/http/errors.ts';
+import { countInto, type Headway } from './headway.ts';
 import { readChecklistFile } from './lists/checklist_file.ts';
 import { readWantsFile } from './lists/wants_file.ts';
 import { planFile } from './planning/plan_task.ts';
@@ -10,7 +11,14 @@ export type Jobs = typeof JOBS;
 /** An error's class does not survive the way out of a thread, so a refusal travels as data. */
 export type Outcome = { result: unknown } | { status: number; refusal: ErrorBody };
 
-export default async function work({ job, task }: { job: keyof Jobs; task: never }): Promise<Outcome> {
+interface Order {
+  job: keyof Jobs;
+  task: never;
+  headway: Headway;
+}
+
+export default async function work({ job, task, headway }: Order): Promise<Outcome> {
+  countInto(headway);
   try {
     return { result: await JOBS[job](task) };
   } catch (error) {

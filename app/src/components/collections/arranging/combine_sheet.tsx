@@ -20,7 +20,7 @@ export function CombineSheet({ id, onClose }: { id: string; onClose(): void }): 
   const announceOutcome = useAnnounceOutcome();
 
   async function start(): Promise<void> {
-    if (await announceOutcome(combine.mutateAsync({ params: { id } }))) onClose();
+    if (await announceOutcome(combine.mutateAsync({ params: { id } }), 'Combining')) onClose();
   }
 
   function content({ items, into, groups }: CombinePreview): ReactNode {

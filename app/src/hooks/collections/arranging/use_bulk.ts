@@ -9,9 +9,9 @@ import {
   type UndoResult,
 } from '@vitrine/domain/collections/bulk';
 import { countOf, formatCount } from '@vitrine/domain/core/wording';
-import { useEffect, useRef } from 'react';
 import { announce, announceError, announceSaved, announceWork } from '@/hooks/feedback';
 import { useApiMutation } from '@/hooks/use_api';
+import { useOnScreen } from '@/hooks/use_on_screen';
 import { call } from '@/services/api/http';
 import { listen } from '@/services/api/socket';
 import { sendQueuedEditsFirst } from '../adding/queue';
@@ -48,13 +48,13 @@ export function useAnnounceDone(): (result: BulkResult) => void {
 }
 
 /** In a note, which stays in sight on whichever screen comes next. Returns what ends it. */
-function followProgress(): () => void {
+function followProgress(doing = 'Changing'): () => void {
   let message = 'Working on your change…';
   let endNote: (() => void) | undefined;
   const show = (): void => void (endNote = announceWork(message));
   const timer = setTimeout(show, QUICK_MS);
   const stopListening = listen(bulkProgressed, ({ done, total }) => {
-    message = `Changing ${formatCount(done)} of ${countOf(total, 'item')}…`;
+    message = `${doing} ${formatCount(done)} of ${countOf(total, 'item')}…`;
     if (endNote) show();
   });
   return () => {
@@ -65,15 +65,11 @@ function followProgress(): () => void {
 }
 
 /** Resolves to whether the action succeeded. A failure is the caller's to show, unless it was closed meanwhile. */
-export function useAnnounceOutcome(): (action: Promise<BulkResult>) => Promise<boolean> {
+export function useAnnounceOutcome(): (action: Promise<BulkResult>, doing?: string) => Promise<boolean> {
   const announceDone = useAnnounceDone();
-  const onScreen = useRef(false);
-  useEffect(() => {
-    onScreen.current = true;
-    return () => void (onScreen.current = false);
-  }, []);
-  return (action) =>
-    action.finally(followProgress()).then(
+  const onScreen = useOnScreen();
+  return (action, doing) =>
+    action.finally(followProgress(doing)).then(
       (result) => {
         announceDone(result);
         return true;
@@ -98,7 +94,10 @@ export function useBulk(onDone: () => void): Bulk {
   const request = useApiMutation(bulkRoutes.apply, undefined, sendQueuedEditsFirst);
   const announceOutcome = useAnnounceOutcome();
   const send = (body: NonNullable<typeof request.variables>['body']): void =>
-    void announceOutcome(request.mutateAsync({ body })).then((done) => done && onDone());
+    void announceOutcome(
+      request.mutateAsync({ body }),
+      body.action === 'erase' ? 'Deleting' : undefined,
+    ).then((done) => done && onDone());
   return {
     apply: send,
     busy: request.isPending,

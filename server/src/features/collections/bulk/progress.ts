@@ -1,17 +1,20 @@
 import { bulkProgressed } from '@vitrine/domain/collections/bulk';
 import type { Context } from '#platform/context.ts';
 import { emit, userRoom } from '#platform/realtime/realtime.ts';
-import { ownerOfItem } from './rewrite_repository.ts';
 
-/** Tells the items' owner how far a long change has got. It promises nothing, so it does not wait for the commit. */
-export async function reportProgress(
+/** Between batches, tells the owner how far it has got. That promises nothing, so it does not wait for the commit. */
+export async function workThrough<Entry>(
   ctx: Context,
-  itemId: string,
-  done: number,
-  total: number,
+  batches: readonly Entry[][],
+  findOwner: () => string | Promise<string>,
+  work: (batch: Entry[]) => Promise<void>,
 ): Promise<void> {
-  await emit(ctx.pending?.outside ?? ctx, userRoom(await ownerOfItem(ctx.db, itemId)), bulkProgressed, {
-    done,
-    total,
-  });
+  const total = batches.reduce((sum, batch) => sum + batch.length, 0);
+  let done = 0;
+  for (const batch of batches) {
+    if (done > 0)
+      await emit(ctx.pending?.outside ?? ctx, userRoom(await findOwner()), bulkProgressed, { done, total });
+    await work(batch);
+    done += batch.length;
+  }
 }

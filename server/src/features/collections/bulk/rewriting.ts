@@ -4,8 +4,8 @@ import type { Context } from '#platform/context.ts';
 import { refuseIfHeld } from '../holds.ts';
 import type { StoredCollection } from '../repository.ts';
 import type { Change, Fact, Facts, ItemWith } from './facts.ts';
-import { reportProgress } from './progress.ts';
-import { readFacts, writeFacts } from './rewrite_repository.ts';
+import { workThrough } from './progress.ts';
+import { ownerOfItem, readFacts, writeFacts } from './rewrite_repository.ts';
 
 /** Large enough to hide the round trips, and small enough that other requests get their turn. */
 const BATCH_SIZE = 2000;
@@ -64,10 +64,10 @@ export async function writeChanges(
   changes: readonly Change[],
   write: typeof writeFacts = writeFacts,
 ): Promise<void> {
-  for (const [at, batch] of inBatches(changes).entries()) {
-    if (at > 0 && changes[0]) await reportProgress(ctx, changes[0].id, at * BATCH_SIZE, changes.length);
-    await write(ctx.db, batch, ctx.clock.now());
-  }
+  const [first] = changes;
+  if (!first) return;
+  const findOwner = (): Promise<string> => ownerOfItem(ctx.db, first.id);
+  await workThrough(ctx, inBatches(changes), findOwner, (batch) => write(ctx.db, batch, ctx.clock.now()));
 }
 
 export async function rewriteItems<Name extends Fact>(

@@ -1,5 +1,6 @@
 import type { Context } from '#platform/context.ts';
 import { defineHook, runHook } from '#platform/hooks.ts';
+import { workThrough } from '../bulk/progress.ts';
 import { deleteItems } from '../bulk/rewrite_repository.ts';
 import { inBatches } from '../bulk/rewriting.ts';
 import * as doomed from './erasing_repository.ts';
@@ -10,7 +11,12 @@ export const erasingItems = defineHook<{ ownerId: string; itemIds: readonly stri
 /** Every way of deleting items for good ends here. It checks no access, and needs the caller's transaction. */
 export async function eraseForGood(ctx: Context, ownerId: string, itemIds: readonly string[]): Promise<void> {
   await runHook(ctx, erasingItems, { ownerId, itemIds });
-  for (const batch of inBatches(itemIds)) await deleteItems(ctx.db, batch);
+  await workThrough(
+    ctx,
+    inBatches(itemIds),
+    () => ownerId,
+    (batch) => deleteItems(ctx.db, batch),
+  );
 }
 
 export async function eraseAll(ctx: Context, items: { id: string; ownerId: string }[]): Promise<number> {

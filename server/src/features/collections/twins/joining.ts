@@ -1,5 +1,6 @@
 import type { Context } from '#platform/context.ts';
 import { runHook } from '#platform/hooks.ts';
+import { workThrough } from '../bulk/progress.ts';
 import { inBatches } from '../bulk/rewriting.ts';
 import { lockItems, selected } from '../bulk/selection_repository.ts';
 import { oldestInTrash } from '../trash/service.ts';
@@ -35,14 +36,19 @@ export async function joinItems(
   joins: Join[],
   actionId: string | null,
 ): Promise<void> {
-  for (const batch of inBatches(joins)) {
-    await writeJoins(ctx.db, batch, { actionId, now: ctx.clock.now(), expiredAt: oldestInTrash(ctx) });
-    await copyValues(
-      ctx.db,
-      batch.map(({ id, itemId }) => ({ fromId: id, toId: itemId })),
-    );
-    await runHook(ctx, itemsJoined, { ownerId, ids: batch.map(({ id }) => id) });
-  }
+  await workThrough(
+    ctx,
+    inBatches(joins),
+    () => ownerId,
+    async (batch) => {
+      await writeJoins(ctx.db, batch, { actionId, now: ctx.clock.now(), expiredAt: oldestInTrash(ctx) });
+      await copyValues(
+        ctx.db,
+        batch.map(({ id, itemId }) => ({ fromId: id, toId: itemId })),
+      );
+      await runHook(ctx, itemsJoined, { ownerId, ids: batch.map(({ id }) => id) });
+    },
+  );
 }
 
 /** Gives back as many pieces as are still there. Resolves to the items that are back. */
@@ -55,9 +61,14 @@ export async function partItems(ctx: Context, ownerId: string, actionId: string)
     taken.set(join.itemId, before + pieces);
     return { ...join, pieces };
   });
-  for (const batch of inBatches(partings)) {
-    await runHook(ctx, itemsParted, { ownerId, ids: batch.map(({ id }) => id) });
-    await writePartings(ctx.db, batch, ctx.clock.now());
-  }
+  await workThrough(
+    ctx,
+    inBatches(partings),
+    () => ownerId,
+    async (batch) => {
+      await runHook(ctx, itemsParted, { ownerId, ids: batch.map(({ id }) => id) });
+      await writePartings(ctx.db, batch, ctx.clock.now());
+    },
+  );
   return partings.map(({ id }) => id);
 }

@@ -1,6 +1,7 @@
 import { IMPORT_LIMITS } from '@vitrine/domain/collections/imports';
 import { formatCount } from '@vitrine/domain/core/wording';
 import { tooLarge, type ApiError } from '#platform/http/errors.ts';
+import { countRowFound } from '../headway.ts';
 import type { CodePage } from './encodings.ts';
 
 export interface Line {
@@ -50,7 +51,9 @@ export class Grid {
     cells.length = cells.findLastIndex(Boolean) + 1;
     if (cells.length > IMPORT_LIMITS.columns)
       throw tooLarge(`Row ${number} has more than ${formatCount(IMPORT_LIMITS.columns)} columns.`);
-    if (cells.length > 0) this.lines.push({ number, cells });
+    if (cells.length === 0) return;
+    this.lines.push({ number, cells });
+    countRowFound();
     if (this.lines.length > this.#maxRows + HEADER_SEARCH_LINES) throw tooManyRows(this.#maxRows);
   }
 

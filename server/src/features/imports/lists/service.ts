@@ -37,7 +37,10 @@ export async function addChecklistFile(
   userId: string,
   file: Upload,
 ): Promise<{ checklists: Checklist[] }> {
-  const sets = await inWorker(ctx, 'readChecklistFile', { uploadPath: file.path, fileName: file.name });
+  const sets = await inWorker(ctx, userId, 'readChecklistFile', {
+    uploadPath: file.path,
+    fileName: file.name,
+  });
   return transaction(ctx, async (ctx) => {
     const checklists = await storeChecklists(ctx, userId, await joinWithEarlier(ctx, userId, sets));
     const [only, another] = checklists;
@@ -49,7 +52,7 @@ export async function addChecklistFile(
 
 export async function addWantsFile(ctx: Context, userId: string, file: Upload): Promise<WantsFromFile> {
   const [largest] = (await listOwnCollections(ctx.db, userId)).toSorted((a, b) => b.itemCount - a.itemCount);
-  const wants = await inWorker(ctx, 'readWantsFile', {
+  const wants = await inWorker(ctx, userId, 'readWantsFile', {
     uploadPath: file.path,
     fileName: file.name,
     marketCurrency: ctx.config.CURRENCY,

@@ -3,6 +3,7 @@ import { countOf } from '@vitrine/domain/core/wording';
 import type { CollectionSeed } from '#features/collections/public.ts';
 import type { Source } from '../files/source.ts';
 import type { ZipSpan } from '../files/zip.ts';
+import { countRowPassed } from '../headway.ts';
 import { tickedSets, type TickedSets } from '../lists/ticked_sets.ts';
 import { listName } from '../reading/list_name.ts';
 import { outlineRow } from '../reading/outline.ts';
@@ -51,6 +52,7 @@ function entriesOf(readings: Reading[], fileName: string, destinations: Destinat
     const sheetName = listName(table.name, fileName);
     tally.rows += table.rows.length;
     for (const row of table.rows) {
+      countRowPassed();
       const outline = outlineRow(row, reading);
       if (typeof outline === 'string') tally.skip(table, row, outline);
       else {
@@ -97,6 +99,7 @@ function planItems(
   const nextId = risingIds();
   let combined = 0;
   for (const entry of entries) {
+    countRowPassed();
     if (matches.has(entry)) continue;
     tally.added++;
     entry.destination.added++;

@@ -65,10 +65,10 @@ export async function planUpload(ctx: Context, ownerId: string, upload: Upload):
   await using existing = scratchFile(ctx);
   await writeFile(existing.path, itemLines(ctx, updatable));
   const task = { ...upload, collections, existingPath: existing.path, marketCurrency: ctx.config.CURRENCY };
-  const first = await inWorker(ctx, 'planFile', task);
+  const first = await inWorker(ctx, ownerId, 'planFile', task);
   // Only a reading of the file shows which checklists it needs.
   const knownSets = await findKnownSets(ctx, ownerId, first.setsSought);
-  const plan = knownSets ? await inWorker(ctx, 'planFile', { ...task, knownSets }) : first;
+  const plan = knownSets ? await inWorker(ctx, ownerId, 'planFile', { ...task, knownSets }) : first;
   const mostlyIn = await collectionWithMostOf(ctx.db, ownerId, plan.sample);
   return { ...plan, preview: { ...plan.preview, mostlyIn } };
 }
