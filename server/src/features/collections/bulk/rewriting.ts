@@ -51,7 +51,8 @@ export async function planRewrite<Name extends Fact>(
       const after = rewrite.next(item);
       const change = after && { id: item.id, before: factsOf(item as Partial<Facts>, after), after };
       if (!change || isDeepStrictEqual(change.before, after)) continue;
-      if (item.heldPieces > 0 && breaksHold(change, rewrite.destinations)) held.push(item);
+      const tooFew = (change.after.quantity ?? Infinity) < item.heldPieces;
+      if (tooFew || (item.heldPieces > 0 && breaksHold(change, rewrite.destinations))) held.push(item);
       else changes.push(change);
     }
   }
