@@ -50,8 +50,10 @@ test('with no signal, one’s own items are searched, sorted and filtered as eve
   const page = await open(owner, '', { serviceWorkers: 'allow' });
   await page.waitForResponse(/\/me\/items\/copy\?cursor/);
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null, null, { timeout: 60_000 });
-  await button(page, 'Create').click();
   await page.context().setOffline(true);
+  await button(page, 'Profile', 'link').click();
+  await expect(button(page, 'Search all my items')).toBeVisible();
+  await button(page, 'Create').click();
   await button(page, 'Do I own this?').click();
   await field(page, 'Name, set or #number').fill('grandam');
   await button(page, 'Search my items').click();
