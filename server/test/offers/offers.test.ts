@@ -239,3 +239,15 @@ test('a listing that a deal took over returns at the price set meanwhile, and th
   await server.advance(3 * DAY);
   expect((await readItem(mara, owl)).listing).toMatchObject({ id: owl.listingId, priceCents: 5000 });
 });
+
+test('neither a bulk edit nor its Undo takes a quantity below what a deal holds', async () => {
+  const { mara, moth, offer } = await traders(server);
+  const setTo = (quantity) =>
+    mara.post('/items/bulk', { ids: [moth.itemId], action: 'edit', changes: { quantity } });
+  const { undoId } = await ok(setTo(5));
+  await ok(answer(mara, await ok(offer({ get: [{ ...moth, quantity: 4 }] })), 'accept'));
+  const refused = { status: 409, body: { code: 'held_by_listing' } };
+  expect(await setTo(3)).toMatchObject(refused);
+  expect(await mara.post(`/me/bulk-actions/${undoId}/undo`)).toMatchObject(refused);
+  await ok(setTo(4));
+});
