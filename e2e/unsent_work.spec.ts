@@ -1,10 +1,16 @@
 import sharp from 'sharp';
 import { button, drawArtwork, expect, field, ok, pickFiles, shown, test } from './support/fixtures.ts';
 
-async function itemScreen({ server, open }, fields = {}) {
+async function itemScreen({ server, open }) {
   const owner = await server.signUp();
   const collection = await owner.addCollection({ mode: 'for_sale' });
-  const item = await owner.addItem(collection.id, { title: 'Reef King', ...fields });
+  const upright = await sharp(await drawArtwork(1))
+    .resize(300, 420)
+    .toBuffer();
+  const item = await owner.addItem(collection.id, {
+    title: 'Reef King',
+    photoUrls: [await owner.addPhoto(upright)],
+  });
   const page = await open(owner, `items/${item.id}`);
   const gateway = { down: false };
   await page.route(`**/items/${item.id}`, (route) =>
