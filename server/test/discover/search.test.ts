@@ -30,7 +30,7 @@ const COMIC = ['items: Night Wing Tales #001', 'listings: Night Wing Tales #001'
 const CHARIZARD = ['items: Pokémon Charizard'];
 
 async function addCrowd() {
-  const crowd = await server.signUp('crowd');
+  const crowd = await server.signUp('crowd', { interests: ['toys', 'games', 'other'] });
   const bulk = await crowd.addCollection({ name: 'Bulk', visibility: 'private' });
   const numbers = 'from generate_series(1, 2100) n';
   await server.sql(
@@ -73,7 +73,7 @@ describe.each([
     [{ q: 'night wing #2' }, []],
     [{ q: 'night', category: 'toys' }, []],
     [{ q: 'night', mode: 'display_only' }, []],
-    [{ category: 'comics' }, ['people: ink_ray', 'collections: Copper Age keys', ...COMIC]],
+    [{ category: 'comics' }, ['people: ink_ray', 'people: viewer', 'collections: Copper Age keys', ...COMIC]],
     [{ mode: 'for_sale' }, ['collections: Copper Age keys', ...COMIC]],
     [{ type: 'buy_now', minCents: 4200, maxCents: 4200 }, [COMIC[1]]],
     [{ q: 'night', type: 'auction' }, []],
