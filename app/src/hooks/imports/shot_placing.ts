@@ -48,7 +48,11 @@ export function withReading(
     sure: suggestions[0]?.sure ?? false,
     rows: [best, ...others].flat(),
   };
-  const hasRival = others.flat().some((row) => !best.some(({ id }) => id === row.id));
+  // A row that has its photo is a rival too, since a page may be scanned twice.
+  const hasRival = suggestions
+    .slice(1)
+    .flatMap(({ copies }) => copies)
+    .some(({ item }) => item.collectionId === collectionId && !best.some(({ id }) => id === item.id));
   return {
     ...shot,
     read,
