@@ -22,8 +22,6 @@ export async function migrate(db: Db, only?: string[]): Promise<void> {
   const { error, results } = await new Migrator({
     db: db.withoutPlugins(),
     provider: { getMigrations: async () => migrationsOf(only ?? (await migrationNames())) },
-    // Files are numbered by area, so a new one may sort before those already applied.
-    allowUnorderedMigrations: true,
   }).migrateToLatest();
   if (!error) return;
   const failed = results?.find((result) => result.status === 'Error')?.migrationName;
