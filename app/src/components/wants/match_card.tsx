@@ -123,6 +123,6 @@ const useStyles = createStyles((colors) => ({
   card: { marginBottom: space.md, padding: space.md, borderWidth: BORDER, borderColor: colors.line },
   person: { minHeight: TOUCH_TARGET },
   handle: { flex: 1 },
-  record: { marginTop: -space.xs, marginBottom: -space.md },
+  record: { marginBottom: -space.xs },
   piece: { width: PIECE_WIDTH, gap: BORDER },
 }));
