@@ -72,7 +72,10 @@ function numberEvidence(
   if (read === number) return { number: CONFIRMS, total: ofTotal };
   const slips = total ? slipsInFooter(number, total, clues.footer) : Infinity;
   if (!read || slips === 0) return { number: [CONFIRMS, CONFIRMS, 2][slips] ?? 0, total: 0 };
-  return { number: slips <= 2 ? -slips / 2 : -3, total: slips <= 1 ? ofTotal : Math.min(0, ofTotal) };
+  // Namesakes are often neighbours, and only a checklist can show that the number which was read is not one.
+  const mayBeMisread = slips <= 2 && (printing.setKeys !== undefined || read.length !== number.length);
+  if (!mayBeMisread) return { number: -3, total: Math.min(0, ofTotal) };
+  return { number: -slips / 2, total: slips <= 1 ? ofTotal : Math.min(0, ofTotal) };
 }
 
 function setEvidence({ code }: Printing, { set, category }: Identity, clues: Clues): number {
