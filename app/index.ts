@@ -1,4 +1,3 @@
-import { registerRootComponent } from 'expo';
-import { Root } from '@/app/root';
+import { launch } from '@/app/launch';
 
-registerRootComponent(Root);
+launch();

@@ -1,7 +1,8 @@
-const numbers = new Intl.NumberFormat('en-US');
+/** Made on first use: the first formatter loads the locale's data, which would hold up the app's start. */
+let numbers: Intl.NumberFormat | undefined;
 
 export function formatCount(count: number): string {
-  return numbers.format(count);
+  return (numbers ??= new Intl.NumberFormat('en-US')).format(count);
 }
 
 /** "1 item", "1,204 items". */
