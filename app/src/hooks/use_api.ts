@@ -15,6 +15,7 @@ import {
 import type { Page } from '@vitrine/domain/core/common';
 import type { Route, RouteInput, RouteOutput } from '@vitrine/domain/core/route';
 import { useRef } from 'react';
+import { earlyReply } from '@/services/api/early_replies';
 import { call } from '@/services/api/http';
 import { randomKey } from '@/services/api/ids';
 import { isRefusal } from '@/utils/request_error';
@@ -98,6 +99,12 @@ export function useApiPages<R extends Route>(
   return useInfiniteQuery({
     ...pagesOf(route, input),
     select: allEntries<EntryOf<R>>,
+    // An early page is drawn at once. It counts as stale, so that it still goes the way that stores it.
+    initialData() {
+      const page = input && (earlyReply(route, input) as Page<EntryOf<R>> | undefined);
+      return page ? { pages: [page], pageParams: [undefined] } : undefined;
+    },
+    initialDataUpdatedAt: 0,
     ...(readOptions(options) as object),
   });
 }

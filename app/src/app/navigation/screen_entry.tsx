@@ -4,6 +4,7 @@ import { CrashGuard } from '@/components/ui/feedback/crash_guard';
 import { LayerHost } from '@/components/ui/overlays/layer';
 import { Frame } from '@/components/ui/layout/screen';
 import { Skeleton } from '@/components/ui/feedback/skeleton';
+import { endStartup } from '@/hooks/startup';
 import type { ScreenParams, ScreenProps } from '@/types/screen_params';
 
 export interface ScreenEntry {
@@ -40,6 +41,8 @@ export function lazyScreen<Props extends object>(
     const Content = useCode((code) => code.Content);
     const [failure, setFailure] = useState<Error>();
     useEffect(() => void fetchCode().catch(setFailure), []);
+    // Unlike Home, these screens may depend on the queues and the socket.
+    useEffect(endStartup, []);
     if (failure) throw failure;
     return Content ? <Content {...props} /> : waiting;
   }

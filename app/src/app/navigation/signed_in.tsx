@@ -1,12 +1,12 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { inGoodStanding, type Me } from '@vitrine/domain/core/accounts';
-import { Suspense, type ReactNode } from 'react';
-import { useConnection } from '@/hooks/accounts/use_connection';
+import type { ReactNode } from 'react';
 import { useMe } from '@/hooks/accounts/use_session';
 import { useTheme } from '@/theme/use_theme';
 import type { StackParams } from '@/types/screen_params';
 import { appAreas } from './areas';
+import { Backgrounds } from './backgrounds';
 import { links } from './links';
 import { lazyScreen } from './screen_entry';
 import { Tabs } from './tabs';
@@ -25,7 +25,6 @@ function mayOpen(me: Me, name: keyof StackParams): boolean {
 }
 
 export function SignedIn(): ReactNode {
-  useConnection();
   const me = useMe();
   const { scheme, colors } = useTheme();
   const theme = {
@@ -44,14 +43,7 @@ export function SignedIn(): ReactNode {
             <Stack.Screen key={name} name={name} component={component} />
           ))}
       </Stack.Navigator>
-      {appAreas.map(
-        ({ Background }, index) =>
-          Background && (
-            <Suspense key={index}>
-              <Background />
-            </Suspense>
-          ),
-      )}
+      <Backgrounds />
     </NavigationContainer>
   );
 }

@@ -1,6 +1,7 @@
 import { accountRoutes, Me } from '@vitrine/domain/core/accounts';
 import { create } from 'zustand';
 import { deviceStore } from '@/services/storage/device_store';
+import { earlyReply } from '@/services/api/early_replies';
 import { call, setHttpSession } from '@/services/api/http';
 import { loadToken, saveToken } from '@/services/storage/token_storage';
 import { isRefusal } from '@/utils/request_error';
@@ -60,9 +61,13 @@ export async function refreshMe(): Promise<boolean> {
   }
 }
 
+async function storedUser(): Promise<Me | undefined> {
+  return Me.safeParse(JSON.parse((await deviceStore.getItem(USER_KEY)) ?? 'null')).data;
+}
+
 export async function restoreSession(): Promise<void> {
-  const [token, stored] = await Promise.all([loadToken(), deviceStore.getItem(USER_KEY)]);
-  const user = token ? Me.safeParse(JSON.parse(stored ?? 'null')).data : undefined;
+  const token = await loadToken();
+  const user = token ? (earlyReply(accountRoutes.me, {}) ?? (await storedUser())) : undefined;
   adoptToken(token);
   if (user) setMe(user);
   const answered = !token || user || (await refreshMe());

@@ -4,6 +4,7 @@ import axios, { isAxiosError, isCancel, type AxiosProgressEvent } from 'axios';
 import type { LocalFile } from '@/types/local_file';
 import { movingDeadline } from '@/utils/moving_deadline';
 import { RequestError, unreachable } from '@/utils/request_error';
+import { takeEarlyReply } from './early_replies';
 import { fileForm } from './form_file';
 import { serverAddress } from './server_address';
 
@@ -58,6 +59,8 @@ export async function call<R extends Route>(
   input: RouteInput<R>,
   options: CallOptions = {},
 ): Promise<RouteOutput<R>> {
+  const early = takeEarlyReply(route, input);
+  if (early) return early;
   const { params, query, body } = input as {
     params?: Record<string, unknown>;
     query?: object;
