@@ -87,3 +87,18 @@ test('set and number are enough for a piece that is not in English, but for a ba
   await seller.add(seller.shop, translated(list.name, 6, { language: 'German' }));
   expect(await me.list('/wants/matches')).toMatchObject([{ count: 1 }]);
 });
+
+test('a piece for sale with no number meets the want that has its name, and no other', async () => {
+  const [wanter, seller] = [await collector(server), await collector(server)];
+  const set = await wanter.makeList();
+  await ok(wanter.post(`/checklists/${set.id}/want-missing`));
+  const unnumbered = { ...card(set.name, 2), details: { set: set.name } };
+  const piece = await seller.add(seller.shop, unnumbered);
+  await seller.add(seller.shop, { ...unnumbered, title: 'Stray Imp' });
+  await seller.add(seller.shop, { ...card(set.name, 3), details: { set: 'Another set' } });
+
+  const [match] = await wanter.list(`/wants/matches?userId=${seller.id}`);
+  expect(match.picks.map(({ itemId }) => itemId)).toEqual([piece.id]);
+  const forSale = (await wanter.entries(set)).filter((entry) => entry.forSale);
+  expect(forSale.map(({ number }) => number)).toEqual(['2']);
+});

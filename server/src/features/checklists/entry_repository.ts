@@ -72,15 +72,17 @@ export function offersOfLine({ scope, variants = true }: Sheet): RawBuilder<unkn
   return offersOf(scope.viewerId, 'entry', 'list', fits);
 }
 
-/** The viewer's open want that a line's `entry` would meet. */
+/** The viewer's open want that a line's `entry` would meet. It starts from the key, whatever the statistics say. */
 function wantOfLine({ scope, variants = true }: Sheet): RawBuilder<string | null> {
-  return sql`(select wants.id from want_keys join wants on wants.id = want_keys.want_id
+  return sql`(select want.id from want_keys, lateral (
+      select wants.id from wants where wants.id = want_keys.want_id
+        and (wants.closed_at is null) is true and wants.category = list.category and wants.set_keys && list.set_keys
+        and coalesce(wants.piece_year = coalesce(entry.year, list.piece_year), true) and want_names(wants, entry.piece_name)
+        and (wants.piece_variant = entry.piece_variant or ${!variants}
+          or (wants.piece_variant = '' and entry.piece_variant <> all(wants.other_variants))) offset 0
+    ) want
     where want_keys.user_id = ${scope.viewerId} and want_keys.key = any(array(
-        select want_key(set_key, entry.piece_number, entry.piece_name) from unnest(list.set_keys) set_key))
-      and wants.closed_at is null and wants.category = list.category and wants.set_keys && list.set_keys
-      and coalesce(wants.piece_year = coalesce(entry.year, list.piece_year), true) and want_names(wants, entry.piece_name)
-      and (wants.piece_variant = entry.piece_variant or ${!variants}
-        or (wants.piece_variant = '' and entry.piece_variant <> all(wants.other_variants)))
+      select want_key(set_key, entry.piece_number, entry.piece_name) from unnest(list.set_keys) set_key))
     limit 1)`;
 }
 

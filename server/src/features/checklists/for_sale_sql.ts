@@ -27,12 +27,14 @@ export function offersOf(
 ): RawBuilder<unknown> {
   const [keys, number] = [sql.ref(`${set}.setKeys`), sql.ref(`${piece}.pieceNumber`)];
   const numbered = sql`(${keys} <> '{}' and ${number} <> '')`;
+  const named = sql`items.piece_name = ${sql.ref(`${piece}.pieceName`)}`;
   const found = (byIndex: RawBuilder<unknown>): RawBuilder<unknown> => sql`(
     select items.id as item_id, items.owner_id as seller_id, ${salePrice} as cents,
       case when listing.type = 'buy_now' then listing.id end as buy_now_id
     from items ${joinListing}
     where ${byIndex} and items.owner_id is distinct from ${viewerId} and ${fits} and ${onSaleTo(viewerId)} offset 0)`;
   return sql`
-    ${found(sql`${numbered} and items.piece_set = any(${keys}) and items.piece_set <> '' and items.piece_number = any(array[${number}, ''])`)}
-    union all ${found(sql`not ${numbered} and items.piece_name = ${sql.ref(`${piece}.pieceName`)}`)}`;
+    ${found(sql`${numbered} and items.piece_set = any(${keys}) and items.piece_set <> '' and items.piece_number = ${number}`)}
+    union all ${found(sql`${numbered} and ${sql.ref(`${piece}.byName`)} and ${named} and items.piece_number = ''`)}
+    union all ${found(sql`not ${numbered} and ${named}`)}`;
 }
