@@ -176,3 +176,21 @@ test('a collection gives the entries of each set in it, each piece once', async 
     withVariants: { owned: 3, total: 3 },
   });
 });
+
+test('an entry that came out in a later year than its set is filled by a card of that year', async () => {
+  const owner = await collector(server);
+  const entries = [
+    { number: '1', name: 'Reef King' },
+    { number: '2', name: 'Dune Golem', year: 2003 },
+    { number: '3', name: 'Ash Warden' },
+  ];
+  const set = await owner.makeList({ name: '2001 Harbour', entries });
+  for (const [number, year] of [
+    [1, 2001],
+    [2, 2003],
+    [3, 2002],
+  ])
+    await owner.add(owner.binder, { ...card('Harbour', number), year });
+
+  expect(await owner.progress(set)).toBe('2 of 3');
+});

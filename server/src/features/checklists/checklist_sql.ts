@@ -64,10 +64,14 @@ export function shelvesOf(scope: Scope, ownerId: Person): RawBuilder<string[]> {
   return sql`array(select id from collections where owner_id = ${ownerId} and ${collectionVisible(scope)})`;
 }
 
+/** `set_fits` implies it. It spares the cards of every other year's "Topps" their look-up. */
+const ofListedYear = sql`(coalesce(items.year = list.piece_year, true) or list.category = 'comics' or strpos(items.piece_set, '@') > 0
+  or items.year = any(array(select distinct year from checklist_entries where checklist_id = list.id)))`;
+
 /** The rest of a query after its `from`: a collector's `items` on these shelves, and the entries of `list` that they fill. */
 export function heldInList(ownerId: Person, shelves: Expression<unknown>): RawBuilder<unknown> {
   // The shelves are tested as a value, so that the set's index is the only way in, whatever the statistics say.
   return sql`items, ${entriesOfItem}
     where items.piece_set = any(list.set_keys) and items.piece_set <> '' and items.owner_id = ${ownerId} and ${itemInStock}
-      and (items.collection_id = any(${shelves})) is true`;
+      and (items.collection_id = any(${shelves})) is true and ${ofListedYear}`;
 }

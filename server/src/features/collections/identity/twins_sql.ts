@@ -19,7 +19,9 @@ export function hasTwin(
       and (select trashed_at is null from collections home where home.id = twin.collection_id) and ${also} offset 0)`;
   const byName = sql`twin.piece_name = items.piece_name
     and (twin.piece_set = items.piece_set or same_set(twin.owner_id, twin.piece_set, items.piece_set))`;
-  const byNumber = sql`twin.piece_set = items.piece_set and twin.piece_set <> '' and items.piece_number <> ''
+  // `same_printing` implies it, at far more cost. It rules out card 1 of every other year's "Topps".
+  const nearInYear = sql`(abs(twin.year - items.year) > 1 and strpos(items.piece_set, '@') = 0) is not true`;
+  const byNumber = sql`twin.piece_set = items.piece_set and twin.piece_set <> '' and items.piece_number <> '' and ${nearInYear}
     and (names_agree(twin.piece_name, items.piece_name)
       or title_repeats_set(twin.title, twin.piece_set) or title_repeats_set(items.title, items.piece_set)
       or (${translated('twin')} and ${translated('items')}))`;
