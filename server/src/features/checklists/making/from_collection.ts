@@ -4,6 +4,7 @@ import { groupOf, numberOf } from '@vitrine/domain/collections/item_fields';
 import type { Category } from '@vitrine/domain/core/categories';
 import { requireOwnCollection } from '#features/collections/public.ts';
 import type { Context } from '#platform/context.ts';
+import { flatMapYielding } from '#platform/work/yielding.ts';
 import { listPiecesIn } from './repository.ts';
 
 function entryOf(piece: Described): StatedEntry {
@@ -27,14 +28,13 @@ export async function setsInCollection(
   await requireOwnCollection(ctx, ownerId, collectionId);
   const pieces = await listPiecesIn(ctx.db, collectionId);
   for (const { details } of pieces) delete details.language;
-  const sets = [...Map.groupBy(pieces, ({ category, pieceSet }) => `${category} ${pieceSet}`).values()];
-  return sets
-    .flatMap((members) =>
-      members.slice(0, 1).map(({ details, category }) => ({
-        name: groupOf(details) ?? '',
-        category,
-        entries: groupByPiece(members).flatMap((copies) => copies.slice(0, 1).map(entryOf)),
-      })),
-    )
-    .sort((a, b) => b.entries.length - a.entries.length);
+  const bySet = Map.groupBy(pieces, ({ category, pieceSet }) => `${category} ${pieceSet}`);
+  const sets = await flatMapYielding(bySet.values(), (members) =>
+    members.slice(0, 1).map(({ details, category }) => ({
+      name: groupOf(details) ?? '',
+      category,
+      entries: groupByPiece(members).flatMap((copies) => copies.slice(0, 1).map(entryOf)),
+    })),
+  );
+  return sets.sort((a, b) => b.entries.length - a.entries.length);
 }

@@ -26,7 +26,7 @@ export async function lockLookalikes(
 export async function findRejoins(ctx: Context, ownerId: string, moved: { id: string }[]): Promise<Join[]> {
   const ids = moved.map(({ id }) => id);
   const kin = await lockLookalikes(ctx, ownerId, () => lookalikesOfKin(ctx.db, ids));
-  return pairTwins(kin, new Set(ids)).flatMap(({ joins }) => joins);
+  return (await pairTwins(kin, new Set(ids))).flatMap(({ joins }) => joins);
 }
 
 /** With the id of an action, its Undo parts them again. */

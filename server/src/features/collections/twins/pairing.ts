@@ -1,6 +1,7 @@
 import { groupByPiece } from '@vitrine/domain/collections/identity';
 import { DETAIL_KEYS, type DetailKey } from '@vitrine/domain/collections/item_fields';
 import { ITEM_LIMITS } from '@vitrine/domain/collections/items';
+import { flatMapYielding } from '#platform/work/yielding.ts';
 import type { Lookalike } from './repository.ts';
 import type { Join } from './tables.ts';
 
@@ -50,22 +51,27 @@ function absorb(survivor: Lookalike, item: Lookalike): Join | undefined {
 /** How many items that could not be joined are still tried as a home for the next. */
 const OPEN_HOMES = 20;
 
+function joinCopies(items: Lookalike[]): Twins[] {
+  const homes: Twins[] = [];
+  for (const item of items) {
+    const isTaken = homes.slice(-OPEN_HOMES).some(({ survivor, joins }) => {
+      const join = absorb(survivor, item);
+      return join && joins.push(join);
+    });
+    if (!isTaken) homes.push({ survivor: item, joins: [] });
+  }
+  return homes.filter(({ joins }) => joins.length > 0);
+}
+
 /** Of twins, the one that survives is held, or else has not just arrived, or else is the oldest. */
-export function pairTwins(lookalikes: Lookalike[], arrivals: ReadonlySet<string> = new Set()): Twins[] {
+export function pairTwins(
+  lookalikes: Lookalike[],
+  arrivals: ReadonlySet<string> = new Set(),
+): Promise<Twins[]> {
   const rank = (item: Lookalike): number => (item.heldPieces > 0 ? 0 : arrivals.has(item.id) ? 2 : 1);
   const alike = Map.groupBy(
     lookalikes.toSorted((a, b) => rank(a) - rank(b)),
     ({ groupId, details }) => JSON.stringify([groupId, OTHER_DETAILS.map((key) => details[key])]),
   );
-  return [...alike.values()].flatMap(groupByPiece).flatMap((items) => {
-    const homes: Twins[] = [];
-    for (const item of items) {
-      const isTaken = homes.slice(-OPEN_HOMES).some(({ survivor, joins }) => {
-        const join = absorb(survivor, item);
-        return join && joins.push(join);
-      });
-      if (!isTaken) homes.push({ survivor: item, joins: [] });
-    }
-    return homes.filter(({ joins }) => joins.length > 0);
-  });
+  return flatMapYielding(alike.values(), (items) => groupByPiece(items).flatMap(joinCopies));
 }

@@ -21,7 +21,7 @@ export async function previewCombining(
   collectionId: string,
 ): Promise<CombinePreview> {
   await requireOwnCollection(ctx, ownerId, collectionId);
-  const groups = pairTwins(await lookalikesIn(ctx.db, collectionId));
+  const groups = await pairTwins(await lookalikesIn(ctx.db, collectionId));
   return {
     items: itemsIn(groups),
     into: groups.length,
@@ -41,7 +41,9 @@ export function combineItems(ctx: Context, ownerId: string, collectionId: string
   return transaction(ctx, async (ctx) => {
     await waitForTurn(ctx.db, ownerId);
     const { name } = await requireOwnCollection(ctx, ownerId, collectionId);
-    const groups = pairTwins(await lockLookalikes(ctx, ownerId, () => lookalikesIn(ctx.db, collectionId)));
+    const groups = await pairTwins(
+      await lockLookalikes(ctx, ownerId, () => lookalikesIn(ctx.db, collectionId)),
+    );
     return record(ctx, ownerId, {
       description: `Combined ${countOf(itemsIn(groups), 'item')} into ${formatCount(groups.length)} in ${name}`,
       changes: [],
