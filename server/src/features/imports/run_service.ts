@@ -12,6 +12,7 @@ import type { Batch } from './planning/plan_file.ts';
 import { leaseDueImport, lockProgress, updateImport, type ProgressRow } from './repository.ts';
 import type { StoredPlan } from './tables.ts';
 import { awaitTurn, holdTurn } from './turns_repository.ts';
+import { countAdded } from './undo_repository.ts';
 import { completeAdditions, writeChanges } from './writing.ts';
 
 /** A batch that outlasts it may be tried twice, and still commits once. */
@@ -117,7 +118,8 @@ async function applyBatches(ctx: Context, run: ProgressRow, plan: StoredPlan): P
   // The last round takes at most a third, so that statistics which are drawn beside it see most of the items.
   const count = Math.max(1, Math.min(width, left * 3 <= plan.batchEnds.length ? left : left - 1));
   // Before the import shows as done, which is when its owner opens the collection.
-  const beforeDone = count >= left && run.imported >= MANY_ITEMS ? refreshItemStatistics(ctx.db) : undefined;
+  const needsStatistics = count >= left && (await countAdded(ctx.db, run.id)) >= MANY_ITEMS;
+  const beforeDone = needsStatistics ? refreshItemStatistics(ctx.db) : undefined;
   const held = Array.from({ length: count }, () => Promise.withResolvers<void>());
   const batches = held.map(({ resolve: onHeld, reject }, step) =>
     applyBatch(ctx, { ...run, batchesDone: run.batchesDone + step }, plan, {

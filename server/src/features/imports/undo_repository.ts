@@ -81,3 +81,12 @@ export async function describeStays(db: Db, stays: Stay[]): Promise<Staying> {
     where ${IN_USE} order by visibility = 'private', items.id limit ${SHOWN_STAYS}`.execute(db);
   return { count: rows[0]?.count ?? 0, items: rows };
 }
+
+export async function countAdded(db: Db, importId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom('importBatches')
+    .select(sql<number>`coalesce(sum(cardinality(added_ids)), 0)`.as('count'))
+    .where('importId', '=', importId)
+    .executeTakeFirstOrThrow();
+  return count;
+}

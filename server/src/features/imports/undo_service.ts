@@ -28,7 +28,7 @@ import * as records from './undo_repository.ts';
 
 interface Undoing {
   trashed: { id: string; edited: boolean }[];
-  reverts: { change: records.StoredChange; facts: IdentifiedFacts }[];
+  reverts: { change: records.StoredChange; before: ItemFacts; after: IdentifiedFacts }[];
   /** With those whose only change was a value in their history. */
   revertedIds: string[];
   stays: Stay[];
@@ -69,7 +69,7 @@ async function planUndo(ctx: Context, ownerId: string, id: string): Promise<Undo
       }
       revertedIds.push(item.id);
       if (!isDeepStrictEqual(facts, pick(item, ITEM_FACTS)))
-        reverts.push({ change, facts: { ...facts, id: item.id } });
+        reverts.push({ change, before: item, after: { ...facts, id: item.id } });
     }
   }
   return { trashed, reverts, revertedIds, stays: [...stays].map(([id, reason]) => ({ id, reason })) };
@@ -120,11 +120,7 @@ export function undoImport(ctx: Context, ownerId: string, id: string): Promise<I
         plan.createdIds,
       );
       for (const batch of inBatches(reverts)) {
-        await updateFacts(
-          ctx.db,
-          batch.map(({ facts }) => facts),
-          ctx.clock.now(),
-        );
+        await updateFacts(ctx.db, batch, ctx.clock.now());
         await revertMemory(
           ctx,
           batch.map(({ change }) => change),

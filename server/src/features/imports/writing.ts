@@ -92,7 +92,11 @@ export async function writeChanges(
   const known = Map.groupBy(await rowsOfItems(ctx.db, [...byId.keys()]), ({ itemId }) => itemId);
   await dateValues(ctx, run.id, steps);
   const appliedAt = ctx.clock.now();
-  await updateFacts(ctx.db, made, appliedAt);
+  await updateFacts(
+    ctx.db,
+    steps.map(({ item, change }) => ({ before: item, after: change })),
+    appliedAt,
+  );
   await rememberRows(
     ctx.db,
     made.flatMap(({ remembered = [] }) => remembered),

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { SaleFacts } from '@vitrine/domain/collections/sales';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
@@ -7,6 +8,7 @@ import {
   FACT_SQL_TYPES,
   ITEM_FACTS,
   type IdentifiedFacts,
+  type ItemFacts,
   type NewFacts,
   type OwnedItem,
 } from '@vitrine/domain/collections/item_facts';
@@ -126,9 +128,17 @@ export function lockFacts(db: Db, ownerId: string, ids: string[]): Promise<Locke
     .execute();
 }
 
-export async function updateFacts(db: Db, items: readonly IdentifiedFacts[], now: Date): Promise<void> {
-  await sql`update items set (updated_at, ${FACT_COLUMNS}) = (${now}::timestamptz, ${GIVEN_FACTS})
-    from ${given(items)} where items.id = given.id`.execute(db);
+/** Only the facts that differ are named, since PostgreSQL works out again every key that rests on a named one. */
+export async function updateFacts(
+  db: Db,
+  steps: readonly { before: ItemFacts; after: IdentifiedFacts }[],
+  now: Date,
+): Promise<void> {
+  const assignments = ITEM_FACTS.filter((fact) =>
+    steps.some(({ before, after }) => !isDeepStrictEqual(before[fact], after[fact])),
+  ).map((fact) => sql`${sql.ref(fact)} = given.${sql.raw(`"${fact}"`)}`);
+  await sql`update items set ${sql.join([sql`updated_at = ${now}`, ...assignments])}
+    from ${given(steps.map(({ after }) => after))} where items.id = given.id`.execute(db);
 }
 
 export function lockLiveItems(
