@@ -84,10 +84,12 @@ export async function switchScheme(page, colorScheme) {
 
 /** In both themes. They differ only in colour, so only the rules of colour are run twice. */
 export async function expectAccessible(page) {
+  // Otherwise each run opens a page of its own, for the sake of other sites' frames.
+  const axe = () => new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
   await switchScheme(page, 'dark');
-  const dark = await new AxeBuilder({ page }).withRules(['color-contrast', 'link-in-text-block']).analyze();
+  const dark = await axe().withRules(['color-contrast', 'link-in-text-block']).analyze();
   await switchScheme(page, 'light');
-  const light = await new AxeBuilder({ page }).analyze();
+  const light = await axe().analyze();
   const violations = [
     ...light.violations,
     ...dark.violations.map((found) => ({ ...found, id: `dark ${found.id}` })),
