@@ -127,7 +127,14 @@ test('pages turn by swipe, key and number, and lie open in pairs in a wide windo
   const page = await open(await server.signUp('kai'), path, { hasTouch: true });
   await swipeLeft(page, pocket(page, 'B', 2));
   await expect(pocket(page, 'E', 1, 2)).toBeInViewport({ ratio: 1 });
-  await page.keyboard.press('ArrowLeft');
+  await page.keyboard.press('ArrowRight');
+  await expect(button(page, 'Page 3 of 3')).toBeVisible();
+  // Two presses before the first is drawn.
+  await page.evaluate(() =>
+    [1, 2].forEach(() =>
+      document.body.dispatchEvent(new KeyboardEvent('keydown', { key: 'ArrowLeft', bubbles: true })),
+    ),
+  );
   await button(page, 'Page 1 of 3').click();
   await field(page, 'Page').fill('4');
   await button(page, 'Go').click();

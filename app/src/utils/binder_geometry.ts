@@ -77,3 +77,11 @@ export function openPages({ pages }: Pick<BinderGeometry, 'pages'>, page: number
   const first = page - ((page - 1) % pages);
   return pages === 1 ? [first] : [first, first + 1];
 }
+
+/** A step from whichever page was last asked for, so that quick presses all count. */
+export const turnedBy =
+  (by: 1 | -1, geometry: BinderGeometry, pageCount: number) =>
+  (page: number): number => {
+    const next = openPages(geometry, Math.min(page, pageCount))[0] + by * geometry.pages;
+    return next >= 1 && next <= pageCount ? next : page;
+  };

@@ -21,9 +21,10 @@ import { useCollection } from '@/hooks/collections/use_collections';
 import { narrow, space } from '@/theme/theme';
 import type { ScreenProps } from '@/types/screen_params';
 import type { Collection } from '@vitrine/domain/collections/collections';
-import { askedPage, pageCountOf } from '@vitrine/domain/collections/pocket_rules';
+import { pageCountOf } from '@vitrine/domain/collections/pocket_rules';
 import { BinderHeading } from '@/components/collections/binder/binder_heading';
 import { BinderView } from '@/components/collections/binder/binder_view';
+import { WithOpenPage } from '@/components/collections/binder/with_open_page';
 import { IconButton } from '@/components/ui/controls/icon_button';
 import { useCollectionLayout } from '@/hooks/collections/browsing/use_layout';
 import { ShopButtons } from '@/components/offers/shop_buttons';
@@ -49,10 +50,7 @@ function CollectionPage({ params }: ScreenProps<'Collection'>): ReactNode {
   const ownSelection = useSelection(browse);
   const selection = isOwner ? ownSelection : undefined;
   const layout = useCollectionLayout(shown, browse, { isOwner, asked: params.view });
-  // Not in the link: changing that would draw every open screen again at each turn.
-  const [turned, setTurned] = useState({ params, page: params.page });
-  const lastAsked = turned.params === params ? turned.page : params.page;
-  const page = shown && layout.view === 'binder' ? askedPage(lastAsked, pageCountOf(shown)) : undefined;
+  const asBinder = shown !== undefined && layout.view === 'binder';
 
   const empty = isOwner ? (
     <EmptyState
@@ -80,17 +78,11 @@ function CollectionPage({ params }: ScreenProps<'Collection'>): ReactNode {
         {isOwner && <MissingPhotos collectionId={id} browse={browse} />}
       </>
     );
-    const Heading = page ? BinderHeading : CollectionCard;
+    const Heading = asBinder ? BinderHeading : CollectionCard;
     const heading = <Heading {...about} onAdd={() => setAdding(true)} />;
-    if (page) {
+    if (asBinder) {
       return (
-        <BinderView
-          {...about}
-          layout={layout}
-          heading={heading}
-          page={page}
-          onTurn={(to) => setTurned({ params, page: String(to) })}
-        >
+        <BinderView {...about} layout={layout} heading={heading}>
           {notes}
         </BinderView>
       );
@@ -105,31 +97,27 @@ function CollectionPage({ params }: ScreenProps<'Collection'>): ReactNode {
   }
 
   return (
-    <BrowseScreen
-      title={as ? 'As visitors see it' : shown && page ? shown.name : 'Collection'}
-      selectable={!page}
-      collection={shown}
-      selection={selection}
-      actions={
-        shown && (
-          <>
-            {page && <IconButton icon="magnify" label="Search" onPress={layout.search} />}
-            <CollectionActions
-              collection={shown}
-              browse={browse}
-              isOwner={isOwner}
-              layout={layout}
-              page={page}
-            />
-          </>
-        )
-      }
-    >
-      <Loaded query={query} skeleton="page">
-        {contents}
-      </Loaded>
-      <AddItemsMenu collectionId={id} open={adding} onClose={() => setAdding(false)} />
-    </BrowseScreen>
+    <WithOpenPage link={params} pageCount={shown ? pageCountOf(shown) : 1}>
+      <BrowseScreen
+        title={as ? 'As visitors see it' : asBinder ? shown.name : 'Collection'}
+        selectable={!asBinder}
+        collection={shown}
+        selection={selection}
+        actions={
+          shown && (
+            <>
+              {asBinder && <IconButton icon="magnify" label="Search" onPress={layout.search} />}
+              <CollectionActions collection={shown} browse={browse} isOwner={isOwner} layout={layout} />
+            </>
+          )
+        }
+      >
+        <Loaded query={query} skeleton="page">
+          {contents}
+        </Loaded>
+        <AddItemsMenu collectionId={id} open={adding} onClose={() => setAdding(false)} />
+      </BrowseScreen>
+    </WithOpenPage>
   );
 }
 

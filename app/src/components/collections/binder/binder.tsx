@@ -1,15 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, SetStateAction } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row } from '@/components/ui/layout/layout';
 import { Pager } from '@/components/ui/layout/pager';
 import { SchemeContext } from '@/theme/use_theme';
-import { openPages } from '@/utils/binder_geometry';
+import { openPages, turnedBy } from '@/utils/binder_geometry';
 import { BinderPage, type PageProps } from './binder_page';
 
 export interface Turning {
   page: number;
   pageCount: number;
-  onTurn(page: number): void;
+  onTurn(to: SetStateAction<number>): void;
 }
 
 interface Props extends PageProps, Turning {
@@ -36,7 +36,7 @@ export function Binder({ width, page, pageCount, onTurn, ...pageProps }: Props):
         previous={first > 1 ? spread(first - geometry.pages) : undefined}
         current={spread(first)}
         next={first + geometry.pages <= pageCount ? spread(first + geometry.pages) : undefined}
-        onStep={(by) => onTurn(first + by * geometry.pages)}
+        onStep={(by) => onTurn(turnedBy(by, geometry, pageCount))}
       />
     </SchemeContext>
   );

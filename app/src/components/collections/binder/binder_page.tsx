@@ -1,13 +1,17 @@
 import type { ViewQuery } from '@vitrine/domain/collections/collections';
 import { firstPocketOf } from '@vitrine/domain/collections/pocket_rules';
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Loaded, shownData } from '@/components/ui/feedback/loaded';
 import { useBinderPage } from '@/hooks/collections/binder/use_binder';
+import { useGrowingCount } from '@/hooks/use_growing_count';
 import { useCurrency } from '@/hooks/use_server_info';
 import { BORDER, space } from '@/theme/theme';
 import { createStyles } from '@/theme/use_theme';
 import { Pocket, type SharedByPockets } from './pocket';
+
+/** Pictures are drawn a few at a time, between the frames of a turn. */
+const POCKETS_AT_A_TIME = 3;
 
 export interface PageProps extends SharedByPockets {
   collectionId: string;
@@ -26,14 +30,18 @@ export const BinderPage = memo(function BinderPage({
   const styles = useStyles();
   const currency = useCurrency();
   const query = useBinderPage(collectionId, view, page, shared.geometry.perPage);
-  const loaded = shownData(query)?.items;
-  // Pictures are drawn in slices, between the frames of a turn.
-  const items = useDeferredValue(loaded ?? null, null);
+  const items = shownData(query)?.items;
   const { perPage, pages, page: size } = shared.geometry;
-  const pockets = Array.from({ length: perPage }, (_, at) => firstPocketOf(page, perPage) + at);
-  const failed = !loaded && (query.error !== null || query.isPaused);
+  const drawn = useGrowingCount(items ? perPage : 0, POCKETS_AT_A_TIME);
+  const pockets = Array.from({ length: drawn }, (_, at) => firstPocketOf(page, perPage) + at);
+  const failed = !items && (query.error !== null || query.isPaused);
   return (
-    <View role="group" aria-label={`Page ${page}`} aria-busy={!items && !failed} style={[size, styles.page]}>
+    <View
+      role="group"
+      aria-label={`Page ${page}`}
+      aria-busy={drawn < perPage && !failed}
+      style={[size, styles.page]}
+    >
       <View
         style={[
           styles.sheet,
@@ -44,7 +52,6 @@ export const BinderPage = memo(function BinderPage({
       {failed ? (
         <Loaded query={query}>{() => null}</Loaded>
       ) : (
-        items &&
         pockets.map((pocket) => (
           <Pocket
             key={pocket}

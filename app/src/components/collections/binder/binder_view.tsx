@@ -1,13 +1,14 @@
 import type { Collection, ViewQuery } from '@vitrine/domain/collections/collections';
 import type { Item } from '@vitrine/domain/collections/items';
 import { pageCountOf, pageOfPocket } from '@vitrine/domain/collections/pocket_rules';
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { use, useCallback, useMemo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '@/components/ui/controls/button';
 import { IconButton } from '@/components/ui/controls/icon_button';
 import { FoldedText } from '@/components/ui/folded_text';
 import { Column, Row } from '@/components/ui/layout/layout';
 import { VIEW_ICONS } from '@/const/view_icons';
+import { OpenPage } from '@/hooks/collections/binder/open_page';
 import { useItemsAround } from '@/hooks/collections/binder/use_binder';
 import type { Layout } from '@/hooks/collections/browsing/use_layout';
 import { useOpenItem } from '@/hooks/collections/item/use_item_trail';
@@ -15,7 +16,7 @@ import { useNavigate } from '@/hooks/use_navigate';
 import { usePageWidth } from '@/hooks/use_page_width';
 import { NARROW_WIDTH, space } from '@/theme/theme';
 import { binderGeometry, openPages } from '@/utils/binder_geometry';
-import { Binder, type Turning } from './binder';
+import { Binder } from './binder';
 import { PageTurner } from './page_turner';
 
 /** The screen's bars, the heading and the page turner. */
@@ -23,7 +24,7 @@ const SURROUNDINGS = 240;
 /** In a window too low for it, the screen scrolls. */
 const LEAST_HEIGHT = 320;
 
-interface Props extends Omit<Turning, 'pageCount'> {
+interface Props {
   collection: Collection;
   view: ViewQuery;
   isOwner: boolean;
@@ -33,17 +34,9 @@ interface Props extends Omit<Turning, 'pageCount'> {
   children: ReactNode;
 }
 
-export function BinderView({
-  collection,
-  view,
-  isOwner,
-  layout,
-  heading,
-  page,
-  onTurn,
-  children,
-}: Props): ReactNode {
+export function BinderView({ collection, view, isOwner, layout, heading, children }: Props): ReactNode {
   const navigation = useNavigate();
+  const { page, onTurn } = use(OpenPage);
   const { id, pocketsPerPage } = collection;
   const width = usePageWidth();
   const inner = width - 2 * space.lg;

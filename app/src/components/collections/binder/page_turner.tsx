@@ -10,7 +10,7 @@ import { Row } from '@/components/ui/layout/layout';
 import { Sheet } from '@/components/ui/overlays/sheet';
 import { Text } from '@/components/ui/text';
 import { TOUCH_TARGET } from '@/theme/theme';
-import { openPages, type BinderGeometry } from '@/utils/binder_geometry';
+import { openPages, turnedBy, type BinderGeometry } from '@/utils/binder_geometry';
 import type { Turning } from './binder';
 
 function JumpForm({ pageCount, onTurn }: Omit<Turning, 'page'>): ReactNode {
@@ -62,7 +62,7 @@ export function PageTurner({
         icon="chevron-left"
         label="Previous page"
         disabled={first === 1}
-        onPress={() => onTurn(first - geometry.pages)}
+        onPress={() => onTurn(turnedBy(-1, geometry, pageCount))}
       />
       <Tappable
         label={`${label}. Go to a page`}
@@ -78,7 +78,7 @@ export function PageTurner({
         icon="chevron-right"
         label="Next page"
         disabled={first + geometry.pages > pageCount}
-        onPress={() => onTurn(first + geometry.pages)}
+        onPress={() => onTurn(turnedBy(1, geometry, pageCount))}
       />
       <Sheet open={jumping} title="Go to a page" onClose={() => setJumping(false)}>
         <JumpForm

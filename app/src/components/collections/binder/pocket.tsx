@@ -1,7 +1,7 @@
 import { MARK_LABELS, priceOf, type Item } from '@vitrine/domain/collections/items';
 import { pocketLabel } from '@vitrine/domain/collections/pocket_rules';
 import { formatMoney } from '@vitrine/domain/core/money';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Tappable } from '@/components/ui/controls/tappable';
 import { Icon } from '@/components/ui/icon';
@@ -27,7 +27,14 @@ interface Props extends SharedByPockets {
   picked: boolean | undefined;
 }
 
-export function Pocket({ pocket, item, currency, picked, geometry, onPress }: Props): ReactNode {
+export const Pocket = memo(function Pocket({
+  pocket,
+  item,
+  currency,
+  picked,
+  geometry,
+  onPress,
+}: Props): ReactNode {
   const styles = useStyles();
   const { perPage, pocket: size, artHeight } = geometry;
   const place = [styles.place, size, pocketCorner(geometry, pocket)];
@@ -75,7 +82,7 @@ export function Pocket({ pocket, item, currency, picked, geometry, onPress }: Pr
       )}
     </Tappable>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   place: { position: 'absolute' },

@@ -1,9 +1,10 @@
 import type { Collection } from '@vitrine/domain/collections/collections';
 import { chosenValues, SORTS } from '@vitrine/domain/collections/item_search';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { ShareButton } from '@/components/sharing/share_button';
 import { MoreButton, type MenuAction } from '@/components/ui/overlays/menu';
 import { useTogglePin, useTrashCollection } from '@/hooks/collections/arranging/use_collection_changes';
+import { OpenPage } from '@/hooks/collections/binder/open_page';
 import type { Browse } from '@/hooks/collections/browsing/use_browse';
 import type { Layout } from '@/hooks/collections/browsing/use_layout';
 import { useSafetyActions } from '@/hooks/people/use_safety_actions';
@@ -19,13 +20,14 @@ interface Props {
   browse: Browse;
   isOwner: boolean;
   layout: Layout;
-  /** The binder's page, while that is what shows. */
-  page?: number;
 }
 
 /** The part of what is on screen that a link can carry, where it is not how the collection opens anyway. */
-function sharedView({ collection, browse: { filters, sort, order }, page }: Props): SharedView {
-  if (page)
+function sharedView(
+  { collection, browse: { filters, sort, order }, layout }: Props,
+  page: number,
+): SharedView {
+  if (layout.view === 'binder')
     return {
       view: collection.view === 'binder' ? undefined : 'binder',
       page: page > 1 ? String(page) : undefined,
@@ -33,6 +35,12 @@ function sharedView({ collection, browse: { filters, sort, order }, page }: Prop
   const [tag, anotherTag] = chosenValues(filters, 'tag');
   const usual = SORTS[sort].ownerOnly || (sort === collection.sort && order === collection.sortOrder);
   return { tag: anotherTag ? undefined : tag, ...(!usual && { sort, order }) };
+}
+
+function ShareView(props: Props): ReactNode {
+  return (
+    <ShareButton target={{ collection: props.collection, view: sharedView(props, use(OpenPage).page) }} />
+  );
 }
 
 export function CollectionActions(props: Props): ReactNode {
@@ -125,7 +133,7 @@ export function CollectionActions(props: Props): ReactNode {
   const actions = isOwner ? ownerActions : safety;
   return (
     <>
-      <ShareButton target={{ collection, view: sharedView(props) }} />
+      <ShareView {...props} />
       {actions.length > 0 && <MoreButton title={collection.name} actions={actions} />}
       {presenting && (
         <PresentationSheet
