@@ -39,3 +39,29 @@ test('a favourite piece leads its owner’s profile', async ({ server, open }) =
   await expect(visitor.getByRole('group', { name: 'Favourite pieces' })).toContainText('Reef King');
   await expectAccessible(visitor);
 });
+
+test('covers fill their squares, with one photo or four, in the app and on the public page', async ({
+  server,
+  open,
+}) => {
+  const owner = await server.signUp();
+  const photoUrls = [await owner.addPhoto()];
+  const shelves = { Pair: [2, 1], Handful: [5, 4] };
+  let ownerId;
+  for (const [name, [size]] of Object.entries(shelves)) {
+    const collection = await owner.addCollection({ name });
+    ownerId = collection.ownerId;
+    for (let added = 0; added < size; added++) await owner.addItem(collection.id, { photoUrls });
+  }
+  const page = await open(owner, 'profile');
+  async function expectFilled(role) {
+    for (const [name, [, photos]] of Object.entries(shelves)) {
+      const pictures = page.getByRole(role, { name }).locator('img');
+      await expect(pictures).toHaveCount(photos);
+      await expect(pictures.last()).toHaveCSS('object-fit', 'cover');
+    }
+  }
+  await expectFilled('button');
+  await page.goto(`${server.url}/u/${ownerId}`);
+  await expectFilled('link');
+});

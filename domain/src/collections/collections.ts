@@ -82,6 +82,12 @@ export const Collection = z.object({
 });
 export type Collection = z.infer<typeof Collection>;
 
+/** One photo or four, since no other number fills a square. */
+export function coverPhotos({ coverUrl, mosaicUrls }: Pick<Collection, 'coverUrl' | 'mosaicUrls'>): string[] {
+  if (coverUrl) return [coverUrl];
+  return mosaicUrls.slice(0, mosaicUrls.length < 4 ? 1 : 4);
+}
+
 export const CollectionName = requiredText(60, 'Give the collection a name.');
 
 export const NewCollection = z.object({

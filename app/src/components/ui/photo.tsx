@@ -13,7 +13,7 @@ interface Props {
   label?: string;
   /** Items are shown whole; only faces and covers are cropped. */
   fit?: 'contain' | 'cover';
-  position?: 'center' | 'bottom';
+  position?: 'top' | 'center' | 'bottom';
   /** Loads while it is out of sight. */
   eager?: boolean;
   style?: StyleProp<ImageStyle>;

@@ -122,7 +122,7 @@ span.art.missing{border:2px dashed var(--muted);background:none;color:var(--mute
 .tiles{display:grid;gap:12px;grid-template-columns:repeat(auto-fill,minmax(clamp(130px,20vw,190px),1fr))}
 .tile{display:block;height:100%;padding:6px;border:2px solid var(--edge);background:var(--fill)}
 .cover{--shape:1;display:grid;aspect-ratio:1;margin-bottom:4px;background:var(--mount)}
-.cover .art{border-radius:0}
+.cover .art{border-radius:0;object-fit:cover;object-position:top}
 .mosaic{grid-template:1fr 1fr/1fr 1fr}
 .stage{padding:16px;background:var(--fill);border:2px solid var(--edge)}
 .stage>a img{display:block;width:100%;height:56vh;object-fit:contain}

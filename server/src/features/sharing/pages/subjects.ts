@@ -1,5 +1,5 @@
 import { CATEGORY_LABELS, type Category } from '@vitrine/domain/core/categories';
-import { MODE_LABELS, type Collection } from '@vitrine/domain/collections/collections';
+import { coverPhotos, MODE_LABELS, type Collection } from '@vitrine/domain/collections/collections';
 import { conditionText, type Item } from '@vitrine/domain/collections/items';
 import { mediaIdOf } from '@vitrine/domain/core/media';
 import type { User } from '@vitrine/domain/social/people';
@@ -30,8 +30,7 @@ export const outsider = (key?: string): DirectScope => ({ viewerId: null, key })
 export const photoIdsIn = (urls: readonly (string | null)[]): string[] =>
   urls.flatMap((url) => (url && mediaIdOf(url)) || []);
 
-export const coverPhotoIds = ({ coverUrl, mosaicUrls }: Collection): string[] =>
-  photoIdsIn(coverUrl ? [coverUrl] : mosaicUrls);
+export const coverPhotoIds = (collection: Collection): string[] => photoIdsIn(coverPhotos(collection));
 
 export function collectionSubject(collection: Collection, key?: string): Subject {
   const { id, owner, name, description, itemCount, mode, category, visibility } = collection;
