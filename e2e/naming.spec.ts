@@ -70,7 +70,7 @@ test('each row says what adding does, pages keep their pockets, and a lost reply
   const rowOf = ({ name }) => page.getByRole('listitem').filter({ hasText: name });
   await expect(rowOf(ash)).toContainText('fills a gap');
   await expect(rowOf(dune)).toContainText('photo for your imported row');
-  await expect(rowOf(frost)).toContainText('you have 2: add one');
+  await expect(rowOf(frost)).toContainText('you have 2, already with a photo: add one more');
   await expectAccessible(page);
 
   await page.route(/scans\/pieces$/, (route) => route.fetch().then(() => route.abort()), { times: 1 });

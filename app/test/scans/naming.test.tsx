@@ -31,6 +31,50 @@ test('a slab that lay turned is stood up, and added with its grade and a private
   ]);
 });
 
+async function scanned(id, answers) {
+  const binder = { id, name: 'New', category: 'other', pocketCount: 0, pocketsPerPage: 9 };
+  const requests = answerWith({
+    [`GET /collections/${id}`]: binder,
+    'POST /items/identify': ({ data }) => ({ suggestions: answers[JSON.parse(data).url], turns: 0 }),
+    'POST /scans/pieces': {},
+  });
+  await renderSignedIn(<CheckPiecesScreen params={{ collectionId: id }} />);
+  await waitFor(() => addPage(runStore(id), Object.keys(answers), binder));
+  await press('Mint', 'radio');
+  return async () => {
+    await screen.findByText('Nothing left to check', {}, patiently);
+    return bodyOf(requests.toReversed(), '/scans/pieces');
+  };
+}
+
+test('an unread piece whose name is typed is of the same kind as the rest of its page', async () => {
+  const lastAdded = await scanned('new', { '/read': [named], '/unread': [] });
+  await press('Add 1, ask about 1');
+  await fireEvent.changeText(await screen.findByLabelText('Title', {}, patiently), 'Glass Owl');
+  await press('Use this name');
+  await press('Add 1');
+  expect((await lastAdded()).items).toMatchObject([{ title: 'Glass Owl', category: 'trading_cards' }]);
+});
+
+test('a page that is scanned again says which items have their photos, and they can be left out', async () => {
+  const item = {
+    id: 'a',
+    collectionId: 'again',
+    photoUrls: ['/a'],
+    quantity: 1,
+    condition: null,
+    details: {},
+  };
+  const lastAdded = await scanned('again', {
+    '/before': [{ ...named, copies: [{ item }] }],
+    '/since': [{ ...named, title: 'Glass Owl' }],
+  });
+  await screen.findByText('you have 1, already with a photo: add one more', {}, patiently);
+  await press('Leave out the one you have');
+  await press('Add 1');
+  expect(await lastAdded()).toMatchObject({ items: [{ title: 'Glass Owl' }], photos: [], oneMoreOf: [] });
+});
+
 test('a batch that release 0.1 left unconfirmed is paired as it was', async () => {
   const state = {
     shots: ['/one', '/two'].map((url) => ({ key: url, url })),

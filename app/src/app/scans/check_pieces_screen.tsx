@@ -1,3 +1,4 @@
+import type { Category } from '@vitrine/domain/core/categories';
 import { countOf } from '@vitrine/domain/core/wording';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -14,8 +15,8 @@ import { Screen, Scroll } from '@/components/ui/layout/screen';
 import { Sheet } from '@/components/ui/overlays/sheet';
 import { useCollection } from '@/hooks/collections/use_collections';
 import { announceError } from '@/hooks/feedback';
-import { nameOf, planRun, type RunPiece } from '@/hooks/scans/run_plan';
-import { readUnread, runStore } from '@/hooks/scans/scan_run';
+import { nameOf, planRun, usualKind, type RunPiece } from '@/hooks/scans/run_plan';
+import { dropPieces, readUnread, runStore } from '@/hooks/scans/scan_run';
 import { useAddRun } from '@/hooks/scans/use_add_run';
 import { confirmDiscard } from '@/hooks/use_confirm';
 import { useNavigate } from '@/hooks/use_navigate';
@@ -48,6 +49,11 @@ export default function CheckPiecesScreen({
   useEffect(() => void readUnread(store), [store]);
 
   const steps = planRun(pieces, { collectionId, condition });
+  const owned = steps.flatMap(({ action, piece }) => (action === 'one_more' ? piece.key : []));
+  // It outlasts the pieces that were read, which are added before the others are asked about.
+  const [kind, setKind] = useState<Category>();
+  const kindNow = usualKind(pieces);
+  if (kindNow && kindNow !== kind) setKind(kindNow);
   const unsure = pieces.filter(isUnsure);
   const open = pieces.find(({ key }) => key === openKey && !unanswered?.pieceKeys.includes(key));
   const askNext = (): void => setOpenKey(store.getState().pieces.find(isUnsure)?.key);
@@ -120,13 +126,21 @@ export default function CheckPiecesScreen({
                 </Column>
               </Column>
             )}
+            {owned.length > 0 && !unanswered && (
+              <Button
+                compact
+                variant="secondary"
+                label={`Leave out the ${owned.length === 1 ? 'one' : owned.length} you have`}
+                onPress={() => dropPieces(store, owned)}
+              />
+            )}
             {unsure.length > 0 && <UnsureActions store={store} unsure={unsure} />}
             {open && (
               <NamingSheet
                 key={open.key}
                 store={store}
                 piece={open}
-                kind={binder.category}
+                kind={kind ?? binder.category}
                 onAnswered={isUnsure(open) ? askNext : () => setOpenKey(undefined)}
                 onClose={() => setOpenKey(undefined)}
               />

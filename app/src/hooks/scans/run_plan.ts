@@ -1,6 +1,7 @@
 import type { Condition } from '@vitrine/domain/collections/conditions';
 import type { ScannedPieces } from '@vitrine/domain/collections/naming';
 import type { OwnCopy, Suggestion } from '@vitrine/domain/collections/suggestion';
+import type { Category } from '@vitrine/domain/core/categories';
 import { formatCount } from '@vitrine/domain/core/wording';
 
 /** A cut that is waiting to be added. */
@@ -30,6 +31,15 @@ export interface RunSettings {
 
 export function nameOf({ chosen, suggestions }: RunPiece): Suggestion | undefined {
   return chosen ?? suggestions?.find(({ sure }) => sure);
+}
+
+/** The commonest kind among the pieces that were read. */
+export function usualKind(pieces: readonly RunPiece[]): Category | undefined {
+  const kinds = pieces
+    .flatMap((piece) => (nameOf(piece) ?? piece.suggestions?.[0])?.category ?? [])
+    .filter((kind) => kind !== 'other');
+  const count = (kind: Category): number => kinds.filter((other) => other === kind).length;
+  return [...new Set(kinds)].sort((a, b) => count(b) - count(a))[0];
 }
 
 function stepFor(piece: RunPiece, named: Suggestion, earlier: readonly Step[], run: RunSettings): Step {
@@ -75,10 +85,11 @@ export function needOf({ wanted, fillsGap }: Suggestion): string {
 export function noteOn({ named, action, copy }: Step, collectionId: string): string {
   const elsewhere = copy && copy.item.collectionId !== collectionId ? ` in ${copy.collectionName}` : '';
   const owned = named.copies.reduce((sum, { item }) => sum + item.quantity, 0);
+  const photographed = copy?.item.photoUrls.length ? ', already with a photo' : '';
   return {
     photo: `photo for your imported row${elsewhere}`,
     counted: `already counted${elsewhere}`,
-    one_more: `you have ${formatCount(owned)}: add one${elsewhere}`,
+    one_more: `you have ${formatCount(owned)}${photographed}: add one more${elsewhere}`,
     new: needOf(named) || (owned > 0 ? `you have ${formatCount(owned)}: this is kept apart` : ''),
   }[action];
 }
