@@ -1,3 +1,4 @@
+import { formatMoney } from '../core/money.ts';
 import { MAX_TOTAL_CENTS, MIN_PRICE_CENTS } from '../market/market_rules.ts';
 import type { PriceException, PriceRule, Rounding } from './pricing.ts';
 
@@ -62,4 +63,15 @@ export function newPrice(item: Priced, rule: PriceRule, currency: string): NewPr
   return cents < MIN_PRICE_CENTS
     ? { cents: MIN_PRICE_CENTS, listingFollows: true, exception: 'listing_minimum' }
     : { cents, listingFollows: true };
+}
+
+/** Ends the sentence "Priced 12 items …". */
+export function ruleText({ basis, floorCents }: PriceRule, currency: string): string {
+  if (basis.kind === 'fixed') return `at ${formatMoney(basis.cents, currency)}`;
+  const { kind, percent } = basis;
+  const way =
+    kind === 'of_value'
+      ? `at ${percent}% of value`
+      : `${Math.abs(percent)}% ${percent < 0 ? 'lower' : 'higher'}`;
+  return floorCents ? `${way}, never below ${formatMoney(floorCents, currency)}` : way;
 }

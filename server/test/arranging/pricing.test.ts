@@ -41,6 +41,18 @@ test('a preview changes nothing, and says just what the rule then does and Undo 
   expect(await prices()).toEqual([1000, 333, 40, null]);
 });
 
+test('Recent changes tells one pricing run from another', async () => {
+  const { owner, added, apply } = await shop(asking(1000, 400));
+  await apply({ basis: { kind: 'fixed', cents: 400 } });
+  await apply(change(12.5));
+  await apply({ ...change(-50), floorCents: 300 });
+  expect((await ok(owner.get('/me/bulk-actions'))).items.map(({ description }) => description)).toEqual([
+    'Priced 2 items 50% lower, never below $3.00',
+    'Priced 2 items 12.5% higher',
+    `Priced “${added[0].title}” at $4.00`,
+  ]);
+});
+
 test('a value in another currency never becomes a price', async () => {
   const valued = ['USD', 'JPY', 'XXX'].map((currency) => ({ private: { valueCents: 50_000, currency } }));
   const { preview, apply, prices } = await shop([...valued, {}]);
@@ -67,7 +79,7 @@ test('Buy Now listings follow, there and back, except while they are being purch
     ['listing_minimum', 1],
   ]);
   const done = await apply(change(-50));
-  expect(done.description).toBe('Priced 5 items and 3 listings');
+  expect(done.description).toBe('Priced 5 items and 3 listings 50% lower');
   expect(await prices()).toEqual([
     [1000, 1000],
     [500, 1000],

@@ -1,5 +1,5 @@
 import type { BulkResult, UndoResult } from '@vitrine/domain/collections/bulk';
-import { newPrice, shownPrice, type NewPrice } from '@vitrine/domain/collections/price_rules';
+import { newPrice, ruleText, shownPrice, type NewPrice } from '@vitrine/domain/collections/price_rules';
 import {
   PREVIEWED_PRICES,
   PriceException,
@@ -86,10 +86,16 @@ export async function previewPrices(ctx: Context, ownerId: string, pricing: Pric
 export function applyPrices(ctx: Context, ownerId: string, pricing: Pricing): Promise<BulkResult> {
   return transaction(ctx, async (ctx) => {
     const { ids } = await lockLiveItems(ctx, ownerId, pricing);
-    const changes = plan(ctx, await lockPrices(ctx, ids), pricing).flatMap(plannedChange);
+    const items = await lockPrices(ctx, ids);
+    const changes = plan(ctx, items, pricing).flatMap(plannedChange);
     await writePrices(ctx, changes);
     const listings = countListings(changes);
-    const description = `Priced ${countOf(changes.length, 'item')}${listings > 0 ? ` and ${countOf(listings, 'listing')}` : ''}`;
+    const only = changes.length === 1 && items.find(({ id }) => id === changes[0]?.id);
+    const priced = [
+      only ? `“${only.title}”` : countOf(changes.length, 'item'),
+      listings > 0 && countOf(listings, 'listing'),
+    ];
+    const description = `Priced ${priced.filter(Boolean).join(' and ')} ${ruleText(pricing, ctx.config.CURRENCY)}`;
     return record(ctx, ownerId, { changes, description });
   });
 }
