@@ -137,4 +137,21 @@ test('a long list keeps its place and few tiles when covered, and a write reread
   await expect.poll(() => tiles(page).allInnerTexts()).not.toContain(title);
   expect(pagesRead.length).toBeLessThanOrEqual(3);
   expect(await offset()).toBe(60_000);
+
+  const answer = Promise.withResolvers();
+  await page.route(/\/items\?/, (route) => answer.promise.then(() => route.continue()));
+  const asked = page.waitForRequest(/\/items\?/);
+  await list.evaluate((element) => (element.scrollTop = 0));
+  await asked;
+  const veiledInView = () =>
+    tiles(page).evaluateAll((all) => [
+      ...new Set(
+        all
+          .filter((tile) => tile.getBoundingClientRect().top < innerHeight)
+          .map((tile) => tile.matches('[inert] *')),
+      ),
+    ]);
+  await expect.poll(veiledInView).toEqual([true]);
+  answer.resolve();
+  await expect.poll(veiledInView).toEqual([false]);
 });

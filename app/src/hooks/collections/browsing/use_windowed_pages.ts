@@ -6,11 +6,13 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 import type { Page } from '@vitrine/domain/core/common';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import type { PagedQuery } from '@/hooks/use_api';
 import { useOnline } from '@/hooks/use_online';
 
 export const PAGE_SIZE = 50;
+/** A stale page is read again while it is still this many entries above the screen. */
+const READ_BEHIND = 20;
 
 type Cursor = string | undefined;
 
@@ -28,8 +30,14 @@ interface Options<Entry> {
 
 export interface WindowedPages<Entry> {
   query: PagedQuery<Entry>;
+  /** How many entries, from the first, only hold their places until they are read again. */
+  outdated: number;
   /** Tells it which entries are on screen, by index. */
   watch(first: number, last: number): void;
+}
+
+function countStale(data: WindowedData<unknown> | undefined): number {
+  return data?.pages.reduce((sum, { stale, items }) => sum + (stale ? items.length : 0), 0) ?? 0;
 }
 
 /**
@@ -43,6 +51,8 @@ export function useWindowedPages<Entry>({
   persisted,
   view,
 }: Options<Entry>): WindowedPages<Entry> {
+  // It reads the cache as it renders, which the compiler cannot see.
+  'use no memo';
   const client = useQueryClient();
   const online = useOnline();
   const shown = useRef({ first: 0, last: 0 });
@@ -76,12 +86,23 @@ export function useWindowedPages<Entry>({
     ...(!persisted && { persister: undefined }),
   });
 
-  function watch(firstEntry: number, lastEntry: number): void {
-    const [first, last] = [Math.floor(firstEntry / PAGE_SIZE), Math.floor(lastEntry / PAGE_SIZE)];
-    shown.current = { first, last };
-    const pagesShown = cached()?.pages.slice(first, last + 1) ?? [];
+  function readShown(): void {
+    const pagesShown = cached()?.pages.slice(shown.current.first, shown.current.last + 1) ?? [];
     if (online && pagesShown.some((page) => page.stale)) void query.refetch({ cancelRefetch: false });
   }
 
-  return { query, watch };
+  function watch(firstEntry: number, lastEntry: number): void {
+    const [first, last] = [
+      Math.floor(Math.max(0, firstEntry - READ_BEHIND) / PAGE_SIZE),
+      Math.floor(lastEntry / PAGE_SIZE),
+    ];
+    shown.current = { first, last };
+    readShown();
+  }
+
+  // The list may have been scrolled back during the read that has just ended.
+  const catchUp = useEffectEvent(readShown);
+  useEffect(() => catchUp(), [query.dataUpdatedAt]);
+
+  return { query, watch, outdated: online && !query.isError ? countStale(cached()) : 0 };
 }
