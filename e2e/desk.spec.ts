@@ -36,7 +36,15 @@ async function desk({ server, open }, size, view = 'list') {
   };
 }
 
-const ASKING = 5;
+const leaveAndReturn = (page) =>
+  page.evaluate(() => {
+    for (const value of ['hidden', 'visible']) {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
+
+const ASKING = 6;
 
 test('20 rows are priced without touching the mouse', async ({ server, open }) => {
   const { page, prices, keys, cell } = await desk({ server, open }, 20);
@@ -64,6 +72,7 @@ test('a column is pasted past the loaded rows, filled down and copied, each with
   await paste('1\r\n€2\r\n');
   await expect(shown(page, /Not saved. Asking of .*That is in EUR/)).toBeVisible();
   expect(await prices()).toEqual(column.map(() => null));
+  await expect(shown(page, 'Reading the rows')).toHaveCount(0);
   await paste(column.map((cents) => `$${cents / 100}.00\r\n`).join(''));
   await expect.poll(prices).toEqual(column);
 
@@ -75,6 +84,85 @@ test('a column is pasted past the loaded rows, filled down and copied, each with
   await expect(cell(3, ASKING)).toHaveText('$4.00');
   await button(page, 'Undo').click();
   await expect.poll(prices).toEqual(column.map(() => null));
+});
+
+test('any row of a long table is a few requests away, and none comes back stale', async ({
+  server,
+  open,
+}) => {
+  const { owner, page, keys, cell } = await desk({ server, open }, 1200);
+  const reads = [];
+  page.on('request', (request) => /\/items(\/order)?\?/.test(request.url()) && reads.push(request.url()));
+  const expectFewReads = () => expect(reads.splice(0).length).toBeLessThanOrEqual(8);
+  await cell(0, ASKING).click();
+  await keys('Control+ArrowDown');
+  await expect(cell(1199, ASKING)).toHaveAttribute('aria-selected', 'true');
+  await page.keyboard.type('9\n');
+  await expect(cell(1199, ASKING)).toHaveText('$9.00');
+  expectFewReads();
+
+  await keys('Control+ArrowUp', '2', 'Enter', 'ArrowUp', 'Control+Shift+ArrowDown', 'Control+d');
+  await expect(shown(page, 'on 1,199 items')).toBeVisible();
+  await expect(cell(1199, ASKING)).toHaveText('$2.00');
+  await keys('Control+ArrowUp', 'Control+z');
+  await expect(shown(page, /^Undone/)).toBeVisible();
+  expectFewReads();
+
+  const answer = Promise.withResolvers();
+  await page.route(/\/me\/items\?/, (route) => answer.promise.then(() => route.continue()));
+  await keys('Control+ArrowDown');
+  await expect(cell(1198, ASKING)).toHaveText('');
+  await page.keyboard.type('3\n');
+  answer.resolve();
+  await expect(cell(1199, ASKING)).toHaveText('$3.00');
+
+  const [last, before] = (await ok(owner.get('/me/items?sort=added&order=desc&limit=2'))).items;
+  await ok(owner.delete(`/items/${last.id}`));
+  await ok(owner.patch(`/items/${before.id}`, { title: 'Renamed elsewhere' }));
+  // A list counts as fresh for its first seconds.
+  await expect(async () => {
+    reads.length = 0;
+    await leaveAndReturn(page);
+    await expect(cell(1198, 0)).toHaveText('Renamed elsewhere', { timeout: 3000 });
+  }).toPass({ timeout: 40_000 });
+  await expect(cell(1199, 0)).toHaveCount(0);
+  expectFewReads();
+});
+
+test('rows that were never on screen are copied, and filled in a column that depends on the item', async ({
+  server,
+  open,
+}) => {
+  const { owner, page, keys, cell } = await desk({ server, open }, 400);
+  await cell(0, 1).click();
+  await page.keyboard.type('Tides\n');
+  await keys('ArrowUp', 'Control+Shift+ArrowDown');
+  await button(page, 'Fill down 400 rows').click();
+  await expect(shown(page, 'on 399 items')).toBeVisible();
+  expect(await ok(owner.get('/me/items/count?set=Tides'))).toMatchObject({ items: 400 });
+  await page.getByRole('grid').press('Control+c');
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('Tides\n'.repeat(400));
+});
+
+test('rows that could not be read say so, and come with Retry', async ({ server, open }) => {
+  const { page, keys, cell } = await desk({ server, open }, 400);
+  await cell(0, 0).click();
+  await page.route(/\/me\/items\?/, (route) => route.abort());
+  await keys('Control+ArrowDown');
+  await expect(shown(page, 'The rows could not be read.')).toBeVisible();
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expect(cell(399, 0)).toHaveText(/#\d+/);
+});
+
+test('a drag or a click with Shift selects a range', async ({ server, open }) => {
+  const { page, cell } = await desk({ server, open }, 5);
+  const selected = page.getByRole('gridcell', { selected: true });
+  await cell(0, 1).dragTo(cell(2, 2));
+  await cell(4, 4).hover();
+  await expect(selected).toHaveCount(6);
+  await cell(3, 3).click({ modifiers: ['Shift'] });
+  await expect(selected).toHaveCount(12);
 });
 
 test('a mistake is pointed out in its cell, and what could not be sent stays to be retried', async ({
@@ -100,8 +188,9 @@ test('columns are chosen and sorted, and the item beside the table follows the c
   const { page, stored, keys, cell } = await desk({ server, open }, 5);
   const titles = (await stored()).map((item) => item.title).sort();
   await button(page, 'Columns').click();
-  await button(page, 'Variant', 'checkbox').click();
+  await button(page, 'Year', 'checkbox').click();
   await button(page, 'Done').click();
+  await expect(page.getByRole('columnheader')).toContainText(['Title', 'Set', 'No.', 'Variant', 'Year']);
   await button(page, 'Sort by Title').click();
   await expect(cell(0, 0)).toHaveText(titles[0]);
   await cell(0, 3).click();
@@ -147,7 +236,7 @@ test('prices are set by a rule, after a preview, and undone', async ({ server, o
   await expect(page.getByRole('group', { name: 'Preview' })).toContainText('Left out, with no value noted');
   await expectAccessible(page);
   await button(page, `Set ${count} prices`).click();
-  await expect(shown(page, `Priced ${count} items`)).toBeVisible();
+  await expect(shown(page, `Priced ${count} items at 50% of value`)).toBeVisible();
   expect(await prices()).toEqual(expected);
   await button(page.getByRole('alert'), 'Undo').click();
   await expect.poll(prices).toEqual(expected.map(() => null));

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { Category } from '../core/categories.ts';
 import { ViewQuery } from './collections.ts';
-import { Id, IdParams, pageOf, PageQuery, text } from '../core/common.ts';
+import { Id, IdParams, MAX_PAGE_SIZE, pageOf, PageQuery, text } from '../core/common.ts';
 import { Condition } from './conditions.ts';
 import { Item, ITEM_LIMITS } from './items.ts';
 import { defineRoutes } from '../core/route.ts';
@@ -14,8 +14,9 @@ const MAX_CHOICES = 50;
 /** A query string gives one value bare, and several as a list. */
 function oneOrMore<Value extends z.ZodType>(
   value: Value,
+  most = MAX_CHOICES,
 ): z.ZodOptional<z.ZodUnion<readonly [Value, z.ZodArray<Value>]>> {
-  return z.union([value, z.array(value).max(MAX_CHOICES)]).optional();
+  return z.union([value, z.array(value).max(most)]).optional();
 }
 
 const Flag = z.union([z.boolean(), z.stringbool()]).optional();
@@ -74,6 +75,14 @@ export const ItemQuery = ItemFilters.extend({
   order: SortOrder.optional(),
 });
 export type ItemQuery = z.output<typeof ItemQuery>;
+
+export const OwnItemQuery = ItemQuery.extend({ id: oneOrMore(Id, MAX_PAGE_SIZE) });
+export type OwnItemQuery = z.output<typeof OwnItemQuery>;
+
+export const ORDER_PART_SIZE = 10_000;
+
+export const OrderQuery = ItemQuery.omit({ limit: true }).extend({ collectionId: Id.optional() });
+export type OrderQuery = z.output<typeof OrderQuery>;
 
 export const MAX_FACET_VALUES = 500;
 
@@ -158,8 +167,15 @@ export const itemSearchRoutes = defineRoutes('collections', {
     ...own,
     path: '/me/items',
     summary: 'Search, filter and sort all of your items',
-    query: ItemQuery,
+    query: OwnItemQuery,
     response: pageOf(Item),
+  },
+  order: {
+    ...own,
+    path: '/me/items/order',
+    summary: 'The ids of a list of your items, in its order, so that any part of it can be read by id',
+    query: OrderQuery,
+    response: pageOf(z.string()),
   },
   countOwn: {
     ...own,

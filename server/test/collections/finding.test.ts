@@ -277,6 +277,19 @@ describe("all of one's own", async () => {
     expect((await stranger.get(inBinder)).status).toBe(403);
   });
 
+  test('a list gives its order, and its items are read by id, to their owner only', async () => {
+    const order = async (query) => (await ok(owner.get(`/me/items/order?${query}`))).items;
+    expect(await order('sort=title&order=desc')).toEqual([queen.id, added[0].id]);
+    expect(await order('q=quene')).toEqual([queen.id]);
+    const inBinder = `sort=pocket&collectionId=${added[0].collectionId}`;
+    expect(await order(inBinder)).toEqual([added[0].id]);
+    expect((await stranger.get(`/me/items/order?${inBinder}`)).status).toBe(403);
+    const byId = `/me/items?id=${queen.id}&id=${added[1].id}`;
+    expect((await ok(owner.get(byId))).items).toMatchObject([{ id: queen.id }]);
+    expect((await ok(owner.get(`${byId}&sold=true`))).items).toMatchObject([{ id: added[1].id }]);
+    expect((await ok(stranger.get(byId))).items).toEqual([]);
+  });
+
   test('the offline index holds what is in stock, and is sent again only when it changed', async () => {
     const { shelves, version, nextCursor } = await ok(owner.get('/me/items/index'));
     expect(shelves).toMatchObject([

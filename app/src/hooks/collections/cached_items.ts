@@ -1,4 +1,5 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { ViewQuery } from '@vitrine/domain/collections/collections';
 import { itemSearchRoutes } from '@vitrine/domain/collections/item_search';
 import { itemRoutes, type Item } from '@vitrine/domain/collections/items';
 import type { Page } from '@vitrine/domain/core/common';
@@ -6,7 +7,23 @@ import { queryKeyOf } from '@/hooks/use_api';
 
 export const ITEM_LISTS = [itemSearchRoutes.inCollection, itemSearchRoutes.own];
 
-type Cached = Item | InfiniteData<Page<Item>> | undefined;
+type List = Page<Item> | InfiniteData<Page<Item>>;
+type Cached = Item | List | undefined;
+
+/** In the lists that are open. A preview as a visitor never borrows the owner's copy, nor the other way round. */
+export function findListed(
+  client: QueryClient,
+  id: string | undefined,
+  as: ViewQuery['as'],
+): Item | undefined {
+  return ITEM_LISTS.flatMap((route) =>
+    client.getQueriesData<List>({ queryKey: queryKeyOf(route), type: 'active' }),
+  )
+    .filter(([[, , input]]) => (input as { query?: ViewQuery } | undefined)?.query?.as === as)
+    .flatMap(([, list]) => (list && 'pages' in list ? list.pages : (list ?? [])))
+    .flatMap((page) => page.items)
+    .find((item) => item.id === id);
+}
 
 /** Shows a write in the owner's cached copies, by id. No row moves, and nothing is read again. */
 export function changeCachedItems(
@@ -15,14 +32,13 @@ export function changeCachedItems(
 ): void {
   const changed = (item: Item): Item | undefined => item.private && changes.get(item.id)?.(item);
   const isTouched = (page: Page<Item>): boolean => page.items.some(({ id }) => changes.has(id));
+  const changedPage = (page: Page<Item>): Page<Item> =>
+    isTouched(page) ? { ...page, items: page.items.map((item) => changed(item) ?? item) } : page;
   // Undefined leaves a query as it is.
   function update(data: Cached): Cached {
-    if (!data || !('pages' in data)) return data && changed(data);
-    if (!data.pages.some(isTouched)) return undefined;
-    const pages = data.pages.map((page) =>
-      isTouched(page) ? { ...page, items: page.items.map((item) => changed(item) ?? item) } : page,
-    );
-    return { ...data, pages };
+    if (!data || 'id' in data) return data && changed(data);
+    if ('items' in data) return isTouched(data) ? changedPage(data) : undefined;
+    return data.pages.some(isTouched) ? { ...data, pages: data.pages.map(changedPage) } : undefined;
   }
   for (const route of [...ITEM_LISTS, itemRoutes.get]) {
     for (const query of client.getQueryCache().findAll({ queryKey: queryKeyOf(route) })) {

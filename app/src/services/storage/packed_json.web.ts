@@ -1,9 +1,13 @@
+import { nextTask } from '@/utils/next_task';
+
 const through = (stream: GenericTransformStream, content: BlobPart): Response =>
   new Response(new Blob([content]).stream().pipeThrough(stream));
 
 /** A browser deflates by itself, which keeps a library off the first screen. */
 export async function packJson(value: unknown): Promise<string> {
-  const deflated = await through(new CompressionStream('deflate-raw'), JSON.stringify(value)).arrayBuffer();
+  const text = JSON.stringify(value);
+  await nextTask();
+  const deflated = await through(new CompressionStream('deflate-raw'), text).arrayBuffer();
   return btoa(Array.from(new Uint8Array(deflated), (byte) => String.fromCharCode(byte)).join(''));
 }
 

@@ -6,7 +6,7 @@ import type { Item } from '../items.ts';
 import { PLAYED_CONDITIONS } from '../played_conditions.ts';
 import { fold } from '../text_search.ts';
 import type { CellChanges } from './cell_edits.ts';
-import { fieldOf, type Column } from './columns.ts';
+import { fieldOf, servesSeveralFields, type Column } from './columns.ts';
 
 export interface TypedCell {
   column: Column;
@@ -36,6 +36,10 @@ const AMOUNTS = ['pricePaidCents', 'valueCents'] as const;
 const amountIn = ({ id }: Column): (typeof AMOUNTS)[number] | undefined =>
   AMOUNTS.find((amount) => id === `private.${amount}`);
 
+/** The other columns read a text alike for every item, which need not be at hand. */
+export const dependsOnItem = (column: Column): boolean =>
+  servesSeveralFields(column.id) || Boolean(amountIn(column));
+
 function merged(first: CellChanges, second: CellChanges): CellChanges {
   return {
     ...first,
@@ -46,7 +50,9 @@ function merged(first: CellChanges, second: CellChanges): CellChanges {
 }
 
 /** Reads the cells typed or pasted into one row, by the item editor's rules. */
-export function rowReader(marketCurrency: string): (item: Item, cells: readonly TypedCell[]) => ReadRow {
+export function rowReader(
+  marketCurrency: string,
+): (item: Item | undefined, cells: readonly TypedCell[]) => ReadRow {
   const forms = new Map<BulkField, ReturnType<typeof bulkFieldForm>>();
 
   function readField(field: BulkField | 'title', text: string): Read {
@@ -65,7 +71,7 @@ export function rowReader(marketCurrency: string): (item: Item, cells: readonly 
   }
 
   return (item, cells) => {
-    const stored = item.private ?? {};
+    const stored = item?.private ?? {};
     // An item has one currency, so an amount that stays holds the other to it.
     const oneStays = AMOUNTS.some(
       (amount) => amount in stored && !cells.some(({ column }) => amountIn(column) === amount),
@@ -89,7 +95,7 @@ export function rowReader(marketCurrency: string): (item: Item, cells: readonly 
         ? readAmount(amount, text)
         : column.choices
           ? readChoice(column, text)
-          : readField(fieldOf(column.id, item), text);
+          : readField(item ? fieldOf(column.id, item) : column.id, text);
       if ('problem' in read) return { ...read, column };
       changes = merged(changes, read.changes);
     }

@@ -39,9 +39,11 @@ export interface Column {
 
 export const isPrivateColumn = ({ id }: Column): boolean => id.startsWith('private.');
 
+export const servesSeveralFields = (id: ColumnId): id is keyof typeof ALIKE => id in ALIKE;
+
 /** The field of this item that a column stands for. */
 export function fieldOf(id: ColumnId, { category, details }: Item): BulkField | 'title' {
-  if (id !== 'details.set' && id !== 'details.number') return id;
+  if (!servesSeveralFields(id)) return id;
   const keys: readonly DetailKey[] = ALIKE[id];
   const key = keys.find((one) => details[one]) ?? keys.find((one) => KIND_DETAILS[category].includes(one));
   return key ? `details.${key}` : id;
@@ -62,6 +64,7 @@ export const USUAL_COLUMNS: readonly ColumnId[] = [
   'title',
   'details.set',
   'details.number',
+  'details.variant',
   'condition',
   'quantity',
   'askingPriceCents',
@@ -81,7 +84,7 @@ export function tableColumns(marketCurrency: string): Column[] {
       sort: 'number',
       text: ({ details }) => numberOf(details) ?? '',
     },
-    'details.variant': {},
+    'details.variant': { width: 104 },
     category: { width: 160, choices: CATEGORY_LABELS, text: ({ category }) => CATEGORY_LABELS[category] },
     year: {
       width: 68,

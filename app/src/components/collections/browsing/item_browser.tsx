@@ -27,6 +27,7 @@ import { usePriceInputs } from './use_price_inputs';
 /** Stepping this close to the end of what is loaded reads the next page. */
 const READ_AHEAD = 10;
 const AS_SOON_AS_SEEN = { minimumViewTime: 0 };
+const VEILED = { 'aria-hidden': true, inert: true, style: { opacity: 0, pointerEvents: 'none' } } as const;
 
 interface Props {
   browse: Browse;
@@ -112,11 +113,13 @@ function ItemList({ browse, collection, selection, layout, top, empty }: Props):
       onPress: (selection?.ids && toggle) || (() => open(item)),
       onLongPress: toggle,
     };
-    return columns > 1 ? (
-      <ItemTile shape={collection && KIND_SHAPES[collection.category]} {...props} />
-    ) : (
-      <ItemRow {...props} priceInput={pricing && priceInput(item, index)} />
-    );
+    const entry =
+      columns > 1 ? (
+        <ItemTile shape={collection && KIND_SHAPES[collection.category]} {...props} />
+      ) : (
+        <ItemRow {...props} priceInput={pricing && priceInput(item, index)} />
+      );
+    return index < browse.outdated ? <View {...VEILED}>{entry}</View> : entry;
   }
 
   const noItems = browse.narrowed ? <NoMatches browse={browse} isOwner={isOwner} /> : empty;
@@ -125,7 +128,7 @@ function ItemList({ browse, collection, selection, layout, top, empty }: Props):
     <View style={styles.browser}>
       {ItemTable && asTable && selection ? (
         <Suspense fallback={<Skeleton />}>
-          <ItemTable {...{ browse, collection, selection, bar }} empty={noItems} onOpen={open} />
+          <ItemTable {...{ browse, collection, selection, bar }} empty={noItems} />
         </Suspense>
       ) : (
         <>

@@ -1,5 +1,14 @@
 import type { Column } from '@vitrine/domain/collections/table/columns';
-import { useId, useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useId,
+  useRef,
+  useState,
+  type KeyboardEvent,
+  type ReactNode,
+} from 'react';
+import { nextTask } from '@/utils/next_task';
 
 export type Step = [rows: number, columns: number];
 
@@ -26,6 +35,10 @@ export function CellEditor({ column, label, start, problemWith, onDone }: Props)
   const [problem, setProblem] = useState<string>();
   const choicesId = useId();
   const finished = useRef(false);
+
+  // A schema's first use compiles it, which would otherwise hold up Enter.
+  const rehearse = useEffectEvent(() => problemWith(start));
+  useEffect(() => void nextTask().then(() => rehearse()), []);
 
   function finish(result: string | undefined, step?: Step): void {
     if (finished.current) return;

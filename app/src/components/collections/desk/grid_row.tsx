@@ -1,18 +1,18 @@
-import type { Row } from '@tanstack/react-table';
 import type { Item } from '@vitrine/domain/collections/items';
 import { isPrivateColumn, type Column } from '@vitrine/domain/collections/table/columns';
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { Icon } from '@/components/ui/icon';
 import { KIND_ICONS } from '@/const/kind_icons';
 import { useUnsavedCells } from '@/hooks/collections/desk/unsaved_cells';
-import type { GridFeatures } from '@/hooks/collections/desk/use_grid';
 import { pictureSource } from '@/hooks/media/picture_source';
 import { itemNote } from '../browsing/item_note';
 import { ROW_HEIGHT } from './grid_styles';
 
 interface Props {
-  row: Row<GridFeatures, object>;
-  item: Item;
+  row: number;
+  id: string;
+  /** Undefined while it is being read. */
+  item: Item | undefined;
   columns: readonly Column[];
   search: string | undefined;
   /** The first and last of its selected columns. */
@@ -26,7 +26,7 @@ interface Props {
   picked: boolean | undefined;
 }
 
-function Picture({ item, picked }: Pick<Props, 'item' | 'picked'>): ReactNode {
+function Picture({ item, picked }: { item: Item; picked: Props['picked'] }): ReactNode {
   if (picked !== undefined) return <Icon name={picked ? 'checkbox-marked' : 'checkbox-blank-outline'} />;
   const [url] = item.photoUrls;
   return url ? (
@@ -38,7 +38,8 @@ function Picture({ item, picked }: Pick<Props, 'item' | 'picked'>): ReactNode {
 
 export const GridRow = memo(function GridRow({
   row,
-  item,
+  id,
+  item: read,
   columns,
   search,
   from = -1,
@@ -48,28 +49,32 @@ export const GridRow = memo(function GridRow({
   editor,
   picked,
 }: Props): ReactNode {
-  const unsaved = useUnsavedCells(({ rows }) => rows.get(item.id));
-  const cells = row.getAllCells();
+  // A screenful arrives at once, and is drawn in slices.
+  const item = useDeferredValue(read !== undefined) ? read : undefined;
+  const unsaved = useUnsavedCells(({ rows }) => rows.get(id));
   return (
-    <div role="row" aria-rowindex={row.index + 2} style={{ top: row.index * ROW_HEIGHT }}>
+    <div role="row" aria-rowindex={row + 2} aria-busy={!item} style={{ top: row * ROW_HEIGHT }}>
       <div role="rowheader" className="picture">
-        <button
-          tabIndex={-1}
-          aria-label={`${picked === undefined ? 'Open' : 'Select'} ${item.title}`}
-          aria-pressed={picked}
-          value={row.index}
-        >
-          <Picture item={item} picked={picked} />
-        </button>
+        {item && (
+          <button
+            tabIndex={-1}
+            aria-label={`${picked === undefined ? 'Open' : 'Select'} ${item.title}`}
+            aria-pressed={picked}
+            value={row}
+          >
+            <Picture item={item} picked={picked} />
+          </button>
+        )}
       </div>
       {columns.map((column, at) => {
         const { typed, problem } = unsaved?.[column.id] ?? {};
-        const text = typed?.text ?? column.text(item);
+        const text = typed?.text ?? (item && column.text(item));
         const editing = at === cursor && editor;
-        const note = at === 0 && !editing && itemNote(item, { filters: { q: search }, sort: 'title' });
+        const note =
+          at === 0 && item && !editing && itemNote(item, { filters: { q: search }, sort: 'title' });
         const listed =
           column.id === 'askingPriceCents' &&
-          item.listing &&
+          item?.listing &&
           column.text({ ...item, askingPriceCents: item.listing.priceCents });
         const looks = {
           numeric: column.numeric,
@@ -84,14 +89,13 @@ export const GridRow = memo(function GridRow({
             key={column.id}
             id={at === cursor ? cursorId : undefined}
             role="gridcell"
+            aria-colindex={at + 2}
             aria-selected={at >= from && at <= to}
             aria-invalid={problem && !editing ? true : undefined}
             title={problem ?? (listed ? `Listed at ${listed}` : undefined)}
             className={Object.entries(looks)
               .flatMap(([name, applies]) => (applies ? name : []))
               .join(' ')}
-            onMouseDown={editing ? undefined : cells[at]?.getSelectionStartHandler()}
-            onMouseEnter={cells[at]?.getSelectionExtendHandler()}
           >
             {listed && !editing && (
               <span className="listed">

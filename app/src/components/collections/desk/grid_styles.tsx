@@ -32,6 +32,7 @@ export function GridStyles(): ReactNode {
       .grid img { width: 32px; height: 36px; object-fit: contain; }
       .grid .numeric { text-align: right; }
       .grid .numeric > button, .grid .numeric > .label { justify-content: flex-end; }
+      .grid [aria-busy=true] > :nth-child(2):empty::after { content: ''; display: inline-block; width: 60%; height: 12px; background: ${colors.field}; }
       .grid .noted { line-height: 20px; }
       .grid .listed { float: left; }
       .grid [role=gridcell].private { background-color: ${colors.field}; }

@@ -1,26 +1,17 @@
 import type { Item } from '@vitrine/domain/collections/items';
 import type { Column } from '@vitrine/domain/collections/table/columns';
-import {
-  use,
-  useEffect,
-  useEffectEvent,
-  useId,
-  useRef,
-  useState,
-  type CSSProperties,
-  type MouseEvent,
-  type ReactNode,
-} from 'react';
+import { useId, useRef, useState, type CSSProperties, type MouseEvent, type ReactNode } from 'react';
 import type { Browse } from '@/hooks/collections/browsing/use_browse';
 import type { Selection } from '@/hooks/collections/browsing/use_selection';
-import { Beside } from '@/hooks/collections/desk/beside';
 import type { RangeActions } from '@/hooks/collections/desk/range_actions';
 import { cellText, dropRefused, type TypedRow } from '@/hooks/collections/desk/unsaved_cells';
 import type { CellSaving } from '@/hooks/collections/desk/use_cell_saving';
 import type { Grid } from '@/hooks/collections/desk/use_grid';
 import { useGridKeys } from '@/hooks/collections/desk/use_grid_keys';
+import { useGridMouse } from '@/hooks/collections/desk/use_grid_mouse';
+import { useOpenRow } from '@/hooks/collections/desk/use_open_row';
+import type { Rows } from '@/hooks/collections/desk/use_rows';
 import { useVisibleRows } from '@/hooks/collections/desk/use_visible_rows';
-import { useDebounced } from '@/hooks/use_debounced';
 import { usePageWidth } from '@/hooks/use_page_width';
 import { CellEditor, type Step } from './cell_editor';
 import { GridHead } from './grid_head';
@@ -29,6 +20,7 @@ import { PICTURE_WIDTH, ROW_HEIGHT } from './grid_styles';
 
 interface Props {
   browse: Browse;
+  rows: Rows;
   selection: Selection;
   columns: readonly Column[];
   grid: Grid;
@@ -36,90 +28,88 @@ interface Props {
   actions: RangeActions | undefined;
   /** Of all that match, loaded or not. */
   total: number | undefined;
-  onOpen(item: Item): void;
 }
 
 /** It names its item, so that a list which is reordered meanwhile cannot give the text to another. */
 interface Editing {
-  item: Item;
+  id: string;
+  /** Undefined if typing began before the row was read. */
+  item: Item | undefined;
   column: Column;
   start: string;
 }
 
 export function ItemGrid({
   browse,
+  rows,
   selection,
   columns,
   grid,
   saving,
   actions,
   total,
-  onOpen,
 }: Props): ReactNode {
   const element = useRef<HTMLDivElement>(null);
   const cursorId = useId();
   const [editing, setEditing] = useState<Editing>();
-  const { query } = browse;
   const { cursor, range, select } = grid;
-  const items = query.data ?? [];
-  const atCursor = cursor && items[cursor.row];
-  const { drawn, first } = useVisibleRows(element, browse, grid, ROW_HEIGHT);
-  const press = (item: Item): void => (selection.ids ? selection.toggle(item.id) : onOpen(item));
+  const { drawn, first } = useVisibleRows(element, rows, grid, ROW_HEIGHT);
+  const open = useOpenRow(rows, grid);
+  const mouse = useGridMouse(grid);
 
-  const beside = use(Beside);
-  const followCursor = useEffectEvent(() => void (atCursor && beside?.opened && onOpen(atCursor)));
-  const restedOn = useDebounced(atCursor?.id, 150);
-  useEffect(() => followCursor(), [restedOn]);
+  function pick(row: number): void {
+    const id = rows.ids[row];
+    if (id) selection.toggle(id);
+  }
+  const press = selection.ids ? pick : open;
 
   function edit(text?: string): void {
-    const column = cursor && columns[cursor.column];
-    if (atCursor && column && !editing)
-      setEditing({ item: atCursor, column, start: text ?? cellText(atCursor, column) });
+    if (!cursor || editing) return;
+    const [id, item, column] = [rows.ids[cursor.row], rows.at(cursor.row), columns[cursor.column]];
+    const start = text ?? (item && column && cellText(item, column));
+    if (id && column && start !== undefined) setEditing({ id, item, column, start });
   }
 
-  function editorOf({ item, column, start }: Editing): ReactNode {
-    const rowWith = (text: string): TypedRow => ({ item, cells: [{ column, text }] });
-    const isNew = (text: string): boolean => text !== column.text(item) || text !== cellText(item, column);
+  function editorOf({ id, item, column, start }: Editing): ReactNode {
+    const rowWith = (text: string): TypedRow => ({ id, cells: [{ column, text }] });
+    const isNew = (text: string): boolean =>
+      !item || text !== column.text(item) || text !== cellText(item, column);
     function finish(text: string | undefined, step?: Step): void {
       setEditing(undefined);
       if (text === undefined) dropRefused([rowWith('')]);
       else if (isNew(text)) saving.save([rowWith(text)]);
       if (!step || !cursor) return;
       element.current?.focus();
-      select({
-        row: Math.max(0, Math.min(cursor.row + step[0], items.length - 1)),
-        column: cursor.column + step[1],
-      });
+      select({ row: cursor.row + step[0], column: cursor.column + step[1] });
     }
     return (
       <CellEditor
         column={column}
-        label={`${column.label} of ${item.title}`}
+        label={item ? `${column.label} of ${item.title}` : column.label}
         start={start}
-        problemWith={(text) => (isNew(text) ? saving.problemWith(rowWith(text)) : undefined)}
+        problemWith={(text) => (item && isNew(text) ? saving.problemWith(item, { column, text }) : undefined)}
         onDone={finish}
       />
     );
   }
 
   function pressPicture({ target }: MouseEvent): void {
-    const row = Number((target as Element).closest('button')?.value ?? NaN);
-    const item = items[row];
-    if (!item) return;
+    const picture = (target as Element).closest('button');
+    if (!picture) return;
+    const row = Number(picture.value);
     element.current?.focus();
     select({ row, column: cursor?.column ?? 0 });
-    press(item);
+    press(row);
   }
 
   const pressKey = useGridKeys({
     element,
     grid,
-    query,
     actions,
     firstInView: first,
     onEdit: edit,
     onOpen: press,
-    onPick: (item) => selection.toggle(item.id),
+    onPick: pick,
     onUndo: saving.undo,
   });
   const leastWidth = columns.reduce((sum, { width }) => sum + width, PICTURE_WIDTH);
@@ -128,7 +118,6 @@ export function ItemGrid({
     '--columns': `${PICTURE_WIDTH}px ${columns.map(({ width }, at) => `minmax(${width}px, ${at === 0 ? 2 * width : width}fr)`).join(' ')}`,
     '--width': `${leastWidth}px`,
   };
-  const { rows } = grid.table.getRowModel();
   return (
     <div
       ref={element}
@@ -148,27 +137,27 @@ export function ItemGrid({
       <GridHead columns={columns} browse={browse} />
       <div
         role="rowgroup"
-        style={{ height: (items.length + 1) * ROW_HEIGHT }}
+        style={{ height: (rows.ids.length + 1) * ROW_HEIGHT }}
+        {...mouse}
         onClick={pressPicture}
         onDoubleClick={({ target }) => (target as Element).closest('[role=gridcell]') && edit()}
       >
-        {drawn.map((index) => {
-          const [item, row] = [items[index], rows[index]];
-          const within =
-            range && index >= range.minRowIndex && index <= range.maxRowIndex ? range : undefined;
-          const here = index === cursor?.row;
+        {drawn.map((row) => {
+          const id = rows.ids[row];
+          const within = range && row >= range.top && row <= range.bottom ? range : undefined;
+          const here = row === cursor?.row;
           return (
-            item &&
-            row && (
+            id && (
               <GridRow
-                key={index}
-                {...{ item, row, columns, cursorId }}
+                key={row}
+                {...{ id, row, columns, cursorId }}
+                item={rows.at(row)}
                 search={browse.filters.q}
-                from={within?.minColumnIndex}
-                to={within?.maxColumnIndex}
+                from={within?.left}
+                to={within?.right}
                 cursor={here ? cursor.column : undefined}
                 editor={here && editing && editorOf(editing)}
-                picked={selection.ids?.has(item.id)}
+                picked={selection.ids?.has(id)}
               />
             )
           );

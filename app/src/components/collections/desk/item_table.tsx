@@ -1,5 +1,4 @@
 import type { Collection } from '@vitrine/domain/collections/collections';
-import type { Item } from '@vitrine/domain/collections/items';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Loaded } from '@/components/ui/feedback/loaded';
@@ -10,6 +9,7 @@ import { rangeActions } from '@/hooks/collections/desk/range_actions';
 import { useCellSaving } from '@/hooks/collections/desk/use_cell_saving';
 import { useColumns } from '@/hooks/collections/desk/use_columns';
 import { useGrid } from '@/hooks/collections/desk/use_grid';
+import { useRows } from '@/hooks/collections/desk/use_rows';
 import { space } from '@/theme/theme';
 import type { BulkSheetProps } from '../arranging/action_sheet';
 import { PriceSheet } from '../pricing/price_sheet';
@@ -26,31 +26,23 @@ export interface TableProps {
   /** The search and the filters. */
   bar: ReactNode;
   empty: ReactNode;
-  onOpen(item: Item): void;
 }
 
-export default function ItemTable({
-  browse,
-  collection,
-  selection,
-  bar,
-  empty,
-  onOpen,
-}: TableProps): ReactNode {
-  const { query } = browse;
+export default function ItemTable({ browse, collection, selection, bar, empty }: TableProps): ReactNode {
   const [sheet, setSheet] = useState<'columns' | 'price'>();
   const columns = useColumns(collection?.mode !== 'display_only');
-  const grid = useGrid(query.data?.length ?? 0, columns.shown);
-  const saving = useCellSaving();
-  const actions = rangeActions(grid, query, columns.shown, saving);
+  const rows = useRows(browse);
+  const grid = useGrid(rows.ids.length, columns.shown.length, rows.complete);
+  const saving = useCellSaving(rows.read);
+  const actions = rangeActions(grid, rows, columns.shown, saving);
   const total = useMatchCount(browse).data?.items;
-  const { minRowIndex: top = 0, maxRowIndex: bottom = -1 } = grid.range ?? {};
+  const { top = 0, bottom = -1 } = grid.range ?? {};
   const close = (): void => setSheet(undefined);
 
   /** The ticked items, else the selected rows, else all that match. */
   function toPrice(): BulkSheetProps['picked'] {
     if (selection.ids?.size) return selection.ids;
-    const ids = query.data?.slice(top, bottom + 1).map(({ id }) => id) ?? [];
+    const ids = rows.ids.slice(top, bottom + 1);
     if (ids.length > 1) return { size: ids.length, request: { ids } };
     return { size: total ?? 0, request: { matching: { ...browse.filters, collectionId: collection?.id } } };
   }
@@ -63,20 +55,20 @@ export default function ItemTable({
         {bar}
       </Column>
       <Column grow gap="none">
-        <Loaded query={query}>
+        <Loaded query={browse.query}>
           {(items) =>
             items.length === 0 ? (
               empty
             ) : (
               <ItemGrid
-                {...{ browse, selection, grid, saving, actions, total, onOpen }}
+                {...{ browse, rows, selection, grid, saving, actions, total }}
                 columns={columns.shown}
               />
             )
           }
         </Loaded>
       </Column>
-      <TableStatus query={query} saving={saving} actions={actions} selectedRows={bottom - top + 1} />
+      <TableStatus rows={rows} saving={saving} actions={actions} selectedRows={bottom - top + 1} />
       {sheet === 'columns' && <ColumnSheet columns={columns} onClose={close} />}
       {sheet === 'price' && <PriceSheet picked={toPrice()} onClose={close} onDone={close} />}
     </Column>

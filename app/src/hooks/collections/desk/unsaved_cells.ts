@@ -4,7 +4,7 @@ import type { Column, ColumnId } from '@vitrine/domain/collections/table/columns
 import { create } from 'zustand';
 
 export interface TypedRow {
-  item: Item;
+  id: string;
   cells: TypedCell[];
 }
 
@@ -21,11 +21,11 @@ type Unsaved = UnsavedRow[ColumnId];
 
 function update(typedRows: readonly TypedRow[], next: (typed: TypedCell, now: Unsaved) => Unsaved): void {
   const rows = new Map(useUnsavedCells.getState().rows);
-  for (const { item, cells } of typedRows) {
-    const row = { ...rows.get(item.id) };
+  for (const { id, cells } of typedRows) {
+    const row = { ...rows.get(id) };
     for (const typed of cells) row[typed.column.id] = next(typed, row[typed.column.id]);
-    if (Object.values(row).some(Boolean)) rows.set(item.id, row);
-    else rows.delete(item.id);
+    if (Object.values(row).some(Boolean)) rows.set(id, row);
+    else rows.delete(id);
   }
   useUnsavedCells.setState({ rows });
 }
@@ -39,10 +39,9 @@ export const settleTyped = (rows: readonly TypedRow[], problem?: string): void =
 export const dropRefused = (rows: readonly TypedRow[]): void =>
   update(rows, (_typed, now) => (now?.problem ? undefined : now));
 
-export function refusedAmong(items: readonly Item[], unsaved: ReadonlyMap<string, UnsavedRow>): TypedRow[] {
+export function refusedAmong(ids: readonly string[], unsaved: ReadonlyMap<string, UnsavedRow>): TypedRow[] {
   return [...unsaved].flatMap(([id, row]) => {
     const cells = Object.values(row).flatMap((cell) => (cell?.problem ? cell.typed : []));
-    const item = cells.length > 0 && items.find((one) => one.id === id);
-    return item ? { item, cells } : [];
+    return cells.length > 0 && ids.includes(id) ? { id, cells } : [];
   });
 }

@@ -1,9 +1,10 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
-import { bulkRoutes } from '@vitrine/domain/collections/bulk';
+import { bulkRoutes, MAX_BULK_IDS } from '@vitrine/domain/collections/bulk';
 import { withChanges } from '@vitrine/domain/collections/fact_merging';
+import { itemSearchRoutes } from '@vitrine/domain/collections/item_search';
 import type { Item } from '@vitrine/domain/collections/items';
 import { tableRoutes, type CellEdits } from '@vitrine/domain/collections/table/cell_edits';
-import { rowReader } from '@vitrine/domain/collections/table/cell_reading';
+import { rowReader, type TypedCell } from '@vitrine/domain/collections/table/cell_reading';
 import { countOf } from '@vitrine/domain/core/wording';
 import { useMemo, useRef, useState } from 'react';
 import { announceError } from '@/hooks/feedback';
@@ -13,43 +14,21 @@ import { nextTask } from '@/utils/next_task';
 import { isRefusal, messageOf } from '@/utils/request_error';
 import { sendQueuedEditsFirst } from '../adding/queue';
 import { changeCachedItems, ITEM_LISTS } from '../cached_items';
+import { readEdits } from './read_edits';
 import { settleTyped, showTyped, type TypedRow } from './unsaved_cells';
+import type { Rows } from './use_rows';
 
-const LONGEST_STRETCH_MS = 10;
-const ROWS_IN_A_STRETCH = 500;
+/** Of a long fill or paste, only this many rows at each end show their text before it is saved. */
+const SHOWN_AT_ONCE = 100;
 const QUIET_MS = 700;
 
-/** Rows with the same changes share an edit. A long paste is read in stretches, between which the page responds. */
-async function readEdits(
-  rows: readonly TypedRow[],
-  readRow: ReturnType<typeof rowReader>,
-): Promise<CellEdits> {
-  const edits = new Map<string, CellEdits[number]>();
-  let since = rows.length > 1 ? -Infinity : performance.now();
-  for (const { item, cells } of rows) {
-    if (performance.now() - since > LONGEST_STRETCH_MS) {
-      await nextTask();
-      since = performance.now();
-    }
-    const read = readRow(item, cells);
-    if ('problem' in read) throw new Error(`${read.column.label} of “${item.title}”: ${read.problem}`);
-    const key = JSON.stringify(read.changes);
-    const edit = edits.get(key) ?? { ids: [], changes: read.changes };
-    edit.ids.push(item.id);
-    edits.set(key, edit);
-  }
-  return [...edits.values()];
-}
-
-async function showEdits(client: QueryClient, edits: CellEdits, currency: string): Promise<void> {
-  const byId = edits.flatMap(({ ids, changes }) => {
+function showEdits(client: QueryClient, edits: CellEdits, currency: string): void {
+  const byId = new Map<string, (item: Item) => Item>();
+  for (const { ids, changes } of edits) {
     const change = (item: Item): Item => withChanges(item, changes, currency);
-    return ids.map((id) => [id, change] as const);
-  });
-  while (byId.length > 0) {
-    changeCachedItems(client, new Map(byId.splice(0, ROWS_IN_A_STRETCH)));
-    await nextTask();
+    for (const id of ids) byId.set(id, change);
   }
+  changeCachedItems(client, byId);
 }
 
 /** The lists are not read again, or a row would leave from under the cursor as its price is typed. */
@@ -58,7 +37,8 @@ function refreshAround(client: QueryClient): void {
   void client.refetchQueries({
     queryKey: ['collections'],
     type: 'active',
-    predicate: ({ queryKey }) => ITEM_LISTS.every(({ path }) => path !== queryKey[1]),
+    predicate: ({ queryKey }) =>
+      [...ITEM_LISTS, itemSearchRoutes.order].every(({ path }) => path !== queryKey[1]),
   });
 }
 
@@ -67,14 +47,14 @@ export interface CellSaving {
   said: string | undefined;
   busy: boolean;
   canUndo: boolean;
-  problemWith(row: TypedRow): string | undefined;
+  problemWith(item: Item, cell: TypedCell): string | undefined;
   /** All or nothing, as one step of Undo. */
   save(rows: TypedRow[]): void;
   undo(): void;
 }
 
 /** Saves and undoes in the order asked, so that typing never waits for the server. */
-export function useCellSaving(): CellSaving {
+export function useCellSaving(readItems: Rows['read']): CellSaving {
   const client = useQueryClient();
   const currency = useCurrency();
   const refresh = useRefresh();
@@ -108,10 +88,12 @@ export function useCellSaving(): CellSaving {
 
   async function send(rows: TypedRow[], shown: TypedRow[]): Promise<string> {
     try {
-      const edits = await readEdits(rows, readRow);
+      const edits = await readEdits(rows, readRow, readItems);
       const { undoId, description } = await edit.mutateAsync({ body: { edits } });
       if (undoId) work.current.done.push({ id: undoId, description });
-      await showEdits(client, edits, currency);
+      showEdits(client, edits, currency);
+      // The rows hear of it in a task of their own, and would show their old text until then.
+      await nextTask();
       settleTyped(shown);
       return description;
     } catch (error) {
@@ -135,13 +117,15 @@ export function useCellSaving(): CellSaving {
 
   return {
     ...status,
-    problemWith({ item, cells }) {
-      const read = readRow(item, cells);
+    problemWith(item, cell) {
+      const read = readRow(item, [cell]);
       return 'problem' in read ? read.problem : undefined;
     },
     save(rows) {
       if (rows.length === 0) return;
-      const shown = rows.slice(0, ROWS_IN_A_STRETCH);
+      if (rows.length > MAX_BULK_IDS)
+        return announceError(new Error(`Change at most ${countOf(MAX_BULK_IDS, 'row')} at a time.`));
+      const shown = rows.filter((_row, at) => at < SHOWN_AT_ONCE || at >= rows.length - SHOWN_AT_ONCE);
       showTyped(shown);
       inTurn(() => send(rows, shown));
     },

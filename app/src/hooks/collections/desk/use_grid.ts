@@ -1,61 +1,48 @@
-import {
-  cellSelectionFeature,
-  tableFeatures,
-  useTable,
-  type CellSelectionBounds,
-  type ReactTable,
-} from '@tanstack/react-table';
-import type { Column } from '@vitrine/domain/collections/table/columns';
-import { useMemo } from 'react';
-
-const features = tableFeatures({ cellSelectionFeature });
-export type GridFeatures = typeof features;
+import { useState } from 'react';
 
 export interface Place {
   row: number;
   column: number;
 }
 
+export type Range = Record<'top' | 'bottom' | 'left' | 'right', number>;
+
 export interface Grid {
-  table: ReactTable<GridFeatures, object>;
   /** The cell that typing goes into, and the corner of the selection across from it. */
   cursor: Place | undefined;
   corner: Place | undefined;
-  range: CellSelectionBounds | undefined;
+  range: Range | undefined;
+  /** A place beyond an edge stands for that edge. */
   select(cursor: Place, corner?: Place): void;
+  deselect(): void;
 }
 
-/** The table's rows are only places, made this many at a time, so that neither an edit nor a page rebuilds them. */
-const ROWS_AT_A_TIME = 1000;
+type Chosen = Record<'cursor' | 'corner', Place>;
 
-export function useGrid(rowCount: number, columns: readonly Column[]): Grid {
-  const length = (Math.floor(rowCount / ROWS_AT_A_TIME) + 1) * ROWS_AT_A_TIME;
-  const table = useTable<GridFeatures, object>({
-    features,
-    data: useMemo(() => Array<object>(length).fill({}), [length]),
-    columns: useMemo(() => columns.map((_column, at) => ({ id: String(at) })), [columns]),
-    autoResetCellSelection: false,
-    enableMultiCellRangeSelection: false,
+export const clamp = (value: number, least: number, most: number): number =>
+  Math.max(least, Math.min(value, most));
+
+const rangeOf = ({ cursor, corner }: Chosen): Range => ({
+  top: Math.min(cursor.row, corner.row),
+  bottom: Math.max(cursor.row, corner.row),
+  left: Math.min(cursor.column, corner.column),
+  right: Math.max(cursor.column, corner.column),
+});
+
+/** The selection. Until the rows are `complete`, one that reaches past them waits, so that it cannot stop short. */
+export function useGrid(rowCount: number, columnCount: number, complete: boolean): Grid {
+  const [chosen, setChosen] = useState<Chosen>();
+  const within = ({ row, column }: Place): Place => ({
+    row: clamp(row, 0, complete ? rowCount - 1 : Infinity),
+    column: clamp(column, 0, columnCount - 1),
   });
-  const [selection] = table.state.cellSelection;
-  const [range] = table.getCellSelectionBounds();
-  const isLive = selection && range && range.maxRowIndex < rowCount;
-  const columnId = ({ column }: Place): string => String(Math.max(0, Math.min(column, columns.length - 1)));
+  const fitted = chosen && { cursor: within(chosen.cursor), corner: within(chosen.corner) };
+  const live = fitted && rangeOf(fitted).bottom < rowCount ? fitted : undefined;
   return {
-    table,
-    cursor: isLive
-      ? { row: Number(selection.anchorRowId), column: Number(selection.anchorColumnId) }
-      : undefined,
-    corner: isLive
-      ? { row: Number(selection.focusRowId), column: Number(selection.focusColumnId) }
-      : undefined,
-    range: isLive ? range : undefined,
-    select: (cursor, corner = cursor) =>
-      table.selectCellRange({
-        anchorRowId: String(cursor.row),
-        anchorColumnId: columnId(cursor),
-        focusRowId: String(corner.row),
-        focusColumnId: columnId(corner),
-      }),
+    cursor: live?.cursor,
+    corner: live?.corner,
+    range: live && rangeOf(live),
+    select: (cursor, corner) => setChosen({ cursor: within(cursor), corner: within(corner ?? cursor) }),
+    deselect: () => setChosen(undefined),
   };
 }

@@ -1,17 +1,14 @@
-import { defaultRangeExtractor, useVirtualizer } from '@tanstack/react-virtual';
-import { useCallback, useEffect, useEffectEvent, type RefObject } from 'react';
-import type { Browse } from '../browsing/use_browse';
-import type { Grid, Place } from './use_grid';
+import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
+import { clamp, type Grid, type Place } from './use_grid';
+import type { Rows } from './use_rows';
 
-const READ_AHEAD = 30;
+const SPARE_ROWS = 4;
 
 interface VisibleRows {
   /** Those on screen, and the cursor's, which may hold an editor. */
   drawn: number[];
   first: number;
 }
-
-const clamp = (value: number, least: number, most: number): number => Math.max(least, Math.min(value, most));
 
 /** Scrolls a cell clear of the header and the pinned title, with a row to spare below it for a message. */
 function reveal(view: HTMLElement, { row, column }: Place, rowHeight: number): void {
@@ -27,36 +24,41 @@ function reveal(view: HTMLElement, { row, column }: Place, rowHeight: number): v
   });
 }
 
-/** Keeps the selection in view, and reads the list as far as it is scrolled. */
+/** Keeps the selection in view, and has the rows read that are scrolled to. */
 export function useVisibleRows(
   element: RefObject<HTMLElement | null>,
-  browse: Browse,
-  { table, cursor, corner }: Grid,
+  rows: Rows,
+  { cursor, corner, deselect }: Grid,
   rowHeight: number,
 ): VisibleRows {
-  const { data: items = [], hasNextPage, isError, isFetching, fetchNextPage } = browse.query;
   const cursorRow = cursor?.row;
-  const virtualizer = useVirtualizer({
-    count: items.length,
-    getScrollElement: () => element.current,
-    estimateSize: () => rowHeight,
-    overscan: 4,
-    scrollMargin: rowHeight,
-    // Drawing new rows and painting them are then two short tasks, and not one long one.
-    useFlushSync: false,
-    rangeExtractor: useCallback(
-      (range: Parameters<typeof defaultRangeExtractor>[0]) =>
-        [...new Set(defaultRangeExtractor(range).concat(cursorRow ?? []))].sort((a, b) => a - b),
-      [cursorRow],
-    ),
-  });
-  const drawn = virtualizer.getVirtualIndexes();
-  const { startIndex: first = 0, endIndex: last = 0 } = virtualizer.range ?? {};
+  const [[first, last], setInView] = useState([0, 0] as [number, number]);
+  useEffect(() => {
+    const view = element.current;
+    if (!view) return undefined;
+    const measure = (): void => {
+      const [top, bottom] = [
+        Math.floor(view.scrollTop / rowHeight),
+        Math.floor((view.scrollTop + view.clientHeight) / rowHeight) - 1,
+      ];
+      setInView((before) => (before[0] === top && before[1] === bottom ? before : [top, bottom]));
+    };
+    const resizing = new ResizeObserver(measure);
+    resizing.observe(view);
+    view.addEventListener('scroll', measure);
+    return () => {
+      resizing.disconnect();
+      view.removeEventListener('scroll', measure);
+    };
+  }, [element, rowHeight]);
+  const around = Array.from(
+    { length: last - first + 1 + 2 * SPARE_ROWS },
+    (_, at) => first - SPARE_ROWS + at,
+  );
+  const drawn = [...new Set(around.concat(cursorRow ?? []))].sort((a, b) => a - b);
 
-  const watch = useEffectEvent(() => browse.watch(first, last));
-  useEffect(() => watch(), [first, last]);
-  const needsMore = hasNextPage && !isError && !isFetching && last + READ_AHEAD >= items.length;
-  useEffect(() => void (needsMore && fetchNextPage({ cancelRefetch: false })), [needsMore, fetchNextPage]);
+  const watch = useEffectEvent(() => rows.watch(first, last, cursorRow));
+  useEffect(() => watch(), [first, last, cursorRow]);
 
   const { row, column } = corner ?? {};
   useEffect(() => {
@@ -68,10 +70,9 @@ export function useVisibleRows(
   }, [element, row, column, rowHeight]);
 
   const startOver = useEffectEvent(() => {
-    table.resetCellSelection(true);
+    deselect();
     element.current?.scrollTo({ top: 0 });
   });
-  const asked = JSON.stringify([browse.filters, browse.sort, browse.order]);
-  useEffect(() => startOver(), [asked]);
+  useEffect(() => startOver(), [rows.asked]);
   return { drawn, first };
 }

@@ -17,7 +17,10 @@ const useTrails = create<Record<string, Trail | undefined>>(() => ({}));
 let lastOpened: { itemId: string; trailId: string } | undefined;
 
 /** The way to open an item from a list. The item can then step through that list, for as long as it is mounted. */
-export function useOpenItem({ items, onReach }: Trail, { key, as }: ViewQuery = {}): (item: Item) => void {
+export function useOpenItem(
+  { items, onReach }: Trail,
+  { key, as }: ViewQuery = {},
+): (item: Pick<Item, 'id'>) => void {
   const navigation = useNavigate();
   const beside = use(Beside);
   const trailId = useId();

@@ -1,30 +1,12 @@
-import {
-  useQueryClient,
-  type InfiniteData,
-  type QueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { ViewQuery } from '@vitrine/domain/collections/collections';
-import type { Page } from '@vitrine/domain/core/common';
 import type { Item } from '@vitrine/domain/collections/items';
 import { useMemo } from 'react';
-import { queryKeyOf } from '@/hooks/use_api';
 import { useUnsentEdits } from '../adding/use_unsent_edits';
 import { useStoredCopy } from '../browsing/use_stored_copy';
 import { useUnanswered } from '../browsing/use_unanswered';
-import { ITEM_LISTS } from '../cached_items';
+import { findListed } from '../cached_items';
 import { useItem } from '../use_collections';
-
-/** In the lists that are open. A preview as a visitor never borrows the owner's copy, nor the other way round. */
-function findListed(client: QueryClient, id: string | undefined, as: ViewQuery['as']): Item | undefined {
-  return ITEM_LISTS.flatMap((route) =>
-    client.getQueriesData<InfiniteData<Page<Item>>>({ queryKey: queryKeyOf(route), type: 'active' }),
-  )
-    .filter(([[, , input]]) => (input as { query?: ViewQuery } | undefined)?.query?.as === as)
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((item) => item.id === id);
-}
 
 type OpenedItem = Pick<UseQueryResult<Item>, 'data' | 'error' | 'isPaused' | 'refetch'>;
 

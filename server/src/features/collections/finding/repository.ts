@@ -23,7 +23,7 @@ export async function allIdsInOrder(
 export function listKeys(
   db: Db,
   place: Place,
-  query: ItemFilters & Ordering,
+  query: ItemFilters & Ordering & { id?: string | string[] },
   slice: Slice<SortKey>,
 ): Promise<SortKey[]> {
   const direction = sql.raw(query.order);
@@ -32,6 +32,7 @@ export function listKeys(
       inPlace(place),
       passesFilters(query),
       hasWords(place, query.q, typos),
+      ...(query.id ? [sql<boolean>`items.id = any(${[query.id].flat()}::uuid[])`] : []),
       ...(typos ? [needsTypos(place, query)] : []),
     ]);
     const { rows } = await sql<{ keys: SortKey[] | null }>`

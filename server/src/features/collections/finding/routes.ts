@@ -14,6 +14,7 @@ export const routes = [
     finding.facetsInCollection(ctx, scopeOf(viewer, query), params.id, query),
   ),
   handle(itemSearchRoutes.own, ({ ctx, viewer, query }) => finding.findOwn(ctx, viewer.id, query)),
+  handle(itemSearchRoutes.order, ({ ctx, viewer, query }) => finding.orderOwn(ctx, viewer.id, query)),
   handle(itemSearchRoutes.countOwn, ({ ctx, viewer, query }) => finding.countOwn(ctx, viewer.id, query)),
   handle(itemSearchRoutes.facetsOwn, ({ ctx, viewer, query }) => finding.facetsOwn(ctx, viewer.id, query)),
   handle(itemSearchRoutes.ids, ({ ctx, viewer, query }) => finding.listOwnIds(ctx, viewer.id, query)),

@@ -2,6 +2,7 @@ import { MAX_BULK_IDS } from '@vitrine/domain/collections/bulk';
 import { Cents, Id, type Page } from '@vitrine/domain/core/common';
 import {
   INDEX_PART_SIZE,
+  ORDER_PART_SIZE,
   SORTS,
   type CopyPart,
   type CopyQuery,
@@ -11,6 +12,8 @@ import {
   type ItemFilters,
   type ItemQuery,
   type ItemSort,
+  type OrderQuery,
+  type OwnItemQuery,
 } from '@vitrine/domain/collections/item_search';
 import type { Item } from '@vitrine/domain/collections/items';
 import { countOf } from '@vitrine/domain/core/wording';
@@ -77,15 +80,19 @@ async function collectionPlace(
   };
 }
 
-async function findItems(ctx: Context, place: Place, query: ItemQuery): Promise<Page<Item>> {
+function findIds(ctx: Context, place: Place, query: OwnItemQuery): Promise<Page<string>> {
   const { sort = 'added', order = SORTS[sort].usualOrder } = query;
-  const { items: ids, nextCursor } = await pageByKey(query, {
+  return pageByKey(query, {
     key: CURSORS[sort],
     fetch: (slice) =>
       listKeys(ctx.db, place, { ...query, sort, order, homeCurrency: ctx.config.CURRENCY }, slice),
     keyOf: (key) => key,
     view: ([, id]) => id,
   });
+}
+
+async function findItems(ctx: Context, place: Place, query: OwnItemQuery): Promise<Page<Item>> {
+  const { items: ids, nextCursor } = await findIds(ctx, place, query);
   const items = await viewItems(
     ctx,
     place.ownerId,
@@ -126,8 +133,17 @@ export async function facetsInCollection(
   return countFacets(ctx.db, await collectionPlace(ctx, scope, id, filters), filters);
 }
 
-export function findOwn(ctx: Context, ownerId: string, query: ItemQuery): Promise<Page<Item>> {
+export function findOwn(ctx: Context, ownerId: string, query: OwnItemQuery): Promise<Page<Item>> {
   return findItems(ctx, ownPlace(ownerId), query);
+}
+
+export async function orderOwn(
+  ctx: Context,
+  ownerId: string,
+  { collectionId, ...query }: OrderQuery,
+): Promise<Page<string>> {
+  if (collectionId) await requireOwnCollection(ctx, ownerId, collectionId);
+  return findIds(ctx, { ...ownPlace(ownerId), collectionId }, { ...query, limit: ORDER_PART_SIZE });
 }
 
 export function countOwn(ctx: Context, ownerId: string, filters: ItemFilters): Promise<ItemCount> {
