@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import { screen, type AppArea } from '@/app/navigation/screen_entry';
+import { lazyBackground, screen, type AppArea } from '@/app/navigation/screen_entry';
 
 declare module '@/types/screen_params' {
   interface ScreenParams {
@@ -9,5 +8,5 @@ declare module '@/types/screen_params' {
 
 export const activityArea: AppArea = {
   screens: [screen('Activity', 'activity', () => import('./activity_screen'))],
-  Background: lazy(() => import('@/components/activity/alert_listener')),
+  Background: lazyBackground(() => import('@/components/activity/alert_listener')),
 };

@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import { screen, type AppArea } from '@/app/navigation/screen_entry';
+import { lazyBackground, screen, type AppArea } from '@/app/navigation/screen_entry';
 import type { CardParams } from '@/hooks/chat/use_card_draft';
 
 declare module '@/types/screen_params' {
@@ -17,5 +16,5 @@ export const chatArea: AppArea = {
     screen('Chat', 'chats/:id', () => import('./chat_screen')),
     screen('NewMessage', 'new-message', () => import('./new_message_screen')),
   ],
-  Background: lazy(() => import('@/components/chat/chat_sync')),
+  Background: lazyBackground(() => import('@/components/chat/chat_sync')),
 };

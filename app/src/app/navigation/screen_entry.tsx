@@ -1,4 +1,4 @@
-import { Suspense, useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { lazy, Suspense, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { create } from 'zustand';
 import { CrashGuard } from '@/components/ui/feedback/crash_guard';
 import { LayerHost } from '@/components/ui/overlays/layer';
@@ -57,6 +57,19 @@ export function lazyScreen<Props extends object>(
     );
   }
   return Object.assign(Guarded, { preload: () => void fetchCode().catch(() => undefined) });
+}
+
+const CODE_RETRY_MS = 2000;
+
+/** A background whose code does not arrive waits for it, and leaves the screens working. */
+export function lazyBackground(load: () => Promise<{ default: ComponentType }>): ComponentType {
+  const persist: typeof load = () =>
+    load().catch(async (error: Error) => {
+      if (error.name !== 'AsyncRequireError') throw error;
+      await new Promise((resolve) => setTimeout(resolve, CODE_RETRY_MS));
+      return persist();
+    });
+  return lazy(persist);
 }
 
 export function screen<Name extends keyof ScreenParams>(

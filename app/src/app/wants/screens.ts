@@ -1,5 +1,5 @@
-import { createElement, lazy, useEffect, useState, type ReactNode } from 'react';
-import { screen, type AppArea } from '@/app/navigation/screen_entry';
+import { createElement, useEffect, useState, type ReactNode } from 'react';
+import { lazyBackground, screen, type AppArea } from '@/app/navigation/screen_entry';
 
 declare module '@/types/screen_params' {
   interface ScreenParams {
@@ -9,7 +9,7 @@ declare module '@/types/screen_params' {
 }
 
 const AFTER_FIRST_SCREEN_MS = 2500;
-const WantsKeeper = lazy(() => import('@/components/wants/wants_keeper'));
+const WantsKeeper = lazyBackground(() => import('@/components/wants/wants_keeper'));
 
 function WantsKeeperLater(): ReactNode {
   const [due, setDue] = useState(false);

@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-import { screen, type AppArea } from '@/app/navigation/screen_entry';
+import { lazyBackground, screen, type AppArea } from '@/app/navigation/screen_entry';
 
 declare module '@/types/screen_params' {
   interface ScreenParams {
@@ -14,5 +13,5 @@ export const addingArea: AppArea = {
     screen('ItemEditor', 'item-editor', () => import('./item_editor_screen')),
     screen('AddMany', 'add-many', () => import('./add_many_screen')),
   ],
-  Background: lazy(() => import('@/components/collections/adding/draft_sender')),
+  Background: lazyBackground(() => import('@/components/collections/adding/draft_sender')),
 };

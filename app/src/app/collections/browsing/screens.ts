@@ -1,6 +1,5 @@
 import type { ChoiceFilter } from '@vitrine/domain/collections/item_search';
-import { lazy } from 'react';
-import { screen, type AppArea } from '@/app/navigation/screen_entry';
+import { lazyBackground, screen, type AppArea } from '@/app/navigation/screen_entry';
 
 type Filters = Partial<Record<ChoiceFilter, string>>;
 
@@ -20,5 +19,5 @@ export const browsingArea: AppArea = {
     screen('ArrangeBinder', 'collections/:id/arrange', () => import('./arrange_binder_screen')),
     screen('MyItems', 'my-items', () => import('./my_items_screen')),
   ],
-  Background: lazy(() => import('@/components/collections/browsing/copy_keeper')),
+  Background: lazyBackground(() => import('@/components/collections/browsing/copy_keeper')),
 };
