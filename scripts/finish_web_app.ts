@@ -35,10 +35,11 @@ const page = path.join(WEB_APP_DIR, 'index.html');
 const fontLinks = (await built('**/*.woff2')).map(
   (font) => `<link rel="preload" as="font" href="/app/${font}" crossorigin>`,
 );
-// Its scripts go before them, or they would queue for one of the browser's six connections.
+// Its scripts go before them. Left alone, a browser asks for a deferred script only after the rest of the head.
 const BUNDLE = /<script src="\/app\/_expo\/.*?<\/script>/g;
 const html = await readFile(page, 'utf8');
-const inHead = [...(html.match(BUNDLE) ?? []), ...fontLinks].join('');
+const scripts = (html.match(BUNDLE) ?? []).map((tag) => tag.replace(' defer', ' defer fetchpriority="high"'));
+const inHead = [...scripts, ...fontLinks].join('');
 await writeFile(page, html.replace(BUNDLE, '').replace('</head>', `${inHead}</head>`));
 await copyFile(path.join(appDir, 'assets/logo.svg'), path.join(WEB_APP_DIR, 'logo.svg'));
 

@@ -10,7 +10,7 @@
     <meta name="theme-color" content="#101a2b" media="(prefers-color-scheme: dark)" />
     <title>Vitrine</title>
     <script src="/app/appearance.js"></script>
-    <script src="/app/early_requests.js" defer></script>
+    <script src="/app/early_requests.js" defer fetchpriority="high"></script>
     <style>
       html {
         color-scheme: light dark;

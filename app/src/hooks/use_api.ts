@@ -47,6 +47,19 @@ function readOptions({
   return keepPrevious ? { ...timing, placeholderData: keepPreviousData } : timing;
 }
 
+/** An early reply is drawn at once. It counts as stale, so that it is still fetched in the way that stores it. */
+function startingEarly<R extends Route>(
+  route: R,
+  input: RouteInput<R> | null,
+  asData: (reply: unknown) => unknown = (reply) => reply,
+): object {
+  function initialData(): unknown {
+    const reply = input && earlyReply(route, input);
+    return reply ? asData(reply) : undefined;
+  }
+  return { initialData, initialDataUpdatedAt: 0 };
+}
+
 /** With null for `input`, it waits. */
 export function useApiQuery<R extends Route>(
   route: R,
@@ -56,6 +69,7 @@ export function useApiQuery<R extends Route>(
   return useQuery({
     queryKey: queryKeyOf(route, input),
     queryFn: input ? ({ signal }) => call(route, input, { signal }) : skipToken,
+    ...startingEarly(route, input),
     ...(readOptions(options) as object),
   });
 }
@@ -99,12 +113,7 @@ export function useApiPages<R extends Route>(
   return useInfiniteQuery({
     ...pagesOf(route, input),
     select: allEntries<EntryOf<R>>,
-    // An early page is drawn at once. It counts as stale, so that it still goes the way that stores it.
-    initialData() {
-      const page = input && (earlyReply(route, input) as Page<EntryOf<R>> | undefined);
-      return page ? { pages: [page], pageParams: [undefined] } : undefined;
-    },
-    initialDataUpdatedAt: 0,
+    ...startingEarly(route, input, (page) => ({ pages: [page], pageParams: [undefined] })),
     ...(readOptions(options) as object),
   });
 }

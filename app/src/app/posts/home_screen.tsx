@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FirstCollection } from '@/components/collections/first_collection';
 import { HomeSuggestions } from '@/components/discover/home_suggestions';
 import { TabPage } from '@/components/navigation/tab_page';
@@ -7,7 +7,6 @@ import { StoryTray } from '@/components/stories/story_tray';
 import { EmptyState } from '@/components/ui/feedback/empty_state';
 import { PagedList } from '@/components/ui/layout/paged_list';
 import { useFeed } from '@/hooks/posts/use_posts';
-import { endStartup } from '@/hooks/startup';
 import { useRefresh } from '@/hooks/use_api';
 
 /** Suggestions stay beneath a feed that is shorter, so that a first post or follow does not end them. */
@@ -15,7 +14,6 @@ const FEW_POSTS = 5;
 
 export default function HomeScreen(): ReactNode {
   const feed = useFeed();
-  useEffect(() => (feed.isLoading ? undefined : endStartup()), [feed.isLoading]);
   const refresh = useRefresh();
   const refetch: typeof feed.refetch = () => {
     void refresh('stories', 'live');
