@@ -1,7 +1,8 @@
-/** Made on first use: the first formatter loads the locale's data, which would hold up the app's start. */
+/** Made only when needed: the first formatter loads the locale's data, which would hold up the app's start. */
 let numbers: Intl.NumberFormat | undefined;
 
 export function formatCount(count: number): string {
+  if (Number.isInteger(count) && Math.abs(count) < 1000) return String(count);
   return (numbers ??= new Intl.NumberFormat('en-US')).format(count);
 }
 
