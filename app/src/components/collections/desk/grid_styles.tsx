@@ -16,8 +16,8 @@ export function GridStyles(): ReactNode {
       .grid:focus-visible, .grid input:focus-visible { outline: none; }
       .grid * { box-sizing: border-box; }
       .grid [role=rowgroup] { position: relative; min-width: var(--width); }
-      .grid [role=row] { display: grid; grid-template-columns: var(--columns); position: absolute; width: 100%; height: ${ROW_HEIGHT}px; }
-      .grid [role=row] > * { padding: 0 ${space.sm}px; overflow: hidden; white-space: nowrap; text-overflow: ellipsis;
+      .grid [role=row] { display: grid; grid-template: ${ROW_HEIGHT}px / var(--columns); position: absolute; width: 100%; height: ${ROW_HEIGHT}px; }
+      .grid [role=row] > * { padding: 0 ${space.sm}px; overflow: clip; min-width: 0; min-height: 0; white-space: nowrap; text-overflow: ellipsis;
         background: ${colors.background}; border-bottom: 1px solid ${colors.rule}; cursor: cell; }
       .grid.overflowing [role=row] > :nth-child(-n+2) { position: sticky; left: 0; z-index: 1; }
       .grid.overflowing [role=row] > :nth-child(2) { left: ${PICTURE_WIDTH}px; border-right: 1px solid ${colors.rule}; }

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
 import { clamp, type Grid, type Place } from './use_grid';
 import type { Rows } from './use_rows';
 
-const SPARE_ROWS = 4;
+const SPARE_ROWS = 3;
 
 interface VisibleRows {
   /** Those on screen, and the cursor's, which may hold an editor. */
