@@ -18,6 +18,7 @@ import { useListings, useMarketMutation } from '@/hooks/listings/use_listings';
 import { useRefreshOnFocus } from '@/hooks/use_refresh_on_focus';
 import { useDebounced } from '@/hooks/use_debounced';
 import { useNavigate } from '@/hooks/use_navigate';
+import { narrow } from '@/theme/theme';
 import type { ScreenProps } from '@/types/screen_params';
 import { messageOf } from '@/utils/request_error';
 
@@ -87,14 +88,16 @@ export default function BasketScreen({ params: { sellerId, show } }: ScreenProps
   );
   return (
     <Screen title={data ? `Basket with @${data.seller.handle}` : 'Basket'} footer={footer}>
-      <Segments
-        choices={[
-          { value: false, label: 'In the basket' },
-          { value: true, label: 'Add more' },
-        ]}
-        value={picking}
-        onChange={setPicking}
-      />
+      <Column style={narrow}>
+        <Segments
+          choices={[
+            { value: false, label: 'In the basket' },
+            { value: true, label: 'Add more' },
+          ]}
+          value={picking}
+          onChange={setPicking}
+        />
+      </Column>
       <Loaded query={query}>
         {(basket) =>
           picking ? (

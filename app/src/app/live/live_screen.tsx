@@ -56,7 +56,8 @@ export default function LiveScreen({ params: { id } }: ScreenProps<'Live'>): Rea
   return (
     <Screen
       editor
-      title={live ? [isHost ? 'You' : live.host.handle, live.title].filter(Boolean).join(': ') : 'Live'}
+      title={isHost ? 'Your live' : (live?.host.handle ?? 'Live')}
+      pageTitle={live?.title || undefined}
       actions={actions}
       footer={onAir && <CommentComposer liveId={id} />}
     >

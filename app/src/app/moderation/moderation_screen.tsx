@@ -8,6 +8,8 @@ import {
 import { choicesOf } from '@/components/ui/controls/chip';
 import { Screen } from '@/components/ui/layout/screen';
 import { Segments } from '@/components/ui/controls/segments';
+import { Column } from '@/components/ui/layout/layout';
+import { narrow } from '@/theme/theme';
 
 const LISTS = {
   reports: ReportQueue,
@@ -27,7 +29,9 @@ export default function ModerationScreen(): ReactNode {
   const List = LISTS[segment];
   return (
     <Screen title="Moderator queue">
-      <Segments choices={SEGMENTS} value={segment} onChange={setSegment} />
+      <Column style={narrow}>
+        <Segments choices={SEGMENTS} value={segment} onChange={setSegment} />
+      </Column>
       <List />
     </Screen>
   );

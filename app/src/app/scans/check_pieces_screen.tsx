@@ -111,8 +111,16 @@ export default function CheckPiecesScreen({
                 message={`Turn to the next page, or see how ${binder.name} looks.`}
               />
             ) : (
-              <Column gap="none">
+              <Column gap="sm">
                 <RunSettings store={store} collection={binder} />
+                {owned.length > 0 && !unanswered && (
+                  <Button
+                    compact
+                    variant="secondary"
+                    label={`Leave out the ${owned.length === 1 ? 'one' : owned.length} you have`}
+                    onPress={() => dropPieces(store, owned)}
+                  />
+                )}
                 <Column gap="none" role="list" aria-label="Scanned pieces">
                   {pieces.map((piece) => (
                     <NamedRow
@@ -125,14 +133,6 @@ export default function CheckPiecesScreen({
                   ))}
                 </Column>
               </Column>
-            )}
-            {owned.length > 0 && !unanswered && (
-              <Button
-                compact
-                variant="secondary"
-                label={`Leave out the ${owned.length === 1 ? 'one' : owned.length} you have`}
-                onPress={() => dropPieces(store, owned)}
-              />
             )}
             {unsure.length > 0 && <UnsureActions store={store} unsure={unsure} />}
             {open && (

@@ -1,21 +1,24 @@
 import { LIVE_LIMITS, type LiveSession } from '@vitrine/domain/social/live';
 import { formatCount } from '@vitrine/domain/core/wording';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ComposerRow } from '@/components/chat/composer_row';
 import { Badge } from '@/components/ui/badge';
-import { Row } from '@/components/ui/layout/layout';
+import { Column, Row } from '@/components/ui/layout/layout';
+import { Text } from '@/components/ui/text';
 import { useFallback } from '@/hooks/live/use_go_live';
 import { commentOnLive } from '@/hooks/live/use_live_session';
 import { hasWebRtc } from '@/hooks/live/use_live_stream';
 import { useOnline } from '@/hooks/use_online';
 import { space } from '@/theme/theme';
+import { createStyles } from '@/theme/use_theme';
 import { LiveComments } from './live_comments';
 import { LivePicture } from './live_picture';
 import { LiveUnavailable } from './live_unavailable';
 import { TestClip } from './test_clip';
 
 export function LiveStage({ live, isHost }: { live: LiveSession; isHost: boolean }): ReactNode {
+  const styles = useStyles();
   const [attempt, setAttempt] = useState(0);
   const fallback = useFallback() === 'test_clip' ? <TestClip /> : <LiveUnavailable />;
   return (
@@ -25,11 +28,18 @@ export function LiveStage({ live, isHost }: { live: LiveSession; isHost: boolean
       ) : (
         fallback
       )}
-      <Row style={styles.badges}>
-        <Badge strong icon="broadcast" label="LIVE" />
-        <Badge icon="eye-outline" label={`${formatCount(live.viewerCount)} watching`} />
-        {isHost && <Badge label={`Peak ${formatCount(live.viewerPeak)}`} />}
-      </Row>
+      <Column gap="sm" style={styles.top}>
+        <Row>
+          <Badge strong icon="broadcast" label="LIVE" />
+          <Badge icon="eye-outline" label={`${formatCount(live.viewerCount)} watching`} />
+          {isHost && <Badge label={`Peak ${formatCount(live.viewerPeak)}`} />}
+        </Row>
+        {live.title ? (
+          <Text size="small" weight="bold" color="onCard" numberOfLines={2} style={styles.title}>
+            {live.title}
+          </Text>
+        ) : null}
+      </Column>
       <LiveComments liveId={live.id} />
     </View>
   );
@@ -46,7 +56,8 @@ export function CommentComposer({ liveId }: { liveId: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   stage: { flex: 1, justifyContent: 'center' },
-  badges: { position: 'absolute', top: space.md, left: space.md },
-});
+  top: { position: 'absolute', top: space.md, left: space.md, right: space.md, alignItems: 'flex-start' },
+  title: { paddingHorizontal: space.sm, paddingVertical: space.xs, backgroundColor: colors.card },
+}));

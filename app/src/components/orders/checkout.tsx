@@ -122,7 +122,7 @@ export function Checkout({ wanted }: { wanted: NewOrder }): ReactNode {
           ) : (
             <Scroll>
               {order.lines.length <= LINES_ABOVE_FORM && <OrderLines order={order} />}
-              <Row spread>
+              <Row spread wrap>
                 <Text color="muted">{`Held for you by ${handleOf(order.seller)}`}</Text>
                 <Countdown until={order.payDeadline} />
               </Row>

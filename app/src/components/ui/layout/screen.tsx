@@ -52,7 +52,7 @@ export function Frame({ header, footer, bottom, children }: FrameProps): ReactNo
         </View>
         {footer && (
           <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>
-            <Row gap="md" style={narrow}>
+            <Row gap="md" style={[narrow, styles.footerRow]}>
               {footer}
             </Row>
           </View>
@@ -119,9 +119,9 @@ const useStyles = createStyles((colors) => ({
   title: { flex: 1, marginLeft: space.xs },
   content: { flex: 1 },
   scroll: { flexGrow: 1 },
+  footerRow: { paddingHorizontal: space.lg },
   footer: {
     paddingTop: space.md,
-    paddingHorizontal: space.lg,
     borderWidth: BORDER,
     borderBottomWidth: 0,
     borderColor: colors.line,
