@@ -155,6 +155,24 @@ test('rows that could not be read say so, and come with Retry', async ({ server,
   await expect(cell(399, 0)).toHaveText(/#\d+/);
 });
 
+test('with no signal, a long table is read from the device, and keeps its place once back online', async ({
+  server,
+  open,
+}) => {
+  const { page, keys, cell } = await desk({ server, open }, 400);
+  await (await page.waitForResponse(/\/me\/items\/copy/)).finished();
+  await cell(0, ASKING).click();
+  await page.context().setOffline(true);
+  await keys('Control+ArrowDown');
+  await expect(cell(399, 0)).toHaveText(/#\d+/);
+  const title = await cell(399, 0).innerText();
+  await page.context().setOffline(false);
+  await expect(button(page, 'Price…')).toBeEnabled();
+  await page.keyboard.type('6\n');
+  await expect(shown(page, `Changed Asking price on “${title}”`)).toBeVisible();
+  await expect(cell(399, ASKING)).toHaveText('$6.00');
+});
+
 test('a drag or a click with Shift selects a range', async ({ server, open }) => {
   const { page, cell } = await desk({ server, open }, 5);
   const selected = page.getByRole('gridcell', { selected: true });
