@@ -1,7 +1,19 @@
 import { expect, test, vi } from 'vitest';
 import { makeModerator } from '#features/moderation/standing_repository.ts';
-import { alerts, bid, buy, checkOut, newModerator, readListing, readOrder, stall } from '#test/market.ts';
+import {
+  alerts,
+  bid,
+  buy,
+  checkOut,
+  completeCheckout,
+  newModerator,
+  readListing,
+  readOrder,
+  shop,
+  stall,
+} from '#test/market.ts';
 import { ok, serverForFile } from '#test/server.ts';
+import { acceptedTrade } from '../offers/support.ts';
 import { decide, publishEverything, report } from './support.ts';
 
 const server = await serverForFile();
@@ -136,6 +148,33 @@ test('removing a listed item cancels its unpaid order, and a paid order carries 
   expect((await ok(paid.seller.post(`/orders/${orders[1].id}/cancel`))).status).toBe('refunded');
 });
 
+const onSale = async (seller) => (await ok(server.nobody.get(`/listings?sellerId=${seller.id}`))).items;
+
+test('removing a listing ends the unpaid deal that took it over, and it does not return', async () => {
+  const { mara, ann, bob, owl, deal } = await acceptedTrade(server);
+  const order = await completeCheckout(ann, deal);
+  await ok(decide(moderator, await ok(report(bob, 'listing', owl.listingId)), 'remove'));
+  await server.advance(0);
+  expect(await readOrder(ann, order)).toMatchObject({ status: 'cancelled', refundedCents: 950 });
+  expect((await readListing(mara, { id: owl.listingId })).status).toBe('cancelled');
+  expect(await server.sql('select from holds where item_id = $1', [owl.itemId])).toEqual([]);
+});
+
+test('removing a listing takes the ones that kept its item listed, but not a corrected one', async () => {
+  const kept = { priceCents: 400, quantity: 3, keepListed: true };
+  const { seller, ann, bob, stock } = await shop(server, [kept, kept]);
+  const reports = await Promise.all(stock.map(({ listingId }) => ok(report(bob, 'listing', listingId))));
+  await buy(ann, stock[0].listingId);
+  const { itemId, listingId } = stock[1];
+  await ok(seller.delete(`/listings/${listingId}`));
+  await ok(seller.patch(`/items/${itemId}`, { title: 'Reprint' }));
+  await ok(seller.post('/listings', { itemId, type: 'buy_now', priceCents: 100, shippingCents: 0 }));
+  expect(await onSale(seller)).toHaveLength(2);
+
+  for (const filed of reports) await ok(decide(moderator, filed, 'remove'));
+  expect(await onSale(seller)).toMatchObject([{ title: 'Reprint' }]);
+});
+
 test('a suspension holds at once, on open sockets too, and lifting it brings the content back', async () => {
   const { ann: author, bob: reader, listing: auction } = await stall(server, { startBidCents: 1000 });
   await ok(bid(author, auction, 1000));
@@ -177,6 +216,23 @@ test('a suspension holds at once, on open sockets too, and lifting it brings the
     { ...by, action: 'suspend', reason: 'This is a fake.' },
     { ...by, action: 'remove', targetKind: 'post' },
   ]);
+});
+
+test('a suspension withdraws a whole shop, with each checkout that is open in it', async () => {
+  const { seller, ann, bob, stock } = await shop(server, Array(4).fill({ priceCents: 400 }));
+  const [listingId, ...others] = stock.map((piece) => piece.listingId);
+  const single = await checkOut(ann, listingId);
+  const basket = await ok(bob.post('/orders', { listingIds: others.slice(1) }));
+  await ok(decide(moderator, await ok(report(bob, 'user', seller.id)), 'suspend'));
+  expect([await readOrder(ann, single), await readOrder(bob, basket)]).toMatchObject(
+    Array(2).fill({ status: 'cancelled' }),
+  );
+  expect(
+    await server.sql(
+      'select status, held_pieces from listings join items on items.id = item_id where seller_id = $1',
+      [seller.id],
+    ),
+  ).toEqual(Array(4).fill({ status: 'cancelled', held_pieces: 0 }));
 });
 
 test('a settled dispute goes on the record', async () => {

@@ -38,6 +38,19 @@ export function listingsToKeep(db: Db, soldIds: string[]): Promise<StoredListing
     .execute();
 }
 
+/** The later listings that kept a sold one's item listed, advertising just what it did. */
+export async function successorsOf(db: Db, soldId: string): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select next.id from listings sold
+    join listings next on next.item_id = sold.item_id and next.id > sold.id and next.status <> 'draft'
+    join items on items.id = sold.item_id
+    where sold.id = ${soldId} and sold.keep_listed and coalesce(next.facts, ${pieceFacts}) = sold.facts
+      and sold.photo_ids = case when next.facts is null then items.photo_ids else next.photo_ids end`.execute(
+    db,
+  );
+  return rows.map((row) => row.id);
+}
+
 /** The buyer's own marks stay with what they bought. */
 export async function passOnMarks(db: Db, from: string[], to: string[], buyerId: string): Promise<void> {
   await sql`update listing_marks set listing_id = next.id

@@ -4,5 +4,5 @@ import type { StoredListing } from './repository.ts';
 /** An auction closed with a winner. Its row is locked. */
 export const auctionWon = defineHook<{ listing: StoredListing; winnerId: string }>('auctionWon');
 
-/** A listing is about to be cancelled whatever its state, so an unpaid order for it must go. */
-export const listingWithdrawn = defineHook<{ listingId: string }>('listingWithdrawn');
+/** Listings are about to be cancelled whatever their state, so the unpaid orders for them must go. */
+export const listingsWithdrawn = defineHook<{ listingIds: string[] }>('listingsWithdrawn');

@@ -4,13 +4,12 @@ import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
 import { conflict, forbidden } from '#platform/http/errors.ts';
 import { runHook } from '#platform/hooks.ts';
-import { closeListings, type EndedStatus } from './ending_repository.ts';
-import { listingWithdrawn } from './hooks.ts';
+import { closeListings, successorsOf, type EndedStatus } from './ending_repository.ts';
+import { listingsWithdrawn } from './hooks.ts';
 import {
   lockGoodStanding,
-  lockListing,
+  lockOpenListings,
   openListingIds,
-  updateListing,
   updateListings,
   type LockedListing,
   type StoredListing,
@@ -56,22 +55,26 @@ export async function endListings(ctx: Context, ids: string[], status: EndedStat
   await announceChanges(ctx, ids);
 }
 
-async function withdraw(ctx: Context, id: string): Promise<StoredListing | undefined> {
-  const listing = await lockListing(ctx.db, id);
-  if (listing?.status === 'active' || listing?.status === 'ended_sold') {
-    await runHook(ctx, listingWithdrawn, { listingId: id });
-    await endListings(ctx, [id], 'cancelled');
-  }
-  return listing;
+async function withdraw(ctx: Context, ids: string[]): Promise<void> {
+  const openIds = await lockOpenListings(ctx.db, ids);
+  await runHook(ctx, listingsWithdrawn, { listingIds: ids });
+  await endListings(ctx, openIds, 'cancelled');
 }
 
-/** For a moderator: cancels it with its unpaid order, and hides it from all but its seller. A paid order carries on. */
-export function takeDownListing(ctx: Context, id: string): Promise<void> {
+/** For a moderator: cancels them with their unpaid orders, and hides them from all but their seller. A paid order carries on. */
+export function takeDownListings(ctx: Context, ids: string[]): Promise<void> {
   return transaction(ctx, async (ctx) => {
-    if (await withdraw(ctx, id)) await updateListing(ctx.db, id, { takenDown: true });
+    // First, so that one which a deal took over does not return when that deal is dropped.
+    await updateListings(ctx.db, ids, { takenDown: true });
+    await withdraw(ctx, ids);
   });
 }
 
+/** With those that have taken its place since it was reported. */
+export async function takeDownListing(ctx: Context, id: string): Promise<void> {
+  await takeDownListings(ctx, [id, ...(await successorsOf(ctx.db, id))]);
+}
+
 export async function withdrawListingsOf(ctx: Context, sellerId: string): Promise<void> {
-  for (const id of await openListingIds(ctx.db, sellerId)) await withdraw(ctx, id);
+  await withdraw(ctx, await openListingIds(ctx.db, sellerId));
 }

@@ -1,12 +1,13 @@
 export { listingsArea } from './index.ts';
 export { listingsOfInterest } from './browse_repository.ts';
-export { auctionWon, listingWithdrawn } from './hooks.ts';
+export { auctionWon, listingsWithdrawn } from './hooks.ts';
 export {
   endListings,
   requireGoodStanding,
   requireOpenTo,
   setBeingPurchased,
   takeDownListing,
+  takeDownListings,
 } from './lifecycle.ts';
 export {
   lockGoodStanding,

@@ -124,8 +124,19 @@ export async function lockVisibleListing(
   return (await lockVisibleListings(db, viewerId, [id]))[0];
 }
 
-export function lockListing(db: Db, id: string): Promise<StoredListing | undefined> {
-  return db.selectFrom('listings').selectAll().where('id', '=', id).forUpdate().executeTakeFirst();
+const OPEN_STATUSES = ['active', 'ended_sold'] as const;
+
+/** Resolves to those of them that still hold their piece. */
+export async function lockOpenListings(db: Db, ids: string[]): Promise<string[]> {
+  const rows = await db
+    .selectFrom('listings')
+    .select('id')
+    .where(sql<boolean>`id = any(${ids})`)
+    .where('status', 'in', OPEN_STATUSES)
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+  return rows.map((row) => row.id);
 }
 
 /** Also holds off a suspension or a deletion until the caller's transaction ends, so that it finds what this one adds. */
@@ -177,7 +188,7 @@ export async function openListingIds(db: Db, sellerId: string): Promise<string[]
     .selectFrom('listings')
     .select('id')
     .where('sellerId', '=', sellerId)
-    .where('status', 'in', ['active', 'ended_sold'])
+    .where('status', 'in', OPEN_STATUSES)
     .orderBy('id')
     .execute();
   return rows.map((row) => row.id);

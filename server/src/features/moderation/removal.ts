@@ -2,7 +2,7 @@ import type { Context } from '#platform/context.ts';
 import { found } from '#platform/http/errors.ts';
 import { changeAccount, lockUser } from '#features/accounts/public.ts';
 import { eraseAll, holdsOn } from '#features/collections/public.ts';
-import { takeDownListing } from '#features/listings/public.ts';
+import { takeDownListings } from '#features/listings/public.ts';
 import { revokeMedia } from '#features/media/public.ts';
 import { dropUnpaidDeal } from '#features/orders/public.ts';
 import {
@@ -25,8 +25,12 @@ export async function removeItems(ctx: Context, which: ItemsOf): Promise<void> {
     ctx.db,
     items.map((item) => item.id),
   );
-  for (const { holderKind, holderId } of holds)
-    await (holderKind === 'listing' ? takeDownListing : dropUnpaidDeal)(ctx, holderId);
+  const { listing = [], offer = [] } = Object.groupBy(holds, (hold) => hold.holderKind);
+  for (const offerId of new Set(offer.map((hold) => hold.holderId))) await dropUnpaidDeal(ctx, offerId);
+  await takeDownListings(
+    ctx,
+    listing.map((hold) => hold.holderId),
+  );
   await revokeMedia(
     ctx.db,
     items.flatMap((item) => item.photoIds),

@@ -1,6 +1,12 @@
 import type { Context } from '#platform/context.ts';
 import { withOrder } from './changes.ts';
-import { claimsOn, findOrder, forgetUnusedAddresses, hasUnshipped, ordersInStatus } from './repository.ts';
+import {
+  findOrder,
+  forgetUnusedAddresses,
+  hasUnshipped,
+  ordersInStatus,
+  unpaidOrdersFor,
+} from './repository.ts';
 import { takeStep } from './steps.ts';
 
 /** This cannot wait for the processor: the payment is cancelled afterwards, or refunded if it got through. */
@@ -12,8 +18,8 @@ async function dropIfUnpaid(ctx: Context, id: string): Promise<void> {
   );
 }
 
-export async function dropUnpaidOrderFor(ctx: Context, listingId: string): Promise<void> {
-  for (const { id } of await claimsOn(ctx.db, [listingId])) await dropIfUnpaid(ctx, id);
+export async function dropUnpaidOrdersFor(ctx: Context, listingIds: string[]): Promise<void> {
+  for (const { id } of await unpaidOrdersFor(ctx.db, listingIds)) await dropIfUnpaid(ctx, id);
 }
 
 export async function dropUnpaidDeal(ctx: Context, offerId: string): Promise<void> {

@@ -35,6 +35,16 @@ export async function claimsOn(db: Db, listingIds: string[]): Promise<Claim[]> {
   return rows;
 }
 
+/** Checkouts and wins of these listings, and the deals that took one over. */
+export async function unpaidOrdersFor(db: Db, listingIds: string[]): Promise<{ id: string }[]> {
+  const { rows } = await sql<{ id: string }>`
+    select distinct orders.id from listings
+    join order_lines line on line.item_id = listings.item_id and line.listing_id = listings.id
+    join orders on orders.id = line.order_id
+    where listings.id = any(${listingIds}) and orders.status = 'awaiting_payment' order by 1`.execute(db);
+  return rows;
+}
+
 export async function lockListings(db: Db, ids: string[] | Expression<unknown>): Promise<void> {
   await sql`select from listings where id = any(${ids}) order by id for update`.execute(db);
 }
