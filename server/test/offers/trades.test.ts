@@ -11,6 +11,7 @@ import {
   readListing,
   readOrder,
   SHIPMENT,
+  shop,
   step,
   suspend,
   TEST_ADDRESS,
@@ -126,6 +127,25 @@ test('shipping and cancelling at once never leaves one parcel sent and the other
   const { mara, ann, toAnn, toMara } = await startedTrade(server);
   const replies = await Promise.all([step(ann, toMara, 'ship', SHIPMENT), step(mara, toAnn, 'cancel')]);
   expect(replies.map((reply) => reply.status).sort()).toEqual([200, 409]);
+});
+
+test('a kept listing that a deal took over is followed by another, and leaves its buyer’s basket', async () => {
+  const { seller, ann, bob, stock } = await shop(server, [
+    { priceCents: 400, quantity: 2, keepListed: true },
+  ]);
+  const deals = [];
+  for (const buyer of [bob, ann]) {
+    await ok(buyer.patch(`/users/${seller.id}/basket`, { add: [stock[0].listingId] }));
+    const sent = await ok(buyer.post('/offers', { toUserId: seller.id, get: stock, cashCents: 300 }));
+    deals.push(await ok(answer(seller, sent, 'accept')));
+  }
+  await ok(step(bob, deals[0].orders[0], 'cancel'));
+  await completeCheckout(ann, { offerId: deals[1].id });
+
+  const basketOf = (buyer) => ok(buyer.get(`/users/${seller.id}/basket`));
+  expect(await basketOf(ann)).toMatchObject({ listings: [], gone: [] });
+  expect(await basketOf(bob)).toMatchObject({ listings: [{ status: 'active', priceCents: 400 }], gone: [] });
+  expect((await readItem(seller, stock[0])).quantity).toBe(1);
 });
 
 test('a pure swap is free, and needs no card processor', async ({ onTestFinished }) => {

@@ -13,10 +13,8 @@ import type { StoredOrder } from './repository.ts';
 export const listingIdsOf = (lines: StoredLine[]): string[] => lines.flatMap((line) => line.listingId ?? []);
 
 export async function takePieces(ctx: Context, order: StoredOrder): Promise<void> {
-  const listingIds = listingIdsOf(await linesOf(ctx.db, order.id));
-  if (!order.offerId) return sellListings(ctx, listingIds, order.buyerId);
-  await takeHeldPieces(ctx.db, [order.offerId]);
-  await updateListings(ctx.db, listingIds, { status: 'sold' });
+  if (order.offerId) await takeHeldPieces(ctx.db, [order.offerId]);
+  await sellListings(ctx, listingIdsOf(await linesOf(ctx.db, order.id)), order.buyerId);
 }
 
 /** For an order that was never paid. */
