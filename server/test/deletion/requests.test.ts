@@ -103,12 +103,14 @@ const STATES = [
   { steps: [step('buyer', 'cancel')], from: 'cancelled', purged: 'cancelled' },
   {
     steps: [pay()],
+    unshipped: true,
     from: 'paid held',
     purged: 'refunded succeeded',
   },
   { steps: [pay(), ship], from: 'shipped held', purged: 'delivered released' },
   {
     steps: [pay(), dispute],
+    unshipped: true,
     from: 'disputed held',
     purged: 'refunded succeeded',
   },
@@ -156,7 +158,7 @@ describe.each(['buyer', 'seller'])('when the %s leaves', (side) => {
         await server.advance(0);
         expect(await stateOf(sale)).toBe(state.from);
 
-        const refused = side === 'seller' && state.from === 'paid held';
+        const refused = side === 'seller' && state.unshipped;
         const reply = await leave(sale[side]);
         expect([reply.status, reply.body.code]).toEqual(
           refused ? [409, 'unshipped_sales'] : [200, undefined],

@@ -97,7 +97,7 @@ export async function hasUnshipped(db: Db, sellerId: string): Promise<boolean> {
     .selectFrom('orders')
     .select('id')
     .where('sellerId', '=', sellerId)
-    .where(sql<boolean>`(status = 'paid' or (status = 'disputed' and tracking is null and partner_shipped))`)
+    .where(sql<boolean>`status in ('paid', 'disputed') and tracking is null`)
     .limit(1)
     .executeTakeFirst();
   return order !== undefined;
