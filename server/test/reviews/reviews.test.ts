@@ -74,6 +74,31 @@ test('a swap is reviewed once for both parcels, and stays out of the rating', as
   expect(await reviewsOf(mara, ann, '?swap=false')).toEqual([]);
 });
 
+test.each(['before', 'after'])(
+  'a trader’s review does not stand if written %s their default',
+  async (when) => {
+    const { mara, ann, toAnn, toMara } = await startedTrade(server);
+    await deliver(ann, mara, toMara);
+    if (when === 'before') await ok(review(mara, toMara, 1));
+    await server.advance(7 * DAY);
+    const moderator = await newModerator(server);
+    await ok(moderator.post(`/orders/${toAnn.id}/settle`, { outcome: 'refund', recordDefault: true }));
+
+    expect((await review(mara, toMara, 1)).body.code).toBe('not_reviewable');
+    await ok(review(ann, toMara, 1));
+    expect([(await reputation(ann)).rating, (await reputation(mara)).rating]).toEqual([null, 1]);
+  },
+);
+
+test('nobody is invited to review an account that is gone', async () => {
+  const { seller, ann } = await stall(server);
+  const order = await deliverNew(seller, ann);
+  await ok(seller.post('/me/deletion'));
+  await server.advance(30 * DAY);
+  expect((await ok(ann.get(`/orders/${order.id}/reviews`))).openUntil).toBeNull();
+  expect((await review(ann, order, 5)).body.code).toBe('not_reviewable');
+});
+
 test('a block hides the author and keeps the review, and a moderator can remove it for good', async () => {
   const { seller, ann } = await stall(server);
   const order = await deliverNew(seller, ann);

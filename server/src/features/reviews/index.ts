@@ -1,7 +1,9 @@
 import { reportable } from '#features/accounts/public.ts';
+import { disputeSettled } from '#features/orders/public.ts';
 import type { Area } from '#platform/area.ts';
+import { on } from '#platform/hooks.ts';
 import { policies } from './policies.ts';
-import { updateReview } from './repository.ts';
+import { removeDefaultersReview, updateReview } from './repository.ts';
 import { routes } from './routes.ts';
 import { replyAsEvidence, reviewAsEvidence } from './service.ts';
 
@@ -9,6 +11,7 @@ export const reviewsArea: Area = {
   policies,
   routes,
   listeners: [
+    on(disputeSettled, ({ db }, { orderId }) => removeDefaultersReview(db, orderId)),
     reportable('review', {
       read: (ctx, { viewerId }, id) => reviewAsEvidence(ctx, viewerId, id),
       remove: (ctx, id) => updateReview(ctx.db, id, { removed: true, text: '', reply: '' }),

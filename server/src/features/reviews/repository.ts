@@ -11,7 +11,13 @@ export type ReviewRow = Selectable<Tables['reviews']> & { author: UserSummaryRow
 export type Deal = Pick<
   Selectable<Tables['orders']>,
   'buyerId' | 'sellerId' | 'status' | 'sellerAtFault' | 'closedAt'
-> & { dealId: string; swap: boolean };
+> & {
+  dealId: string;
+  swap: boolean;
+  /** In a trade, the parcel that its buyer was to send was refunded through their doing. */
+  buyerAtFault: boolean;
+  bothHaveAccounts: boolean;
+};
 
 function standingReviews(db: Db, viewerId: string | null): SelectQueryBuilder<Tables, 'reviews', ReviewRow> {
   const author = sql<UserSummaryRow | null>`case when ${personVisible(viewerId, 'reviews.authorId')} then ${userSummary('reviews.authorId')} end`;
@@ -55,6 +61,12 @@ export function findDeal(
       'closedAt',
       dealId.as('dealId'),
       isSwap.as('swap'),
+      sql<boolean>`exists (select from orders partner where partner.id = orders.partner_id and partner.seller_at_fault)`.as(
+        'buyerAtFault',
+      ),
+      sql<boolean>`(select count(*) = 2 from users where users.id in (buyer_id, seller_id))`.as(
+        'bothHaveAccounts',
+      ),
     ])
     .select(
       sql<boolean>`exists (select from reviews where deal_id = ${dealId} and author_id = ${userId})`.as(
@@ -95,4 +107,10 @@ export async function updateReview(
   changes: Updateable<Tables['reviews']>,
 ): Promise<void> {
   await db.updateTable('reviews').set(changes).where('id', '=', id).execute();
+}
+
+/** Does nothing unless the order is recorded as its seller's default. */
+export async function removeDefaultersReview(db: Db, orderId: string): Promise<void> {
+  await sql`update reviews set removed = true, text = '', reply = '' from orders
+    where orders.id = ${orderId} and defaulted and deal_id = offer_id and author_id = seller_id`.execute(db);
 }

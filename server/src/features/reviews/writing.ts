@@ -14,13 +14,19 @@ import { reviewView } from './views.ts';
 function reviewDeadline(
   ctx: Context,
   userId: string,
-  { status, sellerAtFault, buyerId, closedAt }: Deal,
+  { status, sellerAtFault, buyerAtFault, buyerId, closedAt, bothHaveAccounts }: Deal,
 ): Date | ApiError {
+  if (!bothHaveAccounts) return conflict('not_reviewable', 'The other side has deleted their account.');
   const wasLetDown = status === 'refunded' && sellerAtFault && userId === buyerId;
   if (!closedAt || !(status === 'delivered' || wasLetDown))
     return conflict(
       'not_reviewable',
       'An order is reviewed after delivery, or by its buyer after a refund that the seller caused.',
+    );
+  if (buyerAtFault && userId === buyerId && !wasLetDown)
+    return conflict(
+      'not_reviewable',
+      'Your side of this trade fell through, so only the other can review it.',
     );
   const deadline = new Date(closedAt.getTime() + REVIEW_DAYS * DAY);
   return deadline > ctx.clock.now()
