@@ -64,6 +64,18 @@ test('the rating counts each other party once, by their latest review', async ()
   expect(await reputation(seller)).toMatchObject({ rating: 3.5, ratingCount: 2, sales: 3 });
 });
 
+test('equal reviews of different orders each get an alert', async () => {
+  const { seller, ann } = await stall(server);
+  for (const title of ['Owl', 'Moth']) {
+    const order = await buy(ann, (await listNewItem(seller, {}, { title })).id);
+    await ok(review(ann, await deliver(seller, ann, order), 5));
+  }
+  expect((await alerts(seller, 'review')).map(({ text }) => text)).toEqual([
+    'You got a review of 5 stars for “Moth”.',
+    'You got a review of 5 stars for “Owl”.',
+  ]);
+});
+
 test('a swap is reviewed once for both parcels, and stays out of the rating', async () => {
   const { mara, ann, toAnn, toMara } = await startedTrade(server, { cashCents: 0, shippingCents: 0 });
   await deliver(mara, ann, toAnn);

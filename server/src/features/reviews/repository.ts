@@ -10,7 +10,7 @@ export type ReviewRow = Selectable<Tables['reviews']> & { author: UserSummaryRow
 
 export type Deal = Pick<
   Selectable<Tables['orders']>,
-  'buyerId' | 'sellerId' | 'status' | 'sellerAtFault' | 'closedAt'
+  'title' | 'buyerId' | 'sellerId' | 'status' | 'sellerAtFault' | 'closedAt'
 > & {
   dealId: string;
   swap: boolean;
@@ -54,6 +54,7 @@ export function findDeal(
   return db
     .selectFrom('orders')
     .select([
+      'title',
       'buyerId',
       'sellerId',
       'status',

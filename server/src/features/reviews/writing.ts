@@ -71,7 +71,7 @@ export async function writeReview(
     userId: subjectId,
     kind: 'review',
     refId: subjectId,
-    text: `You got a review of ${countOf(input.rating, 'star')}.`,
+    text: `You got a review of ${countOf(input.rating, 'star')} for “${deal.title}”.`,
   });
   return reviewView(ctx, authorId, found(await findReview(ctx.db, authorId, review.id), 'review'));
 }
