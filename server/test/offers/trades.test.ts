@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { connectPayments, requireSelling } from '#adapters/payments.ts';
+import { connectPayments } from '#adapters/payments.ts';
 import { standIn } from '#local/payments/stand_in.ts';
 import {
   completeCheckout,
@@ -148,11 +148,10 @@ test('a kept listing that a deal took over is followed by another, and leaves it
   expect((await readItem(seller, stock[0])).quantity).toBe(1);
 });
 
-test('a pure swap is free, and needs no card processor', async ({ onTestFinished }) => {
+// Last, since it leaves the server without a processor.
+test('a pure swap is free, and needs no card processor', async () => {
   const { mara, ann, moth, spares, offer } = await traders(server);
-  const access = requireSelling(server.ctx);
   connectPayments(server.ctx, undefined);
-  onTestFinished(() => connectPayments(server.ctx, access));
   expect((await offer()).body.code).toBe('selling_off');
 
   const { id: offerId } = await ok(
