@@ -107,3 +107,64 @@ test('after any run of changes and sales, the history ends at what Stats says', 
   });
   await fc.assert(run, { seed: 20, numRuns: 15, endOnFailure: true });
 });
+
+test.each(['edit', 'bulk edit', 'combining'])('pieces that come by %s share no earlier rise', async (how) => {
+  const { owner, add, change, history, movers } = await collector();
+  const owl = await add({ pricePaidCents: 100, valueCents: 1000 });
+  const bulk = (action) => ok(owner.post('/items/bulk', { ids: [owl.id], ...action }));
+  nextDay();
+  await change(owl, { valueCents: 2000 });
+  nextDay();
+  if (how === 'edit') await ok(owner.patch(`/items/${owl.id}`, { quantity: 4 }));
+  else if (how === 'bulk edit') await bulk({ action: 'edit', changes: { quantity: 4 } });
+  else {
+    await add({ pricePaidCents: 100, valueCents: 2000 }, 3);
+    expect((await ok(owner.post(`/collections/${owl.collectionId}/combine`))).count).toBe(1);
+  }
+  nextDay();
+  await change(owl, { valueCents: 2100 });
+  const course = await history();
+  expect(course.map(({ pieces, paidCents, gainCents }) => [pieces, paidCents.USD, gainCents.USD])).toEqual([
+    [1, 100, 0],
+    [1, 100, 1000],
+    [4, 400, 1000],
+    [4, 400, 1400],
+  ]);
+  expect(await movers()).toMatchObject([{ changeCents: 1400 }]);
+
+  const { undoId } = await bulk({
+    action: 'move',
+    collectionId: (await owner.addCollection()).id,
+    pieces: 2,
+  });
+  expect(await history()).toEqual(course);
+  await ok(owner.post(`/me/bulk-actions/${undoId}/undo`));
+  expect(await history()).toEqual(course);
+  await ok(owner.patch(`/items/${owl.id}`, { quantity: 2 }));
+  expect((await history()).map(({ pieces }) => pieces)).toEqual([1, 1, 2, 2]);
+});
+
+test('a sale that is dated before its pieces were noted leaves no count below none', async () => {
+  const { owner, add, history } = await collector();
+  const owl = await add({ valueCents: 1000 });
+  nextDay();
+  const soldOn = today();
+  nextDay();
+  await ok(owner.patch(`/items/${owl.id}`, { quantity: 3 }));
+  await ok(owner.post(`/items/${owl.id}/sales`, { quantity: 2, soldOn }));
+  expect((await history()).map(({ pieces }) => pieces)).toEqual([1, 1, 1]);
+});
+
+test('an undone bulk edit leaves no trace in the history', async () => {
+  const { owner, add, change, values } = await collector();
+  const items = [await add({}), await add({ valueCents: 500 }), await add({ valueCents: 500 })];
+  await change(items[2], { valueCents: 600 });
+  const before = await Promise.all(items.map(values));
+  nextDay();
+  const changes = { private: { valueCents: 99_999 } };
+  const { undoId } = await ok(
+    owner.post('/items/bulk', { action: 'edit', ids: items.map(({ id }) => id), changes }),
+  );
+  await ok(owner.post(`/me/bulk-actions/${undoId}/undo`));
+  expect(await Promise.all(items.map(values))).toEqual(before);
+});

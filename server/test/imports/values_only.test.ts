@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { stall } from '#test/market.ts';
+import { DAY, stall } from '#test/market.ts';
 import { ok, serverForFile } from '#test/server.ts';
 import { importFile, itemsOf } from './support.ts';
 
@@ -78,4 +78,80 @@ test('a listed item and its spares get the value, and an archive keeps the histo
     7,
     'binder',
   ]);
+});
+
+async function ownerOfEmber(file) {
+  const owner = await server.signUp();
+  const {
+    items: [{ id, collectionId }],
+  } = await importFile(server, owner, file);
+  return {
+    owner,
+    update: (file, answers) => importFile(server, owner, file, { collectionId, answers }),
+    undo: (done) => ok(owner.post(`/imports/${done.id}/undo`)),
+    value: async () => (await ok(owner.get(`/items/${id}`))).private.valueCents,
+    values: async () => (await ok(owner.get(`/items/${id}/values`))).items,
+  };
+}
+const ember = (day, price, quantity = 1) => prices(day, [`Ember,Tides,4,NM,${quantity},${price}`]);
+const undated = (price, quantity) => ember('', price, quantity).replace(' (As of )', '');
+
+test('an ordinary update dates its values by the header too', async () => {
+  const { owner, update, values } = await ownerOfEmber(ember('2025-03-15', '$5'));
+  await update(ember('2025-05-01', '$6'));
+  await revalue(owner, ember('2025-08-26', '$8'));
+  expect(await values()).toMatchObject([
+    { on: '2025-03-15' },
+    { on: '2025-05-01' },
+    { on: '2025-08-26', valueCents: 800 },
+  ]);
+});
+
+test('naming the currency later is no change of value', async () => {
+  const { owner, update, value, values } = await ownerOfEmber(ember('2025-03-15', '5'));
+  await update(ember('2025-03-15', '5'), { currency: 'USD' });
+  expect(await values()).toEqual([{ on: '2025-03-15', valueCents: 500, currency: 'USD' }]);
+  await revalue(owner, ember('2025-08-26', '$8'));
+  expect(await value()).toBe(800);
+});
+
+test('a value that a newer export found unchanged outranks an older export', async () => {
+  const { owner, undo, value, values } = await ownerOfEmber(ember('2025-03-15', '$5'));
+  const newer = await revalue(owner, ember('2025-08-26', '$5'));
+  expect([newer.same, newer.imported, (await values()).length]).toEqual([1, 0, 1]);
+  await revalue(owner, ember('2025-05-01', '$7'));
+  expect([await value(), (await values()).map(({ valueCents }) => valueCents)]).toEqual([
+    500,
+    [500, 700, 500],
+  ]);
+  await undo(newer);
+  expect(await value()).toBe(700);
+});
+
+test.each(['$5', ''])(
+  'imports with no date, undone in any order, leave a value of “%s” as it was',
+  async (price) => {
+    const { owner, update, undo, value, values } = await ownerOfEmber(undated(price));
+    const before = [await value(), await values()];
+    for (const done of [await revalue(owner, undated('$2000')), await update(undated('$30'))])
+      await undo(done);
+    expect([await value(), await values()]).toEqual(before);
+  },
+);
+
+test('pieces that an update adds are no gain, also in a restored archive', async () => {
+  const { owner, update } = await ownerOfEmber(`${undated('$10')}\nTug,Tides,5,NM,1,$1`);
+  for (const quantity of [1, 5]) {
+    await server.advance(DAY);
+    await update(undated('$20', quantity));
+  }
+  const course = await ok(owner.get('/me/stats/history'));
+  expect(course.items.map(({ pieces, gainCents }) => [pieces, gainCents.USD])).toEqual([
+    [2, 0],
+    [2, 1000],
+    [6, 1000],
+  ]);
+  const heir = await server.signUp();
+  await importFile(server, heir, await ok(owner.get('/me/export?format=zip')));
+  expect(await ok(heir.get('/me/stats/history'))).toEqual(course);
 });

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { ok, serverForFile } from '#test/server.ts';
+import { importFile } from '../imports/support.ts';
 import { card, collector, newSetName } from './support.ts';
 
 const server = await serverForFile();
@@ -101,4 +102,30 @@ test('a piece for sale with no number meets the want that has its name, and no o
   expect(match.picks.map(({ itemId }) => itemId)).toEqual([piece.id]);
   const forSale = (await wanter.entries(set)).filter((entry) => entry.forSale);
   expect(forSale.map(({ number }) => number)).toEqual(['2']);
+});
+
+test('a want that a raised quantity closed reopens when that is taken back, and not on a sale', async () => {
+  const [me, set] = [await collector(server), newSetName()];
+  const sheet = (quantity) =>
+    importFile(server, me, `Card name,Set,Number,Qty\nReef King,${set},1,${quantity}`, {
+      collectionId: me.binder.id,
+    });
+  const [item] = (await sheet(1)).items;
+  await me.want(card(set, 1));
+  for (const [raise, takeBack] of [
+    [() => sheet(3), ({ id }) => ok(me.post(`/imports/${id}/undo`))],
+    [
+      () => ok(me.bulk({ ids: [item.id], action: 'edit', changes: { quantity: 3 } })),
+      (done) => ok(me.undo(done)),
+    ],
+    [() => me.edit(item, { quantity: 2 }), () => me.edit(item, { quantity: 1 })],
+  ]) {
+    const done = await raise();
+    expect(await me.wanted()).toEqual([]);
+    await takeBack(done);
+    expect(await me.wanted()).toEqual(['Reef King']);
+  }
+  for (const quantity of [3, 2]) await me.edit(item, { quantity });
+  await ok(me.post(`/items/${item.id}/sales`, {}));
+  expect(await me.wanted()).toEqual([]);
 });

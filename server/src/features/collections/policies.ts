@@ -48,6 +48,12 @@ export const policies: Policies = {
     inExport: 'archive',
     looseIds: { sourceId: ['imports'] },
   },
+  laterPieces: {
+    onItemDeletion: 'cascade',
+    onAccountDeletion: 'cascade',
+    onBlock: 'unrelated',
+    inExport: 'archive',
+  },
   itemSales: {
     onItemDeletion: 'cascade',
     onAccountDeletion: 'cascade',

@@ -55,8 +55,11 @@ export {
   insertValues,
   listValuesIn,
   recordValues,
+  valuesWithout,
   type DatedValue,
 } from './values/recording_repository.ts';
+export { insertLaterPieces, listLaterPiecesIn } from './values/later_pieces_repository.ts';
+export { itemsRecounted, noteRecounts, noteUndoneRecounts, type Recount } from './values/recounting.ts';
 export { eraseAll, erasingItems } from './trash/erasing.ts';
 export { collectionVisible, followAdmits, itemInStock, itemVisible } from './visibility_sql.ts';
 export { markFor, itemRecord, wantedBy } from './identity/marks_sql.ts';

@@ -50,11 +50,13 @@ export async function rememberRows(db: Db, rows: RememberedRow[]): Promise<void>
 
 /** A statement that remembers the rows of new items. */
 export function firstRowsOf(added: Addition[]): RawBuilder<unknown> {
-  const rows = added.map(({ id, collectionId, photos, photoIds, sales, pocket, values, ...said }) => ({
-    id,
-    collectionId,
-    said,
-  }));
+  const rows = added.map(
+    ({ id, collectionId, photos, photoIds, sales, pocket, values, laterPieces, ...said }) => ({
+      id,
+      collectionId,
+      said,
+    }),
+  );
   return sql`insert into imported_rows (item_id, row_key, collection_id, said)
     select id, id, "collectionId", said from json_to_recordset(${JSON.stringify(rows)}) as given (id uuid, "collectionId" uuid, said json)
     returning 1`;

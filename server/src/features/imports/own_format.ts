@@ -46,6 +46,7 @@ export const ARCHIVE = {
   items: 'items.csv',
   sales: 'sales.json',
   values: 'values.json',
+  laterPieces: 'later-pieces.json',
   pockets: 'pockets.json',
 } as const;
 
@@ -68,6 +69,13 @@ export const ArchivedValue = z.object({
   currency: Currency.nullable(),
 });
 export type ArchivedValue = z.infer<typeof ArchivedValue>;
+
+export const ArchivedLaterPieces = z.object({
+  itemId: z.string(),
+  on: SaleFacts.shape.soldOn,
+  pieces: z.int32().min(1),
+});
+export type ArchivedLaterPieces = z.infer<typeof ArchivedLaterPieces>;
 
 export const ArchivedPocket = z.object({ itemId: z.string(), pocket: z.int().min(0).max(MAX_POCKET) });
 

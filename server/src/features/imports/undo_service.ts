@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { mergeFacts } from '@vitrine/domain/collections/fact_merging';
 import type { UndoPreview } from '@vitrine/domain/collections/import_undo';
 import type { Import } from '@vitrine/domain/collections/imports';
 import { ITEM_FACTS, type IdentifiedFacts, type ItemFacts } from '@vitrine/domain/collections/item_facts';
@@ -9,10 +10,13 @@ import {
   forgetValuesFrom,
   inBatches,
   lockFacts,
+  noteUndoneRecounts,
   reverted,
   trashImported,
   updateFacts,
+  valuesWithout,
   waitForTurn,
+  type DatedValue,
   type LockedFacts,
 } from '#features/collections/public.ts';
 import type { Context } from '#platform/context.ts';
@@ -34,15 +38,25 @@ interface Undoing {
   stays: Stay[];
 }
 
+/** Other imports may have come or been undone since, so the value goes by the history. */
+function withValue(facts: ItemFacts, latest?: DatedValue): ItemFacts {
+  if (!latest || (latest.currency && latest.currency !== facts.private.currency)) return facts;
+  return { ...facts, private: mergeFacts(facts.private, { valueCents: latest.valueCents }) };
+}
+
 /** An item without what the import wrote, and with what was written since. Or else why it stays as it is. */
-function takenBack(change: records.StoredChange, item: LockedFacts): ItemFacts | Stay['reason'] {
+function takenBack(
+  change: records.StoredChange,
+  item: LockedFacts,
+  value?: DatedValue,
+): ItemFacts | Stay['reason'] {
   const now = pick(item, ITEM_FACTS);
   const after = change.after ?? (item.updatedAt <= change.appliedAt ? now : undefined);
   const quantity = item.quantity - change.piecesAdded;
   if (!after || quantity > ITEM_LIMITS.quantity) return 'edited';
   if (change.piecesAdded > 0 && quantity < Math.min(change.before.quantity, 1)) return 'sold';
   const before = pick({ ...now, ...change.before }, ITEM_FACTS);
-  const facts = { ...now, ...reverted([before, after, now]), quantity };
+  const facts = withValue({ ...now, ...reverted([before, after, now]), quantity }, value);
   return item.heldPieces > 0 && !isDeepStrictEqual({ ...facts, private: now.private }, now)
     ? 'listed'
     : facts;
@@ -58,11 +72,12 @@ async function planUndo(ctx: Context, ownerId: string, id: string): Promise<Undo
   }
   const reverts: Undoing['reverts'] = [];
   const revertedIds: string[] = [];
+  const values = await valuesWithout(ctx.db, id);
   for (const changes of inBatches(await records.listChanges(ctx.db, id))) {
     const byItem = new Map(changes.map((change) => [change.itemId, change]));
     for (const item of await lockFacts(ctx.db, ownerId, [...byItem.keys()])) {
       const change = byItem.get(item.id) as records.StoredChange;
-      const facts = takenBack(change, item);
+      const facts = takenBack(change, item, values.get(item.id));
       if (typeof facts === 'string') {
         stays.set(item.id, facts);
         continue;
@@ -121,6 +136,10 @@ export function undoImport(ctx: Context, ownerId: string, id: string): Promise<I
       );
       for (const batch of inBatches(reverts)) {
         await updateFacts(ctx.db, batch, ctx.clock.now());
+        await noteUndoneRecounts(
+          ctx,
+          batch.map(({ before, after }) => ({ id: after.id, from: before.quantity, to: after.quantity })),
+        );
         await revertMemory(
           ctx,
           batch.map(({ change }) => change),

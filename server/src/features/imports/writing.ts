@@ -1,9 +1,11 @@
 import { ITEM_FACTS, type ItemFacts } from '@vitrine/domain/collections/item_facts';
 import { pick } from '@vitrine/domain/core/records';
 import {
+  insertLaterPieces,
   insertSales,
   insertValues,
   lockFacts,
+  noteRecounts,
   placeItems,
   recordValues,
   updateFacts,
@@ -11,6 +13,7 @@ import {
 import type { Context } from '#platform/context.ts';
 import { newId } from '#platform/ids.ts';
 import { rememberRows, rowsOfItems } from './memory_repository.ts';
+import type { ArchivedLaterPieces } from './own_format.ts';
 import type { Addition, ItemChange } from './planning/plan_file.ts';
 import type { ProgressRow } from './repository.ts';
 import { insertBatch, insertChanges } from './undo_repository.ts';
@@ -19,31 +22,38 @@ function notAfter(now: Date, day: string): string {
   return Date.parse(day) > now.getTime() ? now.toISOString().slice(0, 10) : day;
 }
 
-/** Notes new values under the day that their file names. An item that has a later value keeps that. */
+/**
+ * Notes values under the day that their file names. An item that has a later value keeps that.
+ * Resolves to the items whose history has grown.
+ */
 async function dateValues(
   ctx: Context,
   importId: string,
   steps: { item: ItemFacts; change: ItemChange }[],
-): Promise<void> {
+): Promise<Set<string>> {
   const now = ctx.clock.now();
-  const values = steps.flatMap(
-    ({
-      item,
-      change: {
-        id,
-        valueOn,
-        private: { valueCents, currency = null },
-      },
-    }) =>
-      valueOn && valueCents && valueCents !== item.private.valueCents
-        ? { itemId: id, on: notAfter(now, valueOn), valueCents, currency }
-        : [],
-  );
-  if (values.length === 0) return;
-  const outdated = await recordValues(ctx.db, values, now, importId);
+  const values = steps.flatMap(({ item, change }) => {
+    const { valueCents = null, currency = null } = change.private;
+    if (!change.confirmsValue && change.private.valueCents === item.private.valueCents) return [];
+    const on = change.valueOn && notAfter(now, change.valueOn);
+    return { itemId: change.id, on, valueCents, currency: valueCents === null ? null : currency };
+  });
+  if (values.length === 0) return new Set();
+  const { noted, outdated } = await recordValues(ctx.db, values, now, importId);
   for (const { item, change } of steps)
     if (outdated.has(change.id) && change.private.currency === item.private.currency)
       change.private.valueCents = item.private.valueCents;
+  return noted;
+}
+
+/** An archive restores no orders, so an item may have fewer pieces than it once gained. */
+function laterPiecesOf({ id, quantity, sales = [], laterPieces = [] }: Addition): ArchivedLaterPieces[] {
+  let room = sales.reduce((sum, sale) => sum + sale.quantity, quantity);
+  return laterPieces.toReversed().flatMap((lot) => {
+    const pieces = Math.min(lot.pieces, room);
+    room -= pieces;
+    return pieces > 0 ? { itemId: id, on: lot.on, pieces } : [];
+  });
 }
 
 /** Writes what comes with items that have just been inserted. */
@@ -58,6 +68,7 @@ export async function completeAdditions(ctx: Context, run: ProgressRow, added: A
     values.map((value) => ({ ...value, itemId: id, on: notAfter(now, value.on) })),
   );
   await insertValues(ctx.db, values, now);
+  await insertLaterPieces(ctx.db, added.flatMap(laterPiecesOf), now);
   const placed = added.flatMap(({ id, collectionId, pocket }) =>
     pocket === undefined ? [] : { itemId: id, collectionId, pocket },
   );
@@ -80,7 +91,7 @@ export async function writeChanges(
 ): Promise<ItemChange[]> {
   if (changed.length === 0) return [];
   const byId = new Map(changed.map((change) => [change.id, change]));
-  const steps = (await lockFacts(ctx.db, run.ownerId, [...byId.keys()]))
+  const due = (await lockFacts(ctx.db, run.ownerId, [...byId.keys()]))
     .map((item) => ({ item, change: byId.get(item.id) as ItemChange }))
     .filter(
       ({ item, change }) =>
@@ -88,14 +99,20 @@ export async function writeChanges(
         item.updatedAt <= plannedAt &&
         item.quantity === change.whileQuantity,
     );
+  const noted = await dateValues(ctx, run.id, due);
+  const undoable = due.filter(({ change }) => !change.confirmsValue || noted.has(change.id));
+  const steps = due.filter(({ change }) => !change.confirmsValue);
   const made = steps.map(({ change }) => change);
   const known = Map.groupBy(await rowsOfItems(ctx.db, [...byId.keys()]), ({ itemId }) => itemId);
-  await dateValues(ctx, run.id, steps);
   const appliedAt = ctx.clock.now();
   await updateFacts(
     ctx.db,
     steps.map(({ item, change }) => ({ before: item, after: change })),
     appliedAt,
+  );
+  await noteRecounts(
+    ctx,
+    steps.map(({ item, change }) => ({ id: item.id, from: item.quantity, to: change.quantity })),
   );
   await rememberRows(
     ctx.db,
@@ -103,7 +120,7 @@ export async function writeChanges(
   );
   await insertChanges(
     ctx.db,
-    steps.map(({ item, change }) => ({
+    undoable.map(({ item, change }) => ({
       importId: run.id,
       itemId: item.id,
       before: pick(item, ITEM_FACTS),

@@ -3,6 +3,7 @@ import { nameKey } from '@vitrine/domain/collections/identity_keys';
 import type { WantTerms } from '@vitrine/domain/market/wants';
 import { sql, type Selectable } from 'kysely';
 import { checklistsFor, entryInList } from '#features/checklists/public.ts';
+import type { Recount } from '#features/collections/public.ts';
 import { personVisible } from '#features/people/public.ts';
 import type { Db } from '#platform/database/connection.ts';
 import { isDue } from '#platform/database/due_sql.ts';
@@ -120,6 +121,18 @@ export async function deleteWants(db: Db, userId: string, ids: readonly string[]
 export async function reopenWants(db: Db, userId: string, ids: readonly string[]): Promise<void> {
   await sql`update wants set closed_at = null, closed_by = null, untold = false
     where user_id = ${userId} and id = any(${ids}::uuid[])`.execute(db);
+}
+
+/** A want that a raised quantity has just closed notes the count before, and reopens once the item is back at it. */
+export async function followRecounts(db: Db, recounts: readonly Recount[]): Promise<void> {
+  const closed = sql`json_to_recordset(${JSON.stringify(recounts)}) as recount (id uuid, "from" integer, "to" integer)
+    where user_id = (select owner_id from items where id = ${recounts[0]?.id}) and closed_at is not null and closed_by = recount.id`;
+  await sql`update wants set closed_above = "from" from ${closed} and closed_at = now() and "to" > "from"`.execute(
+    db,
+  );
+  await sql`update wants set closed_at = null, closed_by = null, untold = false from ${closed} and "to" <= closed_above`.execute(
+    db,
+  );
 }
 
 /** Their week starts now, by the server's clock. */

@@ -17,6 +17,7 @@ declare module '#platform/database/tables.ts' {
       sortKey: GeneratedAlways<string>;
       closedAt: Date | null;
       closedBy: string | null;
+      closedAbove: number | null;
       untold: Generated<boolean>;
       createdAt: Date;
     };

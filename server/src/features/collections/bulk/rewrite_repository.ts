@@ -2,6 +2,7 @@ import { FACT_SQL_TYPES, ITEM_FACTS } from '@vitrine/domain/collections/item_fac
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import { arrivalIn } from '../items/arrival_sql.ts';
+import { takeLaterPieces } from '../values/later_pieces_repository.ts';
 import { copyValues } from '../values/recording_repository.ts';
 import type { Change, Fact, ItemWith } from './facts.ts';
 import { among } from './selection_repository.ts';
@@ -83,10 +84,11 @@ export async function splitItems(db: Db, changes: readonly Change[], now: Date):
     select id, coalesce((select root_id from item_splits where item_id = original), original), ${now} from ${splitsOf(changes)}`.execute(
     db,
   );
-  await copyValues(
-    db,
-    changes.flatMap(({ id, split }) => (split ? { fromId: split.originalId, toId: id } : [])),
+  const moves = changes.flatMap(({ id, split }) =>
+    split ? { fromId: split.originalId, toId: id, pieces: split.pieces } : [],
   );
+  await copyValues(db, moves);
+  await takeLaterPieces(db, moves);
 }
 
 export async function deleteItems(db: Db, ids: readonly string[]): Promise<void> {

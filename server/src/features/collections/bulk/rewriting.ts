@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Context } from '#platform/context.ts';
 import { refuseIfHeld } from '../holds.ts';
 import type { StoredCollection } from '../repository.ts';
+import { noteRecounts, recountOf } from '../values/recounting.ts';
 import type { Change, Fact, Facts, ItemWith } from './facts.ts';
 import { workThrough } from './progress.ts';
 import { ownerOfItem, readFacts, writeFacts } from './rewrite_repository.ts';
@@ -78,5 +79,6 @@ export async function rewriteItems<Name extends Fact>(
 ): Promise<Change[]> {
   const changes = await planRewrite(ctx, ids, rewrite);
   await writeChanges(ctx, changes);
+  await noteRecounts(ctx, changes.map(recountOf));
   return changes;
 }

@@ -13,6 +13,7 @@ import { refuseIfHeld, requireHeldToStay } from '../holds.ts';
 import type { Scope } from '../scope.ts';
 import { mergeFacts, mergePrivate } from '@vitrine/domain/collections/fact_merging';
 import { findVisibleOwner } from '../repository.ts';
+import { noteRecounts } from '../values/recounting.ts';
 import { insertItem } from './insert_repository.ts';
 import { findItem, updateItem, type ItemRow } from './repository.ts';
 import { itemView } from './views.ts';
@@ -80,8 +81,10 @@ export function editItem(
     ) {
       await refuseIfHeld(ctx.db, [current], 'change what buyers see');
     }
-    await requireHeldToStay(ctx.db, current, input.quantity ?? current.quantity);
+    const { quantity = current.quantity } = input;
+    await requireHeldToStay(ctx.db, current, quantity);
     await updateItem(ctx.db, id, { ...changes, updatedAt: ctx.clock.now() });
+    await noteRecounts(ctx, [{ id, from: current.quantity, to: quantity }]);
     return getItem(ctx, { viewerId: ownerId }, id);
   });
 }

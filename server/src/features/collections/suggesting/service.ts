@@ -5,6 +5,7 @@ import { transaction } from '#platform/database/transaction.ts';
 import { conflict } from '#platform/http/errors.ts';
 import { updateItem } from '../items/repository.ts';
 import { getItem, lockOwnItem } from '../items/service.ts';
+import { noteRecounts } from '../values/recounting.ts';
 import { earlierValues } from './repository.ts';
 
 export async function suggestValues(
@@ -22,6 +23,7 @@ export function addCopy(ctx: Context, ownerId: string, id: string): Promise<Item
     if (quantity >= ITEM_LIMITS.quantity)
       throw conflict('quantity_limit', 'This item has the largest quantity there is.');
     await updateItem(ctx.db, id, { quantity: quantity + 1, updatedAt: ctx.clock.now() });
+    await noteRecounts(ctx, [{ id, from: quantity, to: quantity + 1 }]);
     return getItem(ctx, { viewerId: ownerId }, id);
   });
 }

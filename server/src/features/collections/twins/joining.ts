@@ -4,6 +4,7 @@ import { workThrough } from '../bulk/progress.ts';
 import { inBatches } from '../bulk/rewriting.ts';
 import { lockItems, selected } from '../bulk/selection_repository.ts';
 import { oldestInTrash } from '../trash/service.ts';
+import { carryLaterPieces } from '../values/later_pieces_repository.ts';
 import { copyValues } from '../values/recording_repository.ts';
 import { itemsJoined, itemsParted } from './hooks.ts';
 import { pairTwins } from './pairing.ts';
@@ -42,11 +43,13 @@ export async function joinItems(
     () => ownerId,
     async (batch) => {
       await writeJoins(ctx.db, batch, { actionId, now: ctx.clock.now(), expiredAt: oldestInTrash(ctx) });
+      const ids = batch.map(({ id }) => id);
+      await carryLaterPieces(ctx.db, ids);
       await copyValues(
         ctx.db,
         batch.map(({ id, itemId }) => ({ fromId: id, toId: itemId })),
       );
-      await runHook(ctx, itemsJoined, { ownerId, ids: batch.map(({ id }) => id) });
+      await runHook(ctx, itemsJoined, { ownerId, ids });
     },
   );
 }

@@ -1,5 +1,6 @@
 import { UNDO_HOURS, type UndoResult } from '@vitrine/domain/collections/bulk';
 import { widens, type Audience } from '@vitrine/domain/collections/collections';
+import { NO_CURRENCY } from '@vitrine/domain/core/money';
 import { DAY } from '#platform/clock.ts';
 import type { Context } from '#platform/context.ts';
 import { transaction } from '#platform/database/transaction.ts';
@@ -14,9 +15,11 @@ import { revertPrices } from '../pricing/service.ts';
 import { reverted } from './reverting.ts';
 import { findRejoins, joinItems, partItems } from '../twins/joining.ts';
 import { joinsOfAction } from '../twins/repository.ts';
-import { factsOf, rewriteItems } from '../bulk/rewriting.ts';
+import { factsOf, planRewrite, writeChanges } from '../bulk/rewriting.ts';
 import { lockCollections, lockItems, selected, waitForTurn } from '../bulk/selection_repository.ts';
 import { revertPockets } from '../pockets/placing.ts';
+import { forgetLastValues } from '../values/recording_repository.ts';
+import { noteUndoneRecounts, recountOf } from '../values/recounting.ts';
 
 /** Items go back only to a collection that is still there, and that shows them to nobody new. */
 function requireWayBack(then: Audience, now: StoredCollection | undefined): void {
@@ -36,9 +39,20 @@ function withTimeLeft(ctx: Context, facts: Partial<Facts>): Partial<Facts> {
   return Date.parse(facts.trashedAt) < earliest ? { trashedAt: new Date(earliest).toISOString() } : facts;
 }
 
-function revertChanges(ctx: Context, changes: Change[], destinations: StoredCollection[]): Promise<Change[]> {
+function changesValue({ before: { private: was }, after: { private: is } }: Change): boolean {
+  const worth = (facts: typeof was): unknown =>
+    facts?.valueCents !== undefined && `${facts.valueCents} ${facts.currency}`;
+  const onlyNamed = was?.valueCents === is?.valueCents && is?.currency === NO_CURRENCY;
+  return worth(was) !== worth(is) && !onlyNamed;
+}
+
+async function revertChanges(
+  ctx: Context,
+  changes: Change[],
+  destinations: StoredCollection[],
+): Promise<Change[]> {
   const byId = new Map(changes.map((change) => [change.id, change]));
-  return rewriteItems(ctx, [...byId.keys()], {
+  const back = await planRewrite(ctx, [...byId.keys()], {
     reads: Object.keys(changes[0]?.after ?? {}) as Fact[],
     doing: 'undo this',
     destinations,
@@ -47,6 +61,13 @@ function revertChanges(ctx: Context, changes: Change[], destinations: StoredColl
       return reverted([withTimeLeft(ctx, before), after, factsOf(item, after)]);
     },
   });
+  await forgetLastValues(
+    ctx.db,
+    back.filter(changesValue).map(({ id }) => id),
+  );
+  await writeChanges(ctx, back);
+  await noteUndoneRecounts(ctx, back.map(recountOf));
+  return back;
 }
 
 export function undoAction(ctx: Context, ownerId: string, id: string): Promise<UndoResult> {

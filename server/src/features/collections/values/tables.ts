@@ -11,5 +11,13 @@ declare module '#platform/database/tables.ts' {
       currency: string | null;
       sourceId: string | null;
     };
+    laterPieces: {
+      itemId: string;
+      position: GeneratedAlways<number>;
+      notedAt: Date;
+      asOf: string | null;
+      pieces: number;
+      joinId: string | null;
+    };
   }
 }

@@ -3,6 +3,7 @@ import { Readable } from 'node:stream';
 import { MAX_POCKET, type Placement } from '@vitrine/domain/collections/pocket_rules';
 import { ZipFile } from 'yazl';
 import {
+  listLaterPiecesIn,
   listSalesIn,
   listValuesIn,
   placedBetween,
@@ -63,6 +64,7 @@ export function archiveStream(ctx: Context, collections: StoredCollection[], acc
     const ids = collections.map(({ id }) => id);
     const sales = await listSalesIn(ctx.db, ids);
     await add(ARCHIVE.values, [Buffer.from(JSON.stringify(await listValuesIn(ctx.db, ids)))], true);
+    await add(ARCHIVE.laterPieces, [Buffer.from(JSON.stringify(await listLaterPiecesIn(ctx.db, ids)))], true);
     await add(ARCHIVE.sales, [Buffer.from(JSON.stringify(sales, null, 2))], true);
     const pockets: Placement[][] = [];
     for (const id of ids) pockets.push(await placedBetween(ctx.db, id, 0, MAX_POCKET));

@@ -7,7 +7,14 @@ import { fileTypeFromFile } from 'file-type';
 import { z } from 'zod';
 import { ApiError, invalid, tooLarge } from '#platform/http/errors.ts';
 import { rejectUnstorableText } from '#platform/http/storable_text.ts';
-import { ARCHIVE, ArchivedCollection, ArchivedPocket, ArchivedSale, ArchivedValue } from '../own_format.ts';
+import {
+  ARCHIVE,
+  ArchivedCollection,
+  ArchivedLaterPieces,
+  ArchivedPocket,
+  ArchivedSale,
+  ArchivedValue,
+} from '../own_format.ts';
 import { notASheet, readDelimited } from './delimited.ts';
 import type { ReadOptions, Sheet } from './sheet.ts';
 import { OPEN_DOCUMENT_CELLS, readOpenDocument } from './workbook/open_document.ts';
@@ -21,6 +28,7 @@ export interface Source {
     photos: Map<string, ZipSpan>;
     sales: Map<string, ArchivedSale[]>;
     values: Map<string, ArchivedValue[]>;
+    laterPieces: Map<string, ArchivedLaterPieces[]>;
     pockets: Map<string, Placement[]>;
   };
 }
@@ -74,6 +82,7 @@ async function readArchive(zip: Zip): Promise<Source> {
       photos: await zip.photoSpans(),
       sales: await readByItem(zip, ARCHIVE.sales, ArchivedSale),
       values: await readByItem(zip, ARCHIVE.values, ArchivedValue),
+      laterPieces: await readByItem(zip, ARCHIVE.laterPieces, ArchivedLaterPieces),
       pockets: await readByItem(zip, ARCHIVE.pockets, ArchivedPocket),
     },
   };

@@ -73,10 +73,12 @@ function fromArchive(
     photos: photos.map((name) => archive.photos.get(name) ?? null),
     sales: archive.sales.get(exportedId),
     values: archive.values.get(exportedId),
+    laterPieces: archive.laterPieces.get(exportedId),
     pocket: destination.isNew ? archive.pockets.get(exportedId)?.[0]?.pocket : undefined,
   };
   // A row that was copied, id and all, must not repeat them.
   archive.sales.delete(exportedId);
+  archive.laterPieces.delete(exportedId);
   archive.pockets.delete(exportedId);
   return extras;
 }

@@ -1,8 +1,8 @@
 import { closeSync, openSync, writeFileSync } from 'node:fs';
 import type { SaleFacts } from '@vitrine/domain/collections/sales';
 import type { Replacement, NewFacts } from '@vitrine/domain/collections/item_facts';
-import type { DatedValue } from '#features/collections/public.ts';
 import type { ZipSpan } from '../files/zip.ts';
+import type { ArchivedLaterPieces, ArchivedValue } from '../own_format.ts';
 import type { RememberedRow, Said } from './known_items.ts';
 
 export interface Addition extends NewFacts, Said {
@@ -10,7 +10,8 @@ export interface Addition extends NewFacts, Said {
   photos?: (ZipSpan | null)[];
   sales?: SaleFacts[];
   pocket?: number;
-  values?: Omit<DatedValue, 'itemId'>[];
+  values?: Omit<ArchivedValue, 'itemId'>[];
+  laterPieces?: ArchivedLaterPieces[];
 }
 
 export interface ItemChange extends Replacement {
@@ -18,6 +19,8 @@ export interface ItemChange extends Replacement {
   quantities?: number[];
   /** The day of its value, where the file names one. */
   valueOn?: string;
+  /** It changes nothing, but says that the value still stood on that day. */
+  confirmsValue?: boolean;
   /** Set where nothing changes that a buyer sees. */
   evenIfHeld?: boolean;
   remembered?: RememberedRow[];

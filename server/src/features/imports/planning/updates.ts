@@ -8,6 +8,7 @@ import type { Match } from './matching.ts';
 import type { Steps } from './plan_file.ts';
 import { HELD_REASON, type Tally } from './tally.ts';
 import { factsAfter, quantityAfter, statesQuantity } from './updating.ts';
+import { datedValuesRemark } from './values.ts';
 
 /** What to remember of a row, unless that is known already. A file with fewer columns forgets nothing. */
 function rowToRemember(entry: Entry, match: Match, changesItem: boolean): RememberedRow[] {
@@ -33,6 +34,7 @@ function rowToRemember(entry: Entry, match: Match, changesItem: boolean): Rememb
 /** Works out what matched rows do to their items. An item that was combined takes the changes of all its rows. */
 export function planUpdates(matches: Map<Entry, Match>, tally: Tally, steps?: Steps): void {
   let behind = 0;
+  let revaluedOn: string | undefined;
   for (const [item, rows] of Map.groupBy(matches, ([, match]) => match.item)) {
     let after: ItemFacts = pick(item, ITEM_FACTS);
     const changing: Entry[] = [];
@@ -59,8 +61,12 @@ export function planUpdates(matches: Map<Entry, Match>, tally: Tally, steps?: St
     }
     tally.change(item, after.quantity);
     const quantities = changing.flatMap((entry) => entry.quantities);
-    steps?.change({ ...after, id: item.id, whileQuantity: item.quantity, quantities, remembered });
+    const valueOn =
+      after.private.valueCents === item.private.valueCents ? undefined : changing[0]?.reading.valuesOn;
+    revaluedOn ??= valueOn;
+    steps?.change({ ...after, id: item.id, whileQuantity: item.quantity, quantities, remembered, valueOn });
   }
+  if (revaluedOn) tally.remarks.push(datedValuesRemark(revaluedOn));
   if (behind > 0)
     tally.remarks.push(
       `For ${countOf(behind, 'item')}, the file counts pieces that have been sold, moved or taken off since. They are not added again.`,

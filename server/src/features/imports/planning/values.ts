@@ -48,6 +48,9 @@ function whyUnmatched(row: ItemFacts, namesakes: KnownItem[] = []): string {
     : 'Matches none of your items';
 }
 
+export const datedValuesRemark = (on: string): string =>
+  `The values are dated ${formatDate(on, 'long')}. An item that has a later value keeps it, and gets this one in its history.`;
+
 /** Gives each item the value that its rows agree on. All copies of a piece in one condition share it. Returns those that change. */
 export function planValues(entries: Entry[], known: KnownItem[], tally: Tally, steps?: Steps): KnownItem[] {
   const items = known.filter(({ quantity }) => quantity > 0);
@@ -70,19 +73,22 @@ export function planValues(entries: Entry[], known: KnownItem[], tally: Tally, s
       else used.add(entry);
     }
     if (refusal) continue;
-    if (valueCents === item.private.valueCents && currency === item.private.currency) tally.same++;
+    const same = valueCents === item.private.valueCents && currency === item.private.currency;
+    if (same) tally.same++;
     else {
       tally.change(item);
       changed.push(item);
-      const facts = { ...pick(item, ITEM_FACTS), private: { ...item.private, valueCents, currency } };
-      steps?.change({
-        ...facts,
-        id: item.id,
-        whileQuantity: item.quantity,
-        valueOn: row.reading.valuesOn,
-        evenIfHeld: true,
-      });
     }
+    if (same && !row.reading.valuesOn) continue;
+    steps?.change({
+      ...pick(item, ITEM_FACTS),
+      private: { ...item.private, valueCents, currency },
+      id: item.id,
+      whileQuantity: item.quantity,
+      valueOn: row.reading.valuesOn,
+      confirmsValue: same,
+      evenIfHeld: true,
+    });
   }
 
   const unused = entries.filter((entry) => !used.has(entry));
@@ -96,10 +102,6 @@ export function planValues(entries: Entry[], known: KnownItem[], tally: Tally, s
     );
   }
   const on = priced[0]?.reading.valuesOn;
-  tally.remarks.push(
-    on
-      ? `The values are dated ${formatDate(on, 'long')}. An item that has a later value keeps it, and gets this one in its history.`
-      : 'The file names no date, so the values are dated today.',
-  );
+  tally.remarks.push(on ? datedValuesRemark(on) : 'The file names no date, so the values are dated today.');
   return changed;
 }
