@@ -19,14 +19,14 @@ async function placesOf(marker) {
 
 test('an erased item leaves nothing in imports or undo records, and no Undo', async () => {
   const owner = await arranger(server);
-  const sheet = (note) => `Card Name,Qty,Notes\nEmber,3,${note}\nEmber,0,${note}`;
+  const sheet = (note) => `Card Name,Qty,Notes,MARKER\nEmber,3,${note},own\nEmber,0,${note}`;
   const {
     id,
     items,
     collectionIds: [collectionId],
   } = await importFile(server, owner, sheet('MARKER one'));
   const ids = idsOf(items);
-  await importFile(server, owner, sheet('MARKER two'), { collectionId });
+  await importFile(server, owner, sheet('MARKER two'), { collectionId, mapping: { MARKER: 'field' } });
   await ok(upload(owner, sheet('MARKER three')));
   const other = await owner.add({ id: collectionId });
   const edit = await ok(

@@ -21,6 +21,7 @@ describe('a file that is not Unicode', () => {
   test.each([
     ['shift_jis', '名前,数量\n炎の竜,2', '炎の竜'],
     ['windows-1251', 'Название;Количество\nДракон;2', 'Дракон'],
+    ['windows-1250', 'Název;Počet\nŽlutý kůň;2', 'Žlutý kůň'],
     ['windows-1252', 'Name,Qty\nSeñor Café,2', 'Señor Café'],
     ['macintosh', 'Nom,Quantité\nÉclair,2', 'Éclair'],
   ])('offers %s first where its headers show that', (encoding, text, title) => {
@@ -44,6 +45,41 @@ test('a count after a name is the quantity, and a capital X is asked about', () 
   ).toEqual(['Ember ×2', 'Tug ×3', 'Kite 25 ×4', 'Reef ×2', 'Brick 2 x 4 ×1', 'Jeep 4x4 ×1']);
   expect(pieces('Ember X4\nTug X2')).toEqual(['Ember X4 ×1', 'Tug X2 ×1']);
   expect(pieces('Ember X4\nTug X2', { counts: 'counts' })).toEqual(['Ember ×4', 'Tug ×2']);
+});
+
+test.each([
+  ['commas in names', 'Ash, the Warden x2\nTug, Old x4\nKite x1', 'Ash, the Warden ×2|Tug, Old ×4|Kite ×1'],
+  [
+    'a title and bullets',
+    'My binder\n\n- Ember x4\n* Tug x2 (foil)\n• Kite',
+    'Ember ×4|Tug (foil) ×2|Kite ×1',
+  ],
+  ['counts in words', 'Ember (2 copies)\nTug (1 copy)\nKite *3', 'Ember ×2|Tug ×1|Kite ×3'],
+  ['counts in brackets', 'Ember (2)\nTug (1999)', 'Ember ×2|Tug (1999) ×1'],
+  ['counts behind a comma', 'Ember, x2\nTug, x3', 'Ember ×2|Tug ×3'],
+  ['a header', 'Name, Qty, Set\nEmber, x2\nTug, x3', 'Ember ×2|Tug ×3'],
+  ['boxes to tick', '- [x] 1 Ember\n- [ ] 2 Tug\n☑ 3 Kite, Red', 'Ember ×1|Kite, Red ×1'],
+  ['runs', 'Lune #1-2, 7\nMars #4', 'Lune #1 ×1|Lune #2 ×1|Lune #7 ×1|Mars #4 ×1'],
+  ['an annual', 'Lune #1 thru 2, Annual 1', 'Lune #1 ×1|Lune #2 ×1|Lune Annual 1 ×1'],
+  ['only numbers', '1, 5, 12', 'List #1 ×1|List #5 ×1|List #12 ×1'],
+])('a typed list with %s', (_what, file, expected) => {
+  const answers = Object.fromEntries(read(file).questions.map(({ id, options }) => [id, options[0].id]));
+  expect(pieces(file, answers).join('|')).toBe(expected);
+});
+
+test('a series that is named once holds beside a plain number too', () => {
+  expect(pieces('Publisher,Series,No.\nNord,Lune,1\n,,2')).toEqual(['Lune #1 ×1', 'Lune #2 ×1']);
+  expect(read('Series,No.\nLune,1\n,2').items[1]).toMatchObject({ title: 'Lune', details: { number: '2' } });
+});
+
+test('prices in crowns and forints keep their currency', () => {
+  expect(
+    read('Název;Cena\nKůň;45,50 Kč\nDrak;120,- Kč\nSárkány;1 200 Ft').items.map((item) => item.private),
+  ).toEqual([
+    { valueCents: 4550, currency: 'CZK' },
+    { valueCents: 12_000, currency: 'CZK' },
+    { valueCents: 120_000, currency: 'HUF' },
+  ]);
 });
 
 test('a series that is named once holds for the issues below it', () => {
@@ -152,6 +188,8 @@ test('what a spreadsheet has spoiled is named, and is no number or barcode', () 
   ]);
   expect(items[0].private.fields).toEqual({ 'Card Number': 'Apr-64', UPC: '8.89698E+11' });
   expect(remarks.join()).toMatch(/Apr-64 in row 2, 4-Jan in row 3.*8.89698E\+11 in row 2/);
+  const [other] = read('Card name,Number,UPC\nEmber,2026-04-12 00:00:00,8.89698E11').items;
+  expect([other.details.number, other.barcode]).toEqual([undefined, null]);
   expect(read('Card name,Number\nEmber,MAR-12').items[0].details.number).toBe('MAR-12');
 });
 

@@ -15,10 +15,11 @@ export async function listWaitingUpdates(db: Db, ownerId: string): Promise<strin
   return rows.map(({ id }) => id);
 }
 
-/** Drops what the previews of started imports quote from their files. Resolves to those that still did. */
+/** Drops what the previews and choices of started imports quote from their files. Resolves to those that still did. */
 export async function dropQuotes(db: Db, ownerId: string): Promise<Pick<ImportRow, 'id' | 'preview'>[]> {
   const { rows } = await sql<Pick<ImportRow, 'id' | 'preview'>>`
-    update imports set preview = (preview::jsonb - 'mostlyIn' || '{"columns": [], "questions": [], "remarks": [], "recounts": []}')::json
+    update imports set choices = (choices::jsonb - 'mapping' - 'answers')::json,
+      preview = (preview::jsonb - 'mostlyIn' || '{"columns": [], "questions": [], "remarks": [], "recounts": []}')::json
     where owner_id = ${ownerId} and plan is not null and json_array_length(preview -> 'columns') > 0
     returning id, preview`.execute(db);
   return rows;

@@ -1,7 +1,7 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import Papa from 'papaparse';
 import { invalid, type ApiError } from '#platform/http/errors.ts';
-import { isCountedList } from '../reading/counted_list.ts';
+import { isTypedList } from '../reading/typed_list.ts';
 import { codePagesFor, decode } from './encodings.ts';
 import { Grid, type ReadOptions, type Sheet } from './sheet.ts';
 
@@ -20,8 +20,7 @@ export function notASheet(): ApiError {
 /** Papa Parse judges each line alone, so that a title or a ragged row cannot sway it. */
 function separatorOf(text: string): string {
   const lines = text.trim().split(/[\r\n]+/, SAMPLE.lines);
-  // "1 Jace, the Mind Sculptor"
-  if (isCountedList(lines) && !lines.some((line) => /[;|]|,\S/.test(line))) return '\t';
+  if (isTypedList(lines)) return '\t';
   const guesses = lines.map((line) =>
     Papa.parse<string[]>(line.replaceAll('**', ''), { delimitersToGuess: SEPARATORS }),
   );

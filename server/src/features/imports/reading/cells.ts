@@ -98,9 +98,10 @@ export function readAmount(cell: string, decimalMark?: DecimalMark): number | un
   if (cell.length > LONGEST_NUMBER || (!decimalMark && isDoubtfulAmount(cell))) return undefined;
   const plain = plainNumber(cell)
     .replace(/^(?:~|≈|approx\.?|about|ca\.) ?/i, '')
+    .replace(/ ?Ft$/, '')
     .replace(/^([A-Z]{1,3}) \$/, '$1$$')
     .replace(/(?<![\d.,])\d+(?:\.\d\d?)?k$/i, (thousands) => String(Math.round(parseFloat(thousands) * 1000)))
-    .replace(/\s*(?:\/? ?ea(?:ch|\.)?|apiece|euros?|円|[.,]-+)(?=\s*€?$)/i, '')
+    .replace(/\s*(?:\/? ?ea(?:ch|\.)?|apiece|euros?|円|(?:[.,]-+ ?)?kč|[.,]-+)(?=\s*€?$)/i, '')
     .replace(/(\d+)([.,])(\d{3,})(?![\d.,])/, (all, whole: string, mark: string, fraction: string) => {
       const isFraction = fraction.length > 3 || mark === decimalMark || whole === '0';
       return isFraction

@@ -123,6 +123,7 @@ export const LOOKS_LIKE: readonly (readonly [Target, (column: Column) => boolean
     'maker',
     (column) => share(column, (cell) => /^\D{1,19}$/.test(cell) && CARD_BRANDS.test(folded(cell))) > 0.6,
   ],
+  ['quantity', (column) => share(column, (cell) => /^[x×] ?\d{1,3}$|^\d{1,3} ?[x×]$/.test(cell)) > 0.8],
   ['barcode', (column) => share(column, (cell) => /^\d{12,13}$/.test(cell)) > 0.8],
   ['number', (column) => share(column, (cell) => /^#\w+$|^\d+\/\d+$/.test(cell)) > 0.8],
 ];

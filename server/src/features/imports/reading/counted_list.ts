@@ -1,4 +1,3 @@
-import type { Line } from '../files/sheet.ts';
 import { DECK_SECTION } from '../vocabulary/values.ts';
 import type { Row } from './row.ts';
 
@@ -37,14 +36,13 @@ function cellsOf(line: string): string[] {
   return card ? [count, card, set, number, FINISHES[finish] ?? finish] : [count, name];
 }
 
-/** Gives a counted list the columns that it implies, under a header. Other sheets come back as they are. */
-export function withCountsApart(lines: Line[]): Row[] {
-  if (lines.some(({ cells }) => cells.length > 1)) return lines;
+/** Gives a counted list the columns that it implies, under a header. Other lists come back as they are. */
+export function withCountsApart(lines: Row[]): Row[] {
   if (!isCountedList(lines.map(({ cells }) => cells.join()))) return lines;
-  const rows = lines.map(({ number, cells: [line = ''] }): Row => ({
+  const rows = lines.map(({ number, cells: [line = ''], notAnItem }): Row => ({
     number,
     cells: cellsOf(line),
-    notAnItem: DECK_SECTION.test(line) ? 'A section heading' : undefined,
+    notAnItem: DECK_SECTION.test(line) ? 'A section heading' : notAnItem,
   }));
   const ofCards = rows.some(({ cells, notAnItem }) => notAnItem ?? cells.length > 2);
   const header = ['Quantity', ofCards ? 'Card name' : 'Name', 'Set', 'Number', 'Finish'];

@@ -1,7 +1,9 @@
 import { put } from '../files/workbook/cells.ts';
+import { GROUP_NAMES } from '../vocabulary/headers.ts';
+import { keys } from '../vocabulary/words.ts';
 import type { Interview } from './interview.ts';
 import type { Row } from './row.ts';
-import { columnFor, itemRows, type Column, type Table } from './table.ts';
+import { columnFor, itemRows, numberColumn, type Column, type Table } from './table.ts';
 
 /** An export repeats a name on every row, so there a blank is a hole and no ditto. */
 function isNamedOnce(rows: Row[], { index }: Column): boolean {
@@ -27,8 +29,10 @@ function carryDown(rows: Row[], [named, ...companions]: [Column, ...Column[]], b
 /** A series or a set that is written only on the first of its rows. */
 export function fillNamedOnce(table: Table, interview: Interview): void {
   const rows = itemRows(table);
-  const [title, issue] = [columnFor(table, 'title'), columnFor(table, 'issue')];
-  const series = columnFor(table, 'series') ?? columnFor(table, 'set') ?? title;
+  const title = columnFor(table, 'title');
+  const namedBySeries = title && keys(GROUP_NAMES).includes(title.key);
+  const issue = namedBySeries ? numberColumn(table) : columnFor(table, 'issue');
+  const series = namedBySeries ? title : (columnFor(table, 'series') ?? columnFor(table, 'set') ?? title);
   if (series && issue) {
     const publishers = table.columns.filter(({ target }) => target === 'publisher');
     if (isNamedOnce(rows, series)) carryDown(rows, [series, ...publishers], issue);

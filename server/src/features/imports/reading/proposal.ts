@@ -31,6 +31,8 @@ import { finishCounts } from './copies.ts';
 import { meaningsOf, withoutFiller } from './headers.ts';
 import { columnFor, hasNames, numberColumn, share, type Column, type Table } from './table.ts';
 
+const LIST_TITLES: readonly Target[] = ['collection', 'location', 'note'];
+
 const unassigned = (table: Table): Column[] => table.columns.filter(({ target }) => target === 'field');
 
 function assign(table: Table, column: Column | undefined, target: Target): void {
@@ -97,7 +99,10 @@ function settleTitle(table: Table, kind: Category | undefined): void {
   const named = unknown.find(
     (column) => variety(column) >= mostVaried * 0.7 && !/(id|code|url|link|rarity)$/.test(column.key),
   );
-  assign(table, standIn ?? named ?? title, 'title');
+  // Over a list of one column, "My binder" is only its title.
+  const alone =
+    table.columns.length === 1 ? worded.find(({ target }) => LIST_TITLES.includes(target)) : undefined;
+  assign(table, standIn ?? named ?? title ?? alone, 'title');
 }
 
 /** "Blue, p. 12" is a place in a binder, and makes no collection. */
@@ -157,6 +162,9 @@ export function proposeTargets(table: Table, kind: Category | undefined): void {
     unassigned(table).find((column) => /^(?:typ[eo]?|art|)$/.test(column.key) && holdsFinishes(column)),
     'variant',
   );
+  // A publisher's series is numbered in issues.
+  if (!kind && columnFor(table, 'series') && columnFor(table, 'publisher') && !columnFor(table, 'title'))
+    assign(table, columnFor(table, 'number'), 'issue');
   settleTitle(table, kind);
   if (!hasNames(table) && !numberColumn(table))
     assign(table, unassigned(table).find(holdsSetNumbers), 'number');

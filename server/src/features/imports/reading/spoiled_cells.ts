@@ -4,13 +4,16 @@ import { keyOf } from '../vocabulary/words.ts';
 import type { Interview } from './interview.ts';
 import { IDENTIFIERS, itemRows, type Table } from './table.ts';
 
-const ROUNDED = /^\d(?:[.,]\d+)?E\+(?!0?[0-3]$)\d+$/i;
+const ROUNDED = /^\d(?:[.,]\d+E\+?|E\+)(?!0?[0-3]$)\d+$/i;
 const FULL_DATE = /^(?:(?:19|20)\d\d[-/][01]?\d[-/][0-3]?\d|[0-3]?\d[-/.][0-3]?\d[-/.](?:19|20)?\d\d)$/;
 /** In capitals, "MAR-1" is a card's number: a spreadsheet writes "Mar-01". */
 const WITH_MONTH = /^(?:\d\d?(?:-|\. ?)(\p{L}\p{Ll}{2,3})\.?(?:-\d\d)?|(\p{L}\p{Ll}{2,3})\.?[- ]\d\d)$/u;
+const TIME_OF_DAY = /[ T]\d+:[\d:.]+(?: ?[AP]M)?$/;
 const LONGEST = 40;
 const NAMED_CELLS = 5;
 const EXACT_DIGITS = 15;
+
+const day = (text: string): string => text.replace(TIME_OF_DAY, '');
 
 function monthIn(cell: string): number | undefined {
   const [, after, before] = WITH_MONTH.exec(cell) ?? [];
@@ -20,7 +23,7 @@ function monthIn(cell: string): number | undefined {
 
 /** Whether a spreadsheet has made a date or a rounded figure of a number: 4/64 as Apr-64, a barcode as 8.9E+11. */
 export function isSpoiled(cell: string): boolean {
-  return cell.length > 4 && (ROUNDED.test(cell) || FULL_DATE.test(cell) || monthIn(cell) !== undefined);
+  return cell.length > 4 && (ROUNDED.test(cell) || FULL_DATE.test(day(cell)) || monthIn(cell) !== undefined);
 }
 
 function isSameNumber(stored: string, cell: string): boolean {
@@ -32,7 +35,6 @@ function isSameNumber(stored: string, cell: string): boolean {
 }
 
 function isSameDate(stored: string, cell: string): boolean {
-  const day = (text: string): string => text.replace(/[ T]\d+:[\d:.]+(?: ?[AP]M)?$/, '');
   const month = monthIn(cell);
   if (!/^\d+(?:[-/.]\d+){1,2}$/.test(day(stored)) || !(month ?? FULL_DATE.test(day(cell)))) return false;
   const partsOf = (text: string): number[] =>

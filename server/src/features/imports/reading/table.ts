@@ -5,10 +5,10 @@ import { ID_HEADER, OWN_FIELD_PREFIX, unguardFormula } from '../own_format.ts';
 import { BLANK, DITTO, KEPT_AS_TEXT, TOTALS_ROW } from '../vocabulary/values.ts';
 import { keyOf } from '../vocabulary/words.ts';
 import { isNumeric, shorten } from './cells.ts';
-import { withCountsApart } from './counted_list.ts';
 import { headerKey, isKnownHeader } from './headers.ts';
 import type { Row } from './row.ts';
 import { withoutSideTables } from './side_tables.ts';
+import { withImpliedColumns } from './typed_list.ts';
 
 export interface Column {
   index: number;
@@ -113,7 +113,7 @@ function plainCell(cell: string, above = ''): string {
 
 export function toTable({ lines: read, ...sheet }: Sheet): Table {
   const { lines: listed, leftOut } = withoutSideTables(read);
-  const lines = withCountsApart(listed);
+  const lines = withImpliedColumns(listed);
   const ownHeader = lines
     .slice(0, HEADER_SEARCH_LINES)
     .findIndex(({ cells }) => cells.some((cell) => keyOf(cell) === keyOf(ID_HEADER)));

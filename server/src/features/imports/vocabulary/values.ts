@@ -125,6 +125,8 @@ export const CURRENCY_MARKS: readonly (readonly [RegExp, string])[] = [
   [/₹/, 'INR'],
   [/₩/, 'KRW'],
   [/zł/i, 'PLN'],
+  [/kč/i, 'CZK'],
+  [/\d ?Ft$/, 'HUF'],
 ];
 export const DOLLARS = ['USD', 'CAD', 'AUD', 'NZD', 'SGD', 'HKD', 'MXN'];
 export const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'JPY', 'CHF'];

@@ -7,7 +7,7 @@ export type Spelling = (value: number) => string;
 const SHOWN_DIGITS = 15;
 const DAYS_FROM_1900_TO_1904 = 1462;
 const ZERO_PADDED = /^(?:"#"|\\#)?0[0\\ -]*0(?:;@)?$/;
-const CURRENCY = /^(?:[A-Z]{0,3}\p{Sc}|[A-Z]{3}|zł|円)$/u;
+const CURRENCY = /^(?:[A-Z]{0,3}\p{Sc}|[A-Z]{3}|zł|Kč|Ft|円)$/u;
 
 /** Formats that a workbook names by number alone. Those for dates differ by country, but not in being dates. */
 export function builtInFormat(id: number): string {
