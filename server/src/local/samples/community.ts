@@ -28,7 +28,7 @@ const monthsAgo = (ctx: Context, months: number): string =>
     .slice(0, 10);
 
 /** A year of values that wander up to the present one. */
-function addPast(ctx: Context, { id: itemId, title, private: facts = {} }: Item): Promise<void> {
+async function addPast(ctx: Context, { id: itemId, title, private: facts = {} }: Item): Promise<void> {
   const random = seededRandom(seedOf(title));
   const values = [12, 10, 8, 6, 4, 2, 0].map((months) => ({
     itemId,
@@ -36,7 +36,7 @@ function addPast(ctx: Context, { id: itemId, title, private: facts = {} }: Item)
     valueCents: Math.round(((facts.valueCents ?? 0) * (1 - months * (random() - 0.2) * 0.06)) / 25) * 25,
     currency: ctx.config.CURRENCY,
   }));
-  return insertValues(ctx.db, values, ctx.clock.now());
+  await insertValues(ctx.db, values, ctx.clock.now());
 }
 
 async function fillShelf(

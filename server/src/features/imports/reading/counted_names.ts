@@ -1,16 +1,7 @@
+import { ANY_COUNT, CLEAR_COUNT } from '../vocabulary/counts.ts';
 import { shorten } from './cells.ts';
 import type { Interview } from './interview.ts';
 import { columnFor, share, type Table } from './table.ts';
-
-/** "x4", "×4", "4x", "(3x)" and "(2 copies)" after a name, but not the end of "Brick 2 x 4" or "Jeep 4x4". */
-const COUNT = String.raw`(?:(?: [-–])? [([]?|(?=×))(?:(?:(?<!\d ?)[x×] |(?<!\d)[x×*])([1-9]\d{0,2})|([1-9]\d{0,2}) ?(?:[x×]|copy|copies))[)\]]?`;
-/** A remark may follow: "x2 (foil)". */
-const AT_END = String.raw`(?=(?: \([^()]{1,40}\))?$)`;
-const CLEAR_COUNT = new RegExp(COUNT + AT_END);
-/** A capital X or a bare figure is as likely a part of the name: "Pilot X2", "Pilot (2)". */
-const ANY_COUNT = new RegExp(String.raw`(?:${COUNT}| \(([1-9]\d?)\))${AT_END}`, 'i');
-
-export const endsInCount = (line: string): boolean => CLEAR_COUNT.test(line);
 
 /** How names end in their counts, in a table that has no column for them. */
 export function countsInNames(table: Table, interview: Interview): RegExp | undefined {

@@ -1,6 +1,6 @@
 import type { Line } from '../files/sheet.ts';
+import { CLEAR_COUNT } from '../vocabulary/counts.ts';
 import { isCountedList, withCountsApart } from './counted_list.ts';
-import { endsInCount } from './counted_names.ts';
 import { isKnownHeader } from './headers.ts';
 import { numbersInRun } from './number_runs.ts';
 import type { Row } from './row.ts';
@@ -35,8 +35,11 @@ export function isTypedList(lines: string[]): boolean {
     mostly(lines, (line) => BULLET.test(line) || (CHECKBOX.test(line) && !/^\S+,/.test(line)))
   )
     return true;
-  const inColumns = lines.length > 1 && new Set(lines.map((line) => line.split(',').length)).size === 1;
-  return !inColumns && (mostly(lines, endsInCount) || listsRuns(lines) || listsNumbers(lines));
+  const widths = new Set(lines.map((line) => line.split(',').length));
+  const inColumns = lines.length > 1 && widths.size === 1 && !widths.has(1);
+  return (
+    !inColumns && (mostly(lines, (line) => CLEAR_COUNT.test(line)) || listsRuns(lines) || listsNumbers(lines))
+  );
 }
 
 function tickedCells(line: string): string[] | undefined {
