@@ -108,8 +108,12 @@ async function check(world) {
   expect(items.filter((item) => item.quantity < 1 && !item.trashed_at)).toEqual([]);
   expect(sum(items, (item) => item.quantity)).toBe(world.pieces);
   expect(sum(items, (item) => item.quantity * item.private.pricePaidCents)).toBe(world.cost);
-  const [photo] = await server.sql('select reference_count from media where id = $1', items[0].photo_ids);
-  expect(photo.reference_count).toBe(items.length);
+  // In one statement, since a sweep may delete an emptied item at any moment.
+  const [photo] = await server.sql(
+    'select reference_count, (select count(*)::integer from items where owner_id = $2) as items from media where id = $1',
+    [items[0].photo_ids[0], world.owner.id],
+  );
+  expect(photo.reference_count).toBe(photo.items);
   world.ids = idsOf(items);
 }
 
