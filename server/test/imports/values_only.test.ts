@@ -155,3 +155,14 @@ test('pieces that an update adds are no gain, also in a restored archive', async
   await importFile(server, heir, await ok(owner.get('/me/export?format=zip')));
   expect(await ok(heir.get('/me/stats/history'))).toEqual(course);
 });
+
+test.each([
+  ['As of 2025-08-26', '$8'],
+  ['Value (as of August 26th 2025)', '$8'],
+  ['As of 2025-08-26,As of 2025-05-01', '$8,$6'],
+  ['Value (2025-05-01),Value (2025-08-26)', '$6,$8'],
+])('the header “%s” gives the newest value its day', async (header, cells) => {
+  const { owner, values } = await ownerOfEmber('Name,Qty\nEmber,1');
+  await revalue(owner, `Name,${header}\nEmber,${cells}`);
+  expect(await values()).toEqual([{ on: '2025-08-26', valueCents: 800, currency: 'USD' }]);
+});

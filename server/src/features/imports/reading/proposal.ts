@@ -30,6 +30,7 @@ import {
 import { finishCounts } from './copies.ts';
 import { meaningsOf, withoutFiller } from './headers.ts';
 import { columnFor, hasNames, numberColumn, share, type Column, type Table } from './table.ts';
+import { newestOf, withoutDate } from './value_date.ts';
 
 const LIST_TITLES: readonly Target[] = ['collection', 'location', 'note'];
 
@@ -74,6 +75,22 @@ function assignByHeader(table: Table): void {
   for (const column of unassigned(table).filter(isOwnPrice)) column.target = 'value';
   for (const [target, fits] of SPEAK_FOR_THEMSELVES) assign(table, unassigned(table).find(fits), target);
   for (const column of finishCounts(table)) column.target = 'field';
+}
+
+/** A column may be headed only "As of 2026-08-26", and a sheet may gain one for each day that it was priced. */
+function settleDatedValues(table: Table): void {
+  const proposed = table.columns.find((column) => column.target === 'value' && !isOwnPrice(column));
+  const isAlike = (column: Column): boolean =>
+    proposed ? withoutDate(column) === withoutDate(proposed) : /^as (?:of|at)\b/.test(withoutDate(column));
+  const newest = newestOf(
+    table.columns.filter(
+      (column) =>
+        (column === proposed || column.target === 'field') && isAlike(column) && FITS.value?.(column),
+    ),
+  );
+  if (!newest) return;
+  if (proposed) proposed.target = 'field';
+  newest.target = 'value';
 }
 
 /** A comic is known by its series and issue, so a title beside them is the story's. */
@@ -128,6 +145,7 @@ export function proposeTargets(table: Table, kind: Category | undefined): void {
     return;
   }
   assignByHeader(table);
+  settleDatedValues(table);
   if (table.knownHeaders === 0) assign(table, unassigned(table).find(holdsCounts), 'quantity');
   if (table.knownHeaders < 2 && table.columns.length > 1)
     for (const [target, looksRight] of LOOKS_LIKE) assign(table, unassigned(table).find(looksRight), target);

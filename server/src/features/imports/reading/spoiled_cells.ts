@@ -45,11 +45,23 @@ function isSameDate(stored: string, cell: string): boolean {
   return partsOf(stored).every((part) => shown.includes(part) && shown.splice(shown.indexOf(part), 1));
 }
 
+/** A model's scale is taken for a time: 1:43 as 01:43:00, and 1:64 as 02:04 or as that part of a day. */
+function isSameTime(stored: string, cell: string): boolean {
+  const minutesIn = (text: string): number => {
+    const [, hours, minutes] = /^(\d\d?):(\d{1,4})(?::00)?(?: ?AM)?$/.exec(text) ?? [];
+    return Number(hours) * 60 + Number(minutes);
+  };
+  return (
+    minutesIn(stored) ===
+    (/^0[.,]\d+$/.test(cell) ? Math.round(Number(cell.replace(',', '.')) * 24 * 60) : minutesIn(cell))
+  );
+}
+
 /** Whether opening and saving a file in a spreadsheet could have made this cell of the stored text. */
 export function isSpoiledFrom(stored: string, cell: string): boolean {
   if (stored === cell || !stored || !cell || stored.length > LONGEST || cell.length > LONGEST) return false;
   if (/^(?:true|false)$/i.test(stored)) return cell === stored.toUpperCase();
-  return isSameNumber(stored, cell) || isSameDate(stored, cell);
+  return isSameNumber(stored, cell) || isSameDate(stored, cell) || isSameTime(stored, cell);
 }
 
 export function remarkOnSpoiledCells(table: Table, interview: Interview): void {
