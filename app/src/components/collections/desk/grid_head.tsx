@@ -1,21 +1,21 @@
-import { isPrivateColumn, type Column } from '@vitrine/domain/collections/table/columns';
+import { isPrivateColumn } from '@vitrine/domain/collections/table/columns';
 import type { ReactNode } from 'react';
 import { Icon } from '@/components/ui/icon';
-import type { Browse } from '@/hooks/collections/browsing/use_browse';
+import type { Header } from '@/hooks/collections/desk/use_columns';
 
 const ORDERS = {
-  asc: { aria: 'ascending', icon: 'arrow-up', next: 'desc' },
-  desc: { aria: 'descending', icon: 'arrow-down', next: 'asc' },
+  asc: { aria: 'ascending', icon: 'arrow-up' },
+  desc: { aria: 'descending', icon: 'arrow-down' },
 } as const;
 
-export function GridHead({ columns, browse }: { columns: readonly Column[]; browse: Browse }): ReactNode {
+export function GridHead({ headers }: { headers: readonly Header[] }): ReactNode {
   return (
     <div role="rowgroup" className="head">
       <div role="row" aria-rowindex={1}>
         <div role="columnheader" aria-label="Photo" />
-        {columns.map((column) => {
-          const { id, sort, numeric } = column;
-          const order = sort === browse.sort ? ORDERS[browse.order] : undefined;
+        {headers.map(({ column, order: sorted, toggleSort }) => {
+          const { id, numeric } = column;
+          const order = sorted ? ORDERS[sorted] : undefined;
           const label = (
             <>
               {isPrivateColumn(column) && <Icon name="lock" size={13} />}
@@ -30,11 +30,8 @@ export function GridHead({ columns, browse }: { columns: readonly Column[]; brow
               aria-sort={order?.aria}
               className={numeric ? 'numeric' : undefined}
             >
-              {sort ? (
-                <button
-                  aria-label={`Sort by ${column.label}`}
-                  onClick={() => browse.setSort(sort, order?.next)}
-                >
+              {toggleSort ? (
+                <button aria-label={`Sort by ${column.label}`} onClick={toggleSort}>
                   {label}
                 </button>
               ) : (

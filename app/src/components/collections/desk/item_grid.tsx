@@ -6,6 +6,7 @@ import type { Selection } from '@/hooks/collections/browsing/use_selection';
 import type { RangeActions } from '@/hooks/collections/desk/range_actions';
 import { cellText, dropRefused, type TypedRow } from '@/hooks/collections/desk/unsaved_cells';
 import type { CellSaving } from '@/hooks/collections/desk/use_cell_saving';
+import type { Columns } from '@/hooks/collections/desk/use_columns';
 import type { Grid } from '@/hooks/collections/desk/use_grid';
 import { useGridKeys } from '@/hooks/collections/desk/use_grid_keys';
 import { useGridMouse } from '@/hooks/collections/desk/use_grid_mouse';
@@ -22,7 +23,7 @@ interface Props {
   browse: Browse;
   rows: Rows;
   selection: Selection;
-  columns: readonly Column[];
+  columns: Columns;
   grid: Grid;
   saving: CellSaving;
   actions: RangeActions | undefined;
@@ -43,7 +44,7 @@ export function ItemGrid({
   browse,
   rows,
   selection,
-  columns,
+  columns: { shown: columns, headers, leastWidth },
   grid,
   saving,
   actions,
@@ -112,11 +113,10 @@ export function ItemGrid({
     onPick: pick,
     onUndo: saving.undo,
   });
-  const leastWidth = columns.reduce((sum, { width }) => sum + width, PICTURE_WIDTH);
-  const overflowing = leastWidth > usePageWidth();
+  const overflowing = PICTURE_WIDTH + leastWidth > usePageWidth();
   const widths = {
     '--columns': `${PICTURE_WIDTH}px ${columns.map(({ width }, at) => `minmax(${width}px, ${at === 0 ? 2 * width : width}fr)`).join(' ')}`,
-    '--width': `${leastWidth}px`,
+    '--width': `${PICTURE_WIDTH + leastWidth}px`,
   };
   return (
     <div
@@ -134,7 +134,7 @@ export function ItemGrid({
         !cursor && target.matches('.grid:focus-visible') && select({ row: first, column: 0 })
       }
     >
-      <GridHead columns={columns} browse={browse} />
+      <GridHead headers={headers} />
       <div
         role="rowgroup"
         style={{ height: (rows.ids.length + 1) * ROW_HEIGHT }}

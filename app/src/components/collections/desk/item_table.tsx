@@ -30,7 +30,7 @@ export interface TableProps {
 
 export default function ItemTable({ browse, collection, selection, bar, empty }: TableProps): ReactNode {
   const [sheet, setSheet] = useState<'columns' | 'price'>();
-  const columns = useColumns(collection?.mode !== 'display_only');
+  const columns = useColumns(collection?.mode !== 'display_only', browse);
   const rows = useRows(browse);
   const grid = useGrid(rows.ids.length, columns.shown.length, rows.complete);
   const saving = useCellSaving(rows.read);
@@ -60,10 +60,7 @@ export default function ItemTable({ browse, collection, selection, bar, empty }:
             items.length === 0 ? (
               empty
             ) : (
-              <ItemGrid
-                {...{ browse, rows, selection, grid, saving, actions, total }}
-                columns={columns.shown}
-              />
+              <ItemGrid {...{ browse, rows, selection, columns, grid, saving, actions, total }} />
             )
           }
         </Loaded>
