@@ -16,12 +16,15 @@ export const byIds = (id: string[], sold: boolean | undefined): RouteInput<typeo
   query: { id, sold, limit: id.length },
 });
 
-export async function fetchItems(ids: readonly string[], sold: boolean | undefined): Promise<Item[]> {
-  const [waiting, items] = [[...ids], [] as Item[]];
+export async function fetchItems(
+  ids: readonly string[],
+  sold: boolean | undefined,
+): Promise<Map<string, Item>> {
+  const [waiting, items] = [[...ids], new Map<string, Item>()];
   async function readOn(): Promise<void> {
     while (waiting.length > 0) {
       const page = await call(itemSearchRoutes.own, byIds(waiting.splice(0, MAX_PAGE_SIZE), sold));
-      items.push(...page.items);
+      for (const item of page.items) items.set(item.id, item);
     }
   }
   await Promise.all(Array.from({ length: READS_AT_A_TIME }, readOn));

@@ -5,6 +5,7 @@ import type { Page } from '@vitrine/domain/core/common';
 import { startTransition, useMemo, useState } from 'react';
 import { queryKeyOf, useRefresh } from '@/hooks/use_api';
 import { call } from '@/services/api/http';
+import { inStretches } from '@/utils/next_task';
 import { useUnsentEdits } from '../adding/use_unsent_edits';
 import type { Browse } from '../browsing/use_browse';
 import { PAGE_SIZE } from '../browsing/use_windowed_pages';
@@ -104,14 +105,14 @@ export function useRows({ query: list, offline, source, filters, sort, order }: 
   const itemOf = (id = ''): Item | undefined => held.get(id) ?? given.get(id);
 
   async function read(some: readonly string[]): Promise<Item[]> {
-    const far = byId(
-      await fetchItems(
-        some.filter((id) => !itemOf(id)),
-        filters.sold,
-      ),
-    );
-    const items = some.flatMap((id) => itemOf(id) ?? far.get(id) ?? []);
-    if (items.length === some.length) return items.map(withUnsent);
+    const missing = some.filter((id) => !itemOf(id));
+    if (missing.length === 0) return some.flatMap((id) => itemOf(id) ?? []);
+    const far = await fetchItems(missing, filters.sold);
+    const items = await inStretches(some, (id) => {
+      const item = far.get(id);
+      return item ? withUnsent(item) : itemOf(id);
+    });
+    if (items.every((item) => item !== undefined)) return items;
     void refresh(itemSearchRoutes.order);
     throw new Error('One of these items has been sold or deleted. Try again.');
   }
