@@ -4,6 +4,7 @@ import {
   drawArtwork,
   expect,
   expectAccessible,
+  keepPrintedPages,
   ok,
   pickFiles,
   shown,
@@ -70,7 +71,7 @@ test('a collector imports a sheet, pairs photos, exports, and undoes', async ({ 
   await button(page, 'CSV', 'radio').click();
   expect(await downloaded(page, 'Download')).toContain(items[0].id);
   await button(page, 'Printable inventory', 'radio').click();
-  await page.evaluate(() => (HTMLIFrameElement.prototype.remove = () => undefined));
+  await keepPrintedPages(page);
   await button(page, 'Print or save as PDF').click();
   await expect(page.frameLocator('iframe').locator('body')).toContainText('Paid €15.50');
   await expect(page.frameLocator('iframe').locator('img').first()).not.toHaveJSProperty('naturalWidth', 0);

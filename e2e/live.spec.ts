@@ -31,7 +31,7 @@ test("one browser goes live and another decodes its camera's frames", async ({ s
   await expect(shown(studio, 'Show the back!')).toBeHidden();
   await expect(shown(viewer, 'Not available')).toBeVisible();
   await ok(host.delete(`/users/${fan.id}/block`));
-  await button(viewer, 'Retry').click();
+  await viewer.reload();
   await expect(field(viewer, 'Comment')).toBeVisible();
 
   await button(studio, 'End').click();

@@ -7,6 +7,7 @@ import {
   expect,
   expectAccessible,
   field,
+  keepPrintedPages,
   ok,
   pickFiles,
   shown,
@@ -118,6 +119,7 @@ test('the Share sheet copies the link, saves the picture and shows a code that s
 
   await button(page, 'QR code').click();
   await expect.poll(async () => scan(await page.screenshot())).toBe(collection.shareUrl);
+  await keepPrintedPages(page);
   await button(page, 'Print a table sign').click();
   await expect(page.locator('iframe')).toHaveAttribute('srcdoc', /<h1>Doubles<\/h1>/);
 });

@@ -71,6 +71,10 @@ export async function pickFiles(page, opener, buffers, { name = 'photo.jpg', mim
   await chooser.setFiles(buffers.map((buffer) => ({ name, mimeType, buffer })));
 }
 
+/** A headless browser may be done printing, and the frame gone, before a test can read it. */
+export const keepPrintedPages = (page) =>
+  page.evaluate(() => (HTMLIFrameElement.prototype.remove = () => undefined));
+
 /** As the system would, and waits for the page to follow. */
 export async function switchScheme(page, colorScheme) {
   await page.emulateMedia({ colorScheme });
