@@ -1,36 +1,57 @@
 import { CONDITIONS } from '@vitrine/domain/collections/conditions';
 import { sql, type RawBuilder } from 'kysely';
 
-function translated(row: 'items' | 'twin'): RawBuilder<boolean> {
-  const details = sql.ref(`${row}.details`);
-  return sql`may_be_translated(piece_language(${details}), piece_game(${details}), ${sql.ref(`${row}.pieceSet`)})`;
+type Row = 'items' | 'twin';
+
+const columnsOf = (row: Row, ...names: string[]): RawBuilder<unknown>[] =>
+  names.map((name) => sql.ref(`${row}.${name}`));
+
+// The rule's functions cost ten times as much as reading a row. So each follows a cheap test that it implies, and
+// `is true` keeps the planner from changing their order.
+
+function translated(row: Row): RawBuilder<boolean> {
+  const [details, pieceSet] = columnsOf(row, 'details', 'pieceSet');
+  return sql`(${details} ? 'language' and may_be_translated(piece_language(${details}), piece_game(${details}), ${pieceSet}))`;
 }
+
+function titledBySet(row: Row): RawBuilder<boolean> {
+  const [title, titleKey, pieceSet] = columnsOf(row, 'title', 'titleKey', 'pieceSet');
+  const hasItsLetters = sql`btrim(split_part(${pieceSet}, '@', 1), ${titleKey}) = ''`;
+  return sql`(${hasItsLetters} and title_repeats_set(${title}, ${pieceSet}))`;
+}
+
+const nearInYear = sql`(abs(twin.year - items.year) > 1 and strpos(items.piece_set, '@') = 0) is not true`;
 
 /** Whether the owner has another item, `twin`, that is the same piece as the row of `items`. */
 export function hasTwin(
   ownerId: RawBuilder<unknown> | string,
   also: RawBuilder<unknown> = sql`true`,
 ): RawBuilder<boolean> {
-  const found = (byIndex: RawBuilder<unknown>): RawBuilder<boolean> => sql`exists (
+  const found = (
+    byIndex: RawBuilder<unknown>,
+    agrees: RawBuilder<unknown>,
+  ): RawBuilder<boolean> => sql`exists (
     select from public.items twin
     where ${byIndex} and twin.owner_id = ${ownerId} and twin.trashed_at is null and twin.quantity > 0
       and twin.id <> items.id and twin.piece_number = items.piece_number and twin.category = items.category
-      and same_printing(items.category, (twin.piece_set, twin.title, twin.year, twin.details), (items.piece_set, items.title, items.year, items.details))
+      and ((${agrees}) and same_printing(
+        items.category, (twin.piece_set, twin.title, twin.year, twin.details), (items.piece_set, items.title, items.year, items.details))) is true
       and (select trashed_at is null from collections home where home.id = twin.collection_id) and ${also} offset 0)`;
-  const byName = sql`twin.piece_name = items.piece_name
-    and (twin.piece_set = items.piece_set or same_set(twin.owner_id, twin.piece_set, items.piece_set))`;
-  // `same_printing` implies it, at far more cost. It rules out card 1 of every other year's "Topps".
-  const nearInYear = sql`(abs(twin.year - items.year) > 1 and strpos(items.piece_set, '@') = 0) is not true`;
-  const byNumber = sql`twin.piece_set = items.piece_set and twin.piece_set <> '' and items.piece_number <> '' and ${nearInYear}
-    and (names_agree(twin.piece_name, items.piece_name)
-      or title_repeats_set(twin.title, twin.piece_set) or title_repeats_set(items.title, items.piece_set)
-      or (${translated('twin')} and ${translated('items')}))`;
-  return sql`(${found(byNumber)} or ${found(byName)})`;
+  const byNumber = found(
+    sql`twin.piece_set = items.piece_set and twin.piece_set <> '' and items.piece_number <> '' and ${nearInYear}`,
+    sql`names_agree(twin.piece_name, items.piece_name) or ${titledBySet('twin')} or ${titledBySet('items')}
+      or (${translated('twin')} and ${translated('items')})`,
+  );
+  const byName = found(
+    sql`twin.piece_name = items.piece_name`,
+    sql`twin.piece_set = items.piece_set or same_set(twin.owner_id, twin.piece_set, items.piece_set)`,
+  );
+  return sql`(${byNumber} or ${byName})`;
 }
 
 export const isDuplicate = sql<boolean>`(items.quantity > 1 or ${hasTwin(sql`items.owner_id`)})`;
 
-const merit = (row: 'items' | 'twin'): RawBuilder<unknown> => sql`(
+const merit = (row: Row): RawBuilder<unknown> => sql`(
   ${sql.ref(`${row}.grade`)} is null,
   coalesce(array_position(${[...CONDITIONS]}::text[], ${sql.ref(`${row}.condition`)}), 9),
   ${sql.ref(`${row}.id`)})`;
