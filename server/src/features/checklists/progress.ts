@@ -86,11 +86,14 @@ export async function setsOfItems(
   const sets = new Map<string, Checklist>();
   if (itemIds.length === 0) return sets;
   const homes = await findSetsOfItems(ctx.db, scope, itemIds);
-  for (const [ownerId, theirs] of Map.groupBy(homes, (home) => home.ownerId)) {
-    const ids = theirs.map(({ checklistId }) => checklistId);
-    const lists = await findChecklists(ctx.db, { viewerId: scope.viewerId, collectorId: ownerId }, ids);
-    for (const list of await withProgress(ctx, scope, ownerId, lists))
-      for (const { itemId, checklistId } of theirs) if (checklistId === list.id) sets.set(itemId, list);
-  }
+  const byOwner = [...Map.groupBy(homes, (home) => home.ownerId)];
+  await Promise.all(
+    byOwner.map(async ([ownerId, theirs]) => {
+      const ids = theirs.map(({ checklistId }) => checklistId);
+      const lists = await findChecklists(ctx.db, { viewerId: scope.viewerId, collectorId: ownerId }, ids);
+      for (const list of await withProgress(ctx, scope, ownerId, lists))
+        for (const { itemId, checklistId } of theirs) if (checklistId === list.id) sets.set(itemId, list);
+    }),
+  );
   return sets;
 }
