@@ -7,23 +7,39 @@ import { drawArtwork } from '../../server/src/local/artwork.ts';
 
 export { drawArtwork, expect, ok };
 
+async function startServer() {
+  const running = await startServerProcess({ TEST_CLOCK: '1' });
+  const nobody = new ApiClient(running.url);
+  return {
+    ...running,
+    nobody,
+    signUp: (name = 'collector', profile = {}) =>
+      Collector.signUp(running.url, `${name}_${crypto.randomUUID().slice(0, 4)}`, profile),
+    advance: (advanceSeconds) => ok(nobody.post('/local/clock', { advanceSeconds })),
+  };
+}
+
 export const test = base.extend({
-  /** The real server, shared by the tests of one worker. */
-  server: [
+  lastStarted: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
-      const running = await startServerProcess({ TEST_CLOCK: '1' });
-      const nobody = new ApiClient(running.url);
-      await use({
-        ...running,
-        nobody,
-        signUp: (name = 'collector', profile = {}) =>
-          Collector.signUp(running.url, `${name}_${crypto.randomUUID().slice(0, 4)}`, profile),
-        advance: (advanceSeconds) => ok(nobody.post('/local/clock', { advanceSeconds })),
-      });
-      await running.stop();
+      const last = {};
+      await use(last);
+      await last.server?.stop();
     },
     { scope: 'worker', timeout: 120_000 },
+  ],
+
+  /** The real server. Each file has its own, so no test depends on which files its worker ran before. */
+  server: [
+    async ({ lastStarted }, use, { file }) => {
+      if (lastStarted.file !== file) {
+        await lastStarted.server?.stop();
+        Object.assign(lastStarted, { file, server: await startServer() });
+      }
+      await use(lastStarted.server);
+    },
+    { timeout: 120_000 },
   ],
 
   baseURL: ({ server }, use) => use(server.url),
