@@ -3,21 +3,18 @@ import { sql, type RawBuilder } from 'kysely';
 
 type Row = 'items' | 'twin';
 
-const columnsOf = (row: Row, ...names: string[]): RawBuilder<unknown>[] =>
-  names.map((name) => sql.ref(`${row}.${name}`));
-
 // The rule's functions cost ten times as much as reading a row. So each follows a cheap test that it implies, and
 // `is true` keeps the planner from changing their order.
 
 function translated(row: Row): RawBuilder<boolean> {
-  const [details, pieceSet] = columnsOf(row, 'details', 'pieceSet');
-  return sql`(${details} ? 'language' and may_be_translated(piece_language(${details}), piece_game(${details}), ${pieceSet}))`;
+  const item = sql.table(row);
+  return sql`(${item}.details ? 'language' and may_be_translated(piece_language(${item}.details), piece_game(${item}.details), ${item}.piece_set))`;
 }
 
 function titledBySet(row: Row): RawBuilder<boolean> {
-  const [title, titleKey, pieceSet] = columnsOf(row, 'title', 'titleKey', 'pieceSet');
-  const hasItsLetters = sql`btrim(split_part(${pieceSet}, '@', 1), ${titleKey}) = ''`;
-  return sql`(${hasItsLetters} and title_repeats_set(${title}, ${pieceSet}))`;
+  const item = sql.table(row);
+  const hasItsLetters = sql`btrim(split_part(${item}.piece_set, '@', 1), ${item}.title_key) = ''`;
+  return sql`(${hasItsLetters} and title_repeats_set(${item}.title, ${item}.piece_set))`;
 }
 
 const nearInYear = sql`(abs(twin.year - items.year) > 1 and strpos(items.piece_set, '@') = 0) is not true`;
