@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '#platform/database/connection.ts';
 import { piecesSoldOf } from '../importing/repository.ts';
+import { NOTED_DAY } from './recording_repository.ts';
 
 export interface LaterPieces {
   itemId: string;
@@ -29,7 +30,7 @@ export async function takeLaterPieces(
         least(lot.pieces, taking.pieces + lot.pieces - sum(lot.pieces) over last_first) as taken
       from json_to_recordset(${JSON.stringify(takings)}) as taking ("fromId" uuid, "toId" uuid, pieces integer)
       join later_pieces lot on item_id = "fromId"
-      window last_first as (partition by item_id order by coalesce(as_of, noted_at::date) desc, position desc)
+      window last_first as (partition by item_id order by ${NOTED_DAY} desc, position desc)
     ), emptied as (
       delete from later_pieces lot using lots
       where (lot.item_id, lot.position) = (lots.item_id, lots.position) and taken = lots.pieces
@@ -58,7 +59,7 @@ export function listLaterPiecesIn(db: Db, collectionIds: readonly string[]): Pro
   return db
     .selectFrom('laterPieces')
     .innerJoin('items', 'items.id', 'itemId')
-    .select(['itemId', sql<string>`coalesce(as_of, noted_at::date)`.as('on'), 'pieces'])
+    .select(['itemId', NOTED_DAY.as('on'), 'pieces'])
     .where(sql<boolean>`collection_id = any(${collectionIds})`)
     .where('trashedAt', 'is', null)
     .orderBy('laterPieces.position')

@@ -14,7 +14,8 @@ export interface DatedValue {
 const given = (values: readonly DatedValue[]): RawBuilder<unknown> =>
   sql`json_to_recordset(${JSON.stringify(values)}) as given ("itemId" uuid, "on" date, "valueCents" bigint, currency text)`;
 
-const DAY = sql`coalesce(as_of, noted_at::date)`;
+/** Of a row of `item_values` or `later_pieces`. */
+export const NOTED_DAY = sql<string>`coalesce(as_of, noted_at::date)`;
 
 /** Oldest first. Passes over what a day says already, and resolves to the items that got a value. */
 export async function insertValues(
@@ -52,7 +53,7 @@ export async function recordValues(
   const noted = await insertValues(db, values, now, sourceId);
   const { rows } = await sql<{ id: string }>`
     select "itemId" as id from ${given(values)}
-    where exists (select from item_values where item_id = "itemId" and ${DAY} > "on")`.execute(db);
+    where exists (select from item_values where item_id = "itemId" and ${NOTED_DAY} > "on")`.execute(db);
   return { noted, outdated: new Set(rows.map(({ id }) => id)) };
 }
 
@@ -61,7 +62,7 @@ export async function valuesWithout(db: Db, sourceId: string): Promise<Map<strin
   const { rows } = await sql<DatedValue>`
     select own.item_id, other.* from item_values own left join lateral (
       select value_cents, currency from item_values where item_id = own.item_id and source_id is distinct from own.source_id
-      order by ${DAY} desc, position desc limit 1
+      order by ${NOTED_DAY} desc, position desc limit 1
     ) other on true where source_id = ${sourceId}`.execute(db);
   return new Map(rows.map((value) => [value.itemId, value]));
 }
@@ -102,7 +103,7 @@ export async function copyValues(db: Db, moves: readonly { fromId: string; toId:
 /** Oldest first, with the one value of an item that has never had another. */
 export async function listValuesIn(db: Db, collectionIds: readonly string[]): Promise<DatedValue[]> {
   const { rows } = await sql<DatedValue>`
-    select id as item_id, coalesce(${DAY}, created_at::date) as "on",
+    select id as item_id, coalesce(${NOTED_DAY}, created_at::date) as "on",
       case when item_id is null then (private ->> 'valueCents')::bigint else value_cents end as value_cents,
       case when item_id is null then private ->> 'currency' else entry.currency end as currency
     from items left join item_values entry on item_id = id
