@@ -130,7 +130,7 @@ test('a sale whose order was opened in the app is not mailed', async ({ server, 
 });
 
 test('an absent winner gets one mail, whose link opens the order (needs Mailpit)', async ({ open }) => {
-  test.skip(lacks('mailpit'));
+  test.skip(lacks('mailpit'), 'needs Mailpit');
   const mailpit = await startMailpit();
   const site = await startServerProcess({ TEST_CLOCK: '1', SMTP_URL: mailpit.url });
   try {
